@@ -1,0 +1,2 @@
+export * from './catalogue/symbology';
+export * from './position';

@@ -1,0 +1,123 @@
+import type {ComponentType} from 'react';
+import type {Position, Symbology} from '@draybook/domain';
+
+/** Everything the app needs from the phone. The entry point hands it to `App`. */
+export type Device = {
+  storage: Storage;
+  tokenStore: TokenStore;
+  network: Network;
+  /** Opens the server's sign-in page in the system browser. Null when the user backs out. */
+  signIn(serverUrl: string, language: string): Promise<Tokens | null>;
+  permissions: Permissions;
+  Scanner: ComponentType<ScannerProps>;
+  buzz(kind: Buzz): void;
+  PhotoCamera: ComponentType<PhotoCameraProps>;
+  photos: Photos;
+  /** One fix, or null when none comes in time. It doesn't ask for access. */
+  locate(): Promise<Position | null>;
+  tracking: Tracking;
+  share: Share;
+  /** Opens a `tel:` or web address in the app that handles it. */
+  openUrl(url: string): Promise<void>;
+  /** Lets the user pick a CSV or XLSX file. Null when they back out. */
+  pickSpreadsheet(): Promise<PickedFile | null>;
+  DatePicker: ComponentType<DatePickerProps>;
+};
+
+export type Storage = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  /** Writes all the entries or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+};
+
+export type Tokens = {accessToken: string; refreshToken: string};
+
+export type TokenStore = {
+  read(): Promise<Tokens | null>;
+  save(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+};
+
+export type Network = {
+  /** Reports the present state soon after the call, then each change. Returns the way to stop. */
+  watch(onChange: (isConnected: boolean) => void): () => void;
+};
+
+export type PermissionName = 'camera' | 'location' | 'backgroundLocation';
+
+/** `denied` can still be asked for. `blocked` changes only in the phone's settings. */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+
+export type Permissions = {
+  check(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+};
+
+export type SeenCode = {text: string; symbology: Symbology};
+
+/** A live camera picture that fills its parent. */
+export type ScannerProps = {
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called for every frame that holds a code, so many times a second for the same one. */
+  onCodes(codes: SeenCode[]): void;
+  onError(error: Error): void;
+};
+
+export type Buzz = 'counted' | 'over' | 'unknown';
+
+export type PhotoCameraHandle = {
+  /** Takes a JPEG and keeps it on the phone under this id, until `Photos.remove`. */
+  take(photoId: string): Promise<void>;
+};
+
+/** A live camera picture that fills its parent. */
+export type PhotoCameraProps = {ref: React.Ref<PhotoCameraHandle>};
+
+/** The photos that wait on this phone. */
+export type Photos = {
+  /** An address that `Image` can show. */
+  uriOf(photoId: string): string;
+  read(photoId: string): Promise<ArrayBuffer>;
+  remove(photoId: string): Promise<void>;
+};
+
+export type TrackingOptions = {
+  everyMs: number;
+  /** The words of the notice that Android shows while the app follows the phone. */
+  notice: {title: string; body: string};
+  onPosition(position: Position): void;
+};
+
+/** Position fixes that go on while the app is in the background. */
+export type Tracking = {
+  start(options: TrackingOptions): Promise<void>;
+  stop(): Promise<void>;
+};
+
+/** Both resolve when the share sheet closes, whether or not the user sent anything. */
+export type Share = {
+  text(title: string, message: string): Promise<void>;
+  file(name: string, mimeType: string, content: string): Promise<void>;
+};
+
+export type PickedFile = {
+  name: string;
+  sizeBytes: number | null;
+  /** Adds the file to a multipart body without reading it into memory. */
+  appendTo(form: FormData, field: string): void;
+};
+
+/** The platform's calendar. It is open for as long as it is mounted. Days are `YYYY-MM-DD`. */
+export type DatePickerProps = {
+  day: string;
+  language: string;
+  isDark: boolean;
+  onPick(day: string): void;
+  onCancel(): void;
+};
