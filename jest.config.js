@@ -1,0 +1,36 @@
+/** Packages that ship ES modules, JSX or Flow, by the start of their names. */
+const packagesForBabel = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+function projectFor(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+    transformIgnorePatterns: [`node_modules/(?!${packagesForBabel.join('|')})`],
+    testMatch: [
+      '<rootDir>/src/**/*.test.{ts,tsx}',
+      '<rootDir>/tests/{acceptance,app}/**/*.test.{ts,tsx}',
+    ],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [projectFor('android'), projectFor('ios')],
+  globalSetup: '<rootDir>/tests/support/jestSetup.js',
+  globalTeardown: '<rootDir>/tests/support/jestTeardown.js',
+  // React Native loads its modules on first use, so a file's first test pays for compiling them.
+  testTimeout: 60_000,
+};
