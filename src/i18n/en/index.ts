@@ -1,0 +1,5 @@
+import {kit} from './kit';
+
+export const en = {
+  kit,
+};
