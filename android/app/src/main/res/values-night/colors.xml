@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#A5B4FC</color>
+</resources>
