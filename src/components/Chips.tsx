@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useFormat} from '../i18n/FormatContext';
+import {makeStyles, radius, space} from '../theme';
+import type {Option} from './Field';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+type Props<Value extends string> = {
+  options: readonly (Option<Value> & {count?: number})[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+  /** The group's name for screen readers. */
+  label?: string;
+};
+
+/** One choice out of a row that scrolls to the edges of the page. */
+export function Chips<Value extends string>({
+  options,
+  value,
+  onChange,
+  label,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.row}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View style={[styles.chip, isChosen && styles.chosen]}>
+              <Text variant="detailStrong" tone={isChosen ? 'onFill' : 'text'} align="center">
+                {option.count ? `${option.label} ${format.number(option.count)}` : option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  scroll: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.page, marginVertical: -5},
+  row: {gap: space.sm, paddingHorizontal: space.page},
+  target: {justifyContent: 'center'},
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.track,
+  },
+  chosen: {backgroundColor: colors.fill},
+}));

@@ -1,0 +1,121 @@
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {space} from '../theme';
+import {fabClearance} from './Fab';
+import {withSectionTitles, type ListCell} from './listRows';
+import {PullToRefresh} from './PullToRefresh';
+import {SectionTitle} from './SectionTitle';
+import {Spinner} from './Spinner';
+
+export type ListHandle = {
+  /** Brings the item at this index of `data` to the middle. */
+  scrollToIndex(index: number): void;
+};
+
+export type ListProps<Item> = {
+  data: readonly Item[];
+  /** Rows are recycled, so they should keep no state of their own. */
+  renderItem(item: Item, index: number): ReactElement | null;
+  keyExtractor(item: Item): string;
+  /** The title that an item stands under. `data` must already be sorted by it. */
+  sectionOf?(item: Item): string;
+  columns?: 1 | 2;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+  refreshing?: boolean;
+  onRefresh?(): void;
+  onEndReached?(): void;
+  loadingMore?: boolean;
+  roomForFab?: boolean;
+  ref?: Ref<ListHandle>;
+};
+
+/** It brings the page's margin and gap, so it goes in a `<Page scroll={false}>`. */
+export function List<Item>({
+  data,
+  renderItem,
+  keyExtractor,
+  sectionOf,
+  columns = 1,
+  header,
+  footer,
+  empty,
+  refreshing = false,
+  onRefresh,
+  onEndReached,
+  loadingMore = false,
+  roomForFab = false,
+  ref,
+}: ListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<ListCell<Item>>>(null);
+  const cells = useMemo(
+    () => withSectionTitles(data, keyExtractor, sectionOf),
+    [data, keyExtractor, sectionOf],
+  );
+
+  useImperativeHandle(ref, () => ({
+    scrollToIndex(itemIndex: number): void {
+      const index = cells.findIndex(cell => cell.kind === 'item' && cell.index === itemIndex);
+      if (index >= 0) void list.current?.scrollToIndex({index, animated: true, viewPosition: 0.5});
+    },
+  }));
+
+  function renderCell({item: cell}: {item: ListCell<Item>}): ReactElement {
+    return (
+      <View style={[styles.cell, columns > 1 && styles.fill]}>
+        {cell.kind === 'section' ? (
+          <SectionTitle title={cell.title} />
+        ) : (
+          renderItem(cell.item, cell.index)
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={cells}
+      renderItem={renderCell}
+      keyExtractor={cell => cell.key}
+      getItemType={cell => cell.kind}
+      numColumns={columns}
+      overrideItemLayout={(layout, cell) => {
+        layout.span = cell.kind === 'section' ? columns : 1;
+      }}
+      // Left on, it would hide a record that arrives at the top, and jump while searching.
+      maintainVisibleContentPosition={{disabled: true}}
+      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
+      ListEmptyComponent={empty}
+      ListEmptyComponentStyle={[styles.cell, styles.fill]}
+      ListFooterComponent={
+        footer || loadingMore ? (
+          <View style={styles.cell}>
+            {loadingMore && <Spinner />}
+            {footer}
+          </View>
+        ) : null
+      }
+      refreshControl={onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, roomForFab && styles.aboveFab]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, padding: space.page - space.gap / 2},
+  aboveFab: {paddingBottom: fabClearance},
+  cell: {gap: space.gap, padding: space.gap / 2},
+  fill: {flexGrow: 1},
+});

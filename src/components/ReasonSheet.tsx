@@ -1,0 +1,74 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from './Button';
+import {ButtonRow} from './ButtonRow';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+import {TextField} from './TextField';
+
+type Props = {
+  title: string;
+  text?: string;
+  label?: string;
+  confirmLabel: string;
+  danger?: boolean;
+  maxLength?: number;
+  /** The sheet stays open with its text, so close it once the work has succeeded. */
+  onConfirm(reason: string): unknown;
+  onClose(): void;
+};
+
+export function ReasonSheet({
+  title,
+  text,
+  label,
+  confirmLabel,
+  danger = false,
+  maxLength = 200,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [hasTried, setTried] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
+  const reason = typed.trim();
+
+  function confirm(): unknown {
+    setTried(true);
+    return reason ? onConfirm(reason) : undefined;
+  }
+
+  function leave(): void {
+    if (reason) setLeaving(true);
+    else onClose();
+  }
+
+  const footer = isLeaving ? (
+    <>
+      <Text role="alert" variant="strong" align="center">
+        {t('kit.discardQuestion')}
+      </Text>
+      <ButtonRow>
+        <Button variant="soft" label={t('kit.discard')} onPress={onClose} />
+        <Button label={t('kit.keepEditing')} onPress={() => setLeaving(false)} />
+      </ButtonRow>
+    </>
+  ) : (
+    <Button variant={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} />
+  );
+
+  return (
+    <Sheet title={title} onClose={leave} footer={footer}>
+      {!!text && <Text tone="quiet">{text}</Text>}
+      <TextField
+        label={label ?? t('kit.reason')}
+        value={typed}
+        onChange={setTyped}
+        error={hasTried && !reason ? 'required' : null}
+        maxLength={maxLength}
+        multiline
+      />
+    </Sheet>
+  );
+}

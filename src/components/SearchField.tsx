@@ -1,0 +1,55 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Action} from './Button';
+import {IconButton} from './IconButton';
+import {Input} from './Input';
+import {InputBox} from './InputBox';
+
+type Props = {
+  value: string;
+  onChange(value: string): void;
+  /** What can be searched for. It is also the accessible name. */
+  placeholder: string;
+  autoFocus?: boolean;
+  /** Shown while the field is empty, such as a scan button. */
+  trailing?: Required<Action>;
+};
+
+export function SearchField({
+  value,
+  onChange,
+  placeholder,
+  autoFocus,
+  trailing,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [isFocused, setFocused] = useState(false);
+  const button = value ? (
+    <IconButton
+      icon="close"
+      tone="quiet"
+      label={t('kit.clearSearch')}
+      onPress={() => onChange('')}
+    />
+  ) : (
+    trailing && <IconButton {...trailing} />
+  );
+
+  return (
+    <InputBox icon="magnify" focused={isFocused} trailing={button}>
+      <Input
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+    </InputBox>
+  );
+}
