@@ -1,0 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {Storage} from './Device';
+
+export const storage: Storage = createAsyncStorage('draybook');
