@@ -10,7 +10,7 @@ import {StyleSheet, View} from 'react-native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {space} from '../theme';
 import {fabClearance} from './Fab';
-import {withSectionTitles, type ListCell} from './listRows';
+import {withSectionTitles, type ListCell} from './listCells';
 import {PullToRefresh} from './PullToRefresh';
 import {SectionTitle} from './SectionTitle';
 import {Spinner} from './Spinner';

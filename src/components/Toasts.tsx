@@ -47,6 +47,9 @@ export function Toasts(): ReactElement {
       ref={flash}
       canRegisterAsDefault={false}
       autoHide={false}
+      onPress={() => {
+        unread.current = null;
+      }}
       position={{top: insets.top + space.xs, left: space.gap, right: space.gap}}
       icon="auto"
       renderFlashMessageIcon={() => <Icon name={icon} tone="onFill" />}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Switch, View} from 'react-native';
-import {useTheme} from '../theme';
+import {View} from 'react-native';
+import {makeStyles, radius} from '../theme';
 import {Field, type FieldProps} from './Field';
 import type {IconName} from './Icon';
 import {ListRow} from './ListRow';
@@ -13,6 +13,7 @@ type Props = FieldProps & {
   disabled?: boolean;
 };
 
+/** The whole row is the switch, since a knob alone is too small a target. */
 export function Toggle({
   label,
   error,
@@ -22,7 +23,7 @@ export function Toggle({
   icon,
   disabled,
 }: Props): ReactElement {
-  const {colors} = useTheme();
+  const styles = useStyles();
   return (
     <Field error={error}>
       <Touchable
@@ -37,14 +38,8 @@ export function Toggle({
           title={label}
           detail={hint}
           trailing={
-            <View aria-hidden style={styles.picture}>
-              <Switch
-                value={value}
-                disabled={disabled}
-                trackColor={{false: colors.edge.quiet, true: colors.fill}}
-                thumbColor={colors.onFill}
-                ios_backgroundColor={colors.edge.quiet}
-              />
+            <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
+              <View style={styles.knob} />
             </View>
           }
         />
@@ -53,7 +48,15 @@ export function Toggle({
   );
 }
 
-const styles = StyleSheet.create({
-  // The whole row takes the tap, since the switch alone is too small a target.
-  picture: {pointerEvents: 'none'},
-});
+const useStyles = makeStyles(({colors}) => ({
+  track: {width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.edge.quiet},
+  on: {alignItems: 'flex-end', backgroundColor: colors.fill},
+  disabled: {opacity: 0.4},
+  knob: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.round,
+    backgroundColor: colors.onFill,
+    boxShadow: `0 1px 2px ${colors.shadow}`,
+  },
+}));

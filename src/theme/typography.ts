@@ -12,7 +12,8 @@ export const typography = StyleSheet.create({
   detailStrong: face(fonts.semiBold, 13, 18),
   label: {...face(fonts.bold, 11, 15), letterSpacing: 0.6, textTransform: 'uppercase'},
   figure: face(fonts.bold, 22, 28),
-  title: {...face(fonts.bold, 22, 28), letterSpacing: -0.3},
+  // Inter's tabular figures come with a wide hyphen, which splits "GR-0207" at this size.
+  title: {fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3},
   display: {...face(fonts.bold, 34, 40), letterSpacing: -0.5},
 });
 
