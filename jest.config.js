@@ -17,7 +17,11 @@ function projectFor(platform) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+      '<rootDir>/tests/support/reactNativeVersion.js',
+    ],
     transformIgnorePatterns: [`node_modules/(?!${packagesForBabel.join('|')})`],
     testMatch: [
       '<rootDir>/src/**/*.test.{ts,tsx}',
