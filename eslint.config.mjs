@@ -32,6 +32,7 @@ const nativeOnly = {
     '@react-native-documents/picker',
     'react-native-app-auth',
     'react-native-geolocation-service',
+    'react-native-haptic-feedback',
     'react-native-keychain',
     'react-native-nitro-*',
     'react-native-permissions',
