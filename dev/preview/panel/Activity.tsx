@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import type {StandInControls} from '../../standIns';
+
+export function Activity({standIns}: {standIns: StandInControls}): ReactElement {
+  const buzz = standIns.buzzes.at(-1);
+  const url = standIns.openedUrls.at(-1);
+  const share = standIns.shared.at(-1);
+  return (
+    <section>
+      <h2>Last buzz, link and share</h2>
+      {!buzz && !url && !share && <p className="quiet">None yet.</p>}
+      {buzz && (
+        <p>
+          Buzz {standIns.buzzes.length}: {buzz}
+        </p>
+      )}
+      {url && <p>Opened {url}</p>}
+      {share && (
+        <details open>
+          <summary>{share.kind === 'text' ? share.title : share.name}</summary>
+          <pre>{share.kind === 'text' ? share.message : share.content}</pre>
+        </details>
+      )}
+    </section>
+  );
+}
