@@ -1,0 +1,88 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {Page} from '@playwright/test';
+import {createInstance} from 'i18next';
+import {en} from '../../src/i18n/en';
+import {es} from '../../src/i18n/es';
+import {findOnTop} from './findOnTop';
+import type {Look} from './looks';
+import {watchForRest} from './rest';
+import type {Phone, Shot} from './Shot';
+import {syncedRows} from './syncedRows';
+
+export type Stage = {look: Look; previewUrl: string; serverUrl: string};
+
+/** The app counts the same code again only after it has been out of view for 2 s. */
+const outOfViewMs = 2100;
+
+export async function openPhone(
+  page: Page,
+  {look, previewUrl, serverUrl}: Stage,
+  role: Shot['role'],
+): Promise<Phone> {
+  const {language, theme, insets} = look;
+  const rest = watchForRest(page);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
+
+  const query = new URLSearchParams({server: serverUrl, language, theme, role: role ?? ''});
+  await page.goto(`${previewUrl}/phone.html?${query}`);
+  await page.locator('#app > *').first().waitFor();
+  if (role) await page.waitForFunction(() => window.navigationRef.isReady());
+  await rest();
+
+  let lastCode: string | undefined;
+  return {
+    page,
+    t: await createInstance().init({
+      lng: language,
+      resources: {en: {translation: en}, es: {translation: es}},
+      interpolation: {escapeValue: false},
+    }),
+    async go(name, params) {
+      const action = {type: 'NAVIGATE', payload: {name, params}};
+      await page.evaluate(navigate => window.navigationRef.dispatch(navigate), action);
+      await rest();
+    },
+    async tap(text) {
+      const target = await findOnTop(page, (layer, exact) =>
+        layer.getByText(text, {exact}).or(layer.getByLabel(text, {exact})),
+      );
+      await target.click();
+      await rest();
+    },
+    async fill(label, text) {
+      const field = await findOnTop(page, (layer, exact) =>
+        layer
+          .getByLabel(label, {exact})
+          .or(layer.getByPlaceholder(label, {exact}))
+          .and(page.locator('input, textarea')),
+      );
+      await field.fill(text);
+      await rest();
+    },
+    async scan(text, symbology) {
+      if (text === lastCode) await sleep(outOfViewMs);
+      lastCode = text;
+      await page.waitForFunction(() => window.standIns.camera.isActive);
+      await page.evaluate(code => window.standIns.camera.show(code.text, code.symbology), {
+        text,
+        symbology,
+      });
+      await rest();
+    },
+    async offline() {
+      await page.evaluate(() => window.standIns.network.setConnected(false));
+      await rest();
+    },
+    async deny(name, status = 'blocked') {
+      await page.evaluate(denial => window.standIns.permissions.set(denial.name, denial.status), {
+        name,
+        status,
+      });
+    },
+    async rows(table) {
+      if (!role) throw new Error('A signed-out phone has no rows.');
+      return syncedRows(serverUrl, role, table);
+    },
+  };
+}
