@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod ships `export * as`, which React Native's preset leaves alone and Metro can't load.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod ships `export * as`, which React Native's preset leaves alone and Metro can't load.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
 };

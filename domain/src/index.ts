@@ -1,2 +1,15 @@
-export * from './catalogue/symbology';
+export * from './accounts/member';
+export * from './books';
+export * from './BooksEditor';
+export * from './catalogue';
+export * from './commands';
+export * from './days';
+export * from './documents';
+export * as field from './fields';
+export * from './limits';
+export * from './lists';
 export * from './position';
+export * from './purchasing';
+export * from './refusal';
+export * from './stock';
+export * from './wire';

@@ -1,0 +1,65 @@
+import {
+  tableNames,
+  type Books,
+  type Changes,
+  type RowLists,
+  type Rows,
+  type TableName,
+} from './books';
+import {stockOf, type Stock} from './stock/stock';
+import type {SyncPage} from './wire';
+
+/**
+ * Makes a changed copy of some books and leaves the original as it is. A table is copied once,
+ * when it is first written, so the ones that don't change keep their identity.
+ */
+export class BooksEditor {
+  readonly books: Books;
+
+  constructor(private readonly original: Books) {
+    this.books = {...original};
+  }
+
+  put(lists: Partial<RowLists>): void {
+    for (const table of tableNames) {
+      for (const row of lists[table] ?? []) this.writable(table)[row.id] = row;
+    }
+  }
+
+  remove(table: TableName, ids: readonly string[]): void {
+    for (const id of ids) {
+      if (this.books[table][id]) delete this.writable(table)[id];
+    }
+  }
+
+  /** What the server says. */
+  applyPage({changes, removed}: SyncPage): void {
+    this.put(changes);
+    for (const table of tableNames) this.remove(table, removed[table] ?? []);
+    for (const stock of changes.stock) this.setStock(stock);
+  }
+
+  /** What a rule decided on this phone. */
+  applyChanges(changes: Changes): void {
+    this.put(changes);
+    for (const move of changes.stockMoves ?? []) {
+      const before = stockOf(this.books.stock, move.warehouseId, move.productId);
+      this.setStock({...move, qty: Math.max(0, before + move.qty)});
+    }
+  }
+
+  private writable(table: TableName): Record<string, Rows[TableName]> {
+    if (this.books[table] === this.original[table]) {
+      Object.assign(this.books, {[table]: {...this.original[table]}});
+    }
+    return this.books[table];
+  }
+
+  private setStock({warehouseId, productId, qty}: Stock): void {
+    if (this.books.stock === this.original.stock) this.books.stock = {...this.original.stock};
+    let levels = this.books.stock[warehouseId];
+    if (!levels || levels === this.original.stock[warehouseId]) levels = {...levels};
+    levels[productId] = qty;
+    this.books.stock[warehouseId] = levels;
+  }
+}

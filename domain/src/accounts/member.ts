@@ -1,0 +1,28 @@
+import {Refused} from '../refusal';
+
+export const roles = ['manager', 'keeper', 'rep', 'driver'] as const;
+
+export type Role = (typeof roles)[number];
+
+export const managers: readonly Role[] = ['manager'];
+export const warehouseRoles: readonly Role[] = ['manager', 'keeper'];
+export const fieldRoles: readonly Role[] = ['manager', 'rep', 'driver'];
+
+/** A person in one company. The id is the person's, and the same in each of their companies. */
+export type Member = {id: string; name: string; role: Role; isAdmin: boolean; active: boolean};
+
+/** One of the companies that an access token lists. */
+export type Membership = {
+  id: string;
+  name: string;
+  currency: string;
+  timeZone: string;
+  role: Role;
+};
+
+/** What an access token says about its holder. */
+export type Profile = {sub: string; name: string; orgs: Membership[]};
+
+export function mustHaveRole(role: Role, allowed: readonly Role[]): void {
+  if (!allowed.includes(role)) throw new Refused(`A ${role} may not do this.`, {code: 'forbidden'});
+}

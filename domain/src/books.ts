@@ -1,0 +1,80 @@
+import type {Member} from './accounts/member';
+import type {CapType, PackagingType} from './catalogue/packaging';
+import type {Product} from './catalogue/product';
+import type {PurchaseOrder} from './purchasing/purchaseOrder';
+import type {PurchaseReturn} from './purchasing/purchaseReturn';
+import type {Receipt} from './purchasing/receipt';
+import type {ReceiptReversal} from './purchasing/receiptReversal';
+import type {Supplier} from './purchasing/supplier';
+import {Refused} from './refusal';
+import type {StockLevels, StockMove} from './stock/stock';
+import type {Warehouse} from './stock/warehouse';
+
+/** The kind of row that each table holds. */
+export type Rows = {
+  members: Member;
+  products: Product;
+  packagingTypes: PackagingType;
+  capTypes: CapType;
+  warehouses: Warehouse;
+  suppliers: Supplier;
+  purchaseOrders: PurchaseOrder;
+  receipts: Receipt;
+  receiptReversals: ReceiptReversal;
+  purchaseReturns: PurchaseReturn;
+};
+
+export type TableName = keyof Rows;
+
+export type Tables = {[Table in TableName]: Record<string, Rows[Table]>};
+
+/**
+ * A company's rows by id, as a rule reads them. The phone passes its whole copy. The server
+ * passes only the rows that the command needs.
+ */
+export type Books = Tables & {stock: StockLevels};
+
+export type RowLists = {[Table in TableName]: Rows[Table][]};
+
+/** What a rule decides: the rows to write, whole, and the goods that move. */
+export type Changes = Partial<RowLists> & {stockMoves?: StockMove[]};
+
+/** A table comes after the tables that it refers to, so rows can be saved in this order. */
+function emptyTables(): Tables {
+  return {
+    members: {},
+    packagingTypes: {},
+    capTypes: {},
+    products: {},
+    warehouses: {},
+    suppliers: {},
+    purchaseOrders: {},
+    receipts: {},
+    receiptReversals: {},
+    purchaseReturns: {},
+  };
+}
+
+export const tableNames = Object.keys(emptyTables()) as TableName[];
+
+export function emptyBooks(): Books {
+  return {...emptyTables(), stock: {}};
+}
+
+export function mustFind<Table extends TableName>(
+  books: Tables,
+  table: Table,
+  id: string,
+): Rows[Table] {
+  const rows: Record<string, Rows[Table]> = books[table];
+  const row = rows[id];
+  if (!row) throw new Refused(`This company has no such row in ${table}.`, {code: 'notFound'});
+  return row;
+}
+
+/** A posted document is never edited, so its id can be used only once. */
+export function mustBeNew(books: Tables, table: TableName, id: string): void {
+  if (books[table][id]) {
+    throw new Refused('A document with this id is already posted.', {code: 'alreadyPosted'});
+  }
+}

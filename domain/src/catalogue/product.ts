@@ -1,0 +1,121 @@
+import {z} from 'zod';
+import {mustFind, type Books, type Changes} from '../books';
+import * as field from '../fields';
+import {limits} from '../limits';
+import {Refused} from '../refusal';
+import {barcodeKey, readBarcode} from './barcodes/readBarcode';
+
+/** The units that the app has words for. A product from the API or a file may name another. */
+export const knownUnits = ['bottle', 'can', 'keg', 'carton', 'pack', 'unit'] as const;
+
+export type KnownUnit = (typeof knownUnits)[number];
+
+const barcode = field
+  .text(200)
+  .min(1, {error: 'required', abort: true})
+  .refine(text => !('error' in readBarcode(text, 'typed')), 'barcode');
+
+const caseBarcode = z.object({barcode, units: field.positiveQty});
+
+/** When a product is edited, a field that is left out keeps its value. */
+export const productPayload = z.object({
+  id: field.id,
+  name: field.name,
+  barcode,
+  unit: field.text(30).min(1, 'required'),
+  priceCents: field.cents,
+  costCents: field.cents.nullable().optional(),
+  category: field.text(limits.nameLength).optional(),
+  lowStockQty: field.qty.nullable().optional(),
+  caseSize: field.positiveQty.nullable().optional(),
+  caseBarcodes: z.array(caseBarcode).max(limits.caseBarcodes, 'tooManyLines').optional(),
+  packagingTypeId: field.id.nullable().optional(),
+  capsPerUnit: field.qty.optional(),
+  archived: z.boolean().optional(),
+});
+
+export const productBarcodePayload = caseBarcode.extend({id: field.id, productId: field.id});
+
+export type CaseBarcode = z.infer<typeof caseBarcode>;
+export type ProductPayload = z.infer<typeof productPayload>;
+export type ProductBarcodePayload = z.infer<typeof productBarcodePayload>;
+
+export type Product = Required<ProductPayload> & {
+  /** An order taken offline may still carry one of these. */
+  pastPricesCents: number[];
+};
+
+export const productDefaults = {
+  costCents: null,
+  category: '',
+  lowStockQty: null,
+  caseSize: null,
+  caseBarcodes: [],
+  packagingTypeId: null,
+  capsPerUnit: 0,
+  archived: false,
+} satisfies Partial<Product>;
+
+/** Every code of a product, with the units that one scan of it stands for. */
+export function barcodesOf(product: Product): CaseBarcode[] {
+  return [{barcode: product.barcode, units: 1}, ...product.caseBarcodes];
+}
+
+/** The units in the case that this product usually comes in. Null when it comes loose. */
+export function caseSizeOf(product: Product): number | null {
+  const size = product.caseSize ?? product.caseBarcodes.find(each => each.units > 1)?.units ?? 1;
+  return size > 1 ? size : null;
+}
+
+export function mustBeOrderable(books: Books, productId: string): Product {
+  const product = mustFind(books, 'products', productId);
+  if (product.archived) {
+    throw new Refused('This product is archived.', {code: 'productArchived', name: product.name});
+  }
+  return product;
+}
+
+/** The row that a payload makes of a new or a known product. */
+export function editedProduct(before: Product | undefined, payload: ProductPayload): Product {
+  const prices = before ? [...before.pastPricesCents, before.priceCents] : [];
+  const pastPricesCents = prices.filter(price => price !== payload.priceCents);
+  return {...productDefaults, ...before, ...payload, pastPricesCents};
+}
+
+function mustOwnItsBarcodes(product: Product, books: Books): void {
+  const others = Object.values(books.products).filter(other => other.id !== product.id);
+  const own = new Map<string, string>();
+  for (const holder of [product, ...others]) {
+    for (const each of barcodesOf(holder)) {
+      const key = barcodeKey(each.barcode);
+      const taken = own.get(key);
+      if (taken) {
+        throw new Refused('A product already has this barcode.', {
+          code: 'barcodeTaken',
+          barcode: taken,
+          name: holder.name,
+        });
+      }
+      if (holder === product) own.set(key, each.barcode);
+    }
+  }
+}
+
+export function saveProduct(payload: ProductPayload, books: Books): Changes {
+  const product = editedProduct(books.products[payload.id], payload);
+  if (payload.packagingTypeId) mustFind(books, 'packagingTypes', payload.packagingTypeId);
+  mustOwnItsBarcodes(product, books);
+  return {products: [product]};
+}
+
+/** Adds one code, found at the dock, and leaves the rest of the product as it is by then. */
+export function addProductBarcode(payload: ProductBarcodePayload, books: Books): Changes {
+  const before = mustFind(books, 'products', payload.productId);
+  if (before.caseBarcodes.length >= limits.caseBarcodes) {
+    throw new Refused('This product has no room for another barcode.', {code: 'tooManyBarcodes'});
+  }
+  const added = {barcode: payload.barcode, units: payload.units};
+  const product = {...before, caseBarcodes: [...before.caseBarcodes, added]};
+  mustOwnItsBarcodes(product, books);
+  return {products: [product]};
+}

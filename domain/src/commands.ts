@@ -1,0 +1,21 @@
+import type {z} from 'zod';
+import type {Role} from './accounts/member';
+import {catalogueCommands} from './catalogue/commands';
+import type {Command} from './command';
+import {purchasingCommands} from './purchasing/commands';
+import {stockCommands} from './stock/commands';
+
+const everyArea = {...catalogueCommands, ...purchasingCommands, ...stockCommands};
+
+/** A command's name in the outbox and on the wire. */
+export type Entity = keyof typeof everyArea;
+
+export type Payloads = {[Name in Entity]: z.output<(typeof everyArea)[Name]['schema']>};
+
+export const commands: {[Name in Entity]: Command<Payloads[Name]>} = everyArea;
+
+export const entities = Object.keys(commands) as Entity[];
+
+export function may(role: Role, entity: Entity): boolean {
+  return commands[entity].roles.includes(role);
+}

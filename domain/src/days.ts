@@ -1,0 +1,24 @@
+/** A day is `YYYY-MM-DD`. Days sort and compare as text. */
+
+export const DAY_MS = 86_400_000;
+
+const calendars = new Map<string, Intl.DateTimeFormat>();
+
+/** The day on which an instant falls in a time zone. */
+export function dayOf(instant: string | Date, timeZone: string): string {
+  const calendar =
+    calendars.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'});
+  calendars.set(timeZone, calendar);
+  const [month, day, year] = calendar.format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function addDays(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` comes before `from`. */
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}

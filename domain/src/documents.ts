@@ -1,0 +1,50 @@
+import type {Role} from './accounts/member';
+import {DAY_MS} from './days';
+import {RECENT_DAYS} from './limits';
+
+/** Who runs a command, and when. */
+export type Actor = {
+  userId: string;
+  role: Role;
+  /** When it happened on the phone. */
+  at: string;
+  /** When the server got it. Null while the rule runs on the phone. */
+  recordedAt: string | null;
+  timeZone: string;
+};
+
+/** A record of something that happened, as opposed to master data. */
+export type Dated = {
+  id: string;
+  createdAt: string;
+  createdBy: string;
+  recordedAt: string | null;
+  /** Null while somebody still has work to do on it. */
+  finishedAt: string | null;
+};
+
+/** The server gives the number, such as PO-0142. Until then it is null. */
+export type Document = Dated & {number: string | null};
+
+export function newDated(id: string, actor: Actor): Dated {
+  return {
+    id,
+    createdAt: actor.at,
+    createdBy: actor.userId,
+    recordedAt: actor.recordedAt,
+    finishedAt: null,
+  };
+}
+
+export function newDocument(id: string, actor: Actor): Document {
+  return {...newDated(id, actor), number: null};
+}
+
+/** Records that were finished before this instant are no longer kept on phones. */
+export function recentSince(now: Date): string {
+  return new Date(now.getTime() - RECENT_DAYS * DAY_MS).toISOString();
+}
+
+export function newestFirst(a: Dated, b: Dated): number {
+  return Date.parse(b.createdAt) - Date.parse(a.createdAt);
+}

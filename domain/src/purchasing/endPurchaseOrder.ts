@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
+import * as field from '../fields';
+import {Refused} from '../refusal';
+import {mustNotBeEnded, restated} from './purchaseOrder';
+
+export const purchaseOrderStepPayload = z.object({id: field.id, purchaseOrderId: field.id});
+
+type Step = z.infer<typeof purchaseOrderStepPayload>;
+
+export function cancelPurchaseOrder(payload: Step, books: Books, actor: Actor): Changes {
+  const order = mustFind(books, 'purchaseOrders', payload.purchaseOrderId);
+  mustNotBeEnded(order);
+  if (order.status !== 'open') {
+    throw new Refused('Goods have arrived, so the order can only be closed.', {
+      code: 'purchaseOrderStarted',
+    });
+  }
+  return {purchaseOrders: [restated({...order, cancelledAt: actor.at}, actor.at)]};
+}
+
+/** The supplier will send no more. What was ordered stays on record. */
+export function closePurchaseOrder(payload: Step, books: Books, actor: Actor): Changes {
+  const order = mustFind(books, 'purchaseOrders', payload.purchaseOrderId);
+  mustNotBeEnded(order);
+  if (order.status === 'received') {
+    throw new Refused('Everything has arrived.', {code: 'nothingDue'});
+  }
+  return {purchaseOrders: [restated({...order, closedAt: actor.at}, actor.at)]};
+}
+
+export function reopenPurchaseOrder(payload: Step, books: Books, actor: Actor): Changes {
+  const order = mustFind(books, 'purchaseOrders', payload.purchaseOrderId);
+  return {purchaseOrders: [restated({...order, closedAt: null, cancelledAt: null}, actor.at)]};
+}

@@ -1,0 +1,78 @@
+import type {Document} from '../documents';
+import {Refused} from '../refusal';
+
+export type PurchaseOrderLine = {
+  productId: string;
+  /** 0 for a product that came without being ordered. */
+  qtyOrdered: number;
+  /** The running total, less what was reversed or sent back to be replaced. */
+  qtyReceived: number;
+  qtyRefused: number;
+  qtyReturned: number;
+  costCents: number | null;
+};
+
+export type PurchaseOrderStatus = 'open' | 'partial' | 'received';
+
+export type PurchaseOrder = Document & {
+  supplierId: string;
+  warehouseId: string;
+  expectedOn: string;
+  note: string;
+  lines: PurchaseOrderLine[];
+  status: PurchaseOrderStatus;
+  closedAt: string | null;
+  cancelledAt: string | null;
+};
+
+/** The word that people see: closing and cancelling stand above the status. */
+export type PurchaseOrderStanding = PurchaseOrderStatus | 'closed' | 'cancelled';
+
+export function emptyOrderLine(productId: string, costCents: number | null): PurchaseOrderLine {
+  return {productId, qtyOrdered: 0, qtyReceived: 0, qtyRefused: 0, qtyReturned: 0, costCents};
+}
+
+export function dueOf(line: PurchaseOrderLine): number {
+  return Math.max(0, line.qtyOrdered - line.qtyReceived);
+}
+
+/** What a line has got of its order. An excess is left out, so it covers no other line. */
+export function filledOf(line: PurchaseOrderLine): number {
+  return Math.min(line.qtyReceived, line.qtyOrdered);
+}
+
+/** Whether any goods have come to the dock for this line. */
+export function hasHistory(line: PurchaseOrderLine): boolean {
+  return line.qtyReceived + line.qtyRefused + line.qtyReturned > 0;
+}
+
+function statusOf(lines: PurchaseOrderLine[]): PurchaseOrderStatus {
+  if (lines.every(line => line.qtyReceived === 0)) return 'open';
+  return lines.every(line => dueOf(line) === 0) ? 'received' : 'partial';
+}
+
+export function standingOf(order: PurchaseOrder): PurchaseOrderStanding {
+  if (order.cancelledAt) return 'cancelled';
+  return order.closedAt ? 'closed' : order.status;
+}
+
+/** Whether the dock still expects goods on this order. */
+export function isAwaited(order: PurchaseOrder): boolean {
+  return order.finishedAt === null;
+}
+
+/** Brings the status and the finishing time into line with the rest of a changed order. */
+export function restated(order: PurchaseOrder, at: string): PurchaseOrder {
+  const status = statusOf(order.lines);
+  const isFinished = status === 'received' || order.closedAt !== null || order.cancelledAt !== null;
+  return {...order, status, finishedAt: isFinished ? at : null};
+}
+
+export function mustNotBeEnded(order: PurchaseOrder): void {
+  if (order.cancelledAt) {
+    throw new Refused('The purchase order is cancelled.', {code: 'purchaseOrderCancelled'});
+  }
+  if (order.closedAt) {
+    throw new Refused('The purchase order is closed.', {code: 'purchaseOrderClosed'});
+  }
+}

@@ -1,0 +1,105 @@
+import {z} from 'zod';
+import {mustBeNew, mustFind, type Books, type Changes} from '../books';
+import {newDocument, type Actor, type Document} from '../documents';
+import * as field from '../fields';
+import {byProduct, qtyByProduct} from '../lists';
+import {Refused} from '../refusal';
+import {movesOutOf} from '../stock/stock';
+import {mustBeFixedWarehouse} from '../stock/warehouse';
+import {mustNotBeEnded, restated, type PurchaseOrder} from './purchaseOrder';
+import {returnableOf, type Receipt} from './receipt';
+import {mustNotBeReversed} from './receiptReversal';
+
+export const returnReasons = ['broken', 'wrong', 'expired', 'recalled', 'unsold'] as const;
+export const returnSettlements = ['credit', 'replace'] as const;
+
+export const purchaseReturnPayload = z.object({
+  id: field.id,
+  supplierId: field.id,
+  warehouseId: field.id,
+  receiptId: field.id.nullable(),
+  /** `replace` makes the goods due again on the order of the receipt. */
+  settlement: z.enum(returnSettlements),
+  lines: field.lines(
+    z.object({
+      productId: field.id,
+      qty: field.positiveQty,
+      reason: z.enum(returnReasons, 'required'),
+    }),
+  ),
+});
+
+export type ReturnReason = (typeof returnReasons)[number];
+export type PurchaseReturnPayload = z.infer<typeof purchaseReturnPayload>;
+export type PurchaseReturn = Document & PurchaseReturnPayload & {purchaseOrderId: string | null};
+
+function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
+  mustNotBeReversed(receipt);
+  if (receipt.supplierId !== sentBack.supplierId) {
+    throw new Refused('The receipt is from another supplier.', {code: 'receiptOfOtherSupplier'});
+  }
+  const brought = byProduct(receipt.lines);
+  const leaving = qtyByProduct(sentBack.lines);
+  const beyond = [...leaving]
+    .map(([productId, requested]) => {
+      const line = brought.get(productId);
+      return {productId, requested, returnable: line ? returnableOf(line) : 0};
+    })
+    .filter(line => line.requested > line.returnable);
+  if (beyond.length > 0) {
+    throw new Refused('That is more than is left of the receipt.', {
+      code: 'beyondReceipt',
+      lines: beyond,
+    });
+  }
+  const lines = receipt.lines.map(line => ({
+    ...line,
+    qtyReturned: line.qtyReturned + (leaving.get(line.productId) ?? 0),
+  }));
+  return {...receipt, lines, finishedAt: sentBack.createdAt};
+}
+
+function orderAfter(sentBack: PurchaseReturn, order: PurchaseOrder): PurchaseOrder {
+  const isReplaced = sentBack.settlement === 'replace';
+  if (isReplaced) mustNotBeEnded(order);
+  const leaving = qtyByProduct(sentBack.lines);
+  const lines = order.lines.map(line => {
+    const qty = leaving.get(line.productId) ?? 0;
+    return {
+      ...line,
+      qtyReturned: line.qtyReturned + qty,
+      qtyReceived: line.qtyReceived - (isReplaced ? qty : 0),
+    };
+  });
+  return restated({...order, lines}, sentBack.createdAt);
+}
+
+export function postPurchaseReturn(
+  payload: PurchaseReturnPayload,
+  books: Books,
+  actor: Actor,
+): Changes {
+  mustBeNew(books, 'purchaseReturns', payload.id);
+  mustFind(books, 'suppliers', payload.supplierId);
+  mustBeFixedWarehouse(books, payload.warehouseId);
+  for (const line of payload.lines) mustFind(books, 'products', line.productId);
+
+  const receipt = payload.receiptId ? mustFind(books, 'receipts', payload.receiptId) : null;
+  const purchaseOrderId = receipt?.purchaseOrderId ?? null;
+  const order = purchaseOrderId && mustFind(books, 'purchaseOrders', purchaseOrderId);
+  const sentBack = {
+    ...newDocument(payload.id, actor),
+    ...payload,
+    purchaseOrderId,
+    finishedAt: actor.at,
+  };
+  return {
+    purchaseReturns: [sentBack],
+    receipts: receipt ? [receiptAfter(sentBack, receipt)] : [],
+    purchaseOrders: order ? [orderAfter(sentBack, order)] : [],
+    stockMoves: movesOutOf(payload.warehouseId, payload.lines, {
+      kind: 'purchaseReturn',
+      documentId: payload.id,
+    }),
+  };
+}

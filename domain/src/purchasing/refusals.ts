@@ -1,0 +1,14 @@
+export type PurchasingRefusal =
+  | {code: 'overReceipt'; lines: {productId: string; qty: number; due: number; excess: number}[]}
+  | {code: 'belowReceived'; lines: {productId: string; qtyReceived: number}[]}
+  | {code: 'beyondReceipt'; lines: {productId: string; requested: number; returnable: number}[]}
+  | {
+      code:
+        | 'purchaseOrderClosed'
+        | 'purchaseOrderCancelled'
+        | 'purchaseOrderStarted'
+        | 'nothingDue'
+        | 'receiptReversed'
+        | 'receiptHasReturns'
+        | 'receiptOfOtherSupplier';
+    };

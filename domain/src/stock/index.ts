@@ -1,0 +1,3 @@
+export * from './commands';
+export * from './stock';
+export * from './warehouse';

@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import {mustFind, type Books, type Changes, type Tables} from '../books';
+import * as field from '../fields';
+import {Refused} from '../refusal';
+
+export const warehouseTypes = ['fixed', 'van'] as const;
+
+export const warehousePayload = z.object({
+  id: field.id,
+  name: field.name,
+  type: z.enum(warehouseTypes),
+  driverId: field.id.nullable().optional(),
+});
+
+export type WarehousePayload = z.infer<typeof warehousePayload>;
+export type Warehouse = Required<WarehousePayload>;
+
+export function vanOf(warehouses: Tables['warehouses'], driverId: string): Warehouse | undefined {
+  return Object.values(warehouses).find(warehouse => warehouse.driverId === driverId);
+}
+
+export function mustBeFixedWarehouse(books: Books, warehouseId: string): void {
+  if (mustFind(books, 'warehouses', warehouseId).type !== 'fixed') {
+    throw new Refused('This needs a fixed warehouse, not a van.', {code: 'needsFixedWarehouse'});
+  }
+}
+
+export function mustBeDriver(books: Books, memberId: string): void {
+  const member = mustFind(books, 'members', memberId);
+  if (member.role !== 'driver' || !member.active) {
+    throw new Refused('This person is not an active driver.', {code: 'notADriver'});
+  }
+}
+
+export function saveWarehouse(payload: WarehousePayload, books: Books): Changes {
+  const before = books.warehouses[payload.id];
+  if (before && before.type !== payload.type) {
+    throw new Refused('A warehouse keeps its type.', {code: 'warehouseTypeIsSet'});
+  }
+  if (payload.type === 'fixed') return {warehouses: [{...payload, driverId: null}]};
+
+  const van = {driverId: null, ...before, ...payload};
+  if (van.driverId && van.driverId !== before?.driverId) {
+    mustBeDriver(books, van.driverId);
+    const other = vanOf(books.warehouses, van.driverId);
+    if (other) {
+      throw new Refused('This driver already has a van.', {code: 'driverHasVan', name: other.name});
+    }
+  }
+  return {warehouses: [van]};
+}

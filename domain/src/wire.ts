@@ -1,0 +1,47 @@
+import {z} from 'zod';
+import type {RowLists, TableName} from './books';
+import {commands, entities, type Entity, type Payloads} from './commands';
+import * as field from './fields';
+import type {Stock} from './stock/stock';
+
+/** The body of `POST /outbox`. */
+export type Submission<Name extends Entity = Entity> = {
+  id: string;
+  entity: Name;
+  payload: Payloads[Name];
+  createdAt: string;
+  /** The phone's clock as it sends, so that the server can correct `createdAt` by it. */
+  sentAt?: string;
+};
+
+function submissionOf(entity: Entity): z.ZodObject {
+  return z.object({
+    id: field.id,
+    entity: z.literal(entity),
+    payload: commands[entity].schema,
+    createdAt: field.instant,
+    sentAt: field.instant.optional(),
+  });
+}
+
+export const submissionSchema = z.discriminatedUnion(
+  'entity',
+  entities.map(submissionOf) as [z.ZodObject, ...z.ZodObject[]],
+) as z.ZodType as z.ZodType<Submission>;
+
+/** The answer of `POST /outbox`: the item's id, and the number of the document that it made. */
+export type Accepted = {id: string; number: string | null};
+
+/** The answer of `GET /sync`. */
+export type SyncPage = {
+  cursor: string;
+  hasMore: boolean;
+  /** The pull starts from nothing, so the phone replaces its copy. */
+  reset: boolean;
+  changes: RowLists & {stock: Stock[]};
+  /** The ids of changed rows that this phone doesn't keep. */
+  removed: Partial<Record<TableName, string[]>>;
+};
+
+/** One page of a list, newest first. `next` asks for the page after it. */
+export type HistoryPage<Row> = {rows: Row[]; next: string | null};
