@@ -1,0 +1,56 @@
+import {field, type Actor, type Role} from '@draybook/domain';
+import type {FastifyInstance} from 'fastify';
+import type {Database} from '../database/schema';
+import {HttpProblem} from '../http/problems';
+import type {Services} from '../services';
+import {sessionIdOf, signingKeyOf} from './accessTokens';
+
+/** The member behind an API call. */
+export type Caller = {orgId: string; userId: string; role: Role; timeZone: string};
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the routes of `apiRoutes`. */
+    caller: Caller;
+  }
+}
+
+export function actorOf({userId, role, timeZone}: Caller, now: Date): Actor {
+  return {userId, role, timeZone, at: now.toISOString(), recordedAt: now.toISOString()};
+}
+
+function signInAgain(): HttpProblem {
+  return new HttpProblem(401, 'signedOut', 'The access token is missing, expired or not valid.');
+}
+
+/** Read on each call, so a new role, a deactivation or a password reset counts at once. */
+async function findCaller(db: Database, sessionId: string, orgId: string): Promise<Caller> {
+  const found = await db
+    .selectFrom('sessions')
+    .leftJoin('members', join =>
+      join.onRef('members.id', '=', 'userId').on('orgId', '=', orgId).on('active', '=', true),
+    )
+    .leftJoin('orgs', 'orgs.id', 'members.orgId')
+    .select(['userId', 'role', 'timeZone'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirstOrThrow(signInAgain);
+  const {userId, role, timeZone} = found;
+  if (!role || !timeZone) {
+    throw new HttpProblem(403, 'notAMember', 'You are not an active member of this company.');
+  }
+  return {orgId, userId, role, timeZone};
+}
+
+export function requireCaller(server: FastifyInstance, {db, clock, policy}: Services): void {
+  const key = signingKeyOf(policy.secret);
+  server.decorateRequest('caller');
+  server.addHook('onRequest', async (request, reply) => {
+    void reply.header('cache-control', 'no-store');
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    const sessionId = await sessionIdOf(token, await key, clock());
+    if (!sessionId) throw signInAgain();
+    const orgId = field.id.safeParse(request.headers['x-org-id']).data;
+    if (!orgId) throw new HttpProblem(400, 'invalid', "X-Org-Id must hold the company's id.");
+    request.caller = await findCaller(db, sessionId, orgId);
+  });
+}

@@ -1,0 +1,74 @@
+import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '@draybook/domain';
+import type {Database} from '../database/schema';
+import {hashOf, later, newSecret} from './secrets';
+
+/** An app's time starts again with each refresh. A browser's doesn't. */
+const LIFETIME_MS = {app: 90 * DAY_MS, browser: DAY_MS / 2};
+
+/** The secret is the app's refresh token or the browser's cookie. */
+export type Session = {id: string; userId: string; secret: string};
+
+export async function openSession(
+  db: Database,
+  now: Date,
+  userId: string,
+  kind: 'app' | 'browser',
+): Promise<Session> {
+  const [id, secret] = [randomUUID(), newSecret()];
+  await db
+    .insertInto('sessions')
+    .values({
+      id,
+      userId,
+      kind,
+      secretHash: hashOf(secret),
+      expiresAt: later(now, LIFETIME_MS[kind]),
+    })
+    .execute();
+  return {id, userId, secret};
+}
+
+/** The used secret stays good until the new one is used, because the reply may never arrive. */
+export async function rotateAppSession(
+  db: Database,
+  now: Date,
+  used: string,
+): Promise<Session | undefined> {
+  const secret = newSecret();
+  const session = await db
+    .updateTable('sessions')
+    .set({
+      secretHash: hashOf(secret),
+      previousSecretHash: hashOf(used),
+      expiresAt: later(now, LIFETIME_MS.app),
+    })
+    .where('kind', '=', 'app')
+    .where('expiresAt', '>', now.toISOString())
+    .where(eb => eb.or({secretHash: hashOf(used), previousSecretHash: hashOf(used)}))
+    .returning(['id', 'userId'])
+    .executeTakeFirst();
+  return session && {...session, secret};
+}
+
+export function userOfBrowser(
+  db: Database,
+  now: Date,
+  secret: string,
+): Promise<{id: string; name: string} | undefined> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.name'])
+    .where('kind', '=', 'browser')
+    .where('secretHash', '=', hashOf(secret))
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirst();
+}
+
+export async function closeSession(db: Database, secret: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where(eb => eb.or({secretHash: hashOf(secret), previousSecretHash: hashOf(secret)}))
+    .execute();
+}

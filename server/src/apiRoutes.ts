@@ -1,0 +1,23 @@
+import {requireCaller} from './accounts/caller';
+import {historyRoutes} from './history/routes';
+import type {Routes} from './http/Routes';
+import {outboxRoutes} from './outbox/routes';
+import {photoRoutes} from './photos/routes';
+import {purchasingRoutes} from './purchasing/routes';
+import {stockRoutes} from './stock/routes';
+import {syncRoutes} from './sync/routes';
+
+const areas: Routes[] = [
+  syncRoutes,
+  outboxRoutes,
+  historyRoutes,
+  photoRoutes,
+  stockRoutes,
+  purchasingRoutes,
+];
+
+/** Every route that needs a signed-in member of a company. */
+export const apiRoutes: Routes = async (server, services) => {
+  requireCaller(server, services);
+  for (const routes of areas) await server.register(routes, services);
+};

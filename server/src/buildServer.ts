@@ -1,0 +1,59 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, {type FastifyInstance, type FastifyServerOptions} from 'fastify';
+import {jsonSchemaTransform, validatorCompiler} from 'fastify-type-provider-zod';
+import {sql} from 'kysely';
+import {oauthRoutes} from './accounts/oauthRoutes';
+import {apiRoutes} from './apiRoutes';
+import {answerWithProblem, HttpProblem} from './http/problems';
+import {limitRate} from './http/rateLimit';
+import {pageRoutes} from './pages/routes';
+import type {Services} from './services';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+
+export async function buildServer(
+  services: Services,
+  options: Pick<FastifyServerOptions, 'logger' | 'trustProxy'> = {},
+): Promise<FastifyInstance> {
+  const server = Fastify({...options, bodyLimit: BODY_LIMIT_BYTES, requestTimeout: 5 * 60_000});
+  server.setValidatorCompiler(validatorCompiler);
+  server.setErrorHandler(answerWithProblem);
+  server.setNotFoundHandler(() => {
+    throw new HttpProblem(404, 'notFound', 'There is nothing at this address.');
+  });
+
+  // The hosted pages set their own content policy, since a sign-in form ends in the app.
+  await server.register(helmet, {contentSecurityPolicy: false});
+  await server.register(compress, {globalDecompression: false});
+  await limitRate(server, services.policy);
+  await server.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Draybook', version: '1.0.0'},
+      components: {
+        securitySchemes: {
+          token: {type: 'http', scheme: 'bearer', bearerFormat: 'JWT'},
+          company: {type: 'apiKey', in: 'header', name: 'X-Org-Id'},
+        },
+      },
+      security: [{token: [], company: []}],
+    },
+  });
+
+  server.get(
+    '/health',
+    {schema: {summary: 'Whether the server is ready', security: []}},
+    async () => {
+      await sql`select 1`.execute(services.db);
+      return {service: 'draybook', status: 'ready'};
+    },
+  );
+  server.get('/openapi.json', {schema: {hide: true}}, async () => server.swagger());
+  void server.register(apiRoutes, services);
+  void server.register(oauthRoutes, services);
+  void server.register(pageRoutes, services);
+  return server;
+}

@@ -1,0 +1,58 @@
+import type {Accepted, LedgerEntry, Role, Rows, Stock, TableName} from '@draybook/domain';
+import type {Generated, Kysely} from 'kysely';
+
+/** A row of one company, stamped with the version of the write that last changed it. */
+export type Stored<Row> = Row & {orgId: string; version: number};
+
+/** The tables that phones pull. */
+export type SyncedTable = TableName | 'stock';
+
+type AccountTables = {
+  orgs: {id: string; name: string; currency: string; timeZone: string; version: Generated<number>};
+  users: {id: string; email: string; name: string; passwordHash: string};
+  sessions: {
+    id: string;
+    userId: string;
+    kind: 'app' | 'browser';
+    secretHash: string;
+    previousSecretHash: string | null;
+    expiresAt: string;
+  };
+  authorizationCodes: {
+    codeHash: string;
+    userId: string;
+    redirectUri: string;
+    codeChallenge: string;
+    expiresAt: string;
+  };
+  invites: {
+    orgId: string;
+    id: string;
+    secretHash: string;
+    name: string;
+    role: Role;
+    expiresAt: string;
+  };
+  passwordResets: {secretHash: string; userId: string; orgId: string | null; expiresAt: string};
+  signInAttempts: {email: string; count: number; expiresAt: string};
+};
+
+export type Schema = AccountTables & {[Table in TableName]: Stored<Rows[Table]>} & {
+  writes: {
+    orgId: string;
+    version: number;
+    token: Generated<string>;
+    tables: SyncedTable[];
+    commandId: string | null;
+    digest: string | null;
+    answer: Accepted | null;
+  };
+  counters: {orgId: string; prefix: string; last: number};
+  photos: {orgId: string; id: string; userId: string; jpeg: Buffer};
+  productBarcodes: {orgId: string; key: string; productId: string};
+  stock: Stored<Stock> & {id: string};
+  stockMoves: LedgerEntry & {orgId: string};
+};
+
+/** The pool, or one transaction on it. */
+export type Database = Kysely<Schema>;

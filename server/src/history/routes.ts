@@ -1,0 +1,81 @@
+import {field, mustHaveRole, tableNames, type Dated, type TableName} from '@draybook/domain';
+import {sql} from 'kysely';
+import {z} from 'zod';
+import type {Caller} from '../accounts/caller';
+import {selectRows} from '../database/selectRows';
+import {HttpProblem} from '../http/problems';
+import type {Routes} from '../http/Routes';
+import {redactedFor, sharing, visibleTo} from '../sync/access';
+import type {Condition} from '../sync/Sharing';
+import {PAGE_SIZE, pageOf} from './paging';
+import {searchFor} from './search';
+
+/** A page ends at a row's `createdAt` and id. */
+const place = z
+  .string()
+  .refine(text => z.tuple([field.instant, field.id]).safeParse(text.split('_')).success, 'invalid');
+
+type HistoryQuery = Record<string, string | undefined>;
+
+function queryOf(filters: string[]): z.ZodType<HistoryQuery> {
+  const fields = filters.map(name => [name, /(Id|By)$/.test(name) ? field.id : field.name]);
+  return z.object({...Object.fromEntries(fields), search: field.note, before: place}).partial();
+}
+
+function conditionsOf(table: TableName, caller: Caller, query: HistoryQuery): Condition[] {
+  const {search: typed, before, ...filters} = query;
+  const search = sharing[table].history?.search;
+  const conditions = Object.entries(filters).map(
+    ([name, value]) => sql`${sql.ref(name)} = ${value}`,
+  );
+  if (typed && search) conditions.push(sql`(${search(searchFor(caller.orgId, typed))})`);
+  if (before) conditions.push(sql`(created_at, id) < (${sql.join(before.split('_'))})`);
+  return [visibleTo(caller, table), ...conditions];
+}
+
+export const historyRoutes: Routes = async (server, {db}) => {
+  for (const table of tableNames) {
+    const {roles, history} = sharing[table];
+    if (!history) continue;
+    server.get(
+      `/history/${table}`,
+      {
+        schema: {
+          summary: `A page of ${table}, newest first`,
+          querystring: queryOf(history.filters),
+        },
+      },
+      async ({caller, query}) => {
+        mustHaveRole(caller.role, roles);
+        const condition = sql.join(conditionsOf(table, caller, query), sql` and `);
+        const tail = sql`order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
+        const rows = await selectRows(db, caller.orgId, table, condition, tail);
+        return pageOf(
+          redactedFor(caller, table, rows) as Dated[],
+          last => `${last.createdAt}_${last.id}`,
+        );
+      },
+    );
+  }
+
+  server.get(
+    '/records/:table/:id',
+    {
+      schema: {
+        summary: 'One record, also one that phones no longer keep',
+        params: z.object({table: z.enum(tableNames), id: field.id}),
+      },
+    },
+    async ({caller, params: {table, id}}) => {
+      mustHaveRole(caller.role, sharing[table].roles);
+      const condition = sql`id = ${id} and ${visibleTo(caller, table)}`;
+      const [row] = redactedFor(
+        caller,
+        table,
+        await selectRows(db, caller.orgId, table, condition),
+      );
+      if (!row) throw new HttpProblem(404, 'notFound', 'There is no such record.');
+      return row;
+    },
+  );
+};

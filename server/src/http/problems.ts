@@ -1,0 +1,46 @@
+import {Refused} from '@draybook/domain';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+
+/** An answer other than success, outside the business rules. */
+export class HttpProblem extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+    readonly details: object = {},
+  ) {
+    super(message);
+  }
+}
+
+const MOST_FIELDS_LISTED = 20;
+
+export function problemOf(error: FastifyError | Refused | HttpProblem): HttpProblem {
+  if (error instanceof HttpProblem) return error;
+  if (error instanceof Refused) {
+    const {code, ...figures} = error.refusal;
+    return new HttpProblem(code === 'forbidden' ? 403 : 409, code, error.message, figures);
+  }
+  if (error.validation) {
+    const fields = error.validation
+      .slice(0, MOST_FIELDS_LISTED)
+      .map(issue => ({path: issue.instancePath, problem: issue.message}));
+    const summary = fields.map(({path, problem}) => `${path}: ${problem}`).join('; ');
+    return new HttpProblem(400, 'invalid', `The request is not valid. ${summary}`, {fields});
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    const code = error.statusCode === 413 ? 'tooLarge' : 'invalid';
+    return new HttpProblem(error.statusCode, code, error.message);
+  }
+  return new HttpProblem(500, 'serverError', 'The server failed. It is safe to try again.');
+}
+
+export function answerWithProblem(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const {statusCode, code, message, details} = problemOf(error);
+  if (statusCode === 500) request.log.error(error);
+  return reply.code(statusCode).send({code, message, ...details});
+}

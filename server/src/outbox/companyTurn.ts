@@ -1,0 +1,41 @@
+import type {Accepted} from '@draybook/domain';
+import type {Database, SyncedTable} from '../database/schema';
+
+/** A transaction that is the only one writing for its company. */
+export type Turn = {db: Database; orgId: string; version: number};
+
+/**
+ * Raises the company's version, which locks its row until the transaction ends. One company's
+ * writes therefore commit in the order of their versions, and can't deadlock.
+ */
+export async function takeTurn(transaction: Database, orgId: string): Promise<Turn> {
+  const {version} = await transaction
+    .updateTable('orgs')
+    .set(eb => ({version: eb('version', '+', 1)}))
+    .where('id', '=', orgId)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return {db: transaction, orgId, version};
+}
+
+export function inTurn<Result>(
+  db: Database,
+  orgId: string,
+  work: (turn: Turn) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async transaction => work(await takeTurn(transaction, orgId)));
+}
+
+export type AnsweredCommand = {commandId: string; digest: string; answer: Accepted};
+
+/** Ends a turn that changed synced rows: phones pull only the tables that a write lists. */
+export async function publish(
+  {db, orgId, version}: Turn,
+  tables: SyncedTable[],
+  command?: AnsweredCommand,
+): Promise<void> {
+  await db
+    .insertInto('writes')
+    .values({orgId, version, tables, ...command})
+    .execute();
+}

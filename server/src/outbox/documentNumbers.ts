@@ -1,0 +1,26 @@
+import type {TableName} from '@draybook/domain';
+import type {Turn} from './companyTurn';
+
+const prefixes: Partial<Record<TableName, string>> = {
+  purchaseOrders: 'PO',
+  receipts: 'GR',
+  receiptReversals: 'RV',
+  purchaseReturns: 'PR',
+};
+
+/** Numbers have no gaps, because a refused command rolls its counter back. */
+export async function nextNumber({db, orgId}: Turn, table: TableName): Promise<string> {
+  const prefix = prefixes[table];
+  if (!prefix) throw new Error(`${table} has no number prefix`);
+  const {last} = await db
+    .insertInto('counters')
+    .values({orgId, prefix, last: 1})
+    .onConflict(conflict =>
+      conflict
+        .columns(['orgId', 'prefix'])
+        .doUpdateSet(eb => ({last: eb('counters.last', '+', 1)})),
+    )
+    .returning('last')
+    .executeTakeFirstOrThrow();
+  return `${prefix}-${String(last).padStart(4, '0')}`;
+}

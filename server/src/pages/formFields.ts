@@ -1,0 +1,9 @@
+import {field} from '@draybook/domain';
+import {z} from 'zod';
+
+export const password = z.string('required').min(1, 'required').max(500, 'tooLong');
+
+export const credentials = z.object({
+  email: field.name.toLowerCase().pipe(z.email('email')),
+  password,
+});

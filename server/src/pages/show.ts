@@ -1,0 +1,68 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {z, ZodError} from 'zod';
+import {AccountProblem} from '../accounts/AccountProblem';
+import {problemOf} from '../http/problems';
+import {en, type Words} from './words/en';
+import {es} from './words/es';
+
+const languageHint = z.object({ui_locales: z.string()});
+
+/** The app names its language. Otherwise the browser's first one counts. */
+function wordsFor(request: FastifyRequest): Words {
+  const wanted =
+    languageHint.safeParse(request.query).data?.ui_locales ?? request.headers['accept-language'];
+  return wanted?.startsWith('es') ? es : en;
+}
+
+/** Renders a view. A form that comes back keeps what was typed. */
+export function show(reply: FastifyReply, view: string, data: object = {}): FastifyReply {
+  const {request} = reply;
+  return reply.header('cache-control', 'no-store').view(view, {
+    words: wordsFor(request),
+    csrf: reply.generateCsrf(),
+    typed: request.body ?? {},
+    errors: {},
+    ...data,
+  });
+}
+
+const statusOf: Partial<Record<AccountProblem['code'], number>> = {
+  tooManyAttempts: 429,
+  signUpClosed: 403,
+  notAdministrator: 403,
+  linkUsed: 410,
+};
+
+/** Runs a form's work. If its input is refused, `again` shows the form with the errors. */
+export async function submit(
+  reply: FastifyReply,
+  work: () => Promise<FastifyReply>,
+  again: (errors: Record<string, string>) => FastifyReply | Promise<FastifyReply>,
+): Promise<FastifyReply> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof AccountProblem) {
+      void reply.code(statusOf[error.code] ?? 400);
+      return again({[error.code === 'shortPassword' ? 'password' : 'form']: error.code});
+    }
+    if (!(error instanceof ZodError)) throw error;
+    void reply.code(400);
+    return again(Object.fromEntries(error.issues.map(issue => [issue.path.join(), issue.message])));
+  }
+}
+
+export function showFailure(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  if (error instanceof AccountProblem) {
+    return show(reply.code(statusOf[error.code] ?? 400), 'failure', {problem: error.code});
+  }
+  const {statusCode} = problemOf(error);
+  if (statusCode === 401) return reply.redirect('/sign-in', 303);
+  if (statusCode === 500) request.log.error(error);
+  const problem = {429: 'tooManyRequests', 500: 'serverError'}[statusCode] ?? 'stalePage';
+  return show(reply.code(statusCode), 'failure', {problem});
+}

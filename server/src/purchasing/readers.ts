@@ -1,0 +1,60 @@
+import {
+  byProduct,
+  productIdsOf,
+  type PurchaseOrder,
+  type purchasingCommands,
+} from '@draybook/domain';
+import type {BookReader} from '../outbox/BookReader';
+import type {Readers} from '../outbox/Readers';
+
+/** The rules look only at products that the order doesn't have yet. */
+async function readNewProducts(
+  read: BookReader,
+  lines: {productId: string}[],
+  order: PurchaseOrder | undefined,
+): Promise<void> {
+  const onOrder = byProduct(order?.lines ?? []);
+  await read.many(
+    'products',
+    productIdsOf(lines).filter(id => !onOrder.has(id)),
+  );
+}
+
+async function readOrder(payload: {purchaseOrderId: string}, read: BookReader): Promise<void> {
+  await read.one('purchaseOrders', payload.purchaseOrderId);
+}
+
+async function readReceiptAndItsOrder(read: BookReader, receiptId: string | null): Promise<void> {
+  const receipt = await read.one('receipts', receiptId);
+  await read.one('purchaseOrders', receipt?.purchaseOrderId);
+}
+
+export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
+  supplier: (payload, read) => read.one('suppliers', payload.id),
+  async purchaseOrder(payload, read) {
+    await read.one('suppliers', payload.supplierId);
+    await read.one('warehouses', payload.warehouseId);
+    await readNewProducts(read, payload.lines, await read.one('purchaseOrders', payload.id));
+  },
+  purchaseOrderCancel: readOrder,
+  purchaseOrderClose: readOrder,
+  purchaseOrderReopen: readOrder,
+  async receipt(payload, read) {
+    await read.one('receipts', payload.id);
+    await read.one('suppliers', payload.supplierId);
+    await read.one('warehouses', payload.warehouseId);
+    const order = await read.one('purchaseOrders', payload.purchaseOrderId);
+    await readNewProducts(read, payload.lines, order);
+  },
+  async receiptReversal(payload, read) {
+    await read.one('receiptReversals', payload.id);
+    await readReceiptAndItsOrder(read, payload.receiptId);
+  },
+  async purchaseReturn(payload, read) {
+    await read.one('purchaseReturns', payload.id);
+    await read.one('suppliers', payload.supplierId);
+    await read.one('warehouses', payload.warehouseId);
+    await read.many('products', productIdsOf(payload.lines));
+    await readReceiptAndItsOrder(read, payload.receiptId);
+  },
+};

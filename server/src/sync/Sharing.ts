@@ -1,0 +1,31 @@
+import type {Dated, Role, Rows, TableName} from '@draybook/domain';
+import type {RawBuilder} from 'kysely';
+import type {Caller} from '../accounts/caller';
+
+/** SQL that is true of some rows of a table. */
+export type Condition = RawBuilder<unknown>;
+
+/** What a user typed, as a pattern for `ilike`. */
+export type Search = {orgId: string; pattern: string};
+
+export type History<Row> = {
+  /** The fields that a list can be narrowed by. Those that end in `Id` or `By` hold ids. */
+  filters: (keyof Row & string)[];
+  search?: (search: Search) => Condition;
+};
+
+/** Who gets the rows of one table, through sync, history and single records alike. */
+export type Sharing<Row> = {
+  roles: readonly Role[];
+  /** The rows that the caller may read. All of them, if left out. */
+  visible?: (caller: Caller) => Condition;
+  /** Of those, the rows that their phone keeps. All of them, if left out. */
+  kept?: (caller: Caller) => Condition;
+  redact?: (row: Row, caller: Caller) => Row;
+  /** A table with a history keeps only its open and recent rows on phones. */
+  history?: History<Row>;
+};
+
+export type SharingOf<Names extends TableName> = {
+  [Table in Names]: Sharing<Rows[Table]> & (Rows[Table] extends Dated ? {history: object} : object);
+};

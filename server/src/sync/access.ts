@@ -1,0 +1,33 @@
+import {roles, type Rows, type TableName} from '@draybook/domain';
+import {sql} from 'kysely';
+import type {Caller} from '../accounts/caller';
+import {catalogueSharing} from '../catalogue/sharing';
+import {purchasingSharing} from '../purchasing/sharing';
+import {stockSharing} from '../stock/sharing';
+import type {Condition, Sharing} from './Sharing';
+
+export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
+  members: {roles},
+  ...catalogueSharing,
+  ...stockSharing,
+  ...purchasingSharing,
+};
+
+export function visibleTo(caller: Caller, table: TableName): Condition {
+  return sql`(${sharing[table].visible?.(caller) ?? sql`true`})`;
+}
+
+export function keptBy(caller: Caller, table: TableName, recentSince: string): Condition {
+  const {kept, history} = sharing[table];
+  const isCurrent = history ? sql`finished_at is null or finished_at > ${recentSince}` : sql`true`;
+  return sql`${visibleTo(caller, table)} and (${isCurrent}) and (${kept?.(caller) ?? sql`true`})`;
+}
+
+export function redactedFor<Table extends TableName>(
+  caller: Caller,
+  table: Table,
+  rows: Rows[Table][],
+): Rows[Table][] {
+  const {redact} = sharing[table];
+  return redact ? rows.map(row => redact(row, caller)) : rows;
+}
