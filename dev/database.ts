@@ -1,0 +1,63 @@
+import {randomBytes} from 'node:crypto';
+import pg from 'pg';
+import {databaseUrl} from './settings';
+
+export type ScratchDatabase = {url: string; drop(): Promise<void>};
+
+function withName(url: string, name: string): string {
+  return Object.assign(new URL(url), {pathname: name}).href;
+}
+
+function nameIn(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
+}
+
+function unusable(url: string, error: NodeJS.ErrnoException): Error {
+  const shown = Object.assign(new URL(url), {password: ''}).href;
+  return new Error(
+    [
+      `Can't use PostgreSQL at ${shown}: ${error.message || error.code}`,
+      'Start PostgreSQL and give it the role that Draybook uses by default:',
+      `  sudo -u postgres psql -c "CREATE ROLE draybook LOGIN CREATEDB PASSWORD 'draybook'"`,
+      'Or set DATABASE_URL to another address, with a role that may create databases.',
+    ].join('\n'),
+  );
+}
+
+async function administer(
+  url: string,
+  work: (client: pg.Client) => Promise<unknown>,
+): Promise<void> {
+  const client = new pg.Client({
+    connectionString: withName(url, 'postgres'),
+    connectionTimeoutMillis: 5_000,
+  });
+  try {
+    await client.connect();
+    await work(client);
+  } catch (error) {
+    throw unusable(url, error as Error);
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabaseIfMissing(url: string): Promise<void> {
+  return administer(url, async client => {
+    const found = await client.query('select from pg_database where datname = $1', [nameIn(url)]);
+    if (!found.rowCount) await client.query(`create database ${pg.escapeIdentifier(nameIn(url))}`);
+  });
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return administer(url, client =>
+    client.query(`drop database if exists ${pg.escapeIdentifier(nameIn(url))} with (force)`),
+  );
+}
+
+/** An empty database beside the dev one, for a test run or a benchmark. */
+export async function createScratchDatabase(prefix: string): Promise<ScratchDatabase> {
+  const url = withName(databaseUrl, `draybook_${prefix}_${randomBytes(4).toString('hex')}`);
+  await createDatabaseIfMissing(url);
+  return {url, drop: () => dropDatabase(url)};
+}

@@ -1,0 +1,114 @@
+import type {Demo} from './Demo';
+import {drinks} from './drinks';
+
+/** Units by the name of the drink. */
+type Goods = Record<string, number>;
+
+const suppliers = [...new Set(drinks.map(drink => drink.supplier))];
+
+/** These were never bought in bulk, so the demo has drinks that are low and out. */
+const scarce: Goods = {
+  'Kestrel Dry Gin 700 ml': 9,
+  'Vale Dry Cider 500 ml': 0,
+  'Harbour Radler 330 ml': 0,
+};
+
+function order(demo: Demo, supplier: string, dueInDays: number, goods: Goods): Promise<string> {
+  const lines = Object.entries(goods).map(([name, qtyOrdered]) => ({
+    productId: demo.idOf(name),
+    qtyOrdered,
+  }));
+  return demo.staff.keeper.send(
+    'purchaseOrder',
+    {
+      supplierId: demo.idOf(supplier),
+      warehouseId: demo.idOf('Main warehouse'),
+      expectedOn: demo.day(dueInDays),
+      lines,
+    },
+    demo.daysAgo(Math.max(1, 5 - dueInDays)),
+  );
+}
+
+function receive(
+  demo: Demo,
+  purchaseOrderId: string,
+  daysAgo: number,
+  goods: Goods,
+): Promise<string> {
+  const lines = Object.entries(goods).map(([name, qty], index) => ({
+    productId: demo.idOf(name),
+    qty,
+    lots: [{lot: `L${2600 - daysAgo * 20 + index}`, bestBefore: demo.day(270 - daysAgo)}],
+  }));
+  const deliveryNote = `DN-${88213 - daysAgo * 17}`;
+  return demo.staff.keeper.send(
+    'receipt',
+    {purchaseOrderId, lines, deliveryNote},
+    demo.daysAgo(daysAgo),
+  );
+}
+
+async function fillTheWarehouse(demo: Demo): Promise<void> {
+  for (const [index, supplier] of suppliers.entries()) {
+    const phone = `+1 202 555 01${10 + index}`;
+    demo.remember(supplier, await demo.staff.keeper.send('supplier', {name: supplier, phone}));
+    const goods = Object.fromEntries(
+      drinks
+        .filter(drink => drink.supplier === supplier && scarce[drink.name] !== 0)
+        .map(drink => [drink.name, scarce[drink.name] ?? (drink.caseSize ?? 1) * 120]),
+    );
+    const daysAgo = 40 - index;
+    await receive(demo, await order(demo, supplier, -daysAgo, goods), daysAgo, goods);
+  }
+}
+
+async function receiveWineWithFaults(demo: Demo): Promise<void> {
+  const {keeper} = demo.staff;
+  const [reserva, cava] = ['Monte Claro Reserva 750 ml', 'Monte Claro Cava Brut 750 ml'];
+  const receiptId = await keeper.send(
+    'receipt',
+    {
+      purchaseOrderId: await order(demo, 'Monte Claro Wines', -4, {[reserva]: 60, [cava]: 48}),
+      deliveryNote: 'MC-2291',
+      closeShort: true,
+      lines: [
+        {productId: demo.idOf(reserva), qty: 66, confirmedExcess: 6},
+        {productId: demo.idOf(cava), qty: 36, qtyRefused: 6, refusedReason: 'broken'},
+      ],
+    },
+    demo.daysAgo(4),
+  );
+  await keeper.send(
+    'purchaseReturn',
+    {
+      supplierId: demo.idOf('Monte Claro Wines'),
+      warehouseId: demo.idOf('Main warehouse'),
+      receiptId,
+      settlement: 'credit',
+      lines: [{productId: demo.idOf(reserva), qty: 6, reason: 'recalled'}],
+    },
+    demo.daysAgo(3),
+  );
+}
+
+export async function seedPurchasing(demo: Demo): Promise<void> {
+  await fillTheWarehouse(demo);
+  await receiveWineWithFaults(demo);
+
+  await order(demo, 'Kestrel Spirits', -2, {
+    'Kestrel Dry Gin 700 ml': 48,
+    'Kestrel Vodka 700 ml': 36,
+    'Kestrel Twelve Year Old Sherry Cask Single Malt Whisky 700 ml': 12,
+  });
+  const beer = await order(demo, 'Harbour Brewing', 0, {
+    'Harbour Lager 330 ml': 480,
+    'Harbour Stout 500 ml': 120,
+    'Harbour Pale Ale 330 ml': 240,
+    'Harbour Wheat 500 ml': 72,
+    'Harbour Radler 330 ml': 96,
+  });
+  await receive(demo, beer, 1, {'Harbour Lager 330 ml': 120});
+  await order(demo, 'Alder Springs Water', 0, {'Alder Still 1 l': 480, 'Alder Sparkling 1 l': 240});
+  await order(demo, 'Vale Cider House', 4, {'Vale Dry Cider 500 ml': 240, 'Vale Perry 500 ml': 60});
+}

@@ -1,0 +1,41 @@
+import {randomUUID} from 'node:crypto';
+import {field, roles, type Role} from '@draybook/domain';
+import {z} from 'zod';
+import {findUserByEmail} from '../server/src/accounts/users';
+import {HttpProblem} from '../server/src/http/problems';
+import type {Routes} from '../server/src/http/Routes';
+import {demoBarcodes} from './demo/barcodes';
+import {demoLogins, demoPerson} from './demo/people';
+import {foundWithStaff, hire, loginOf, type Person} from './logins';
+
+function testPerson(role: Role): Person {
+  return {name: `Test ${role}`, email: `${role}-${randomUUID()}@example.com`};
+}
+
+/** Routes for the preview, the tests and the benchmarks. They sign anyone in, so they never ship. */
+export const devRoutes: Routes = async (server, services) => {
+  server.post(
+    '/dev/tokens/:login',
+    {schema: {hide: true, params: z.object({login: z.enum(demoLogins)})}},
+    async ({params}) => {
+      const user = await findUserByEmail(services.db, demoPerson(params.login).email);
+      if (!user) throw new HttpProblem(404, 'notFound', 'This server has no demo company.');
+      return loginOf(services, user.id);
+    },
+  );
+
+  server.post(
+    '/dev/companies',
+    {schema: {hide: true, querystring: z.object({timeZone: z.string().default('UTC')})}},
+    ({query}) =>
+      foundWithStaff(services, {name: 'Test Drinks', currency: 'USD', ...query}, testPerson),
+  );
+
+  server.post(
+    '/dev/companies/:orgId/people/:role',
+    {schema: {hide: true, params: z.object({orgId: field.id, role: z.enum(roles)})}},
+    ({params: {orgId, role}}) => hire(services, orgId, role, testPerson(role)),
+  );
+
+  server.get('/dev/barcodes', {schema: {hide: true}}, async () => demoBarcodes());
+};

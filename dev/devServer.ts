@@ -1,0 +1,62 @@
+import type {AddressInfo} from 'node:net';
+import cors from '@fastify/cors';
+import {APP_REDIRECT} from '../server/src/accounts/authorization';
+import {buildServer} from '../server/src/buildServer';
+import {connect} from '../server/src/database/connect';
+import {migrate} from '../server/src/database/migrate';
+import type {Clock, Policy, Services} from '../server/src/services';
+import {createDatabaseIfMissing} from './database';
+import {seedDemoOnce} from './demo/seed';
+import {devRoutes} from './devRoutes';
+
+export type DevServerOptions = {
+  databaseUrl: string;
+  host?: string;
+  port?: number;
+  withDemo?: boolean;
+  clock?: Clock;
+  policy?: Partial<Policy>;
+};
+
+export type DevServer = {url: string; services: Services; close(): Promise<void>};
+
+/** The preview runs on this machine, on any port. */
+const LOOPBACK = /^http:\/\/(127\.0\.0\.1|localhost):\d+(\/|$)/;
+
+/** The demo is made over HTTP. Doing that on a spare port keeps `/health` silent until it is done. */
+async function seedThroughOwnServer(databaseUrl: string): Promise<void> {
+  const server = await startDevServer({databaseUrl});
+  await seedDemoOnce(server.services, server.url).finally(server.close);
+}
+
+/** The real server with stand-ins handed in, and the dev routes beside its own. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const {databaseUrl, host = '127.0.0.1', port = 0} = options;
+  if (options.withDemo) await seedThroughOwnServer(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl);
+  const services: Services = {
+    db: connect(databaseUrl),
+    clock: options.clock ?? ((): Date => new Date()),
+    policy: {
+      secret: 'a secret for development, which protects nothing',
+      publicUrl: '',
+      isSignUpOpen: true,
+      allowsRedirect: uri => uri === APP_REDIRECT || LOOPBACK.test(uri),
+      requestsPerMinute: 1_000_000,
+      ...options.policy,
+    },
+  };
+  await migrate(services.db);
+
+  const server = await buildServer(services, {logger: {level: 'error'}});
+  await server.register(cors, {origin: LOOPBACK, methods: ['GET', 'POST', 'PUT'], maxAge: 600});
+  await server.register(devRoutes, services);
+  server.get('/dev/texts', {schema: {hide: true}}, async () => []);
+  server.addHook('onClose', () => services.db.destroy());
+  await server.listen({host, port});
+
+  const bound = server.server.address() as AddressInfo;
+  const url = `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${bound.port}`;
+  services.policy.publicUrl = url;
+  return {url, services, close: () => server.close()};
+}

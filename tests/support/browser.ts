@@ -1,0 +1,66 @@
+/** Just enough of a browser for the hosted pages: cookies, and a form's hidden token. */
+export function newBrowser(serverUrl = process.env.TEST_SERVER_URL) {
+  const cookies = new Map();
+
+  async function visit(path, init = {}) {
+    const cookie = [...cookies.values()].join('; ');
+    const response = await fetch(new URL(path, serverUrl), {
+      ...init,
+      headers: {cookie},
+      redirect: 'manual',
+    });
+    for (const line of response.headers.getSetCookie()) {
+      cookies.set(line.split('=')[0], line.split(';')[0]);
+    }
+    const html = await response.text();
+    return {
+      status: response.status,
+      location: response.headers.get('location'),
+      html,
+      link: /id="link">([^<]+)/.exec(html)?.[1],
+    };
+  }
+
+  async function submit(path, fields = {}) {
+    const _csrf = /name="_csrf" value="([^"]+)"/.exec((await visit('/sign-in')).html)[1];
+    return visit(path, {method: 'POST', body: new URLSearchParams({...fields, _csrf})});
+  }
+
+  return {visit, submit};
+}
+
+export function newAccount() {
+  return {email: `${crypto.randomUUID()}@example.com`, password: 'a long password'};
+}
+
+export const companyForm = {
+  company: 'Acme Drinks',
+  currency: 'EUR',
+  timeZone: 'Europe/Madrid',
+  name: 'Founder',
+};
+
+/** Creates a company on the hosted pages, and stays signed in as its administrator. */
+export async function newAdministrator(
+  serverUrl = process.env.TEST_SERVER_URL,
+  account = newAccount(),
+) {
+  const browser = newBrowser(serverUrl);
+  const {location} = await browser.submit('/companies/new', {...companyForm, ...account});
+  const company = location.replace('/people', '');
+
+  async function pathOf({email}) {
+    const {html} = await browser.visit(location);
+    return /action="([^"]+)"/.exec(html.slice(html.indexOf(email)))[1];
+  }
+
+  return {
+    ...browser,
+    account,
+    peoplePage: location,
+    invites: async (name = 'Newcomer') =>
+      (await browser.submit(`${company}/invites`, {name, role: 'keeper'})).link,
+    changes: async (person, fields) => browser.submit(await pathOf(person), fields),
+    resets: async person => browser.submit(`${await pathOf(person)}/reset`),
+  };
+}
