@@ -11,13 +11,13 @@ import type {SyncPage} from './wire';
 
 /**
  * Makes a changed copy of some books and leaves the original as it is. A table is copied once,
- * when it is first written, so the ones that don't change keep their identity.
+ * when it is first written, and whatever doesn't change keeps its identity.
  */
 export class BooksEditor {
-  readonly books: Books;
+  books: Books;
 
   constructor(private readonly original: Books) {
-    this.books = {...original};
+    this.books = original;
   }
 
   put(lists: Partial<RowLists>): void {
@@ -50,13 +50,15 @@ export class BooksEditor {
 
   private writable(table: TableName): Record<string, Rows[TableName]> {
     if (this.books[table] === this.original[table]) {
-      Object.assign(this.books, {[table]: {...this.original[table]}});
+      this.books = {...this.books, [table]: {...this.original[table]}};
     }
     return this.books[table];
   }
 
   private setStock({warehouseId, productId, qty}: Stock): void {
-    if (this.books.stock === this.original.stock) this.books.stock = {...this.original.stock};
+    if (this.books.stock === this.original.stock) {
+      this.books = {...this.books, stock: {...this.original.stock}};
+    }
     let levels = this.books.stock[warehouseId];
     if (!levels || levels === this.original.stock[warehouseId]) levels = {...levels};
     levels[productId] = qty;

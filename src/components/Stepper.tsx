@@ -14,7 +14,8 @@ type Props = FieldProps & {
   onChange(value: number): void;
   min?: number;
   max?: number;
-  step?: number;
+  /** Offered in place of the minus once the number can go no lower. */
+  onRemove?(): void;
   /** As narrow as its number and without a visible label, for the end of a row. */
   compact?: boolean;
 };
@@ -29,7 +30,7 @@ export function Stepper({
   onChange,
   min = 0,
   max = 999_999,
-  step = 1,
+  onRemove,
   compact = false,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -58,12 +59,21 @@ export function Stepper({
         focused={isFocused}
         invalid={!!error}
         style={[styles.box, compact && {width: numberWidth + 2 * (size.touch + 1)}]}>
-        <IconButton
-          icon="minus"
-          label={t('kit.less', {label})}
-          disabled={value <= min}
-          onPress={() => change(value - step)}
-        />
+        {onRemove && value <= min ? (
+          <IconButton
+            icon="trash-can-outline"
+            tone="bad"
+            label={t('kit.remove', {label})}
+            onPress={onRemove}
+          />
+        ) : (
+          <IconButton
+            icon="minus"
+            label={t('kit.less', {label})}
+            disabled={value <= min}
+            onPress={() => change(value - 1)}
+          />
+        )}
         <Input
           aria-label={label}
           value={text}
@@ -81,7 +91,7 @@ export function Stepper({
           icon="plus"
           label={t('kit.more', {label})}
           disabled={value >= max}
-          onPress={() => change(value + step)}
+          onPress={() => change(value + 1)}
         />
       </InputBox>
     </Field>

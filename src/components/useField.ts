@@ -8,7 +8,8 @@ import {
 
 export type FieldBinding<Value> = {
   value: Value;
-  onChange(value: Value): void;
+  /** An emptied field is null, whatever the schema will say to that. */
+  onChange(value: Value | null): void;
   error: string | undefined;
 };
 

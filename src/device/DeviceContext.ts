@@ -1,10 +1,4 @@
-import {createContext, useContext} from 'react';
+import {requiredContext} from '../features/requiredContext';
 import type {Device} from './Device';
 
-export const DeviceContext = createContext<Device | null>(null);
-
-export function useDevice(): Device {
-  const device = useContext(DeviceContext);
-  if (!device) throw new Error('useDevice needs a DeviceContext above it');
-  return device;
-}
+export const [DeviceContext, useDevice] = requiredContext<Device>('Device');

@@ -1,10 +1,4 @@
-import {createContext, useContext} from 'react';
+import {requiredContext} from '../features/requiredContext';
 import type {Format} from './format';
 
-export const FormatContext = createContext<Format | null>(null);
-
-export function useFormat(): Format {
-  const format = useContext(FormatContext);
-  if (!format) throw new Error('useFormat needs a FormatContext above it');
-  return format;
-}
+export const [FormatContext, useFormat] = requiredContext<Format>('Format');

@@ -1,3 +1,4 @@
+import {dayOf} from '@draybook/domain';
 import {i18n, type Language} from './index';
 
 export type FormatSettings = {language: Language; currency: string; timeZone: string};
@@ -59,7 +60,7 @@ function numberFormats({language, currency}: FormatSettings): NumberFormats {
   }
 
   const plain = new Intl.NumberFormat(language);
-  const percent = new Intl.NumberFormat(language, {style: 'percent'});
+  const percent = new Intl.NumberFormat(language, {style: 'percent', maximumFractionDigits: 1});
   const exact = moneyFormat(2, 2);
   const short = moneyFormat(0, 1);
   const whole = moneyFormat(0, 0);
@@ -93,17 +94,6 @@ function dateFormats({language, timeZone}: FormatSettings): DateFormats {
   const weekday = new Intl.DateTimeFormat(language, {weekday: 'long', timeZone: 'UTC'});
   const shortWeekday = new Intl.DateTimeFormat(language, {weekday: 'short', timeZone: 'UTC'});
   const clock = new Intl.DateTimeFormat('en-GB', {hour: '2-digit', minute: '2-digit', timeZone});
-  const monthDayYear = new Intl.DateTimeFormat('en-US', {
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    timeZone,
-  });
-
-  function dayOf(iso: string): string {
-    const [mm, dd, yyyy] = monthDayYear.format(new Date(iso)).split('/');
-    return `${yyyy}-${mm}-${dd}`;
-  }
 
   function dayAndMonth(day: string): string {
     const date = new Date(day);
@@ -115,7 +105,7 @@ function dateFormats({language, timeZone}: FormatSettings): DateFormats {
   }
 
   function shortestDay(day: string): string {
-    const today = dayOf(new Date().toISOString());
+    const today = dayOf(new Date(), timeZone);
     return yearOf(day) === yearOf(today) ? dayAndMonth(day) : dayWithYear(day);
   }
 
@@ -129,8 +119,8 @@ function dateFormats({language, timeZone}: FormatSettings): DateFormats {
     weekday: day => weekday.format(new Date(day)),
     shortWeekday: day => shortWeekday.format(new Date(day)),
     time,
-    dateTime: iso => `${shortestDay(dayOf(iso))}, ${time(iso)}`,
-    dayOf,
+    dateTime: iso => `${shortestDay(dayOf(iso, timeZone))}, ${time(iso)}`,
+    dayOf: iso => dayOf(iso, timeZone),
   };
 }
 

@@ -1,0 +1,154 @@
+import {
+  limits,
+  qtyOfScan,
+  sumOf,
+  type KnownScan,
+  type Lot,
+  type Pack,
+  type RefusedReason,
+  type UnknownScan,
+} from '@draybook/domain';
+import {v4 as newId} from 'uuid';
+
+/** Counting goods by scanning, as a draft holds it. Arrivals, transfers and loads all count so. */
+
+const UNDO_DEPTH = 100;
+
+export type CountedLine = {
+  qty: number;
+  lots: Lot[];
+  qtyRefused: number;
+  refusedReason: RefusedReason | null;
+  /** The excess that the user accepted. Any change of the count clears it. */
+  confirmedExcess: number;
+  /** What the screen expected when the line was last counted. */
+  qtyExpected: number;
+};
+
+/** A scan that wasn't counted, and waits for the user to say what it is. */
+export type Stray = KnownScan | UnknownScan;
+
+export type CountedScan = {productId: string; qty: number; addedLot: Lot | null};
+
+export type Count = {
+  /** The id of the document that this count will become. */
+  id: string;
+  lines: Record<string, CountedLine>;
+  /** The latest scans, oldest first, to undo. */
+  scans: CountedScan[];
+  strays: Stray[];
+  /** Unknown codes that the user has matched to a product, for this count. */
+  matches: (Pack & {key: string})[];
+};
+
+export const uncounted: CountedLine = {
+  qty: 0,
+  lots: [],
+  qtyRefused: 0,
+  refusedReason: null,
+  confirmedExcess: 0,
+  qtyExpected: 0,
+};
+
+export function blankCount(): Count {
+  return {id: newId(), lines: {}, scans: [], strays: [], matches: []};
+}
+
+export function lineOf(count: Count, productId: string): CountedLine {
+  return count.lines[productId] ?? uncounted;
+}
+
+export function unitsCounted(count: Count): number {
+  return sumOf(Object.values(count.lines), line => line.qty);
+}
+
+export function withLine<Draft extends Count>(
+  count: Draft,
+  productId: string,
+  change: Partial<CountedLine>,
+): Draft {
+  const before = lineOf(count, productId);
+  const after = {...before, ...change};
+  if (after.qty !== before.qty) after.confirmedExcess = 0;
+  return {...count, lines: {...count.lines, [productId]: after}};
+}
+
+/** A typed quantity replaces the line's scans, so those can no longer be undone. */
+export function withTyped<Draft extends Count>(
+  count: Draft,
+  productId: string,
+  change: Partial<CountedLine>,
+): Draft {
+  const scans = count.scans.filter(scan => scan.productId !== productId);
+  return withLine({...count, scans}, productId, change);
+}
+
+/** Sets each line to what is expected, less what was refused. */
+export function withEverything<Draft extends Count>(
+  count: Draft,
+  expected: readonly {productId: string; qtyExpected: number}[],
+): Draft {
+  const lines = {...count.lines};
+  for (const {productId, qtyExpected} of expected.filter(line => line.qtyExpected > 0)) {
+    const before = lineOf(count, productId);
+    const qty = Math.max(0, qtyExpected - before.qtyRefused);
+    lines[productId] = {...before, qty, qtyExpected, confirmedExcess: 0};
+  }
+  return {...count, lines, scans: []};
+}
+
+function isSameLot(a: Lot, b: Lot | null): boolean {
+  return a.lot === b?.lot && a.bestBefore === b.bestBefore;
+}
+
+export function fitsOnLine(count: Count, scan: KnownScan): boolean {
+  return lineOf(count, scan.productId).qty + qtyOfScan(scan) <= limits.qty;
+}
+
+export function withScan<Draft extends Count>(
+  count: Draft,
+  scan: KnownScan,
+  qtyExpected: number,
+): Draft {
+  const {productId, lot, bestBefore} = scan;
+  const before = lineOf(count, productId);
+  const isNewLot = (lot || bestBefore) && !before.lots.some(each => isSameLot(each, scan));
+  const counted = {productId, qty: qtyOfScan(scan), addedLot: isNewLot ? {lot, bestBefore} : null};
+  return withLine({...count, scans: [...count.scans.slice(1 - UNDO_DEPTH), counted]}, productId, {
+    qty: before.qty + counted.qty,
+    lots: counted.addedLot ? [...before.lots, counted.addedLot] : before.lots,
+    qtyExpected,
+  });
+}
+
+export function withoutLastScan<Draft extends Count>(count: Draft): Draft {
+  const last = count.scans.at(-1);
+  if (!last) return count;
+  const before = lineOf(count, last.productId);
+  const after = withLine({...count, scans: count.scans.slice(0, -1)}, last.productId, {
+    qty: before.qty - last.qty,
+    lots: before.lots.filter(lot => !isSameLot(lot, last.addedLot)),
+  });
+  if (before.qty === last.qty && before.qtyRefused === 0) delete after.lines[last.productId];
+  return after;
+}
+
+export function withoutStray<Draft extends Count>(count: Draft, key: string): Draft {
+  return {...count, strays: count.strays.filter(stray => stray.key !== key)};
+}
+
+/** Counts every waiting scan of a code as this pack, and remembers the code for later scans. */
+export function withStrayCounted<Draft extends Count>(
+  count: Draft,
+  key: string,
+  pack: Pack,
+  qtyExpected: number,
+): Draft {
+  const matched = {...withoutStray(count, key), matches: [...count.matches, {key, ...pack}]};
+  return count.strays
+    .filter(stray => stray.key === key)
+    .reduce<Draft>(
+      (sum, stray) => withScan(sum, {...stray, ...pack, kind: 'known'}, qtyExpected),
+      matched,
+    );
+}

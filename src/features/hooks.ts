@@ -1,0 +1,69 @@
+import {
+  dayOf,
+  may,
+  type Books,
+  type Entity,
+  type Role,
+  type Rows,
+  type TableName,
+} from '@draybook/domain';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useSelector} from 'react-redux';
+import type {Workspace} from '../sync/openWorkspace';
+import {selectBooks} from './books';
+import {requiredContext} from './requiredContext';
+import type {State} from './store';
+
+export const [WorkspaceContext, useWorkspace] = requiredContext<Workspace>('Workspace');
+
+export const useAppSelector = useSelector.withTypes<State>();
+
+/** One table of the books, by id. The component renders again only when that table changes. */
+export function useTable<Table extends keyof Books>(table: Table): Books[Table] {
+  return useAppSelector(state => selectBooks(state)[table]);
+}
+
+export function useRow<Table extends TableName>(
+  table: Table,
+  id: string | null | undefined,
+): Rows[Table] | undefined {
+  return useAppSelector(state => selectBooks(state)[table][id ?? ''] as Rows[Table] | undefined);
+}
+
+type NamedTable = {
+  [Table in TableName]: Rows[Table] extends {name: string} ? Table : never;
+}[TableName];
+
+/** The name of a supplier, a warehouse, a person or the like. */
+export function useName(table: NamedTable, id: string | null | undefined): string {
+  return useRow(table, id)?.name ?? '';
+}
+
+const {compare} = new Intl.Collator(undefined, {numeric: true});
+
+const sortedByName = weakMapMemoize((rows: Record<string, {name: string}>) =>
+  Object.values(rows).sort((a, b) => compare(a.name, b.name)),
+);
+
+/** A table's rows in the order of their names. They are sorted once for all screens. */
+export function useByName<Table extends NamedTable>(table: Table): Rows[Table][] {
+  return sortedByName(useTable(table)) as Rows[Table][];
+}
+
+export function useRole(): Role {
+  const {userId, company} = useWorkspace();
+  return useRow('members', userId)?.role ?? company.role;
+}
+
+export function useMay(entity: Entity): boolean {
+  return may(useRole(), entity);
+}
+
+export function useIsOnline(): boolean {
+  return useAppSelector(state => state.connection.isOnline);
+}
+
+/** Today in the company's time zone. */
+export function useToday(): string {
+  return dayOf(new Date(), useWorkspace().company.timeZone);
+}

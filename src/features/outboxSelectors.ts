@@ -1,0 +1,41 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {OutboxItem} from './outboxSlice';
+import type {State} from './store';
+
+/** These items, and every later one that needs a record which one of them makes. */
+export function withDependents(
+  items: OutboxItem[],
+  isRoot: (item: OutboxItem) => boolean,
+): OutboxItem[] {
+  const missing: string[] = [];
+  return items.filter(item => {
+    const text = missing.length > 0 ? JSON.stringify(item.payload) : '';
+    const belongs = isRoot(item) || missing.some(id => text.includes(id));
+    if (belongs) missing.push(...item.creates);
+    return belongs;
+  });
+}
+
+export const selectItems = (state: State): OutboxItem[] => state.outbox.items;
+
+export const selectRefused = createSelector([selectItems], items =>
+  items.filter(item => item.lastError),
+);
+
+/** Refused items, and those that wait for them. */
+export const selectSetAside = createSelector([selectItems], items =>
+  withDependents(items, item => item.lastError !== null),
+);
+
+/** The items that count as done on this phone, and aren't in its copy yet. */
+export const selectUnderWay = createSelector([selectItems, selectSetAside], (items, setAside) =>
+  items.filter(item => !setAside.includes(item)),
+);
+
+export const selectUnsent = createSelector(
+  [selectUnderWay, (state: State): string[] => state.outbox.sentIds],
+  (items, sentIds) => {
+    const sent = new Set(sentIds);
+    return items.filter(item => !sent.has(item.id));
+  },
+);

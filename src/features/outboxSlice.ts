@@ -1,0 +1,62 @@
+import type {Actor, Entity, Payloads} from '@draybook/domain';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Problem} from '../services/problems';
+import {pulled} from './copySlice';
+
+export type OutboxItem<Name extends Entity = Entity> = {
+  id: string;
+  entity: Name;
+  payload: Payloads[Name];
+  /** Who made it, and when by this phone's clock. */
+  actor: Actor;
+  /** Its place in the queue. The clock can't give that, since it may be set back. */
+  position: number;
+  /** The ids of the records that it makes. A later item that names one depends on it. */
+  creates: string[];
+  /** How often the server has failed on it. */
+  attempts: number;
+  /** Why it is set aside. */
+  lastError: Problem | null;
+};
+
+type OutboxState = {
+  items: OutboxItem[];
+  /** Items that the server has accepted. They stay until a pull brings their effect. */
+  sentIds: string[];
+};
+
+const initialState: OutboxState = {items: [], sentIds: []};
+
+function without(state: OutboxState, ids: string[]): OutboxState {
+  if (ids.length === 0) return state;
+  const gone = new Set(ids);
+  return {
+    items: state.items.filter(item => !gone.has(item.id)),
+    sentIds: state.sentIds.filter(id => !gone.has(id)),
+  };
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    /** Adds items, or replaces those with the same id. */
+    stored(state, {payload: items}: PayloadAction<OutboxItem[]>) {
+      const rest = without(
+        state,
+        items.map(item => item.id),
+      );
+      return {...rest, items: [...rest.items, ...items].sort((a, b) => a.position - b.position)};
+    },
+    discarded: (state, {payload: ids}: PayloadAction<string[]>) => without(state, ids),
+    accepted(state, {payload: id}: PayloadAction<string>) {
+      state.sentIds.push(id);
+    },
+    doubted(state) {
+      state.sentIds = [];
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(pulled, (state, {payload}) => without(state, payload.sentIds));
+  },
+});

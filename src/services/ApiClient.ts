@@ -1,0 +1,77 @@
+import axios, {isAxiosError, type AxiosInstance} from 'axios';
+import type {Tokens} from '../device/Device';
+import {problemOf} from './problems';
+
+/** A call that takes longer counts as unreachable. */
+export const TIMEOUT_MS = 15_000;
+
+type Listener = {
+  onRefreshed(tokens: Tokens): Promise<void>;
+  /** The server has ended this sign-in. */
+  onSignedOut(): void;
+};
+
+/** One person's connection to the server. It never carries anyone else's tokens. */
+export class ApiClient {
+  private refreshing: Promise<void> | null = null;
+
+  constructor(
+    private readonly serverUrl: string,
+    private tokens: Tokens,
+    private readonly listener: Listener,
+  ) {}
+
+  forCompany(orgId: string, signal: AbortSignal): AxiosInstance {
+    const http = axios.create({
+      baseURL: this.serverUrl,
+      timeout: TIMEOUT_MS,
+      headers: {'X-Org-Id': orgId},
+      signal,
+    });
+    http.interceptors.request.use(request => {
+      request.headers.setAuthorization(this.bearer());
+      return request;
+    });
+    http.interceptors.response.use(undefined, async (error: unknown) => {
+      // A new token lists the companies that the person is still in.
+      if (problemOf(error).code === 'notAMember') await this.refresh();
+      if (!isAxiosError(error) || error.status !== 401 || !error.config) throw error;
+
+      if (error.config.headers.Authorization === this.bearer()) await this.refresh();
+      error.config.headers.setAuthorization(this.bearer());
+      return axios.request(error.config);
+    });
+    return http;
+  }
+
+  /** Calls that need a new token at the same moment share one request. */
+  refresh(): Promise<void> {
+    this.refreshing ??= this.tradeRefreshToken().finally(() => (this.refreshing = null));
+    return this.refreshing;
+  }
+
+  async revoke(): Promise<void> {
+    await this.postOAuth('revoke', {token: this.tokens.refreshToken});
+  }
+
+  private bearer(): string {
+    return `Bearer ${this.tokens.accessToken}`;
+  }
+
+  private async tradeRefreshToken(): Promise<void> {
+    const grant = {grant_type: 'refresh_token', refresh_token: this.tokens.refreshToken};
+    const answer = await this.postOAuth('token', grant);
+    if (answer.error === 'invalid_grant') this.listener.onSignedOut();
+    if (!answer.access_token || !answer.refresh_token) throw new Error('No tokens were granted');
+    this.tokens = {accessToken: answer.access_token, refreshToken: answer.refresh_token};
+    await this.listener.onRefreshed(this.tokens);
+  }
+
+  private async postOAuth(endpoint: string, body: object): Promise<Record<string, string>> {
+    const {data} = await axios.post(`${this.serverUrl}/oauth/${endpoint}`, body, {
+      timeout: TIMEOUT_MS,
+      validateStatus: status => status <= 400,
+    });
+    return data;
+  }
+}

@@ -1,0 +1,27 @@
+import type {Refusal} from '@draybook/domain';
+import {isAxiosError} from 'axios';
+
+/** Why something didn't go through: a rule's refusal, or a failure on the way to the rule. */
+export type Problem =
+  | Refusal
+  | {code: 'invalid' | 'tooLarge' | 'tooManyRequests' | 'serverError' | 'signedOut' | 'notAMember'}
+  | {code: 'unreachable' | 'notSaved'};
+
+/** An answer that isn't our server's, such as a proxy's error page, counts as no answer. */
+export function problemOf(error: unknown): Problem {
+  const body = isAxiosError<Problem>(error) ? error.response?.data : undefined;
+  return typeof body?.code === 'string' ? body : {code: 'unreachable'};
+}
+
+const passing: Problem['code'][] = [
+  'unreachable',
+  'serverError',
+  'tooManyRequests',
+  'signedOut',
+  'notAMember',
+];
+
+/** Whether the problem lies with the moment, and not with what was sent. */
+export function mayPass(problem: Problem): boolean {
+  return passing.includes(problem.code);
+}

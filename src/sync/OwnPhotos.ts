@@ -1,0 +1,74 @@
+import {DAY_MS} from '@draybook/domain';
+import {isAxiosError, type AxiosInstance} from 'axios';
+import type {Photos} from '../device/Device';
+import {photosSlice, type OwnPhoto} from '../features/photosSlice';
+import type {AppStore} from '../features/store';
+import {mayPass, problemOf, type Problem} from '../services/problems';
+import type {Shelf} from './Shelf';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** An uploaded photo stays this long, so that it also shows without signal. */
+const KEEP_MS = 3 * DAY_MS;
+
+/** The photos taken on this phone. They upload beside the outbox and never hold it up. */
+export class OwnPhotos {
+  private isUploading = false;
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly shelf: Shelf,
+    private readonly files: Photos,
+    private readonly http: AxiosInstance,
+  ) {}
+
+  async load(): Promise<void> {
+    for (const photo of (await this.shelf.readFolder<OwnPhoto>('photo')).values()) {
+      this.store.dispatch(photosSlice.actions.stored(photo));
+    }
+  }
+
+  add(id: string): Promise<void> {
+    return this.save({id, takenAt: new Date().toISOString(), isUploaded: false, lastError: null});
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.shelf.write({[`photo/${id}`]: null});
+    this.store.dispatch(photosSlice.actions.removed(id));
+    await this.files.remove(id);
+  }
+
+  /** Stops at the first failure that may pass. The next sync tries again. */
+  async uploadWaiting(): Promise<void> {
+    if (this.isUploading) return;
+    this.isUploading = true;
+    try {
+      for (const photo of Object.values(this.store.getState().photos)) {
+        if (!photo.isUploaded) await this.upload(photo);
+        else if (Date.now() - Date.parse(photo.takenAt) > KEEP_MS) await this.remove(photo.id);
+      }
+    } finally {
+      this.isUploading = false;
+    }
+  }
+
+  private async upload(photo: OwnPhoto): Promise<void> {
+    let lastError: Problem | null = null;
+    try {
+      await this.http.put(`/photos/${photo.id}`, await this.files.read(photo.id), {
+        headers: {'Content-Type': 'image/jpeg'},
+        timeout: UPLOAD_TIMEOUT_MS,
+      });
+    } catch (error) {
+      lastError = isAxiosError(error) ? problemOf(error) : {code: 'notSaved'};
+      if (mayPass(lastError)) throw error;
+    }
+    const wasRetaken = !this.store.getState().photos[photo.id];
+    if (!wasRetaken) await this.save({...photo, isUploaded: !lastError, lastError});
+  }
+
+  private async save(photo: OwnPhoto): Promise<void> {
+    await this.shelf.write({[`photo/${photo.id}`]: photo});
+    this.store.dispatch(photosSlice.actions.stored(photo));
+  }
+}

@@ -1,0 +1,114 @@
+import {recentSince, type Actor, type Membership} from '@draybook/domain';
+import type {Reducer} from '@reduxjs/toolkit';
+import type {AxiosInstance} from 'axios';
+import {persistReducer, persistStore, type Persistor} from 'redux-persist';
+import type {Device} from '../device/Device';
+import {connectionSlice} from '../features/connectionSlice';
+import {aged, copyReducer, type Copy} from '../features/copySlice';
+import {selectUnsent} from '../features/outboxSelectors';
+import {createStore, type AppStore} from '../features/store';
+import type {ApiClient} from '../services/ApiClient';
+import {onlineApi} from '../services/onlineApi';
+import {CopyStorage} from './CopyStorage';
+import {Drafts} from './Drafts';
+import {Outbox} from './Outbox';
+import {OwnPhotos} from './OwnPhotos';
+import {pull} from './pull';
+import {push} from './push';
+import {Shelf} from './Shelf';
+import {SyncLoop} from './SyncLoop';
+
+/** Everything that one person has in one company on this phone. */
+export type Workspace = {
+  userId: string;
+  company: Membership;
+  store: AppStore;
+  http: AxiosInstance;
+  outbox: Outbox;
+  drafts: Drafts;
+  photos: OwnPhotos;
+  sync: SyncLoop;
+  /** This person, at this moment. */
+  actor(): Actor;
+  /** Starts syncing. Returns the way to stop, which also ends the calls under way. */
+  start(): () => void;
+};
+
+function persistedCopy(device: Device, keyPrefix: string): Reducer<Copy> {
+  const config = {
+    key: 'copy',
+    keyPrefix,
+    storage: new CopyStorage(device.storage),
+    serialize: false,
+    deserialize: false,
+    timeout: 0,
+    // The copy on disk stays whole at its older cursor, and the next pull writes it again.
+    writeFailHandler: (): void => {},
+  };
+  return persistReducer(config, copyReducer) as Reducer as Reducer<Copy>;
+}
+
+/** Rejects when unsent work can't be read, because going on would hide it. */
+export async function openWorkspace(
+  device: Device,
+  api: ApiClient,
+  userId: string,
+  company: Membership,
+): Promise<Workspace> {
+  const prefix = `${userId}/${company.id}/`;
+  const calls = new AbortController();
+  const http = api.forCompany(company.id, calls.signal);
+  const store = createStore(persistedCopy(device, prefix), http);
+  const shelf = new Shelf(device.storage, prefix);
+  const outbox = new Outbox(store, shelf);
+  const drafts = new Drafts(store, shelf);
+  const photos = new OwnPhotos(store, shelf, device.photos, http);
+
+  await Promise.all([outbox.load(), drafts.load(), photos.load()]);
+  const persistor = await new Promise<Persistor>(resolve => {
+    const started: Persistor = persistStore(store, null, () => resolve(started));
+  });
+  store.dispatch(aged({recentSince: recentSince(new Date())}));
+
+  // Pushing comes first, so a pull never holds the effect of an item that still looks unsent.
+  async function round(): Promise<void> {
+    do {
+      await push(store, http, outbox);
+      const doneIds = await pull(store, http);
+      await persistor.flush();
+      await outbox.forget(doneIds);
+      if (doneIds.length > 0) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
+    } while (selectUnsent(store.getState()).length > 0);
+    photos.uploadWaiting().catch(() => {});
+  }
+
+  const sync = new SyncLoop(round, isOnline =>
+    store.dispatch(connectionSlice.actions.changed({isOnline})),
+  );
+
+  return {
+    userId,
+    company,
+    store,
+    http,
+    outbox,
+    drafts,
+    photos,
+    sync,
+    actor: () => ({
+      userId,
+      role: store.getState().copy.books.members[userId]?.role ?? company.role,
+      at: new Date().toISOString(),
+      recordedAt: null,
+      timeZone: company.timeZone,
+    }),
+    start() {
+      const stop = sync.start(device.network);
+      return () => {
+        stop();
+        calls.abort();
+        persistor.pause();
+      };
+    },
+  };
+}

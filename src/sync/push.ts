@@ -1,0 +1,41 @@
+import type {Accepted, Submission} from '@draybook/domain';
+import type {AxiosInstance} from 'axios';
+import {selectUnsent} from '../features/outboxSelectors';
+import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
+import type {AppStore} from '../features/store';
+import {mayPass, problemOf} from '../services/problems';
+import type {Outbox} from './Outbox';
+
+/** After this many failures of a healthy server, an item is set aside so that the rest can go. */
+const MOST_ATTEMPTS = 3;
+
+async function post(http: AxiosInstance, {id, entity, payload, actor}: OutboxItem): Promise<void> {
+  const sentAt = new Date().toISOString();
+  const submission: Submission = {id, entity, payload, createdAt: actor.at, sentAt};
+  const {data} = await http.post<Accepted>('/outbox', submission);
+  // A hotspot's log-in page answers 200 as well.
+  if (data.id !== id) throw new Error('The answer is not from the server');
+}
+
+/** Sends the waiting items in order. It throws when the server can't be reached. */
+export async function push(store: AppStore, http: AxiosInstance, outbox: Outbox): Promise<void> {
+  for (;;) {
+    const [item] = selectUnsent(store.getState());
+    if (!item) return;
+    try {
+      await post(http, item);
+      store.dispatch(outboxSlice.actions.accepted(item.id));
+    } catch (error) {
+      const problem = problemOf(error);
+      if (problem.code === 'serverError') {
+        await http.get('/health');
+        const attempts = item.attempts + 1;
+        await outbox.mark(item, {attempts});
+        if (attempts < MOST_ATTEMPTS) throw error;
+      } else if (mayPass(problem)) {
+        throw error;
+      }
+      await outbox.mark(item, {lastError: problem});
+    }
+  }
+}
