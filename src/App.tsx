@@ -1,0 +1,44 @@
+import type {NavigationContainerRef} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement, type Ref} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {Toasts} from './components';
+import type {Device} from './device/Device';
+import {DeviceContext} from './device/DeviceContext';
+import {Session} from './features/Session';
+import {SessionContext} from './features/SessionContext';
+import {SettingsProvider} from './features/SettingsProvider';
+import {Navigator} from './navigation/Navigator';
+import {SignedIn} from './screens/accounts/SignedIn';
+
+type Props = {
+  device: Device;
+  /** The company's server. Without it, the sign-in screen asks. */
+  serverUrl?: string;
+  navigationRef?: Ref<NavigationContainerRef<ReactNavigation.RootParamList>>;
+};
+
+export function App({device, serverUrl, navigationRef}: Props): ReactElement {
+  const [session] = useState(() => new Session(device, serverUrl));
+
+  useEffect(() => void session.open(), [session]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DeviceContext value={device}>
+          <SessionContext value={session}>
+            <SettingsProvider>
+              <StatusBar barStyle="light-content" />
+              <SignedIn>
+                <Navigator ref={navigationRef} />
+              </SignedIn>
+              <Toasts />
+            </SettingsProvider>
+          </SessionContext>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

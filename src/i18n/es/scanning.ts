@@ -1,0 +1,37 @@
+import type {scanning as english} from '../en/scanning';
+
+export const scanning: typeof english = {
+  scan: 'Escanear',
+  start: 'Escanear productos',
+  stop: 'Dejar de escanear',
+  scanInto: 'Escanear: {{label}}',
+  typeCode: 'Escribe un código',
+  enter: 'Introducir el código',
+  torchOn: 'Encender la linterna',
+  torchOff: 'Apagar la linterna',
+  useKeyboard: 'Usar el teclado',
+  useCamera: 'Usar la cámara',
+  allowCamera: 'Permitir la cámara',
+  lookUp: 'Escanea una botella o una caja',
+  lookUpText: 'Verás su precio y sus existencias en cada almacén.',
+  notFound: 'No encontrado',
+  unreadable: 'Este código no sirve',
+  noProductHas: 'Ningún producto tiene el código {{code}}.',
+  managerCanAdd: 'Un gerente puede añadirlo.',
+  createProduct: 'Crear este producto',
+  hints: {
+    camera: 'Apunta la cámara a un código de barras',
+    keyboard: 'Escribe un código o usa un lector de mano',
+    cameraDenied: 'La cámara no tiene permiso. Escribe el código o toca la cámara para permitirla.',
+    cameraFailed: 'La cámara no arrancó. Escribe el código o toca la cámara para reintentar.',
+  },
+  errors: {
+    empty: 'El código está vacío. Escanéalo de nuevo.',
+    'check-digit': 'Hay un dígito erróneo. Escanéalo o escríbelo de nuevo.',
+    truncated: 'Solo se leyó parte de la etiqueta. Escanéala de nuevo.',
+    date: 'La etiqueta tiene una fecha imposible. Escanea la caja.',
+    'unknown-ai': 'La etiqueta tiene un campo desconocido. Escanea la caja.',
+    malformed: 'La etiqueta está mal impresa. Escanea la caja.',
+    'no-product': 'Ese código no indica producto. Escanea el otro de la etiqueta.',
+  },
+};

@@ -1,0 +1,21 @@
+import type {CapType} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextField, useField} from '../../components';
+import {FormPage} from '../shared/FormPage';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useSavedAndBack} from '../shared/useSavedAndBack';
+
+export function CapTypeForm({initial}: {initial?: CapType}): ReactElement {
+  const {t} = useTranslation();
+  const form = useCommandForm('capType', initial, useSavedAndBack());
+  return (
+    <FormPage title={t(initial ? 'catalogue.capType' : 'catalogue.newCapType')} form={form}>
+      <TextField
+        label={t('shell.name')}
+        placeholder={t('catalogue.capExample')}
+        {...useField(form.control, 'name')}
+      />
+    </FormPage>
+  );
+}

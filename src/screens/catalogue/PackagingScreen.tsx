@@ -1,0 +1,59 @@
+import type {CapType, PackagingType} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, ListRow, RowGroup} from '../../components';
+import {useByName} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {ListHeader} from '../shared/ListHeader';
+import {ListPage} from '../shared/ListPage';
+
+const kinds = {
+  packagingTypes: {
+    icon: 'package-variant',
+    form: 'PackagingTypeForm',
+    create: 'catalogue.newPackagingType',
+  },
+  capTypes: {icon: 'circle-slice-8', form: 'CapTypeForm', create: 'catalogue.newCapType'},
+} as const;
+
+const tables = ['packagingTypes', 'capTypes'] as const;
+
+export function PackagingScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const [table, setTable] = useState<(typeof tables)[number]>('packagingTypes');
+  const types: (PackagingType | CapType)[] = useByName(table);
+  const {icon, form, create} = kinds[table];
+
+  return (
+    <ListPage
+      header={<ListHeader title={t('catalogue.packagingAndCaps')} />}
+      above={
+        <Chips
+          options={tables.map(value => ({value, label: t(`catalogue.${value}.title`)}))}
+          value={table}
+          onChange={setTable}
+        />
+      }
+      data={types}
+      renderItem={type => (
+        <RowGroup>
+          <ListRow
+            icon={icon}
+            title={type.name}
+            detail={
+              'depositCents' in type
+                ? t('catalogue.depositOf', {amount: format.money(type.depositCents)})
+                : null
+            }
+            onPress={() => go.to(form, {initial: type})}
+          />
+        </RowGroup>
+      )}
+      empty={{icon, title: t(`catalogue.${table}.none`), text: t(`catalogue.${table}.noneText`)}}
+      create={{label: t(create), onPress: () => go.to(form, {})}}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type {PackagingType} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MoneyField, TextField, useField} from '../../components';
+import {FormPage} from '../shared/FormPage';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useSavedAndBack} from '../shared/useSavedAndBack';
+
+export function PackagingTypeForm({initial}: {initial?: PackagingType}): ReactElement {
+  const {t} = useTranslation();
+  const form = useCommandForm('packagingType', initial, useSavedAndBack());
+  return (
+    <FormPage
+      title={t(initial ? 'catalogue.packagingType' : 'catalogue.newPackagingType')}
+      form={form}>
+      <TextField
+        label={t('shell.name')}
+        placeholder={t('catalogue.packagingExample')}
+        {...useField(form.control, 'name')}
+      />
+      <MoneyField
+        label={t('catalogue.deposit')}
+        hint={t('catalogue.depositHint')}
+        {...useField(form.control, 'depositCents')}
+      />
+    </FormPage>
+  );
+}

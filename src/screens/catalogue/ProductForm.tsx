@@ -1,0 +1,82 @@
+import {knownUnits, productDefaults, type ProductPayload} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  MoneyField,
+  NumberField,
+  Row,
+  SectionTitle,
+  Select,
+  TextField,
+  useField,
+} from '../../components';
+import {useByName} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {FormPage} from '../shared/FormPage';
+import {NamedChoice} from '../shared/NamedChoice';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useProductWords} from '../shared/useProductWords';
+import {useSavedAndBack} from '../shared/useSavedAndBack';
+import {BarcodeField} from './BarcodeField';
+import {CaseBarcodes} from './CaseBarcodes';
+
+const blank = {...productDefaults, name: '', barcode: '', unit: 'bottle'};
+
+export function ProductForm({initial}: {initial?: Partial<ProductPayload>}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const words = useProductWords();
+  const packagingTypes = useByName('packagingTypes');
+  const form = useCommandForm('product', {...blank, ...initial}, useSavedAndBack());
+  const {control} = form;
+  const packaging = useField(control, 'packagingTypeId');
+  const caps = useField(control, 'capsPerUnit');
+  const units = [...new Set([...knownUnits, initial?.unit ?? blank.unit])];
+
+  return (
+    <FormPage title={t(initial?.id ? 'catalogue.editProduct' : 'catalogue.newProduct')} form={form}>
+      <TextField label={t('shell.name')} {...useField(control, 'name')} />
+      <BarcodeField
+        label={t('catalogue.barcode')}
+        problem={form.problem}
+        {...useField(control, 'barcode')}
+      />
+      <Row even align="flex-start">
+        <MoneyField label={t('catalogue.price')} {...useField(control, 'priceCents')} />
+        <Select
+          label={t('catalogue.unit')}
+          options={units.map(value => ({value, label: words.unit(value)}))}
+          {...useField(control, 'unit')}
+        />
+      </Row>
+
+      <SectionTitle title={t('shell.optional')} />
+      <Row even align="flex-start">
+        <MoneyField label={t('catalogue.cost')} {...useField(control, 'costCents')} />
+        <TextField label={t('catalogue.category')} {...useField(control, 'category')} />
+      </Row>
+      <NamedChoice
+        label={t('catalogue.packagingType')}
+        rows={[{id: '', name: t('catalogue.noDeposit')}, ...packagingTypes]}
+        value={packaging.value ?? ''}
+        onChange={id => packaging.onChange(id || null)}
+        create={{
+          label: t('catalogue.newPackagingType'),
+          onPress: () => go.to('PackagingTypeForm', {}),
+        }}
+      />
+      <Row even align="flex-start">
+        <NumberField
+          label={t('catalogue.capsPerUnit')}
+          {...caps}
+          onChange={qty => caps.onChange(qty ?? 0)}
+          value={caps.value || null}
+          placeholder="0"
+        />
+        <NumberField label={t('catalogue.lowStockQty')} {...useField(control, 'lowStockQty')} />
+      </Row>
+      <NumberField label={t('catalogue.caseSize')} {...useField(control, 'caseSize')} />
+      <CaseBarcodes form={form} />
+    </FormPage>
+  );
+}

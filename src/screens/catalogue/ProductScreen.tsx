@@ -1,0 +1,90 @@
+import type {Product} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  Footer,
+  KeyValue,
+  ListRow,
+  Page,
+  RowGroup,
+  SectionTitle,
+} from '../../components';
+import {useMay, useName} from '../../features/hooks';
+import {useSend} from '../../features/useSend';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {WithRecord} from '../shared/WithRecord';
+import {ProductSummary} from './ProductSummary';
+
+function ProductPage({product}: {product: Product}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const format = useFormat();
+  const mayEdit = useMay('product');
+  const packaging = useName('packagingTypes', product.packagingTypeId);
+  const {archived, category, costCents, capsPerUnit} = product;
+
+  return (
+    <Page
+      header={
+        <ScreenHeader
+          title={t('catalogue.product')}
+          menu={[
+            mayEdit && {
+              icon: archived ? 'archive-arrow-up' : 'archive',
+              label: t(archived ? 'catalogue.restore' : 'catalogue.archive'),
+              detail: t(archived ? 'catalogue.restoreText' : 'catalogue.archiveText'),
+              onPress: () => send('product', {...product, archived: !archived}),
+            },
+          ]}
+        />
+      }
+      footer={
+        mayEdit && (
+          <Footer>
+            <Button
+              icon="pencil"
+              label={t('shell.edit')}
+              onPress={() => go.to('ProductForm', {initial: product})}
+            />
+          </Footer>
+        )
+      }>
+      <ProductSummary product={product} />
+      <RowGroup>
+        <ListRow
+          icon="history"
+          title={t('stock.movements')}
+          onPress={() => go.to('Movements', {productId: product.id})}
+        />
+      </RowGroup>
+      <SectionTitle title={t('shell.details')} />
+      <Card>
+        <KeyValue label={t('catalogue.barcode')} value={product.barcode} />
+        {product.caseBarcodes.map(({barcode, units}) => (
+          <KeyValue key={barcode} label={t('catalogue.codeFor', {count: units})} value={barcode} />
+        ))}
+        {!!category && <KeyValue label={t('catalogue.category')} value={category} />}
+        {costCents !== null && (
+          <KeyValue label={t('catalogue.cost')} value={format.money(costCents)} />
+        )}
+        {!!packaging && <KeyValue label={t('catalogue.packagingType')} value={packaging} />}
+        {capsPerUnit > 0 && (
+          <KeyValue label={t('catalogue.capsPerUnit')} value={format.number(capsPerUnit)} />
+        )}
+      </Card>
+    </Page>
+  );
+}
+
+export function ProductScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="products" id={id}>
+      {product => <ProductPage product={product} />}
+    </WithRecord>
+  );
+}

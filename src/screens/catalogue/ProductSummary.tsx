@@ -1,0 +1,54 @@
+import {stockOf, totalStockOf, type Product} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, ListRow, RowGroup, SectionTitle} from '../../components';
+import {useByName, useTable} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {iconOf, useProductWords} from '../shared/useProductWords';
+import {warehouseIcons} from '../stock/warehouseIcons';
+import {StockBadge} from './StockBadge';
+
+type Props = {product: Product; onPress?(): void};
+
+/** A product and its stock in every warehouse. */
+export function ProductSummary({product, onPress}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useProductWords();
+  const stock = useTable('stock');
+  const warehouses = useByName('warehouses');
+  return (
+    <>
+      <Card onPress={onPress}>
+        <ListRow
+          icon={iconOf(product)}
+          title={product.name}
+          detail={`${format.money(product.priceCents)} · ${words.packing(product)}`}
+          trailing={
+            product.archived ? (
+              <Badge tone="quiet" label={t('catalogue.archived')} />
+            ) : (
+              <StockBadge product={product} qty={totalStockOf(stock, product.id)} />
+            )
+          }
+        />
+      </Card>
+      {warehouses.length > 0 && <SectionTitle title={t('stock.stock')} />}
+      <RowGroup>
+        {warehouses.map(({id, name, type}) => {
+          const qty = stockOf(stock, id, product.id);
+          return (
+            <ListRow
+              key={id}
+              icon={warehouseIcons[type]}
+              tone={qty > 0 ? 'good' : 'quiet'}
+              title={name}
+              detail={words.cases(qty, product)}
+              trailing={format.number(qty)}
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import {totalStockOf, type Product} from '@draybook/domain';
+import {memo, useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card, Chips, Column, IconBox, Row, Text} from '../../components';
+import {selectBooks} from '../../features/books';
+import {useProductSearch} from '../../features/catalogue';
+import {useAppSelector, useByName, useMay} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {ListHeader} from '../shared/ListHeader';
+import {ListPage} from '../shared/ListPage';
+import {iconOf, useProductWords} from '../shared/useProductWords';
+import {StockBadge} from './StockBadge';
+
+// Categories are trimmed, so neither of these can be the name of one.
+const ALL = ' all';
+const ARCHIVED = ' archived';
+
+const ProductTile = memo(function ProductTile({product}: {product: Product}): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const words = useProductWords();
+  const qty = useAppSelector(state => totalStockOf(selectBooks(state).stock, product.id));
+  return (
+    <Card onPress={() => go.to('Product', {id: product.id})} style={styles.fill}>
+      <Row justify="space-between" gap={0} wrap>
+        <IconBox icon={iconOf(product)} />
+        <StockBadge product={product} qty={qty} />
+      </Row>
+      <Column gap={0} style={styles.fill}>
+        <Text variant="strong">{product.name}</Text>
+        <Text variant="detail">{words.packing(product)}</Text>
+      </Column>
+      <Text variant="strong" tone="accent" style={styles.price}>
+        {format.money(product.priceCents)}
+      </Text>
+    </Card>
+  );
+});
+
+export function ProductsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const mayEdit = useMay('product');
+  const products = useByName('products');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(ALL);
+
+  const active = useMemo(() => products.filter(product => !product.archived), [products]);
+  const categories = useMemo(
+    () => [...new Set(active.map(product => product.category))].filter(Boolean).sort(),
+    [active],
+  );
+  const filtered = useMemo(() => {
+    if (filter === ARCHIVED) return products.filter(product => product.archived);
+    return filter === ALL ? active : active.filter(product => product.category === filter);
+  }, [products, active, filter]);
+
+  const hasArchived = active.length < products.length || filter === ARCHIVED;
+  const options = [
+    {value: ALL, label: t('shell.all')},
+    ...categories.map(category => ({value: category, label: category})),
+    ...(hasArchived ? [{value: ARCHIVED, label: t('catalogue.archived')}] : []),
+  ];
+
+  return (
+    <ListPage
+      header={
+        <ListHeader
+          title={t('catalogue.products')}
+          detail={t('catalogue.productCount', {count: active.length})}
+        />
+      }
+      search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}
+      above={options.length > 1 && <Chips options={options} value={filter} onChange={setFilter} />}
+      columns={2}
+      data={useProductSearch(filtered, query)}
+      renderItem={product => <ProductTile product={product} />}
+      empty={{
+        icon: 'bottle-wine',
+        title: t('catalogue.noProducts'),
+        text: t(mayEdit ? 'catalogue.noProductsText' : 'catalogue.managerAddsProducts'),
+      }}
+      create={
+        mayEdit && {label: t('catalogue.newProduct'), onPress: () => go.to('ProductForm', {})}
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({fill: {flexGrow: 1}, price: {fontSize: 17}});

@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionTitle} from '../../components';
+import {useAppSelector} from '../../features/hooks';
+import {selectAwaitedOrders} from '../../features/purchasing';
+import {PurchaseOrderCard} from '../purchasing/PurchaseOrderCard';
+
+export function NextAtDock(): ReactElement | null {
+  const {t} = useTranslation();
+  const next = useAppSelector(selectAwaitedOrders).slice(0, 3);
+  if (next.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('home.nextAtDock')} />
+      {next.map(order => (
+        <PurchaseOrderCard key={order.id} order={order} opens="count" />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import {roles} from '@draybook/domain';
+import type {ListEntry} from '../../navigation/Area';
+import {HomeScreen} from './HomeScreen';
+
+export type HomeList = 'Home';
+
+export const homeLists: Record<HomeList, ListEntry> = {
+  Home: {component: HomeScreen, title: 'home.home', icon: 'view-dashboard', roles, section: 'top'},
+};

@@ -1,0 +1,118 @@
+import {shortageOf, standingOf, sumOf} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Footer, Notice, Page, RadioGroup} from '../../components';
+import {useTable} from '../../features/hooks';
+import {useDraftValue} from '../../features/useDraft';
+import {useSend} from '../../features/useSend';
+import {useGo} from '../../navigation/useGo';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
+import {arrivingLinesOf, reviewLinesOf} from './arrivalDraft';
+import {DeliveryNoteFields} from './DeliveryNoteFields';
+import {ExcessNotices, isConfirmed} from './ExcessNotices';
+import {ExpiredNotice} from './ExpiredNotice';
+import {ShortLines} from './ShortLines';
+import {useArrival, type Truck} from './useArrival';
+
+export function ArrivalReviewScreen(truck: Truck): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const words = useProductWords();
+  const products = useTable('products');
+  const {draft, name, supplier, ...arrival} = useArrival(truck);
+  const value = useDraftValue(draft, whole => whole);
+  // Goods that are already off the truck can still be taken in when their order has been ended.
+  const [isOrderDropped, setOrderDropped] = useState(false);
+  const order = isOrderDropped ? undefined : arrival.order;
+  const {supplierId, warehouseId} = arrival.order ?? truck;
+
+  const lines = reviewLinesOf(value, order ? arrival.expected : []);
+  const arriving = arrivingLinesOf(lines);
+  const received = sumOf(lines, line => line.qty);
+  const stillDue = sumOf(lines, shortageOf);
+  const standing = order && standingOf(order);
+  const ended = standing === 'closed' || standing === 'cancelled' ? standing : null;
+
+  function obstacle(): string | null {
+    if (ended) return t(`purchasing.orderIs.${ended}`);
+    if (arriving.length === 0) return t('kit.errors.nothingCounted');
+    return lines.every(isConfirmed) ? null : t('purchasing.tickFirst');
+  }
+
+  async function post(): Promise<void> {
+    const receipt = {
+      ...value,
+      purchaseOrderId: order?.id ?? null,
+      supplierId,
+      warehouseId,
+      lines: arriving,
+    };
+    if (await send('receipt', receipt, {draft}))
+      go.instead('Receipt', {id: value.id, isJustPosted: true}, 2);
+  }
+
+  const units = words.units(received, sharedUnitOf(arriving, products));
+  return (
+    <Page
+      header={
+        <ScreenHeader title={t('purchasing.reviewArrival')} subtitle={`${name} · ${supplier}`} />
+      }
+      footer={
+        <Footer reason={obstacle()}>
+          <Button
+            icon="check"
+            label={
+              received > 0 ? t('purchasing.postToStock', {units}) : t('purchasing.postRefusal')
+            }
+            disabled={obstacle() !== null}
+            onPress={post}
+          />
+        </Footer>
+      }>
+      {ended && (
+        <Notice
+          tone="bad"
+          title={t(`purchasing.orderIs.${ended}`)}
+          detail={t('purchasing.endedText')}>
+          <Button
+            compact
+            variant="soft"
+            label={t('purchasing.receiveWithoutOrder')}
+            onPress={() => setOrderDropped(true)}
+          />
+        </Notice>
+      )}
+      <ExcessNotices draft={draft} lines={lines} order={order} />
+      <ExpiredNotice lines={lines} />
+      {order && lines.every(line => line.qty === line.qtyDue) && (
+        <Notice
+          tone="good"
+          title={t('purchasing.allMatches')}
+          detail={t('purchasing.allMatchesText', {count: arriving.length})}
+        />
+      )}
+      <ShortLines lines={lines} />
+      {stillDue > 0 && (
+        <RadioGroup
+          options={[
+            {
+              value: 'keep',
+              title: t('purchasing.keepOpen'),
+              detail: t('purchasing.stillToCome', {count: stillDue}),
+            },
+            {
+              value: 'close',
+              title: t('purchasing.closeShort'),
+              detail: t('purchasing.closeShortText'),
+            },
+          ]}
+          value={value.closeShort ? 'close' : 'keep'}
+          onChange={choice => draft.update(before => ({...before, closeShort: choice === 'close'}))}
+        />
+      )}
+      <DeliveryNoteFields draft={draft} supplierId={supplierId} />
+    </Page>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  daysBetween,
+  filledOf,
+  isAwaited,
+  standingOf,
+  sumOf,
+  type PurchaseOrder,
+} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, ListRow, ProgressBar, Row, Text} from '../../components';
+import {useAppSelector, useName, useTable, useToday} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
+import {standingTones} from './standingTones';
+import {draftKeyOf, truckOf} from './useArrival';
+
+type Props = {
+  order: PurchaseOrder;
+  /** What a tap opens. At the dock that is the count, for as long as goods are awaited. */
+  opens?: 'count' | 'order';
+};
+
+export function PurchaseOrderCard({order, opens}: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const words = useProductWords();
+  const unit = sharedUnitOf(order.lines, useTable('products'));
+  const isBeingCounted = useAppSelector(state => draftKeyOf(truckOf(order)) in state.drafts);
+  const daysLate = daysBetween(order.expectedOn, useToday());
+  const standing = standingOf(order);
+  const isLate = standing === 'open' && daysLate > 0;
+  const tone = isLate ? 'bad' : standingTones[standing];
+  const ordered = sumOf(order.lines, line => line.qtyOrdered);
+  const filled = sumOf(order.lines, filledOf);
+  const due =
+    daysLate === 0
+      ? t('purchasing.dueToday')
+      : t('purchasing.dueOn', {day: format.day(order.expectedOn)});
+
+  function open(): void {
+    if (opens === 'count' && (isAwaited(order) || isBeingCounted))
+      go.to('ArrivalCount', truckOf(order));
+    else go.to('PurchaseOrder', {id: order.id});
+  }
+
+  return (
+    <Card onPress={opens && open}>
+      <ListRow
+        icon="truck-delivery"
+        tone={tone}
+        title={useName('suppliers', order.supplierId)}
+        detail={`${order.number ?? t('sync.waitingToSend')} · ${due}`}
+        trailing={
+          <Badge
+            tone={tone}
+            label={
+              isLate
+                ? t('purchasing.daysLate', {count: daysLate})
+                : t(`purchasing.standings.${standing}`)
+            }
+          />
+        }
+      />
+      <ProgressBar total={ordered} segments={[{value: filled, tone}]} />
+      <Row justify="space-between" wrap gap={0}>
+        <Text variant="detail">
+          {t('purchasing.filledOf', {filled, units: words.units(ordered, unit)})}
+        </Text>
+        {isBeingCounted ? (
+          <Text variant="detailStrong" tone="accent">
+            {t('purchasing.countStarted')}
+          </Text>
+        ) : (
+          <Text variant="detail">{t('counting.lines', {count: order.lines.length})}</Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

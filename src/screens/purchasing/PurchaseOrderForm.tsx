@@ -1,0 +1,98 @@
+import {byProduct, filledOf, stockOf, sumOf, type PurchaseOrderPayload} from '@draybook/domain';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DateField, MoneyField, Row, TextField, useField} from '../../components';
+import {useByName, useRow, useTable, useToday} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {FormPage} from '../shared/FormPage';
+import {LineEditor} from '../shared/LineEditor';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useProductWords} from '../shared/useProductWords';
+import {useSavedAndBack} from '../shared/useSavedAndBack';
+import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
+import {useFixedWarehouses} from '../stock/useFixedWarehouses';
+import {SupplierChoice} from './SupplierChoice';
+
+export function PurchaseOrderForm({
+  initial,
+}: {
+  initial?: Partial<PurchaseOrderPayload>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useProductWords();
+  const stock = useTable('stock');
+  const products = useByName('products');
+  const orderable = useMemo(() => products.filter(product => !product.archived), [products]);
+  const suppliers = useByName('suppliers');
+  const order = useRow('purchaseOrders', initial?.id);
+  const before = byProduct(order?.lines ?? []);
+
+  const blank = {
+    supplierId: suppliers.length === 1 ? suppliers[0]?.id : undefined,
+    warehouseId: useFixedWarehouses()[0]?.id,
+    expectedOn: useToday(),
+    lines: [],
+  };
+  const form = useCommandForm('purchaseOrder', {...blank, ...initial}, useSavedAndBack());
+  const lines = useField(form.control, 'lines');
+  const warehouse = useField(form.control, 'warehouseId');
+  const totalCents = sumOf(lines.value, line => line.qtyOrdered * (line.costCents ?? 0));
+
+  return (
+    <FormPage
+      scroll={false}
+      title={t(order ? 'purchasing.editOrder' : 'purchasing.newPurchaseOrder')}
+      subtitle={order?.number ?? undefined}
+      form={form}
+      saveLabel={t('purchasing.saveOrder')}
+      summary={{
+        label: t('counting.lines', {count: lines.value.length}),
+        figure: format.money(totalCents),
+      }}>
+      <LineEditor
+        {...lines}
+        qtyKey="qtyOrdered"
+        newLine={({id, costCents}, qtyOrdered) => ({productId: id, qtyOrdered, costCents})}
+        products={orderable}
+        productDetailOf={product =>
+          t('stock.inStock', {count: stockOf(stock, warehouse.value, product.id)})
+        }
+        notOfferedText={({name}) => t('problems.productArchived', {name})}
+        lookOf={(line, product, change) => {
+          const known = before.get(product.id);
+          const arrived = known ? filledOf(known) : 0;
+          return {
+            detail: words.cases(line.qtyOrdered, product),
+            error:
+              line.qtyOrdered < arrived
+                ? t('purchasing.alreadyArrived', {count: arrived})
+                : undefined,
+            children: (
+              <MoneyField
+                label={t('purchasing.costEach')}
+                value={line.costCents}
+                onChange={costCents => change({costCents})}
+              />
+            ),
+          };
+        }}
+        above={
+          <>
+            <SupplierChoice {...useField(form.control, 'supplierId')} />
+            <Row even align="flex-start">
+              <FixedWarehouseChoice label={t('stock.warehouse')} icon={undefined} {...warehouse} />
+              <DateField
+                label={t('purchasing.expectedOn')}
+                {...useField(form.control, 'expectedOn')}
+              />
+            </Row>
+          </>
+        }
+        below={
+          <TextField label={t('purchasing.noteForSupplier')} {...useField(form.control, 'note')} />
+        }
+      />
+    </FormPage>
+  );
+}

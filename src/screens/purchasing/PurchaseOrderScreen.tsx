@@ -1,0 +1,143 @@
+import {isAwaited, type PurchaseOrder} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  Footer,
+  List,
+  Notice,
+  Page,
+  SectionTitle,
+} from '../../components';
+import {useMay} from '../../features/hooks';
+import {useSend} from '../../features/useSend';
+import {useSyncNow} from '../../features/useSyncNow';
+import {useGo} from '../../navigation/useGo';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {WithRecord} from '../shared/WithRecord';
+import {OrderLineCard} from './OrderLineCard';
+import {OrderTimeline} from './OrderTimeline';
+import {PurchaseOrderCard} from './PurchaseOrderCard';
+import {truckOf} from './useArrival';
+import {useOrderNote} from './useOrderNote';
+
+const endings = {
+  cancel: {
+    entity: 'purchaseOrderCancel',
+    label: 'purchasing.cancelOrder',
+    text: 'purchasing.cancelOrderText',
+  },
+  close: {
+    entity: 'purchaseOrderClose',
+    label: 'purchasing.closeOrder',
+    text: 'purchasing.closeOrderText',
+  },
+} as const;
+
+function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const shareOrder = useOrderNote(order);
+  const mayReopen = useMay('purchaseOrderReopen');
+  const [isEnding, setEnding] = useState(false);
+  const ending = order.status === 'open' ? endings.cancel : endings.close;
+  const isEnded = order.closedAt !== null || order.cancelledAt !== null;
+  const editable = {...order, lines: order.lines.filter(line => line.qtyOrdered > 0)};
+
+  async function end(): Promise<void> {
+    await send(ending.entity, {id: newId(), purchaseOrderId: order.id});
+    setEnding(false);
+  }
+
+  return (
+    <Page
+      scroll={false}
+      header={
+        <ScreenHeader
+          title={t('purchasing.purchaseOrder')}
+          subtitle={order.number ?? t('sync.waitingToSend')}
+          menu={[
+            !isEnded && {
+              icon: 'pencil',
+              label: t('purchasing.editOrder'),
+              onPress: () => go.to('PurchaseOrderForm', {initial: editable}),
+            },
+            isAwaited(order) && {
+              icon: 'lock',
+              danger: true,
+              label: t(ending.label),
+              onPress: () => setEnding(true),
+            },
+          ]}
+        />
+      }
+      footer={
+        <Footer reason={isEnded && !mayReopen ? t('purchasing.managerReopens') : null}>
+          <Button
+            variant="soft"
+            icon="share-variant"
+            label={t('shell.share')}
+            onPress={shareOrder}
+          />
+          {isAwaited(order) && (
+            <Button
+              icon="barcode-scan"
+              label={t('purchasing.receive')}
+              onPress={() => go.to('ArrivalCount', truckOf(order))}
+            />
+          )}
+          {isEnded && mayReopen && (
+            <Button
+              label={t('purchasing.reopenOrder')}
+              onPress={() => send('purchaseOrderReopen', {id: newId(), purchaseOrderId: order.id})}
+            />
+          )}
+        </Footer>
+      }>
+      <List
+        {...useSyncNow()}
+        header={
+          <Column>
+            <PurchaseOrderCard order={order} />
+            {!!order.note && (
+              <Notice
+                tone="quiet"
+                icon="note-text-outline"
+                title={t('purchasing.noteForSupplier')}
+                detail={order.note}
+              />
+            )}
+            <SectionTitle title={t('catalogue.products')} />
+          </Column>
+        }
+        data={order.lines}
+        keyExtractor={line => line.productId}
+        renderItem={line => <OrderLineCard line={line} isAwaited={isAwaited(order)} />}
+        footer={<OrderTimeline order={order} />}
+      />
+      {isEnding && (
+        <ConfirmSheet
+          danger
+          title={t(ending.label)}
+          text={t(ending.text)}
+          confirmLabel={t('shell.confirm')}
+          cancelLabel={t('purchasing.keepOpen')}
+          onConfirm={end}
+          onClose={() => setEnding(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function PurchaseOrderScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="purchaseOrders" id={id}>
+      {order => <PurchaseOrderPage order={order} />}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  byProduct,
+  returnableOf,
+  returnSettlements,
+  stockOf,
+  sumOf,
+  type PurchaseReturnPayload,
+} from '@draybook/domain';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Segmented, useField} from '../../components';
+import {useByName, useTable} from '../../features/hooks';
+import {useRecord} from '../../features/useRecord';
+import {useGo} from '../../navigation/useGo';
+import {FormPage} from '../shared/FormPage';
+import type {LineLook} from '../shared/LineCard';
+import {LineEditor} from '../shared/LineEditor';
+import {ReturnReasonSelect} from '../shared/ReturnReasonSelect';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useProductWords} from '../shared/useProductWords';
+import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
+import {useFixedWarehouses} from '../stock/useFixedWarehouses';
+import {SupplierChoice} from './SupplierChoice';
+
+export function PurchaseReturnForm({
+  initial,
+}: {
+  initial?: Partial<PurchaseReturnPayload>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const words = useProductWords();
+  const stock = useTable('stock');
+  const products = useByName('products');
+  const receipt = useRecord('receipts', initial?.receiptId).row;
+  const order = useRecord('purchaseOrders', receipt?.purchaseOrderId).row;
+  const brought = useMemo(() => receipt && byProduct(receipt.lines), [receipt]);
+  const offered = useMemo(
+    () => (brought ? products.filter(({id}) => brought.get(id)?.qty) : products),
+    [products, brought],
+  );
+
+  const form = useCommandForm(
+    'purchaseReturn',
+    {
+      warehouseId: useFixedWarehouses()[0]?.id,
+      receiptId: null,
+      settlement: 'credit',
+      lines: [],
+      ...initial,
+    },
+    ({id}) => go.instead('PurchaseReturn', {id}),
+  );
+  const lines = useField(form.control, 'lines');
+  const warehouse = useField(form.control, 'warehouseId');
+  const settlement = useField(form.control, 'settlement');
+
+  function capOf(productId: string): NonNullable<LineLook['cap']> {
+    const inStock = stockOf(stock, warehouse.value, productId);
+    const line = brought?.get(productId);
+    if (!line || inStock < returnableOf(line))
+      return {qty: inStock, text: t('stock.inStock', {count: inStock})};
+    return {
+      qty: returnableOf(line),
+      text: t('purchasing.leftOfReceipt', {count: returnableOf(line)}),
+    };
+  }
+
+  return (
+    <FormPage
+      scroll={false}
+      title={t('purchasing.return')}
+      subtitle={receipt?.number ?? undefined}
+      form={form}
+      saveLabel={t('purchasing.postReturn')}
+      summary={{
+        title: words.units(
+          sumOf(lines.value, line => line.qty),
+          undefined,
+        ),
+        detail: t('counting.lines', {count: lines.value.length}),
+      }}>
+      <LineEditor
+        {...lines}
+        qtyKey="qty"
+        newLine={({id}, qty) => ({productId: id, qty, reason: lines.value[0]?.reason ?? 'broken'})}
+        products={offered}
+        productDetailOf={({id}) => capOf(id).text}
+        notOfferedText={({name}) => t('purchasing.notOnReceipt', {name})}
+        lookOf={(line, product, change) => ({
+          detail: words.cases(line.qty, product),
+          cap: capOf(product.id),
+          children: (
+            <ReturnReasonSelect value={line.reason} onChange={reason => change({reason})} />
+          ),
+        })}
+        above={
+          <>
+            <SupplierChoice disabled={!!receipt} {...useField(form.control, 'supplierId')} />
+            <FixedWarehouseChoice label={t('stock.warehouse')} {...warehouse} />
+            <Segmented
+              label={t('purchasing.settlement')}
+              options={returnSettlements.map(value => ({
+                value,
+                label: t(`purchasing.settlements.${value}`),
+              }))}
+              hint={order && settlement.value === 'replace' ? t('purchasing.dueAgain') : undefined}
+              {...settlement}
+            />
+          </>
+        }
+      />
+    </FormPage>
+  );
+}

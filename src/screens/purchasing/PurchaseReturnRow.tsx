@@ -1,0 +1,28 @@
+import {sumOf, type PurchaseReturn} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../components';
+import {useName} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+
+export function PurchaseReturnRow({
+  purchaseReturn,
+}: {
+  purchaseReturn: PurchaseReturn;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {id, number, supplierId, createdAt, lines} = purchaseReturn;
+  return (
+    <ListRow
+      icon="keyboard-return"
+      tone="warning"
+      title={number ?? t('sync.waitingToSend')}
+      detail={`${useName('suppliers', supplierId)} · ${format.day(format.dayOf(createdAt))}`}
+      trailing={`−${format.number(sumOf(lines, line => line.qty))}`}
+      onPress={() => go.to('PurchaseReturn', {id})}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import type {PurchaseReturn} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Footer, ListRow, Page, RowGroup, SectionTitle} from '../../components';
+import {useName, useTable} from '../../features/hooks';
+import {useRecord} from '../../features/useRecord';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {PostedHead} from '../shared/PostedHead';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {useShareNote} from '../shared/useShareNote';
+import {WithRecord} from '../shared/WithRecord';
+import {ReceiptRow} from './ReceiptRow';
+
+function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const shareNote = useShareNote();
+  const products = useTable('products');
+  const supplier = useName('suppliers', sentBack.supplierId);
+  const receipt = useRecord('receipts', sentBack.receiptId).row;
+  const settlement = t(`purchasing.settlements.${sentBack.settlement}`);
+  const lines = sentBack.lines.map(({productId, qty, reason}) => ({
+    name: products[productId]?.name ?? '',
+    qty: format.number(qty),
+    reason: t(`purchasing.reasons.${reason}`),
+  }));
+
+  function share(): Promise<void> {
+    return shareNote(t('purchasing.return'), sentBack, [
+      [
+        `${t('purchasing.supplier')}: ${supplier}`,
+        !!receipt?.deliveryNote && `${t('purchasing.deliveryNote')}: ${receipt.deliveryNote}`,
+        `${t('purchasing.settlement')}: ${settlement}`,
+      ],
+      lines.map(({name, qty, reason}) => `${qty} × ${name} (${reason})`),
+    ]);
+  }
+
+  return (
+    <Page
+      header={<ScreenHeader title={t('purchasing.return')} subtitle={supplier} />}
+      footer={
+        <Footer>
+          <Button
+            variant="soft"
+            icon="share-variant"
+            label={t('purchasing.shareNote')}
+            onPress={share}
+          />
+          <Button label={t('kit.done')} onPress={go.back} />
+        </Footer>
+      }>
+      <PostedHead
+        document={sentBack}
+        place={useName('warehouses', sentBack.warehouseId)}
+        badge={{label: settlement, tone: 'accent'}}
+      />
+      <RowGroup>
+        {lines.map(({name, qty, reason}, index) => (
+          <ListRow key={index} title={name} detail={reason} trailing={`−${qty}`} />
+        ))}
+      </RowGroup>
+      {receipt && (
+        <>
+          <SectionTitle title={t('purchasing.fromReceipt')} />
+          <RowGroup>
+            <ReceiptRow receipt={receipt} />
+          </RowGroup>
+        </>
+      )}
+    </Page>
+  );
+}
+
+export function PurchaseReturnScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="purchaseReturns" id={id}>
+      {sentBack => <PurchaseReturnPage sentBack={sentBack} />}
+    </WithRecord>
+  );
+}

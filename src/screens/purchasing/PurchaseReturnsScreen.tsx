@@ -1,0 +1,37 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RowGroup} from '../../components';
+import {useHistory} from '../../features/useHistory';
+import {useGo} from '../../navigation/useGo';
+import {ListHeader} from '../shared/ListHeader';
+import {ListPage} from '../shared/ListPage';
+import {PurchaseReturnRow} from './PurchaseReturnRow';
+import {usePurchaseText} from './usePurchaseText';
+
+export function PurchaseReturnsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [query, setQuery] = useState('');
+  const {rows, paging} = useHistory('purchaseReturns', {
+    search: {query, textOf: usePurchaseText()},
+  });
+  return (
+    <ListPage
+      header={<ListHeader title={t('purchasing.returns')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('purchasing.search')}}
+      data={rows}
+      paging={paging}
+      renderItem={row => (
+        <RowGroup>
+          <PurchaseReturnRow purchaseReturn={row} />
+        </RowGroup>
+      )}
+      empty={{
+        icon: 'keyboard-return',
+        title: t('purchasing.noReturns'),
+        text: t('purchasing.noReturnsText'),
+      }}
+      create={{label: t('purchasing.newReturn'), onPress: () => go.to('PurchaseReturnForm', {})}}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import {sumOf, type Receipt} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, ListRow} from '../../components';
+import {useName} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+
+export function ReceiptRow({receipt}: {receipt: Receipt}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {id, number, reversalId} = receipt;
+  return (
+    <ListRow
+      icon="clipboard-check"
+      tone={reversalId ? 'quiet' : 'good'}
+      title={[number ?? t('sync.waitingToSend'), receipt.deliveryNote].filter(Boolean).join(' · ')}
+      detail={`${useName('suppliers', receipt.supplierId)} · ${format.day(format.dayOf(receipt.createdAt))}`}
+      trailing={
+        reversalId ? (
+          <Badge tone="quiet" label={t('purchasing.reversed')} />
+        ) : (
+          `+${format.number(sumOf(receipt.lines, line => line.qty))}`
+        )
+      }
+      onPress={() => go.to('Receipt', {id})}
+    />
+  );
+}

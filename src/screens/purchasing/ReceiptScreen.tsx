@@ -1,0 +1,153 @@
+import {returnableOf, standingOf, type Receipt} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
+import {
+  Button,
+  Card,
+  Footer,
+  KeyValue,
+  Notice,
+  Page,
+  ReasonSheet,
+  ResultHead,
+} from '../../components';
+import {useName} from '../../features/hooks';
+import {useProblemText} from '../../features/useProblemText';
+import {useRecord} from '../../features/useRecord';
+import {useSend} from '../../features/useSend';
+import {useGo} from '../../navigation/useGo';
+import type {Problem} from '../../services/problems';
+import {Photo} from '../shared/photos/Photo';
+import {PostedHead} from '../shared/PostedHead';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {WithRecord} from '../shared/WithRecord';
+import {ReceivedLines} from './ReceivedLines';
+import {ShortLines} from './ShortLines';
+import {standingTones} from './standingTones';
+import {useReceiptNote} from './useReceiptNote';
+
+function ReceiptPage({
+  receipt,
+  isJustPosted,
+}: {
+  receipt: Receipt;
+  isJustPosted: boolean;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const textOf = useProblemText();
+  const {id: receiptId, number, supplierId, warehouseId, lines, reversalId} = receipt;
+  const order = useRecord('purchaseOrders', receipt.purchaseOrderId).row;
+  const reversal = useRecord('receiptReversals', reversalId).row;
+  const supplier = useName('suppliers', supplierId);
+  const warehouse = useName('warehouses', warehouseId);
+  const keeper = useName('members', receipt.createdBy);
+  const shareNote = useReceiptNote(receipt, order);
+  const [isReversing, setReversing] = useState(false);
+  const [problem, setProblem] = useState<Problem | null>(null);
+
+  async function reverse(reason: string): Promise<void> {
+    setProblem(null);
+    await send('receiptReversal', {id: newId(), receiptId, reason}, {onProblem: setProblem});
+    setReversing(false);
+  }
+
+  return (
+    <Page
+      header={
+        <ScreenHeader
+          leading={isJustPosted ? 'close' : 'back'}
+          title={t('purchasing.goodsReceived')}
+          subtitle={[order?.number, supplier].filter(Boolean).join(' · ')}
+          menu={[
+            !!order && {
+              icon: 'file-document-outline',
+              label: t('purchasing.orderDetails'),
+              onPress: () => go.to('PurchaseOrder', {id: order.id}),
+            },
+            !reversalId &&
+              lines.some(line => returnableOf(line) > 0) && {
+                icon: 'keyboard-return',
+                label: t('purchasing.returnGoods'),
+                onPress: () =>
+                  go.to('PurchaseReturnForm', {initial: {receiptId, supplierId, warehouseId}}),
+              },
+            !reversalId &&
+              lines.every(line => line.qtyReturned === 0) && {
+                icon: 'undo-variant',
+                danger: true,
+                label: t('purchasing.reverseReceipt'),
+                onPress: () => setReversing(true),
+              },
+          ]}
+        />
+      }
+      footer={
+        <Footer>
+          <Button
+            variant="soft"
+            icon="share-variant"
+            label={t('purchasing.shareNote')}
+            onPress={shareNote}
+          />
+          <Button label={t('kit.done')} onPress={go.back} />
+        </Footer>
+      }>
+      {problem && <Notice tone="bad" {...textOf(problem)} />}
+      {reversalId ? (
+        <ResultHead
+          icon="undo-variant"
+          tone="quiet"
+          title={`${number ?? ''} ${t('purchasing.reversed')}`.trim()}
+          detail={reversal?.reason}
+        />
+      ) : (
+        <PostedHead
+          document={receipt}
+          place={warehouse}
+          badge={
+            order && {
+              label: t(`purchasing.orderIs.${standingOf(order)}`),
+              tone: standingTones[standingOf(order)],
+            }
+          }
+        />
+      )}
+      <ReceivedLines receipt={receipt} showsStock={isJustPosted && !reversalId} />
+      <ShortLines lines={lines} />
+      <Card>
+        <KeyValue label={t('purchasing.receivedBy')} value={keeper} />
+        {!!receipt.deliveryNote && (
+          <KeyValue label={t('purchasing.deliveryNote')} value={receipt.deliveryNote} />
+        )}
+      </Card>
+      {receipt.photoId && <Photo id={receipt.photoId} label={t('purchasing.notePhoto')} />}
+      {isReversing && (
+        <ReasonSheet
+          danger
+          title={t('purchasing.reverseReceipt')}
+          text={t('purchasing.reverseText')}
+          confirmLabel={t('purchasing.reverse')}
+          onConfirm={reverse}
+          onClose={() => setReversing(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function ReceiptScreen({
+  id,
+  isJustPosted = false,
+}: {
+  id: string;
+  isJustPosted?: boolean;
+}): ReactElement {
+  return (
+    <WithRecord table="receipts" id={id}>
+      {receipt => <ReceiptPage receipt={receipt} isJustPosted={isJustPosted} />}
+    </WithRecord>
+  );
+}

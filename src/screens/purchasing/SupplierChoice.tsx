@@ -1,0 +1,22 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useByName} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {NamedChoice} from '../shared/NamedChoice';
+
+export function SupplierChoice(
+  field: Omit<ComponentProps<typeof NamedChoice>, 'rows' | 'label'>,
+): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <NamedChoice
+      label={t('purchasing.supplier')}
+      icon="factory"
+      rows={useByName('suppliers')}
+      emptyText={t('purchasing.noSuppliers')}
+      create={{label: t('purchasing.newSupplier'), onPress: () => go.to('SupplierForm', {})}}
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type {SupplierPayload} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextField, useField} from '../../components';
+import {FormPage} from '../shared/FormPage';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useSavedAndBack} from '../shared/useSavedAndBack';
+
+export function SupplierForm({initial}: {initial?: SupplierPayload}): ReactElement {
+  const {t} = useTranslation();
+  const form = useCommandForm('supplier', initial, useSavedAndBack());
+  return (
+    <FormPage title={t(initial ? 'purchasing.editSupplier' : 'purchasing.newSupplier')} form={form}>
+      <TextField
+        label={t('shell.name')}
+        autoCapitalize="words"
+        {...useField(form.control, 'name')}
+      />
+      <TextField
+        label={t('shell.phone')}
+        hint={t('shell.optional')}
+        icon="phone"
+        inputMode="tel"
+        {...useField(form.control, 'phone')}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,33 @@
+import type {PurchaseOrder, PurchaseOrderLine} from '@draybook/domain';
+import {useTranslation} from 'react-i18next';
+import {useName, useTable} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useShareNote} from '../shared/useShareNote';
+
+/** Shares a purchase order as its supplier needs it. */
+export function useOrderNote(order: PurchaseOrder): () => Promise<void> {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const shareNote = useShareNote();
+  const products = useTable('products');
+  const supplier = useName('suppliers', order.supplierId);
+  const warehouse = useName('warehouses', order.warehouseId);
+
+  function textOf({productId, qtyOrdered, costCents}: PurchaseOrderLine): string {
+    const goods = `${format.number(qtyOrdered)} × ${products[productId]?.name} (${products[productId]?.barcode})`;
+    return costCents === null
+      ? goods
+      : `${goods}, ${t('catalogue.each', {price: format.money(costCents)})}`;
+  }
+
+  return () =>
+    shareNote(t('purchasing.purchaseOrder'), order, [
+      [
+        `${t('purchasing.supplier')}: ${supplier}`,
+        `${t('stock.warehouse')}: ${warehouse}`,
+        `${t('purchasing.expectedOn')}: ${format.dayWithYear(order.expectedOn)}`,
+      ],
+      order.lines.filter(line => line.qtyOrdered > 0).map(textOf),
+      [order.note],
+    ]);
+}

@@ -1,0 +1,61 @@
+import {
+  excessOf,
+  shortageOf,
+  type PurchaseOrder,
+  type Receipt,
+  type ReceiptLine,
+} from '@draybook/domain';
+import {useTranslation} from 'react-i18next';
+import {useName, useTable} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useShareNote} from '../shared/useShareNote';
+import {useLotText} from './useLotText';
+
+/** Shares the goods-received note: what came, and how it differs from what was due. */
+export function useReceiptNote(
+  receipt: Receipt,
+  order: PurchaseOrder | undefined,
+): () => Promise<void> {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const lotText = useLotText();
+  const shareNote = useShareNote();
+  const products = useTable('products');
+  const supplier = useName('suppliers', receipt.supplierId);
+  const warehouse = useName('warehouses', receipt.warehouseId);
+  const keeper = useName('members', receipt.createdBy);
+
+  function received({productId, qty, lots}: ReceiptLine): string {
+    const goods = `${format.number(qty)} × ${products[productId]?.name}`;
+    return lots.length > 0 ? `${goods} (${lots.map(lotText).join('; ')})` : goods;
+  }
+
+  function differences(line: ReceiptLine): string[] {
+    const {productId, qtyRefused, refusedReason} = line;
+    const found = [
+      excessOf(line) > 0 && t('counting.over', {count: excessOf(line)}),
+      shortageOf(line) > 0 && t('counting.short', {count: shortageOf(line)}),
+      refusedReason &&
+        `${t('counting.refused', {count: qtyRefused})} (${t(`purchasing.reasons.${refusedReason}`)})`,
+    ].filter(Boolean);
+    return found.length > 0 ? [`${products[productId]?.name}: ${found.join(', ')}`] : [];
+  }
+
+  return () => {
+    const different = receipt.lines.flatMap(differences);
+    return shareNote(t('purchasing.receivedNote'), receipt, [
+      [
+        `${t('purchasing.supplier')}: ${supplier}`,
+        !!order?.number && `${t('purchasing.purchaseOrder')}: ${order.number}`,
+        !!receipt.deliveryNote && `${t('purchasing.deliveryNote')}: ${receipt.deliveryNote}`,
+        `${t('stock.warehouse')}: ${warehouse}`,
+        `${t('purchasing.receivedBy')}: ${keeper}`,
+        !!receipt.reversalId && t('purchasing.reversed'),
+      ],
+      [t('purchasing.received'), ...receipt.lines.filter(line => line.qty > 0).map(received)],
+      different.length > 0
+        ? [t('purchasing.differences'), ...different]
+        : [t('purchasing.noDifferences')],
+    ]);
+  };
+}

@@ -1,0 +1,111 @@
+import type {Entity} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  Text,
+} from '../../components';
+import {selectBooks} from '../../features/books';
+import {useAppSelector, useWorkspace} from '../../features/hooks';
+import {selectSetAside} from '../../features/outboxSelectors';
+import type {OutboxItem} from '../../features/outboxSlice';
+import {useProblemText} from '../../features/useProblemText';
+import {useShowProblem} from '../../features/useSend';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {itemWordings} from './itemWordings';
+
+type Props<Name extends Entity> = {
+  item: OutboxItem<Name>;
+  /** The card stands in for a refused record's screen, which then gives way to the form. */
+  isWholeScreen?: boolean;
+};
+
+export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Name>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const textOf = useProblemText();
+  const toast = useShowProblem();
+  const {outbox, sync} = useWorkspace();
+  const [isDiscarding, setDiscarding] = useState(false);
+  const {payload, lastError} = item;
+  const {icon, title, subjectOf, fix, isFinal, waysOut} = itemWordings[item.entity];
+  const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
+  const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
+  const mayChange = !isFinal?.(payload);
+  const notSaved = (): void => toast({code: 'notSaved'});
+
+  async function discard(): Promise<void> {
+    setDiscarding(false);
+    if (isWholeScreen) go.back();
+    await outbox.discard(item).catch(notSaved);
+  }
+
+  return (
+    <Card tone={lastError ? 'bad' : undefined}>
+      <ListRow
+        icon={icon}
+        tone={lastError ? 'bad' : 'accent'}
+        title={t(title)}
+        detail={[subject, format.dateTime(item.actor.at)].filter(Boolean).join(' · ')}
+        trailing={
+          !lastError && (
+            <Badge
+              tone={isHeld ? 'warning' : 'quiet'}
+              label={t(isHeld ? 'sync.held' : 'sync.queued')}
+            />
+          )
+        }
+      />
+      {isHeld && <Text variant="detail">{t('sync.heldText')}</Text>}
+      {lastError && (
+        <>
+          <Notice tone="bad" {...textOf(lastError)} />
+          {waysOut?.(payload, lastError, go).map(way => (
+            <Button key={way.label} compact label={t(way.label)} onPress={way.onPress} />
+          ))}
+          {fix && mayChange && (
+            <Button
+              compact
+              label={t('sync.fix')}
+              onPress={() => fix(payload, isWholeScreen ? {...go, to: go.instead} : go)}
+            />
+          )}
+          <ButtonRow>
+            {mayChange && (
+              <Button
+                compact
+                variant="soft"
+                label={t('kit.discard')}
+                onPress={() => setDiscarding(true)}
+              />
+            )}
+            <Button
+              compact
+              variant="soft"
+              label={t('sync.sendAgain')}
+              onPress={() => outbox.sendAgain(item).then(() => void sync.now(), notSaved)}
+            />
+          </ButtonRow>
+        </>
+      )}
+      {isDiscarding && (
+        <ConfirmSheet
+          danger
+          title={t('sync.discardQuestion')}
+          text={t('sync.discardText', {count: outbox.withItsDependents(item).length})}
+          confirmLabel={t('sync.discardForGood')}
+          onConfirm={discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Card>
+  );
+}

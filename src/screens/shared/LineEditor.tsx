@@ -1,0 +1,145 @@
+import {caseSizeOf, limits, qtyOfScan, type Product, type Scan} from '@draybook/domain';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Column, FieldError, IconButton, List, Row, Text} from '../../components';
+import {useDevice} from '../../device/DeviceContext';
+import {useTable} from '../../features/hooks';
+import {LineCard, type LineLook} from './LineCard';
+import {ProductSheet} from './ProductSheet';
+import {ScanBanner, type Banner} from './scanning/ScanBanner';
+import {ScanPanel} from './scanning/ScanPanel';
+import {useMissText} from './scanning/useMissText';
+
+type Props<Line, QtyKey> = {
+  value: Line[];
+  onChange(lines: Line[]): void;
+  error?: string;
+  /** The field of a line that the stepper sets. */
+  qtyKey: QtyKey;
+  newLine(product: Product, qty: number): Line;
+  /** The products that may be added, and the second line of each in the search. */
+  products: readonly Product[];
+  productDetailOf?(product: Product): string;
+  /** What to say when a known product that may not be added is scanned. */
+  notOfferedText(product: Product): string;
+  lookOf(line: Line, product: Product, change: (change: Partial<Line>) => void): LineLook;
+  above?: ReactNode;
+  below?: ReactNode;
+};
+
+/** Picks products and quantities by search or by scan. It fills a `<Page scroll={false}>`. */
+export function LineEditor<
+  QtyKey extends string,
+  Line extends {productId: string} & Record<QtyKey, number>,
+>(props: Props<Line, QtyKey>): ReactElement {
+  const {value, qtyKey, products} = props;
+  const {t} = useTranslation();
+  const {buzz} = useDevice();
+  const missText = useMissText();
+  const catalogue = useTable('products');
+  const [isScanning, setScanning] = useState(false);
+  const [isSearching, setSearching] = useState(false);
+  const [banner, setBanner] = useState<Banner | null>(null);
+  // Two scans can come before the next render.
+  const latest = useRef(value);
+  latest.current = value;
+
+  function setLines(lines: Line[]): void {
+    latest.current = lines;
+    props.onChange(lines);
+  }
+
+  function change(productId: string, fields: object): void {
+    setLines(
+      latest.current.map(line => (line.productId === productId ? {...line, ...fields} : line)),
+    );
+  }
+
+  function add(product: Product, qty: number): void {
+    const line = latest.current.find(each => each.productId === product.id);
+    const total = Math.min(limits.qty, (line?.[qtyKey] ?? 0) + qty);
+    if (line) change(product.id, {[qtyKey]: total});
+    else setLines([props.newLine(product, total), ...latest.current]);
+  }
+
+  function onScan(scan: Scan): void {
+    const product = scan.kind === 'known' ? catalogue[scan.productId] : undefined;
+    if (scan.kind !== 'known' || !product || !products.includes(product)) {
+      buzz('unknown');
+      return setBanner({
+        tone: 'bad',
+        text: product ? props.notOfferedText(product) : missText(scan),
+      });
+    }
+    buzz('counted');
+    setBanner({tone: 'good', text: `+${qtyOfScan(scan)} · ${product.name}`});
+    add(product, qtyOfScan(scan));
+  }
+
+  function renderLine(line: Line): ReactElement | null {
+    const product = catalogue[line.productId];
+    if (!product) return null;
+    return (
+      <LineCard
+        key={product.id}
+        name={product.name}
+        qty={line[qtyKey]}
+        onQty={qty => change(product.id, {[qtyKey]: qty})}
+        onRemove={() => setLines(latest.current.filter(each => each.productId !== product.id))}
+        {...props.lookOf(line, product, fields => change(product.id, fields))}
+      />
+    );
+  }
+
+  const header = (
+    <Column>
+      {!isScanning && props.above}
+      <Row>
+        <Button
+          grow
+          variant="soft"
+          icon="magnify"
+          label={t('catalogue.addProduct')}
+          onPress={() => setSearching(true)}
+        />
+        <IconButton
+          variant="soft"
+          icon={isScanning ? 'barcode-off' : 'barcode-scan'}
+          label={t(isScanning ? 'scanning.stop' : 'scanning.start')}
+          onPress={() => setScanning(!isScanning)}
+        />
+      </Row>
+      {!!props.error && <FieldError error={props.error} />}
+      {value.length === 0 && !props.error && (
+        <Text variant="detail" align="center">
+          {t('catalogue.noLinesYet')}
+        </Text>
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      {isScanning && (
+        <ScanPanel onScan={onScan} isPaused={isSearching}>
+          {banner && <ScanBanner {...banner} />}
+        </ScanPanel>
+      )}
+      <List
+        data={value}
+        keyExtractor={line => line.productId}
+        renderItem={renderLine}
+        header={header}
+        footer={props.below}
+      />
+      {isSearching && (
+        <ProductSheet
+          products={products}
+          detailOf={props.productDetailOf}
+          onPick={product => add(product, caseSizeOf(product) ?? 1)}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import {DrawerActions, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Header, type HeaderAction} from '../../components';
+import {useSyncNow} from '../../features/useSyncNow';
+import {useConnectionStatus} from './useConnectionStatus';
+
+export type ListHeaderProps = {title: string; detail?: string; actions?: HeaderAction[]};
+
+/** The header of a screen with the tab bar: the menu, the connection and the sync button. */
+export function ListHeader({title, detail, actions = []}: ListHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {refreshing, onRefresh} = useSyncNow();
+  return (
+    <Header
+      title={title}
+      {...useConnectionStatus(refreshing ? t('sync.syncing') : detail)}
+      leading="menu"
+      onLeadingPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      actions={[...actions, {icon: 'sync', label: t('sync.now'), onPress: onRefresh}]}
+    />
+  );
+}

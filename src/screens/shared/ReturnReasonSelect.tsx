@@ -1,0 +1,12 @@
+import {returnReasons, type ReturnReason} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Select} from '../../components';
+
+type Props = {value: ReturnReason; onChange(reason: ReturnReason): void};
+
+export function ReturnReasonSelect(field: Props): ReactElement {
+  const {t} = useTranslation();
+  const options = returnReasons.map(value => ({value, label: t(`purchasing.reasons.${value}`)}));
+  return <Select label={t('kit.reason')} options={options} {...field} />;
+}

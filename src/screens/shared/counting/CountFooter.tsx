@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Footer, type Action} from '../../../components';
+import {unitsCounted, withEverything, type Count} from '../../../features/count';
+import {useDraftValue, type Draft} from '../../../features/useDraft';
+import type {ExpectedLine} from './ExpectedLine';
+
+type Props<Value> = {
+  draft: Draft<Value>;
+  expected: readonly ExpectedLine[];
+  /** Until something is counted, a button with this label fills in all that is expected. */
+  fillLabel?: string;
+  next: Action;
+};
+
+export function CountFooter<Value extends Count>({
+  draft,
+  expected,
+  fillLabel,
+  next,
+}: Props<Value>): ReactElement {
+  const {t} = useTranslation();
+  const units = useDraftValue(draft, unitsCounted);
+  const done = useDraftValue(draft, count => Object.keys(count.lines).length);
+
+  if (done === 0 && fillLabel) {
+    return (
+      <Footer>
+        <Button
+          variant="soft"
+          icon="check-all"
+          label={fillLabel}
+          onPress={() => draft.update(count => withEverything(count, expected))}
+        />
+      </Footer>
+    );
+  }
+  const detail =
+    done > 0
+      ? t('counting.linesSaved', {done, count: Math.max(done, expected.length)})
+      : t('counting.startHint');
+  return (
+    <Footer summary={{title: t('counting.counted', {count: units}), detail}}>
+      <Button {...next} disabled={done === 0} />
+    </Footer>
+  );
+}

@@ -1,0 +1,81 @@
+import type {TFunction} from 'i18next';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, Column, ProgressBar, Row, Text} from '../../../components';
+import {lineOf, type Count} from '../../../features/count';
+import {useRow} from '../../../features/hooks';
+import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {useFormat} from '../../../i18n/FormatContext';
+import type {Tone} from '../../../theme';
+import {useProductWords} from '../useProductWords';
+import type {ExpectedLine} from './ExpectedLine';
+
+type Props = {
+  draft: Pick<Draft<Count>, 'select'>;
+  line: ExpectedLine;
+  /** False when the whole count has nothing to be held against. */
+  hasTarget: boolean;
+  onPress(line: ExpectedLine): void;
+};
+
+function badgeOf(qty: number, qtyExpected: number, t: TFunction): {label: string; tone: Tone} {
+  if (qty > qtyExpected)
+    return {label: t('counting.over', {count: qty - qtyExpected}), tone: 'warning'};
+  if (qty === qtyExpected) return {label: t('counting.complete'), tone: 'good'};
+  return {
+    label: t('counting.toGo', {count: qtyExpected - qty}),
+    tone: qty > 0 ? 'accent' : 'quiet',
+  };
+}
+
+/** It reads its own line of the draft, so a scan renders no other card. */
+export const CountLineCard = memo(function CountLineCard({
+  draft,
+  line,
+  hasTarget,
+  onPress,
+}: Props): ReactElement | null {
+  const {productId, qtyExpected, qtyEarlier = 0} = line;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useProductWords();
+  const product = useRow('products', productId);
+  const {qty, qtyRefused} = useDraftValue(draft, count => lineOf(count, productId));
+  const isLast = useDraftValue(draft, count => count.scans.at(-1)?.productId === productId);
+  if (!product) return null;
+
+  const details = [
+    qty > 0 ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
+    qtyRefused > 0 && t('counting.refused', {count: qtyRefused}),
+    qtyEarlier > 0 && t('counting.earlier', {count: qtyEarlier}),
+  ];
+  return (
+    <Card tone={isLast ? 'accent' : undefined} onPress={() => onPress(line)}>
+      <Row>
+        <Column grow gap={0}>
+          <Text variant="strong">{product.name}</Text>
+          <Text variant="detail">{details.filter(Boolean).join(' · ')}</Text>
+        </Column>
+        <Text variant="figure">
+          {format.number(qty)}
+          {hasTarget && <Text tone="quiet"> / {format.number(qtyExpected)}</Text>}
+        </Text>
+      </Row>
+      {hasTarget && (
+        <Row>
+          <Column grow>
+            <ProgressBar
+              total={qtyEarlier + qtyExpected}
+              segments={[
+                {value: qtyEarlier, tone: 'quiet'},
+                {value: Math.min(qty, qtyExpected), tone: qty < qtyExpected ? 'accent' : 'good'},
+                {value: Math.max(0, qty - qtyExpected), tone: 'warning'},
+              ]}
+            />
+          </Column>
+          <Badge {...badgeOf(qty, qtyExpected, t)} />
+        </Row>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ListRow, Sheet} from '../../../components';
+import {lineOf, withTyped, type Count} from '../../../features/count';
+import {useRow} from '../../../features/hooks';
+import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {iconOf} from '../useProductWords';
+import {CasesAndLoose} from './CasesAndLoose';
+import type {ExpectedLine} from './ExpectedLine';
+
+type Props<Value> = {
+  draft: Draft<Value>;
+  line: ExpectedLine;
+  detail?: string;
+  /** More fields of the line. */
+  children?: ReactNode;
+  onClose(): void;
+};
+
+/** Types one line's quantity. Each change goes into the draft, so closing it loses nothing. */
+export function CountLineSheet<Value extends Count>(props: Props<Value>): ReactElement | null {
+  const {draft, detail, children, onClose} = props;
+  const {productId, qtyExpected} = props.line;
+  const {t} = useTranslation();
+  const product = useRow('products', productId);
+  const qty = useDraftValue(draft, count => lineOf(count, productId).qty);
+  if (!product) return null;
+
+  function type(typed: number): void {
+    draft.update(count => withTyped(count, productId, {qty: typed, qtyExpected}));
+  }
+
+  function save(): void {
+    // Saving an untouched line says that there are none, which a stock count has to know.
+    if (!(productId in draft.get().lines)) type(0);
+    onClose();
+  }
+
+  return (
+    <Sheet onClose={onClose} footer={<Button label={t('counting.saveLine')} onPress={save} />}>
+      <ListRow
+        icon={iconOf(product)}
+        title={product.name}
+        detail={detail ?? t('counting.expected', {count: qtyExpected})}
+      />
+      <CasesAndLoose product={product} value={qty} onChange={type} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,136 @@
+import {byProduct, type Product, type Scan} from '@draybook/domain';
+import {useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, List, type ListHandle} from '../../../components';
+import type {Count} from '../../../features/count';
+import {useByName} from '../../../features/hooks';
+import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {ProductSheet} from '../ProductSheet';
+import {ScanBanner} from '../scanning/ScanBanner';
+import {ScanPanel} from '../scanning/ScanPanel';
+import {CountLineCard} from './CountLineCard';
+import {CountLineSheet} from './CountLineSheet';
+import type {ExpectedLine, Unlisted} from './ExpectedLine';
+import {LastScan} from './LastScan';
+import {Strays} from './Strays';
+import {useCountScans} from './useCountScans';
+
+type Props<Value> = {
+  draft: Draft<Value>;
+  /** Keep its identity stable, so that a scan renders only its own line. */
+  expected: readonly ExpectedLine[];
+  unlisted: Unlisted;
+  /** Stops the camera while a sheet of the screen's own covers it. */
+  isPaused?: boolean;
+  /** A fuller sheet for a line than the one with cases and loose units. */
+  renderSheet?(line: ExpectedLine, close: () => void): ReactNode;
+};
+
+const productOf = (line: ExpectedLine): string => line.productId;
+
+/** Scanning against expected quantities. It fills a `<Page scroll={false}>`. */
+export function CountingView<Value extends Count>(props: Props<Value>): ReactElement {
+  const {draft, expected, unlisted, isPaused, renderSheet} = props;
+  const {t} = useTranslation();
+  const {count, miss, forgetMiss, expectedOf} = useCountScans(draft, expected, unlisted);
+  const products = useByName('products');
+  const list = useRef<ListHandle>(null);
+  const [openLine, setOpenLine] = useState<ExpectedLine | null>(null);
+  const [sheet, setSheet] = useState<'search' | 'match' | null>(null);
+
+  const listed = useMemo(() => byProduct(expected), [expected]);
+  const extraIds = useDraftValue(draft, ({lines}) =>
+    Object.keys(lines)
+      .filter(productId => !listed.has(productId))
+      .join(),
+  );
+  const lines = useMemo(() => {
+    const extras = extraIds.split(',').filter(Boolean);
+    return [...expected, ...extras.map(productId => ({productId, qtyExpected: 0}))];
+  }, [expected, extraIds]);
+  const hasScans = useDraftValue(draft, ({scans}) => scans.length > 0);
+
+  // A product that is new to the list has no row to scroll to until this render.
+  const lineCount = useRef(lines.length);
+  useEffect(() => {
+    if (lines.length > lineCount.current) list.current?.scrollToIndex(lines.length - 1);
+    lineCount.current = lines.length;
+  }, [lines.length]);
+
+  function onScan(scan: Scan): void {
+    const productId = count(scan);
+    list.current?.scrollToIndex(lines.findIndex(line => line.productId === productId));
+  }
+
+  function open(product: Product): void {
+    setOpenLine(listed.get(product.id) ?? {productId: product.id, qtyExpected: 0});
+  }
+
+  const closeLine = (): void => setOpenLine(null);
+  const onList = (): Product[] => products.filter(product => listed.has(product.id));
+
+  return (
+    <>
+      <ScanPanel onScan={onScan} isPaused={isPaused || !!openLine || !!sheet}>
+        {miss ? (
+          <ScanBanner
+            tone="bad"
+            text={miss}
+            action={{label: t('counting.ok'), onPress: forgetMiss}}
+          />
+        ) : (
+          hasScans && <LastScan draft={draft} warnsOver={unlisted !== 'add'} />
+        )}
+      </ScanPanel>
+      <Strays
+        draft={draft}
+        mayAdd={unlisted !== 'refuse'}
+        candidates={() => (unlisted === 'add' ? products : onList())}
+        expectedOf={expectedOf}
+        isMatching={sheet === 'match'}
+        onMatching={isMatching => setSheet(isMatching ? 'match' : null)}
+        onSettled={forgetMiss}
+      />
+      <List
+        ref={list}
+        data={lines}
+        keyExtractor={productOf}
+        renderItem={line => (
+          <CountLineCard
+            draft={draft}
+            line={line}
+            hasTarget={expected.length > 0}
+            onPress={setOpenLine}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="barcode-scan"
+            title={t('counting.empty')}
+            text={t('counting.emptyText')}
+          />
+        }
+        footer={
+          <Button
+            variant="soft"
+            icon="magnify"
+            label={t('counting.findProduct')}
+            onPress={() => setSheet('search')}
+          />
+        }
+      />
+      {sheet === 'search' && (
+        <ProductSheet
+          title={t('counting.findProduct')}
+          products={unlisted === 'refuse' ? onList() : products}
+          onPick={open}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {openLine &&
+        (renderSheet?.(openLine, closeLine) ?? (
+          <CountLineSheet draft={draft} line={openLine} onClose={closeLine} />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useMay} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {NamedChoice} from '../shared/NamedChoice';
+import {useFixedWarehouses} from './useFixedWarehouses';
+
+export function FixedWarehouseChoice(
+  field: Omit<ComponentProps<typeof NamedChoice>, 'rows'>,
+): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const create = {label: t('stock.newWarehouse'), onPress: (): void => go.to('WarehouseForm', {})};
+  return (
+    <NamedChoice
+      icon="warehouse"
+      rows={useFixedWarehouses()}
+      emptyText={t('stock.managerAddsWarehouses')}
+      create={useMay('warehouse') ? create : undefined}
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import {warehouseTypes, type WarehousePayload} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Segmented, TextField, useField} from '../../components';
+import {useByName, useRow} from '../../features/hooks';
+import {useProblemText} from '../../features/useProblemText';
+import {FormPage} from '../shared/FormPage';
+import {NamedChoice} from '../shared/NamedChoice';
+import {useCommandForm} from '../shared/useCommandForm';
+import {useSavedAndBack} from '../shared/useSavedAndBack';
+
+export function WarehouseForm({initial}: {initial?: WarehousePayload}): ReactElement {
+  const {t} = useTranslation();
+  const textOf = useProblemText();
+  const isNew = !useRow('warehouses', initial?.id);
+  const drivers = useByName('members').filter(member => member.role === 'driver' && member.active);
+  const form = useCommandForm('warehouse', initial ?? {type: 'fixed'}, useSavedAndBack());
+  const {control, problem} = form;
+  const type = useField(control, 'type');
+  const driver = useField(control, 'driverId');
+
+  return (
+    <FormPage title={t(isNew ? 'stock.newWarehouse' : `stock.types.${type.value}`)} form={form}>
+      <TextField label={t('shell.name')} {...useField(control, 'name')} />
+      {isNew && (
+        <Segmented
+          label={t('stock.type')}
+          options={warehouseTypes.map(value => ({value, label: t(`stock.types.${value}`)}))}
+          {...type}
+        />
+      )}
+      {type.value === 'van' && (
+        <NamedChoice
+          label={t('accounts.roles.driver')}
+          icon="account"
+          rows={[...drivers, {id: '', name: t('stock.noDriver')}]}
+          value={driver.value ?? ''}
+          onChange={id => driver.onChange(id || null)}
+          hint={t(drivers.length > 0 ? 'stock.driverHint' : 'stock.noDriversYet')}
+          error={problem?.code === 'driverHasVan' ? textOf(problem).title : null}
+        />
+      )}
+    </FormPage>
+  );
+}

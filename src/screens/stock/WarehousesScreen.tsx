@@ -1,0 +1,44 @@
+import type {Warehouse} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow, RowGroup, useSearch} from '../../components';
+import {useByName, useName} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {ListHeader} from '../shared/ListHeader';
+import {ListPage} from '../shared/ListPage';
+import {nameOf} from '../shared/nameOf';
+import {warehouseIcons} from './warehouseIcons';
+
+function WarehouseRow({warehouse}: {warehouse: Warehouse}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const driver = useName('members', warehouse.driverId) || t('stock.noDriver');
+  return (
+    <RowGroup>
+      <ListRow
+        icon={warehouseIcons[warehouse.type]}
+        title={warehouse.name}
+        detail={
+          warehouse.type === 'van' ? `${t('stock.types.van')} · ${driver}` : t('stock.types.fixed')
+        }
+        onPress={() => go.to('WarehouseForm', {initial: warehouse})}
+      />
+    </RowGroup>
+  );
+}
+
+export function WarehousesScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [query, setQuery] = useState('');
+  return (
+    <ListPage
+      header={<ListHeader title={t('stock.warehouses')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
+      data={useSearch(useByName('warehouses'), query, nameOf)}
+      renderItem={warehouse => <WarehouseRow warehouse={warehouse} />}
+      empty={{icon: 'warehouse', title: t('stock.noWarehouses'), text: t('stock.noWarehousesText')}}
+      create={{label: t('stock.newWarehouse'), onPress: () => go.to('WarehouseForm', {})}}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import {managers, roles, type WarehousePayload} from '@draybook/domain';
+import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {MovementsScreen} from './MovementsScreen';
+import {StockScreen} from './StockScreen';
+import {WarehouseForm} from './WarehouseForm';
+import {WarehousesScreen} from './WarehousesScreen';
+
+export type StockList = 'Stock' | 'Warehouses';
+
+export type StockParams = {
+  Movements: {productId: string};
+  WarehouseForm: {initial?: WarehousePayload};
+};
+
+export const stockLists: Record<StockList, ListEntry> = {
+  Stock: {
+    component: StockScreen,
+    title: 'stock.stock',
+    icon: 'warehouse',
+    roles,
+    section: 'warehouse',
+  },
+  Warehouses: {
+    component: WarehousesScreen,
+    title: 'stock.warehouses',
+    icon: 'home-group',
+    roles: managers,
+    section: 'catalogue',
+  },
+};
+
+export const stockScreens: ScreensOf<StockParams> = {
+  Movements: MovementsScreen,
+  WarehouseForm,
+};
