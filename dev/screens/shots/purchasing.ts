@@ -1,0 +1,86 @@
+import type {PurchaseOrder, Receipt} from '@draybook/domain';
+import {demoBarcodes} from '../../demo/barcodes';
+import {drinkNamed} from '../../demo/drinks';
+import type {Phone, Shot} from '../Shot';
+
+function pallet(name: string, cases: number): string {
+  return `02${drinkNamed(name).caseBarcode}1530093037${cases}\u001d10L2641`;
+}
+
+async function countBeer(phone: Phone): Promise<void> {
+  await phone.go('Arrivals');
+  await phone.tap('Harbour Brewing');
+  await phone.scan(pallet('Harbour Stout 500 ml', 11));
+  await phone.scan(pallet('Harbour Pale Ale 330 ml', 10));
+  await phone.scan(pallet('Harbour Lager 330 ml', 12));
+}
+
+async function reviewBeer(phone: Phone): Promise<void> {
+  await countBeer(phone);
+  await phone.tap(phone.t('counting.review'));
+  await phone.page.getByRole('checkbox').click();
+}
+
+async function postBeerOffline(phone: Phone): Promise<void> {
+  await phone.offline();
+  await reviewBeer(phone);
+  await phone.tap(
+    phone.t('purchasing.postToStock', {units: phone.t('catalogue.units.bottle', {count: 660})}),
+  );
+}
+
+async function scanUnknown(phone: Phone): Promise<void> {
+  await countBeer(phone);
+  await phone.scan(demoBarcodes()[2]!.text);
+}
+
+async function wineReceipt(phone: Phone): Promise<Receipt> {
+  return (await phone.rows<Receipt>('receipts')).find(
+    receipt => receipt.deliveryNote === 'MC-2291',
+  )!;
+}
+
+const steps: Record<string, Shot['open']> = {
+  arrivals: phone => phone.go('Arrivals'),
+  count: countBeer,
+  async 'count-line'(phone) {
+    await countBeer(phone);
+    await phone.tap('Harbour Lager 330 ml');
+  },
+  'count-unknown': scanUnknown,
+  async 'count-match'(phone) {
+    await scanUnknown(phone);
+    await phone.tap(phone.t('counting.match'));
+  },
+  review: reviewBeer,
+  posted: postBeerOffline,
+  async outbox(phone) {
+    await postBeerOffline(phone);
+    await phone.tap(phone.t('kit.done'));
+    await phone.go('Outbox');
+  },
+  'no-order': phone => phone.go('NoOrder'),
+  receipts: phone => phone.go('Receipts'),
+  receipt: async phone => phone.go('Receipt', {id: (await wineReceipt(phone)).id}),
+  order: async phone => phone.go('PurchaseOrder', {id: (await wineReceipt(phone)).purchaseOrderId}),
+  async 'order-form'(phone) {
+    const orders = await phone.rows<PurchaseOrder>('purchaseOrders');
+    await phone.go('PurchaseOrderForm', {initial: orders.find(order => order.status === 'open')});
+  },
+  suppliers: phone => phone.go('Suppliers'),
+  supplier: async phone => phone.go('Supplier', {id: (await wineReceipt(phone)).supplierId}),
+  'supplier-form': phone => phone.go('SupplierForm'),
+  returns: phone => phone.go('PurchaseReturns'),
+  return: async phone =>
+    phone.go('PurchaseReturn', {id: (await phone.rows('purchaseReturns'))[0]?.id}),
+  async 'return-form'(phone) {
+    const {id: receiptId, supplierId, lines} = await wineReceipt(phone);
+    const line = {productId: lines[0]?.productId, qty: 72, reason: 'broken'};
+    await phone.go('PurchaseReturnForm', {initial: {receiptId, supplierId, lines: [line]}});
+  },
+};
+
+export const shots: Shot[] = [
+  ...Object.entries(steps).map(([name, open]): Shot => ({name, role: 'keeper', open})),
+  {name: 'arrivals-empty', role: 'newcomer', open: phone => phone.go('Arrivals')},
+];
