@@ -29,6 +29,7 @@ export class Client {
   constructor(
     readonly serverUrl: string,
     readonly login: Login,
+    private readonly clock: () => Date = (): Date => new Date(),
   ) {
     this.userId = login.userId;
     this.headers = {authorization: `Bearer ${login.accessToken}`, 'x-org-id': login.orgId};
@@ -55,7 +56,7 @@ export class Client {
     item?: ItemFields,
   ): Promise<Answer> {
     const payload = {id: randomUUID(), ...given};
-    const createdAt = new Date().toISOString();
+    const createdAt = this.clock().toISOString();
     return this.request('POST', '/outbox', {id: randomUUID(), entity, payload, createdAt, ...item});
   }
 
@@ -92,11 +93,15 @@ function succeeded({status, body}: Answer, what: string): Answer['body'] {
   return body;
 }
 
-export function clientsOf(serverUrl: string, logins: Record<Role, Login>): Record<Role, Client> {
+export function clientsOf(
+  serverUrl: string,
+  logins: Record<Role, Login>,
+  clock?: () => Date,
+): Record<Role, Client> {
   return {
-    manager: new Client(serverUrl, logins.manager),
-    keeper: new Client(serverUrl, logins.keeper),
-    rep: new Client(serverUrl, logins.rep),
-    driver: new Client(serverUrl, logins.driver),
+    manager: new Client(serverUrl, logins.manager, clock),
+    keeper: new Client(serverUrl, logins.keeper, clock),
+    rep: new Client(serverUrl, logins.rep, clock),
+    driver: new Client(serverUrl, logins.driver, clock),
   };
 }

@@ -8,6 +8,7 @@ import type {Clock, Policy, Services} from '../server/src/services';
 import {createDatabaseIfMissing} from './database';
 import {seedDemoOnce} from './demo/seed';
 import {devRoutes} from './devRoutes';
+import {createSmsRecorder, type SmsRecorder} from './smsRecorder';
 
 export type DevServerOptions = {
   databaseUrl: string;
@@ -18,15 +19,21 @@ export type DevServerOptions = {
   policy?: Partial<Policy>;
 };
 
-export type DevServer = {url: string; services: Services; close(): Promise<void>};
+export type DevServer = {
+  url: string;
+  services: Services;
+  texts: SmsRecorder['texts'];
+  close(): Promise<void>;
+};
 
 /** The preview runs on this machine, on any port. */
 const LOOPBACK = /^http:\/\/(127\.0\.0\.1|localhost):\d+(\/|$)/;
 
 /** The demo is made over HTTP. Doing that on a spare port keeps `/health` silent until it is done. */
 async function seedThroughOwnServer(databaseUrl: string): Promise<void> {
-  const server = await startDevServer({databaseUrl});
-  await seedDemoOnce(server.services, server.url).finally(server.close);
+  const clock = {now: new Date()};
+  const server = await startDevServer({databaseUrl, clock: () => clock.now});
+  await seedDemoOnce(server, clock).finally(server.close);
 }
 
 /** The real server with stand-ins handed in, and the dev routes beside its own. */
@@ -34,9 +41,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const {databaseUrl, host = '127.0.0.1', port = 0} = options;
   if (options.withDemo) await seedThroughOwnServer(databaseUrl);
   await createDatabaseIfMissing(databaseUrl);
+  const {sendText, texts} = createSmsRecorder();
   const services: Services = {
     db: connect(databaseUrl),
     clock: options.clock ?? ((): Date => new Date()),
+    sendText,
     policy: {
       secret: 'a secret for development, which protects nothing',
       publicUrl: '',
@@ -51,12 +60,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const server = await buildServer(services, {logger: {level: 'error'}});
   await server.register(cors, {origin: LOOPBACK, methods: ['GET', 'POST', 'PUT'], maxAge: 600});
   await server.register(devRoutes, services);
-  server.get('/dev/texts', {schema: {hide: true}}, async () => []);
+  server.get('/dev/texts', {schema: {hide: true}}, async () => texts);
   server.addHook('onClose', () => services.db.destroy());
   await server.listen({host, port});
 
   const bound = server.server.address() as AddressInfo;
   const url = `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${bound.port}`;
   services.policy.publicUrl = url;
-  return {url, services, close: () => server.close()};
+  return {url, services, texts, close: () => server.close()};
 }

@@ -71,3 +71,10 @@ export function drinkNamed(name: string): Drink {
   if (!drink) throw new Error(`The demo has no drink called ${name}`);
   return drink;
 }
+
+/** These were never bought in bulk, so the demo has drinks that are low and out. */
+export const scarce: Record<string, number> = {
+  'Kestrel Dry Gin 700 ml': 9,
+  'Vale Dry Cider 500 ml': 0,
+  'Harbour Radler 330 ml': 0,
+};

@@ -1,33 +1,23 @@
 import type {Demo} from './Demo';
-import {drinks} from './drinks';
+import {drinks, scarce} from './drinks';
 
 /** Units by the name of the drink. */
 type Goods = Record<string, number>;
 
 const suppliers = [...new Set(drinks.map(drink => drink.supplier))];
 
-/** These were never bought in bulk, so the demo has drinks that are low and out. */
-const scarce: Goods = {
-  'Kestrel Dry Gin 700 ml': 9,
-  'Vale Dry Cider 500 ml': 0,
-  'Harbour Radler 330 ml': 0,
-};
-
 function order(demo: Demo, supplier: string, dueInDays: number, goods: Goods): Promise<string> {
   const lines = Object.entries(goods).map(([name, qtyOrdered]) => ({
     productId: demo.idOf(name),
     qtyOrdered,
   }));
-  return demo.staff.keeper.send(
-    'purchaseOrder',
-    {
-      supplierId: demo.idOf(supplier),
-      warehouseId: demo.idOf('Main warehouse'),
-      expectedOn: demo.day(dueInDays),
-      lines,
-    },
-    demo.daysAgo(Math.max(1, 5 - dueInDays)),
-  );
+  demo.goBack(Math.max(1, 5 - dueInDays), 15);
+  return demo.staff.keeper.send('purchaseOrder', {
+    supplierId: demo.idOf(supplier),
+    warehouseId: demo.idOf('Main warehouse'),
+    expectedOn: demo.day(dueInDays),
+    lines,
+  });
 }
 
 function receive(
@@ -41,12 +31,9 @@ function receive(
     qty,
     lots: [{lot: `L${2600 - daysAgo * 20 + index}`, bestBefore: demo.day(270 - daysAgo)}],
   }));
+  demo.goBack(daysAgo, 8);
   const deliveryNote = `DN-${88213 - daysAgo * 17}`;
-  return demo.staff.keeper.send(
-    'receipt',
-    {purchaseOrderId, lines, deliveryNote},
-    demo.daysAgo(daysAgo),
-  );
+  return demo.staff.keeper.send('receipt', {purchaseOrderId, lines, deliveryNote});
 }
 
 async function fillTheWarehouse(demo: Demo): Promise<void> {
@@ -56,7 +43,11 @@ async function fillTheWarehouse(demo: Demo): Promise<void> {
     const goods = Object.fromEntries(
       drinks
         .filter(drink => drink.supplier === supplier && scarce[drink.name] !== 0)
-        .map(drink => [drink.name, scarce[drink.name] ?? (drink.caseSize ?? 1) * 120]),
+        .map(drink => [
+          drink.name,
+          scarce[drink.name] ??
+            (drink.caseSize ?? 1) * (drink.name === 'Harbour Lager 330 ml' ? 220 : 100),
+        ]),
     );
     const daysAgo = 40 - index;
     await receive(demo, await order(demo, supplier, -daysAgo, goods), daysAgo, goods);
@@ -66,30 +57,25 @@ async function fillTheWarehouse(demo: Demo): Promise<void> {
 async function receiveWineWithFaults(demo: Demo): Promise<void> {
   const {keeper} = demo.staff;
   const [reserva, cava] = ['Monte Claro Reserva 750 ml', 'Monte Claro Cava Brut 750 ml'];
-  const receiptId = await keeper.send(
-    'receipt',
-    {
-      purchaseOrderId: await order(demo, 'Monte Claro Wines', -4, {[reserva]: 60, [cava]: 48}),
-      deliveryNote: 'MC-2291',
-      closeShort: true,
-      lines: [
-        {productId: demo.idOf(reserva), qty: 66, confirmedExcess: 6},
-        {productId: demo.idOf(cava), qty: 36, qtyRefused: 6, refusedReason: 'broken'},
-      ],
-    },
-    demo.daysAgo(4),
-  );
-  await keeper.send(
-    'purchaseReturn',
-    {
-      supplierId: demo.idOf('Monte Claro Wines'),
-      warehouseId: demo.idOf('Main warehouse'),
-      receiptId,
-      settlement: 'credit',
-      lines: [{productId: demo.idOf(reserva), qty: 6, reason: 'recalled'}],
-    },
-    demo.daysAgo(3),
-  );
+  const purchaseOrderId = await order(demo, 'Monte Claro Wines', -4, {[reserva]: 60, [cava]: 48});
+  demo.goBack(4, 10);
+  const receiptId = await keeper.send('receipt', {
+    purchaseOrderId,
+    deliveryNote: 'MC-2291',
+    closeShort: true,
+    lines: [
+      {productId: demo.idOf(reserva), qty: 66, confirmedExcess: 6},
+      {productId: demo.idOf(cava), qty: 36, qtyRefused: 6, refusedReason: 'broken'},
+    ],
+  });
+  demo.goBack(3, 14);
+  await keeper.send('purchaseReturn', {
+    supplierId: demo.idOf('Monte Claro Wines'),
+    warehouseId: demo.idOf('Main warehouse'),
+    receiptId,
+    settlement: 'credit',
+    lines: [{productId: demo.idOf(reserva), qty: 6, reason: 'recalled'}],
+  });
 }
 
 export async function seedPurchasing(demo: Demo): Promise<void> {

@@ -1,21 +1,24 @@
 import {findUserByEmail} from '../../server/src/accounts/users';
-import type {Services} from '../../server/src/services';
-import {clientsOf} from '../client';
+import type {DevServer} from '../devServer';
 import {found, foundWithStaff} from '../logins';
 import {seedCatalogue} from './catalogue';
-import {Demo} from './Demo';
+import {seedCustomers} from './customers';
+import {Demo, type DemoClock} from './Demo';
+import {seedPastMonth} from './pastMonth';
 import {demoPerson} from './people';
 import {seedPurchasing} from './purchasing';
+import {seedToday} from './today';
 
 /** Makes the demo company through the real commands, dated from today. */
-export async function seedDemoOnce(services: Services, serverUrl: string): Promise<void> {
+export async function seedDemoOnce(server: DevServer, clock: DemoClock): Promise<void> {
+  const {services} = server;
   if (await findUserByEmail(services.db, demoPerson('manager').email)) return;
 
   const place = {currency: 'USD', timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone};
   await found(services, {name: 'Fresh Start Drinks', ...place}, demoPerson('newcomer'));
   const logins = await foundWithStaff(services, {name: 'Northgate Drinks', ...place}, demoPerson);
 
-  const demo = new Demo(services, clientsOf(serverUrl, logins), place.timeZone);
-  await seedCatalogue(demo);
-  await seedPurchasing(demo);
+  const demo = new Demo(server, clock, logins, place.timeZone);
+  for (const seed of [seedCatalogue, seedPurchasing, seedCustomers, seedPastMonth, seedToday])
+    await seed(demo);
 }

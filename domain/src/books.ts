@@ -1,14 +1,29 @@
 import type {Member} from './accounts/member';
 import type {CapType, PackagingType} from './catalogue/packaging';
 import type {Product} from './catalogue/product';
+import type {Customer} from './customers/customer';
+import type {Route} from './customers/route';
+import type {Visit} from './customers/visit';
+import type {Delivery} from './deliveries/delivery';
 import type {PurchaseOrder} from './purchasing/purchaseOrder';
 import type {PurchaseReturn} from './purchasing/purchaseReturn';
 import type {Receipt} from './purchasing/receipt';
 import type {ReceiptReversal} from './purchasing/receiptReversal';
 import type {Supplier} from './purchasing/supplier';
 import {Refused} from './refusal';
-import type {StockLevels, StockMove} from './stock/stock';
+import type {CustomerAccount} from './sales/account';
+import type {Iou} from './sales/iou';
+import type {Order} from './sales/order';
+import type {Payment} from './sales/payment';
+import type {CustomerPurchases} from './sales/purchases';
+import type {Recovery} from './sales/recovery';
+import type {SalesReturn} from './sales/salesReturn';
+import type {Stock, StockLevels, StockMove} from './stock/stock';
+import type {StockCount} from './stock/stockCount';
+import type {Transfer} from './stock/transfer';
 import type {Warehouse} from './stock/warehouse';
+import type {VanHolding} from './vans/holdings';
+import type {VanLoad} from './vans/vanLoad';
 
 /** The kind of row that each table holds. */
 export type Rows = {
@@ -22,6 +37,21 @@ export type Rows = {
   receipts: Receipt;
   receiptReversals: ReceiptReversal;
   purchaseReturns: PurchaseReturn;
+  transfers: Transfer;
+  stockCounts: StockCount;
+  routes: Route;
+  customers: Customer;
+  visits: Visit;
+  customerAccounts: CustomerAccount;
+  customerPurchases: CustomerPurchases;
+  orders: Order;
+  ious: Iou;
+  payments: Payment;
+  salesReturns: SalesReturn;
+  recoveries: Recovery;
+  deliveries: Delivery;
+  vanHoldings: VanHolding;
+  vanLoads: VanLoad;
 };
 
 export type TableName = keyof Rows;
@@ -37,7 +67,11 @@ export type Books = Tables & {stock: StockLevels};
 export type RowLists = {[Table in TableName]: Rows[Table][]};
 
 /** What a rule decides: the rows to write, whole, and the goods that move. */
-export type Changes = Partial<RowLists> & {stockMoves?: StockMove[]};
+export type Changes = Partial<RowLists> & {
+  stockMoves?: StockMove[];
+  /** Goods that have to be there, though they don't move yet. */
+  stockNeeded?: Stock[];
+};
 
 /** A table comes after the tables that it refers to, so rows can be saved in this order. */
 function emptyTables(): Tables {
@@ -52,6 +86,21 @@ function emptyTables(): Tables {
     receipts: {},
     receiptReversals: {},
     purchaseReturns: {},
+    transfers: {},
+    stockCounts: {},
+    routes: {},
+    customers: {},
+    visits: {},
+    customerAccounts: {},
+    customerPurchases: {},
+    orders: {},
+    ious: {},
+    payments: {},
+    salesReturns: {},
+    recoveries: {},
+    deliveries: {},
+    vanHoldings: {},
+    vanLoads: {},
   };
 }
 

@@ -2,10 +2,22 @@ import type {z} from 'zod';
 import type {Role} from './accounts/member';
 import {catalogueCommands} from './catalogue/commands';
 import type {Command} from './command';
+import {customerCommands} from './customers/commands';
+import {deliveryCommands} from './deliveries/commands';
 import {purchasingCommands} from './purchasing/commands';
+import {salesCommands} from './sales/commands';
 import {stockCommands} from './stock/commands';
+import {vanCommands} from './vans/commands';
 
-const everyArea = {...catalogueCommands, ...purchasingCommands, ...stockCommands};
+const everyArea = {
+  ...catalogueCommands,
+  ...purchasingCommands,
+  ...stockCommands,
+  ...customerCommands,
+  ...salesCommands,
+  ...deliveryCommands,
+  ...vanCommands,
+};
 
 /** A command's name in the outbox and on the wire. */
 export type Entity = keyof typeof everyArea;

@@ -37,6 +37,8 @@ export const qty = wholeNumber(0, limits.qty);
 export const positiveQty = wholeNumber(1, limits.qty);
 export const cents = wholeNumber(0, limits.cents);
 export const positiveCents = wholeNumber(1, limits.cents);
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
 export const day = z.iso.date(requiredOrInvalid).regex(/^(19|2\d)/, 'invalid');
 export const instant = z.iso
   .datetime({offset: true, ...requiredOrInvalid})
@@ -47,12 +49,15 @@ export function lines<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
   return z.array(line, requiredOrInvalid).min(1, 'noLines').max(limits.lines, 'tooManyLines');
 }
 
+export function namesEachOnce<Key extends string>(
+  key: Key,
+): (all: Record<Key, string>[]) => boolean {
+  return all => new Set(all.map(each => each[key])).size === all.length;
+}
+
 /** The lines of a document that names each product once. */
 export function linePerProduct<Line extends z.ZodType<{productId: string}>>(
   line: Line,
 ): z.ZodArray<Line> {
-  return lines(line).refine(
-    all => new Set(all.map(each => each.productId)).size === all.length,
-    'repeatedProduct',
-  );
+  return lines(line).refine(namesEachOnce('productId'), 'repeatedProduct');
 }

@@ -1,4 +1,6 @@
 import {requireCaller} from './accounts/caller';
+import {approvalRoutes} from './approvals/routes';
+import {deliveryRoutes} from './deliveries/routes';
 import {historyRoutes} from './history/routes';
 import type {Routes} from './http/Routes';
 import {outboxRoutes} from './outbox/routes';
@@ -14,6 +16,8 @@ const areas: Routes[] = [
   photoRoutes,
   stockRoutes,
   purchasingRoutes,
+  deliveryRoutes,
+  approvalRoutes,
 ];
 
 /** Every route that needs a signed-in member of a company. */

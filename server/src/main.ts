@@ -12,6 +12,7 @@ async function main(): Promise<void> {
   const services: Services = {
     db: connect(settings.DATABASE_URL),
     clock: () => new Date(),
+    sendText: null,
     policy: {
       secret: settings.SECRET,
       publicUrl: new URL(settings.PUBLIC_URL).origin,

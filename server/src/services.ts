@@ -2,6 +2,11 @@ import type {Database} from './database/schema';
 
 export type Clock = () => Date;
 
+export type Text = {to: string; body: string};
+
+/** Sends a text message. It rejects when the message didn't go out. */
+export type SendText = (text: Text) => Promise<void>;
+
 export type Policy = {
   /** Signs access tokens and cookies. */
   secret: string;
@@ -15,4 +20,4 @@ export type Policy = {
 };
 
 /** What an entry point hands to the server. */
-export type Services = {db: Database; clock: Clock; policy: Policy};
+export type Services = {db: Database; clock: Clock; sendText: SendText | null; policy: Policy};

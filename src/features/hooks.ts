@@ -1,11 +1,13 @@
 import {
   dayOf,
   may,
+  vanOf,
   type Books,
   type Entity,
   type Role,
   type Rows,
   type TableName,
+  type Warehouse,
 } from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
@@ -66,4 +68,10 @@ export function useIsOnline(): boolean {
 /** Today in the company's time zone. */
 export function useToday(): string {
   return dayOf(new Date(), useWorkspace().company.timeZone);
+}
+
+/** A driver's van. Everyone else has none. */
+export function useMyVan(): Warehouse | undefined {
+  const van = vanOf(useTable('warehouses'), useWorkspace().userId);
+  return useRole() === 'driver' ? van : undefined;
 }

@@ -19,6 +19,8 @@ export type ListEntry = {
   title: ParseKeys;
   icon: IconName;
   roles: readonly Role[];
+  /** Its place in the tab bar, from 1 to 5, for the roles that have it there. */
+  tab?: Partial<Record<Role, number>>;
   /** Without one, it is only a tab. */
   section?: (typeof drawerSections)[number];
   /** How many things wait there for this person. */

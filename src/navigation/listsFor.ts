@@ -6,13 +6,6 @@ import {lists} from './routes';
 
 export type NamedList = ListEntry & {name: ListName};
 
-const tabs: Record<Role, ListName[]> = {
-  manager: ['Home', 'Arrivals', 'Scan', 'Stock'],
-  keeper: ['Home', 'Arrivals', 'Scan', 'Stock'],
-  rep: ['Home', 'Scan', 'Stock'],
-  driver: ['Home', 'Scan', 'Stock'],
-};
-
 function named(name: ListName): NamedList {
   return {...lists[name], name};
 }
@@ -22,7 +15,10 @@ export function listsFor(role: Role): NamedList[] {
 }
 
 export function tabsFor(role: Role): NamedList[] {
-  return tabs[role].map(named);
+  const placeOf = (list: NamedList): number => list.tab?.[role] ?? 0;
+  return listsFor(role)
+    .filter(placeOf)
+    .sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 export function useBadge({selectBadge}: ListEntry): number {

@@ -1,4 +1,5 @@
 import {
+  claimsOf,
   commands,
   mustHaveRole,
   mustHaveStock,
@@ -54,7 +55,7 @@ export class Outbox {
     const books = selectBooks(this.store.getState());
     mustHaveRole(actor.role, roles);
     const changes = rule(payload, books, actor);
-    mustHaveStock(changes.stockMoves ?? [], books.stock);
+    mustHaveStock(claimsOf(changes), books.stock);
 
     const fixed = this.items().find(
       item => item.lastError && item.entity === entity && item.payload.id === payload.id,

@@ -4,13 +4,13 @@ import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
+import {returnLines} from '../returnLines';
 import {movesOutOf} from '../stock/stock';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
 import {mustNotBeEnded, restated, type PurchaseOrder} from './purchaseOrder';
 import {returnableOf, type Receipt} from './receipt';
 import {mustNotBeReversed} from './receiptReversal';
 
-export const returnReasons = ['broken', 'wrong', 'expired', 'recalled', 'unsold'] as const;
 export const returnSettlements = ['credit', 'replace'] as const;
 
 export const purchaseReturnPayload = z.object({
@@ -20,16 +20,9 @@ export const purchaseReturnPayload = z.object({
   receiptId: field.id.nullable(),
   /** `replace` makes the goods due again on the order of the receipt. */
   settlement: z.enum(returnSettlements),
-  lines: field.lines(
-    z.object({
-      productId: field.id,
-      qty: field.positiveQty,
-      reason: z.enum(returnReasons, 'required'),
-    }),
-  ),
+  lines: returnLines,
 });
 
-export type ReturnReason = (typeof returnReasons)[number];
 export type PurchaseReturnPayload = z.infer<typeof purchaseReturnPayload>;
 export type PurchaseReturn = Document & PurchaseReturnPayload & {purchaseOrderId: string | null};
 

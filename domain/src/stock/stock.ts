@@ -1,3 +1,4 @@
+import type {Changes} from '../books';
 import {groupBy, sumOf} from '../lists';
 import {Refused} from '../refusal';
 
@@ -6,7 +7,19 @@ export type Stock = {warehouseId: string; productId: string; qty: number};
 /** Units on hand, by warehouse and then by product. */
 export type StockLevels = Record<string, Record<string, number>>;
 
-export type StockMoveKind = 'receipt' | 'receiptReversal' | 'purchaseReturn';
+export type StockMoveKind =
+  | 'receipt'
+  | 'receiptReversal'
+  | 'purchaseReturn'
+  | 'transferOut'
+  | 'transferIn'
+  | 'stockCount'
+  | 'order'
+  | 'orderCancel'
+  | 'salesReturn'
+  | 'vanLoad'
+  | 'vanUnload'
+  | 'vanLoss';
 
 /** One row of the ledger. `qty` is negative when goods leave. */
 export type StockMove = Stock & {kind: StockMoveKind; documentId: string};
@@ -61,9 +74,14 @@ export function shortfallsOf(moves: readonly Stock[], levels: StockLevels): Shor
     .filter(line => line.shortfall > 0);
 }
 
+/** Everything that a command takes from stock or adds to it, counting what it only needs. */
+export function claimsOf({stockMoves = [], stockNeeded = []}: Changes): Stock[] {
+  return [...stockMoves, ...stockNeeded.map(need => ({...need, qty: -need.qty}))];
+}
+
 /** Runs after every rule, on the phone and on the server, so no rule checks stock itself. */
-export function mustHaveStock(moves: readonly Stock[], levels: StockLevels): void {
-  const lines = shortfallsOf(moves, levels);
+export function mustHaveStock(claims: readonly Stock[], levels: StockLevels): void {
+  const lines = shortfallsOf(claims, levels);
   if (lines.length > 0)
     throw new Refused('There is not enough stock.', {code: 'stockShort', lines});
 }

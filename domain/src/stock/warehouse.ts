@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {mustFind, type Books, type Changes, type Tables} from '../books';
+import type {Actor} from '../documents';
 import * as field from '../fields';
 import {Refused} from '../refusal';
 
@@ -23,6 +24,18 @@ export function mustBeFixedWarehouse(books: Books, warehouseId: string): void {
   if (mustFind(books, 'warehouses', warehouseId).type !== 'fixed') {
     throw new Refused('This needs a fixed warehouse, not a van.', {code: 'needsFixedWarehouse'});
   }
+}
+
+export function mustBeOwnVan(books: Books, warehouseId: string, userId: string): void {
+  if (mustFind(books, 'warehouses', warehouseId).driverId !== userId) {
+    throw new Refused('This is not your van.', {code: 'notOwnVan'});
+  }
+}
+
+/** A driver reaches only their own van. The other roles reach every warehouse. */
+export function mustReach(books: Books, warehouseId: string, actor: Actor): Warehouse {
+  if (actor.role === 'driver') mustBeOwnVan(books, warehouseId, actor.userId);
+  return mustFind(books, 'warehouses', warehouseId);
 }
 
 export function mustBeDriver(books: Books, memberId: string): void {

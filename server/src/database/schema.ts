@@ -47,6 +47,7 @@ export type Schema = AccountTables & {[Table in TableName]: Stored<Rows[Table]>}
     digest: string | null;
     answer: Accepted | null;
   };
+  deliveryCodes: {orgId: string; deliveryId: string; codeHash: string | null; nextSendAt: string};
   counters: {orgId: string; prefix: string; last: number};
   photos: {orgId: string; id: string; userId: string; jpeg: Buffer};
   productBarcodes: {orgId: string; key: string; productId: string};

@@ -18,3 +18,7 @@ export function holdsProductLike(search: Search): Condition {
     where "productId" = any(array${namedLike('products', search)})
   )`;
 }
+
+export function byCustomer(search: Search): Condition {
+  return sql`customer_id in ${namedLike('customers', search)}`;
+}

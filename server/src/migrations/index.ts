@@ -3,6 +3,11 @@ import {sync} from './002-sync';
 import {catalogue} from './003-catalogue';
 import {stock} from './004-stock';
 import {purchasing} from './005-purchasing';
+import {transfers} from './006-transfers';
+import {customers} from './007-customers';
+import {sales} from './008-sales';
+import {deliveries} from './009-deliveries';
+import {vans} from './010-vans';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -11,4 +16,9 @@ export const migrations: Record<string, string> = {
   '003-catalogue': catalogue,
   '004-stock': stock,
   '005-purchasing': purchasing,
+  '006-transfers': transfers,
+  '007-customers': customers,
+  '008-sales': sales,
+  '009-deliveries': deliveries,
+  '010-vans': vans,
 };

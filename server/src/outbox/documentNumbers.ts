@@ -6,6 +6,14 @@ const prefixes: Partial<Record<TableName, string>> = {
   receipts: 'GR',
   receiptReversals: 'RV',
   purchaseReturns: 'PR',
+  transfers: 'TR',
+  stockCounts: 'SC',
+  orders: 'SO',
+  ious: 'IOU',
+  payments: 'PAY',
+  salesReturns: 'SR',
+  recoveries: 'RC',
+  vanLoads: 'VL',
 };
 
 /** Numbers have no gaps, because a refused command rolls its counter back. */

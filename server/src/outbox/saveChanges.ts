@@ -1,8 +1,16 @@
-import {tableNames, type Actor, type Changes, type Rows, type TableName} from '@draybook/domain';
+import {
+  claimsOf,
+  tableNames,
+  type Actor,
+  type Changes,
+  type Rows,
+  type TableName,
+} from '@draybook/domain';
 import {registerBarcodes} from '../catalogue/barcodes';
 import type {SyncedTable} from '../database/schema';
+import {checkStock} from '../stock/checkStock';
 import {moveStock} from '../stock/moveStock';
-import type {Turn} from './companyTurn';
+import {publish, type Turn} from './companyTurn';
 import {nextNumber} from './documentNumbers';
 import {saveRows} from './saveRows';
 
@@ -14,6 +22,7 @@ export type Saved = {
 
 /** Writes what a rule decided: numbers its new documents, saves its rows and moves its stock. */
 export async function saveChanges(turn: Turn, changes: Changes, actor: Actor): Promise<Saved> {
+  await checkStock(turn, claimsOf(changes));
   const saved: Saved = {tables: [], number: null};
   const numbers = new Map<string, string>();
 
@@ -35,4 +44,9 @@ export async function saveChanges(turn: Turn, changes: Changes, actor: Actor): P
     saved.tables.push('stock');
   }
   return saved;
+}
+
+/** Ends the turn of a write that doesn't come through the outbox. */
+export async function saveAndPublish(turn: Turn, changes: Changes, actor: Actor): Promise<void> {
+  await publish(turn, (await saveChanges(turn, changes, actor)).tables);
 }

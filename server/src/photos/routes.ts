@@ -10,7 +10,7 @@ import {sharing, visibleTo} from '../sync/access';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-const tablesWithPhotos: TableName[] = ['receipts'];
+const tablesWithPhotos: TableName[] = ['receipts', 'visits', 'deliveries'];
 
 const params = z.object({id: field.id});
 

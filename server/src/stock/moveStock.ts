@@ -1,32 +1,14 @@
-import {mustHaveStock, type Actor, type StockLevels, type StockMove} from '@draybook/domain';
+import type {Actor, StockMove} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Turn} from '../outbox/companyTurn';
 
-async function levelsBefore({db, orgId}: Turn, moves: StockMove[]): Promise<StockLevels> {
-  const levels: StockLevels = {};
-  if (moves.length === 0) return levels;
-  const rows = await db
-    .selectFrom('stock')
-    .select(['warehouseId', 'productId', 'qty'])
-    .where('orgId', '=', orgId)
-    .where('warehouseId', 'in', [...new Set(moves.map(move => move.warehouseId))])
-    .where('productId', '=', sql<string>`any(${moves.map(move => move.productId)})`)
-    .execute();
-  for (const {warehouseId, productId, qty} of rows) (levels[warehouseId] ??= {})[productId] = qty;
-  return levels;
-}
-
 /** The only way that stock changes: the ledger and the levels, in one statement. */
 export async function moveStock(
-  turn: Turn,
+  {db, orgId, version}: Turn,
   moves: StockMove[],
   documentNumbers: Map<string, string>,
   actor: Actor,
 ): Promise<void> {
-  const leaving = moves.filter(move => move.qty < 0);
-  mustHaveStock(moves, await levelsBefore(turn, leaving));
-
-  const {db, orgId, version} = turn;
   await sql`
     with moved as (
       insert into stock_moves (org_id, user_id, happened_at,

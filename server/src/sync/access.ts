@@ -2,8 +2,13 @@ import {roles, type Rows, type TableName} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Caller} from '../accounts/caller';
 import {catalogueSharing} from '../catalogue/sharing';
+import {customerSharing} from '../customers/sharing';
+import {deliverySharing} from '../deliveries/sharing';
 import {purchasingSharing} from '../purchasing/sharing';
+import {salesSharing} from '../sales/sharing';
 import {stockSharing} from '../stock/sharing';
+import {vanSharing} from '../vans/sharing';
+import {everyRow} from './conditions';
 import type {Condition, Sharing} from './Sharing';
 
 export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
@@ -11,16 +16,20 @@ export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
   ...catalogueSharing,
   ...stockSharing,
   ...purchasingSharing,
+  ...customerSharing,
+  ...salesSharing,
+  ...deliverySharing,
+  ...vanSharing,
 };
 
 export function visibleTo(caller: Caller, table: TableName): Condition {
-  return sql`(${sharing[table].visible?.(caller) ?? sql`true`})`;
+  return sql`(${sharing[table].visible?.(caller) ?? everyRow})`;
 }
 
 export function keptBy(caller: Caller, table: TableName, recentSince: string): Condition {
   const {kept, history} = sharing[table];
-  const isCurrent = history ? sql`finished_at is null or finished_at > ${recentSince}` : sql`true`;
-  return sql`${visibleTo(caller, table)} and (${isCurrent}) and (${kept?.(caller) ?? sql`true`})`;
+  const isCurrent = history ? sql`finished_at is null or finished_at > ${recentSince}` : everyRow;
+  return sql`${visibleTo(caller, table)} and (${isCurrent}) and (${kept?.(caller) ?? everyRow})`;
 }
 
 export function redactedFor<Table extends TableName>(

@@ -37,6 +37,7 @@ export const kit = {
     noLines: 'Add at least one line.',
     tooManyLines: 'There are too many lines. Split them up.',
     repeatedProduct: 'A product is listed twice. Keep one line for it.',
+    sameWarehouse: 'Choose two different warehouses.',
     nothingCounted: 'Nothing is counted yet.',
   },
   time: {

@@ -1,15 +1,25 @@
 import type {en} from '../en';
 import {accounts} from './accounts';
+import {approvals} from './approvals';
 import {catalogue} from './catalogue';
 import {counting} from './counting';
+import {customers} from './customers';
+import {deliveries} from './deliveries';
 import {home} from './home';
+import {imports} from './imports';
 import {kit} from './kit';
+import {money} from './money';
+import {orders} from './orders';
 import {photos} from './photos';
 import {purchasing} from './purchasing';
+import {reports} from './reports';
+import {returns} from './returns';
 import {scanning} from './scanning';
 import {shell} from './shell';
 import {stock} from './stock';
 import {sync} from './sync';
+import {transfers} from './transfers';
+import {vans} from './vans';
 
 export const es: typeof en = {
   kit,
@@ -23,6 +33,28 @@ export const es: typeof en = {
   catalogue,
   stock,
   purchasing,
-  problems: {...sync.problems, ...catalogue.problems, ...stock.problems, ...purchasing.problems},
-  problemLines: {...stock.problemLines, ...purchasing.problemLines},
+  imports,
+  transfers,
+  customers,
+  orders,
+  money,
+  returns,
+  deliveries,
+  vans,
+  approvals,
+  reports,
+  problems: {
+    ...sync.problems,
+    ...catalogue.problems,
+    ...stock.problems,
+    ...purchasing.problems,
+    ...transfers.problems,
+    ...customers.problems,
+    ...orders.problems,
+    ...money.problems,
+    ...deliveries.problems,
+    ...vans.problems,
+    ...approvals.problems,
+  },
+  problemLines: {...stock.problemLines, ...purchasing.problemLines, ...transfers.problemLines},
 };

@@ -39,6 +39,7 @@ export const kit: typeof english = {
     noLines: 'Añade al menos una línea.',
     tooManyLines: 'Hay demasiadas líneas. Divídelas.',
     repeatedProduct: 'Un producto aparece dos veces. Deja una sola línea.',
+    sameWarehouse: 'Elige dos almacenes distintos.',
     nothingCounted: 'Aún no hay nada contado.',
   },
   time: {

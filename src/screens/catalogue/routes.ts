@@ -24,7 +24,13 @@ export type CatalogueParams = {
 };
 
 export const catalogueLists: Record<CatalogueList, ListEntry> = {
-  Scan: {component: ScanScreen, title: 'scanning.scan', icon: 'barcode-scan', roles},
+  Scan: {
+    component: ScanScreen,
+    title: 'scanning.scan',
+    icon: 'barcode-scan',
+    roles,
+    tab: {manager: 3, keeper: 3, rep: 3, driver: 3},
+  },
   Products: {
     component: ProductsScreen,
     title: 'catalogue.products',

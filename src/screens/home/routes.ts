@@ -5,5 +5,12 @@ import {HomeScreen} from './HomeScreen';
 export type HomeList = 'Home';
 
 export const homeLists: Record<HomeList, ListEntry> = {
-  Home: {component: HomeScreen, title: 'home.home', icon: 'view-dashboard', roles, section: 'top'},
+  Home: {
+    component: HomeScreen,
+    title: 'home.home',
+    icon: 'view-dashboard',
+    roles,
+    tab: {manager: 1, keeper: 1, rep: 1, driver: 1},
+    section: 'top',
+  },
 };

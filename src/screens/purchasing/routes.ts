@@ -44,6 +44,7 @@ export const purchasingLists: Record<PurchasingList, ListEntry> = {
     component: ArrivalsScreen,
     title: 'purchasing.arrivals',
     icon: 'truck-check',
+    tab: {manager: 2, keeper: 2},
   },
   Receipts: {
     ...buying,

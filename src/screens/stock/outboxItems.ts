@@ -8,4 +8,19 @@ export const stockItems: ItemWordings<keyof typeof stockCommands> = {
     subjectOf: warehouse => warehouse.name,
     fix: (initial, go) => go.to('WarehouseForm', {initial}),
   },
+  transfer: {
+    icon: 'swap-horizontal',
+    title: 'transfers.transfer',
+    subjectOf: ({toId}, books) => books.warehouses[toId]?.name,
+  },
+  transferReceipt: {
+    icon: 'swap-horizontal',
+    title: 'transfers.receipt',
+    subjectOf: ({transferId}, books) => books.transfers[transferId]?.number,
+  },
+  stockCount: {
+    icon: 'clipboard-list',
+    title: 'transfers.stockCount',
+    subjectOf: ({warehouseId}, books) => books.warehouses[warehouseId]?.name,
+  },
 };

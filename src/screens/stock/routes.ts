@@ -18,6 +18,7 @@ export const stockLists: Record<StockList, ListEntry> = {
     title: 'stock.stock',
     icon: 'warehouse',
     roles,
+    tab: {keeper: 4},
     section: 'warehouse',
   },
   Warehouses: {

@@ -1,0 +1,1 @@
+export type ApprovalRefusal = {code: 'notWaiting'} | {code: 'alreadyDecided'; name: string};

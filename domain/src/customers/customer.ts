@@ -1,0 +1,76 @@
+import {z} from 'zod';
+import {managers} from '../accounts/member';
+import {undecided, type Approvable, type Decision} from '../approvals/decision';
+import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
+import * as field from '../fields';
+import {Refused} from '../refusal';
+import {newAccount} from '../sales/account';
+import {newPurchases} from '../sales/purchases';
+import {routesAfterMove} from './route';
+
+export const customerPayload = z.object({
+  id: field.id,
+  name: field.name,
+  contact: field.text(200),
+  phone: field.phone.min(1, 'required'),
+  /** Null while the location is unknown. */
+  lat: field.latitude.nullable(),
+  lng: field.longitude.nullable(),
+  routeId: field.id.nullable(),
+  creditLimitCents: field.cents,
+});
+
+export type CustomerPayload = z.infer<typeof customerPayload>;
+export type CustomerStatus = 'pending' | 'approved' | 'rejected';
+
+export type Customer = CustomerPayload &
+  Decision & {status: CustomerStatus; createdBy: string; createdAt: string};
+
+export function mustBeApproved(books: Books, customerId: string): Customer {
+  const customer = mustFind(books, 'customers', customerId);
+  if (customer.status !== 'approved') {
+    throw new Refused('The customer is not approved.', {
+      code: 'customerNotApproved',
+      name: customer.name,
+    });
+  }
+  return customer;
+}
+
+/** Sign-off codes go to the phone number, so it is guarded like the limit. */
+function editApproved(before: Customer, payload: CustomerPayload, actor: Actor): Customer {
+  const changesTerms =
+    payload.phone !== before.phone || payload.creditLimitCents !== before.creditLimitCents;
+  if (changesTerms && actor.role !== 'manager') {
+    throw new Refused('Only a manager changes the phone or the limit of an approved customer.', {
+      code: 'managerChangesTerms',
+    });
+  }
+  return {...before, ...payload};
+}
+
+/** A new customer waits for approval, and so does a rejected one that was corrected. */
+export function saveCustomer(payload: CustomerPayload, books: Books, actor: Actor): Changes {
+  const before = books.customers[payload.id];
+  const origin = before ?? {createdBy: actor.userId, createdAt: actor.at};
+  const customer: Customer =
+    before?.status === 'approved'
+      ? editApproved(before, payload, actor)
+      : {...origin, ...payload, ...undecided, status: 'pending'};
+  return {
+    customers: [customer],
+    routes: routesAfterMove(books, customer.id, before?.routeId ?? null, customer.routeId),
+    customerAccounts: before ? [] : [newAccount(customer.id)],
+    customerPurchases: before ? [] : [newPurchases(customer.id, actor.userId)],
+  };
+}
+
+export const customerApproval: Approvable<Customer> = {
+  roles: managers,
+  isWaiting: customer => customer.status === 'pending',
+  approve: (customer, _books, _actor, {creditLimitCents = customer.creditLimitCents}) => ({
+    customers: [{...customer, creditLimitCents, status: 'approved'}],
+  }),
+  reject: customer => ({customers: [{...customer, status: 'rejected'}]}),
+};

@@ -1,0 +1,4 @@
+export * from './commands';
+export * from './customer';
+export * from './route';
+export * from './visit';

@@ -1,0 +1,76 @@
+import {z} from 'zod';
+import {fieldRoles} from '../accounts/member';
+import {mustFind, type Books, type Changes} from '../books';
+import * as field from '../fields';
+import {limits} from '../limits';
+import {Refused} from '../refusal';
+
+export const routePayload = z.object({
+  id: field.id,
+  name: field.name,
+  ownerId: field.id,
+  /** 1 is Monday and 7 is Sunday. */
+  weekdays: z.array(field.wholeNumber(1, 7)).min(1, 'required').max(7),
+  stops: z
+    .array(z.object({customerId: field.id, order: field.qty}))
+    .max(limits.lines, 'tooManyLines'),
+});
+
+export type Route = z.infer<typeof routePayload>;
+
+export function weekdayOf(day: string): number {
+  return new Date(day).getUTCDay() || 7;
+}
+
+/** A route's customers, in the order of their stops. */
+export function customerIdsOf({stops}: Pick<Route, 'stops'>): string[] {
+  return [...stops].sort((a, b) => a.order - b.order).map(stop => stop.customerId);
+}
+
+export function stopsFor(customerIds: string[]): Route['stops'] {
+  return [...new Set(customerIds)].map((customerId, index) => ({customerId, order: index + 1}));
+}
+
+/** Takes a customer off one route, and makes them the last stop of another. */
+export function routesAfterMove(
+  books: Books,
+  customerId: string,
+  fromId: string | null,
+  toId: string | null,
+): Route[] {
+  if (fromId === toId) return [];
+  return [fromId, toId]
+    .filter(id => id !== null)
+    .map(id => {
+      const route = mustFind(books, 'routes', id);
+      const before = customerIdsOf(route);
+      const after =
+        id === toId ? [...before, customerId] : before.filter(each => each !== customerId);
+      return {...route, stops: stopsFor(after)};
+    });
+}
+
+/** A customer can be on several routes. Their `routeId` names the one they were put on first. */
+export function saveRoute(payload: Route, books: Books): Changes {
+  const owner = mustFind(books, 'members', payload.ownerId);
+  if (!owner.active || !fieldRoles.includes(owner.role)) {
+    throw new Refused('A route needs an active rep, driver or manager.', {code: 'notInTheField'});
+  }
+  const stopIds = new Set(customerIdsOf(payload));
+  const joining = [...stopIds]
+    .map(id => mustFind(books, 'customers', id))
+    .filter(customer => !customer.routeId);
+  const leaving = (books.routes[payload.id]?.stops ?? [])
+    .filter(stop => !stopIds.has(stop.customerId))
+    .map(stop => mustFind(books, 'customers', stop.customerId))
+    .filter(customer => customer.routeId === payload.id);
+  return {
+    routes: [
+      {...payload, weekdays: [...new Set(payload.weekdays)].sort(), stops: stopsFor([...stopIds])},
+    ],
+    customers: [
+      ...joining.map(customer => ({...customer, routeId: payload.id})),
+      ...leaving.map(customer => ({...customer, routeId: null})),
+    ],
+  };
+}

@@ -1,0 +1,52 @@
+import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
+import {Refused} from '../refusal';
+import {mustBeOwnOpenDelivery} from './delivery';
+import {signOff} from './signOff';
+
+export const signOffCode = {
+  digits: 6,
+  lifetimeMs: 15 * 60_000,
+  tries: 5,
+  resendAfterMs: 60_000,
+} as const;
+
+/** The answer of `POST /deliveries/:id/verify`. */
+export type Verification =
+  {result: 'ok' | 'locked' | 'expired'} | {result: 'wrong'; attemptsLeft: number};
+
+/** A new code voids the old one and brings new tries. */
+export function recordCodeSent(deliveryId: string, books: Books, actor: Actor): Changes {
+  const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);
+  const codeExpiresAt = new Date(Date.parse(actor.at) + signOffCode.lifetimeMs).toISOString();
+  const code = {codeSentAt: actor.at, codeExpiresAt, attempts: 0, failureReason: null};
+  return {deliveries: [{...delivery, ...code, status: 'code_sent'}]};
+}
+
+/** Only the server knows whether a guess is right. */
+export function tryCode(
+  deliveryId: string,
+  isRight: boolean,
+  books: Books,
+  actor: Actor,
+): {verification: Verification; changes: Changes} {
+  // The same guess again, after a reply that was lost.
+  if (isRight && mustFind(books, 'deliveries', deliveryId).status === 'signed') {
+    return {verification: {result: 'ok'}, changes: {}};
+  }
+  const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);
+  if (delivery.status !== 'code_sent' || !delivery.codeExpiresAt) {
+    throw new Refused('No code has been sent.', {code: 'noCodeSent'});
+  }
+  if (delivery.attempts >= signOffCode.tries)
+    return {verification: {result: 'locked'}, changes: {}};
+  if (delivery.codeExpiresAt <= actor.at) return {verification: {result: 'expired'}, changes: {}};
+  if (isRight) return {verification: {result: 'ok'}, changes: signOff(delivery, books, actor.at)};
+
+  const attempts = delivery.attempts + 1;
+  const attemptsLeft = signOffCode.tries - attempts;
+  return {
+    verification: attemptsLeft > 0 ? {result: 'wrong', attemptsLeft} : {result: 'locked'},
+    changes: {deliveries: [{...delivery, attempts}]},
+  };
+}

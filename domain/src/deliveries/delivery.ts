@@ -1,0 +1,110 @@
+import {z} from 'zod';
+import {undecided, type Decision} from '../approvals/decision';
+import {mustFind, type Books, type Changes} from '../books';
+import {newDated, type Actor, type Dated} from '../documents';
+import * as field from '../fields';
+import {Refused} from '../refusal';
+import {mustBeUnderWay, type Order} from '../sales/order';
+import {purchasesAfter} from '../sales/purchases';
+import {mustBeDriver} from '../stock/warehouse';
+
+export const dispatchPayload = z.object({id: field.id, orderId: field.id, driverId: field.id});
+export const deliveryFailurePayload = z.object({
+  id: field.id,
+  deliveryId: field.id,
+  reason: field.reason,
+});
+
+export type DeliveryStatus = 'assigned' | 'code_sent' | 'photo_pending' | 'signed' | 'cancelled';
+
+/** An order has one delivery, with the order's id. Its decision is on a sign-off by photo. */
+export type Delivery = Dated &
+  Decision & {
+    orderId: string;
+    customerId: string;
+    driverId: string;
+    status: DeliveryStatus;
+    codeSentAt: string | null;
+    codeExpiresAt: string | null;
+    attempts: number;
+    photoId: string | null;
+    photoAt: string | null;
+    signedAt: string | null;
+    /** Why the driver couldn't deliver. The warehouse then reassigns or cancels. */
+    failureReason: string | null;
+  };
+
+export function newDelivery({id, customerId}: Order, driverId: string, actor: Actor): Delivery {
+  return {
+    ...newDated(id, actor),
+    ...undecided,
+    orderId: id,
+    customerId,
+    driverId,
+    status: 'assigned',
+    codeSentAt: null,
+    codeExpiresAt: null,
+    attempts: 0,
+    photoId: null,
+    photoAt: null,
+    signedAt: null,
+    failureReason: null,
+  };
+}
+
+/** Whether the driver is still on the way with it. */
+export function isActive({status, failureReason}: Delivery): boolean {
+  return (status === 'assigned' || status === 'code_sent') && !failureReason;
+}
+
+export function mustNotAwaitDecision(delivery: Delivery): void {
+  if (delivery.status === 'photo_pending') {
+    throw new Refused('A sign-off by photo waits for a decision.', {code: 'photoAwaitsDecision'});
+  }
+}
+
+/** A delivery that this driver may still get signed. */
+export function mustBeOwnOpenDelivery(
+  books: Books,
+  deliveryId: string,
+  driverId: string,
+): Delivery {
+  const delivery = mustFind(books, 'deliveries', deliveryId);
+  if (delivery.driverId !== driverId)
+    throw new Refused('Another driver has this delivery.', {code: 'otherDriver'});
+  mustBeUnderWay(mustFind(books, 'orders', delivery.orderId));
+  mustNotAwaitDecision(delivery);
+  return delivery;
+}
+
+/** Gives a picked order to a driver or, after a failed delivery, to one again. */
+export function dispatchOrder(
+  {orderId, driverId}: z.infer<typeof dispatchPayload>,
+  books: Books,
+  actor: Actor,
+): Changes {
+  const order = mustFind(books, 'orders', orderId);
+  mustBeUnderWay(order);
+  if (order.mode === 'van')
+    throw new Refused('A van sale stays with its driver.', {code: 'vanSaleStays'});
+  mustBeDriver(books, driverId);
+  const earlier = books.deliveries[orderId];
+  if (earlier) mustNotAwaitDecision(earlier);
+  return {
+    orders: [{...order, status: 'delivering', driverId}],
+    deliveries: [newDelivery(order, driverId, actor)],
+    customerPurchases: purchasesAfter(books, {customerId: order.customerId, sellerId: driverId}),
+  };
+}
+
+export function reportFailure(
+  {deliveryId, reason}: z.infer<typeof deliveryFailurePayload>,
+  books: Books,
+  actor: Actor,
+): Changes {
+  return {
+    deliveries: [
+      {...mustBeOwnOpenDelivery(books, deliveryId, actor.userId), failureReason: reason},
+    ],
+  };
+}

@@ -1,0 +1,3 @@
+export type DeliveryRefusal = {
+  code: 'photoAwaitsDecision' | 'vanSaleStays' | 'otherDriver' | 'noCodeSent';
+};

@@ -1,0 +1,62 @@
+import {z} from 'zod';
+import {managers} from '../accounts/member';
+import {undecided, type Approvable} from '../approvals/decision';
+import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
+import * as field from '../fields';
+import {settle, withoutUnsigned} from '../sales/account';
+import {purchasesAfter} from '../sales/purchases';
+import {packagingOf, plus} from '../tally';
+import {mustBeOwnOpenDelivery, type Delivery} from './delivery';
+
+export const deliveryPhotoPayload = z.object({
+  id: field.id,
+  deliveryId: field.id,
+  photoId: field.id,
+});
+
+/** From here on the customer owes the order's money and its packaging. */
+export function signOff(delivery: Delivery, books: Books, signedAt: string): Changes {
+  const {orderId, customerId, driverId} = delivery;
+  const order = mustFind(books, 'orders', orderId);
+  const account = withoutUnsigned(mustFind(books, 'customerAccounts', customerId), orderId);
+  const invoices = [
+    ...account.invoices,
+    {orderId, number: order.number, signedAt, dueCents: order.totalCents},
+  ];
+  const packaging = plus(account.packaging, packagingOf(order.lines));
+
+  const bought = books.customerPurchases[customerId]?.products ?? {};
+  const products = Object.fromEntries(
+    order.lines.map(({productId, qty, priceCents, packagingTypeId}) => [
+      productId,
+      {qty: (bought[productId]?.qty ?? 0) + qty, priceCents, packagingTypeId},
+    ]),
+  );
+
+  const signed = {status: 'signed', signedAt, finishedAt: signedAt} as const;
+  return {
+    orders: [{...order, ...signed}],
+    deliveries: [{...delivery, ...signed, failureReason: null}],
+    ...settle({...account, invoices, packaging}, books.payments, signedAt),
+    customerPurchases: purchasesAfter(books, {customerId, sellerId: driverId}, {products}),
+  };
+}
+
+export function signOffByPhoto(
+  {deliveryId, photoId}: z.infer<typeof deliveryPhotoPayload>,
+  books: Books,
+  actor: Actor,
+): Changes {
+  const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);
+  const photo = {photoId, photoAt: actor.at, failureReason: null};
+  return {deliveries: [{...delivery, ...undecided, ...photo, status: 'photo_pending'}]};
+}
+
+/** An approved photo signs the delivery as of when it was taken. */
+export const photoApproval: Approvable<Delivery> = {
+  roles: managers,
+  isWaiting: delivery => delivery.status === 'photo_pending',
+  approve: (delivery, books, {at}) => signOff(delivery, books, delivery.photoAt ?? at),
+  reject: delivery => ({deliveries: [{...delivery, status: 'assigned'}]}),
+};

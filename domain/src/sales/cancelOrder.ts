@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {mustBeOwn, warehouseRoles} from '../accounts/member';
+import {mustFind, type Books, type Changes} from '../books';
+import {mustNotAwaitDecision} from '../deliveries/delivery';
+import type {Actor} from '../documents';
+import * as field from '../fields';
+import {movesInto} from '../stock/stock';
+import {settle, withoutUnsigned} from './account';
+import {mustBeUnderWay} from './order';
+
+export const orderCancelPayload = z.object({id: field.id, orderId: field.id, reason: field.reason});
+
+/** The goods go back to where they came from, and money paid ahead covers other invoices. */
+export function cancelOrder(
+  {orderId, reason}: z.infer<typeof orderCancelPayload>,
+  books: Books,
+  actor: Actor,
+): Changes {
+  const order = mustFind(books, 'orders', orderId);
+  if (!warehouseRoles.includes(actor.role)) mustBeOwn(order.createdBy, actor.userId);
+  mustBeUnderWay(order);
+  const delivery = books.deliveries[orderId];
+  if (delivery) mustNotAwaitDecision(delivery);
+
+  const account = withoutUnsigned(mustFind(books, 'customerAccounts', order.customerId), orderId);
+  const ended = {status: 'cancelled', finishedAt: actor.at} as const;
+  return {
+    orders: [{...order, ...ended, cancelReason: reason}],
+    deliveries: delivery ? [{...delivery, ...ended}] : [],
+    ...settle(account, books.payments, actor.at),
+    stockMoves: movesInto(order.warehouseId, order.lines, {
+      kind: 'orderCancel',
+      documentId: orderId,
+    }),
+  };
+}

@@ -1,0 +1,53 @@
+import {z} from 'zod';
+import type {Document} from '../documents';
+import * as field from '../fields';
+import {sumOf} from '../lists';
+import {Refused} from '../refusal';
+
+export const orderPayload = z.object({
+  id: field.id,
+  customerId: field.id,
+  warehouseId: field.id,
+  /** A van order comes from the van's stock and has its delivery at once. */
+  mode: z.enum(['normal', 'van']),
+  lines: field.linePerProduct(
+    z.object({
+      productId: field.id,
+      qty: field.positiveQty,
+      priceCents: field.cents,
+      /** Per unit, as the customer was told. Left out, it is today's. */
+      depositCents: field.cents.optional(),
+    }),
+  ),
+});
+
+export type OrderPayload = z.infer<typeof orderPayload>;
+export type OrderLine = Required<OrderPayload['lines'][number]> & {packagingTypeId: string | null};
+
+/** A draft lives only on its phone. */
+export type OrderStatus = 'submitted' | 'delivering' | 'signed' | 'cancelled';
+
+export type OrderTotals = {totalCents: number; depositTotalCents: number};
+
+export type Order = Document &
+  Omit<OrderPayload, 'lines'> &
+  OrderTotals & {
+    lines: OrderLine[];
+    status: OrderStatus;
+    driverId: string | null;
+    signedAt: string | null;
+    cancelReason: string | null;
+  };
+
+export function totalsOf(lines: OrderPayload['lines']): OrderTotals {
+  return {
+    totalCents: sumOf(lines, line => line.qty * line.priceCents),
+    depositTotalCents: sumOf(lines, line => line.qty * (line.depositCents ?? 0)),
+  };
+}
+
+export function mustBeUnderWay(order: Order): void {
+  if (order.status === 'signed') throw new Refused('The order is signed.', {code: 'orderSigned'});
+  if (order.status === 'cancelled')
+    throw new Refused('The order is cancelled.', {code: 'orderCancelled'});
+}

@@ -1,0 +1,108 @@
+import {z} from 'zod';
+import {mustBeNew, mustFind, type Books, type Changes} from '../books';
+import {newDocument, type Actor, type Document} from '../documents';
+import * as field from '../fields';
+import {limits} from '../limits';
+import {qtyByProduct} from '../lists';
+import {Refused} from '../refusal';
+import {movesInto, movesOutOf} from './stock';
+import {mustBeFixedWarehouse} from './warehouse';
+
+export const transferPayload = z
+  .object({
+    id: field.id,
+    fromId: field.id,
+    toId: field.id,
+    lines: field.linePerProduct(z.object({productId: field.id, qty: field.positiveQty})),
+  })
+  .refine(transfer => transfer.fromId !== transfer.toId, {error: 'sameWarehouse', path: ['toId']});
+
+export const transferReceiptPayload = z.object({
+  id: field.id,
+  transferId: field.id,
+  /** What arrived. A product that is left out didn't. */
+  lines: z.array(z.object({productId: field.id, qty: field.qty})).max(limits.lines),
+  lossReason: field.note.optional(),
+});
+
+export type TransferPayload = z.infer<typeof transferPayload>;
+export type TransferReceiptPayload = z.infer<typeof transferReceiptPayload>;
+
+/** While it is `sent`, its goods are in transit and in no warehouse. A draft lives on its phone. */
+export type Transfer = Document &
+  Omit<TransferPayload, 'lines'> & {
+    lines: {productId: string; qty: number; qtyReceived: number | null}[];
+    status: 'sent' | 'received';
+    receivedBy: string | null;
+    lossReason: string | null;
+  };
+
+export function sendTransfer(payload: TransferPayload, books: Books, actor: Actor): Changes {
+  const {id, fromId, toId} = payload;
+  mustBeNew(books, 'transfers', id);
+  mustBeFixedWarehouse(books, fromId);
+  mustBeFixedWarehouse(books, toId);
+  for (const line of payload.lines) mustFind(books, 'products', line.productId);
+
+  const lines = payload.lines.map(line => ({...line, qtyReceived: null}));
+  return {
+    transfers: [
+      {
+        ...newDocument(id, actor),
+        fromId,
+        toId,
+        lines,
+        status: 'sent',
+        receivedBy: null,
+        lossReason: null,
+      },
+    ],
+    stockMoves: movesOutOf(fromId, lines, {kind: 'transferOut', documentId: id}),
+  };
+}
+
+function mustNotExceed(transfer: Transfer, arrived: Map<string, number>): void {
+  const sent = qtyByProduct(transfer.lines);
+  const lines = [...arrived]
+    .map(([productId, qty]) => ({productId, qty, sent: sent.get(productId) ?? 0}))
+    .filter(line => line.qty > line.sent);
+  if (lines.length > 0)
+    throw new Refused('That is more than was sent.', {code: 'moreThanSent', lines});
+}
+
+export function receiveTransfer(
+  payload: TransferReceiptPayload,
+  books: Books,
+  actor: Actor,
+): Changes {
+  const transfer = mustFind(books, 'transfers', payload.transferId);
+  if (transfer.status === 'received')
+    throw new Refused('The transfer is already received.', {code: 'transferReceived'});
+  const arrived = qtyByProduct(payload.lines);
+  mustNotExceed(transfer, arrived);
+
+  const lines = transfer.lines.map(line => ({
+    ...line,
+    qtyReceived: arrived.get(line.productId) ?? 0,
+  }));
+  const lossReason = lines.some(line => line.qtyReceived < line.qty)
+    ? (payload.lossReason ?? '')
+    : null;
+  if (lossReason === '') throw new Refused('A loss needs a reason.', {code: 'lossNeedsReason'});
+  return {
+    transfers: [
+      {
+        ...transfer,
+        lines,
+        lossReason,
+        status: 'received',
+        receivedBy: actor.userId,
+        finishedAt: actor.at,
+      },
+    ],
+    stockMoves: movesInto(transfer.toId, payload.lines, {
+      kind: 'transferIn',
+      documentId: transfer.id,
+    }),
+  };
+}

@@ -1,0 +1,2 @@
+export type VanRefusal =
+  {code: 'needsVan' | 'restUnexplained'} | {code: 'emptiesShort'; name: string; held: number};

@@ -1,0 +1,85 @@
+import {z} from 'zod';
+import {undecided, type Approval, type Decision} from '../approvals/decision';
+import {mustBeNew, mustFind, type Books, type Changes} from '../books';
+import {newDocument, type Actor, type Document} from '../documents';
+import * as field from '../fields';
+import {limits} from '../limits';
+import {Refused} from '../refusal';
+import {mustBeFixedWarehouse, mustReach} from '../stock/warehouse';
+import {heldOnVan} from './holdings';
+
+export const vanLoadPayload = z
+  .object({
+    id: field.id,
+    vanId: field.id,
+    /** The fixed warehouse at the other end. */
+    warehouseId: field.id,
+    direction: z.enum(['load', 'unload']),
+    lines: z
+      .array(z.object({productId: field.id, qtyRequested: field.positiveQty}))
+      .max(limits.lines, 'tooManyLines')
+      .refine(field.namesEachOnce('productId'), 'repeatedProduct'),
+    /** Recovered packaging and caps. Only an unload has them. */
+    empties: z
+      .array(z.object({typeId: field.id, qtyRequested: field.positiveQty}))
+      .max(limits.lines, 'tooManyLines')
+      .refine(field.namesEachOnce('typeId'), 'invalid'),
+  })
+  .refine(load => load.direction === 'unload' || load.empties.length === 0, {
+    error: 'invalid',
+    path: ['empties'],
+  })
+  .refine(load => load.lines.length + load.empties.length > 0, {error: 'noLines', path: ['lines']});
+
+export type VanLoadPayload = z.infer<typeof vanLoadPayload>;
+
+/** `qtyScanned` is null until the load is approved. */
+type Compared = {qtyRequested: number; qtyScanned: number | null};
+
+export type VanLoad = Document &
+  Omit<VanLoadPayload, 'lines' | 'empties'> &
+  Decision & {
+    lines: (Compared & {productId: string})[];
+    empties: (Compared & {typeId: string})[];
+    status: 'pending' | 'approved' | 'rejected';
+    rest: NonNullable<Approval['rest']> | null;
+  };
+
+export function sourceOf(load: Pick<VanLoad, 'direction' | 'vanId' | 'warehouseId'>): string {
+  return load.direction === 'load' ? load.warehouseId : load.vanId;
+}
+
+function mustHoldEmpties({vanId, empties}: VanLoadPayload, books: Books): void {
+  for (const {typeId, qtyRequested} of empties) {
+    const {name} = books.capTypes[typeId] ?? mustFind(books, 'packagingTypes', typeId);
+    const held = heldOnVan(books, vanId)[typeId] ?? 0;
+    if (qtyRequested > held)
+      throw new Refused('The van holds fewer of these.', {code: 'emptiesShort', name, held});
+  }
+}
+
+/** No stock moves yet, but the goods have to be there. */
+export function requestVanLoad(payload: VanLoadPayload, books: Books, actor: Actor): Changes {
+  mustBeNew(books, 'vanLoads', payload.id);
+  if (mustReach(books, payload.vanId, actor).type !== 'van')
+    throw new Refused('This needs a van.', {code: 'needsVan'});
+  mustBeFixedWarehouse(books, payload.warehouseId);
+  for (const line of payload.lines) mustFind(books, 'products', line.productId);
+  mustHoldEmpties(payload, books);
+
+  const load: VanLoad = {
+    ...newDocument(payload.id, actor),
+    ...payload,
+    ...undecided,
+    lines: payload.lines.map(line => ({...line, qtyScanned: null})),
+    empties: payload.empties.map(line => ({...line, qtyScanned: null})),
+    status: 'pending',
+    rest: null,
+  };
+  const stockNeeded = load.lines.map(({productId, qtyRequested}) => ({
+    warehouseId: sourceOf(load),
+    productId,
+    qty: qtyRequested,
+  }));
+  return {vanLoads: [load], stockNeeded};
+}

@@ -1,0 +1,21 @@
+import {customerIdsOf, type customerCommands} from '@draybook/domain';
+import {sql} from 'kysely';
+import type {Readers} from '../outbox/Readers';
+
+export const customerReaders: Readers<keyof typeof customerCommands> = {
+  async customer({id, routeId}, read) {
+    const before = await read.one('customers', id);
+    await read.many('routes', [routeId, before?.routeId]);
+  },
+  async route({id, ownerId, stops}, read) {
+    const before = await read.one('routes', id);
+    await read.one('members', ownerId);
+    await read.many('customers', customerIdsOf({stops: [...stops, ...(before?.stops ?? [])]}));
+  },
+  async visit({id, customerId}, read, {userId}) {
+    await read.one('customers', customerId);
+    await read.one('visits', id);
+    await read.where('visits', sql`user_id = ${userId} and check_out_at is null`);
+  },
+  visitCheckOut: ({visitId}, read) => read.one('visits', visitId),
+};

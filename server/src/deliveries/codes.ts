@@ -1,0 +1,125 @@
+import {createHmac, randomInt} from 'node:crypto';
+import {
+  mustBeOwnOpenDelivery,
+  mustFind,
+  recordCodeSent,
+  signOffCode,
+  tryCode,
+  type Verification,
+} from '@draybook/domain';
+import {actorOf, type Caller} from '../accounts/caller';
+import {later} from '../accounts/secrets';
+import {HttpProblem} from '../http/problems';
+import {BookReader} from '../outbox/BookReader';
+import {inTurn} from '../outbox/companyTurn';
+import {saveAndPublish} from '../outbox/saveChanges';
+import {readOrderInFull} from '../sales/readers';
+import type {Services} from '../services';
+import {readDelivery} from './readers';
+
+/** Keyed with the server's secret, because a plain hash of six digits is guessed in a second. */
+function hashOfCode({policy}: Services, deliveryId: string, code: string): string {
+  return createHmac('sha256', policy.secret).update(`sign-off ${deliveryId} ${code}`).digest('hex');
+}
+
+async function textFor(
+  {db}: Services,
+  caller: Caller,
+  deliveryId: string,
+  code: string,
+): Promise<{to: string; body: string}> {
+  const read = new BookReader(db, caller.orgId);
+  await readDelivery({deliveryId}, read);
+  const {orderId, customerId} = mustBeOwnOpenDelivery(read.books, deliveryId, caller.userId);
+  await read.one('customers', customerId);
+  const {name} = await db
+    .selectFrom('orgs')
+    .select('name')
+    .where('id', '=', caller.orgId)
+    .executeTakeFirstOrThrow();
+  const {number} = mustFind(read.books, 'orders', orderId);
+  return {
+    to: mustFind(read.books, 'customers', customerId).phone,
+    body: `${code} is your code for ${name} order ${number}. Give it to the driver once you have your goods.`,
+  };
+}
+
+/** Starts the wait before the text goes out, so that two taps at once send one text. */
+async function startWait(
+  {db, clock}: Services,
+  key: {orgId: string; deliveryId: string},
+): Promise<void> {
+  const nextSendAt = later(clock(), signOffCode.resendAfterMs);
+  await db
+    .insertInto('deliveryCodes')
+    .values({...key, nextSendAt})
+    .onConflict(conflict =>
+      conflict
+        .columns(['orgId', 'deliveryId'])
+        .doUpdateSet({nextSendAt})
+        .where('deliveryCodes.nextSendAt', '<=', clock().toISOString()),
+    )
+    .returning('nextSendAt')
+    .executeTakeFirstOrThrow(
+      () => new HttpProblem(429, 'codeTooSoon', 'A code can be sent once a minute.'),
+    );
+}
+
+/** The gateway is called outside the company's turn, so a slow one holds up nobody else. */
+export async function sendCode(
+  services: Services,
+  caller: Caller,
+  deliveryId: string,
+): Promise<void> {
+  const {db, clock, sendText} = services;
+  const code = String(randomInt(10 ** signOffCode.digits)).padStart(signOffCode.digits, '0');
+  const text = await textFor(services, caller, deliveryId, code);
+  if (!sendText) throw new HttpProblem(409, 'noGateway', 'This server has no SMS gateway.');
+
+  const key = {orgId: caller.orgId, deliveryId};
+  await startWait(services, key);
+  try {
+    await sendText(text);
+  } catch {
+    await db
+      .updateTable('deliveryCodes')
+      .set({nextSendAt: clock().toISOString()})
+      .where(eb => eb.and(key))
+      .execute();
+    throw new HttpProblem(502, 'textFailed', 'The SMS gateway did not take the text.');
+  }
+
+  await inTurn(db, caller.orgId, async turn => {
+    const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, clock())];
+    await readDelivery({deliveryId}, read);
+    await saveAndPublish(turn, recordCodeSent(deliveryId, read.books, actor), actor);
+    const codeHash = hashOfCode(services, deliveryId, code);
+    await turn.db
+      .updateTable('deliveryCodes')
+      .set({codeHash})
+      .where(eb => eb.and(key))
+      .execute();
+  });
+}
+
+/** Guesses take the company's turn, so those sent at once are still counted one by one. */
+export function verifyCode(
+  services: Services,
+  caller: Caller,
+  deliveryId: string,
+  code: string,
+): Promise<Verification> {
+  return inTurn(services.db, caller.orgId, async turn => {
+    const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, services.clock())];
+    await readOrderInFull(read, deliveryId);
+    const stored = await turn.db
+      .selectFrom('deliveryCodes')
+      .select('codeHash')
+      .where(eb => eb.and({orgId: turn.orgId, deliveryId}))
+      .executeTakeFirst();
+    const isRight = stored?.codeHash === hashOfCode(services, deliveryId, code);
+    const {verification, changes} = tryCode(deliveryId, isRight, read.books, actor);
+    await saveAndPublish(turn, changes, actor);
+    return verification;
+  });
+}

@@ -1,0 +1,67 @@
+import {productIdsOf, type salesCommands} from '@draybook/domain';
+import {sql} from 'kysely';
+import type {BookReader} from '../outbox/BookReader';
+import type {Readers} from '../outbox/Readers';
+
+/** A customer's account, with the payments that may come to cover more of it. */
+async function readAccount(read: BookReader, customerId: string | undefined): Promise<void> {
+  const account = await read.one('customerAccounts', customerId);
+  await read.many('payments', account?.unapplied.map(money => money.documentId) ?? []);
+}
+
+/** Everything that signing or cancelling an order touches. */
+export async function readOrderInFull(read: BookReader, orderId: string): Promise<void> {
+  const order = await read.one('orders', orderId);
+  await read.one('deliveries', orderId);
+  await read.one('customerPurchases', order?.customerId);
+  await readAccount(read, order?.customerId);
+}
+
+export const salesReaders: Readers<keyof typeof salesCommands> = {
+  async order({id, customerId, warehouseId, lines}, read) {
+    await read.one('orders', id);
+    await read.one('warehouses', warehouseId);
+    await read.one('customers', customerId);
+    await read.one('customerAccounts', customerId);
+    await read.one('customerPurchases', customerId);
+    await read.where('ious', sql`customer_id = ${customerId} and status = 'approved'`);
+    const products = await read.many('products', productIdsOf(lines));
+    await read.many(
+      'packagingTypes',
+      products.map(product => product.packagingTypeId),
+    );
+  },
+  orderCancel: ({orderId}, read) => readOrderInFull(read, orderId),
+  async payment({id, customerId, iouId}, read) {
+    await read.one('payments', id);
+    await read.one('ious', iouId);
+    await readAccount(read, customerId);
+  },
+  async paymentVoid({paymentId}, read) {
+    const payment = await read.one('payments', paymentId);
+    await read.one('ious', payment?.iouId);
+    await readAccount(read, payment?.customerId);
+  },
+  async iou({id, customerId}, read) {
+    await read.one('ious', id);
+    await read.one('customers', customerId);
+  },
+  iouSettle: ({iouId}, read) => read.one('ious', iouId),
+  async salesReturn({id, customerId, warehouseId, lines}, read) {
+    await read.one('salesReturns', id);
+    await read.one('warehouses', warehouseId);
+    await read.many('products', productIdsOf(lines));
+    await read.one('customerPurchases', customerId);
+    await readAccount(read, customerId);
+  },
+  async recovery({id, customerId, vanId, kind, counts}, read) {
+    await read.one('recoveries', id);
+    await read.one('customers', customerId);
+    await read.many(
+      kind === 'cap' ? 'capTypes' : 'packagingTypes',
+      counts.map(count => count.typeId),
+    );
+    await read.one('warehouses', vanId);
+    await read.one('vanHoldings', vanId);
+  },
+};

@@ -1,0 +1,22 @@
+import {stockRoles} from '@draybook/domain';
+import {sql} from 'kysely';
+import {namedLike} from '../history/search';
+import {everyRow, openOrOwnRows} from '../sync/conditions';
+import type {SharingOf} from '../sync/Sharing';
+
+export const vanSharing: SharingOf<'vanHoldings' | 'vanLoads'> = {
+  vanHoldings: {roles: stockRoles},
+  vanLoads: {
+    roles: stockRoles,
+    visible: ({role, orgId, userId}) =>
+      role === 'driver'
+        ? sql`van_id = (select id from warehouses where org_id = ${orgId} and driver_id = ${userId})`
+        : everyRow,
+    kept: caller => (caller.role === 'driver' ? everyRow : openOrOwnRows(caller)),
+    history: {
+      filters: ['vanId', 'status'],
+      search: search =>
+        sql`number ilike ${search.pattern} or van_id in ${namedLike('warehouses', search)}`,
+    },
+  },
+};

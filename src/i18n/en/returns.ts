@@ -1,0 +1,4 @@
+export const returns = {
+  return: 'Customer return',
+  recovery: 'Recovery',
+};

@@ -1,0 +1,6 @@
+import type {returns as english} from '../en/returns';
+
+export const returns: typeof english = {
+  return: 'Devolución de cliente',
+  recovery: 'Recogida',
+};

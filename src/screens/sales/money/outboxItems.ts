@@ -1,0 +1,17 @@
+import type {ItemWordings} from '../../settings/ItemWording';
+import {customerOf} from '../../shared/customerOf';
+
+export const moneyItems: ItemWordings<'payment' | 'paymentVoid' | 'iou' | 'iouSettle'> = {
+  payment: {icon: 'cash', title: 'money.payment', subjectOf: customerOf},
+  paymentVoid: {
+    icon: 'cash-remove',
+    title: 'money.voiding',
+    subjectOf: ({paymentId}, books) => customerOf(books.payments[paymentId], books),
+  },
+  iou: {icon: 'file-sign', title: 'money.iou', subjectOf: customerOf},
+  iouSettle: {
+    icon: 'file-check',
+    title: 'money.settling',
+    subjectOf: ({iouId}, books) => customerOf(books.ious[iouId], books),
+  },
+};

@@ -1,0 +1,9 @@
+import type {ItemWordings} from '../settings/ItemWording';
+
+export const vanItems: ItemWordings<'vanLoad'> = {
+  vanLoad: {
+    icon: 'van-utility',
+    title: 'vans.request',
+    subjectOf: ({vanId}, books) => books.warehouses[vanId]?.name,
+  },
+};
