@@ -1,0 +1,15 @@
+import {readFileSync} from 'node:fs';
+import {build} from 'esbuild';
+
+const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
+
+// The domain is TypeScript source, so it goes into the bundle. Other packages load from node_modules.
+await build({
+  entryPoints: ['src/main.ts', 'src/resetLink.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies).filter(name => name !== '@draybook/domain'),
+});

@@ -1,0 +1,133 @@
+import {hash} from 'node:crypto';
+import {decodeJwt} from 'jose';
+import {beforeAll, expect, test} from 'vitest';
+import {Client} from '../../dev/client';
+import {TEST_PASSWORD} from '../../dev/logins';
+import {companyForm, newAccount, newAdministrator, newBrowser} from '../support/browser';
+import {newInstallation, runNode, startBuiltServer} from './builtServer';
+
+beforeAll(() => runNode(['build.js']));
+
+/** Creates the first company from the app's sign-in page. */
+async function foundCompany(url, account = newAccount()) {
+  const app = {client_id: 'draybook-app', redirect_uri: 'com.draybook.app:/oauth'};
+  const code_verifier = crypto.randomUUID().repeat(2);
+  const challenge = {
+    code_challenge: hash('sha256', code_verifier, 'base64url'),
+    code_challenge_method: 'S256',
+  };
+  const query = new URLSearchParams({...app, ...challenge, response_type: 'code'});
+  const {location} = await newBrowser(url).submit(`/companies/new?${query}`, {
+    ...companyForm,
+    ...account,
+  });
+
+  const code = new URL(location).searchParams.get('code');
+  const body = new URLSearchParams({...app, grant_type: 'authorization_code', code, code_verifier});
+  const tokens = await (await fetch(`${url}/oauth/token`, {method: 'POST', body})).json();
+  const {sub, orgs} = decodeJwt(tokens.access_token);
+  return new Client(url, {
+    userId: sub,
+    orgId: orgs[0].id,
+    accessToken: tokens.access_token,
+    refreshToken: tokens.refresh_token,
+  });
+}
+
+test('a new installation receives a first order', async () => {
+  const {url} = await startBuiltServer(await newInstallation());
+  const manager = await foundCompany(url);
+  const warehouseId = await manager.send('warehouse', {name: 'Main', type: 'fixed'});
+  const supplierId = await manager.send('supplier', {name: 'Harbour Brewing'});
+  const productId = await manager.send('product', {
+    name: 'Lager',
+    barcode: 'LAGER',
+    unit: 'bottle',
+    priceCents: 145,
+  });
+  const purchaseOrderId = await manager.send('purchaseOrder', {
+    supplierId,
+    warehouseId,
+    lines: [{productId, qtyOrdered: 50}],
+  });
+
+  await manager.send('receipt', {purchaseOrderId, lines: [{productId, qty: 30}]});
+
+  expect((await manager.books()).stock).toEqual({[warehouseId]: {[productId]: 30}});
+});
+
+test('it refuses to start without its secret, and says so', async () => {
+  const settings = {...(await newInstallation()), SECRET: undefined};
+
+  await expect(startBuiltServer(settings)).rejects.toThrow(
+    'SECRET: Set it to at least 32 random characters.',
+  );
+});
+
+test('two copies that start together on an empty database both come up', async () => {
+  const settings = await newInstallation();
+
+  const copies = await Promise.all([startBuiltServer(settings), startBuiltServer(settings)]);
+
+  const answers = await Promise.all(copies.map(({url}) => fetch(`${url}/health`)));
+  expect(answers.map(answer => answer.status)).toEqual([200, 200]);
+});
+
+test('no test login works', async () => {
+  const {url} = await startBuiltServer(await newInstallation());
+
+  const byRoute = await fetch(`${url}/dev/tokens/manager`, {method: 'POST'});
+  const byPage = await newBrowser(url).submit('/sign-in', {
+    email: 'manager@example.com',
+    password: TEST_PASSWORD,
+  });
+
+  expect([byRoute.status, byPage.status]).toEqual([404, 400]);
+});
+
+test('sign-up closes after the first company', async () => {
+  const {url} = await startBuiltServer(await newInstallation());
+  await foundCompany(url);
+
+  expect((await newBrowser(url).visit('/companies/new')).status).toBe(403);
+});
+
+test('the log holds no password, token or link', async () => {
+  const settings = await newInstallation();
+  const {url, stop} = await startBuiltServer(settings);
+  const account = newAccount();
+  const manager = await foundCompany(url, account);
+  await manager.pull();
+  await fetch(`${url}/invites/a-one-time-link`);
+
+  const {log} = await stop();
+
+  const secrets = [
+    settings.SECRET,
+    account.password,
+    manager.login.accessToken,
+    manager.login.refreshToken,
+    'a-one-time-link',
+  ];
+  expect(log).toContain('/invites/:secret');
+  expect(secrets.filter(secret => log.includes(secret))).toEqual([]);
+});
+
+test('it shuts down cleanly', async () => {
+  const {url, stop} = await startBuiltServer(await newInstallation());
+  await fetch(`${url}/health`);
+
+  expect((await stop()).exitCode).toBe(0);
+});
+
+test("the operator's reset link lets a locked-out administrator back in", async () => {
+  const settings = await newInstallation();
+  const {url} = await startBuiltServer(settings);
+  const {email} = (await newAdministrator(url)).account;
+  const password = 'a brand new password';
+
+  const {stdout: link} = await runNode(['dist/resetLink.js', email], settings);
+  await newBrowser(url).submit(new URL(link).pathname, {password});
+
+  expect((await newBrowser(url).submit('/sign-in', {email, password})).location).toBe('/');
+});
