@@ -22,6 +22,7 @@ export type SyncedRow = {id: string; [field: string]: unknown};
 /** Each step resolves once the screen has come to rest. */
 export type Phone = {
   page: Page;
+  serverUrl: string;
   /** The app's words, in the language of the picture. */
   t: TFunction;
   go(routeName: string, params?: object): Promise<void>;

@@ -33,6 +33,7 @@ export async function openPhone(
   let lastCode: string | undefined;
   return {
     page,
+    serverUrl,
     t: await createInstance().init({
       lng: language,
       resources: {en: {translation: en}, es: {translation: es}},

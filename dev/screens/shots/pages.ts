@@ -1,0 +1,42 @@
+import {demoPerson} from '../../demo/people';
+import {TEST_PASSWORD} from '../../logins';
+import type {Phone, Shot} from '../Shot';
+
+async function signIn({page, serverUrl}: Phone, password = TEST_PASSWORD): Promise<void> {
+  await page.goto(`${serverUrl}/sign-in`);
+  await page.fill('#email', demoPerson('manager').email);
+  await page.fill('#password', password);
+  await page.click('main button');
+}
+
+async function invite(phone: Phone): Promise<void> {
+  await signIn(phone);
+  await phone.page.click('main a');
+  await phone.page.fill('#name', 'Second Driver');
+  await phone.page.selectOption('#role', 'driver');
+  await phone.page.locator('main button').last().click();
+}
+
+/** The hosted pages. */
+export const shots: Shot[] = [
+  {name: 'sign-in', role: null, open: phone => signIn(phone, 'wrong')},
+  {
+    name: 'new-company',
+    role: null,
+    open: ({page, serverUrl}) => page.goto(`${serverUrl}/companies/new`),
+  },
+  {name: 'companies', role: null, open: phone => signIn(phone)},
+  {
+    name: 'people',
+    role: null,
+    open: phone => invite(phone).then(() => phone.page.click('summary')),
+  },
+  {
+    name: 'invite',
+    role: null,
+    async open(phone): Promise<void> {
+      await invite(phone);
+      await phone.page.goto(await phone.page.innerText('#link'));
+    },
+  },
+];
