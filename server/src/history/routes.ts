@@ -13,7 +13,10 @@ import {searchFor} from './search';
 /** A page ends at a row's `createdAt` and id. */
 const place = z
   .string()
-  .refine(text => z.tuple([field.instant, field.id]).safeParse(text.split('_')).success, 'invalid');
+  .refine(
+    text => z.tuple([field.instant.endsWith('Z'), field.id]).safeParse(text.split('_')).success,
+    'invalid',
+  );
 
 type HistoryQuery = Record<string, string | undefined>;
 
