@@ -1,10 +1,11 @@
 import {z} from 'zod';
 import type {RowLists, TableName} from './books';
 import {commands, entities, type Entity, type Payloads} from './commands';
+import {pingPayload, type PingPayload} from './deliveries/ping';
 import * as field from './fields';
 import type {Stock} from './stock/stock';
 
-/** The body of `POST /outbox`. */
+/** A command as the body of `POST /outbox`. */
 export type Submission<Name extends Entity = Entity> = {
   id: string;
   entity: Name;
@@ -14,20 +15,26 @@ export type Submission<Name extends Entity = Entity> = {
   sentAt?: string;
 };
 
-function submissionOf(entity: Entity): z.ZodObject {
+/** A ping travels like a command, but has no rule and changes no books. */
+export type PingSubmission = Omit<Submission, 'entity' | 'payload'> & {
+  entity: 'locationPing';
+  payload: PingPayload;
+};
+
+function submissionOf(entity: string, payload: z.ZodType): z.ZodObject {
   return z.object({
     id: field.id,
     entity: z.literal(entity),
-    payload: commands[entity].schema,
+    payload,
     createdAt: field.instant,
     sentAt: field.instant.optional(),
   });
 }
 
-export const submissionSchema = z.discriminatedUnion(
-  'entity',
-  entities.map(submissionOf) as [z.ZodObject, ...z.ZodObject[]],
-) as z.ZodType as z.ZodType<Submission>;
+export const submissionSchema = z.discriminatedUnion('entity', [
+  submissionOf('locationPing', pingPayload),
+  ...entities.map(entity => submissionOf(entity, commands[entity].schema)),
+]) as z.ZodType as z.ZodType<Submission | PingSubmission>;
 
 /** The answer of `POST /outbox`: the item's id, and the number of the document that it made. */
 export type Accepted = {id: string; number: string | null};

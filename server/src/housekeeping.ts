@@ -1,4 +1,5 @@
 import type {FastifyBaseLogger} from 'fastify';
+import {deleteOldPings} from './deliveries/pings';
 import type {Services} from './services';
 
 const EVERY_MS = 60 * 60_000;
@@ -11,10 +12,12 @@ const expiringTables = [
   'signInAttempts',
 ] as const;
 
-export async function deleteExpired({db, clock}: Services): Promise<void> {
+export async function deleteExpired(services: Services): Promise<void> {
+  const {db, clock} = services;
   for (const table of expiringTables) {
     await db.deleteFrom(table).where('expiresAt', '<', clock().toISOString()).execute();
   }
+  await deleteOldPings(services);
 }
 
 /** Cleans up now and every hour. Returns the way to stop. */

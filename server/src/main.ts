@@ -2,6 +2,7 @@ import {APP_REDIRECT} from './accounts/authorization';
 import {buildServer} from './buildServer';
 import {connect} from './database/connect';
 import {migrate} from './database/migrate';
+import {smsGateway} from './deliveries/smsGateway';
 import {startHousekeeping} from './housekeeping';
 import {productionLog} from './http/log';
 import type {Services} from './services';
@@ -12,7 +13,9 @@ async function main(): Promise<void> {
   const services: Services = {
     db: connect(settings.DATABASE_URL),
     clock: () => new Date(),
-    sendText: null,
+    sendText: settings.SMS_GATEWAY_URL
+      ? smsGateway({url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN})
+      : null,
     policy: {
       secret: settings.SECRET,
       publicUrl: new URL(settings.PUBLIC_URL).origin,

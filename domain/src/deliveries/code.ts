@@ -30,8 +30,9 @@ export function tryCode(
   books: Books,
   actor: Actor,
 ): {verification: Verification; changes: Changes} {
+  const {status, driverId} = mustFind(books, 'deliveries', deliveryId);
   // The same guess again, after a reply that was lost.
-  if (isRight && mustFind(books, 'deliveries', deliveryId).status === 'signed') {
+  if (isRight && status === 'signed' && driverId === actor.userId) {
     return {verification: {result: 'ok'}, changes: {}};
   }
   const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);

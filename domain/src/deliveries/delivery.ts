@@ -8,7 +8,14 @@ import {mustBeUnderWay, type Order} from '../sales/order';
 import {purchasesAfter} from '../sales/purchases';
 import {mustBeDriver} from '../stock/warehouse';
 
-export const dispatchPayload = z.object({id: field.id, orderId: field.id, driverId: field.id});
+export const dispatchPayload = z.object({
+  id: field.id,
+  orderId: field.id,
+  driverId: field.id,
+  /** To take over a delivery that is on the road: the driver who has it. */
+  fromDriverId: field.id.optional(),
+});
+
 export const deliveryFailurePayload = z.object({
   id: field.id,
   deliveryId: field.id,
@@ -77,9 +84,12 @@ export function mustBeOwnOpenDelivery(
   return delivery;
 }
 
-/** Gives a picked order to a driver or, after a failed delivery, to one again. */
+/**
+ * Gives a picked order to a driver, or a delivery to another one. Of two keepers who pick the
+ * same order, the second is refused, or its goods would leave twice.
+ */
 export function dispatchOrder(
-  {orderId, driverId}: z.infer<typeof dispatchPayload>,
+  {orderId, driverId, fromDriverId}: z.infer<typeof dispatchPayload>,
   books: Books,
   actor: Actor,
 ): Changes {
@@ -90,6 +100,9 @@ export function dispatchOrder(
   mustBeDriver(books, driverId);
   const earlier = books.deliveries[orderId];
   if (earlier) mustNotAwaitDecision(earlier);
+  if (earlier && isActive(earlier) && earlier.driverId !== fromDriverId) {
+    throw new Refused('The order is already on the road.', {code: 'alreadyDispatched'});
+  }
   return {
     orders: [{...order, status: 'delivering', driverId}],
     deliveries: [newDelivery(order, driverId, actor)],
@@ -97,14 +110,12 @@ export function dispatchOrder(
   };
 }
 
+/** It voids a code that was sent. The driver may still try again, until the warehouse acts. */
 export function reportFailure(
   {deliveryId, reason}: z.infer<typeof deliveryFailurePayload>,
   books: Books,
   actor: Actor,
 ): Changes {
-  return {
-    deliveries: [
-      {...mustBeOwnOpenDelivery(books, deliveryId, actor.userId), failureReason: reason},
-    ],
-  };
+  const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);
+  return {deliveries: [{...delivery, status: 'assigned', failureReason: reason}]};
 }

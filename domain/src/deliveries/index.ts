@@ -1,3 +1,4 @@
 export * from './code';
 export * from './commands';
 export * from './delivery';
+export * from './ping';

@@ -1,3 +1,3 @@
 export type DeliveryRefusal = {
-  code: 'photoAwaitsDecision' | 'vanSaleStays' | 'otherDriver' | 'noCodeSent';
+  code: 'photoAwaitsDecision' | 'vanSaleStays' | 'alreadyDispatched' | 'otherDriver' | 'noCodeSent';
 };

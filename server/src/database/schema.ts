@@ -1,4 +1,12 @@
-import type {Accepted, LedgerEntry, Role, Rows, Stock, TableName} from '@draybook/domain';
+import type {
+  Accepted,
+  LedgerEntry,
+  LocationPing,
+  Role,
+  Rows,
+  Stock,
+  TableName,
+} from '@draybook/domain';
 import type {Generated, Kysely} from 'kysely';
 
 /** A row of one company, stamped with the version of the write that last changed it. */
@@ -48,6 +56,7 @@ export type Schema = AccountTables & {[Table in TableName]: Stored<Rows[Table]>}
     answer: Accepted | null;
   };
   deliveryCodes: {orgId: string; deliveryId: string; codeHash: string | null; nextSendAt: string};
+  locationPings: LocationPing & {orgId: string};
   counters: {orgId: string; prefix: string; last: number};
   photos: {orgId: string; id: string; userId: string; jpeg: Buffer};
   productBarcodes: {orgId: string; key: string; productId: string};

@@ -1,12 +1,6 @@
 import {createHmac, randomInt} from 'node:crypto';
-import {
-  mustBeOwnOpenDelivery,
-  mustFind,
-  recordCodeSent,
-  signOffCode,
-  tryCode,
-  type Verification,
-} from '@draybook/domain';
+import {recordCodeSent, signOffCode, tryCode, type Verification} from '@draybook/domain';
+import type {FastifyBaseLogger} from 'fastify';
 import {actorOf, type Caller} from '../accounts/caller';
 import {later} from '../accounts/secrets';
 import {HttpProblem} from '../http/problems';
@@ -15,33 +9,12 @@ import {inTurn} from '../outbox/companyTurn';
 import {saveAndPublish} from '../outbox/saveChanges';
 import {readOrderInFull} from '../sales/readers';
 import type {Services} from '../services';
+import {codeText, type CodeRequest} from './codeText';
 import {readDelivery} from './readers';
 
 /** Keyed with the server's secret, because a plain hash of six digits is guessed in a second. */
 function hashOfCode({policy}: Services, deliveryId: string, code: string): string {
   return createHmac('sha256', policy.secret).update(`sign-off ${deliveryId} ${code}`).digest('hex');
-}
-
-async function textFor(
-  {db}: Services,
-  caller: Caller,
-  deliveryId: string,
-  code: string,
-): Promise<{to: string; body: string}> {
-  const read = new BookReader(db, caller.orgId);
-  await readDelivery({deliveryId}, read);
-  const {orderId, customerId} = mustBeOwnOpenDelivery(read.books, deliveryId, caller.userId);
-  await read.one('customers', customerId);
-  const {name} = await db
-    .selectFrom('orgs')
-    .select('name')
-    .where('id', '=', caller.orgId)
-    .executeTakeFirstOrThrow();
-  const {number} = mustFind(read.books, 'orders', orderId);
-  return {
-    to: mustFind(read.books, 'customers', customerId).phone,
-    body: `${code} is your code for ${name} order ${number}. Give it to the driver once you have your goods.`,
-  };
 }
 
 /** Starts the wait before the text goes out, so that two taps at once send one text. */
@@ -69,18 +42,21 @@ async function startWait(
 export async function sendCode(
   services: Services,
   caller: Caller,
-  deliveryId: string,
+  request: CodeRequest,
+  log: FastifyBaseLogger,
 ): Promise<void> {
   const {db, clock, sendText} = services;
+  const {deliveryId} = request;
   const code = String(randomInt(10 ** signOffCode.digits)).padStart(signOffCode.digits, '0');
-  const text = await textFor(services, caller, deliveryId, code);
+  const text = await codeText(db, caller, request, code);
   if (!sendText) throw new HttpProblem(409, 'noGateway', 'This server has no SMS gateway.');
 
   const key = {orgId: caller.orgId, deliveryId};
   await startWait(services, key);
   try {
     await sendText(text);
-  } catch {
+  } catch (error) {
+    log.warn(error, 'A sign-off code was not sent');
     await db
       .updateTable('deliveryCodes')
       .set({nextSendAt: clock().toISOString()})

@@ -1,17 +1,25 @@
-import {drivers, field, mustHaveRole, signOffCode} from '@draybook/domain';
+import {drivers, field, managers, mustHaveRole, signOffCode} from '@draybook/domain';
 import {z} from 'zod';
 import type {Routes} from '../http/Routes';
 import {sendCode, verifyCode} from './codes';
+import {textLanguages} from './codeText';
+import {lastSeenOn} from './pings';
 
 const params = z.object({id: field.id});
 
 export const deliveryRoutes: Routes = async (server, services) => {
   server.post(
     '/deliveries/:id/code',
-    {schema: {summary: "Text a sign-off code to the customer's phone", params}},
-    async ({caller, params: {id}}) => {
+    {
+      schema: {
+        summary: "Text a sign-off code to the customer's phone",
+        params,
+        querystring: z.object({language: z.enum(textLanguages).default('en')}),
+      },
+    },
+    async ({caller, params: {id}, query: {language}, log}) => {
       mustHaveRole(caller.role, drivers);
-      await sendCode(services, caller, id);
+      await sendCode(services, caller, {deliveryId: id, language}, log);
       return {id};
     },
   );
@@ -30,4 +38,17 @@ export const deliveryRoutes: Routes = async (server, services) => {
       return verifyCode(services, caller, id, body.code);
     },
   );
+
+  server.get(
+    '/deliveries/:id/last-seen',
+    {schema: {summary: 'When the driver was last seen, and how far from the store', params}},
+    async ({caller, params: {id}}) => {
+      mustHaveRole(caller.role, managers);
+      return lastSeenOn(services, caller.orgId, id);
+    },
+  );
+
+  server.get('/clock', {schema: {summary: 'The time by which codes expire'}}, async () => ({
+    now: services.clock().toISOString(),
+  }));
 };

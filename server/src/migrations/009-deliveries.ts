@@ -28,4 +28,16 @@ create table delivery_codes (
   primary key (org_id, delivery_id),
   foreign key (org_id, delivery_id) references deliveries
 );
+
+create table location_pings (
+  org_id uuid not null,
+  id uuid not null,
+  user_id uuid not null,
+  lat double precision not null,
+  lng double precision not null,
+  at timestamptz not null,
+  primary key (org_id, id),
+  foreign key (org_id, user_id) references members
+);
+create index on location_pings (org_id, user_id, at);
 `;

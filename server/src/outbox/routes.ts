@@ -1,4 +1,5 @@
 import {submissionSchema} from '@draybook/domain';
+import {savePing} from '../deliveries/pings';
 import type {Routes} from '../http/Routes';
 import {applyCommand} from './applyCommand';
 
@@ -7,10 +8,13 @@ export const outboxRoutes: Routes = async (server, services) => {
     '/outbox',
     {
       schema: {
-        summary: 'Apply one command. Sending its id again is harmless',
+        summary: 'Apply one command, or store one location ping. Sending its id again is harmless',
         body: submissionSchema,
       },
     },
-    request => applyCommand(services, request.caller, request.body),
+    ({caller, body}) =>
+      body.entity === 'locationPing'
+        ? savePing(services, caller, body)
+        : applyCommand(services, caller, body),
   );
 };
