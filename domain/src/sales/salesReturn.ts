@@ -51,6 +51,11 @@ export function creditReturn(
   return {lines, left, creditCents: sumOf(lines, line => line.qtyCredited * line.priceCents)};
 }
 
+/** Units that go back into stock with no credit. */
+export function uncreditedOf(line: CreditedLine): number {
+  return line.qty - line.qtyCredited;
+}
+
 export function takeReturn(payload: SalesReturnPayload, books: Books, actor: Actor): Changes {
   const {id, customerId, warehouseId} = payload;
   mustBeNew(books, 'salesReturns', id);
@@ -58,6 +63,7 @@ export function takeReturn(payload: SalesReturnPayload, books: Books, actor: Act
   const kind = mustReach(books, warehouseId, actor).type === 'van' ? 'van' : 'sales';
   for (const line of payload.lines) mustFind(books, 'products', line.productId);
 
+  // A phone that doesn't keep these purchases credits nothing, until the server has worked it out.
   const bought = books.customerPurchases[customerId]?.products ?? {};
   const {lines, creditCents, left} = creditReturn(payload.lines, bought);
   const credit = {documentId: id, cents: creditCents, at: actor.at, orderIds: [], forOrderId: null};

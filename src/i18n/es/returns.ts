@@ -1,6 +1,61 @@
 import type {returns as english} from '../en/returns';
 
 export const returns: typeof english = {
+  search: 'Cliente o número',
   return: 'Devolución de cliente',
+  returns: 'Devoluciones',
+  newReturn: 'Nueva devolución',
+  noReturns: 'Aún no hay devoluciones',
+  noReturnsText: 'Anota la mercancía que devuelve una tienda. Vuelve al stock y se le abona.',
+  goesInto: 'Vuelve a',
+  noVan: 'No tienes furgoneta donde cargarla. Un gerente puede asignarte una.',
+  postReturn: 'Registrar',
+  takenBy: 'Recibida por',
+  credit: 'Abono',
+  creditOf: 'Abono de {{amount}}',
+  creditFor: 'Abono para {{count, number}} como máximo',
+  creditToFollow: 'Abono por calcular',
+  nothingToCredit: 'Sin compra que abonar',
+  noCredit: '{{count, number}} sin abono',
+  getNoCredit_one: '{{count, number}} unidad no se abona',
+  getNoCredit_other: '{{count, number}} unidades no se abonan',
+  getNoCreditText:
+    'Todo vuelve al stock, pero solo se abona lo que la tienda compró y aún no ha devuelto.',
+  serverWorksOutCredit: 'El servidor calculará el abono',
+  serverWorksOutCreditText:
+    'Este teléfono no tiene las compras de la tienda. Lo que supere lo comprado no se abona.',
   recovery: 'Recogida',
+  recoveries: 'Recogidas',
+  newRecovery: 'Nueva recogida',
+  noRecoveries: 'Aún no hay recogidas',
+  noneWithStatus: 'Ninguna en este estado',
+  noRecoveriesText:
+    'Cuenta los envases y tapones que recoges en una tienda. Después los confirma un gerente.',
+  whatComesBack: 'Qué recoges',
+  oneKindAtATime:
+    'Los envases y los tapones se registran por separado. Registra antes este recuento para no perderlo.',
+  managerAddsTypes: 'Un gerente los añade en Envases y tapones.',
+  ontoVan: 'Se carga en {{van}}',
+  record: 'Registrar',
+  inCredit: '{{count, number}} a favor de la tienda',
+  moreThanHeld: '{{count, number}} más de lo que tiene la tienda',
+  countsOnceConfirmed: 'La cuenta de la tienda cambia cuando un gerente confirma la recogida.',
+  total: 'Total',
+  depositValue: 'Valor del depósito',
+  status: 'Estado',
+  packaging: {
+    count_one: '{{count, number}} envase',
+    count_other: '{{count, number}} envases',
+    onAccount: 'La tienda tiene {{count, number}}',
+  },
+  cap: {
+    count_one: '{{count, number}} tapón',
+    count_other: '{{count, number}} tapones',
+    onAccount: 'Ha entregado {{count, number}}',
+  },
+  statuses: {
+    recorded: 'Registrada',
+    confirmed: 'Confirmada',
+    rejected: 'Rechazada',
+  },
 };

@@ -1,9 +1,23 @@
+import {warehouseRoles} from '@draybook/domain';
+import {selectWaiting} from '../../features/approvals';
 import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {ApprovalScreen, type ToDecide} from './ApprovalScreen';
+import {ApprovalsScreen} from './ApprovalsScreen';
 
-export type ApprovalList = never;
+export type ApprovalList = 'Approvals';
 
-export type ApprovalParams = Record<never, never>;
+export type ApprovalParams = {Approval: ToDecide};
 
-export const approvalLists: Record<ApprovalList, ListEntry> = {};
+export const approvalLists: Record<ApprovalList, ListEntry> = {
+  Approvals: {
+    component: ApprovalsScreen,
+    title: 'approvals.approvals',
+    icon: 'check-decagram',
+    roles: warehouseRoles,
+    tab: {manager: 4, keeper: 5},
+    section: 'top',
+    selectBadge: (state, {role}) => selectWaiting(state, role).length,
+  },
+};
 
-export const approvalScreens: ScreensOf<ApprovalParams> = {};
+export const approvalScreens: ScreensOf<ApprovalParams> = {Approval: ApprovalScreen};

@@ -2,6 +2,16 @@ import type {ItemWordings} from '../../settings/ItemWording';
 import {customerOf} from '../../shared/customerOf';
 
 export const returnItems: ItemWordings<'salesReturn' | 'recovery'> = {
-  salesReturn: {icon: 'keyboard-return', title: 'returns.return', subjectOf: customerOf},
-  recovery: {icon: 'recycle', title: 'returns.recovery', subjectOf: customerOf},
+  salesReturn: {
+    icon: 'keyboard-return',
+    title: 'returns.return',
+    subjectOf: customerOf,
+    fix: (initial, go) => go.to('SalesReturnForm', {initial}),
+  },
+  recovery: {
+    icon: 'recycle',
+    title: 'returns.recovery',
+    subjectOf: customerOf,
+    fix: (initial, go) => go.to('RecoveryForm', {initial}),
+  },
 };

@@ -1,0 +1,28 @@
+import type {Phone, Shot} from '../Shot';
+
+async function openItem(phone: Phone, subject: string): Promise<void> {
+  await phone.go('Approvals');
+  await phone.tap(subject);
+}
+
+const steps: Record<string, Shot['open']> = {
+  inbox: phone => phone.go('Approvals'),
+  customer: phone => openItem(phone, 'Bridge Deli'),
+  iou: phone => openItem(phone, 'Mill Street Liquor'),
+  recovery: phone => openItem(phone, 'Beach Hut Snacks'),
+  photo: phone => openItem(phone, 'Lock Lane Market'),
+  async reject(phone) {
+    await openItem(phone, 'Bridge Deli');
+    await phone.tap(phone.t('approvals.reject'));
+  },
+  async offline(phone) {
+    await phone.offline();
+    await openItem(phone, 'Beach Hut Snacks');
+  },
+};
+
+export const shots: Shot[] = [
+  ...Object.entries(steps).map(([name, open]): Shot => ({name, role: 'manager', open})),
+  {name: 'inbox-keeper', role: 'keeper', open: steps.inbox},
+  {name: 'inbox-empty', role: 'newcomer', open: steps.inbox},
+];

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatCard} from '../../components';
+import {selectWaiting} from '../../features/approvals';
+import {useAppSelector, useRole} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+
+export function ApprovalsStat(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const role = useRole();
+  const now = Date.now();
+  const waiting = useAppSelector(state => selectWaiting(state, role));
+  const [oldest] = waiting;
+  return (
+    <StatCard
+      icon="check-decagram"
+      tone={oldest ? 'warning' : 'good'}
+      label={t('approvals.toApprove')}
+      figure={format.number(waiting.length)}
+      footer={
+        oldest
+          ? {label: t('approvals.oldest'), value: format.duration(now - Date.parse(oldest.sentAt))}
+          : {label: t('approvals.allDecided')}
+      }
+      onPress={() => go.toList('Approvals')}
+    />
+  );
+}

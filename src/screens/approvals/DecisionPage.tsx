@@ -1,0 +1,72 @@
+import {approvables, type ApprovalKind, type Rows} from '@draybook/domain';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Footer, ListRow, Page, RowGroup} from '../../components';
+import {sendingOf} from '../../features/approvals';
+import {useName, useRole} from '../../features/hooks';
+import {useSyncNow} from '../../features/useSyncNow';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {DecisionFooter} from './DecisionFooter';
+import {DecisionNotice} from './DecisionNotice';
+
+type Props<Kind extends ApprovalKind> = Pick<
+  ComponentProps<typeof DecisionFooter>,
+  'approval' | 'approveLabel' | 'obstacle'
+> & {
+  kind: Kind;
+  row: Rows[Kind];
+  customerId: string;
+  title: string;
+  subtitle?: string;
+  /** Stands beside the customer's name, such as a Badge. */
+  status?: ReactNode;
+  children: ReactNode;
+};
+
+/** The frame of a customer's record that needs a decision: who sent it, and how it was or is decided. */
+export function DecisionPage<Kind extends ApprovalKind>({
+  kind,
+  row,
+  customerId,
+  title,
+  subtitle,
+  status,
+  children,
+  ...deciding
+}: Props<Kind>): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {roles, isWaiting} = approvables[kind];
+  const mayDecide = roles.includes(useRole()) && isWaiting(row);
+  const {senderId, sentAt} = sendingOf(row);
+
+  return (
+    <Page
+      {...useSyncNow()}
+      header={<ScreenHeader title={title} subtitle={subtitle} />}
+      footer={
+        mayDecide ? (
+          <DecisionFooter kind={kind} id={row.id} onDecided={go.back} {...deciding} />
+        ) : (
+          <Footer>
+            <Button label={t('kit.done')} onPress={go.back} />
+          </Footer>
+        )
+      }>
+      <RowGroup>
+        <ListRow
+          icon="store"
+          title={useName('customers', customerId)}
+          detail={`${useName('members', senderId)} · ${format.dateTime(sentAt)}`}
+          trailing={status}
+          onPress={() => go.to('Customer', {id: customerId})}
+        />
+      </RowGroup>
+      <DecisionNotice decision={row} />
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components';
+
+export function UnknownCreditNotice(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone="quiet"
+      icon="calculator-variant"
+      title={t('returns.serverWorksOutCredit')}
+      detail={t('returns.serverWorksOutCreditText')}
+    />
+  );
+}
+
+export function NoCreditNotice({count}: {count: number}): ReactElement | null {
+  const {t} = useTranslation();
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('returns.getNoCredit', {count})}
+      detail={t('returns.getNoCreditText')}
+    />
+  );
+}

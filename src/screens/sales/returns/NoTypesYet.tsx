@@ -1,0 +1,32 @@
+import {recoveryTypeTables, type RecoveryKind} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components';
+import {useMay} from '../../../features/hooks';
+import {useGo} from '../../../navigation/useGo';
+import {recoveryIcons} from './recoveryLooks';
+
+const adding = {
+  packaging: {
+    entity: 'packagingType',
+    form: 'PackagingTypeForm',
+    label: 'catalogue.newPackagingType',
+  },
+  cap: {entity: 'capType', form: 'CapTypeForm', label: 'catalogue.newCapType'},
+} as const;
+
+export function NoTypesYet({kind}: {kind: RecoveryKind}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {entity, form, label} = adding[kind];
+  const table = recoveryTypeTables[kind];
+  const mayAdd = useMay(entity);
+  return (
+    <EmptyState
+      icon={recoveryIcons[kind]}
+      title={t(`catalogue.${table}.none`)}
+      text={t(mayAdd ? `catalogue.${table}.noneText` : 'returns.managerAddsTypes')}
+      action={mayAdd ? {icon: 'plus', label: t(label), onPress: () => go.to(form, {})} : undefined}
+    />
+  );
+}

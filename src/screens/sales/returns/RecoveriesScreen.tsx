@@ -1,0 +1,51 @@
+import {recoveryStatuses, type Recovery} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, RowGroup} from '../../../components';
+import {useHistory} from '../../../features/useHistory';
+import {useGo} from '../../../navigation/useGo';
+import {ListHeader} from '../../shared/ListHeader';
+import {ListPage} from '../../shared/ListPage';
+import {useCustomerText} from '../../shared/useCustomerText';
+import {RecoveryRow} from './RecoveryRow';
+
+export function RecoveriesScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState<Recovery['status'] | 'all'>('all');
+  const {rows, paging} = useHistory('recoveries', {
+    where: status === 'all' ? {} : {status},
+    search: {query, textOf: useCustomerText()},
+  });
+  return (
+    <ListPage
+      header={<ListHeader title={t('returns.recoveries')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('returns.search')}}
+      above={
+        <Chips
+          label={t('returns.status')}
+          options={[
+            {value: 'all', label: t('shell.all')},
+            ...recoveryStatuses.map(value => ({value, label: t(`returns.statuses.${value}`)})),
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      data={rows}
+      paging={paging}
+      renderItem={row => (
+        <RowGroup>
+          <RecoveryRow recovery={row} />
+        </RowGroup>
+      )}
+      empty={{
+        icon: 'recycle',
+        title: t(status === 'all' ? 'returns.noRecoveries' : 'returns.noneWithStatus'),
+        text: t('returns.noRecoveriesText'),
+      }}
+      create={{label: t('returns.newRecovery'), onPress: () => go.to('RecoveryForm', {})}}
+    />
+  );
+}

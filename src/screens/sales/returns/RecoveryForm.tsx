@@ -1,0 +1,84 @@
+import {limits, type RecoveryKind, type RecoveryPayload} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FieldError, RowGroup, Stepper, Text, useField} from '../../../components';
+import {useMyVan} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {CustomerChoice} from '../../shared/CustomerChoice';
+import {FormPage} from '../../shared/FormPage';
+import {useCommandForm} from '../../shared/useCommandForm';
+import {EmptiesRow} from './EmptiesRow';
+import {NoTypesYet} from './NoTypesYet';
+import {RecoveryKindChoice} from './RecoveryKindChoice';
+import {useEmpties} from './useEmpties';
+
+export function RecoveryForm({initial}: {initial?: Partial<RecoveryPayload>}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const van = useMyVan();
+  const form = useCommandForm(
+    'recovery',
+    {kind: 'packaging', counts: [], ...initial, vanId: van?.id ?? null},
+    ({id}) => go.instead('Recovery', {id}),
+  );
+  const customer = useField(form.control, 'customerId');
+  const kind = useField(form.control, 'kind');
+  const counts = useField(form.control, 'counts');
+  const empties = useEmpties({customerId: customer.value, kind: kind.value, counts: counts.value});
+
+  function switchTo(other: RecoveryKind): void {
+    kind.onChange(other);
+    counts.onChange([]);
+  }
+
+  function setCount(typeId: string, qty: number): void {
+    const others = counts.value.filter(count => count.typeId !== typeId);
+    counts.onChange(qty > 0 ? [...others, {typeId, qty}] : others);
+  }
+
+  return (
+    <FormPage
+      title={t('returns.newRecovery')}
+      subtitle={van && t('returns.ontoVan', {van: van.name})}
+      form={form}
+      saveLabel={t('returns.record')}
+      summary={{
+        title: t(`returns.${kind.value}.count`, {count: empties.qty}),
+        detail:
+          kind.value === 'packaging'
+            ? t('catalogue.depositOf', {amount: format.money(empties.depositCents)})
+            : undefined,
+      }}>
+      <CustomerChoice {...customer} />
+      <RecoveryKindChoice value={kind.value} hasCounts={empties.qty > 0} onChange={switchTo} />
+      {!!counts.error && <FieldError error={counts.error} />}
+      <RowGroup tone={counts.error ? 'bad' : undefined}>
+        {empties.lines.map(line => (
+          <EmptiesRow
+            key={line.typeId}
+            kind={kind.value}
+            line={line}
+            trailing={
+              <Stepper
+                compact
+                label={line.name}
+                value={line.qty}
+                onChange={qty => setCount(line.typeId, qty)}
+                max={limits.qty}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      {empties.lines.length > 0 ? (
+        <Text variant="detail" align="center">
+          {t('returns.countsOnceConfirmed')}
+        </Text>
+      ) : (
+        <NoTypesYet kind={kind.value} />
+      )}
+    </FormPage>
+  );
+}

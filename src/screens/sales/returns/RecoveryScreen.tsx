@@ -1,0 +1,68 @@
+import {recoveryTypeTables, type Recovery} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, KeyValue, ListRow, RowGroup, SectionTitle, Text} from '../../../components';
+import {useName} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {DecisionPage} from '../../approvals/DecisionPage';
+import {WithRecord} from '../../shared/WithRecord';
+import {EmptiesRow} from './EmptiesRow';
+import {recoveryTones} from './recoveryLooks';
+import {useEmpties} from './useEmpties';
+
+function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {number, customerId, kind, status, vanId} = recovery;
+  const van = useName('warehouses', vanId);
+  const {lines, qty, depositCents} = useEmpties(recovery);
+  const counted = lines.filter(line => line.qty > 0);
+  const isWaiting = status === 'recorded';
+
+  return (
+    <DecisionPage
+      kind="recoveries"
+      row={recovery}
+      customerId={customerId}
+      title={t('returns.recovery')}
+      subtitle={number ?? t('sync.waitingToSend')}
+      status={<Badge tone={recoveryTones[status]} label={t(`returns.statuses.${status}`)} />}
+      approveLabel={t('shell.confirm')}>
+      <SectionTitle title={t(`catalogue.${recoveryTypeTables[kind]}.title`)} />
+      <RowGroup>
+        {counted.map(line =>
+          isWaiting ? (
+            <EmptiesRow
+              key={line.typeId}
+              kind={kind}
+              line={line}
+              trailing={format.number(line.qty)}
+            />
+          ) : (
+            <ListRow key={line.typeId} title={line.name} trailing={format.number(line.qty)} />
+          ),
+        )}
+      </RowGroup>
+      <Card>
+        <KeyValue label={t('returns.total')} value={t(`returns.${kind}.count`, {count: qty})} />
+        {kind === 'packaging' && (
+          <KeyValue label={t('returns.depositValue')} value={format.money(depositCents)} />
+        )}
+        {!!van && <KeyValue label={t('stock.types.van')} value={van} />}
+      </Card>
+      {isWaiting && (
+        <Text variant="detail" align="center">
+          {t('returns.countsOnceConfirmed')}
+        </Text>
+      )}
+    </DecisionPage>
+  );
+}
+
+export function RecoveryScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="recoveries" id={id}>
+      {recovery => <RecoveryPage recovery={recovery} />}
+    </WithRecord>
+  );
+}

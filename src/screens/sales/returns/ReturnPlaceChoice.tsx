@@ -1,0 +1,26 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useByName, useMyVan, useRole, useRow} from '../../../features/hooks';
+import {NamedChoice} from '../../shared/NamedChoice';
+import {warehouseIcons} from '../../stock/warehouseIcons';
+
+/** The warehouse or van that returned goods go into. A driver has only their own van. */
+export function ReturnPlaceChoice(
+  field: Omit<ComponentProps<typeof NamedChoice>, 'rows' | 'label'>,
+): ReactElement {
+  const {t} = useTranslation();
+  const isDriver = useRole() === 'driver';
+  const van = useMyVan();
+  const chosen = useRow('warehouses', field.value);
+  return (
+    <NamedChoice
+      {...field}
+      label={t('returns.goesInto')}
+      icon={warehouseIcons[chosen?.type ?? 'fixed']}
+      rows={useByName('warehouses')}
+      emptyText={t('stock.managerAddsWarehouses')}
+      disabled={isDriver}
+      error={isDriver && !van ? t('returns.noVan') : field.error}
+    />
+  );
+}

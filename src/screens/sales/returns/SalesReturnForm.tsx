@@ -1,0 +1,122 @@
+import {
+  byProduct,
+  creditReturn,
+  sumOf,
+  uncreditedOf,
+  type Product,
+  type ReturnLine,
+  type SalesReturnPayload,
+} from '@draybook/domain';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Row, Text, useField, type FooterSummary} from '../../../components';
+import {useByName, useMyVan, useRole} from '../../../features/hooks';
+import {useRecord} from '../../../features/useRecord';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {CustomerChoice} from '../../shared/CustomerChoice';
+import {FormPage} from '../../shared/FormPage';
+import type {LineLook} from '../../shared/LineCard';
+import {LineEditor} from '../../shared/LineEditor';
+import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
+import {useCommandForm} from '../../shared/useCommandForm';
+import {useProductWords} from '../../shared/useProductWords';
+import {useFixedWarehouses} from '../../stock/useFixedWarehouses';
+import {NoCreditNotice, UnknownCreditNotice} from './CreditNotices';
+import {ReturnPlaceChoice} from './ReturnPlaceChoice';
+
+export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload>}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const words = useProductWords();
+  const van = useMyVan();
+  const [usual] = useFixedWarehouses();
+  const warehouseId = useRole() === 'driver' ? van?.id : (initial?.warehouseId ?? usual?.id);
+
+  const form = useCommandForm('salesReturn', {lines: [], ...initial, warehouseId}, ({id}) =>
+    go.instead('SalesReturn', {id}),
+  );
+  const customer = useField(form.control, 'customerId');
+  const lines = useField(form.control, 'lines');
+
+  const purchases = useRecord('customerPurchases', customer.value);
+  const bought = purchases.row?.products;
+  const credit = bought && creditReturn(lines.value, bought);
+  const credited = byProduct(credit?.lines ?? []);
+  const uncredited = sumOf(credit?.lines ?? [], uncreditedOf);
+
+  const products = useByName('products');
+  const boughtFirst = useMemo(() => {
+    const wasBought = ({id}: Product): boolean => !!bought?.[id]?.qty;
+    return [...products.filter(wasBought), ...products.filter(each => !wasBought(each))];
+  }, [products, bought]);
+
+  function boughtText(product: Product): string {
+    if (!bought) return words.packing(product);
+    const count = bought[product.id]?.qty;
+    return count ? t('returns.creditFor', {count}) : t('returns.nothingToCredit');
+  }
+
+  function lookOf(
+    line: ReturnLine,
+    product: Product,
+    change: (fields: Partial<ReturnLine>) => void,
+  ): LineLook {
+    const sale = credited.get(product.id);
+    return {
+      detail: sale?.qtyCredited
+        ? `${format.number(sale.qtyCredited)} × ${format.money(sale.priceCents)}`
+        : words.cases(line.qty, product),
+      children: (
+        <>
+          {sale && uncreditedOf(sale) > 0 && (
+            <Row wrap>
+              <Badge tone="warning" label={t('returns.noCredit', {count: uncreditedOf(sale)})} />
+              <Text variant="detail">{boughtText(product)}</Text>
+            </Row>
+          )}
+          <ReturnReasonSelect value={line.reason} onChange={reason => change({reason})} />
+        </>
+      ),
+    };
+  }
+
+  function summary(): FooterSummary {
+    if (!credit) {
+      const qty = sumOf(lines.value, line => line.qty);
+      return {title: words.units(qty, undefined), detail: t('returns.creditToFollow')};
+    }
+    const amount = format.money(credit.creditCents);
+    return uncredited > 0
+      ? {title: t('returns.creditOf', {amount}), detail: t('returns.noCredit', {count: uncredited})}
+      : {label: t('returns.credit'), figure: amount};
+  }
+
+  return (
+    <FormPage
+      scroll={false}
+      title={t('returns.newReturn')}
+      form={form}
+      saveLabel={t('returns.postReturn')}
+      summary={summary()}>
+      <LineEditor
+        {...lines}
+        qtyKey="qty"
+        newLine={({id}, qty) => ({productId: id, qty, reason: lines.value[0]?.reason ?? 'unsold'})}
+        products={boughtFirst}
+        productDetailOf={boughtText}
+        notOfferedText={boughtText}
+        lookOf={lookOf}
+        above={
+          <>
+            <CustomerChoice {...customer} />
+            <ReturnPlaceChoice {...useField(form.control, 'warehouseId')} />
+            {!bought && purchases.problem && <UnknownCreditNotice />}
+          </>
+        }
+        below={<NoCreditNotice count={uncredited} />}
+      />
+    </FormPage>
+  );
+}
