@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {managers} from '../accounts/member';
+import {managers, type Role} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
@@ -8,6 +8,8 @@ import {Refused} from '../refusal';
 import {newAccount} from '../sales/account';
 import {newPurchases} from '../sales/purchases';
 import {routesAfterMove} from './route';
+
+export const customerStatuses = ['approved', 'pending', 'rejected'] as const;
 
 export const customerPayload = z.object({
   id: field.id,
@@ -22,7 +24,7 @@ export const customerPayload = z.object({
 });
 
 export type CustomerPayload = z.infer<typeof customerPayload>;
-export type CustomerStatus = 'pending' | 'approved' | 'rejected';
+export type CustomerStatus = (typeof customerStatuses)[number];
 
 export type Customer = CustomerPayload &
   Decision & {status: CustomerStatus; createdBy: string; createdAt: string};
@@ -39,10 +41,14 @@ export function mustBeApproved(books: Books, customerId: string): Customer {
 }
 
 /** Sign-off codes go to the phone number, so it is guarded like the limit. */
+export function mayChangeTerms({status}: Customer, role: Role): boolean {
+  return status !== 'approved' || role === 'manager';
+}
+
 function editApproved(before: Customer, payload: CustomerPayload, actor: Actor): Customer {
   const changesTerms =
     payload.phone !== before.phone || payload.creditLimitCents !== before.creditLimitCents;
-  if (changesTerms && actor.role !== 'manager') {
+  if (changesTerms && !mayChangeTerms(before, actor.role)) {
     throw new Refused('Only a manager changes the phone or the limit of an approved customer.', {
       code: 'managerChangesTerms',
     });

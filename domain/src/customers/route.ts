@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {fieldRoles} from '../accounts/member';
+import {fieldRoles, type Member} from '../accounts/member';
 import {mustFind, type Books, type Changes} from '../books';
 import * as field from '../fields';
 import {limits} from '../limits';
@@ -31,6 +31,14 @@ export function stopsFor(customerIds: string[]): Route['stops'] {
   return [...new Set(customerIds)].map((customerId, index) => ({customerId, order: index + 1}));
 }
 
+export function stopsAt(route: Route, customerId: string): boolean {
+  return route.stops.some(stop => stop.customerId === customerId);
+}
+
+export function canOwnRoute({active, role}: Member): boolean {
+  return active && fieldRoles.includes(role);
+}
+
 /** Takes a customer off one route, and makes them the last stop of another. */
 export function routesAfterMove(
   books: Books,
@@ -50,10 +58,14 @@ export function routesAfterMove(
     });
 }
 
-/** A customer can be on several routes. Their `routeId` names the one they were put on first. */
+function otherRouteOf(books: Books, customerId: string, leftId: string): string | null {
+  const others = Object.values(books.routes).filter(route => route.id !== leftId);
+  return others.find(route => stopsAt(route, customerId))?.id ?? null;
+}
+
+/** A customer can be on several routes. Their `routeId` names one, until they are taken off it. */
 export function saveRoute(payload: Route, books: Books): Changes {
-  const owner = mustFind(books, 'members', payload.ownerId);
-  if (!owner.active || !fieldRoles.includes(owner.role)) {
+  if (!canOwnRoute(mustFind(books, 'members', payload.ownerId))) {
     throw new Refused('A route needs an active rep, driver or manager.', {code: 'notInTheField'});
   }
   const stopIds = new Set(customerIdsOf(payload));
@@ -70,7 +82,10 @@ export function saveRoute(payload: Route, books: Books): Changes {
     ],
     customers: [
       ...joining.map(customer => ({...customer, routeId: payload.id})),
-      ...leaving.map(customer => ({...customer, routeId: null})),
+      ...leaving.map(customer => ({
+        ...customer,
+        routeId: otherRouteOf(books, customer.id, payload.id),
+      })),
     ],
   };
 }

@@ -36,6 +36,16 @@ export function openVisitOf(visits: Tables['visits'], userId: string): Visit | u
   return Object.values(visits).find(visit => visit.userId === userId && !visit.checkOutAt);
 }
 
+/** A record doesn't name its visit, so that a refused check-in never holds up an order. */
+export function isPartOfVisit(record: Dated & {customerId: string}, visit: Visit): boolean {
+  return (
+    record.customerId === visit.customerId &&
+    record.createdBy === visit.userId &&
+    record.createdAt >= visit.checkInAt &&
+    (visit.checkOutAt === null || record.createdAt <= visit.checkOutAt)
+  );
+}
+
 export function checkIn(payload: CheckIn, books: Books, actor: Actor): Changes {
   mustBeNew(books, 'visits', payload.id);
   mustBeApproved(books, payload.customerId);
@@ -60,5 +70,7 @@ export function checkOut(
   const visit = mustFind(books, 'visits', visitId);
   mustBeOwn(visit.userId, actor.userId);
   if (visit.checkOutAt) throw new Refused('The visit has ended.', {code: 'visitEnded'});
-  return {visits: [{...visit, note, photoId, checkOutAt: actor.at, finishedAt: actor.at}]};
+  // The phone's clock may have been set back since the check-in.
+  const checkOutAt = actor.at < visit.checkInAt ? visit.checkInAt : actor.at;
+  return {visits: [{...visit, note, photoId, checkOutAt, finishedAt: checkOutAt}]};
 }

@@ -1,6 +1,7 @@
 import {customerIdsOf, type customerCommands} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Readers} from '../outbox/Readers';
+import {everyRow} from '../sync/conditions';
 
 export const customerReaders: Readers<keyof typeof customerCommands> = {
   async customer({id, routeId}, read) {
@@ -8,7 +9,7 @@ export const customerReaders: Readers<keyof typeof customerCommands> = {
     await read.many('routes', [routeId, before?.routeId]);
   },
   async route({id, ownerId, stops}, read) {
-    const before = await read.one('routes', id);
+    const before = (await read.where('routes', everyRow)).find(route => route.id === id);
     await read.one('members', ownerId);
     await read.many('customers', customerIdsOf({stops: [...stops, ...(before?.stops ?? [])]}));
   },

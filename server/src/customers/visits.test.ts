@@ -1,0 +1,106 @@
+import {expect, test} from 'vitest';
+import {checkInAt, deli, withStores} from '../../../tests/support/stores';
+
+const minutesAgo = minutes => new Date(Date.now() - minutes * 60_000).toISOString();
+
+async function onAVisit(createdAt = minutesAgo(20)) {
+  const company = await withStores('Bar');
+  const [bar] = company.stores;
+  const visitId = await company.rep.send('visit', checkInAt(bar), {createdAt});
+  return {...company, bar, visitId, checkOut: {visitId, note: '', photoId: null}};
+}
+
+test("a check-in keeps the phone's place and time", async () => {
+  const checkInAt = minutesAgo(90);
+
+  const {rep, visitId} = await onAVisit(checkInAt);
+
+  expect(await rep.record('visits', visitId)).toMatchObject({
+    checkInAt,
+    checkInLat: 38.9,
+    checkInLng: -77.04,
+  });
+});
+
+test('a pending customer cannot be visited', async () => {
+  const {rep} = await withStores();
+  const pending = await rep.send('customer', deli);
+
+  const answer = await rep.attempt('visit', checkInAt(pending));
+
+  expect(answer.body).toMatchObject({code: 'customerNotApproved', name: 'Bridge Deli'});
+});
+
+test('of two check-ins by one person at once, only one opens', async () => {
+  const {rep, stores} = await withStores('Bar', 'Kiosk');
+
+  const answers = await Promise.all(stores.map(id => rep.attempt('visit', checkInAt(id))));
+
+  expect(answers.map(answer => answer.body.code).filter(Boolean)).toEqual(['visitOpen']);
+});
+
+test('checking out makes way for the next visit', async () => {
+  const {rep, bar, checkOut} = await onAVisit();
+  await rep.send('visitCheckOut', checkOut);
+
+  const answer = await rep.attempt('visit', checkInAt(bar));
+
+  expect(answer.status).toBe(200);
+});
+
+test('two people can be at one store at once', async () => {
+  const {driver, bar} = await onAVisit();
+
+  const answer = await driver.attempt('visit', checkInAt(bar));
+
+  expect(answer.status).toBe(200);
+});
+
+test("nobody checks out of another person's visit", async () => {
+  const {manager, checkOut} = await onAVisit();
+
+  const answer = await manager.attempt('visitCheckOut', checkOut);
+
+  expect(answer.body.code).toBe('forbidden');
+});
+
+test('a visit ends only once', async () => {
+  const {rep, checkOut} = await onAVisit();
+  await rep.send('visitCheckOut', checkOut);
+
+  const answer = await rep.attempt('visitCheckOut', {...checkOut, note: 'Second thoughts'});
+
+  expect(answer.body.code).toBe('visitEnded');
+});
+
+test('a visit never ends before it began', async () => {
+  const checkInAt = minutesAgo(20);
+  const {rep, visitId, checkOut} = await onAVisit(checkInAt);
+
+  await rep.send('visitCheckOut', checkOut, {createdAt: minutesAgo(60)});
+
+  expect((await rep.record('visits', visitId)).checkOutAt).toBe(checkInAt);
+});
+
+test("a manager reads a rep's visit with its note", async () => {
+  const {manager, rep, checkOut} = await onAVisit();
+  await rep.send('visitCheckOut', {...checkOut, note: 'Wants a fridge'});
+
+  const {rows} = await manager.call('GET', `/history/visits?userId=${rep.userId}`);
+
+  expect(rows).toMatchObject([{note: 'Wants a fridge'}]);
+});
+
+test("a driver cannot read a rep's visits", async () => {
+  const {driver} = await onAVisit();
+
+  const {rows} = await driver.call('GET', '/history/visits');
+
+  expect(rows).toEqual([]);
+});
+
+test("a rep's visits never reach a driver's phone", async () => {
+  const {driver} = await onAVisit();
+
+  expect((await driver.books()).visits).toEqual({});
+});
