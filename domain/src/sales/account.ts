@@ -1,10 +1,13 @@
 import type {Books, Changes} from '../books';
 import {DAY_MS} from '../days';
-import {sumOf} from '../lists';
+import {groupBy, sumOf} from '../lists';
 import type {Tally} from '../tally';
 
 /** A signed order that isn't fully paid. */
 export type Invoice = {orderId: string; number: string | null; signedAt: string; dueCents: number};
+
+/** An invoice, or an order that isn't signed yet. */
+export type UnpaidOrder = Pick<Invoice, 'orderId' | 'dueCents'> & Partial<Invoice>;
 
 /** What a payment paid of one invoice. */
 export type Cover = Omit<Invoice, 'dueCents'> & {cents: number};
@@ -14,9 +17,9 @@ export type Unapplied = {
   documentId: string;
   cents: number;
   at: string;
-  /** The invoices that it covers first. */
+  /** The orders that it covers first, signed or not. */
   orderIds: string[];
-  /** "Paid now": it waits for this order to be signed. */
+  /** "Paid now": the one of them that it was taken with, until that is signed or cancelled. */
   forOrderId: string | null;
 };
 
@@ -46,11 +49,35 @@ export function unsignedOf(account: CustomerAccount): number {
   return sumOf(account.unsigned, order => order.totalCents);
 }
 
-/** "Paid now" goes ahead of its order, so it gives that order a day to arrive. */
-function isHeld({forOrderId, at}: Unapplied, account: CustomerAccount, now: string): boolean {
-  if (!forOrderId) return false;
-  const isFresh = Date.parse(now) - Date.parse(at) < DAY_MS;
-  return isFresh || account.unsigned.some(order => order.orderId === forOrderId);
+/** What is left to pay of each order: the invoices, then the orders that aren't signed yet. */
+export function unpaidOrdersOf(account: CustomerAccount): UnpaidOrder[] {
+  const unsigned = account.unsigned.map(({orderId, totalCents}) => ({
+    orderId,
+    dueCents: totalCents,
+  }));
+  for (const money of account.unapplied) {
+    let left = money.cents;
+    for (const order of chosenBy(money, unsigned)) {
+      const cents = Math.min(left, order.dueCents);
+      left -= cents;
+      order.dueCents -= cents;
+    }
+  }
+  return [...account.invoices, ...unsigned.filter(order => order.dueCents > 0)];
+}
+
+function chosenBy<Order extends {orderId: string}>(money: Unapplied, orders: Order[]): Order[] {
+  return orders.filter(order => money.orderIds.includes(order.orderId));
+}
+
+/**
+ * How much of this money waits for chosen orders to be signed. "Paid now" goes ahead of its
+ * order, so all of it waits a day for that order to arrive.
+ */
+function heldOf(money: Unapplied, {unsigned}: CustomerAccount, now: string): number {
+  const isAhead = !!money.forOrderId && !unsigned.some(order => order.orderId === money.forOrderId);
+  if (isAhead && Date.parse(now) - Date.parse(money.at) < DAY_MS) return money.cents;
+  return sumOf(chosenBy(money, unsigned), order => order.totalCents);
 }
 
 /** The order was signed or cancelled, so nothing waits for it any more. */
@@ -59,9 +86,16 @@ export function withoutUnsigned(account: CustomerAccount, orderId: string): Cust
     ...account,
     unsigned: account.unsigned.filter(order => order.orderId !== orderId),
     unapplied: account.unapplied.map(money =>
-      money.forOrderId === orderId ? {...money, forOrderId: null, orderIds: [orderId]} : money,
+      money.forOrderId === orderId ? {...money, forOrderId: null} : money,
     ),
   };
+}
+
+function onePerInvoice(covers: Cover[]): Cover[] {
+  return [...groupBy(covers, cover => cover.orderId).values()].map(parts => ({
+    ...parts[0],
+    cents: sumOf(parts, part => part.cents),
+  }));
 }
 
 /**
@@ -79,23 +113,19 @@ export function settle(
   const unapplied = account.unapplied.map(money => ({...money}));
   const covers = new Map<string, Cover[]>();
 
-  function pay(money: Unapplied, chosen: Invoice[]): void {
-    for (const invoice of chosen) {
+  function pay(money: Unapplied, due: Invoice[], heldCents: number): void {
+    for (const invoice of due) {
       const {dueCents, ...order} = invoice;
-      const cents = Math.min(money.cents, dueCents);
-      if (cents === 0) continue;
+      const cents = Math.min(money.cents - heldCents, dueCents);
+      if (cents <= 0) continue;
       money.cents -= cents;
       invoice.dueCents -= cents;
       covers.set(money.documentId, [...(covers.get(money.documentId) ?? []), {...order, cents}]);
     }
   }
 
-  for (const money of unapplied)
-    pay(
-      money,
-      invoices.filter(({orderId}) => money.orderIds.includes(orderId)),
-    );
-  for (const money of unapplied.filter(each => !isHeld(each, account, now))) pay(money, invoices);
+  for (const money of unapplied) pay(money, chosenBy(money, invoices), 0);
+  for (const money of unapplied) pay(money, invoices, heldOf(money, account, now));
 
   return {
     customerAccounts: [
@@ -107,7 +137,7 @@ export function settle(
     ],
     payments: [...covers].flatMap(([id, added]) => {
       const payment = payments[id];
-      return payment ? [{...payment, covers: [...payment.covers, ...added]}] : [];
+      return payment ? [{...payment, covers: onePerInvoice([...payment.covers, ...added])}] : [];
     }),
   };
 }

@@ -1,6 +1,7 @@
 import {mustFind, type Books} from '../books';
 import {sumOf} from '../lists';
 import {balanceOf} from './account';
+import type {Iou} from './iou';
 
 export type CreditCheck = {
   balanceCents: number;
@@ -12,13 +13,16 @@ export type CreditCheck = {
   overCents: number;
 };
 
+export function openIousOf(ious: Books['ious'], customerId: string): Iou[] {
+  return Object.values(ious).filter(
+    iou => iou.customerId === customerId && iou.status === 'approved',
+  );
+}
+
 export function checkCredit(books: Books, customerId: string, totalCents: number): CreditCheck {
   const limitCents = mustFind(books, 'customers', customerId).creditLimitCents;
   const balanceCents = balanceOf(mustFind(books, 'customerAccounts', customerId));
-  const open = Object.values(books.ious).filter(
-    iou => iou.customerId === customerId && iou.status === 'approved',
-  );
-  const iouCents = sumOf(open, iou => iou.amountCents);
+  const iouCents = sumOf(openIousOf(books.ious, customerId), iou => iou.amountCents);
   const overCents = balanceCents + totalCents - limitCents - iouCents;
   return {balanceCents, limitCents, iouCents, totalCents, overCents};
 }

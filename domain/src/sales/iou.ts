@@ -34,6 +34,10 @@ export function isOverdue(iou: Iou, today: string): boolean {
   return iou.status === 'approved' && iou.dueDate < today;
 }
 
+export function wasGranted({status}: Iou): boolean {
+  return status === 'approved' || status === 'settled';
+}
+
 export function applyForIou(payload: IouPayload, books: Books, actor: Actor): Changes {
   mustBeNew(books, 'ious', payload.id);
   mustBeApproved(books, payload.customerId);
@@ -52,7 +56,7 @@ export function iouAfterPaying(iou: Iou, cents: number, at: string): Iou {
     ...iou,
     paidCents,
     status: isSettled ? 'settled' : 'approved',
-    finishedAt: isSettled ? at : null,
+    finishedAt: isSettled ? (iou.finishedAt ?? at) : null,
   };
 }
 

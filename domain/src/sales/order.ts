@@ -19,6 +19,8 @@ export const orderPayload = z.object({
       depositCents: field.cents.optional(),
     }),
   ),
+  /** "Paid now": the payment that goes ahead. Naming it keeps the order behind it in an outbox. */
+  paymentId: field.id.optional(),
 });
 
 export type OrderPayload = z.infer<typeof orderPayload>;
@@ -30,7 +32,7 @@ export type OrderStatus = 'submitted' | 'delivering' | 'signed' | 'cancelled';
 export type OrderTotals = {totalCents: number; depositTotalCents: number};
 
 export type Order = Document &
-  Omit<OrderPayload, 'lines'> &
+  Omit<OrderPayload, 'lines' | 'paymentId'> &
   OrderTotals & {
     lines: OrderLine[];
     status: OrderStatus;

@@ -5,8 +5,8 @@ import * as field from '../fields';
 import {limits} from '../limits';
 import {groupBy, sumOf} from '../lists';
 import {Refused} from '../refusal';
-import {settle, type Cover, type Invoice} from './account';
-import {iouAfterPaying} from './iou';
+import {settle, type Cover, type Invoice, type Unapplied} from './account';
+import {iouAfterPaying, wasGranted} from './iou';
 
 export const paymentMethods = ['cash', 'transfer'] as const;
 
@@ -15,7 +15,7 @@ export const paymentPayload = z.object({
   customerId: field.id,
   amountCents: field.positiveCents,
   method: z.enum(paymentMethods, 'required'),
-  /** The invoices that it covers first. */
+  /** The orders that it covers first, signed or not. */
   orderIds: z.array(field.id).max(limits.lines),
   /** "Paid now": the order that follows this payment, or isn't signed yet. */
   forOrderId: field.id.nullable().optional(),
@@ -28,6 +28,7 @@ export const paymentVoidPayload = z.object({
   reason: field.reason,
 });
 
+export type PaymentMethod = (typeof paymentMethods)[number];
 export type PaymentPayload = z.infer<typeof paymentPayload>;
 
 export type Payment = Document &
@@ -44,7 +45,7 @@ export function takePayment(payload: PaymentPayload, books: Books, actor: Actor)
   mustBeNew(books, 'payments', id);
   const account = mustFind(books, 'customerAccounts', customerId);
   const named = books.ious[payload.iouId ?? ''];
-  const iou = named?.status === 'approved' && named.customerId === customerId ? named : null;
+  const iou = named?.customerId === customerId && wasGranted(named) ? named : null;
 
   const payment: Payment = {
     ...newDocument(id, actor),
@@ -57,17 +58,15 @@ export function takePayment(payload: PaymentPayload, books: Books, actor: Actor)
     voidReason: null,
     finishedAt: actor.at,
   };
-  const isInvoiced = account.invoices.some(invoice => invoice.orderId === forOrderId);
-  const aim =
-    forOrderId && isInvoiced
-      ? {orderIds: [forOrderId, ...orderIds], forOrderId: null}
-      : {orderIds, forOrderId};
-  const unapplied = [
-    ...account.unapplied,
-    {documentId: id, cents: amountCents, at: actor.at, ...aim},
-  ];
+  const money: Unapplied = {
+    documentId: id,
+    cents: amountCents,
+    at: actor.at,
+    orderIds: forOrderId ? [forOrderId, ...orderIds] : orderIds,
+    forOrderId: books.orders[forOrderId ?? '']?.finishedAt ? null : forOrderId,
+  };
   const {customerAccounts, payments} = settle(
-    {...account, unapplied},
+    {...account, unapplied: [...account.unapplied, money]},
     {...books.payments, [id]: payment},
     actor.at,
   );

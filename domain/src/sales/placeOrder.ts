@@ -4,6 +4,7 @@ import {mustBeOrderable} from '../catalogue/product';
 import {mustBeApproved} from '../customers/customer';
 import {newDelivery} from '../deliveries/delivery';
 import {newDocument, type Actor} from '../documents';
+import {limits} from '../limits';
 import {Refused} from '../refusal';
 import {movesOutOf} from '../stock/stock';
 import {mustBeFixedWarehouse, mustBeOwnVan} from '../stock/warehouse';
@@ -35,22 +36,27 @@ function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, acto
 }
 
 export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): Changes {
-  const {id, customerId, warehouseId} = payload;
+  const {id, customerId, warehouseId, mode} = payload;
   mustBeNew(books, 'orders', id);
   mustBeApproved(books, customerId);
   mustSellFromThere(payload, books, actor);
 
   const lines = payload.lines.map(line => soldLine(line, books));
   const totals = totalsOf(lines);
+  if (Math.max(totals.totalCents, totals.depositTotalCents) > limits.cents) {
+    throw new Refused('The total is too large for one order.', {code: 'totalTooLarge'});
+  }
   const credit = checkCredit(books, customerId, totals.totalCents);
   if (credit.overCents > 0)
     throw new Refused('The order is over the credit limit.', {code: 'overCredit', ...credit});
 
-  const isFromVan = payload.mode === 'van';
+  const isFromVan = mode === 'van';
   const order: Order = {
     ...newDocument(id, actor),
-    ...payload,
     ...totals,
+    customerId,
+    warehouseId,
+    mode,
     lines,
     status: isFromVan ? 'delivering' : 'submitted',
     driverId: isFromVan ? actor.userId : null,

@@ -32,8 +32,9 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
     );
   },
   orderCancel: ({orderId}, read) => readOrderInFull(read, orderId),
-  async payment({id, customerId, iouId}, read) {
+  async payment({id, customerId, forOrderId, iouId}, read) {
     await read.one('payments', id);
+    await read.one('orders', forOrderId);
     await read.one('ious', iouId);
     await readAccount(read, customerId);
   },
