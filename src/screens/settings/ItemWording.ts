@@ -4,6 +4,8 @@ import type {IconName} from '../../components';
 import type {Go} from '../../navigation/useGo';
 import type {Problem} from '../../services/problems';
 
+export type WayOut = {label: ParseKeys; hint?: ParseKeys; onPress(): void};
+
 /** How one kind of command shows among the items that wait to be sent. */
 export type ItemWording<Payload> = {
   icon: IconName;
@@ -14,8 +16,8 @@ export type ItemWording<Payload> = {
   fix?(payload: Payload, go: Go): void;
   /** Goods or money have changed hands, so the item can be neither changed nor discarded. */
   isFinal?(payload: Payload): boolean;
-  /** What the user can do so that the item goes through as it is. */
-  waysOut?(payload: Payload, problem: Problem, go: Go): {label: ParseKeys; onPress(): void}[];
+  /** What the user can do so that a final item goes through as it is. */
+  waysOut?(payload: Payload, problem: Problem, go: Go): WayOut[];
 };
 
 export type ItemWordings<Names extends Entity> = {[Name in Names]: ItemWording<Payloads[Name]>};

@@ -1,5 +1,5 @@
 import type {Entity} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Badge,
@@ -19,6 +19,7 @@ import {useProblemText} from '../../features/useProblemText';
 import {useShowProblem} from '../../features/useSend';
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
+import type {WayOut} from './ItemWording';
 import {itemWordings} from './itemWordings';
 
 type Props<Name extends Entity> = {
@@ -26,6 +27,24 @@ type Props<Name extends Entity> = {
   /** The card stands in for a refused record's screen, which then gives way to the form. */
   isWholeScreen?: boolean;
 };
+
+function WaysOut({ways}: {ways: WayOut[]}): ReactElement {
+  const {t} = useTranslation();
+  if (ways.length === 0) return <Text variant="detail">{t('money.finalAskManager')}</Text>;
+  return (
+    <>
+      <Text variant="detail">{t('money.finalClearWay')}</Text>
+      <ButtonRow>
+        {ways.map(({label, hint, onPress}) => (
+          <Fragment key={label}>
+            <Button compact label={t(label)} onPress={onPress} />
+            {hint && <Text variant="detail">{t(hint)}</Text>}
+          </Fragment>
+        ))}
+      </ButtonRow>
+    </>
+  );
+}
 
 export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Name>): ReactElement {
   const {t} = useTranslation();
@@ -68,9 +87,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
       {lastError && (
         <>
           <Notice tone="bad" {...textOf(lastError)} />
-          {waysOut?.(payload, lastError, go).map(way => (
-            <Button key={way.label} compact label={t(way.label)} onPress={way.onPress} />
-          ))}
+          {!mayChange && <WaysOut ways={waysOut?.(payload, lastError, go) ?? []} />}
           {fix && mayChange && (
             <Button
               compact

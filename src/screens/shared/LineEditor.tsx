@@ -1,7 +1,8 @@
 import {caseSizeOf, limits, qtyOfScan, type Product, type Scan} from '@draybook/domain';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, FieldError, IconButton, List, Row, Text} from '../../components';
+import {Column, FieldError, IconButton, List, Row, Text} from '../../components';
+import {FieldButton} from '../../components/FieldButton';
 import {useDevice} from '../../device/DeviceContext';
 import {useTable} from '../../features/hooks';
 import {LineCard, type LineLook} from './LineCard';
@@ -95,13 +96,16 @@ export function LineEditor<
     <Column>
       {!isScanning && props.above}
       <Row>
-        <Button
-          grow
-          variant="soft"
-          icon="magnify"
-          label={t('catalogue.addProduct')}
-          onPress={() => setSearching(true)}
-        />
+        <Column grow>
+          <FieldButton
+            icon="magnify"
+            label={t('catalogue.addProduct')}
+            placeholder={t('catalogue.addProduct')}
+            text={undefined}
+            invalid={!!props.error}
+            onPress={() => setSearching(true)}
+          />
+        </Column>
         <IconButton
           variant="soft"
           icon={isScanning ? 'barcode-off' : 'barcode-scan'}

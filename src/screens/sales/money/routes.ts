@@ -1,9 +1,31 @@
+import {fieldRoles, type IouPayload, type PaymentPayload} from '@draybook/domain';
 import type {ListEntry, ScreensOf} from '../../../navigation/Area';
+import {IouForm} from './IouForm';
+import {IouScreen} from './IouScreen';
+import {IousScreen} from './IousScreen';
+import {PaymentForm} from './PaymentForm';
+import {PaymentScreen} from './PaymentScreen';
+import {PaymentsScreen} from './PaymentsScreen';
 
-export type MoneyList = never;
+export type MoneyList = 'Payments' | 'Ious';
 
-export type MoneyParams = Record<never, never>;
+export type MoneyParams = {
+  Payment: {id: string};
+  PaymentForm: {initial?: Partial<PaymentPayload>};
+  Iou: {id: string};
+  IouForm: {initial?: Partial<IouPayload>};
+};
 
-export const moneyLists: Record<MoneyList, ListEntry> = {};
+const selling = {roles: fieldRoles, section: 'selling'} as const;
 
-export const moneyScreens: ScreensOf<MoneyParams> = {};
+export const moneyLists: Record<MoneyList, ListEntry> = {
+  Payments: {...selling, component: PaymentsScreen, title: 'money.payments', icon: 'cash'},
+  Ious: {...selling, component: IousScreen, title: 'money.ious', icon: 'file-sign'},
+};
+
+export const moneyScreens: ScreensOf<MoneyParams> = {
+  Payment: PaymentScreen,
+  PaymentForm,
+  Iou: IouScreen,
+  IouForm,
+};

@@ -1,8 +1,21 @@
 import type {ItemWordings} from '../../settings/ItemWording';
 import {customerOf} from '../../shared/customerOf';
+import {creditWays} from './creditWays';
 
 export const orderItems: ItemWordings<'order' | 'orderCancel'> = {
-  order: {icon: 'receipt-text', title: 'orders.order', subjectOf: customerOf},
+  order: {
+    icon: 'receipt-text',
+    title: 'orders.order',
+    subjectOf: customerOf,
+    fix: (refused, go) => go.to('OrderForm', {customerId: refused.customerId, refused}),
+    isFinal: order => order.mode === 'van',
+    waysOut({customerId, warehouseId}, problem, go) {
+      if (problem.code === 'overCredit') return creditWays(customerId, problem.overCents, go);
+      if (problem.code !== 'stockShort') return [];
+      const onPress = (): void => go.to('StockCounting', {warehouseId});
+      return [{label: 'orders.countVan', hint: 'orders.countVanHint', onPress}];
+    },
+  },
   orderCancel: {
     icon: 'cancel',
     title: 'orders.cancellation',

@@ -1,0 +1,37 @@
+import type {Iou} from '@draybook/domain';
+import type {Phone, Shot} from '../Shot';
+import {storeNamed} from './orders';
+
+async function fillPayment(phone: Phone): Promise<void> {
+  await phone.go('PaymentForm', {initial: {customerId: await storeNamed(phone, 'Orchard Hotel')}});
+  await phone.tap('SO-');
+}
+
+async function openIou(phone: Phone, status: Iou['status']): Promise<void> {
+  const ious = await phone.rows<Iou>('ious');
+  await phone.go('Iou', {id: ious.find(iou => iou.status === status)?.id});
+}
+
+const steps: Record<string, Shot['open']> = {
+  payments: phone => phone.go('Payments'),
+  'payment-form': fillPayment,
+  async 'receipt-offline'(phone) {
+    await fillPayment(phone);
+    await phone.offline();
+    await phone.tap(phone.t('money.confirmPayment'));
+  },
+  receipt: async phone => phone.go('Payment', {id: (await phone.rows('payments')).at(-1)?.id}),
+  ious: phone => phone.go('Ious'),
+  async 'iou-form'(phone) {
+    const customerId = await storeNamed(phone, 'Mill Street Liquor');
+    await phone.go('IouForm', {initial: {customerId, amountCents: 17_570}});
+  },
+  'iou-overdue': phone => openIou(phone, 'approved'),
+  'iou-pending': phone => openIou(phone, 'submitted'),
+};
+
+export const shots: Shot[] = [
+  ...Object.entries(steps).map(([name, open]): Shot => ({name, role: 'rep', open})),
+  {name: 'payments-empty', role: 'newcomer', open: phone => phone.go('Payments')},
+  {name: 'ious-empty', role: 'newcomer', open: phone => phone.go('Ious')},
+];

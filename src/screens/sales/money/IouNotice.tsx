@@ -1,0 +1,23 @@
+import {daysBetween, isOverdue, type Iou} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components';
+import {useName, useToday} from '../../../features/hooks';
+
+/** What needs attention about an IOU, if anything does. */
+export function IouNotice({iou}: {iou: Iou}): ReactElement | null {
+  const {t} = useTranslation();
+  const today = useToday();
+  const name = useName('members', iou.approverId);
+
+  if (iou.status === 'rejected') {
+    return <Notice tone="bad" title={t('money.rejectedBy', {name})} detail={iou.rejectReason} />;
+  }
+  if (iou.status === 'submitted') {
+    const title = t('money.waitsForManager');
+    return <Notice tone="warning" icon="clock-outline" title={title} detail={t('money.iouText')} />;
+  }
+  if (!isOverdue(iou, today)) return null;
+  const days = t('kit.time.days', {count: daysBetween(iou.dueDate, today)});
+  return <Notice tone="bad" title={t('money.overdueBy', {days})} detail={t('money.overdueText')} />;
+}

@@ -1,0 +1,74 @@
+import {balanceOf, sumOf, unpaidOrdersOf, type PaymentPayload} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MoneyField, useField} from '../../../components';
+import {useRow} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {CustomerChoice} from '../../shared/CustomerChoice';
+import {FormPage} from '../../shared/FormPage';
+import {useCommandForm} from '../../shared/useCommandForm';
+import {AccountCard} from './AccountCard';
+import {InvoiceChoice} from './InvoiceChoice';
+import {IouChoice} from './IouChoice';
+import {MethodChoice} from './MethodChoice';
+
+export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): ReactElement {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const go = useGo();
+  const form = useCommandForm('payment', {method: 'cash', orderIds: [], ...initial}, ({id}) =>
+    go.instead('Payment', {id}),
+  );
+  const customer = useField(form.control, 'customerId');
+  const amount = useField(form.control, 'amountCents');
+  const ticked = useField(form.control, 'orderIds');
+  const iou = useField(form.control, 'iouId');
+  const account = useRow('customerAccounts', customer.value);
+  const unpaid = account ? unpaidOrdersOf(account) : [];
+  const afterCents = (account ? balanceOf(account) : 0) - (amount.value ?? 0);
+
+  function dueOn(orderIds: string[]): number {
+    const chosen = unpaid.filter(order => orderIds.includes(order.orderId));
+    return sumOf(chosen, order => order.dueCents);
+  }
+
+  /** The amount follows the ticks until a different one is typed. */
+  function tick(orderIds: string[]): void {
+    const follows = !amount.value || amount.value === dueOn(ticked.value);
+    if (follows) amount.onChange(dueOn(orderIds) || null);
+    ticked.onChange(orderIds);
+  }
+
+  function chooseCustomer(customerId: string): void {
+    if (customerId === customer.value) return;
+    customer.onChange(customerId);
+    tick([]);
+    iou.onChange(null);
+    form.setValue('forOrderId', null);
+  }
+
+  return (
+    <FormPage
+      title={t('money.takePayment')}
+      form={form}
+      saveLabel={t('money.confirmPayment')}
+      summary={
+        account && {
+          label: t(afterCents < 0 ? 'money.aheadAfter' : 'money.owesAfter'),
+          figure: money(Math.abs(afterCents)),
+        }
+      }>
+      <CustomerChoice {...customer} onChange={chooseCustomer} />
+      <MoneyField label={t('money.amount')} {...amount} />
+      <MethodChoice {...useField(form.control, 'method')} />
+      {account && (
+        <>
+          <InvoiceChoice unpaid={unpaid} value={ticked.value} onChange={tick} />
+          <IouChoice customerId={account.id} {...iou} />
+          <AccountCard customerId={account.id} />
+        </>
+      )}
+    </FormPage>
+  );
+}

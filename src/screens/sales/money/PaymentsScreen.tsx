@@ -1,0 +1,79 @@
+import {sumOf, type Payment, type PaymentMethod} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, Figures, RowGroup} from '../../../components';
+import {useRole, useTable, useToday, useWorkspace} from '../../../features/hooks';
+import {useHistory} from '../../../features/useHistory';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {ListHeader} from '../../shared/ListHeader';
+import {ListPage} from '../../shared/ListPage';
+import {useCustomerText} from '../../shared/useCustomerText';
+import {PaymentRow} from './PaymentRow';
+import {useTodayOrEarlier} from './useTodayOrEarlier';
+
+type Filter = 'mine' | 'all';
+
+/** What this person has to hand in tonight. */
+function OwnTakings(): ReactElement | null {
+  const {t} = useTranslation();
+  const {money, dayOf} = useFormat();
+  const {userId} = useWorkspace();
+  const today = useToday();
+  const taken = Object.values(useTable('payments')).filter(
+    each => each.createdBy === userId && !each.voidedAt && dayOf(each.createdAt) === today,
+  );
+  if (taken.length === 0) return null;
+
+  const totalOf = (method: PaymentMethod): string =>
+    money(sumOf(taken, each => (each.method === method ? each.amountCents : 0)));
+  return (
+    <Figures
+      figures={[
+        {label: t('money.cashToday'), value: totalOf('cash'), tone: 'good'},
+        {label: t('money.transfersToday'), value: totalOf('transfer'), tone: 'accent'},
+      ]}
+    />
+  );
+}
+
+export function PaymentsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {userId} = useWorkspace();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>(useRole() === 'manager' ? 'all' : 'mine');
+  const {rows, paging} = useHistory('payments', {
+    where: filter === 'mine' ? {createdBy: userId} : {},
+    search: {query, textOf: useCustomerText()},
+  });
+  return (
+    <ListPage<Payment>
+      header={<ListHeader title={t('money.payments')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('orders.search')}}
+      above={
+        <>
+          <Chips<Filter>
+            value={filter}
+            onChange={setFilter}
+            options={[
+              {value: 'mine', label: t('orders.mine')},
+              {value: 'all', label: t('shell.all')},
+            ]}
+          />
+          {filter === 'mine' && <OwnTakings />}
+        </>
+      }
+      data={rows}
+      paging={paging}
+      sectionOf={useTodayOrEarlier()}
+      renderItem={payment => (
+        <RowGroup>
+          <PaymentRow payment={payment} />
+        </RowGroup>
+      )}
+      empty={{icon: 'cash', title: t('money.noPayments'), text: t('money.noPaymentsText')}}
+      create={{label: t('money.takePayment'), onPress: () => go.to('PaymentForm', {})}}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FixedWarehouseChoice} from '../../stock/FixedWarehouseChoice';
+import {useFixedWarehouses} from '../../stock/useFixedWarehouses';
+import {AccountCard} from '../money/AccountCard';
+import {CreditBlock} from './CreditBlock';
+import {PaidNow} from './PaidNow';
+import {RepeatOrder} from './RepeatOrder';
+import {TotalsCard} from './TotalsCard';
+import type {SaleInHand} from './useSale';
+
+/** Everything under the lines of a new order. */
+export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
+  const {t} = useTranslation();
+  const {customerId, lines} = sale.draft;
+  const hasChoice = useFixedWarehouses().length > 1 && sale.from.type === 'fixed';
+  return (
+    <>
+      {lines.length > 0 ? (
+        <TotalsCard totals={sale} />
+      ) : (
+        <RepeatOrder customerId={customerId} onRepeat={last => sale.change({lines: last})} />
+      )}
+      {sale.overCents > 0 && <CreditBlock customerId={customerId} overCents={sale.overCents} />}
+      {lines.length > 0 && <PaidNow sale={sale} />}
+      <AccountCard customerId={customerId} />
+      {hasChoice && (
+        <FixedWarehouseChoice
+          label={t('stock.warehouse')}
+          value={sale.from.id}
+          onChange={warehouseId => sale.change({warehouseId})}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type {Customer} from '@draybook/domain';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, ListRow, RowGroup, useSearch} from '../../../components';
+import {useAppSelector, useByName} from '../../../features/hooks';
+import {useGo} from '../../../navigation/useGo';
+import {ListPage} from '../../shared/ListPage';
+import {nameOf} from '../../shared/nameOf';
+import {ScreenHeader} from '../../shared/ScreenHeader';
+import {selectOrderDrafts} from './orderDraft';
+import {useCreditText} from './useCreditText';
+
+function BuyerRow({customer: {id, name}}: {customer: Customer}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const hasDraft = useAppSelector(selectOrderDrafts).some(draft => draft.customerId === id);
+  return (
+    <RowGroup>
+      <ListRow
+        icon="store"
+        title={name}
+        detail={useCreditText(id)}
+        trailing={hasDraft ? <Badge tone="warning" label={t('orders.draft')} /> : undefined}
+        onPress={() => go.instead('OrderForm', {customerId: id})}
+      />
+    </RowGroup>
+  );
+}
+
+export function ChooseBuyer({title}: {title: string}): ReactElement {
+  const {t} = useTranslation();
+  const customers = useByName('customers');
+  const approved = useMemo(() => customers.filter(each => each.status === 'approved'), [customers]);
+  const [query, setQuery] = useState('');
+  return (
+    <ListPage
+      header={<ScreenHeader title={title} subtitle={t('orders.whoFor')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
+      data={useSearch(approved, query, nameOf)}
+      renderItem={customer => <BuyerRow customer={customer} />}
+      empty={{icon: 'store', title: t('orders.noCustomers'), text: t('customers.noneApproved')}}
+    />
+  );
+}

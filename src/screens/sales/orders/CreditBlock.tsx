@@ -1,0 +1,41 @@
+import {sumOf} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow, Notice} from '../../../components';
+import {useTable} from '../../../features/hooks';
+import {useSyncNow} from '../../../features/useSyncNow';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {creditWays} from './creditWays';
+import {useCreditText} from './useCreditText';
+
+type Props = {customerId: string; overCents: number};
+
+export function CreditBlock({customerId, overCents}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const go = useGo();
+  const {onRefresh} = useSyncNow();
+  const figures = useCreditText(customerId);
+  const waiting = Object.values(useTable('ious')).filter(
+    iou => iou.customerId === customerId && iou.status === 'submitted',
+  );
+  const amount = money(sumOf(waiting, iou => iou.amountCents));
+  const waits = t('orders.iousWait', {count: waiting.length, amount});
+  return (
+    <Notice
+      tone="bad"
+      icon="credit-card-off"
+      title={t('problems.overCredit', {overCents: money(overCents)})}
+      detail={waiting.length > 0 ? `${figures}\n${waits}` : figures}>
+      <ButtonRow>
+        {creditWays(customerId, overCents, go).map(({label, onPress}) => (
+          <Button key={label} compact variant="soft" label={t(label)} onPress={onPress} />
+        ))}
+      </ButtonRow>
+      {waiting.length > 0 && (
+        <Button variant="plain" icon="sync" label={t('orders.checkDecision')} onPress={onRefresh} />
+      )}
+    </Notice>
+  );
+}

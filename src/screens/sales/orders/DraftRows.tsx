@@ -1,0 +1,43 @@
+import {totalsOf} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow, RowGroup, SectionTitle, useSearch} from '../../../components';
+import {selectBooks} from '../../../features/books';
+import {useAppSelector} from '../../../features/hooks';
+import {useGo} from '../../../navigation/useGo';
+import {useCustomerText} from '../../shared/useCustomerText';
+import {Amount} from '../money/Amount';
+import {pricedLines, selectOrderDrafts} from './orderDraft';
+
+export function DraftRows({query}: {query: string}): ReactElement | null {
+  const {t} = useTranslation();
+  const go = useGo();
+  const books = useAppSelector(selectBooks);
+  const drafts = useSearch(useAppSelector(selectOrderDrafts), query, useCustomerText());
+  if (drafts.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle title={t('orders.drafts')} />
+      <RowGroup>
+        {drafts.map(({customerId, lines}) => (
+          <ListRow
+            key={customerId}
+            icon="pencil"
+            tone="warning"
+            title={books.customers[customerId]?.name ?? t('orders.order')}
+            detail={t('counting.lines', {count: lines.length})}
+            trailing={
+              <Amount
+                cents={totalsOf(pricedLines(lines, books)).totalCents}
+                tone="warning"
+                label={t('orders.draft')}
+              />
+            }
+            onPress={() => go.to('OrderForm', {customerId})}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import {stockOf, type Product} from '@draybook/domain';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ConfirmSheet, Footer, Page} from '../../../components';
+import {useByName, useName, useTable} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import type {LineLook} from '../../shared/LineCard';
+import {LineEditor} from '../../shared/LineEditor';
+import {ScreenHeader} from '../../shared/ScreenHeader';
+import {Checkout} from './Checkout';
+import type {DraftLine} from './orderDraft';
+import {useSale, type SaleStart} from './useSale';
+
+export function OrderEditor({title, start}: {title: string; start: SaleStart}): ReactElement {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const go = useGo();
+  const sale = useSale(start);
+  const {draft, from} = sale;
+  const isVan = from.type === 'van';
+  const customer = useName('customers', draft.customerId);
+  const stock = useTable('stock');
+  const products = useByName('products');
+  const offered = useMemo(
+    () => products.filter(({id, archived}) => !archived && (!isVan || stockOf(stock, from.id, id))),
+    [products, stock, isVan, from.id],
+  );
+  const [isDiscarding, setDiscarding] = useState(false);
+  const hasLines = draft.lines.length > 0;
+
+  function capOf(product: Product): {qty: number; text: string} {
+    const count = stockOf(stock, from.id, product.id);
+    return {qty: count, text: t(isVan ? 'orders.onVan' : 'stock.inStock', {count})};
+  }
+
+  function notOfferedText({name, archived}: Product): string {
+    return t(archived ? 'problems.productArchived' : 'orders.notOnVan', {name});
+  }
+
+  function lookOf(line: DraftLine, product: Product): LineLook {
+    const cents = line.priceCents ?? product.priceCents;
+    return {
+      detail: t('orders.eachAndTotal', {price: money(cents), total: money(cents * line.qty)}),
+      cap: product.archived ? {qty: 0, text: notOfferedText(product)} : capOf(product),
+    };
+  }
+
+  function obstacle(): string | null {
+    if (sale.hasBadLines) return t('orders.fixLines');
+    return hasLines && sale.overCents > 0 ? t('orders.overLimit') : null;
+  }
+
+  async function submit(): Promise<void> {
+    if (await sale.submit()) go.instead(isVan ? 'Delivery' : 'Order', {id: draft.id});
+  }
+
+  function discard(): void {
+    setDiscarding(false);
+    sale.discard();
+    go.back();
+  }
+
+  const discardAction = {
+    icon: 'trash-can-outline',
+    label: t('orders.discardDraft'),
+    onPress: (): void => setDiscarding(true),
+  } as const;
+
+  return (
+    <Page
+      scroll={false}
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={`${customer} · ${from.name}`}
+          actions={hasLines && !start.refused ? [discardAction] : []}
+        />
+      }
+      footer={
+        <Footer
+          summary={{label: t('orders.total'), figure: money(sale.totalCents)}}
+          reason={obstacle()}>
+          <Button
+            label={t(isVan ? 'orders.sell' : 'orders.submit')}
+            disabled={!hasLines || obstacle() !== null}
+            onPress={submit}
+          />
+        </Footer>
+      }>
+      <LineEditor
+        value={draft.lines}
+        onChange={lines => sale.change({lines})}
+        qtyKey="qty"
+        newLine={({id}, qty): DraftLine => ({productId: id, qty})}
+        products={offered}
+        productDetailOf={product => `${money(product.priceCents)} · ${capOf(product).text}`}
+        notOfferedText={notOfferedText}
+        lookOf={lookOf}
+        below={<Checkout sale={sale} />}
+      />
+      {isDiscarding && (
+        <ConfirmSheet
+          danger
+          title={t('orders.discardDraft')}
+          text={t('orders.discardDraftText')}
+          confirmLabel={t('kit.discard')}
+          cancelLabel={t('kit.keepEditing')}
+          onConfirm={discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Page>
+  );
+}

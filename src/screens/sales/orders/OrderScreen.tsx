@@ -1,0 +1,102 @@
+import {warehouseRoles, type Order} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
+import {Button, Footer, KeyValue, List, Page, ReasonSheet} from '../../../components';
+import {useMay, useRole, useWorkspace} from '../../../features/hooks';
+import {useSend} from '../../../features/useSend';
+import {useSyncNow} from '../../../features/useSyncNow';
+import {useFormat} from '../../../i18n/FormatContext';
+import {ScreenHeader} from '../../shared/ScreenHeader';
+import {WithRecord} from '../../shared/WithRecord';
+import {OrderHead} from './OrderHead';
+import {OrderPayments} from './OrderPayments';
+import {OrderProgress} from './OrderProgress';
+import {SoldLineRow} from './SoldLineRow';
+import {TotalsCard} from './TotalsCard';
+import {useOrderShare} from './useOrderShare';
+import {useDueOn, useOrderSteps} from './useOrderSteps';
+
+function OrderPage({order}: {order: Order}): ReactElement {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const send = useSend();
+  const share = useOrderShare(order);
+  const dueCents = useDueOn(order);
+  const [next, ...otherSteps] = useOrderSteps(order);
+  const seesPayments = useMay('payment');
+  const isOwn = order.createdBy === useWorkspace().userId;
+  const mayCancel = (warehouseRoles.includes(useRole()) || isOwn) && !order.finishedAt;
+  const [isCancelling, setCancelling] = useState(false);
+
+  async function cancel(reason: string): Promise<void> {
+    if (await send('orderCancel', {id: newId(), orderId: order.id, reason})) setCancelling(false);
+  }
+
+  return (
+    <Page
+      scroll={false}
+      header={
+        <ScreenHeader
+          title={t(order.mode === 'van' ? 'orders.vanSale' : 'orders.order')}
+          subtitle={order.number ?? t('sync.waitingToSend')}
+          menu={[
+            ...otherSteps,
+            mayCancel && {
+              icon: 'cancel',
+              danger: true,
+              label: t('orders.cancel'),
+              onPress: () => setCancelling(true),
+            },
+          ]}
+        />
+      }
+      footer={
+        <Footer>
+          <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
+          {next && <Button label={next.label} onPress={next.onPress} />}
+        </Footer>
+      }>
+      <List
+        {...useSyncNow()}
+        header={<OrderHead order={order} />}
+        data={order.lines}
+        keyExtractor={line => line.productId}
+        renderItem={line => <SoldLineRow line={line} />}
+        footer={
+          <>
+            <TotalsCard totals={order}>
+              {order.status !== 'cancelled' && (
+                <KeyValue
+                  label={t('orders.stillDue')}
+                  value={dueCents > 0 ? money(dueCents) : t('orders.paid')}
+                  tone={dueCents > 0 ? 'warning' : 'good'}
+                />
+              )}
+            </TotalsCard>
+            {seesPayments && <OrderPayments order={order} />}
+            <OrderProgress order={order} />
+          </>
+        }
+      />
+      {isCancelling && (
+        <ReasonSheet
+          danger
+          title={t('orders.cancel')}
+          text={t('orders.cancelText')}
+          confirmLabel={t('orders.confirmCancel')}
+          onConfirm={cancel}
+          onClose={() => setCancelling(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function OrderScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="orders" id={id}>
+      {order => <OrderPage order={order} />}
+    </WithRecord>
+  );
+}

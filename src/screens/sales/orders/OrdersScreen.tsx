@@ -1,0 +1,65 @@
+import type {Order, OrderStatus} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, RowGroup} from '../../../components';
+import {useRole, useWorkspace} from '../../../features/hooks';
+import {useHistory} from '../../../features/useHistory';
+import {useGo} from '../../../navigation/useGo';
+import {ListHeader} from '../../shared/ListHeader';
+import {ListPage} from '../../shared/ListPage';
+import {useCustomerText} from '../../shared/useCustomerText';
+import {useTodayOrEarlier} from '../money/useTodayOrEarlier';
+import {DraftRows} from './DraftRows';
+import {OrderRow} from './OrderRow';
+
+type Filter = 'mine' | 'all' | OrderStatus;
+
+const statuses: OrderStatus[] = ['submitted', 'delivering', 'signed', 'cancelled'];
+
+function whereOf(filter: Filter, userId: string): Partial<Order> {
+  if (filter === 'all') return {};
+  return filter === 'mine' ? {createdBy: userId} : {status: filter};
+}
+
+export function OrdersScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const role = useRole();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>(role === 'manager' ? 'all' : 'mine');
+  const where = whereOf(filter, useWorkspace().userId);
+  const {rows, paging} = useHistory('orders', {where, search: {query, textOf: useCustomerText()}});
+  return (
+    <ListPage<Order>
+      header={<ListHeader title={t('orders.orders')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('orders.search')}}
+      above={
+        <>
+          <Chips<Filter>
+            options={[
+              {value: 'mine', label: t('orders.mine')},
+              {value: 'all', label: t('shell.all')},
+              ...statuses.map(value => ({value, label: t(`orders.statuses.${value}`)})),
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+          {!where.status && <DraftRows query={query} />}
+        </>
+      }
+      data={rows}
+      paging={paging}
+      sectionOf={useTodayOrEarlier()}
+      renderItem={order => (
+        <RowGroup>
+          <OrderRow order={order} />
+        </RowGroup>
+      )}
+      empty={{icon: 'receipt-text', title: t('orders.noOrders'), text: t('orders.noOrdersText')}}
+      create={{
+        label: t(role === 'driver' ? 'orders.newSale' : 'orders.newOrder'),
+        onPress: () => go.to('OrderForm', {}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type {OrderTotals} from '@draybook/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, KeyValue} from '../../../components';
+import {useFormat} from '../../../i18n/FormatContext';
+
+type Props = {totals: OrderTotals; children?: ReactNode};
+
+export function TotalsCard({totals, children}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  return (
+    <Card>
+      <KeyValue label={t('orders.goods')} value={money(totals.totalCents)} />
+      <KeyValue label={t('orders.deposit')} value={money(totals.depositTotalCents)} />
+      {children}
+    </Card>
+  );
+}

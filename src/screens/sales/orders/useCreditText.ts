@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useCredit} from '../money/useCredit';
+
+/** "Owes $900.00 · limit $1,000.00 · IOUs $150.00" */
+export function useCreditText(customerId: string): string | null {
+  const {t} = useTranslation();
+  const {money} = useFormat();
+  const credit = useCredit(customerId);
+  if (!credit) return null;
+
+  const {balanceCents, limitCents, iouCents} = credit;
+  const standing = t(balanceCents < 0 ? 'orders.aheadAndLimit' : 'orders.owesAndLimit', {
+    balance: money(Math.abs(balanceCents)),
+    limit: money(limitCents),
+  });
+  return iouCents > 0
+    ? `${standing} · ${t('orders.plusIous', {amount: money(iouCents)})}`
+    : standing;
+}

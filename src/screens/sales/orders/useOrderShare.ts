@@ -1,0 +1,28 @@
+import type {Order} from '@draybook/domain';
+import {useTranslation} from 'react-i18next';
+import {useName, useTable} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useShareNote} from '../../shared/useShareNote';
+
+export function useOrderShare(order: Order): () => Promise<void> {
+  const {t} = useTranslation();
+  const {money, number} = useFormat();
+  const shareNote = useShareNote();
+  const products = useTable('products');
+  const customer = useName('customers', order.customerId);
+  const hasDeposit = order.depositTotalCents > 0;
+
+  return () =>
+    shareNote(t('orders.order'), order, [
+      [`${t('customers.customer')}: ${customer}`, t(`orders.statuses.${order.status}`)],
+      order.lines.map(({productId, qty, priceCents}) => {
+        const goods = `${number(qty)} × ${products[productId]?.name}`;
+        return `${goods} (${money(priceCents)}): ${money(qty * priceCents)}`;
+      }),
+      [
+        `${t('orders.total')}: ${money(order.totalCents)}`,
+        hasDeposit && `${t('orders.deposit')}: ${money(order.depositTotalCents)}`,
+        hasDeposit && t('orders.depositText'),
+      ],
+    ]);
+}

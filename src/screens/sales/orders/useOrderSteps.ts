@@ -1,0 +1,43 @@
+import {unpaidOrdersOf, warehouseRoles, type Order} from '@draybook/domain';
+import {useTranslation} from 'react-i18next';
+import type {MenuAction} from '../../../components';
+import {useMay, useRole, useRow, useWorkspace} from '../../../features/hooks';
+import {useGo} from '../../../navigation/useGo';
+
+export function useDueOn({id, customerId}: Order): number {
+  const account = useRow('customerAccounts', customerId);
+  return (account && unpaidOrdersOf(account).find(each => each.orderId === id)?.dueCents) ?? 0;
+}
+
+/** Where this person can go from an order, the most pressing step first. */
+export function useOrderSteps(order: Order): MenuAction[] {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {id, customerId, status, driverId} = order;
+  const {userId} = useWorkspace();
+  const isInWarehouse = warehouseRoles.includes(useRole());
+  const mayCollect = useMay('payment');
+  const amountCents = useDueOn(order);
+
+  const pick: MenuAction = {
+    icon: 'clipboard-check',
+    label: t('orders.pick'),
+    onPress: () => go.to('Picking', {orderId: id}),
+  };
+  const deliver: MenuAction = {
+    icon: 'truck-delivery',
+    label: t('orders.delivery'),
+    onPress: () => go.to('Delivery', {id}),
+  };
+  const collect: MenuAction = {
+    icon: 'cash',
+    label: t('money.takePayment'),
+    onPress: () => go.to('PaymentForm', {initial: {customerId, amountCents, orderIds: [id]}}),
+  };
+
+  const steps: MenuAction[] = [];
+  if (status === 'submitted' && isInWarehouse) steps.push(pick);
+  if (driverId && (isInWarehouse || driverId === userId)) steps.push(deliver);
+  if (amountCents > 0 && mayCollect) steps.push(collect);
+  return status === 'signed' ? steps.reverse() : steps;
+}
