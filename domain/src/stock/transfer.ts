@@ -3,7 +3,7 @@ import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
-import {qtyByProduct} from '../lists';
+import {qtyByProduct, sumOf} from '../lists';
 import {Refused} from '../refusal';
 import {movesInto, movesOutOf} from './stock';
 import {mustBeFixedWarehouse} from './warehouse';
@@ -36,6 +36,16 @@ export type Transfer = Document &
     receivedBy: string | null;
     lossReason: string | null;
   };
+
+/** Units that have left one warehouse and not reached the other, by product. */
+export function inTransitOf(transfers: readonly Transfer[]): Record<string, number> {
+  const lines = transfers.flatMap(transfer => (transfer.status === 'sent' ? transfer.lines : []));
+  return Object.fromEntries(qtyByProduct(lines));
+}
+
+export function lostInTransit({lines}: Transfer): number {
+  return sumOf(lines, line => line.qty - (line.qtyReceived ?? line.qty));
+}
 
 export function sendTransfer(payload: TransferPayload, books: Books, actor: Actor): Changes {
   const {id, fromId, toId} = payload;

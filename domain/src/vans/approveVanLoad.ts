@@ -6,8 +6,8 @@ import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
 import {movesInto, movesOutOf, type StockMove} from '../stock/stock';
 import {plus} from '../tally';
-import {takenOffVan} from './holdings';
-import {sourceOf, type VanLoad} from './vanLoad';
+import {heldOnVan, takenOffVan} from './holdings';
+import {sourceOf, targetOf, type VanLoad} from './vanLoad';
 
 type Scanned = {qtyRequested: number; qtyScanned: number};
 
@@ -42,14 +42,17 @@ function countedEmpties(load: VanLoad, {empties}: Approval): (Scanned & {typeId:
   }));
 }
 
-function movesOf(load: VanLoad, lines: (Scanned & {productId: string})[]): StockMove[] {
+export function vanLoadMovesOf(
+  load: VanLoad,
+  lines: (Scanned & {productId: string})[],
+): StockMove[] {
   const isLoad = load.direction === 'load';
   const cause = {kind: isLoad ? 'vanLoad' : 'vanUnload', documentId: load.id} as const;
   const moved = lines.map(({productId, qtyScanned}) => ({productId, qty: qtyScanned}));
   const missing = load.rest === 'missing' ? lines.map(line => ({...line, qty: shortOf(line)})) : [];
   return [
     ...movesOutOf(sourceOf(load), moved, cause),
-    ...movesInto(isLoad ? load.vanId : load.warehouseId, moved, cause),
+    ...movesInto(targetOf(load), moved, cause),
     ...movesOutOf(load.vanId, missing, {kind: 'vanLoss', documentId: load.id}),
   ];
 }
@@ -58,6 +61,11 @@ function movesOf(load: VanLoad, lines: (Scanned & {productId: string})[]): Stock
 function approve(requested: VanLoad, books: Books, actor: Actor, approval: Approval): Changes {
   const lines = scannedLines(requested, approval, books);
   const empties = countedEmpties(requested, approval);
+  // Another unload, or a rejected recovery, may have taken them off since the request.
+  const held = heldOnVan(books, requested.vanId);
+  if (empties.some(line => line.qtyScanned > (held[line.typeId] ?? 0)))
+    throw new Refused('The van holds fewer empties than were counted.', {code: 'emptiesGone'});
+
   const isShortUnload = requested.direction === 'unload' && [...lines, ...empties].some(shortOf);
   const rest = isShortUnload ? approval.rest : null;
   if (rest === undefined) {
@@ -79,7 +87,7 @@ function approve(requested: VanLoad, books: Books, actor: Actor, approval: Appro
   return {
     vanLoads: [load],
     vanHoldings: gone.length > 0 ? [takenOffVan(books, load.vanId, gone)] : [],
-    stockMoves: movesOf(load, lines),
+    stockMoves: vanLoadMovesOf(load, lines),
   };
 }
 

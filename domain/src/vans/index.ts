@@ -1,3 +1,4 @@
+export {vanLoadMovesOf} from './approveVanLoad';
 export * from './commands';
 export * from './holdings';
 export * from './vanLoad';

@@ -1,2 +1,3 @@
 export type VanRefusal =
-  {code: 'needsVan' | 'restUnexplained'} | {code: 'emptiesShort'; name: string; held: number};
+  | {code: 'needsVan' | 'restUnexplained' | 'emptiesGone'}
+  | {code: 'emptiesShort'; name: string; held: number};

@@ -8,13 +8,15 @@ import {Refused} from '../refusal';
 import {mustBeFixedWarehouse, mustReach} from '../stock/warehouse';
 import {heldOnVan} from './holdings';
 
+export const vanDirections = ['load', 'unload'] as const;
+
 export const vanLoadPayload = z
   .object({
     id: field.id,
     vanId: field.id,
     /** The fixed warehouse at the other end. */
     warehouseId: field.id,
-    direction: z.enum(['load', 'unload']),
+    direction: z.enum(vanDirections),
     lines: z
       .array(z.object({productId: field.id, qtyRequested: field.positiveQty}))
       .max(limits.lines, 'tooManyLines')
@@ -45,8 +47,14 @@ export type VanLoad = Document &
     rest: NonNullable<Approval['rest']> | null;
   };
 
-export function sourceOf(load: Pick<VanLoad, 'direction' | 'vanId' | 'warehouseId'>): string {
+type Way = Pick<VanLoad, 'direction' | 'vanId' | 'warehouseId'>;
+
+export function sourceOf(load: Way): string {
   return load.direction === 'load' ? load.warehouseId : load.vanId;
+}
+
+export function targetOf(load: Way): string {
+  return load.direction === 'load' ? load.vanId : load.warehouseId;
 }
 
 function mustHoldEmpties({vanId, empties}: VanLoadPayload, books: Books): void {

@@ -1,6 +1,6 @@
 import {roles, stockRoles, warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {holdsProductLike} from '../history/search';
+import {holdsProductLike, namedLike} from '../history/search';
 import {everyRow, ownRows} from '../sync/conditions';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
 
@@ -8,13 +8,22 @@ function byNumberOrProduct(search: Search): Condition {
   return sql`number ilike ${search.pattern} or ${holdsProductLike(search)}`;
 }
 
+function transfersLike(search: Search): Condition {
+  const places = namedLike('warehouses', search);
+  return sql`from_id in ${places} or to_id in ${places} or ${byNumberOrProduct(search)}`;
+}
+
+function countsLike(search: Search): Condition {
+  return sql`warehouse_id in ${namedLike('warehouses', search)} or ${byNumberOrProduct(search)}`;
+}
+
 export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'> = {
   warehouses: {roles},
-  transfers: {roles: warehouseRoles, history: {filters: ['status'], search: byNumberOrProduct}},
+  transfers: {roles: warehouseRoles, history: {filters: ['status'], search: transfersLike}},
   stockCounts: {
     roles: stockRoles,
     visible: caller => (caller.role === 'driver' ? ownRows(caller) : everyRow),
     kept: ownRows,
-    history: {filters: ['warehouseId'], search: byNumberOrProduct},
+    history: {filters: ['warehouseId'], search: countsLike},
   },
 };

@@ -1,6 +1,6 @@
 import {stockRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {namedLike} from '../history/search';
+import {holdsProductLike, namedLike} from '../history/search';
 import {everyRow, openOrOwnRows} from '../sync/conditions';
 import type {SharingOf} from '../sync/Sharing';
 
@@ -12,11 +12,16 @@ export const vanSharing: SharingOf<'vanHoldings' | 'vanLoads'> = {
       role === 'driver'
         ? sql`van_id = (select id from warehouses where org_id = ${orgId} and driver_id = ${userId})`
         : everyRow,
-    kept: caller => (caller.role === 'driver' ? everyRow : openOrOwnRows(caller)),
+    kept: caller =>
+      caller.role === 'driver'
+        ? everyRow
+        : sql`${openOrOwnRows(caller)} or approver_id = ${caller.userId}`,
     history: {
       filters: ['vanId', 'status'],
       search: search =>
-        sql`number ilike ${search.pattern} or van_id in ${namedLike('warehouses', search)}`,
+        sql`number ilike ${search.pattern}
+          or van_id in ${namedLike('warehouses', search)}
+          or ${holdsProductLike(search)}`,
     },
   },
 };
