@@ -1,4 +1,5 @@
 import {
+  byProduct,
   limits,
   qtyOfScan,
   sumOf,
@@ -41,6 +42,11 @@ export type Count = {
   matches: (Pack & {key: string})[];
 };
 
+/** What was counted of a product, beside what was expected of it. */
+export type ComparedLine = {productId: string; qty: number; qtyExpected: number};
+
+type Expected = readonly Omit<ComparedLine, 'qty'>[];
+
 export const uncounted: CountedLine = {
   qty: 0,
   lots: [],
@@ -54,12 +60,33 @@ export function blankCount(): Count {
   return {id: newId(), lines: {}, scans: [], strays: [], matches: []};
 }
 
+/** The count behind a document that the server refused. */
+export function countOf(
+  id: string,
+  lines: readonly (Partial<CountedLine> & {productId: string})[],
+): Count {
+  const counted = lines.map(({productId, ...line}) => [productId, {...uncounted, ...line}]);
+  return {...blankCount(), id, lines: Object.fromEntries(counted)};
+}
+
 export function lineOf(count: Count, productId: string): CountedLine {
   return count.lines[productId] ?? uncounted;
 }
 
 export function unitsCounted(count: Count): number {
   return sumOf(Object.values(count.lines), line => line.qty);
+}
+
+/** Every expected line, counted or not, and then whatever else was counted. */
+export function comparedLinesOf(count: Count, expected: Expected): ComparedLine[] {
+  const listed = byProduct(expected);
+  return [...new Set([...listed.keys(), ...Object.keys(count.lines)])]
+    .map(productId => ({
+      productId,
+      qty: lineOf(count, productId).qty,
+      qtyExpected: listed.get(productId)?.qtyExpected ?? 0,
+    }))
+    .filter(line => line.qty + line.qtyExpected > 0);
 }
 
 export function withLine<Draft extends Count>(
@@ -84,10 +111,7 @@ export function withTyped<Draft extends Count>(
 }
 
 /** Sets each line to what is expected, less what was refused. */
-export function withEverything<Draft extends Count>(
-  count: Draft,
-  expected: readonly {productId: string; qtyExpected: number}[],
-): Draft {
+export function withEverything<Draft extends Count>(count: Draft, expected: Expected): Draft {
   const lines = {...count.lines};
   for (const {productId, qtyExpected} of expected.filter(line => line.qtyExpected > 0)) {
     const before = lineOf(count, productId);

@@ -24,6 +24,7 @@ export const counting = {
   over_other: '{{count, number}} over',
   refused_one: '{{count, number}} refused',
   refused_other: '{{count, number}} refused',
+  countedOf: '{{qty, number}} of {{qtyExpected, number}}',
   complete: 'Complete',
   setTo: 'Make it {{count, number}}',
   units: 'Units',

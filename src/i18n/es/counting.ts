@@ -26,6 +26,7 @@ export const counting: typeof english = {
   over_other: 'Sobran {{count, number}}',
   refused_one: '{{count, number}} rechazado',
   refused_other: '{{count, number}} rechazados',
+  countedOf: '{{qty, number}} de {{qtyExpected, number}}',
   complete: 'Completo',
   setTo: 'Dejar en {{count, number}}',
   units: 'Unidades',

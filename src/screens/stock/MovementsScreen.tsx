@@ -1,13 +1,15 @@
 import type {HistoryPage, LedgerEntry} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Chips, ListRow, Text} from '../../components';
+import {Card, Chips, ListRow} from '../../components';
 import {useByName, useName} from '../../features/hooks';
 import {historyPaging, pagingOf} from '../../features/useHistory';
 import {useFormat} from '../../i18n/FormatContext';
 import {onlineApi} from '../../services/onlineApi';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {SignedQty} from './SignedQty';
+import {useOpenDocument} from './useOpenDocument';
 
 const {useMovesInfiniteQuery} = onlineApi.injectEndpoints({
   endpoints: build => ({
@@ -36,18 +38,13 @@ function MoveCard({move}: {move: LedgerEntry}): ReactElement {
   ];
   const isIn = move.qty > 0;
   return (
-    <Card>
+    <Card onPress={useOpenDocument(move)}>
       <ListRow
         icon={isIn ? 'tray-arrow-down' : 'tray-arrow-up'}
         tone={isIn ? 'good' : 'warning'}
         title={[t(`stock.moveKinds.${move.kind}`), move.documentNumber].filter(Boolean).join(' · ')}
         detail={details.join(' · ')}
-        trailing={
-          <Text variant="strong" tone={isIn ? 'good' : 'warning'}>
-            {isIn ? '+' : '−'}
-            {format.number(Math.abs(move.qty))}
-          </Text>
-        }
+        trailing={<SignedQty qty={move.qty} />}
       />
     </Card>
   );

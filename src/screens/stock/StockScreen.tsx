@@ -1,44 +1,39 @@
-import type {Product} from '@draybook/domain';
+import {inTransitOf} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Chips, ListRow} from '../../components';
+import {Chips} from '../../components';
 import {useProductSearch} from '../../features/catalogue';
-import {useByName, useMay, useTable} from '../../features/hooks';
-import {useFormat} from '../../i18n/FormatContext';
+import {useMay, useTable} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
-import {iconOf, useProductWords} from '../shared/useProductWords';
+import {HeldProductCard} from './HeldProductCard';
 import {useFixedWarehouses} from './useFixedWarehouses';
+import {useHeldProducts} from './useHeldProducts';
+import {useVans} from './useVans';
+
+const IN_TRANSIT = 'inTransit';
 
 export function StockScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const format = useFormat();
-  const words = useProductWords();
   const mayReceive = useMay('receipt');
-  const products = useByName('products');
-  const vans = useByName('warehouses').filter(each => each.type === 'van');
-  const warehouses = [...useFixedWarehouses(), ...vans];
+  const stock = useTable('stock');
+  const transfers = useTable('transfers');
+  const inTransit = useMemo(() => inTransitOf(Object.values(transfers)), [transfers]);
+  const road = {id: IN_TRANSIT, name: t('transfers.statuses.sent')};
+  const places = [
+    ...useFixedWarehouses(),
+    ...(Object.keys(inTransit).length > 0 ? [road] : []),
+    ...useVans(),
+  ];
+
   const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState<string>();
-  const warehouseId = chosenId ?? warehouses[0]?.id ?? '';
-  const levels = useTable('stock')[warehouseId];
-  const held = useMemo(() => products.filter(product => levels?.[product.id]), [products, levels]);
-
-  function renderProduct(product: Product): ReactElement {
-    const qty = levels?.[product.id] ?? 0;
-    return (
-      <Card onPress={() => go.to('Product', {id: product.id})}>
-        <ListRow
-          icon={iconOf(product)}
-          title={product.name}
-          detail={words.cases(qty, product)}
-          trailing={format.number(qty)}
-        />
-      </Card>
-    );
-  }
+  const placeId = (places.find(place => place.id === chosenId) ?? places[0])?.id ?? '';
+  const levels = placeId === IN_TRANSIT ? inTransit : stock[placeId];
+  const coming = inTransitOf(Object.values(transfers).filter(({toId}) => toId === placeId));
+  const held = useHeldProducts(levels);
 
   return (
     <ListPage
@@ -51,19 +46,25 @@ export function StockScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}
       above={
         <Chips
-          options={warehouses.map(({id, name}) => ({value: id, label: name}))}
-          value={warehouseId}
+          options={places.map(({id, name}) => ({value: id, label: name}))}
+          value={placeId}
           onChange={setChosenId}
         />
       }
       data={useProductSearch(held, query)}
-      renderItem={renderProduct}
+      renderItem={product => (
+        <HeldProductCard
+          product={product}
+          qty={levels?.[product.id]}
+          qtyComing={coming[product.id]}
+        />
+      )}
       empty={{icon: 'warehouse', title: t('stock.empty'), text: t('stock.emptyText')}}
       create={
         mayReceive && {
           icon: 'truck-check',
           label: t('stock.receiveGoods'),
-          onPress: () => go.toList('Arrivals'),
+          onPress: () => go.toList(placeId === IN_TRANSIT ? 'Transfers' : 'Arrivals'),
         }
       }
     />

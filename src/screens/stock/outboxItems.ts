@@ -12,15 +12,18 @@ export const stockItems: ItemWordings<keyof typeof stockCommands> = {
     icon: 'swap-horizontal',
     title: 'transfers.transfer',
     subjectOf: ({toId}, books) => books.warehouses[toId]?.name,
+    fix: (refused, go) => go.to('TransferForm', {refused}),
   },
   transferReceipt: {
     icon: 'swap-horizontal',
     title: 'transfers.receipt',
     subjectOf: ({transferId}, books) => books.transfers[transferId]?.number,
+    fix: (refused, go) => go.to('TransferCount', {transferId: refused.transferId, refused}),
   },
   stockCount: {
     icon: 'clipboard-list',
-    title: 'transfers.stockCount',
+    title: 'stock.counts.count',
     subjectOf: ({warehouseId}, books) => books.warehouses[warehouseId]?.name,
+    fix: (refused, go) => go.to('StockCounting', {warehouseId: refused.warehouseId, refused}),
   },
 };

@@ -5,5 +5,6 @@ export const vanItems: ItemWordings<'vanLoad'> = {
     icon: 'van-utility',
     title: 'vans.request',
     subjectOf: ({vanId}, books) => books.warehouses[vanId]?.name,
+    fix: (initial, go) => go.to('VanLoadForm', {initial}),
   },
 };

@@ -1,9 +1,39 @@
+import {drivers, stockRoles, type VanLoadPayload} from '@draybook/domain';
 import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {VanLoadCountScreen} from './VanLoadCountScreen';
+import {VanLoadForm} from './VanLoadForm';
+import {VanLoadScreen} from './VanLoadScreen';
+import {VanLoadsScreen} from './VanLoadsScreen';
+import {VanScreen} from './VanScreen';
 
-export type VanList = never;
+export type VanList = 'Van' | 'VanLoads';
 
-export type VanParams = Record<never, never>;
+export type VanParams = {
+  VanLoad: {id: string};
+  VanLoadCount: {id: string};
+  VanLoadForm: {initial?: Partial<VanLoadPayload>};
+};
 
-export const vanLists: Record<VanList, ListEntry> = {};
+export const vanLists: Record<VanList, ListEntry> = {
+  Van: {
+    component: VanScreen,
+    title: 'vans.van',
+    icon: 'van-utility',
+    roles: drivers,
+    tab: {driver: 4},
+    section: 'warehouse',
+  },
+  VanLoads: {
+    component: VanLoadsScreen,
+    title: 'vans.loads',
+    icon: 'truck-plus',
+    roles: stockRoles,
+    section: 'warehouse',
+  },
+};
 
-export const vanScreens: ScreensOf<VanParams> = {};
+export const vanScreens: ScreensOf<VanParams> = {
+  VanLoad: VanLoadScreen,
+  VanLoadCount: VanLoadCountScreen,
+  VanLoadForm,
+};

@@ -10,6 +10,8 @@ type Props<Value> = {
   expected: readonly ExpectedLine[];
   /** Until something is counted, a button with this label fills in all that is expected. */
   fillLabel?: string;
+  /** Lets the user go on with nothing counted, as from an empty van. */
+  mayBeEmpty?: boolean;
   next: Action;
 };
 
@@ -17,6 +19,7 @@ export function CountFooter<Value extends Count>({
   draft,
   expected,
   fillLabel,
+  mayBeEmpty = false,
   next,
 }: Props<Value>): ReactElement {
   const {t} = useTranslation();
@@ -41,7 +44,7 @@ export function CountFooter<Value extends Count>({
       : t('counting.startHint');
   return (
     <Footer summary={{title: t('counting.counted', {count: units}), detail}}>
-      <Button {...next} disabled={done === 0} />
+      <Button {...next} disabled={done === 0 && !mayBeEmpty} />
     </Footer>
   );
 }

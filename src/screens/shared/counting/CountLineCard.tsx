@@ -35,19 +35,22 @@ export const CountLineCard = memo(function CountLineCard({
   hasTarget,
   onPress,
 }: Props): ReactElement | null {
-  const {productId, qtyExpected, qtyEarlier = 0} = line;
+  const {productId, qtyEarlier = 0} = line;
+  const qtyExpected = Math.max(0, line.qtyExpected);
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
   const product = useRow('products', productId);
   const {qty, qtyRefused} = useDraftValue(draft, count => lineOf(count, productId));
+  const isCounted = useDraftValue(draft, count => productId in count.lines);
   const isLast = useDraftValue(draft, count => count.scans.at(-1)?.productId === productId);
   if (!product) return null;
 
   const details = [
-    qty > 0 ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
+    isCounted ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
     qtyRefused > 0 && t('counting.refused', {count: qtyRefused}),
     qtyEarlier > 0 && t('counting.earlier', {count: qtyEarlier}),
+    line.note,
   ];
   return (
     <Card tone={isLast ? 'accent' : undefined} onPress={() => onPress(line)}>

@@ -41,7 +41,7 @@ export function CountLineSheet<Value extends Count>(props: Props<Value>): ReactE
       <ListRow
         icon={iconOf(product)}
         title={product.name}
-        detail={detail ?? t('counting.expected', {count: qtyExpected})}
+        detail={detail ?? t('counting.expected', {count: Math.max(0, qtyExpected)})}
       />
       <CasesAndLoose product={product} value={qty} onChange={type} />
       {children}

@@ -1,0 +1,63 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Page, type Action} from '../../../components';
+import {withEverything, type Count} from '../../../features/count';
+import {useIsOnline} from '../../../features/hooks';
+import type {Draft} from '../../../features/useDraft';
+import {ScreenHeader} from '../ScreenHeader';
+import {CountFooter} from './CountFooter';
+import {CountingView} from './CountingView';
+import type {ExpectedLine, Unlisted} from './ExpectedLine';
+import {StartOverSheet} from './StartOverSheet';
+
+type Props<Value> = {
+  title: string;
+  subtitle: string;
+  draft: Draft<Value>;
+  expected: readonly ExpectedLine[];
+  unlisted: Unlisted;
+  fillLabel?: string;
+  mayBeEmpty?: boolean;
+  next: Action;
+};
+
+/** A whole counting screen: its header and menu, a `CountingView` and a `CountFooter`. */
+export function CountingPage<Value extends Count>(props: Props<Value>): ReactElement {
+  const {title, subtitle, unlisted, ...footer} = props;
+  const {draft, expected, fillLabel} = footer;
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const [isStartingOver, setStartingOver] = useState(false);
+
+  const header = (
+    <ScreenHeader
+      title={title}
+      subtitle={isOnline ? subtitle : t('counting.offline')}
+      status={isOnline ? undefined : 'warning'}
+      menu={[
+        fillLabel !== undefined && {
+          icon: 'check-all',
+          label: fillLabel,
+          onPress: () => draft.update(count => withEverything(count, expected)),
+        },
+        {
+          icon: 'restart',
+          danger: true,
+          label: t('counting.startOver'),
+          onPress: () => setStartingOver(true),
+        },
+      ]}
+    />
+  );
+  return (
+    <Page scroll={false} header={header} footer={<CountFooter {...footer} />}>
+      <CountingView
+        draft={draft}
+        expected={expected}
+        unlisted={unlisted}
+        isPaused={isStartingOver}
+      />
+      {isStartingOver && <StartOverSheet draft={draft} onClose={() => setStartingOver(false)} />}
+    </Page>
+  );
+}

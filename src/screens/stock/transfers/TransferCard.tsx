@@ -1,0 +1,25 @@
+import {lostInTransit, type Transfer} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {GoodsCard} from '../GoodsCard';
+
+const tones = {sent: 'accent', received: 'good'} as const;
+
+type Props = {transfer: Transfer; onPress?(): void};
+
+export function TransferCard({transfer, onPress}: Props): ReactElement {
+  const {t} = useTranslation();
+  const lost = lostInTransit(transfer);
+  return (
+    <GoodsCard
+      {...transfer}
+      icon="swap-horizontal"
+      title={t('transfers.transfer')}
+      tone={lost > 0 ? 'bad' : tones[transfer.status]}
+      standing={
+        lost > 0 ? t('transfers.lost', {count: lost}) : t(`transfers.statuses.${transfer.status}`)
+      }
+      onPress={onPress}
+    />
+  );
+}

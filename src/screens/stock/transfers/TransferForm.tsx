@@ -1,0 +1,108 @@
+import {stockOf, transferPayload, type TransferPayload} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {Button, ConfirmSheet, Footer, Notice, Page, Row} from '../../../components';
+import {useTable} from '../../../features/hooks';
+import {useDraftValue} from '../../../features/useDraft';
+import {useSend} from '../../../features/useSend';
+import {useGo} from '../../../navigation/useGo';
+import {ScreenHeader} from '../../shared/ScreenHeader';
+import {FixedWarehouseChoice} from '../FixedWarehouseChoice';
+import {StockLineEditor} from '../StockLineEditor';
+import {useFixedWarehouses} from '../useFixedWarehouses';
+import {useGoodsSummary} from '../useGoodsSummary';
+import {useTransferDraft} from './useTransferDraft';
+
+const ends = ['fromId', 'toId'] as const;
+
+export function TransferForm({refused}: {refused?: TransferPayload}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const stock = useTable('stock');
+  const hasTwoWarehouses = useFixedWarehouses().length > 1;
+  const draft = useTransferDraft(refused);
+  const transfer = useDraftValue(draft, whole => whole);
+  const {fromId, lines} = transfer;
+  const summary = useGoodsSummary(lines);
+  const [hasTried, setTried] = useState(false);
+  const [isDiscarding, setDiscarding] = useState(false);
+
+  const {error} = transferPayload.safeParse(transfer);
+  const errors = hasTried && error ? z.flattenError(error).fieldErrors : {};
+  const isShort = lines.some(line => line.qty > stockOf(stock, fromId, line.productId));
+
+  function change(fields: Partial<TransferPayload>): void {
+    draft.update(before => ({...before, ...fields}));
+  }
+
+  async function sendGoods(): Promise<void> {
+    setTried(!!error);
+    if (!error && (await send('transfer', transfer, {draft})))
+      go.instead('Transfer', {id: transfer.id});
+  }
+
+  return (
+    <Page
+      scroll={false}
+      header={
+        <ScreenHeader
+          title={t('transfers.new')}
+          subtitle={lines.length > 0 ? t('transfers.draftSaved') : undefined}
+          menu={[
+            lines.length > 0 && {
+              icon: 'delete-outline',
+              danger: true,
+              label: t('transfers.discardDraft'),
+              onPress: () => setDiscarding(true),
+            },
+          ]}
+        />
+      }
+      footer={
+        <Footer summary={summary} reason={isShort ? t('stock.fixShortLines') : null}>
+          <Button label={t('transfers.send')} disabled={isShort} onPress={sendGoods} />
+        </Footer>
+      }>
+      <StockLineEditor
+        warehouseId={fromId}
+        value={lines}
+        onChange={next => change({lines: next})}
+        error={errors.lines?.[0]}
+        above={
+          <>
+            {!hasTwoWarehouses && (
+              <Notice title={t('transfers.needsTwo')} detail={t('transfers.needsTwoText')} />
+            )}
+            <Row even align="flex-start">
+              {ends.map(end => (
+                <FixedWarehouseChoice
+                  key={end}
+                  label={t(`transfers.ends.${end}`)}
+                  icon={undefined}
+                  value={transfer[end]}
+                  onChange={id => change({[end]: id})}
+                  error={errors[end]?.[0]}
+                />
+              ))}
+            </Row>
+          </>
+        }
+      />
+      {isDiscarding && (
+        <ConfirmSheet
+          danger
+          title={t('transfers.discardDraft')}
+          text={t('transfers.discardDraftText')}
+          confirmLabel={t('kit.discard')}
+          onConfirm={() => {
+            draft.discard();
+            go.back();
+          }}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,101 @@
+import {lostInTransit, type Transfer} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  Footer,
+  Notice,
+  Page,
+  SectionTitle,
+  Timeline,
+  type TimelineEvent,
+} from '../../../components';
+import {useName} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {ComparedLines} from '../../shared/counting/ComparedLines';
+import {ScreenHeader} from '../../shared/ScreenHeader';
+import {WithRecord} from '../../shared/WithRecord';
+import {TransferCard} from './TransferCard';
+
+function TransferPage({transfer}: {transfer: Transfer}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {id: transferId, finishedAt, lossReason} = transfer;
+  const sender = useName('members', transfer.createdBy);
+  const receiver = useName('members', transfer.receivedBy);
+  const isInTransit = transfer.status === 'sent';
+
+  const events: TimelineEvent[] = [
+    {
+      icon: 'tray-arrow-up',
+      title: t('transfers.sentBy', {name: sender}),
+      detail: format.dateTime(transfer.createdAt),
+    },
+    finishedAt
+      ? {
+          icon: 'check',
+          tone: 'good',
+          title: t('transfers.receivedBy', {name: receiver}),
+          detail: format.dateTime(finishedAt),
+        }
+      : {
+          icon: 'truck-fast',
+          tone: 'quiet',
+          title: t('transfers.notReceived'),
+          detail: t('transfers.notReceivedText'),
+        },
+  ];
+
+  return (
+    <Page
+      header={<ScreenHeader title={t('transfers.transfer')} />}
+      footer={
+        <Footer>
+          <Button
+            variant={isInTransit ? 'soft' : 'primary'}
+            label={t('kit.done')}
+            onPress={go.back}
+          />
+          {isInTransit && (
+            <Button
+              icon="barcode-scan"
+              label={t('transfers.receive')}
+              onPress={() => go.instead('TransferCount', {transferId})}
+            />
+          )}
+        </Footer>
+      }>
+      <TransferCard transfer={transfer} />
+      {lossReason !== null && (
+        <Notice
+          tone="bad"
+          title={t('transfers.lostOnTheWay', {count: lostInTransit(transfer)})}
+          detail={lossReason}
+        />
+      )}
+      <SectionTitle title={t('stock.goods')} />
+      <ComparedLines
+        lines={transfer.lines.map(line => ({
+          ...line,
+          qty: line.qtyReceived,
+          qtyExpected: line.qty,
+        }))}
+      />
+      <SectionTitle title={t('shell.history')} />
+      <Card>
+        <Timeline events={events} />
+      </Card>
+    </Page>
+  );
+}
+
+export function TransferScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="transfers" id={id}>
+      {transfer => <TransferPage transfer={transfer} />}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,54 @@
+import {limits, type TypeCount} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Column, ListRow, RowGroup, SectionTitle, Stepper, Text} from '../../components';
+import {useRow} from '../../features/hooks';
+import {space} from '../../theme';
+import {useTypeName} from './useTypeName';
+
+type Props = {
+  vanId: string;
+  /** Without a detail, a line says how many the van holds. */
+  lines: (TypeCount & {detail?: string})[];
+  onChange(typeId: string, qty: number): void;
+};
+
+export function EmptiesSteppers({vanId, lines, onChange}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const nameOf = useTypeName();
+  const counts = useRow('vanHoldings', vanId)?.counts;
+
+  function renderLine({typeId, qty, detail}: Props['lines'][number]): ReactElement {
+    const [name, held] = [nameOf(typeId), counts?.[typeId] ?? 0];
+    return (
+      <Column key={typeId} gap={space.xs}>
+        <ListRow
+          title={name}
+          detail={detail ?? t('vans.held', {count: held})}
+          trailing={
+            <Stepper
+              compact
+              label={name}
+              value={qty}
+              max={limits.qty}
+              onChange={next => onChange(typeId, next)}
+            />
+          }
+        />
+        {qty > held && (
+          <Text role="alert" variant="detail" tone="bad">
+            {t('problems.emptiesShort', {name, held})}
+          </Text>
+        )}
+      </Column>
+    );
+  }
+
+  if (lines.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('vans.emptiesAndCaps')} />
+      <RowGroup>{lines.map(renderLine)}</RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import {sourceOf, sumOf, type VanLoadPayload} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, Page, Row, useField} from '../../components';
+import {useMyVan, useName, useRow} from '../../features/hooks';
+import {useHistory} from '../../features/useHistory';
+import {useGo} from '../../navigation/useGo';
+import {FormPage} from '../shared/FormPage';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {useCommandForm} from '../shared/useCommandForm';
+import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
+import {StockLineEditor} from '../stock/StockLineEditor';
+import {useFixedWarehouses} from '../stock/useFixedWarehouses';
+import {useGoodsSummary} from '../stock/useGoodsSummary';
+import {useVans} from '../stock/useVans';
+import {EmptiesSteppers} from './EmptiesSteppers';
+import {NoVan} from './NoVan';
+import {useLacksVan} from './useLacksVan';
+import {useWholeCargo} from './useWholeCargo';
+import {VanChoice} from './VanChoice';
+
+type Props = {initial?: Partial<VanLoadPayload>};
+
+function useFirstValues({initial}: Props): Partial<VanLoadPayload> {
+  const wholeCargoOf = useWholeCargo();
+  const vans = useVans();
+  const usualVan = useMyVan() ?? (vans.length === 1 ? vans[0] : undefined);
+  const warehouseId = useFixedWarehouses()[0]?.id;
+  const {direction = 'load', vanId = usualVan?.id ?? ''} = initial ?? {};
+  const [cargo] = useState(() =>
+    direction === 'unload' ? wholeCargoOf(vanId) : {lines: [], empties: []},
+  );
+  return {warehouseId, ...cargo, ...initial, direction, vanId};
+}
+
+function RequestForm(props: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const myVan = useMyVan();
+  const wholeCargoOf = useWholeCargo();
+  const form = useCommandForm('vanLoad', useFirstValues(props), ({id}) =>
+    go.instead('VanLoad', {id}),
+  );
+  const direction = form.getValues('direction');
+  const van = useField(form.control, 'vanId');
+  const warehouse = useField(form.control, 'warehouseId');
+  const lines = useField(form.control, 'lines');
+  const empties = useField(form.control, 'empties');
+  const vanId = van.value;
+
+  const earlier = useHistory('vanLoads', {where: {vanId}, onlyThisPhone: !vanId}).rows.filter(
+    load => load.direction === direction,
+  );
+  const waiting = earlier.find(load => load.status === 'pending');
+  const last = earlier.find(load => load.status === 'approved');
+  const goods = lines.value.map(({productId, qtyRequested}) => ({productId, qty: qtyRequested}));
+  const summary = useGoodsSummary(goods);
+  const pieces = sumOf(empties.value, line => line.qtyRequested);
+  const requested = new Map(empties.value.map(line => [line.typeId, line.qtyRequested]));
+  const held = useRow('vanHoldings', direction === 'unload' ? vanId : null)?.counts ?? {};
+  const typeIds = [...new Set([...Object.keys(held), ...requested.keys()])];
+
+  function chooseVan(id: string): void {
+    van.onChange(id);
+    if (direction === 'load' || id === vanId) return;
+    const cargo = wholeCargoOf(id);
+    lines.onChange(cargo.lines);
+    empties.onChange(cargo.empties);
+  }
+
+  function setEmpties(typeId: string, qtyRequested: number): void {
+    const others = empties.value.filter(line => line.typeId !== typeId);
+    empties.onChange(qtyRequested > 0 ? [...others, {typeId, qtyRequested}] : others);
+  }
+
+  return (
+    <FormPage
+      scroll={false}
+      title={t(`vans.forms.${direction}`)}
+      subtitle={useName('warehouses', vanId)}
+      form={form}
+      saveLabel={t('vans.submit')}
+      summary={pieces > 0 ? {...summary, detail: t('vans.withEmpties', {count: pieces})} : summary}>
+      <StockLineEditor
+        warehouseId={sourceOf({direction, vanId, warehouseId: warehouse.value})}
+        value={goods}
+        onChange={next =>
+          lines.onChange(next.map(({productId, qty}) => ({productId, qtyRequested: qty})))
+        }
+        error={lines.error}
+        above={
+          <>
+            {waiting && (
+              <Notice
+                tone="warning"
+                title={t(`vans.alreadyWaiting.${direction}`)}
+                onPress={() => go.to('VanLoad', {id: waiting.id})}
+              />
+            )}
+            <Row even align="flex-start">
+              {!myVan && <VanChoice {...van} onChange={chooseVan} />}
+              <FixedWarehouseChoice
+                label={t(`vans.warehouseAs.${direction}`)}
+                icon={undefined}
+                {...warehouse}
+              />
+            </Row>
+          </>
+        }
+        below={
+          <>
+            {direction === 'load' && last && goods.length === 0 && (
+              <Button
+                variant="soft"
+                icon="history"
+                label={t('vans.repeatLast')}
+                onPress={() => lines.onChange(last.lines.filter(line => line.qtyRequested > 0))}
+              />
+            )}
+            <EmptiesSteppers
+              vanId={vanId}
+              lines={typeIds.map(typeId => ({typeId, qty: requested.get(typeId) ?? 0}))}
+              onChange={setEmpties}
+            />
+          </>
+        }
+      />
+    </FormPage>
+  );
+}
+
+export function VanLoadForm(props: Props): ReactElement {
+  const {t} = useTranslation();
+  if (!useLacksVan()) return <RequestForm {...props} />;
+  return (
+    <Page header={<ScreenHeader title={t('vans.van')} />}>
+      <NoVan />
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+import type {VanLoad} from '@draybook/domain';
+import type {IconName} from '../../components';
+
+export const directionIcons: Record<VanLoad['direction'], IconName> = {
+  load: 'truck-plus',
+  unload: 'truck-minus',
+};

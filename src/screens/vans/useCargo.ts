@@ -1,0 +1,41 @@
+import {sumOf, type TypeCount} from '@draybook/domain';
+import {useMemo} from 'react';
+import {useByName, useRow, useTable} from '../../features/hooks';
+import {useSetAsideSales} from '../stock/useSetAsideSales';
+
+type Held = TypeCount & {name: string};
+
+type Cargo = {
+  /** Units by product. */
+  goods: Record<string, number>;
+  packaging: Held[];
+  caps: Held[];
+  totals: {units: number; empties: number; caps: number};
+};
+
+/** What is really on a van, so without the goods of sales that are set aside. */
+export function useCargo(vanId: string): Cargo {
+  const levels = useTable('stock')[vanId];
+  const counts = useRow('vanHoldings', vanId)?.counts ?? {};
+  const {sold} = useSetAsideSales(vanId);
+  const goods = useMemo(() => {
+    const left = {...levels};
+    for (const [id, qty] of sold) left[id] = Math.max(0, (left[id] ?? 0) - qty);
+    return left;
+  }, [levels, sold]);
+
+  function heldOf(types: {id: string; name: string}[]): Held[] {
+    return types
+      .map(({id, name}) => ({typeId: id, name, qty: counts[id] ?? 0}))
+      .filter(held => held.qty > 0);
+  }
+
+  const packaging = heldOf(useByName('packagingTypes'));
+  const caps = heldOf(useByName('capTypes'));
+  const totals = {
+    units: sumOf(Object.values(goods), qty => qty),
+    empties: sumOf(packaging, held => held.qty),
+    caps: sumOf(caps, held => held.qty),
+  };
+  return {goods, packaging, caps, totals};
+}

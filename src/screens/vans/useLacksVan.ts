@@ -1,0 +1,7 @@
+import {useMyVan, useRole} from '../../features/hooks';
+
+/** True for a driver whom no manager has linked to a van yet. */
+export function useLacksVan(): boolean {
+  const van = useMyVan();
+  return useRole() === 'driver' && !van;
+}

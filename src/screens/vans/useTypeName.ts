@@ -1,0 +1,8 @@
+import {useTable} from '../../features/hooks';
+
+/** Names a type of packaging or of cap, since a van's empties are of both. */
+export function useTypeName(): (typeId: string) => string {
+  const packagingTypes = useTable('packagingTypes');
+  const capTypes = useTable('capTypes');
+  return typeId => (packagingTypes[typeId] ?? capTypes[typeId])?.name ?? '';
+}
