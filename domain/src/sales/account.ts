@@ -19,7 +19,7 @@ export type Unapplied = {
   at: string;
   /** The orders that it covers first, signed or not. */
   orderIds: string[];
-  /** "Paid now": the one of them that it was taken with, until that is signed or cancelled. */
+  /** The first of them that isn't signed. After "paid now", it may not have arrived yet. */
   forOrderId: string | null;
 };
 
@@ -64,6 +64,10 @@ export function unpaidOrdersOf(account: CustomerAccount): UnpaidOrder[] {
     }
   }
   return [...account.invoices, ...unsigned.filter(order => order.dueCents > 0)];
+}
+
+export function dueOn(account: CustomerAccount, orderId: string): number {
+  return unpaidOrdersOf(account).find(order => order.orderId === orderId)?.dueCents ?? 0;
 }
 
 function chosenBy<Order extends {orderId: string}>(money: Unapplied, orders: Order[]): Order[] {

@@ -58,12 +58,14 @@ export function takePayment(payload: PaymentPayload, books: Books, actor: Actor)
     voidReason: null,
     finishedAt: actor.at,
   };
+  const awaitedId =
+    forOrderId ?? account.unsigned.find(order => orderIds.includes(order.orderId))?.orderId;
   const money: Unapplied = {
     documentId: id,
     cents: amountCents,
     at: actor.at,
     orderIds: forOrderId ? [forOrderId, ...orderIds] : orderIds,
-    forOrderId: books.orders[forOrderId ?? '']?.finishedAt ? null : forOrderId,
+    forOrderId: awaitedId && !books.orders[awaitedId]?.finishedAt ? awaitedId : null,
   };
   const {customerAccounts, payments} = settle(
     {...account, unapplied: [...account.unapplied, money]},

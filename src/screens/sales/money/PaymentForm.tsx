@@ -17,7 +17,12 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
   const {t} = useTranslation();
   const {money} = useFormat();
   const go = useGo();
-  const form = useCommandForm('payment', {method: 'cash', orderIds: [], ...initial}, ({id}) =>
+  // An order that the payment is for shows as a tick, which the user can take off.
+  const blank: Partial<PaymentPayload> = {
+    method: 'cash',
+    orderIds: initial?.forOrderId ? [initial.forOrderId] : [],
+  };
+  const form = useCommandForm('payment', {...blank, ...initial, forOrderId: null}, ({id}) =>
     go.instead('Payment', {id}),
   );
   const customer = useField(form.control, 'customerId');
@@ -28,15 +33,15 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
   const unpaid = account ? unpaidOrdersOf(account) : [];
   const afterCents = (account ? balanceOf(account) : 0) - (amount.value ?? 0);
 
-  function dueOn(orderIds: string[]): number {
+  function totalOf(orderIds: string[]): number {
     const chosen = unpaid.filter(order => orderIds.includes(order.orderId));
     return sumOf(chosen, order => order.dueCents);
   }
 
   /** The amount follows the ticks until a different one is typed. */
   function tick(orderIds: string[]): void {
-    const follows = !amount.value || amount.value === dueOn(ticked.value);
-    if (follows) amount.onChange(dueOn(orderIds) || null);
+    const follows = !amount.value || amount.value === totalOf(ticked.value);
+    if (follows) amount.onChange(totalOf(orderIds) || null);
     ticked.onChange(orderIds);
   }
 
@@ -45,7 +50,6 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
     customer.onChange(customerId);
     tick([]);
     iou.onChange(null);
-    form.setValue('forOrderId', null);
   }
 
   return (

@@ -1,4 +1,4 @@
-import {unpaidOrdersOf, warehouseRoles, type Order} from '@draybook/domain';
+import {dueOn, warehouseRoles, type Order} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import type {MenuAction} from '../../../components';
 import {useMay, useRole, useRow, useWorkspace} from '../../../features/hooks';
@@ -6,7 +6,7 @@ import {useGo} from '../../../navigation/useGo';
 
 export function useDueOn({id, customerId}: Order): number {
   const account = useRow('customerAccounts', customerId);
-  return (account && unpaidOrdersOf(account).find(each => each.orderId === id)?.dueCents) ?? 0;
+  return account ? dueOn(account, id) : 0;
 }
 
 /** Where this person can go from an order, the most pressing step first. */
