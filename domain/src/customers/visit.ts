@@ -3,8 +3,9 @@ import {mustBeOwn} from '../accounts/member';
 import {mustBeNew, mustFind, type Books, type Changes, type Tables} from '../books';
 import {newDated, type Actor, type Dated} from '../documents';
 import * as field from '../fields';
+import {metresBetween} from '../position';
 import {Refused} from '../refusal';
-import {mustBeApproved} from './customer';
+import {mustBeApproved, type Customer} from './customer';
 
 export const checkInPayload = z.object({
   id: field.id,
@@ -44,6 +45,15 @@ export function isPartOfVisit(record: Dated & {customerId: string}, visit: Visit
     record.createdAt >= visit.checkInAt &&
     (visit.checkOutAt === null || record.createdAt <= visit.checkOutAt)
   );
+}
+
+/** How far from the store the check-in was. Null when either place is unknown. */
+export function metresFromStore(
+  {checkInLat, checkInLng}: Visit,
+  {lat, lng}: Customer,
+): number | null {
+  if (checkInLat === null || checkInLng === null || lat === null || lng === null) return null;
+  return metresBetween({lat: checkInLat, lng: checkInLng}, {lat, lng});
 }
 
 export function checkIn(payload: CheckIn, books: Books, actor: Actor): Changes {

@@ -1,10 +1,27 @@
+import type {customerCommands} from '@draybook/domain';
 import type {ItemWordings} from '../settings/ItemWording';
 import {customerOf} from '../shared/customerOf';
 
-export const customerItems: ItemWordings<'customer' | 'route' | 'visit' | 'visitCheckOut'> = {
-  customer: {icon: 'store', title: 'customers.customer', subjectOf: customer => customer.name},
-  route: {icon: 'sign-direction', title: 'customers.route', subjectOf: route => route.name},
-  visit: {icon: 'map-marker-check', title: 'customers.checkIn', subjectOf: customerOf},
+export const customerItems: ItemWordings<keyof typeof customerCommands> = {
+  customer: {
+    icon: 'store',
+    title: 'customers.customer',
+    subjectOf: customer => customer.name,
+    fix: (initial, go) => go.to('CustomerForm', {initial}),
+  },
+  route: {
+    icon: 'sign-direction',
+    title: 'customers.route',
+    subjectOf: route => route.name,
+    fix: (initial, go) => go.to('RouteForm', {initial}),
+  },
+  visit: {
+    icon: 'map-marker-check',
+    title: 'customers.checkIn',
+    subjectOf: customerOf,
+    // The customer's page says what stands in the way, and leads to a visit that is still open.
+    fix: ({customerId}, go) => go.to('Customer', {id: customerId}),
+  },
   visitCheckOut: {
     icon: 'exit-run',
     title: 'customers.checkOut',

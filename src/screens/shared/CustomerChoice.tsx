@@ -3,18 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {useByName} from '../../features/hooks';
 import {NamedChoice} from './NamedChoice';
 
-/** Picks one of the approved customers. */
+/** Picks one of the approved customers. One that a form opened with shows whatever its status. */
 export function CustomerChoice(
   field: Omit<ComponentProps<typeof NamedChoice>, 'rows' | 'label'>,
 ): ReactElement {
   const {t} = useTranslation();
   const customers = useByName('customers');
-  const approved = useMemo(() => customers.filter(each => each.status === 'approved'), [customers]);
+  const offered = useMemo(
+    () => customers.filter(({id, status}) => status === 'approved' || id === field.value),
+    [customers, field.value],
+  );
   return (
     <NamedChoice
       label={t('customers.customer')}
       icon="store"
-      rows={approved}
+      rows={offered}
       emptyText={t('customers.noneApproved')}
       {...field}
     />

@@ -29,10 +29,12 @@ type Props<Item> = Pick<ListProps<Item>, 'data' | 'renderItem' | 'sectionOf' | '
   /** Stands between the search and the rows, such as Chips. */
   above?: ReactNode;
   /** Where the user can't create a record, the text says who can. */
-  empty: {icon: IconName; title: string; text: string};
+  empty: {icon: IconName; title: string; text: string; action?: Action};
   /** The floating button and, while the list is empty, its call to action. */
   create?: Action | false;
   paging?: Paging;
+  /** A `Footer` with the page's main action. */
+  footer?: ReactNode;
 };
 
 function idOf(item: {id: string | number}): string {
@@ -47,6 +49,7 @@ export function ListPage<Item extends {id: string | number}>({
   empty,
   create,
   paging,
+  footer,
   ...list
 }: Props<Item>): ReactElement {
   const {t} = useTranslation();
@@ -56,11 +59,15 @@ export function ListPage<Item extends {id: string | number}>({
   function nothing(): ReactElement {
     if (paging?.isLoading) return <Skeleton />;
     if (search?.value.trim()) return <NoMatch />;
-    return <EmptyState {...empty} action={create ? {icon: 'plus', ...create} : undefined} />;
+    return <EmptyState {...empty} action={create ? {icon: 'plus', ...create} : empty.action} />;
   }
 
   return (
-    <Page scroll={false} header={header} fab={hasRows && create && <Fab {...create} />}>
+    <Page
+      scroll={false}
+      header={header}
+      footer={footer}
+      fab={hasRows && create && <Fab {...create} />}>
       <List
         {...list}
         {...refresh}

@@ -1,0 +1,43 @@
+import type {Customer} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Footer} from '../../components';
+import {useOpenVisit} from '../../features/customers';
+import {useName, useRole} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {VisitButton} from './VisitButton';
+
+/** The customer's next step: a visit, or whatever stands before their approval. */
+export function CustomerFooter({customer}: {customer: Customer}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const isManager = useRole() === 'manager';
+  const visitedId = useOpenVisit()?.customerId;
+  const elsewhere = useName('customers', visitedId === customer.id ? null : visitedId);
+
+  if (customer.status === 'approved') {
+    return (
+      <Footer reason={elsewhere && t('customers.checkOutFirst', {name: elsewhere})}>
+        <VisitButton customerId={customer.id} />
+      </Footer>
+    );
+  }
+  return (
+    <Footer reason={t('customers.needsApproval')}>
+      {customer.status === 'rejected' ? (
+        <Button
+          icon="pencil"
+          label={t('customers.correct')}
+          onPress={() => go.to('CustomerForm', {initial: customer})}
+        />
+      ) : (
+        <Button
+          icon="check-decagram"
+          label={t(isManager ? 'customers.decide' : 'customers.waitingForApproval')}
+          disabled={!isManager}
+          onPress={() => go.to('Approval', {kind: 'customers', id: customer.id})}
+        />
+      )}
+    </Footer>
+  );
+}

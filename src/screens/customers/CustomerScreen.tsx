@@ -1,0 +1,85 @@
+import type {Customer} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, RowGroup, SectionTitle, type Action, type HeaderAction} from '../../components';
+import {useMay} from '../../features/hooks';
+import {useHistory} from '../../features/useHistory';
+import {useGo} from '../../navigation/useGo';
+import {ListPage} from '../shared/ListPage';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {WithRecord} from '../shared/WithRecord';
+import {CustomerFooter} from './CustomerFooter';
+import {CustomerSummary} from './CustomerSummary';
+import {isOfferedTo, storeActions, type StoreTable} from './storeActions';
+import {StoreRecordRow} from './StoreRecordRow';
+
+const tables: StoreTable[] = ['orders', 'visits', 'payments', 'salesReturns', 'ious', 'recoveries'];
+
+function CustomerPage({customer}: {customer: Customer}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  // A keeper comes here from an order, and may read nothing of the customer's but orders.
+  const isInTheField = useMay('visit');
+  const [table, setTable] = useState<StoreTable>('orders');
+  const {rows, paging} = useHistory(table, {where: {customerId: customer.id}});
+  const edit: HeaderAction = {
+    icon: 'pencil',
+    label: t('shell.edit'),
+    onPress: () => go.to('CustomerForm', {initial: customer}),
+  };
+  const createFirst: Action = {
+    icon: 'plus',
+    label: t(`customers.records.${table}.create`),
+    onPress: () => storeActions[table].start(customer.id, go),
+  };
+
+  return (
+    <ListPage
+      header={
+        <ScreenHeader
+          title={t('customers.customer')}
+          subtitle={customer.name}
+          actions={isInTheField ? [edit] : []}
+        />
+      }
+      above={
+        <>
+          <CustomerSummary customer={customer} />
+          <SectionTitle title={t('shell.history')} />
+          {isInTheField && (
+            <Chips
+              label={t('shell.history')}
+              options={tables.map(value => ({value, label: t(`customers.records.${value}.tab`)}))}
+              value={table}
+              onChange={setTable}
+            />
+          )}
+        </>
+      }
+      data={rows}
+      paging={paging}
+      renderItem={row => (
+        <RowGroup>
+          <StoreRecordRow table={table} row={row} />
+        </RowGroup>
+      )}
+      empty={{
+        icon: storeActions[table].icon,
+        title: t(`customers.records.${table}.none`),
+        text: t(
+          isOfferedTo(customer, table) ? 'customers.noRecordsText' : 'customers.needsApproval',
+        ),
+        action: isInTheField && isOfferedTo(customer, table) ? createFirst : undefined,
+      }}
+      footer={isInTheField && <CustomerFooter customer={customer} />}
+    />
+  );
+}
+
+export function CustomerScreen({id}: {id: string}): ReactElement {
+  return (
+    <WithRecord table="customers" id={id}>
+      {customer => <CustomerPage customer={customer} />}
+    </WithRecord>
+  );
+}

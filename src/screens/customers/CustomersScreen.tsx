@@ -1,0 +1,74 @@
+import {customerStatuses, groupBy, type Customer, type CustomerStatus} from '@draybook/domain';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, RowGroup, useSearch} from '../../components';
+import {useByName} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {ListHeader} from '../shared/ListHeader';
+import {ListPage} from '../shared/ListPage';
+import {CustomerRow} from './CustomerRow';
+import {OpenVisitNotice} from './OpenVisitNotice';
+
+function customerText({name, contact, phone}: Customer): string {
+  return [name, contact, phone.replace(/[^\d+]/g, '')].join(' ');
+}
+
+function renderCustomer(customer: Customer): ReactElement {
+  return (
+    <RowGroup>
+      <CustomerRow customer={customer} />
+    </RowGroup>
+  );
+}
+
+export function CustomersScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const customers = useByName('customers');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<CustomerStatus | 'all'>('all');
+  const found = useSearch(customers, query, customerText);
+  const byStatus = useMemo(() => groupBy(found, customer => customer.status), [found]);
+  const count = customers.length;
+
+  return (
+    <ListPage
+      header={
+        <ListHeader
+          title={t('customers.customers')}
+          detail={count > 0 ? t('customers.customerCount', {count}) : undefined}
+        />
+      }
+      search={
+        count > 0
+          ? {value: query, onChange: setQuery, placeholder: t('customers.search')}
+          : undefined
+      }
+      above={
+        count > 0 && (
+          <>
+            <Chips
+              label={t('customers.status')}
+              options={(['all', ...customerStatuses] as const).map(value => ({
+                value,
+                label: t(`customers.filters.${value}`),
+                count: byStatus.get(value)?.length,
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+            <OpenVisitNotice />
+          </>
+        )
+      }
+      data={filter === 'all' ? found : (byStatus.get(filter) ?? [])}
+      renderItem={renderCustomer}
+      empty={{
+        icon: 'store',
+        title: t(`customers.none.${filter}`),
+        text: t('customers.noCustomersText'),
+      }}
+      create={{label: t('customers.newCustomer'), onPress: () => go.to('CustomerForm', {})}}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import {limits, type Visit} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
+import {Button, Footer, ListRow, Page, RowGroup, showDone, TextField, Tile} from '../../components';
+import {useRow, useWorkspace} from '../../features/hooks';
+import {useDraft, useDraftValue, type Draft} from '../../features/useDraft';
+import {useSend} from '../../features/useSend';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {Photo} from '../shared/photos/Photo';
+import {PhotoSheet} from '../shared/photos/PhotoSheet';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {NoLocationNotice} from './NoLocationNotice';
+import {StoreTiles} from './StoreTiles';
+import {useDebtText} from './useDebtText';
+import {VisitWork} from './VisitWork';
+
+type Notes = Pick<Visit, 'note' | 'photoId'>;
+
+function NoteField({draft}: {draft: Draft<Notes>}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      multiline
+      label={t('customers.notes')}
+      placeholder={t('customers.notesHint')}
+      maxLength={limits.noteLength}
+      value={useDraftValue(draft, notes => notes.note)}
+      onChange={note => draft.update(notes => ({...notes, note}))}
+    />
+  );
+}
+
+/** The visit that this person is on. */
+export function OpenVisit({visit}: {visit: Visit}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const format = useFormat();
+  const {photos} = useWorkspace();
+  const customer = useRow('customers', visit.customerId);
+  const debt = useDebtText(visit.customerId);
+  const draft = useDraft<Notes>(`visit/${visit.id}`, () => ({note: '', photoId: null}));
+  const photoId = useDraftValue(draft, notes => notes.photoId);
+  const [isCameraOpen, setCameraOpen] = useState(false);
+
+  async function changePhoto(nextId: string | null): Promise<void> {
+    draft.update(notes => ({...notes, photoId: nextId}));
+    if (photoId) await photos.remove(photoId);
+  }
+
+  async function checkOut(): Promise<void> {
+    const payload = {id: newId(), visitId: visit.id, ...draft.get()};
+    if (!(await send('visitCheckOut', payload, {draft}))) return;
+    showDone(t('customers.checkedOut'));
+    go.back();
+  }
+
+  return (
+    <Page
+      header={
+        <ScreenHeader
+          title={t('customers.visit')}
+          subtitle={t('customers.checkedInAt', {time: format.dateTime(visit.checkInAt)})}
+        />
+      }
+      footer={
+        <Footer>
+          <Button icon="exit-run" label={t('customers.endVisit')} onPress={checkOut} />
+        </Footer>
+      }>
+      {visit.checkInLat === null && <NoLocationNotice />}
+      {customer && (
+        <>
+          <RowGroup>
+            <ListRow
+              icon="store"
+              title={customer.name}
+              detail={debt}
+              onPress={() => go.to('Customer', {id: customer.id})}
+            />
+          </RowGroup>
+          <StoreTiles customer={customer}>
+            <Tile
+              icon="camera"
+              tone="good"
+              label={t(photoId ? 'photos.retake' : 'photos.photo')}
+              onPress={() => setCameraOpen(true)}
+            />
+          </StoreTiles>
+        </>
+      )}
+      <VisitWork visit={visit} />
+      <NoteField draft={draft} />
+      {photoId && (
+        <>
+          <Photo id={photoId} label={t('customers.visitPhoto')} />
+          <Button
+            variant="plain"
+            icon="delete-outline"
+            label={t('customers.removePhoto')}
+            onPress={() => changePhoto(null)}
+          />
+        </>
+      )}
+      {isCameraOpen && (
+        <PhotoSheet
+          title={t('customers.visitPhoto')}
+          onTaken={changePhoto}
+          onClose={() => setCameraOpen(false)}
+        />
+      )}
+    </Page>
+  );
+}

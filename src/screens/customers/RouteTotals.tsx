@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Figures, ProgressBar} from '../../components';
+import type {TodaysRoute} from '../../features/customers';
+import {useFormat} from '../../i18n/FormatContext';
+
+export function RouteTotals({totals}: Pick<TodaysRoute, 'totals'>): ReactElement {
+  const {t} = useTranslation();
+  const {wholeMoney} = useFormat();
+  const {visited, planned, orderedCents, collectedCents} = totals;
+  return (
+    <Figures
+      figures={[
+        {label: t('customers.visited'), value: t('customers.visitedOf', {visited, planned})},
+        {label: t('customers.ordered'), value: wholeMoney(orderedCents), tone: 'accent'},
+        {label: t('customers.collected'), value: wholeMoney(collectedCents), tone: 'good'},
+      ]}>
+      <ProgressBar total={planned} segments={[{value: visited, tone: 'good'}]} />
+    </Figures>
+  );
+}

@@ -1,0 +1,24 @@
+import type {Rows} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {IouRow} from '../sales/money/IouRow';
+import {PaymentRow} from '../sales/money/PaymentRow';
+import {OrderRow} from '../sales/orders/OrderRow';
+import {RecoveryRow} from '../sales/returns/RecoveryRow';
+import {SalesReturnRow} from '../sales/returns/SalesReturnRow';
+import type {StoreTable} from './storeActions';
+import {VisitRow} from './VisitRow';
+
+const renderers: {[Table in StoreTable]: (row: Rows[Table]) => ReactElement} = {
+  orders: order => <OrderRow order={order} />,
+  payments: payment => <PaymentRow payment={payment} />,
+  ious: iou => <IouRow iou={iou} />,
+  salesReturns: salesReturn => <SalesReturnRow salesReturn={salesReturn} />,
+  recoveries: recovery => <RecoveryRow recovery={recovery} />,
+  visits: visit => <VisitRow visit={visit} titledBy="day" />,
+};
+
+type Props<Table extends StoreTable> = {table: Table; row: Rows[Table]};
+
+export function StoreRecordRow<Table extends StoreTable>({table, row}: Props<Table>): ReactElement {
+  return renderers[table](row);
+}

@@ -1,0 +1,63 @@
+import {metresFromStore, type Visit} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, KeyValue, ListRow, Page, RowGroup, SectionTitle, Text} from '../../components';
+import {useName, useRow} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {Photo} from '../shared/photos/Photo';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {coordinatesOf} from './coordinatesOf';
+import {VisitWork} from './VisitWork';
+
+/** A visit that has ended, or someone else's. */
+export function VisitReport({visit}: {visit: Visit}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {customerId, checkInAt, checkOutAt, note, photoId} = visit;
+  const customer = useRow('customers', customerId);
+  const store = customer?.name ?? '';
+  const metres = customer ? metresFromStore(visit, customer) : null;
+  const visitor = useName('members', visit.userId);
+  const coordinates = coordinatesOf(visit.checkInLat, visit.checkInLng);
+
+  return (
+    <Page header={<ScreenHeader title={t('customers.visit')} subtitle={store} />}>
+      <RowGroup>
+        <ListRow
+          icon="store"
+          title={store}
+          detail={t('customers.visitedBy', {name: visitor})}
+          onPress={() => go.to('Customer', {id: customerId})}
+        />
+      </RowGroup>
+      <Card>
+        <KeyValue label={t('customers.checkIn')} value={format.dateTime(checkInAt)} />
+        <KeyValue
+          label={t('customers.checkOut')}
+          value={checkOutAt ? format.dateTime(checkOutAt) : t('customers.stillThere')}
+          tone={checkOutAt ? undefined : 'accent'}
+        />
+        <KeyValue
+          label={t('customers.location')}
+          value={coordinates ?? t('customers.unknown')}
+          tone={coordinates ? undefined : 'warning'}
+        />
+        {metres !== null && (
+          <KeyValue label={t('customers.distance')} value={t('customers.metres', {metres})} />
+        )}
+      </Card>
+      <VisitWork visit={visit} />
+      {!!note && (
+        <>
+          <SectionTitle title={t('customers.notes')} />
+          <Card>
+            <Text selectable>{note}</Text>
+          </Card>
+        </>
+      )}
+      {photoId && <Photo id={photoId} label={t('customers.visitPhoto')} />}
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import type {Visit} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, ListRow} from '../../components';
+import {useName} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+
+type Props = {visit: Visit; titledBy: 'store' | 'day'};
+
+export function VisitRow({visit, titledBy}: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {id, checkInAt, checkOutAt} = visit;
+  const store = useName('customers', visit.customerId);
+  const isLocated = visit.checkInLat !== null;
+  const details = [
+    format.time(checkInAt),
+    useName('members', visit.userId),
+    visit.note && t('customers.hasNote'),
+    visit.photoId && t('customers.hasPhoto'),
+    !isLocated && t('customers.hasNoLocation'),
+  ];
+  return (
+    <ListRow
+      icon={isLocated ? 'map-marker-check' : 'map-marker-off'}
+      tone={isLocated ? 'good' : 'warning'}
+      title={titledBy === 'store' ? store : format.day(format.dayOf(checkInAt))}
+      detail={details.filter(Boolean).join(' · ')}
+      trailing={
+        checkOutAt ? (
+          format.duration(Date.parse(checkOutAt) - Date.parse(checkInAt))
+        ) : (
+          <Badge label={t('customers.statuses.open')} />
+        )
+      }
+      onPress={() => go.to('Visit', {id})}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type {CustomerStatus} from '@draybook/domain';
+import type {StopStatus} from '../../features/customers';
+import type {Tone} from '../../theme';
+
+export const statusTones: Record<CustomerStatus | StopStatus, Tone> = {
+  approved: 'good',
+  pending: 'warning',
+  rejected: 'bad',
+  done: 'good',
+  open: 'accent',
+  next: 'accent',
+  toVisit: 'quiet',
+};
