@@ -11,6 +11,7 @@ import {SessionContext} from './features/SessionContext';
 import {SettingsProvider} from './features/SettingsProvider';
 import {Navigator} from './navigation/Navigator';
 import {SignedIn} from './screens/accounts/SignedIn';
+import {closeWorkspaceOnLeaving} from './sync/liveWorkspace';
 
 type Props = {
   device: Device;
@@ -22,7 +23,10 @@ type Props = {
 export function App({device, serverUrl, navigationRef}: Props): ReactElement {
   const [session] = useState(() => new Session(device, serverUrl));
 
-  useEffect(() => void session.open(), [session]);
+  useEffect(() => {
+    closeWorkspaceOnLeaving(device, session);
+    void session.open();
+  }, [device, session]);
 
   return (
     <GestureHandlerRootView>

@@ -68,16 +68,34 @@ async function startTheRoute(demo: Demo): Promise<void> {
   }
 }
 
+/** The driver's phone reports from a little north of a store. */
+async function pingNear(demo: Demo, store: string): Promise<void> {
+  const {driver} = demo.staff;
+  const {lat, lng} = await driver.record('customers', demo.idOf(store));
+  const id = randomUUID();
+  await driver.call('POST', '/outbox', {
+    id,
+    entity: 'locationPing',
+    payload: {id, lat: Number(lat) + 0.0004, lng},
+    createdAt: demo.server.services.clock().toISOString(),
+  });
+}
+
 async function sendOutDeliveries(demo: Demo): Promise<void> {
   const {driver} = demo.staff;
   async function onTheRoad(store: string, seed: number): Promise<string> {
     const orderId = await takeOrder(demo, store, seed);
     await dispatch(demo, orderId);
     demo.wait(10);
+    await pingNear(demo, store);
     return orderId;
   }
 
   await getSigned(demo, await onTheRoad('Summit Bottle Shop', 2));
+  await driver.send('deliveryFailure', {
+    deliveryId: await onTheRoad('Park Tennis Club', 4),
+    reason: 'Closed until the afternoon',
+  });
   await onTheRoad('The Copper Kettle', 7);
   await onTheRoad('Willow Café', 11);
 

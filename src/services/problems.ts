@@ -5,6 +5,7 @@ import {isAxiosError} from 'axios';
 export type Problem =
   | Refusal
   | {code: 'invalid' | 'tooLarge' | 'tooManyRequests' | 'serverError' | 'signedOut' | 'notAMember'}
+  | {code: 'codeTooSoon' | 'noGateway' | 'textFailed'}
   | {code: 'unreachable' | 'notSaved'};
 
 /** An answer that isn't our server's, such as a proxy's error page, counts as no answer. */

@@ -1,4 +1,3 @@
-import {AppState} from 'react-native';
 import type {Network} from '../device/Device';
 
 const BACKOFF_MS = [5_000, 30_000, 300_000];
@@ -11,29 +10,32 @@ export class SyncLoop {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private hasNetwork = false;
-  private isStopped = false;
+  private isPolling = false;
+  private isClosed = false;
 
   constructor(
     private readonly round: () => Promise<void>,
     private readonly onOutcome: (isOnline: boolean) => void,
   ) {}
 
-  /** Syncs on reconnecting and on returning to the app. Returns the way to stop. */
+  /** Syncs by itself, on a timer and on reconnecting. Returns the way to stop that. */
   start(network: Network): () => void {
+    this.isPolling = true;
     const stopWatching = network.watch(isConnected => {
       this.hasNetwork = isConnected;
       if (isConnected) void this.now();
       else this.onOutcome(false);
     });
-    const appState = AppState.addEventListener('change', state => {
-      if (state === 'active') void this.now();
-    });
     return () => {
-      this.isStopped = true;
+      this.isPolling = false;
       clearTimeout(this.timer);
       stopWatching();
-      appState.remove();
     };
+  }
+
+  /** No round starts after this, not even one that is asked for. */
+  close(): void {
+    this.isClosed = true;
   }
 
   /** A whole round that starts after this call, without the backoff. True if it got through. */
@@ -55,20 +57,20 @@ export class SyncLoop {
   }
 
   private async run(): Promise<boolean> {
-    if (this.isStopped) return false;
+    if (this.isClosed) return false;
     clearTimeout(this.timer);
     const gotThrough = await this.round().then(
       () => true,
       () => false,
     );
-    if (this.isStopped) return false;
+    if (this.isClosed) return false;
 
     this.failures = gotThrough ? 0 : Math.min(this.failures + 1, BACKOFF_MS.length);
     this.onOutcome(gotThrough);
-    this.timer = setTimeout(
-      () => this.hasNetwork && this.now(),
-      BACKOFF_MS[this.failures - 1] ?? POLL_MS,
-    );
+    if (this.isPolling) {
+      const waitMs = BACKOFF_MS[this.failures - 1] ?? POLL_MS;
+      this.timer = setTimeout(() => this.hasNetwork && this.now(), waitMs);
+    }
     return gotThrough;
   }
 }

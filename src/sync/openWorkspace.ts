@@ -11,12 +11,15 @@ import type {ApiClient} from '../services/ApiClient';
 import {onlineApi} from '../services/onlineApi';
 import {CopyStorage} from './CopyStorage';
 import {Drafts} from './Drafts';
+import {closeLiveWorkspace, goLive} from './liveWorkspace';
 import {Outbox} from './Outbox';
 import {OwnPhotos} from './OwnPhotos';
+import {Pings} from './Pings';
 import {pull} from './pull';
 import {push} from './push';
 import {Shelf} from './Shelf';
 import {SyncLoop} from './SyncLoop';
+import {Tracker} from './Tracker';
 
 /** Everything that one person has in one company on this phone. */
 export type Workspace = {
@@ -28,9 +31,10 @@ export type Workspace = {
   drafts: Drafts;
   photos: OwnPhotos;
   sync: SyncLoop;
+  tracker: Tracker;
   /** This person, at this moment. */
   actor(): Actor;
-  /** Starts syncing. Returns the way to stop, which also ends the calls under way. */
+  /** Call it when the workspace's screens appear, and what it returns when they go. */
   start(): () => void;
 };
 
@@ -55,6 +59,7 @@ export async function openWorkspace(
   userId: string,
   company: Membership,
 ): Promise<Workspace> {
+  closeLiveWorkspace(device);
   const prefix = `${userId}/${company.id}/`;
   const calls = new AbortController();
   const http = api.forCompany(company.id, calls.signal);
@@ -63,8 +68,9 @@ export async function openWorkspace(
   const outbox = new Outbox(store, shelf);
   const drafts = new Drafts(store, shelf);
   const photos = new OwnPhotos(store, shelf, device.photos, http);
+  const pings = new Pings(shelf, http);
 
-  await Promise.all([outbox.load(), drafts.load(), photos.load()]);
+  await Promise.all([outbox.load(), drafts.load(), photos.load(), pings.load()]);
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () => resolve(started));
   });
@@ -79,14 +85,16 @@ export async function openWorkspace(
       await outbox.forget(doneIds);
       if (doneIds.length > 0) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
     } while (selectUnsent(store.getState()).length > 0);
+    pings.sendWaiting().catch(() => {});
     photos.uploadWaiting().catch(() => {});
   }
 
   const sync = new SyncLoop(round, isOnline =>
     store.dispatch(connectionSlice.actions.changed({isOnline})),
   );
+  const tracker = new Tracker(device, position => void pings.add(position).then(() => sync.now()));
 
-  return {
+  const workspace: Workspace = {
     userId,
     company,
     store,
@@ -95,6 +103,7 @@ export async function openWorkspace(
     drafts,
     photos,
     sync,
+    tracker,
     actor: () => ({
       userId,
       role: store.getState().copy.books.members[userId]?.role ?? company.role,
@@ -102,13 +111,11 @@ export async function openWorkspace(
       recordedAt: null,
       timeZone: company.timeZone,
     }),
-    start() {
-      const stop = sync.start(device.network);
-      return () => {
-        stop();
+    start: () =>
+      goLive(device, workspace, () => {
         calls.abort();
         persistor.pause();
-      };
-    },
+      }),
   };
+  return workspace;
 }

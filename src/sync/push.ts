@@ -1,7 +1,7 @@
-import type {Accepted, Submission} from '@draybook/domain';
+import type {Accepted, PingSubmission, Submission} from '@draybook/domain';
 import type {AxiosInstance} from 'axios';
 import {selectUnsent} from '../features/outboxSelectors';
-import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
+import {outboxSlice} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
 import {mayPass, problemOf} from '../services/problems';
 import type {Outbox} from './Outbox';
@@ -9,12 +9,14 @@ import type {Outbox} from './Outbox';
 /** After this many failures of a healthy server, an item is set aside so that the rest can go. */
 const MOST_ATTEMPTS = 3;
 
-async function post(http: AxiosInstance, {id, entity, payload, actor}: OutboxItem): Promise<void> {
+export async function submit(
+  http: AxiosInstance,
+  submission: Submission | PingSubmission,
+): Promise<void> {
   const sentAt = new Date().toISOString();
-  const submission: Submission = {id, entity, payload, createdAt: actor.at, sentAt};
-  const {data} = await http.post<Accepted>('/outbox', submission);
+  const {data} = await http.post<Accepted>('/outbox', {...submission, sentAt});
   // A hotspot's log-in page answers 200 as well.
-  if (data.id !== id) throw new Error('The answer is not from the server');
+  if (data.id !== submission.id) throw new Error('The answer is not from the server');
 }
 
 /** Sends the waiting items in order. It throws when the server can't be reached. */
@@ -22,9 +24,10 @@ export async function push(store: AppStore, http: AxiosInstance, outbox: Outbox)
   for (;;) {
     const [item] = selectUnsent(store.getState());
     if (!item) return;
+    const {id, entity, payload, actor} = item;
     try {
-      await post(http, item);
-      store.dispatch(outboxSlice.actions.accepted(item.id));
+      await submit(http, {id, entity, payload, createdAt: actor.at});
+      store.dispatch(outboxSlice.actions.accepted(id));
     } catch (error) {
       const problem = problemOf(error);
       if (problem.code === 'serverError') {

@@ -10,18 +10,21 @@ export type Permission = {
   allow(): Promise<void>;
 };
 
-/** Asks for access when the screen opens, and notices when it is granted in the phone's settings. */
-export function usePermission(name: PermissionName): Permission {
+/**
+ * Asks for access when the screen opens, unless the screen explains it first. Notices when it is
+ * granted in the phone's settings.
+ */
+export function usePermission(name: PermissionName, {explainsFirst = false} = {}): Permission {
   const {permissions} = useDevice();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    void permissions.request(name).then(setStatus);
+    void (explainsFirst ? permissions.check(name) : permissions.request(name)).then(setStatus);
     const returning = AppState.addEventListener('change', async state => {
       if (state === 'active' && (await permissions.check(name)) === 'granted') setStatus('granted');
     });
     return () => returning.remove();
-  }, [permissions, name]);
+  }, [permissions, name, explainsFirst]);
 
   async function allow(): Promise<void> {
     if (status === 'blocked') await permissions.openSettings();

@@ -1,0 +1,54 @@
+import {isActive, newestFirst, type Books, type Delivery, type Order} from '@draybook/domain';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectBooks} from './books';
+import type {State} from './store';
+
+const selectDeliveries = (state: State): Books['deliveries'] => selectBooks(state).deliveries;
+const selectOrders = (state: State): Books['orders'] => selectBooks(state).orders;
+
+/** A driver's deliveries that aren't signed or cancelled: those still to make first, oldest on top. */
+export const selectOpenDeliveries = createSelector(
+  [selectDeliveries, (_state: State, driverId: string): string => driverId],
+  (deliveries, driverId) =>
+    Object.values(deliveries)
+      .filter(delivery => delivery.driverId === driverId && !delivery.finishedAt)
+      .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || newestFirst(b, a)),
+);
+
+/** Of those, the ones that the driver is on the way with. */
+export const selectActiveDeliveries = createSelector([selectOpenDeliveries], open =>
+  open.filter(isActive),
+);
+
+/** In the order in which they need the warehouse. */
+export const dispatchStages = ['failed', 'toPick', 'onTheRoad'] as const;
+
+export type DispatchStage = (typeof dispatchStages)[number];
+export type Outgoing = {
+  id: string;
+  stage: DispatchStage;
+  order: Order;
+  delivery: Delivery | undefined;
+};
+
+function stageOf(delivery: Delivery | undefined): DispatchStage {
+  if (!delivery) return 'toPick';
+  return delivery.failureReason ? 'failed' : 'onTheRoad';
+}
+
+/** The orders that aren't signed or cancelled, by stage and then oldest first. */
+export const selectOutgoing = createSelector(
+  [selectOrders, selectDeliveries],
+  (orders, deliveries) =>
+    Object.values(orders)
+      .filter(order => !order.finishedAt)
+      .map((order): Outgoing => {
+        const delivery = deliveries[order.id];
+        return {id: order.id, stage: stageOf(delivery), order, delivery};
+      })
+      .sort(
+        (a, b) =>
+          dispatchStages.indexOf(a.stage) - dispatchStages.indexOf(b.stage) ||
+          newestFirst(b.order, a.order),
+      ),
+);

@@ -1,0 +1,71 @@
+import {isActive, type Delivery} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, Chips, useSearch} from '../../components';
+import {selectOpenDeliveries} from '../../features/deliveries';
+import {useAppSelector, useMyVan, useWorkspace} from '../../features/hooks';
+import {useHistory} from '../../features/useHistory';
+import {ListHeader} from '../shared/ListHeader';
+import {ListPage} from '../shared/ListPage';
+import {useCustomerText} from '../shared/useCustomerText';
+import {DayFigures} from './DayFigures';
+import {DeliveryRow} from './DeliveryRow';
+import {LocationAccess} from './location/LocationAccess';
+
+type Filter = 'open' | 'signed' | 'all';
+
+export function DeliveriesScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {userId} = useWorkspace();
+  const van = useMyVan();
+  const textOf = useCustomerText();
+  const open = useAppSelector(state => selectOpenDeliveries(state, userId));
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>('open');
+
+  const showsOpen = filter === 'open';
+  const found = useSearch<Delivery>(open, query, textOf);
+  const history = useHistory('deliveries', {
+    where: filter === 'signed' ? {status: 'signed'} : {},
+    search: {query, textOf},
+    onlyThisPhone: showsOpen,
+  });
+
+  const sectionOf = (delivery: Delivery): string =>
+    t(isActive(delivery) ? 'deliveries.toDeliver' : 'deliveries.withOffice');
+
+  return (
+    <ListPage
+      header={<ListHeader title={t('deliveries.deliveries')} detail={van?.name} />}
+      search={{value: query, onChange: setQuery, placeholder: t('deliveries.searchByStore')}}
+      above={
+        <>
+          <Chips<Filter>
+            options={[
+              {value: 'open', label: t('deliveries.filters.open'), count: open.length},
+              {value: 'signed', label: t('deliveries.filters.signed')},
+              {value: 'all', label: t('shell.all')},
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+          {showsOpen && <DayFigures />}
+          {open.some(isActive) && <LocationAccess />}
+        </>
+      }
+      data={showsOpen ? found : history.rows}
+      paging={history.paging}
+      sectionOf={showsOpen ? sectionOf : undefined}
+      renderItem={delivery => (
+        <Card>
+          <DeliveryRow delivery={delivery} />
+        </Card>
+      )}
+      empty={{
+        icon: 'truck-delivery',
+        title: t(`deliveries.none.${filter}`),
+        text: t('deliveries.noneText'),
+      }}
+    />
+  );
+}

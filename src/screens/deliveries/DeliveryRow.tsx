@@ -1,0 +1,16 @@
+import type {Delivery} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useRow} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+import {OutgoingRow} from './OutgoingRow';
+
+export function DeliveryRow({delivery}: {delivery: Delivery}): ReactElement {
+  const go = useGo();
+  return (
+    <OutgoingRow
+      order={useRow('orders', delivery.orderId)}
+      delivery={delivery}
+      onPress={() => go.to('Delivery', {id: delivery.id})}
+    />
+  );
+}

@@ -1,0 +1,151 @@
+import {isActive, isToHandOver} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
+import {
+  Button,
+  Footer,
+  IconButton,
+  ListRow,
+  Page,
+  ReasonSheet,
+  ResultHead,
+  RowGroup,
+  SectionTitle,
+} from '../../components';
+import {useName, useRole, useRow} from '../../features/hooks';
+import {useSend} from '../../features/useSend';
+import {useSyncNow} from '../../features/useSyncNow';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {Photo} from '../shared/photos/Photo';
+import {ScreenHeader} from '../shared/ScreenHeader';
+import {useCall} from '../shared/useCall';
+import {DeliveryNotice} from './DeliveryNotice';
+import {WarehouseFooter} from './dispatch/WarehouseFooter';
+import {DriverFooter} from './DriverFooter';
+import {Goods} from './Goods';
+import {LastSeenRow} from './location/LastSeenRow';
+import {LocationAccess} from './location/LocationAccess';
+import {OutgoingRow} from './OutgoingRow';
+import {WithDelivery, type DeliveryProps} from './WithDelivery';
+
+function DeliveryPage(props: DeliveryProps): ReactElement {
+  const {delivery, order} = props;
+  const {id, status, signedAt} = delivery;
+  const {t} = useTranslation();
+  const go = useGo();
+  const send = useSend();
+  const call = useCall();
+  const format = useFormat();
+  const role = useRole();
+  const isDriver = role === 'driver';
+  const store = useRow('customers', delivery.customerId);
+  const driver = useName('members', delivery.driverId);
+  const [isReportingFailure, setReportingFailure] = useState(false);
+  const photoId = delivery.rejectReason ? null : delivery.photoId;
+
+  async function reportFailure(reason: string): Promise<void> {
+    if (await send('deliveryFailure', {id: newId(), deliveryId: id, reason}))
+      setReportingFailure(false);
+  }
+
+  function footer(): ReactElement | null {
+    if (status === 'cancelled') return null;
+    if (isDriver) return <DriverFooter {...props} />;
+    if (isToHandOver(delivery)) return <WarehouseFooter order={order} />;
+    if (status !== 'photo_pending' || role !== 'manager') return null;
+    return (
+      <Footer>
+        <Button
+          label={t('deliveries.photo.decide')}
+          onPress={() => go.to('Approval', {kind: 'deliveries', id})}
+        />
+      </Footer>
+    );
+  }
+
+  return (
+    <Page
+      {...useSyncNow()}
+      header={
+        <ScreenHeader
+          title={t('deliveries.delivery')}
+          subtitle={order.number ?? t('sync.waitingToSend')}
+          menu={[
+            {
+              icon: 'receipt-text',
+              label: t('deliveries.openOrder'),
+              onPress: () => go.to('Order', {id}),
+            },
+            role !== 'keeper' && {
+              icon: 'store',
+              label: t('deliveries.openCustomer'),
+              onPress: () => go.to('Customer', {id: delivery.customerId}),
+            },
+          ]}
+        />
+      }
+      footer={footer()}>
+      {signedAt && (
+        <ResultHead
+          title={t('deliveries.signed')}
+          detail={`${t(photoId ? 'deliveries.photo.byPhoto' : 'deliveries.code.byCode')} · ${format.dateTime(signedAt)}`}
+        />
+      )}
+      <DeliveryNotice {...props} />
+      <RowGroup>
+        <OutgoingRow {...props} />
+        {store && (
+          <ListRow
+            icon="account"
+            tone="quiet"
+            title={store.phone}
+            detail={store.contact}
+            trailing={
+              <IconButton
+                variant="soft"
+                icon="phone"
+                label={t('shell.call')}
+                onPress={() => call(store.phone)}
+              />
+            }
+          />
+        )}
+        {!isDriver && (
+          <ListRow icon="truck" tone="quiet" title={driver} detail={t('accounts.roles.driver')} />
+        )}
+        {role === 'manager' && <LastSeenRow deliveryId={id} />}
+      </RowGroup>
+      {isDriver && isActive(delivery) && <LocationAccess />}
+      <Goods order={order} />
+      {photoId && (
+        <>
+          <SectionTitle title={t('deliveries.photoSignOff')} />
+          <Photo id={photoId} label={t('deliveries.photoSignOff')} />
+        </>
+      )}
+      {isDriver && isActive(delivery) && (
+        <Button
+          variant="soft"
+          icon="truck-remove"
+          label={t('deliveries.failure.report')}
+          onPress={() => setReportingFailure(true)}
+        />
+      )}
+      {isReportingFailure && (
+        <ReasonSheet
+          title={t('deliveries.failure.report')}
+          text={t('deliveries.failure.text')}
+          confirmLabel={t('deliveries.failure.confirm')}
+          onConfirm={reportFailure}
+          onClose={() => setReportingFailure(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function DeliveryScreen({id}: {id: string}): ReactElement {
+  return <WithDelivery id={id} page={DeliveryPage} />;
+}

@@ -1,0 +1,79 @@
+import {isToHandOver, leftToCollect, type Delivery} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Footer} from '../../components';
+import {useIsOnline, useRow} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {useGo} from '../../navigation/useGo';
+import {PhotoSignOffSheet} from './signOff/PhotoSignOffSheet';
+import {SendCodeButton} from './signOff/SendCodeButton';
+import type {DeliveryProps} from './WithDelivery';
+
+function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const isOnline = useIsOnline();
+  const [isTakingPhoto, setTakingPhoto] = useState(false);
+  const codeVariant = isOnline ? 'primary' : 'soft';
+  const enterCode = (): void => go.to('SignOff', {id});
+
+  return (
+    <>
+      <Footer reason={isOnline ? null : t('deliveries.code.offline')}>
+        <Button
+          variant={isOnline ? 'soft' : 'primary'}
+          icon="camera"
+          label={t('deliveries.photo.byPhoto')}
+          onPress={() => setTakingPhoto(true)}
+        />
+        {status === 'code_sent' ? (
+          <Button variant={codeVariant} label={t('deliveries.code.enter')} onPress={enterCode} />
+        ) : (
+          <SendCodeButton
+            deliveryId={id}
+            variant={codeVariant}
+            label={t('deliveries.code.send')}
+            onSent={enterCode}
+          />
+        )}
+      </Footer>
+      {isTakingPhoto && <PhotoSignOffSheet deliveryId={id} onClose={() => setTakingPhoto(false)} />}
+    </>
+  );
+}
+
+function PaymentFooter({order}: Pick<DeliveryProps, 'order'>): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const {id, customerId} = order;
+  const account = useRow('customerAccounts', customerId);
+  const amountCents = account ? leftToCollect(order, account) : 0;
+  const aim = order.status === 'signed' ? {orderIds: [id]} : {forOrderId: id};
+
+  if (amountCents === 0) {
+    return (
+      <Footer summary={{title: t('deliveries.paid'), detail: t('deliveries.paidText')}}>
+        <Button label={t('kit.done')} onPress={go.back} />
+      </Footer>
+    );
+  }
+  return (
+    <Footer summary={{label: t('deliveries.toCollect'), figure: format.money(amountCents)}}>
+      <Button
+        icon="cash"
+        label={t('deliveries.takePayment')}
+        onPress={() => go.to('PaymentForm', {initial: {customerId, amountCents, ...aim}})}
+      />
+    </Footer>
+  );
+}
+
+/** The driver's next step: getting the delivery signed, then getting it paid. */
+export function DriverFooter({delivery, order}: DeliveryProps): ReactElement {
+  return isToHandOver(delivery) ? (
+    <SignOffFooter delivery={delivery} />
+  ) : (
+    <PaymentFooter order={order} />
+  );
+}

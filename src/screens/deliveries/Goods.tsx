@@ -1,0 +1,37 @@
+import type {Order} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyValue, ListRow, RowGroup, SectionTitle} from '../../components';
+import {useTable} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {iconOf, useProductWords} from '../shared/useProductWords';
+
+/** An order's lines as they are carried: in cases. */
+export function Goods({order}: {order: Order}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useProductWords();
+  const products = useTable('products');
+  return (
+    <>
+      <SectionTitle title={t('deliveries.goods')} />
+      <RowGroup>
+        {order.lines.map(({productId, qty}) => {
+          const product = products[productId];
+          return (
+            product && (
+              <ListRow
+                key={productId}
+                icon={iconOf(product)}
+                title={product.name}
+                detail={words.packing(product)}
+                trailing={words.cases(qty, product)}
+              />
+            )
+          );
+        })}
+        <KeyValue label={t('orders.total')} value={format.money(order.totalCents)} />
+      </RowGroup>
+    </>
+  );
+}

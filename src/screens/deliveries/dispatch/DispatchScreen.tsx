@@ -1,0 +1,55 @@
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips, useSearch} from '../../../components';
+import {
+  dispatchStages,
+  selectOutgoing,
+  type DispatchStage,
+  type Outgoing,
+} from '../../../features/deliveries';
+import {useAppSelector} from '../../../features/hooks';
+import {ListHeader} from '../../shared/ListHeader';
+import {ListPage} from '../../shared/ListPage';
+import {useCustomerText} from '../../shared/useCustomerText';
+import {DispatchCard} from './DispatchCard';
+
+type Filter = DispatchStage | 'all';
+
+export function DispatchScreen(): ReactElement {
+  const {t} = useTranslation();
+  const orderText = useCustomerText();
+  const textOf = useCallback(({order}: Outgoing) => orderText(order), [orderText]);
+  const outgoing = useAppSelector(selectOutgoing);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const found = useSearch(outgoing, query, textOf);
+
+  return (
+    <ListPage
+      header={<ListHeader title={t('deliveries.dispatch')} />}
+      search={{value: query, onChange: setQuery, placeholder: t('deliveries.search')}}
+      above={
+        <Chips<Filter>
+          options={[
+            {value: 'all', label: t('shell.all')},
+            ...dispatchStages.map(value => ({
+              value,
+              label: t(`deliveries.stages.${value}`),
+              count: outgoing.filter(({stage}) => stage === value).length,
+            })),
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      data={found.filter(({stage}) => filter === 'all' || stage === filter)}
+      sectionOf={({stage}) => t(`deliveries.stages.${stage}`)}
+      renderItem={each => <DispatchCard {...each} />}
+      empty={{
+        icon: 'dolly',
+        title: t(`deliveries.noOutgoing.${filter}`),
+        text: t('deliveries.noOutgoingText'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import {useState, type ComponentProps, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ConfirmSheet} from '../../../components';
+import {useWorkspace} from '../../../features/hooks';
+import {useSettings} from '../../../features/SettingsProvider';
+import {useProblemText} from '../../../features/useProblemText';
+import type {Problem} from '../../../services/problems';
+import {useSendCodeMutation} from '../deliveryApi';
+import {PhotoSignOffSheet} from './PhotoSignOffSheet';
+
+type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & {deliveryId: string; onSent(): void};
+
+/** When no code goes out, it says why and offers the photo. */
+export function SendCodeButton({deliveryId, onSent, ...button}: Props): ReactElement {
+  const {t} = useTranslation();
+  const textOf = useProblemText();
+  const {sync} = useWorkspace();
+  const {language} = useSettings();
+  const [sendCode] = useSendCodeMutation();
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const [isTakingPhoto, setTakingPhoto] = useState(false);
+
+  async function send(): Promise<void> {
+    // A van sale may still be in the outbox, and the server can't text about what it doesn't know.
+    if (!(await sync.now())) return setProblem({code: 'unreachable'});
+    const {error} = await sendCode({id: deliveryId, language});
+    if (error) return setProblem(error as Problem);
+    if (await sync.now()) onSent();
+  }
+
+  return (
+    <>
+      <Button {...button} onPress={send} />
+      {problem && (
+        <ConfirmSheet
+          title={t('deliveries.code.notSent')}
+          text={textOf(problem).title}
+          confirmLabel={t('deliveries.photo.signOff')}
+          cancelLabel={t('kit.close')}
+          onConfirm={() => {
+            setProblem(null);
+            setTakingPhoto(true);
+          }}
+          onClose={() => setProblem(null)}
+        />
+      )}
+      {isTakingPhoto && (
+        <PhotoSignOffSheet deliveryId={deliveryId} onClose={() => setTakingPhoto(false)} />
+      )}
+    </>
+  );
+}

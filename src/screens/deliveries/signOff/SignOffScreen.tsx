@@ -1,0 +1,133 @@
+import {signOffCode} from '@draybook/domain';
+import {useEffect, useState, type ComponentProps, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Card, Column, Footer, Notice, Page, showDone, Text} from '../../../components';
+import {useIsOnline, useRow, useWorkspace} from '../../../features/hooks';
+import {useShowProblem} from '../../../features/useSend';
+import {useGo} from '../../../navigation/useGo';
+import {makeStyles, space} from '../../../theme';
+import type {Problem} from '../../../services/problems';
+import {ScreenHeader} from '../../shared/ScreenHeader';
+import {useVerifyCodeMutation} from '../deliveryApi';
+import {OutgoingRow} from '../OutgoingRow';
+import {WithDelivery, type DeliveryProps} from '../WithDelivery';
+import {CodeBoxes} from './CodeBoxes';
+import {PhotoSignOffSheet} from './PhotoSignOffSheet';
+import {SendCodeButton} from './SendCodeButton';
+import {minutesAndSeconds, useCodeCountdowns} from './useCodeCountdowns';
+
+function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
+  const {id, status, attempts, codeSentAt} = delivery;
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const go = useGo();
+  const toast = useShowProblem();
+  const isOnline = useIsOnline();
+  const {sync} = useWorkspace();
+  const store = useRow('customers', delivery.customerId);
+  const {expiresInMs, resendInMs = 0} = useCodeCountdowns(delivery) ?? {};
+  const [verify] = useVerifyCodeMutation();
+  const [isTakingPhoto, setTakingPhoto] = useState(false);
+
+  // Each try starts with empty boxes.
+  const thisTry = `${codeSentAt} ${attempts}`;
+  const [typed, setTyped] = useState({atTry: thisTry, digits: ''});
+  const code = typed.atTry === thisTry ? typed.digits : '';
+  const triesLeft = signOffCode.tries - attempts;
+  const isVoid = triesLeft === 0 || expiresInMs === 0;
+
+  const awaitsCode = status === 'code_sent';
+  useEffect(() => {
+    if (!awaitsCode) go.back();
+  }, [awaitsCode, go]);
+
+  async function confirm(): Promise<void> {
+    const {error} = await verify({id, code});
+    if (error) toast(error as Problem);
+    await sync.now();
+  }
+
+  function notice(): ComponentProps<typeof Notice> | null {
+    const detail = t('deliveries.code.voidText');
+    if (triesLeft === 0)
+      return {tone: 'bad', icon: 'lock', title: t('deliveries.code.locked'), detail};
+    if (isVoid)
+      return {tone: 'bad', icon: 'timer-off', title: t('deliveries.code.expired'), detail};
+    if (attempts === 0) return null;
+    return {
+      tone: 'warning',
+      icon: 'alert-circle',
+      title: t('deliveries.code.wrong', {count: triesLeft}),
+    };
+  }
+  const problem = notice();
+
+  return (
+    <Page
+      header={
+        <ScreenHeader
+          title={t('deliveries.signOff')}
+          subtitle={`${order.number} · ${store?.name}`}
+        />
+      }
+      footer={
+        !isVoid && (
+          <Footer reason={isOnline ? null : t('deliveries.code.offline')}>
+            <Button
+              icon="check"
+              label={t('deliveries.code.confirm')}
+              disabled={code.length < signOffCode.digits}
+              onPress={confirm}
+            />
+          </Footer>
+        )
+      }>
+      <Card>
+        <OutgoingRow order={order} delivery={delivery} />
+      </Card>
+      <Column gap={space.sm} style={styles.ask}>
+        <Text role="heading" variant="title" align="center">
+          {t('deliveries.code.ask', {digits: signOffCode.digits})}
+        </Text>
+        <Text tone="quiet" align="center">
+          {t('deliveries.code.sentTo', {ending: store?.phone.replace(/\D/g, '').slice(-4)})}
+          {!isVoid &&
+            !!expiresInMs &&
+            `\n${t('deliveries.code.worksFor', {time: minutesAndSeconds(expiresInMs)})}`}
+        </Text>
+      </Column>
+      <CodeBoxes
+        key={thisTry}
+        disabled={isVoid}
+        onChange={digits => setTyped({atTry: thisTry, digits})}
+      />
+      {problem && <Notice {...problem} />}
+      <SendCodeButton
+        deliveryId={id}
+        variant={isVoid ? 'primary' : 'soft'}
+        icon="message-text"
+        label={
+          resendInMs > 0
+            ? t('deliveries.code.sendAgainIn', {time: minutesAndSeconds(resendInMs)})
+            : t('deliveries.code.sendAgain')
+        }
+        disabled={resendInMs > 0}
+        onSent={() => showDone(t('deliveries.code.sentAgain'))}
+      />
+      <Button
+        variant="soft"
+        icon="camera"
+        label={t('deliveries.photo.signOff')}
+        onPress={() => setTakingPhoto(true)}
+      />
+      {isTakingPhoto && <PhotoSignOffSheet deliveryId={id} onClose={() => setTakingPhoto(false)} />}
+    </Page>
+  );
+}
+
+/** It opens above its delivery, and closes once that no longer waits for a code. */
+export function SignOffScreen({id}: {id: string}): ReactElement {
+  return <WithDelivery id={id} page={SignOffPage} />;
+}
+
+const useStyles = makeStyles(() => ({ask: {paddingTop: space.gap, paddingBottom: space.sm}}));
