@@ -14,6 +14,7 @@ export * from './lists';
 export * from './position';
 export * from './purchasing';
 export * from './refusal';
+export * from './reports';
 export * from './returnLines';
 export * from './sales';
 export * from './stock';

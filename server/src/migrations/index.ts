@@ -8,6 +8,7 @@ import {customers} from './007-customers';
 import {sales} from './008-sales';
 import {deliveries} from './009-deliveries';
 import {vans} from './010-vans';
+import {reports} from './011-reports';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '008-sales': sales,
   '009-deliveries': deliveries,
   '010-vans': vans,
+  '011-reports': reports,
 };

@@ -8,6 +8,8 @@ import {
 } from '@draybook/domain';
 import {registerBarcodes} from '../catalogue/barcodes';
 import type {SyncedTable} from '../database/schema';
+import {addToDays} from '../reports/addToDays';
+import {addToVanDays} from '../reports/addToVanDays';
 import {checkStock} from '../stock/checkStock';
 import {moveStock} from '../stock/moveStock';
 import {publish, type Turn} from './companyTurn';
@@ -43,6 +45,8 @@ export async function saveChanges(turn: Turn, changes: Changes, actor: Actor): P
     await moveStock(turn, changes.stockMoves, numbers, actor);
     saved.tables.push('stock');
   }
+  await addToDays(turn, changes, actor.timeZone);
+  await addToVanDays(turn, changes, numbers, actor);
   return saved;
 }
 

@@ -1,0 +1,7 @@
+export * from './answers';
+export * from './arrivals';
+export * from './money';
+export * from './packaging';
+export * from './period';
+export * from './sales';
+export * from './vans';

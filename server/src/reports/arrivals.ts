@@ -1,0 +1,42 @@
+import {arrivalFigures, type ArrivalsReport} from '@draybook/domain';
+import {sql} from 'kysely';
+import {countsTowardsFillRate} from '../purchasing/routes';
+import {during, localDayOf, rowsOf, type Scope} from './scope';
+import {sumsOf} from './sumsOf';
+
+/**
+ * An order counts, whole, in a period in which goods came for it, or in which it fell due with
+ * nothing received. A truck with no order brings only excess.
+ */
+export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
+  const {orgId, from, to, today} = scope;
+  const perSupplier = sql<ArrivalsReport['rows'][number]>`
+    with arrived as (
+      select supplier_id, purchase_order_id, lines from receipts
+      where ${during(scope, 'created_at')} and reversal_id is null
+    ), concerned (id) as (
+      select purchase_order_id from arrived
+      union
+      select id from purchase_orders
+      where org_id = ${orgId} and status = 'open' and ${countsTowardsFillRate(today)}
+        and least(expected_on, ${localDayOf(scope, 'closed_at')}) between ${from} and ${to}
+    ), entries (id, ordered, received, refused, arrivals) as (
+      select supplier_id, case when ${countsTowardsFillRate(today)} then "qtyOrdered" else 0 end,
+        "qtyReceived", "qtyRefused", 0
+      from concerned join purchase_orders using (id), jsonb_to_recordset(lines)
+        as line("qtyOrdered" bigint, "qtyReceived" bigint, "qtyRefused" bigint)
+      where org_id = ${orgId}
+      union all
+      select supplier_id, 0, qty, "qtyRefused", 0
+      from arrived, jsonb_to_recordset(lines) as line(qty bigint, "qtyRefused" bigint)
+      where purchase_order_id is null
+      union all
+      select supplier_id, 0, 0, 0, 1 from arrived
+    )
+    select id, sum(arrivals) as arrivals, sum(ordered) as ordered, sum(received) as received,
+      sum(least(received, ordered)) as filled, sum(greatest(ordered - received, 0)) as short,
+      sum(greatest(received - ordered, 0)) as "over", sum(refused) as refused
+    from entries group by id order by short desc, received desc, id`;
+  const rows = await rowsOf(scope, perSupplier);
+  return {totals: sumsOf(rows, [...arrivalFigures, 'filled', 'arrivals']), rows};
+}
