@@ -29,6 +29,17 @@ async function fillRecovery(phone: Phone): Promise<void> {
   const [earlier] = await phone.rows<Recovery>('recoveries');
   await phone.go('RecoveryForm', {initial: {customerId: earlier?.customerId}});
   await phone.fill('Glass bottle', '48');
+  await phone.fill('Keg', '2');
+}
+
+async function rejectOwnRecovery(phone: Phone): Promise<void> {
+  await fillRecovery(phone);
+  await phone.tap(phone.t('returns.record'));
+  await phone.tap(phone.t('approvals.reject'));
+  await phone.fill(phone.t('kit.reason'), 'Only 36 bottles came in');
+  await phone.tap(phone.t('approvals.reject'));
+  await phone.go('Recoveries');
+  await phone.tap(phone.t('returns.packaging.count', {count: 50}));
 }
 
 export const shots: Shot[] = [
@@ -58,6 +69,7 @@ export const shots: Shot[] = [
     role: 'rep',
     open: async phone => phone.go('Recovery', {id: (await phone.rows('recoveries'))[0]?.id}),
   },
+  {name: 'recovery-rejected', role: 'manager', open: rejectOwnRecovery},
   {name: 'returns-empty', role: 'newcomer', open: phone => phone.go('SalesReturns')},
   {name: 'recoveries-empty', role: 'newcomer', open: phone => phone.go('Recoveries')},
   {name: 'recovery-form-empty', role: 'newcomer', open: phone => phone.go('RecoveryForm')},

@@ -6,16 +6,18 @@ import {kindsDecidedBy, selectWaiting, type WaitingItem} from '../../features/ap
 import {useAppSelector, useRole, useTable} from '../../features/hooks';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
+import {useMinute} from './useMinute';
 import {WaitingCard} from './WaitingCard';
 
 export function ApprovalsScreen(): ReactElement {
   const {t} = useTranslation();
   const role = useRole();
-  const now = Date.now();
+  const now = useMinute();
   const customers = useTable('customers');
   const warehouses = useTable('warehouses');
   const members = useTable('members');
   const waiting = useAppSelector(state => selectWaiting(state, role));
+  const isClear = waiting.length === 0;
   const kinds = kindsDecidedBy(role);
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<ApprovalKind | 'all'>('all');
@@ -42,8 +44,13 @@ export function ApprovalsScreen(): ReactElement {
   return (
     <ListPage
       header={<ListHeader title={t('approvals.approvals')} />}
-      search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
+      search={
+        isClear
+          ? undefined
+          : {value: query, onChange: setQuery, placeholder: t('shell.searchByName')}
+      }
       above={
+        !isClear &&
         kinds.length > 1 && (
           <Chips
             label={t('approvals.kind')}
@@ -61,7 +68,7 @@ export function ApprovalsScreen(): ReactElement {
       renderItem={item => <WaitingCard item={item} subject={subjectOf(item)} now={now} />}
       empty={{
         icon: 'check-decagram',
-        title: t(kind === 'all' ? 'approvals.nothingWaits' : 'approvals.noneOfThisKind'),
+        title: t(isClear ? 'approvals.nothingWaits' : 'approvals.noneOfThisKind'),
         text: t('approvals.nothingWaitsText', {context: role}),
       }}
     />

@@ -5,13 +5,14 @@ import {selectWaiting} from '../../features/approvals';
 import {useAppSelector, useRole} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
+import {useMinute} from './useMinute';
 
 export function ApprovalsStat(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const role = useRole();
-  const now = Date.now();
+  const now = useMinute();
   const waiting = useAppSelector(state => selectWaiting(state, role));
   const [oldest] = waiting;
   return (

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton, ListRow, MoneyField, RowGroup} from '../../components';
 import {useName} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
+import {coordinatesOf} from '../customers/coordinatesOf';
 import {useCall} from '../shared/useCall';
 import {DecisionPage} from './DecisionPage';
 
@@ -13,7 +14,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
   const call = useCall();
   const {id, contact, phone, lat, lng, routeId, creditLimitCents, status} = customer;
   const route = useName('routes', routeId);
-  const place = lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  const place = coordinatesOf(lat, lng);
   // Always sent along, so that a limit which the rep raises meanwhile is never granted unseen.
   const [grantedCents, setGrantedCents] = useState<number | null>(creditLimitCents);
   const isWaiting = status === 'pending';
@@ -27,7 +28,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
       approval={{creditLimitCents: grantedCents ?? 0}}
       obstacle={grantedCents === null ? t('approvals.limitNeeded') : null}>
       <MoneyField
-        label={t('approvals.creditLimit')}
+        label={t('customers.creditLimit')}
         hint={
           isWaiting
             ? t('approvals.askedLimit', {amount: format.money(creditLimitCents)})
@@ -54,13 +55,13 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
         <ListRow
           icon={place ? 'map-marker' : 'map-marker-off'}
           tone={place ? 'accent' : 'warning'}
-          title={place ?? t('approvals.unknownLocation')}
-          detail={t('approvals.location')}
+          title={place ?? t('customers.locationUnknown')}
+          detail={place && t('customers.location')}
         />
         <ListRow
           icon="routes"
-          title={route || t('approvals.noRoute')}
-          detail={t('customers.route')}
+          title={route || t('customers.noRoute')}
+          detail={route && t('customers.route')}
         />
       </RowGroup>
     </DecisionPage>

@@ -1,7 +1,17 @@
 import {approvables, type ApprovalKind, type Rows} from '@draybook/domain';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Footer, ListRow, Page, RowGroup} from '../../components';
+import {
+  Button,
+  Card,
+  Divider,
+  Footer,
+  ListRow,
+  Page,
+  Row,
+  Text,
+  type Action,
+} from '../../components';
 import {sendingOf} from '../../features/approvals';
 import {useName, useRole} from '../../features/hooks';
 import {useSyncNow} from '../../features/useSyncNow';
@@ -22,10 +32,12 @@ type Props<Kind extends ApprovalKind> = Pick<
   subtitle?: string;
   /** Stands beside the customer's name, such as a Badge. */
   status?: ReactNode;
+  /** What the sender can do after the decision. */
+  nextStep?: Action | false;
   children: ReactNode;
 };
 
-/** The frame of a customer's record that needs a decision: who sent it, and how it was or is decided. */
+/** The frame of a record that needs a decision: its customer, its sender and the decision. */
 export function DecisionPage<Kind extends ApprovalKind>({
   kind,
   row,
@@ -33,6 +45,7 @@ export function DecisionPage<Kind extends ApprovalKind>({
   title,
   subtitle,
   status,
+  nextStep,
   children,
   ...deciding
 }: Props<Kind>): ReactElement {
@@ -52,19 +65,24 @@ export function DecisionPage<Kind extends ApprovalKind>({
           <DecisionFooter kind={kind} id={row.id} onDecided={go.back} {...deciding} />
         ) : (
           <Footer>
+            {nextStep && <Button variant="soft" {...nextStep} />}
             <Button label={t('kit.done')} onPress={go.back} />
           </Footer>
         )
       }>
-      <RowGroup>
+      <Card>
         <ListRow
           icon="store"
           title={useName('customers', customerId)}
-          detail={`${useName('members', senderId)} · ${format.dateTime(sentAt)}`}
           trailing={status}
           onPress={() => go.to('Customer', {id: customerId})}
         />
-      </RowGroup>
+        <Divider />
+        <Row justify="space-between" wrap>
+          <Text variant="detail">{useName('members', senderId)}</Text>
+          <Text variant="detail">{format.dateTime(sentAt)}</Text>
+        </Row>
+      </Card>
       <DecisionNotice decision={row} />
       {children}
     </Page>

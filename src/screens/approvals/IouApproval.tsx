@@ -1,22 +1,21 @@
-import {checkCredit, newestFirst, unsignedOf, type Iou} from '@draybook/domain';
+import {newestFirst, type Iou} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Figures, KeyValue, RowGroup, SectionTitle, Text} from '../../components';
-import {selectBooks} from '../../features/books';
-import {useAppSelector, useToday} from '../../features/hooks';
+import {useTable, useToday} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
+import {AccountCard} from '../sales/money/AccountCard';
 import {IouRow} from '../sales/money/IouRow';
+import {useCredit} from '../sales/money/useCredit';
 import {DecisionPage} from './DecisionPage';
 
 export function IouApproval({iou}: {iou: Iou}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const books = useAppSelector(selectBooks);
   const {id, number, customerId, amountCents, dueDate, reason, status} = iou;
-  const account = books.customerAccounts[customerId];
-  const {balanceCents, limitCents, iouCents, overCents} = checkCredit(books, customerId, 0);
-  const others = Object.values(books.ious)
+  const overCents = useCredit(customerId)?.overCents ?? 0;
+  const others = Object.values(useTable('ious'))
     .filter(other => other.customerId === customerId && other.id !== id && !other.finishedAt)
     .sort(newestFirst);
 
@@ -44,24 +43,13 @@ export function IouApproval({iou}: {iou: Iou}): ReactElement {
         <Text align="center">{reason}</Text>
       </Figures>
       <SectionTitle title={t('approvals.storeCredit')} />
-      <Card>
-        <KeyValue
-          label={t('approvals.balance')}
-          value={format.money(balanceCents)}
-          tone={overCents > 0 ? 'bad' : undefined}
-        />
-        <KeyValue
-          label={t('approvals.unsigned')}
-          value={format.money(account ? unsignedOf(account) : 0)}
-        />
-        <KeyValue label={t('approvals.creditLimit')} value={format.money(limitCents)} />
-        <KeyValue label={t('approvals.openIous')} value={format.money(iouCents)} />
-        <Divider />
-        <KeyValue label={t('approvals.roomNow')} value={roomWith(0)} />
-        {status === 'submitted' && (
+      <AccountCard customerId={customerId} />
+      {status === 'submitted' && (
+        <Card>
+          <KeyValue label={t('approvals.roomNow')} value={roomWith(0)} />
           <KeyValue label={t('approvals.roomAfter')} value={roomWith(amountCents)} tone="good" />
-        )}
-      </Card>
+        </Card>
+      )}
       <SectionTitle title={t('approvals.otherIous')} />
       <RowGroup>
         {others.map(other => (

@@ -1,5 +1,5 @@
 import {limits, type RecoveryKind, type RecoveryPayload} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldError, RowGroup, Stepper, Text, useField} from '../../../components';
 import {useMyVan} from '../../../features/hooks';
@@ -18,15 +18,20 @@ export function RecoveryForm({initial}: {initial?: Partial<RecoveryPayload>}): R
   const go = useGo();
   const format = useFormat();
   const van = useMyVan();
+  const vanId = van?.id ?? null;
   const form = useCommandForm(
     'recovery',
-    {kind: 'packaging', counts: [], ...initial, vanId: van?.id ?? null},
+    {kind: 'packaging', counts: [], ...initial, vanId},
     ({id}) => go.instead('Recovery', {id}),
   );
   const customer = useField(form.control, 'customerId');
   const kind = useField(form.control, 'kind');
   const counts = useField(form.control, 'counts');
   const empties = useEmpties({customerId: customer.value, kind: kind.value, counts: counts.value});
+
+  // A sync can bring a change of van while the form is open.
+  const {setValue} = form;
+  useEffect(() => setValue('vanId', vanId), [setValue, vanId]);
 
   function switchTo(other: RecoveryKind): void {
     kind.onChange(other);

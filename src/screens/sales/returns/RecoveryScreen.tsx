@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, Card, KeyValue, ListRow, RowGroup, SectionTitle, Text} from '../../../components';
 import {useName} from '../../../features/hooks';
 import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
 import {DecisionPage} from '../../approvals/DecisionPage';
 import {WithRecord} from '../../shared/WithRecord';
 import {EmptiesRow} from './EmptiesRow';
@@ -12,8 +13,9 @@ import {useEmpties} from './useEmpties';
 
 function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   const format = useFormat();
-  const {number, customerId, kind, status, vanId} = recovery;
+  const {number, customerId, kind, counts, status, vanId} = recovery;
   const van = useName('warehouses', vanId);
   const {lines, qty, depositCents} = useEmpties(recovery);
   const counted = lines.filter(line => line.qty > 0);
@@ -27,7 +29,13 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
       title={t('returns.recovery')}
       subtitle={number ?? t('sync.waitingToSend')}
       status={<Badge tone={recoveryTones[status]} label={t(`returns.statuses.${status}`)} />}
-      approveLabel={t('shell.confirm')}>
+      approveLabel={t('shell.confirm')}
+      nextStep={
+        status === 'rejected' && {
+          label: t('returns.countAgain'),
+          onPress: () => go.instead('RecoveryForm', {initial: {customerId, kind, counts}}),
+        }
+      }>
       <SectionTitle title={t(`catalogue.${recoveryTypeTables[kind]}.title`)} />
       <RowGroup>
         {counted.map(line =>

@@ -1,4 +1,4 @@
-import type {ComponentProps, ReactElement} from 'react';
+import {useEffect, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useByName, useMyVan, useRole, useRow} from '../../../features/hooks';
 import {NamedChoice} from '../../shared/NamedChoice';
@@ -11,7 +11,14 @@ export function ReturnPlaceChoice(
   const {t} = useTranslation();
   const isDriver = useRole() === 'driver';
   const van = useMyVan();
-  const chosen = useRow('warehouses', field.value);
+  const {value, onChange} = field;
+  const chosen = useRow('warehouses', value);
+
+  // A sync can bring a change of van while the form is open.
+  useEffect(() => {
+    if (van && van.id !== value) onChange(van.id);
+  }, [van, value, onChange]);
+
   return (
     <NamedChoice
       {...field}

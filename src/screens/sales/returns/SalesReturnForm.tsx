@@ -9,7 +9,7 @@ import {
 } from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Row, Text, useField, type FooterSummary} from '../../../components';
+import {Badge, Notice, Row, Text, useField, type FooterSummary} from '../../../components';
 import {useByName, useMyVan, useRole} from '../../../features/hooks';
 import {useRecord} from '../../../features/useRecord';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -22,8 +22,8 @@ import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
 import {useCommandForm} from '../../shared/useCommandForm';
 import {useProductWords} from '../../shared/useProductWords';
 import {useFixedWarehouses} from '../../stock/useFixedWarehouses';
-import {NoCreditNotice, UnknownCreditNotice} from './CreditNotices';
 import {ReturnPlaceChoice} from './ReturnPlaceChoice';
+import {UnknownCreditNotice} from './UnknownCreditNotice';
 
 export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload>}): ReactElement {
   const {t} = useTranslation();
@@ -115,7 +115,15 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
             {!bought && purchases.problem && <UnknownCreditNotice />}
           </>
         }
-        below={<NoCreditNotice count={uncredited} />}
+        below={
+          uncredited > 0 && (
+            <Notice
+              tone="warning"
+              title={t('returns.getNoCredit', {count: uncredited})}
+              detail={t('returns.getNoCreditText')}
+            />
+          )
+        }
       />
     </FormPage>
   );

@@ -1,4 +1,4 @@
-import {sumOf, uncreditedOf, type CreditedLine, type SalesReturn} from '@draybook/domain';
+import {uncreditedOf, type CreditedLine, type SalesReturn} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Footer, KeyValue, ListRow, Page, RowGroup} from '../../../components';
@@ -9,7 +9,7 @@ import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {useShareNote} from '../../shared/useShareNote';
 import {WithRecord} from '../../shared/WithRecord';
-import {NoCreditNotice, UnknownCreditNotice} from './CreditNotices';
+import {UnknownCreditNotice} from './UnknownCreditNotice';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
 type LineWords = {title: string; detail: string; trailing?: string};
@@ -62,12 +62,12 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
           <Button label={t('kit.done')} onPress={go.back} />
         </Footer>
       }>
-      <PostedHead document={taken} place={useName('warehouses', taken.warehouseId)} />
-      {isCreditKnown ? (
-        <NoCreditNotice count={sumOf(taken.lines, uncreditedOf)} />
-      ) : (
-        <UnknownCreditNotice />
-      )}
+      <PostedHead
+        document={taken}
+        place={useName('warehouses', taken.warehouseId)}
+        badge={{label: credit, tone: isCreditKnown ? 'good' : 'quiet'}}
+      />
+      {!isCreditKnown && <UnknownCreditNotice />}
       <RowGroup>
         {lines.map((line, index) => (
           <ListRow key={index} {...line} />

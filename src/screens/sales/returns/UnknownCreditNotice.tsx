@@ -13,15 +13,3 @@ export function UnknownCreditNotice(): ReactElement {
     />
   );
 }
-
-export function NoCreditNotice({count}: {count: number}): ReactElement | null {
-  const {t} = useTranslation();
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      title={t('returns.getNoCredit', {count})}
-      detail={t('returns.getNoCreditText')}
-    />
-  );
-}
