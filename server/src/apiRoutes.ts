@@ -1,11 +1,13 @@
 import {requireCaller} from './accounts/caller';
 import {approvalRoutes} from './approvals/routes';
+import {importRoutes} from './catalogue/import/routes';
 import {deliveryRoutes} from './deliveries/routes';
 import {historyRoutes} from './history/routes';
 import type {Routes} from './http/Routes';
 import {outboxRoutes} from './outbox/routes';
 import {photoRoutes} from './photos/routes';
 import {purchasingRoutes} from './purchasing/routes';
+import {reportRoutes} from './reports/routes';
 import {stockRoutes} from './stock/routes';
 import {syncRoutes} from './sync/routes';
 
@@ -18,6 +20,8 @@ const areas: Routes[] = [
   purchasingRoutes,
   deliveryRoutes,
   approvalRoutes,
+  importRoutes,
+  reportRoutes,
 ];
 
 /** Every route that needs a signed-in member of a company. */

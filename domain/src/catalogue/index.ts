@@ -7,3 +7,4 @@ export * from './commands';
 export * from './identify';
 export * from './packaging';
 export * from './product';
+export * from './productImport';

@@ -1,0 +1,43 @@
+import {importLimits} from '@draybook/domain';
+
+/** Only XLSX has numbers. An empty cell is ''. */
+export type Cell = string | number;
+
+/** A row that isn't empty, with the number that a spreadsheet shows beside it. */
+export type SheetRow = {number: number; cells: Cell[]};
+
+/** How many rows from the top the header is looked for. */
+export const TOP_ROWS = 50;
+
+/** What is read at most, so that a small file can't fill the memory. */
+export const sheetLimits = {
+  rows: importLimits.rows + TOP_ROWS,
+  /** Empty rows included. Excel has no more. */
+  lastRow: 1_048_576,
+  cells: 5_000_000,
+  unzippedBytes: 100 * 1024 * 1024,
+} as const;
+
+/** Longer than any field allows, so a cell that is cut here is still reported as too long. */
+const CELL_LENGTH = 1_000;
+
+/** Marks that come along when text is pasted. The joiner inside an emoji stays. */
+const INVISIBLE = /(?!\u200D)[\p{Cf}\p{Cs}]/gu;
+
+export function tidy(text: string): string {
+  return text
+    .slice(0, CELL_LENGTH)
+    .replace(INVISIBLE, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+}
+
+export function isFilled(cell: Cell): boolean {
+  return String(cell).trim() !== '';
+}
+
+export function cellAt({cells}: SheetRow, index: number): Cell {
+  const cell = cells[index] ?? '';
+  return typeof cell === 'string' ? tidy(cell) : cell;
+}
