@@ -30,8 +30,19 @@ const steps: Record<string, Shot['open']> = {
   'iou-pending': phone => openIou(phone, 'submitted'),
 };
 
+async function voidPayment(phone: Phone): Promise<void> {
+  await phone.go('Payments');
+  await phone.tap('PAY-');
+  await phone.tap(phone.t('shell.moreActions'));
+  await phone.tap(phone.t('money.voidPayment'));
+  await phone.fill(phone.t('kit.reason'), 'Entered twice');
+  await phone.offline();
+  await phone.tap(phone.t('money.confirmVoid'));
+}
+
 export const shots: Shot[] = [
   ...Object.entries(steps).map(([name, open]): Shot => ({name, role: 'rep', open})),
+  {name: 'receipt-void', role: 'manager', open: voidPayment},
   {name: 'payments-empty', role: 'newcomer', open: phone => phone.go('Payments')},
   {name: 'ious-empty', role: 'newcomer', open: phone => phone.go('Ious')},
 ];

@@ -41,9 +41,9 @@ export const money = {
   confirmVoid: 'Void the payment',
   voidedBy: 'Voided by {{name}}',
   finalClearWay:
-    'Goods or money have changed hands, so this stays. Clear its way, then send it again.',
+    'Goods or money have changed hands, so this is final. Sort out the problem, then send it again.',
   finalAskManager:
-    'Goods or money have changed hands, so this stays. Ask a manager to clear its way, then send it again.',
+    'Goods or money have changed hands, so this is final. Ask a manager to sort out the problem, then send it again.',
 
   iou: 'IOU',
   ious: 'IOUs',

@@ -33,6 +33,7 @@ export const orders = {
   deposit: 'Packaging deposit',
   depositText: 'Deposits are owed in packaging, and are not part of the total.',
   total: 'Order total',
+  collectNow: 'Collect now',
   paidNow: 'Paid now',
   paidNowText: 'Collect {{amount}} with this order',
   alreadyPaid: 'The payment is already taken',

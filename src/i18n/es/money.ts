@@ -43,9 +43,9 @@ export const money: typeof english = {
   confirmVoid: 'Anular el cobro',
   voidedBy: 'Anulado por {{name}}',
   finalClearWay:
-    'La mercancía o el dinero ya cambió de manos, así que esto se conserva. Resuélvelo y reenvíalo.',
+    'Ya se entregó mercancía o dinero, así que es definitivo. Resuelve el problema y reenvíalo.',
   finalAskManager:
-    'La mercancía o el dinero ya cambió de manos, así que esto se conserva. Pide a un gerente que lo resuelva y reenvíalo.',
+    'Ya se entregó mercancía o dinero, así que es definitivo. Pide a un gerente que resuelva el problema y reenvíalo.',
 
   iou: 'Pagaré',
   ious: 'Pagarés',
@@ -64,7 +64,7 @@ export const money: typeof english = {
   overdueText: 'Sigue sumando al límite de crédito hasta que se salde.',
   rejectedBy: 'Rechazado por {{name}}',
   applyAgain: 'Volver a pedirlo',
-  askedBy: 'Pedido por',
+  askedBy: 'Solicitado por',
   approvedBy: 'Aprobado por',
   settledBy: 'Saldado por',
   paidSoFar: 'Pagado hasta ahora',

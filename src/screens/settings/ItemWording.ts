@@ -12,6 +12,8 @@ export type ItemWording<Payload> = {
   title: ParseKeys;
   /** What tells it apart from others of its kind, such as the supplier's name. */
   subjectOf(payload: Payload, books: Books): string | null | undefined;
+  /** The money that it is about. */
+  centsOf?(payload: Payload): number;
   /** Reopens a refused item in its own form. Saving there takes the item's place. */
   fix?(payload: Payload, go: Go): void;
   /** Goods or money have changed hands, so the item can be neither changed nor discarded. */

@@ -55,7 +55,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const {outbox, sync} = useWorkspace();
   const [isDiscarding, setDiscarding] = useState(false);
   const {payload, lastError} = item;
-  const {icon, title, subjectOf, fix, isFinal, waysOut} = itemWordings[item.entity];
+  const {icon, title, subjectOf, centsOf, fix, isFinal, waysOut} = itemWordings[item.entity];
   const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
   const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
   const mayChange = !isFinal?.(payload);
@@ -72,7 +72,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
       <ListRow
         icon={icon}
         tone={lastError ? 'bad' : 'accent'}
-        title={t(title)}
+        title={centsOf ? `${t(title)} · ${format.money(centsOf(payload))}` : t(title)}
         detail={[subject, format.dateTime(item.actor.at)].filter(Boolean).join(' · ')}
         trailing={
           !lastError && (

@@ -2,7 +2,13 @@ import type {ItemWordings} from '../../settings/ItemWording';
 import {customerOf} from '../../shared/customerOf';
 
 export const moneyItems: ItemWordings<'payment' | 'paymentVoid' | 'iou' | 'iouSettle'> = {
-  payment: {icon: 'cash', title: 'money.payment', subjectOf: customerOf, isFinal: () => true},
+  payment: {
+    icon: 'cash',
+    title: 'money.payment',
+    subjectOf: customerOf,
+    centsOf: ({amountCents}) => amountCents,
+    isFinal: () => true,
+  },
   paymentVoid: {
     icon: 'cash-remove',
     title: 'money.voiding',
@@ -12,6 +18,7 @@ export const moneyItems: ItemWordings<'payment' | 'paymentVoid' | 'iou' | 'iouSe
     icon: 'file-sign',
     title: 'money.iou',
     subjectOf: customerOf,
+    centsOf: ({amountCents}) => amountCents,
     fix: (initial, go) => go.to('IouForm', {initial}),
   },
   iouSettle: {

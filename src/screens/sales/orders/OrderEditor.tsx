@@ -79,7 +79,10 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
       }
       footer={
         <Footer
-          summary={{label: t('orders.total'), figure: money(sale.totalCents)}}
+          summary={{
+            label: t(sale.payment ? 'orders.collectNow' : 'orders.total'),
+            figure: money(sale.totalCents),
+          }}
           reason={obstacle()}>
           <Button
             label={t(isVan ? 'orders.sell' : 'orders.submit')}

@@ -23,7 +23,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
   const send = useSend();
   const share = useOrderShare(order);
   const dueCents = useDueOn(order);
-  const [next, ...otherSteps] = useOrderSteps(order);
+  const {next, others} = useOrderSteps(order);
   const seesPayments = useMay('payment');
   const isOwn = order.createdBy === useWorkspace().userId;
   const mayCancel = (warehouseRoles.includes(useRole()) || isOwn) && !order.finishedAt;
@@ -41,7 +41,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
           title={t(order.mode === 'van' ? 'orders.vanSale' : 'orders.order')}
           subtitle={order.number ?? t('sync.waitingToSend')}
           menu={[
-            ...otherSteps,
+            ...others,
             mayCancel && {
               icon: 'cancel',
               danger: true,
@@ -54,7 +54,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
       footer={
         <Footer>
           <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
-          {next && <Button label={next.label} onPress={next.onPress} />}
+          <Button label={next.label} onPress={next.onPress} />
         </Footer>
       }>
       <List
@@ -68,8 +68,8 @@ function OrderPage({order}: {order: Order}): ReactElement {
             <TotalsCard totals={order}>
               {order.status !== 'cancelled' && (
                 <KeyValue
-                  label={t('orders.stillDue')}
-                  value={dueCents > 0 ? money(dueCents) : t('orders.paid')}
+                  label={t(dueCents > 0 ? 'orders.stillDue' : 'orders.paid')}
+                  value={money(dueCents || order.totalCents)}
                   tone={dueCents > 0 ? 'warning' : 'good'}
                 />
               )}

@@ -1,3 +1,4 @@
+import {totalsOf} from '@draybook/domain';
 import type {ItemWordings} from '../../settings/ItemWording';
 import {customerOf} from '../../shared/customerOf';
 import {creditWays} from './creditWays';
@@ -7,6 +8,7 @@ export const orderItems: ItemWordings<'order' | 'orderCancel'> = {
     icon: 'receipt-text',
     title: 'orders.order',
     subjectOf: customerOf,
+    centsOf: order => totalsOf(order.lines).totalCents,
     fix: (refused, go) => go.to('OrderForm', {customerId: refused.customerId, refused}),
     isFinal: order => order.mode === 'van',
     waysOut({customerId, warehouseId}, problem, go) {

@@ -1,6 +1,6 @@
 import {dueOn, warehouseRoles, type Order} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import type {MenuAction} from '../../../components';
+import type {Action, MenuAction} from '../../../components';
 import {useMay, useRole, useRow, useWorkspace} from '../../../features/hooks';
 import {useGo} from '../../../navigation/useGo';
 
@@ -9,8 +9,8 @@ export function useDueOn({id, customerId}: Order): number {
   return account ? dueOn(account, id) : 0;
 }
 
-/** Where this person can go from an order, the most pressing step first. */
-export function useOrderSteps(order: Order): MenuAction[] {
+/** What the order needs next, if this person can do it, and their other ways on from it. */
+export function useOrderSteps(order: Order): {next: Action; others: MenuAction[]} {
   const {t} = useTranslation();
   const go = useGo();
   const {id, customerId, status, driverId} = order;
@@ -39,5 +39,10 @@ export function useOrderSteps(order: Order): MenuAction[] {
   if (status === 'submitted' && isInWarehouse) steps.push(pick);
   if (driverId && (isInWarehouse || driverId === userId)) steps.push(deliver);
   if (amountCents > 0 && mayCollect) steps.push(collect);
-  return status === 'signed' ? steps.reverse() : steps;
+
+  const due = {submitted: pick, delivering: deliver, signed: collect, cancelled: null}[status];
+  return {
+    next: steps.find(step => step === due) ?? {label: t('kit.done'), onPress: go.back},
+    others: steps.filter(step => step !== due),
+  };
 }
