@@ -5,7 +5,7 @@ import type {
   OverdueIousReport,
   ReceivablesReport,
 } from './money';
-import type {PackagingReport} from './packaging';
+import type {PackagingReport, PackagingTotals} from './packaging';
 import type {Period} from './period';
 import type {SalesDocument, SalesReport, SalesView} from './sales';
 import type {VanDayReport, VansReport} from './vans';
@@ -14,7 +14,7 @@ export type ReportsOverview = {
   sales: SalesReport['totals'];
   vans: VansReport['totals'];
   receivables: ReceivablesReport['totals'];
-  packaging: PackagingReport['totals'];
+  packaging: PackagingTotals;
   arrivals: ArrivalsReport['totals'];
 };
 

@@ -6,7 +6,7 @@ import {
   type PackagingReport,
   type PackagingTotals,
 } from '@draybook/domain';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {onDays, rowsOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
@@ -22,9 +22,9 @@ function totalled(types: PackagingBalance[]): PackagingTotals {
 }
 
 /** The accounts as they are now, with the days after the period undone, at today's deposits. */
-export async function readPackaging(scope: Scope): Promise<PackagingReport> {
+function balancesBy<Row>(scope: Scope, keys: RawBuilder<unknown>): RawBuilder<Row> {
   const {orgId, to} = scope;
-  const perCustomerAndType = sql<PackagingBalance & {customerId: string}>`
+  return sql`
     with entries (customer_id, type_id, held, went_out, came_back) as (
       select id, key::uuid, value::bigint, 0, 0
       from customer_accounts, jsonb_each(packaging) where org_id = ${orgId}
@@ -35,13 +35,23 @@ export async function readPackaging(scope: Scope): Promise<PackagingReport> {
       select customer_id, type_id, 0, went_out, came_back
       from packaging_days where ${onDays(scope)}
     ), balances as (
-      select customer_id, type_id,
-        sum(held) as held, sum(went_out) as went_out, sum(came_back) as came_back
-      from entries group by customer_id, type_id
+      select ${keys}, sum(held) as held, sum(went_out) as went_out, sum(came_back) as came_back
+      from entries group by ${keys}
     )
     select balances.*, held * deposit_cents as deposit_cents
     from balances join packaging_types on org_id = ${orgId} and id = type_id
     where (held, went_out, came_back) <> (0, 0, 0)`;
+}
+
+export async function readPackagingTotals(scope: Scope): Promise<PackagingTotals> {
+  return totalled(await rowsOf(scope, balancesBy<PackagingBalance>(scope, sql`type_id`)));
+}
+
+export async function readPackaging(scope: Scope): Promise<PackagingReport> {
+  const perCustomerAndType = balancesBy<PackagingBalance & {customerId: string}>(
+    scope,
+    sql`customer_id, type_id`,
+  );
   const perDay = sql<DayValue>`
     select day, sum(went_out - came_back) as value
     from packaging_days where ${onDays(scope)} group by day order by day`;

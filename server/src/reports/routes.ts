@@ -14,7 +14,7 @@ import {z} from 'zod';
 import type {Routes} from '../http/Routes';
 import {readArrivals} from './arrivals';
 import {readCollections, readPayments} from './collections';
-import {readPackaging} from './packaging';
+import {readPackaging, readPackagingTotals} from './packaging';
 import {readOverdueIous, readReceivables} from './receivables';
 import {readSales, readSalesDocuments} from './sales';
 import {inScope, type Scope} from './scope';
@@ -46,14 +46,14 @@ export const reportRoutes: Routes = async (server, services) => {
       over(period, readSales),
       over(period, readVans),
       over(period, readReceivables),
-      over(period, readPackaging),
+      over(period, readPackagingTotals),
       over(period, readArrivals),
     ]);
     return {
       sales: sales.totals,
       vans: vans.totals,
       receivables: receivables.totals,
-      packaging: packaging.totals,
+      packaging,
       arrivals: arrivals.totals,
     };
   });

@@ -1,0 +1,68 @@
+import {over30Of, type ReportsOverview} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ListRow, Page} from '../../components';
+import {useSyncNow} from '../../features/useSyncNow';
+import {useGo} from '../../navigation/useGo';
+import {space} from '../../theme';
+import {ListHeader} from '../shared/ListHeader';
+import {KeptNotice} from './frame/KeptNotice';
+import {NotLoaded} from './frame/NotLoaded';
+import {PeriodChips} from './frame/PeriodChips';
+import {usePeriod} from './frame/usePeriod';
+import {useReport} from './frame/useReport';
+import {amountOf, useShareCsv, type Table} from './frame/useShareCsv';
+import {OverviewRows} from './OverviewRows';
+import {SalesCard} from './sales/SalesCard';
+
+export function ReportsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const filter = usePeriod();
+  const report = useReport('overview', filter.period, {isLive: true});
+  const {shown} = report;
+  const title = t('reports.reports');
+  const actions = useShareCsv(title, shown, tableOf);
+
+  function tableOf({sales, vans, receivables, packaging, arrivals}: ReportsOverview): Table {
+    return [
+      [t('reports.columns.figure'), t('reports.columns.total')],
+      [t('reports.columns.netSales'), amountOf(sales.netCents)],
+      [t('reports.columns.periodBefore'), amountOf(sales.beforeCents)],
+      [t('reports.today.vans'), vans.flaggedVans],
+      [t('stock.moveKinds.vanLoss'), vans.missing],
+      [t('reports.debts.title'), amountOf(receivables.balanceCents)],
+      [t('reports.debts.over30'), amountOf(over30Of(receivables))],
+      [t('reports.packaging.title'), amountOf(packaging.depositCents)],
+      [t('reports.arrivals.units.ordered'), arrivals.ordered],
+      [t('reports.arrivals.units.short'), arrivals.short],
+    ];
+  }
+
+  return (
+    <Page {...useSyncNow()} header={<ListHeader title={title} actions={actions} />}>
+      <PeriodChips {...filter} />
+      <KeptNotice report={report} />
+      {shown ? (
+        <>
+          <SalesCard totals={shown.answer.sales} period={shown.period}>
+            <View style={styles.link}>
+              <ListRow
+                title={t('reports.sales.open')}
+                onPress={() => go.to('SalesReport', {period: filter.choice})}
+              />
+            </View>
+          </SalesCard>
+          <OverviewRows overview={shown.answer} period={filter.choice} />
+        </>
+      ) : (
+        <NotLoaded report={report} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {marginVertical: -space.sm},
+});

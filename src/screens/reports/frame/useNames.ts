@@ -1,0 +1,14 @@
+import {useCallback} from 'react';
+import {useTable} from '../../../features/hooks';
+
+type NamedTable =
+  'customers' | 'members' | 'packagingTypes' | 'products' | 'suppliers' | 'warehouses';
+
+/** Reports carry ids, and the phone has the names. This reads the id from a row's field. */
+export function useNames<Field extends string>(
+  table: NamedTable,
+  field: Field,
+): (row: Record<Field, string>) => string {
+  const named = useTable(table);
+  return useCallback(row => named[row[field]]?.name ?? '', [named, field]);
+}

@@ -1,0 +1,24 @@
+import {addDays, type Period} from '@draybook/domain';
+import {useState} from 'react';
+import {useToday} from '../../../features/hooks';
+
+export const presets = ['week', 'today', 'month'] as const;
+
+/** A preset moves on with the date. */
+export type PeriodChoice = (typeof presets)[number] | Period;
+
+/** The params of a report's screen. */
+export type StartingPeriod = {period?: PeriodChoice};
+
+export type PeriodFilter = {choice: PeriodChoice; period: Period; choose(to: PeriodChoice): void};
+
+function periodOf(choice: PeriodChoice, today: string): Period {
+  if (typeof choice !== 'string') return choice;
+  const starts = {week: addDays(today, -6), today, month: `${today.slice(0, 8)}01`};
+  return {from: starts[choice], to: today};
+}
+
+export function usePeriod(initial: PeriodChoice = 'week'): PeriodFilter {
+  const [choice, choose] = useState(initial);
+  return {choice, period: periodOf(choice, useToday()), choose};
+}

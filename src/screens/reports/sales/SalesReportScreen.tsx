@@ -1,0 +1,133 @@
+import {periodBefore, salesViews, type SalesRow, type SalesView} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, Column, KeyValue, ListRow, Segmented, Text} from '../../../components';
+import {useTable} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {useGo} from '../../../navigation/useGo';
+import {iconOf, useProductWords} from '../../shared/useProductWords';
+import {PeriodChips} from '../frame/PeriodChips';
+import {ReportPage} from '../frame/ReportPage';
+import {useNames} from '../frame/useNames';
+import {usePeriod, type StartingPeriod} from '../frame/usePeriod';
+import {usePeriodText} from '../frame/usePeriodText';
+import {useReport} from '../frame/useReport';
+import {amountOf} from '../frame/useShareCsv';
+import {SalesCard} from './SalesCard';
+import {useTrend} from './useTrend';
+
+type RowProps = {row: SalesRow; view: SalesView; name: string};
+
+function SalesRowCard({row, view, name}: RowProps): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const words = useProductWords();
+  const periodText = usePeriodText();
+  const trend = useTrend()(row);
+  const {id, count} = row;
+  const product = useTable('products')[id];
+  const orders = t('reports.sales.orders', {count});
+  const trailing = (
+    <Column gap={0} align="flex-end">
+      <Text variant="strong">{format.money(row.netCents)}</Text>
+      {trend && (
+        <Text variant="detail" tone={trend.tone}>
+          {trend.label}
+        </Text>
+      )}
+    </Column>
+  );
+  return (
+    <Card>
+      {view === 'day' && (
+        <ListRow
+          icon="calendar"
+          title={periodText({from: id, to: id})}
+          detail={orders}
+          trailing={trailing}
+          onPress={() => go.to('SalesOfDay', {day: id})}
+        />
+      )}
+      {view === 'product' && (
+        <ListRow
+          icon={iconOf(product)}
+          title={name}
+          detail={words.units(count, product?.unit)}
+          trailing={trailing}
+          onPress={() => go.to('Product', {id})}
+        />
+      )}
+      {view === 'customer' && (
+        <ListRow
+          icon="store"
+          title={name}
+          detail={orders}
+          trailing={trailing}
+          onPress={() => go.to('Customer', {id})}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function SalesReportScreen({period: initial}: StartingPeriod): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const periodText = usePeriodText();
+  const filter = usePeriod(initial);
+  const [view, setView] = useState<SalesView>('day');
+  const nameOf = useNames(view === 'product' ? 'products' : 'customers', 'id');
+  return (
+    <ReportPage
+      title={t('reports.sales.title')}
+      report={useReport(`sales-by-${view}`, filter.period)}
+      filter={
+        <>
+          <PeriodChips {...filter} />
+          <Segmented
+            options={salesViews.map(value => ({value, label: t(`reports.sales.by.${value}`)}))}
+            value={view}
+            onChange={setView}
+          />
+        </>
+      }
+      summary={({answer: {totals}, period}) => (
+        <SalesCard totals={totals} period={period}>
+          <KeyValue
+            label={t('reports.sales.signedOrders', {count: totals.orders})}
+            value={format.money(totals.netCents + totals.returnedCents)}
+          />
+          <KeyValue
+            label={t('reports.kinds.salesReturn')}
+            value={format.money(-totals.returnedCents)}
+          />
+          <KeyValue
+            label={t('reports.sales.before', {period: periodText(periodBefore(period))})}
+            value={format.money(totals.beforeCents)}
+            tone="quiet"
+          />
+        </SalesCard>
+      )}
+      keyExtractor={row => row.id}
+      renderItem={row => <SalesRowCard row={row} view={view} name={nameOf(row)} />}
+      textOf={view === 'day' ? undefined : nameOf}
+      tableOf={({rows}) => [
+        [
+          t(`reports.columns.${view}`),
+          t(view === 'product' ? 'reports.columns.units' : 'reports.columns.orders'),
+          t('reports.columns.netSales'),
+          t('reports.columns.periodBefore'),
+        ],
+        ...rows.map(row => [
+          view === 'day' ? row.id : nameOf(row),
+          row.count,
+          amountOf(row.netCents),
+          amountOf(row.beforeCents),
+        ]),
+      ]}
+      empty={{icon: 'chart-bar', title: t('reports.sales.none'), text: t('reports.sales.noneText')}}
+      note={t('reports.sales.note')}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type {VanDay} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, Column, Divider, ListRow, Row, Text} from '../../../components';
+import {useName} from '../../../features/hooks';
+import {useGo} from '../../../navigation/useGo';
+import {space} from '../../../theme';
+import {useNames} from '../frame/useNames';
+import {usePeriodText} from '../frame/usePeriodText';
+import {useVanWords} from './useVanWords';
+import {VanSum} from './VanSum';
+
+export function VanDayCard({vanDay}: {vanDay: VanDay}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const words = useVanWords();
+  const periodText = usePeriodText();
+  const productOf = useNames('products', 'productId');
+  const {vanId, day, standing, worst, productsOff} = vanDay;
+  const status = words.status(vanDay);
+  return (
+    <Card onPress={() => go.to('VanDayReport', {vanId, day})}>
+      <ListRow
+        icon="truck"
+        tone={status.tone}
+        title={useName('warehouses', vanId)}
+        detail={periodText({from: day, to: day})}
+        trailing={<Badge {...status} />}
+      />
+      <VanSum figures={vanDay} />
+      {worst.length > 0 && (
+        <>
+          <Divider />
+          <Column gap={space.xs}>
+            {worst.map(line => (
+              <Row key={line.productId} gap={space.xs} justify="space-between" wrap>
+                <Text variant="detailStrong">{productOf(line)}</Text>
+                <Text variant="detailStrong" tone={status.tone}>
+                  {words.causes(line, standing)}
+                </Text>
+              </Row>
+            ))}
+            {productsOff > worst.length && (
+              <Text variant="detail">
+                {t('reports.vans.moreProducts', {count: productsOff - worst.length})}
+              </Text>
+            )}
+          </Column>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  vanFigures,
+  type ReportQuery,
+  type VanDay,
+  type VanLine,
+  type VanStanding,
+} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, Figures, ListRow, Notice} from '../../../components';
+import {useName, useRow} from '../../../features/hooks';
+import {useFormat} from '../../../i18n/FormatContext';
+import {iconOf} from '../../shared/useProductWords';
+import {ReportPage} from '../frame/ReportPage';
+import {useNames} from '../frame/useNames';
+import {useReport} from '../frame/useReport';
+import {standingTones, useVanWords} from './useVanWords';
+import {VanMovesSheet} from './VanMovesSheet';
+import {VanSum} from './VanSum';
+
+const figures = [...vanFigures, 'difference', 'stayed', 'missing'] as const;
+
+function Verdict({vanDay}: {vanDay: VanDay}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {standing, unitsOff, stayed, missing} = vanDay;
+  if (standing !== 'flagged') {
+    return (
+      <Notice
+        tone={standingTones[standing]}
+        title={t(`reports.vans.standings.${standing}`)}
+        detail={t(`reports.vans.standingTexts.${standing}`)}
+      />
+    );
+  }
+  return (
+    <Figures
+      figures={[
+        {label: t('reports.vans.figures.difference'), value: format.number(unitsOff)},
+        {label: t('reports.vans.figures.stayed'), value: format.number(stayed), tone: 'accent'},
+        {label: t('reports.vans.figures.missing'), value: format.number(missing), tone: 'bad'},
+      ]}
+    />
+  );
+}
+
+type LineProps = {line: VanLine; dayStanding: VanStanding; onPress(): void};
+
+function VanLineCard({line, dayStanding, onPress}: LineProps): ReactElement {
+  const {t} = useTranslation();
+  const words = useVanWords();
+  const product = useRow('products', line.productId);
+  const standing = line.isOff ? dayStanding : 'balanced';
+  const isFlagged = standing === 'flagged';
+  const offBy = t('reports.vans.offBy', {units: line.difference || line.missing});
+  return (
+    <Card tone={isFlagged ? 'bad' : undefined} onPress={onPress}>
+      <ListRow
+        icon={iconOf(product)}
+        tone={standingTones[standing]}
+        title={product?.name ?? ''}
+        detail={words.causes(line, standing) || t('reports.vans.standings.balanced')}
+        trailing={isFlagged && <Badge tone="bad" label={offBy} />}
+      />
+      <VanSum figures={line} />
+    </Card>
+  );
+}
+
+export function VanDayReportScreen({vanId, day}: ReportQuery<'van-day'>): ReactElement {
+  const {t} = useTranslation();
+  const productOf = useNames('products', 'productId');
+  const report = useReport('van-day', {vanId, day}, {onlyAsAsked: true});
+  const [opened, setOpened] = useState<VanLine>();
+  const dayStanding = report.shown?.answer.totals?.standing ?? 'balanced';
+  return (
+    <>
+      <ReportPage
+        title={useName('warehouses', vanId)}
+        report={report}
+        summary={({answer: {totals}}) => totals && <Verdict vanDay={totals} />}
+        keyExtractor={line => line.productId}
+        renderItem={line => (
+          <VanLineCard line={line} dayStanding={dayStanding} onPress={() => setOpened(line)} />
+        )}
+        textOf={productOf}
+        tableOf={({rows}) => [
+          [t('reports.columns.product'), ...figures.map(each => t(`reports.vans.figures.${each}`))],
+          ...rows.map(line => [productOf(line), ...figures.map(each => line[each])]),
+        ]}
+        empty={{icon: 'truck', title: t('reports.vans.none'), text: t('reports.vans.noneText')}}
+        note={t('reports.vans.tapForMoves')}
+      />
+      {opened && (
+        <VanMovesSheet
+          title={productOf(opened)}
+          moves={opened.moves}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}

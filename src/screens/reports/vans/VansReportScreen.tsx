@@ -1,0 +1,72 @@
+import {vanFigures} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyValue} from '../../../components';
+import {useFormat} from '../../../i18n/FormatContext';
+import {ChartCard} from '../chart/ChartCard';
+import {useDayBars} from '../chart/useDayBars';
+import {PeriodChips} from '../frame/PeriodChips';
+import {ReportPage} from '../frame/ReportPage';
+import {useNames} from '../frame/useNames';
+import {usePeriod, type StartingPeriod} from '../frame/usePeriod';
+import {useReport} from '../frame/useReport';
+import {VanDayCard} from './VanDayCard';
+
+const figures = [...vanFigures, 'unitsOff', 'stayed', 'missing', 'productsOff'] as const;
+
+export function VansReportScreen({period: initial}: StartingPeriod): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const barsOf = useDayBars();
+  const filter = usePeriod(initial);
+  const vanOf = useNames('warehouses', 'vanId');
+  const productOf = useNames('products', 'productId');
+  return (
+    <ReportPage
+      title={t('reports.vans.title')}
+      report={useReport('vans', filter.period)}
+      filter={<PeriodChips {...filter} />}
+      summary={({answer: {totals}, period}) => (
+        <ChartCard
+          label={t('reports.vans.figures.unitsOff')}
+          figure={format.number(totals.unitsOff)}
+          badge={
+            totals.flaggedVans > 0
+              ? {label: t('reports.vans.flaggedVans', {count: totals.flaggedVans}), tone: 'bad'}
+              : {label: t('reports.vans.nothingFlagged'), tone: 'good'}
+          }
+          measure="count"
+          bars={barsOf(period, totals.days).map(bar => ({...bar, tone: 'bad'}))}>
+          <KeyValue label={t('reports.vans.figures.stayed')} value={format.number(totals.stayed)} />
+          <KeyValue
+            label={t('reports.vans.figures.missing')}
+            value={format.number(totals.missing)}
+            tone={totals.missing > 0 ? 'bad' : undefined}
+          />
+        </ChartCard>
+      )}
+      keyExtractor={row => row.vanId + row.day}
+      sectionOf={row => t(`reports.vans.standings.${row.standing}`)}
+      renderItem={row => <VanDayCard vanDay={row} />}
+      textOf={vanOf}
+      tableOf={({rows}) => [
+        [
+          t('reports.columns.day'),
+          t('stock.types.van'),
+          t('reports.columns.status'),
+          ...figures.map(figure => t(`reports.vans.figures.${figure}`)),
+          t('reports.columns.largestDifferences'),
+        ],
+        ...rows.map(row => [
+          row.day,
+          vanOf(row),
+          t(`reports.vans.standings.${row.standing}`),
+          ...figures.map(figure => row[figure]),
+          row.worst.map(line => `${productOf(line)}: ${line.difference}`).join('; '),
+        ]),
+      ]}
+      empty={{icon: 'truck', title: t('reports.vans.none'), text: t('reports.vans.noneText')}}
+      note={t('reports.vans.note')}
+    />
+  );
+}
