@@ -1,8 +1,8 @@
 import {totalStockOf, type Product} from '@draybook/domain';
-import {memo, useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, Chips, Column, IconBox, Row, Text} from '../../components';
+import {Card, Chips, Column, IconBox, Notice, Row, Text} from '../../components';
 import {selectBooks} from '../../features/books';
 import {useProductSearch} from '../../features/catalogue';
 import {useAppSelector, useByName, useMay} from '../../features/hooks';
@@ -63,6 +63,24 @@ export function ProductsScreen(): ReactElement {
     ...categories.map(category => ({value: category, label: category})),
     ...(hasArchived ? [{value: ARCHIVED, label: t('catalogue.archived')}] : []),
   ];
+  const importing = {
+    icon: 'file-upload-outline',
+    label: t('imports.title'),
+    onPress: (): void => go.to('ProductImport', {}),
+  } as const;
+
+  function aboveTheList(): ReactNode {
+    if (options.length > 1) return <Chips options={options} value={filter} onChange={setFilter} />;
+    if (!mayEdit || products.length > 0) return null;
+    return (
+      <Notice
+        icon={importing.icon}
+        title={t('imports.invite')}
+        detail={t('imports.inviteText')}
+        onPress={importing.onPress}
+      />
+    );
+  }
 
   return (
     <ListPage
@@ -70,10 +88,11 @@ export function ProductsScreen(): ReactElement {
         <ListHeader
           title={t('catalogue.products')}
           detail={t('catalogue.productCount', {count: active.length})}
+          actions={mayEdit ? [importing] : []}
         />
       }
       search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}
-      above={options.length > 1 && <Chips options={options} value={filter} onChange={setFilter} />}
+      above={aboveTheList()}
       columns={2}
       data={useProductSearch(filtered, query)}
       renderItem={product => <ProductTile product={product} />}

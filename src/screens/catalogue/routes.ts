@@ -7,6 +7,7 @@ import {
 } from '@draybook/domain';
 import type {ListEntry, ScreensOf} from '../../navigation/Area';
 import {CapTypeForm} from './CapTypeForm';
+import {ImportScreen} from './import/ImportScreen';
 import {PackagingScreen} from './PackagingScreen';
 import {PackagingTypeForm} from './PackagingTypeForm';
 import {ProductForm} from './ProductForm';
@@ -19,6 +20,7 @@ export type CatalogueList = 'Scan' | 'Products' | 'Packaging';
 export type CatalogueParams = {
   Product: {id: string};
   ProductForm: {initial?: Partial<ProductPayload>};
+  ProductImport: object;
   PackagingTypeForm: {initial?: PackagingType};
   CapTypeForm: {initial?: CapType};
 };
@@ -50,6 +52,7 @@ export const catalogueLists: Record<CatalogueList, ListEntry> = {
 export const catalogueScreens: ScreensOf<CatalogueParams> = {
   Product: ProductScreen,
   ProductForm,
+  ProductImport: ImportScreen,
   PackagingTypeForm,
   CapTypeForm,
 };

@@ -27,7 +27,7 @@ import {readPriceList, type PriceList} from './priceList';
 import type {Table} from './readTable';
 import {cellAt, TOP_ROWS} from './sheet';
 
-const SAMPLES_PER_COLUMN = 3;
+const SAMPLES_PER_COLUMN = 2;
 
 async function planFor(db: Database, orgId: string, list: PriceList): Promise<ImportPlan> {
   return planImport(list, await selectRows(db, orgId, 'products', sql`true`));

@@ -1,0 +1,87 @@
+import {importLimits} from '@draybook/domain';
+import type {FileChooser} from '@playwright/test';
+import {drinks, withCheckDigit} from '../../demo/drinks';
+import type {Phone, Shot} from '../Shot';
+
+const priceList = [
+  'Spring price list',
+  '',
+  'Description;EAN;Retail price;Category;Units per case',
+  ...drinks.map(({name, barcode, priceCents, category, caseSize}, index) => {
+    const cents = index % 3 === 0 ? priceCents + 10 : priceCents;
+    return [name, barcode, (cents / 100).toFixed(2), category, caseSize].join(';');
+  }),
+  `Harbour Spring Bock 330 ml;${withCheckDigit('952200000001')};1.85;Beer;24`,
+  `Vale Elderflower Cider 500 ml;${withCheckDigit('952200000002')};2.40;Cider;dozen`,
+  'Kestrel Eighteen Year Old Port Cask Single Malt Whisky 700 ml;9.522E+12;89.00;Spirits;6',
+  `Harbour Spring Bock 6-pack;${withCheckDigit('952200000001')};9.90;Beer;4`,
+  'Monte Claro Gift Box;;24.00;Wine;1',
+  `Alder Still 5 l;${withCheckDigit('952200000003')};on request;Water;2`,
+].join('\n');
+
+async function choose(phone: Phone, answer: (dialog: FileChooser) => Promise<void>): Promise<void> {
+  await phone.go('ProductImport');
+  await Promise.all([
+    phone.page.waitForEvent('filechooser').then(answer),
+    phone.tap(phone.t('imports.chooseFile')),
+  ]);
+}
+
+async function pick(phone: Phone, content = priceList): Promise<void> {
+  const file = {name: 'spring-prices.csv', mimeType: 'text/csv', buffer: Buffer.from(content)};
+  await choose(phone, dialog => dialog.setFiles(file));
+  await phone.page.getByText('EAN', {exact: true}).waitFor();
+}
+
+/** The file is made inside the page, since handing it 20 MB is slow. */
+function pickTooLarge(phone: Phone): Promise<void> {
+  return choose(phone, dialog =>
+    dialog.element().evaluate((input: HTMLInputElement, size) => {
+      const picked = new DataTransfer();
+      picked.items.add(new File([new Uint8Array(size)], 'all-suppliers.xlsx'));
+      input.files = picked.files;
+      input.dispatchEvent(new Event('change'));
+    }, importLimits.bytes + 1),
+  );
+}
+
+async function review(phone: Phone, then?: string): Promise<void> {
+  await pick(phone);
+  await phone.tap(phone.t('imports.review'));
+  if (then) await phone.tap(then);
+}
+
+export const shots: Shot[] = [
+  {name: 'invitation', role: 'newcomer', open: phone => phone.go('Products')},
+  {name: 'file', role: 'manager', open: phone => phone.go('ProductImport')},
+  {name: 'offline', role: 'manager', open: phone => phone.go('ProductImport').then(phone.offline)},
+  {name: 'too-large', role: 'manager', open: pickTooLarge},
+  {name: 'columns', role: 'manager', open: phone => pick(phone)},
+  {
+    name: 'column-missing',
+    role: 'manager',
+    open: phone => pick(phone, priceList.replace('Retail price', 'April')),
+  },
+  {
+    name: 'column-choice',
+    role: 'manager',
+    open: phone => pick(phone).then(() => phone.tap('Retail price')),
+  },
+  {name: 'skipped', role: 'manager', open: phone => review(phone)},
+  {
+    name: 'updated',
+    role: 'manager',
+    open: phone =>
+      review(phone, `${phone.t('imports.groups.updated')} ${Math.ceil(drinks.length / 3)}`),
+  },
+  {
+    name: 'progress',
+    role: 'manager',
+    async open(phone) {
+      await review(phone);
+      // The request is never let through, so the demo company stays as it is.
+      await phone.page.route(/\/imports\/products\?/, () => {});
+      await phone.page.getByRole('button').last().click();
+    },
+  },
+];
