@@ -1,6 +1,5 @@
 import type {SalesReturn} from '@draybook/domain';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components';
 import {useName} from '../../../features/hooks';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -9,7 +8,6 @@ import {useNumberAndDay} from '../money/useNumberAndDay';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
 export function SalesReturnRow({salesReturn}: {salesReturn: SalesReturn}): ReactElement {
-  const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const numberAndDay = useNumberAndDay();
