@@ -37,7 +37,7 @@ export const returns: typeof english = {
   managerAddsTypes: 'Un gerente los añade en Envases y tapones.',
   ontoVan: 'Se carga en {{van}}',
   record: 'Registrar',
-  countAgain: 'Contar de nuevo',
+  countAgain: 'Recontar',
   inCredit: '{{count, number}} a favor de la tienda',
   moreThanHeld: '{{count, number}} más de lo que tiene la tienda',
   countsOnceConfirmed: 'La cuenta de la tienda cambia cuando un gerente confirma la recogida.',

@@ -19,7 +19,7 @@ export function DecisionNotice({decision}: {decision: Decision}): ReactElement |
       tone="bad"
       icon="close-circle"
       title={rejectReason}
-      detail={`${t('approvals.rejectedBy', {name})} · ${when}`}
+      detail={`${t('approvals.rejectedBy', {name})}\n${when}`}
     />
   ) : (
     <Notice tone="good" title={t('approvals.approvedBy', {name})} detail={when} />
