@@ -19,10 +19,13 @@ export class Tracker {
     else this.stop();
   }
 
-  /** Call it again whenever access may have been granted. */
+  /**
+   * Call it again whenever access may have been granted. Both platforms would track with the
+   * "while in use" that a check-in asks for, but the driver hasn't agreed to that.
+   */
   async startIfAllowed(): Promise<void> {
     if (!this.isNeeded) return;
-    const hasAccess = (await this.device.permissions.check('location')) === 'granted';
+    const hasAccess = (await this.device.permissions.check('backgroundLocation')) === 'granted';
     if (!hasAccess) this.stop();
     else if (this.isNeeded && !this.isOn) await this.start();
   }

@@ -1,10 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {ApiClient} from '../../src/services/ApiClient';
+import {openWorkspace} from '../../src/sync/openWorkspace';
 import {atTheDoor} from '../support/signOff';
 
 async function onTheRoad(access = 'granted', answer = access) {
   const door = await atTheDoor(({location, permissions}) => {
     location.set({lat: 38.9, lng: -77.04});
-    permissions.set('location', access);
     permissions.set('backgroundLocation', access, answer);
   });
   const {phone, manager, id} = door;
@@ -80,6 +81,16 @@ test('signing out stops the pings', async () => {
   await trackingIs(false);
 });
 
+test("opening another company's workspace stops the pings", async () => {
+  const {phone, driver, trackingIs} = await onTheRoad();
+  await trackingIs(true);
+  const api = new ApiClient(phone.line.url, driver.login, {});
+
+  await openWorkspace(phone.device, api, driver.userId, {id: 'another-company', role: 'driver'});
+
+  expect(phone.tracking.isOn).toBe(false);
+});
+
 test('the app says why before it asks, and starts once access is granted', async () => {
   const {phone, trackingIs} = await onTheRoad('denied', 'granted');
   await phone.tap('Share your location');
@@ -87,8 +98,6 @@ test('the app says why before it asks, and starts once access is granted', async
   expect(phone.permissions.statusOf('backgroundLocation')).toBe('denied');
   expect(phone.tracking.isOn).toBe(false);
 
-  // A real phone grants "while in use" on the way to "all the time".
-  phone.permissions.set('location', 'granted');
   await phone.tap('Continue');
 
   await trackingIs(true);

@@ -48,6 +48,21 @@ async function openFromDispatch(
   await phone.tap(store);
 }
 
+/** The demo's only driver has work, so this phone alone is told that all of it is gone. */
+async function withoutDeliveries(phone: Phone): Promise<void> {
+  const deliveries = (await phone.rows('deliveries')).map(({id}) => id);
+  await phone.page.route(
+    /\/sync\?/,
+    async route => {
+      const response = await route.fetch();
+      await route.fulfill({json: {...(await response.json()), removed: {deliveries}}});
+    },
+    {times: 1},
+  );
+  await phone.tap(phone.t('sync.now'));
+  await phone.go('Deliveries');
+}
+
 const officeShots: Shot[] = [
   {name: 'dispatch', role: 'keeper', open: phone => phone.go('Dispatch')},
   {name: 'dispatch-empty', role: 'newcomer', open: phone => phone.go('Dispatch')},
@@ -89,6 +104,7 @@ const officeShots: Shot[] = [
 
 const driverSteps: Record<string, Shot['open']> = {
   deliveries: withoutLocation,
+  'deliveries-empty': withoutDeliveries,
   async location(phone) {
     await withoutLocation(phone);
     await phone.tap(phone.t('deliveries.location.share'));

@@ -80,7 +80,13 @@ export const deliveries = {
   location: {
     share: 'Share your location',
     shareText: 'So the office knows where a delivery is',
-    why: 'While you have a delivery to make, Draybook sends your location every {{minutes}} minutes, also when the app is closed or not in use. It stops with your last delivery. Only managers see it, and it is deleted after {{days}} days. You can deliver without it.',
+    when: 'Only during deliveries',
+    whenText:
+      'Your location is sent every {{minutes}} minutes, also when the app is closed or not in use.',
+    who: 'Only managers see it',
+    whoText: 'They see how far you are from the store. It is deleted after {{days}} days.',
+    choice: 'It is up to you',
+    choiceText: 'You can deliver without it.',
     how: {
       denied: 'Your phone asks next. Choose to allow it all the time.',
       blocked: 'Your phone no longer asks. In its settings, allow location all the time.',

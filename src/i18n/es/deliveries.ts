@@ -7,7 +7,7 @@ export const deliveries: typeof english = {
   signOff: 'Firma',
   failedDelivery: 'Entrega fallida',
   photoSignOff: 'Firma con foto',
-  connectionNeeded: 'Hace falta conexión',
+  connectionNeeded: 'Se necesita conexión',
   standings: {
     toPick: 'Preparar',
     assigned: 'En camino',
@@ -81,7 +81,13 @@ export const deliveries: typeof english = {
   location: {
     share: 'Comparte tu ubicación',
     shareText: 'Así la oficina sabe por dónde vas',
-    why: 'Mientras tengas una entrega por hacer, Draybook envía tu ubicación cada {{minutes}} minutos, aunque la app esté cerrada o no la uses. Deja de hacerlo con tu última entrega. Solo la ven los gerentes y se borra a los {{days}} días. Puedes repartir sin compartirla.',
+    when: 'Solo mientras repartes',
+    whenText:
+      'Tu ubicación se envía cada {{minutes}} minutos, aunque la app esté cerrada o no la uses.',
+    who: 'Solo la ven los gerentes',
+    whoText: 'Ven a qué distancia estás de la tienda. Se borra a los {{days}} días.',
+    choice: 'Tú decides',
+    choiceText: 'Puedes repartir sin compartirla.',
     how: {
       denied: 'Ahora te lo preguntará el teléfono. Elige permitirlo siempre.',
       blocked: 'El teléfono ya no lo pregunta. En sus ajustes, permite la ubicación siempre.',

@@ -1,9 +1,17 @@
 import {pings} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet, Notice} from '../../../components';
+import {Button, ButtonRow, ListRow, Notice, RowGroup, Sheet, Text} from '../../../components';
 import {useWorkspace} from '../../../features/hooks';
 import {usePermission} from '../../shared/usePermission';
+
+const points = [
+  {name: 'when', icon: 'map-marker-radius'},
+  {name: 'who', icon: 'shield-account'},
+  {name: 'choice', icon: 'hand-back-right'},
+] as const;
+
+const figures = {minutes: pings.everyMs / 60_000, days: pings.keptDays};
 
 /** Says why the app wants the driver's location before the phone asks for it. */
 export function LocationAccess(): ReactElement | null {
@@ -11,9 +19,9 @@ export function LocationAccess(): ReactElement | null {
   const {tracker} = useWorkspace();
   const {status, allow} = usePermission('backgroundLocation', {explainsFirst: true});
   const [isExplaining, setExplaining] = useState(false);
+  const close = (): void => setExplaining(false);
   if (status === null || status === 'granted') return null;
 
-  const why = t('deliveries.location.why', {minutes: pings.everyMs / 60_000, days: pings.keptDays});
   return (
     <>
       <Notice
@@ -23,14 +31,30 @@ export function LocationAccess(): ReactElement | null {
         onPress={() => setExplaining(true)}
       />
       {isExplaining && (
-        <ConfirmSheet
+        <Sheet
           title={t('deliveries.location.share')}
-          text={`${why}\n\n${t(`deliveries.location.how.${status}`)}`}
-          confirmLabel={t(`deliveries.location.allow.${status}`)}
-          cancelLabel={t('deliveries.location.notNow')}
-          onConfirm={() => allow().then(() => tracker.startIfAllowed())}
-          onClose={() => setExplaining(false)}
-        />
+          onClose={close}
+          footer={
+            <ButtonRow>
+              <Button variant="soft" label={t('deliveries.location.notNow')} onPress={close} />
+              <Button
+                label={t(`deliveries.location.allow.${status}`)}
+                onPress={() => allow().then(() => tracker.startIfAllowed())}
+              />
+            </ButtonRow>
+          }>
+          <RowGroup>
+            {points.map(({name, icon}) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                title={t(`deliveries.location.${name}`)}
+                detail={t(`deliveries.location.${name}Text`, figures)}
+              />
+            ))}
+          </RowGroup>
+          <Text tone="quiet">{t(`deliveries.location.how.${status}`)}</Text>
+        </Sheet>
       )}
     </>
   );

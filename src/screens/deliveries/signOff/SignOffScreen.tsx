@@ -1,12 +1,23 @@
 import {signOffCode} from '@draybook/domain';
 import {useEffect, useState, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Column, Footer, Notice, Page, showDone, Text} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  Footer,
+  Notice,
+  Page,
+  showDone,
+  showProblem,
+  Text,
+} from '../../../components';
 import {useIsOnline, useRow, useWorkspace} from '../../../features/hooks';
 import {useShowProblem} from '../../../features/useSend';
 import {useGo} from '../../../navigation/useGo';
-import {makeStyles, space} from '../../../theme';
 import type {Problem} from '../../../services/problems';
+import {space} from '../../../theme';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {useVerifyCodeMutation} from '../deliveryApi';
 import {OutgoingRow} from '../OutgoingRow';
@@ -19,7 +30,6 @@ import {minutesAndSeconds, useCodeCountdowns} from './useCodeCountdowns';
 function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
   const {id, status, attempts, codeSentAt} = delivery;
   const {t} = useTranslation();
-  const styles = useStyles();
   const go = useGo();
   const toast = useShowProblem();
   const isOnline = useIsOnline();
@@ -42,9 +52,12 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
   }, [awaitsCode, go]);
 
   async function confirm(): Promise<void> {
-    const {error} = await verify({id, code});
+    const {data, error} = await verify({id, code});
     if (error) toast(error as Problem);
-    await sync.now();
+    if (data?.result === 'expired') showProblem(t('deliveries.code.expired'));
+    // The screen follows the delivery's row, and the signal may go before that arrives.
+    const hasRow = await sync.now();
+    if (!hasRow && data?.result === 'ok') showDone(t('deliveries.signed'));
   }
 
   function notice(): ComponentProps<typeof Notice> | null {
@@ -130,4 +143,4 @@ export function SignOffScreen({id}: {id: string}): ReactElement {
   return <WithDelivery id={id} page={SignOffPage} />;
 }
 
-const useStyles = makeStyles(() => ({ask: {paddingTop: space.gap, paddingBottom: space.sm}}));
+const styles = StyleSheet.create({ask: {paddingTop: space.gap, paddingBottom: space.sm}});
