@@ -85,13 +85,13 @@ function routeOfTheDay(books: Books, userId: string, day: string, timeZone: stri
   const openVisit = openVisitOf(books.visits, userId);
   const visitedIds = new Set(work.visits.map(visit => visit.customerId));
   const planned = plan.map(stop => stop.customer).filter(({status}) => status === 'approved');
-  const left = planned.filter(({id}) => !visitedIds.has(id));
+  const next = planned.find(({id}) => !visitedIds.has(id));
 
   function statusOf({id, status}: Customer): StopStatus {
     if (status !== 'approved') return status;
     if (id === openVisit?.customerId) return 'open';
     if (visitedIds.has(id)) return 'done';
-    return !openVisit && id === left[0]?.id ? 'next' : 'toVisit';
+    return !openVisit && id === next?.id ? 'next' : 'toVisit';
   }
 
   return {
@@ -104,7 +104,7 @@ function routeOfTheDay(books: Books, userId: string, day: string, timeZone: stri
       ...takingsOf(work, row => row.customerId === customer.id),
     })),
     totals: {
-      visited: planned.length - left.length,
+      visited: planned.filter(customer => statusOf(customer) === 'done').length,
       planned: planned.length,
       ...takingsOf(work, () => true),
     },

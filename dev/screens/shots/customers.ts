@@ -18,6 +18,13 @@ function getFix(phone: Phone): Promise<void> {
   return phone.page.evaluate(() => window.standIns.location.set({lat: 38.9082, lng: -77.0403}));
 }
 
+/** Without signal, so that the next shot finds no visit open. */
+async function checkInAtNextStop(phone: Phone): Promise<void> {
+  await phone.offline();
+  await phone.go('Route');
+  await phone.tap(phone.t('customers.startVisit'));
+}
+
 const asRep: Record<string, Shot['open']> = {
   route: phone => phone.go('Route'),
   customers: phone => phone.go('Customers'),
@@ -37,17 +44,26 @@ const asRep: Record<string, Shot['open']> = {
   'customer-edit': async phone =>
     phone.go('CustomerForm', {initial: await storeNamed(phone, 'Corner Pantry')}),
   'visit-ended': openLastVisit,
+  async 'visit-locating'(phone) {
+    await phone.page.evaluate(() => {
+      Object.defineProperty(window.standIns.location, 'fix', {value: new Promise(() => {})});
+    });
+    await checkInAtNextStop(phone);
+  },
+  async 'visit-notes'(phone) {
+    await getFix(phone);
+    await checkInAtNextStop(phone);
+    await phone.tap(phone.t('photos.photo'));
+    await phone.tap(phone.t('photos.take'));
+    await phone.fill(phone.t('customers.notes'), 'Moving the beer fridge next to the till.');
+  },
   async 'visit-unlocated'(phone) {
-    await phone.offline();
     await phone.deny('location');
-    await phone.go('Route');
-    await phone.tap(phone.t('customers.startVisit'));
+    await checkInAtNextStop(phone);
   },
   async 'route-visiting'(phone) {
-    await phone.offline();
     await getFix(phone);
-    await phone.go('Route');
-    await phone.tap(phone.t('customers.startVisit'));
+    await checkInAtNextStop(phone);
     await phone.tap(phone.t('kit.back'));
   },
 };
@@ -58,6 +74,13 @@ const asManager: Record<string, Shot['open']> = {
   async 'route-form'(phone) {
     await phone.go('Routes');
     await phone.tap('Old Town');
+  },
+  async 'customer-rejected'(phone) {
+    await openStore(phone, 'Bridge Deli');
+    await phone.tap(phone.t('customers.decide'));
+    await phone.tap(phone.t('approvals.reject'));
+    await phone.fill(phone.t('kit.reason'), 'Nobody answers at this number.');
+    await phone.tap(phone.t('approvals.reject'));
   },
 };
 

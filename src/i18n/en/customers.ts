@@ -52,12 +52,12 @@ export const customers = {
   noFix: 'The phone got no GPS fix. You can go on without it.',
   locationDenied: 'Location access is off. Tap to open the phone’s settings.',
   sendForApproval: 'Send for approval',
-  rejectedBy: 'Rejected by {{name}}',
 
   balance: 'Balance',
   paidAhead: 'Paid ahead',
   unsigned: 'Not yet signed',
   limit: 'Limit {{limit}}',
+  limitAskedFor: 'Limit asked for',
   limitWithIous: 'Limit {{limit}} + {{ious}} in IOUs',
   creditLeft: '{{amount}} left',
   overLimit: '{{amount}} over',

@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {MoneyField, TextField, useField} from '../../components';
 import {useByName, useRole, useRow} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
+import {DecisionNotice} from '../approvals/DecisionNotice';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
 import {LocationField} from './LocationField';
-import {RejectionNotice} from './RejectionNotice';
 
 const blank = {contact: '', lat: null, lng: null, routeId: null, creditLimitCents: 0};
 
@@ -40,7 +40,7 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
       title={t(stored ? 'customers.editCustomer' : 'customers.newCustomer')}
       form={form}
       saveLabel={!stored || isRejected ? t('customers.sendForApproval') : undefined}>
-      {isRejected && <RejectionNotice customer={stored} />}
+      {isRejected && <DecisionNotice decision={stored} />}
       <TextField
         label={t('customers.storeName')}
         icon="store"
@@ -65,7 +65,7 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
       <LocationField control={control} />
       <NamedChoice
         label={t('customers.route')}
-        icon="sign-direction"
+        icon="routes"
         rows={[{id: '', name: t('customers.noRoute')}, ...routes]}
         value={route.value ?? ''}
         onChange={id => route.onChange(id || null)}

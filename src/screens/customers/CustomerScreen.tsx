@@ -66,9 +66,7 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
       empty={{
         icon: storeActions[table].icon,
         title: t(`customers.records.${table}.none`),
-        text: t(
-          isOfferedTo(customer, table) ? 'customers.noRecordsText' : 'customers.needsApproval',
-        ),
+        text: t('customers.noRecordsText'),
         action: isInTheField && isOfferedTo(customer, table) ? createFirst : undefined,
       }}
       footer={isInTheField && <CustomerFooter customer={customer} />}

@@ -1,13 +1,16 @@
 import {stopsAt, type Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Card, Divider, ListRow, Row, Text, Tile} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Badge, Button, Card, Divider, KeyValue, ListRow, Row, Text, Tile} from '../../components';
 import {useByName, useMay, useRow} from '../../features/hooks';
+import {useFormat} from '../../i18n/FormatContext';
+import {space} from '../../theme';
+import {DecisionNotice} from '../approvals/DecisionNotice';
 import {nameOf} from '../shared/nameOf';
 import {useCall} from '../shared/useCall';
 import {CreditFigures} from './CreditFigures';
 import {PackagingOwed} from './PackagingOwed';
-import {RejectionNotice} from './RejectionNotice';
 import {statusTones} from './statusTones';
 import {StoreTiles} from './StoreTiles';
 
@@ -15,8 +18,10 @@ import {StoreTiles} from './StoreTiles';
 export function CustomerSummary({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const call = useCall();
+  const {money} = useFormat();
   const isInTheField = useMay('visit');
-  const {id, name, contact, phone, status} = customer;
+  const {id, name, contact, phone, status, creditLimitCents} = customer;
+  const isApproved = status === 'approved';
   const account = useRow('customerAccounts', id);
   const routes = useByName('routes').filter(route => stopsAt(route, id));
 
@@ -30,19 +35,34 @@ export function CustomerSummary({customer}: {customer: Customer}): ReactElement 
           trailing={<Badge tone={statusTones[status]} label={t(`customers.statuses.${status}`)} />}
         />
         <Divider />
-        <Row justify="space-between" gap={2} wrap>
-          <Text variant="detail">{contact || t('shell.phone')}</Text>
-          <Text variant="detailStrong">{phone}</Text>
+        <Row justify="space-between" gap={0} wrap style={styles.contact}>
+          <Text tone="quiet">{contact || t('shell.phone')}</Text>
+          <Button
+            variant="plain"
+            label={phone}
+            accessibleName={t('customers.callStore', {name: phone})}
+            onPress={() => call(phone)}
+          />
         </Row>
+        {!isApproved && (
+          <KeyValue label={t('customers.limitAskedFor')} value={money(creditLimitCents)} />
+        )}
       </Card>
-      {status === 'rejected' && <RejectionNotice customer={customer} />}
-      <CreditFigures customerId={id} />
+      {status === 'rejected' && <DecisionNotice decision={customer} />}
+      {isApproved && <CreditFigures customerId={id} />}
       {isInTheField && (
         <StoreTiles customer={customer}>
-          <Tile icon="phone" tone="good" label={t('shell.call')} onPress={() => call(phone)} />
+          {isApproved && (
+            <Tile icon="phone" tone="good" label={t('shell.call')} onPress={() => call(phone)} />
+          )}
         </StoreTiles>
       )}
-      {account && <PackagingOwed account={account} />}
+      {isApproved && account && <PackagingOwed account={account} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes back the button's padding, so that the number lines up with the card's other text.
+  contact: {marginVertical: -space.sm, marginRight: -space.sm},
+});

@@ -27,7 +27,7 @@ export function RoutesScreen(): ReactElement {
     return (
       <RowGroup>
         <ListRow
-          icon="sign-direction"
+          icon="routes"
           tone={isServed ? 'accent' : 'warning'}
           title={route.name}
           detail={`${isServed ? owner.name : t('customers.needsOwner')} · ${days.join(', ')}`}
@@ -46,7 +46,11 @@ export function RoutesScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('customers.searchRoutes')}}
       data={useSearch(useByName('routes'), query, textOf)}
       renderItem={renderRoute}
-      empty={{icon: 'routes', title: t('customers.noRoutes'), text: t('customers.noRoutesText')}}
+      empty={{
+        icon: 'map-marker-path',
+        title: t('customers.noRoutes'),
+        text: t('customers.noRoutesText'),
+      }}
       create={{label: t('customers.newRoute'), onPress: () => go.to('RouteForm', {})}}
     />
   );

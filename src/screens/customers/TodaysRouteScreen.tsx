@@ -18,7 +18,11 @@ export function TodaysRouteScreen(): ReactElement {
   const mayPlan = useMay('route');
   const {stops, totals} = useTodaysRoute();
   const wayOn: Action = mayPlan
-    ? {icon: 'routes', label: t('customers.planRoutes'), onPress: () => go.toList('Routes')}
+    ? {
+        icon: 'map-marker-path',
+        label: t('customers.planRoutes'),
+        onPress: () => go.toList('Routes'),
+      }
     : {icon: 'store', label: t('customers.chooseStore'), onPress: () => go.toList('Customers')};
 
   return (
@@ -34,7 +38,7 @@ export function TodaysRouteScreen(): ReactElement {
       sectionOf={stop => `${stop.routeName} · ${weekday}`}
       renderItem={stop => <StopCard stop={stop} />}
       empty={{
-        icon: 'sign-direction',
+        icon: 'routes',
         title: t('customers.noStopsToday'),
         text: t(mayPlan ? 'customers.noStopsTodayManager' : 'customers.noStopsTodayText'),
         action: wayOn,

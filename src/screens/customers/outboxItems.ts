@@ -10,7 +10,7 @@ export const customerItems: ItemWordings<keyof typeof customerCommands> = {
     fix: (initial, go) => go.to('CustomerForm', {initial}),
   },
   route: {
-    icon: 'sign-direction',
+    icon: 'routes',
     title: 'customers.route',
     subjectOf: route => route.name,
     fix: (initial, go) => go.to('RouteForm', {initial}),

@@ -27,7 +27,7 @@ export const customerLists: Record<CustomerList, ListEntry> = {
     ...selling,
     component: TodaysRouteScreen,
     title: 'customers.route',
-    icon: 'sign-direction',
+    icon: 'routes',
     tab: {rep: 2},
   },
   Customers: {
@@ -42,7 +42,7 @@ export const customerLists: Record<CustomerList, ListEntry> = {
     roles: managers,
     component: RoutesScreen,
     title: 'customers.routes',
-    icon: 'routes',
+    icon: 'map-marker-path',
   },
   Visits: {
     ...selling,
