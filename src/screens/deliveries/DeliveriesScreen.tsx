@@ -5,6 +5,7 @@ import {Card, Chips, useSearch} from '../../components';
 import {selectOpenDeliveries} from '../../features/deliveries';
 import {useAppSelector, useMyVan, useWorkspace} from '../../features/hooks';
 import {useHistory} from '../../features/useHistory';
+import {useGo} from '../../navigation/useGo';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {useCustomerText} from '../shared/useCustomerText';
@@ -16,6 +17,7 @@ type Filter = 'open' | 'signed' | 'all';
 
 export function DeliveriesScreen(): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   const {userId} = useWorkspace();
   const van = useMyVan();
   const textOf = useCustomerText();
@@ -66,6 +68,10 @@ export function DeliveriesScreen(): ReactElement {
         title: t(`deliveries.none.${filter}`),
         text: t('deliveries.noneText'),
       }}
+      create={
+        !!van &&
+        open.length === 0 && {label: t('orders.newSale'), onPress: () => go.to('OrderForm', {})}
+      }
     />
   );
 }

@@ -7,7 +7,8 @@ import {
   type DispatchStage,
   type Outgoing,
 } from '../../../features/deliveries';
-import {useAppSelector} from '../../../features/hooks';
+import {useAppSelector, useMay} from '../../../features/hooks';
+import {useGo} from '../../../navigation/useGo';
 import {ListHeader} from '../../shared/ListHeader';
 import {ListPage} from '../../shared/ListPage';
 import {useCustomerText} from '../../shared/useCustomerText';
@@ -17,6 +18,8 @@ type Filter = DispatchStage | 'all';
 
 export function DispatchScreen(): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
+  const mayOrder = useMay('order');
   const orderText = useCustomerText();
   const textOf = useCallback(({order}: Outgoing) => orderText(order), [orderText]);
   const outgoing = useAppSelector(selectOutgoing);
@@ -50,6 +53,13 @@ export function DispatchScreen(): ReactElement {
         title: t(`deliveries.noOutgoing.${filter}`),
         text: t('deliveries.noOutgoingText'),
       }}
+      create={
+        mayOrder &&
+        outgoing.length === 0 && {
+          label: t('orders.newOrder'),
+          onPress: () => go.to('OrderForm', {}),
+        }
+      }
     />
   );
 }
