@@ -43,6 +43,18 @@ test('uncounted products go to 0 when the keeper says there are none', async () 
   expect(await stockOf(stout)).toBe(0);
 });
 
+test('a count that the server refuses is kept, and can be held against the stock now', async () => {
+  const {phone, trade, lager, stockOf} = await countedOneCase();
+  for (const name of ['Review', 'Routine count', 'Post the count']) await phone.tap(name);
+  await trade.orders(28);
+  await phone.goOnline();
+
+  for (const name of ['Fix', 'Review', 'Compare with the stock now']) await phone.tap(name);
+  await post(phone);
+
+  expect(await stockOf(lager)).toBe(24);
+});
+
 test('counting an empty van lets a sale through that was refused for stock', async () => {
   const {trade, keeper, driver, store, van, lager, stockOf} = await newTrade();
   await trade.loadsVan(24);

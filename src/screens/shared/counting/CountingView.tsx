@@ -1,10 +1,12 @@
 import {byProduct, type Product, type Scan} from '@draybook/domain';
 import {useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, List, type ListHandle} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Button, Column, EmptyState, List, type ListHandle} from '../../../components';
 import type {Count} from '../../../features/count';
 import {useByName} from '../../../features/hooks';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {space} from '../../../theme';
 import {ProductSheet} from '../ProductSheet';
 import {ScanBanner} from '../scanning/ScanBanner';
 import {ScanPanel} from '../scanning/ScanPanel';
@@ -25,6 +27,9 @@ type Props<Value> = {
   /** A fuller sheet for a line than the one with cases and loose units. */
   renderSheet?(line: ExpectedLine, close: () => void): ReactNode;
 };
+
+/** Nobody scrolls to the end of a longer list, so its search button stays in sight. */
+const LONG_LIST = 20;
 
 const productOf = (line: ExpectedLine): string => line.productId;
 
@@ -68,6 +73,16 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
 
   const closeLine = (): void => setOpenLine(null);
   const onList = (): Product[] => products.filter(product => listed.has(product.id));
+  const isLong = lines.length > LONG_LIST;
+  const findButton = (
+    <Button
+      compact={isLong}
+      variant="soft"
+      icon="magnify"
+      label={t('counting.findProduct')}
+      onPress={() => setSheet('search')}
+    />
+  );
 
   return (
     <>
@@ -110,15 +125,9 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
             text={t('counting.emptyText')}
           />
         }
-        footer={
-          <Button
-            variant="soft"
-            icon="magnify"
-            label={t('counting.findProduct')}
-            onPress={() => setSheet('search')}
-          />
-        }
+        footer={!isLong && findButton}
       />
+      {isLong && <Column style={styles.pinned}>{findButton}</Column>}
       {sheet === 'search' && (
         <ProductSheet
           title={t('counting.findProduct')}
@@ -134,3 +143,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: {paddingHorizontal: space.page, paddingVertical: space.sm},
+});

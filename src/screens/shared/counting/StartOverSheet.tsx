@@ -1,21 +1,28 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../../components';
+import type {Count} from '../../../features/count';
+import type {Draft} from '../../../features/useDraft';
 
-type Props = {draft: {discard(): void}; onClose(): void};
+type Props<Value> = {draft: Draft<Value>; onClose(): void};
 
-export function StartOverSheet({draft, onClose}: Props): ReactElement {
+export function StartOverSheet<Value extends Count>({draft, onClose}: Props<Value>): ReactElement {
   const {t} = useTranslation();
+
+  function startOver(): void {
+    draft.discard();
+    // Without its draft, the count of a refused item falls back to the refused lines.
+    if (Object.keys(draft.get().lines).length > 0) draft.update(count => ({...count, lines: {}}));
+    onClose();
+  }
+
   return (
     <ConfirmSheet
       danger
       title={t('counting.startOverQuestion')}
       text={t('counting.startOverText')}
       confirmLabel={t('kit.discard')}
-      onConfirm={() => {
-        draft.discard();
-        onClose();
-      }}
+      onConfirm={startOver}
       onClose={onClose}
     />
   );
