@@ -1,7 +1,99 @@
-import type {Shot} from '../Shot';
+import type {Transfer} from '@draybook/domain';
+import {drinkNamed} from '../../demo/drinks';
+import type {Phone, Shot} from '../Shot';
+
+export const lager = 'Harbour Lager 330 ml';
+export const cola = 'Brightside Cola 330 ml';
+
+async function idOf(phone: Phone, table: string, name: string): Promise<string> {
+  return (await phone.rows(table)).find(row => row.name === name)!.id;
+}
+
+export function scanCases(phone: Phone, name: string, cases: number): Promise<void> {
+  return phone.scan(`02${drinkNamed(name).caseBarcode}37${cases}`);
+}
+
+async function addLine(phone: Phone, name: string, qty: number): Promise<void> {
+  await phone.tap(phone.t('catalogue.addProduct'));
+  await phone.fill(phone.t('catalogue.search'), name);
+  await phone.tap(name);
+  await phone.fill(name, String(qty));
+}
+
+/** Takes one case off a line of the count that is open. */
+export async function countCaseLess(phone: Phone, name: string): Promise<void> {
+  const label = phone.t('counting.casesOf', {size: drinkNamed(name).caseSize});
+  await phone.tap(name);
+  await phone.tap(phone.t('kit.less', {label}));
+  await phone.tap(phone.t('counting.saveLine'));
+}
+
+async function draftTransfer(phone: Phone): Promise<void> {
+  await phone.go('TransferForm');
+  await addLine(phone, cola, 96);
+  await addLine(phone, lager, 1200);
+}
+
+async function openTransfer(phone: Phone): Promise<void> {
+  const transfers = await phone.rows<Transfer>('transfers');
+  await phone.go('Transfer', {id: transfers.find(({status}) => status === 'sent')?.id});
+}
+
+async function reviewTransfer(phone: Phone): Promise<void> {
+  await openTransfer(phone);
+  await phone.tap(phone.t('transfers.receive'));
+  await phone.tap(phone.t('purchasing.everythingArrived'));
+  await countCaseLess(phone, lager);
+  await phone.tap(phone.t('counting.review'));
+}
+
+async function countDepot(phone: Phone): Promise<void> {
+  await phone.go('StockCounting', {warehouseId: await idOf(phone, 'warehouses', 'East depot')});
+  await scanCases(phone, lager, 3);
+  await scanCases(phone, cola, 4);
+}
+
+const steps: Record<string, Shot['open']> = {
+  stock: phone => phone.go('Stock'),
+  'stock-coming': phone => phone.go('Stock').then(() => phone.tap('East depot')),
+  movements: async phone =>
+    phone.go('Movements', {productId: await idOf(phone, 'products', lager)}),
+  async transfers(phone) {
+    await draftTransfer(phone);
+    await phone.tap(phone.t('kit.back'));
+    await phone.go('Transfers');
+  },
+  'transfer-form': draftTransfer,
+  transfer: openTransfer,
+  async 'transfer-count'(phone) {
+    await openTransfer(phone);
+    await phone.tap(phone.t('transfers.receive'));
+    await scanCases(phone, lager, 3);
+  },
+  'transfer-review': reviewTransfer,
+  async 'transfer-loss'(phone) {
+    await reviewTransfer(phone);
+    await phone.offline();
+    await phone.fill(phone.t('transfers.lossReason'), 'A case broke on the way');
+    await phone.page.getByRole('button', {name: phone.t('transfers.receive')}).click();
+    await phone.page.getByText(phone.t('shell.history')).waitFor();
+  },
+  counts: phone => phone.go('StockCounts'),
+  async counting(phone) {
+    await phone.go('StockCounting', {
+      warehouseId: await idOf(phone, 'warehouses', 'Main warehouse'),
+    });
+    await scanCases(phone, cola, 4);
+  },
+  'count-review': phone => countDepot(phone).then(() => phone.tap(phone.t('counting.review'))),
+  count: async phone => phone.go('StockCount', {id: (await phone.rows('stockCounts'))[0]?.id}),
+};
 
 export const shots: Shot[] = [
-  {name: 'stock', role: 'keeper', open: phone => phone.go('Stock')},
+  ...Object.entries(steps).map(([name, open]): Shot => ({name, role: 'keeper', open})),
+  {name: 'transfers-empty', role: 'newcomer', open: phone => phone.go('Transfers')},
+  {name: 'transfer-form-empty', role: 'newcomer', open: phone => phone.go('TransferForm')},
+  {name: 'counts-empty', role: 'newcomer', open: phone => phone.go('StockCounts')},
   {name: 'warehouses', role: 'manager', open: phone => phone.go('Warehouses')},
   {
     name: 'van-form',

@@ -35,7 +35,7 @@ export const vans: typeof english = {
     load: 'Ya hay otra carga pendiente',
     unload: 'Ya hay otra descarga pendiente',
   },
-  waiting: 'A la espera de un almacenero o un gerente',
+  waiting: 'Pendiente de aprobación',
   waitingText: 'El stock no cambia hasta que se apruebe.',
   requestedBy: 'Solicitada por {{name}}',
   scan: 'Escanear',
@@ -81,7 +81,7 @@ export const vans: typeof english = {
   rests: {
     onVan: 'El resto sigue en la furgoneta',
     onVanText: 'Se queda en su stock',
-    missing: 'El resto falta',
+    missing: 'Falta el resto',
     missingText: 'Sale de su stock como pérdida',
   },
   problems: {

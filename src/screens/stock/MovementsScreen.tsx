@@ -31,11 +31,8 @@ const {useMovesInfiniteQuery} = onlineApi.injectEndpoints({
 function MoveCard({move}: {move: LedgerEntry}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const details = [
-    format.dateTime(move.happenedAt),
-    useName('warehouses', move.warehouseId),
-    useName('members', move.userId),
-  ];
+  const place = useName('warehouses', move.warehouseId);
+  const person = useName('members', move.userId);
   const isIn = move.qty > 0;
   return (
     <Card onPress={useOpenDocument(move)}>
@@ -43,7 +40,7 @@ function MoveCard({move}: {move: LedgerEntry}): ReactElement {
         icon={isIn ? 'tray-arrow-down' : 'tray-arrow-up'}
         tone={isIn ? 'good' : 'warning'}
         title={[t(`stock.moveKinds.${move.kind}`), move.documentNumber].filter(Boolean).join(' · ')}
-        detail={details.join(' · ')}
+        detail={`${place}\n${format.dateTime(move.happenedAt)} · ${person}`}
         trailing={<SignedQty qty={move.qty} />}
       />
     </Card>

@@ -19,6 +19,7 @@ export function VanChoice(
   return (
     <NamedChoice
       label={t('vans.van')}
+      icon="van-utility"
       rows={useVans()}
       emptyText={t('vans.managerAddsVans')}
       create={useMay('warehouse') ? {label: t('vans.newVan'), onPress: addVan} : undefined}

@@ -1,7 +1,7 @@
 import {sourceOf, sumOf, type VanLoadPayload} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Page, Row, useField} from '../../components';
+import {Button, Notice, Page, useField} from '../../components';
 import {useMyVan, useName, useRow} from '../../features/hooks';
 import {useHistory} from '../../features/useHistory';
 import {useGo} from '../../navigation/useGo';
@@ -97,14 +97,8 @@ function RequestForm(props: Props): ReactElement {
                 onPress={() => go.to('VanLoad', {id: waiting.id})}
               />
             )}
-            <Row even align="flex-start">
-              {!myVan && <VanChoice {...van} onChange={chooseVan} />}
-              <FixedWarehouseChoice
-                label={t(`vans.warehouseAs.${direction}`)}
-                icon={undefined}
-                {...warehouse}
-              />
-            </Row>
+            {!myVan && <VanChoice {...van} onChange={chooseVan} />}
+            <FixedWarehouseChoice label={t(`vans.warehouseAs.${direction}`)} {...warehouse} />
           </>
         }
         below={

@@ -2,6 +2,6 @@ import type {VanLoad} from '@draybook/domain';
 import type {IconName} from '../../components';
 
 export const directionIcons: Record<VanLoad['direction'], IconName> = {
-  load: 'truck-plus',
-  unload: 'truck-minus',
+  load: 'archive-arrow-up',
+  unload: 'archive-arrow-down',
 };

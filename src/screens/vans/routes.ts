@@ -26,7 +26,7 @@ export const vanLists: Record<VanList, ListEntry> = {
   VanLoads: {
     component: VanLoadsScreen,
     title: 'vans.loads',
-    icon: 'truck-plus',
+    icon: 'forklift',
     roles: stockRoles,
     section: 'warehouse',
   },

@@ -1,6 +1,7 @@
 import {lostInTransit, type Transfer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useName} from '../../../features/hooks';
 import {GoodsCard} from '../GoodsCard';
 
 const tones = {sent: 'accent', received: 'good'} as const;
@@ -14,7 +15,7 @@ export function TransferCard({transfer, onPress}: Props): ReactElement {
     <GoodsCard
       {...transfer}
       icon="swap-horizontal"
-      title={t('transfers.transfer')}
+      title={t('transfers.to', {name: useName('warehouses', transfer.toId)})}
       tone={lost > 0 ? 'bad' : tones[transfer.status]}
       standing={
         lost > 0 ? t('transfers.lost', {count: lost}) : t(`transfers.statuses.${transfer.status}`)

@@ -2,7 +2,7 @@ import {stockOf, transferPayload, type TransferPayload} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button, ConfirmSheet, Footer, Notice, Page, Row} from '../../../components';
+import {Button, ConfirmSheet, Footer, Notice, Page} from '../../../components';
 import {useTable} from '../../../features/hooks';
 import {useDraftValue} from '../../../features/useDraft';
 import {useSend} from '../../../features/useSend';
@@ -75,18 +75,15 @@ export function TransferForm({refused}: {refused?: TransferPayload}): ReactEleme
             {!hasTwoWarehouses && (
               <Notice title={t('transfers.needsTwo')} detail={t('transfers.needsTwoText')} />
             )}
-            <Row even align="flex-start">
-              {ends.map(end => (
-                <FixedWarehouseChoice
-                  key={end}
-                  label={t(`transfers.ends.${end}`)}
-                  icon={undefined}
-                  value={transfer[end]}
-                  onChange={id => change({[end]: id})}
-                  error={errors[end]?.[0]}
-                />
-              ))}
-            </Row>
+            {ends.map(end => (
+              <FixedWarehouseChoice
+                key={end}
+                label={t(`transfers.ends.${end}`)}
+                value={transfer[end]}
+                onChange={id => change({[end]: id})}
+                error={errors[end]?.[0]}
+              />
+            ))}
           </>
         }
       />

@@ -11,7 +11,8 @@ import {
   Timeline,
   type TimelineEvent,
 } from '../../../components';
-import {useName} from '../../../features/hooks';
+import {useAppSelector, useName} from '../../../features/hooks';
+import {selectUnsent} from '../../../features/outboxSelectors';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useGo} from '../../../navigation/useGo';
 import {ComparedLines} from '../../shared/counting/ComparedLines';
@@ -27,6 +28,11 @@ function TransferPage({transfer}: {transfer: Transfer}): ReactElement {
   const sender = useName('members', transfer.createdBy);
   const receiver = useName('members', transfer.receivedBy);
   const isInTransit = transfer.status === 'sent';
+  const isUnsent = useAppSelector(state =>
+    selectUnsent(state).some(
+      ({payload}) => ('transferId' in payload ? payload.transferId : payload.id) === transferId,
+    ),
+  );
 
   const events: TimelineEvent[] = [
     {
@@ -69,6 +75,7 @@ function TransferPage({transfer}: {transfer: Transfer}): ReactElement {
         </Footer>
       }>
       <TransferCard transfer={transfer} />
+      {isUnsent && <Notice icon="cloud-upload" title={t('sync.goesWithSignal')} />}
       {lossReason !== null && (
         <Notice
           tone="bad"
