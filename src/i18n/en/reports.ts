@@ -35,7 +35,8 @@ export const reports = {
     orders_other: '{{count, number}} orders',
     signedOrders_one: '{{count, number}} signed order',
     signedOrders_other: '{{count, number}} signed orders',
-    before: 'Before: {{period}}',
+    before_one: 'The day before',
+    before_other: 'The {{count, number}} days before',
     none: 'No sales in these days',
     noneText: 'An order counts once the customer has signed for it. Try a longer period.',
     noneThatDay: 'No sales that day',
@@ -70,7 +71,7 @@ export const reports = {
     payments_other: '{{count, number}} payments',
     inCash: '{{amount}} in cash',
     none: 'No payments in these days',
-    noneText: 'What each person collects shows here, ready for the hand-in.',
+    noneText: 'What each person collects shows here, in cash and by transfer.',
     note: 'Voided payments are left out, and so are those that a phone hasn’t sent yet.',
   },
   packaging: {

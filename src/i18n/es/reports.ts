@@ -43,7 +43,8 @@ export const reports: typeof english = {
     orders_other: '{{count, number}} pedidos',
     signedOrders_one: '{{count, number}} pedido firmado',
     signedOrders_other: '{{count, number}} pedidos firmados',
-    before: 'Antes: {{period}}',
+    before_one: 'Día anterior',
+    before_other: '{{count, number}} días anteriores',
     none: 'Sin ventas en estos días',
     noneText: 'Un pedido cuenta cuando el cliente firma la entrega. Prueba un periodo más largo.',
     noneThatDay: 'Sin ventas ese día',
@@ -78,7 +79,7 @@ export const reports: typeof english = {
     payments_other: '{{count, number}} cobros',
     inCash: '{{amount}} en efectivo',
     none: 'Sin cobros en estos días',
-    noneText: 'Aquí aparece lo que cobra cada persona, listo para la liquidación.',
+    noneText: 'Aquí aparece lo que cobra cada persona, en efectivo y por transferencia.',
     note: 'No se incluyen los cobros anulados ni los que un teléfono aún no ha enviado.',
   },
   packaging: {

@@ -11,6 +11,7 @@ import {KeptNotice} from './frame/KeptNotice';
 import {NotLoaded} from './frame/NotLoaded';
 import {PeriodChips} from './frame/PeriodChips';
 import {usePeriod} from './frame/usePeriod';
+import {usePeriodText} from './frame/usePeriodText';
 import {useReport} from './frame/useReport';
 import {amountOf, useShareCsv, type Table} from './frame/useShareCsv';
 import {OverviewRows} from './OverviewRows';
@@ -19,6 +20,7 @@ import {SalesCard} from './sales/SalesCard';
 export function ReportsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const periodText = usePeriodText();
   const filter = usePeriod();
   const report = useReport('overview', filter.period, {isLive: true});
   const {shown} = report;
@@ -41,7 +43,11 @@ export function ReportsScreen(): ReactElement {
   }
 
   return (
-    <Page {...useSyncNow()} header={<ListHeader title={title} actions={actions} />}>
+    <Page
+      {...useSyncNow()}
+      header={
+        <ListHeader title={title} detail={shown && periodText(shown.period)} actions={actions} />
+      }>
       <PeriodChips {...filter} />
       <KeptNotice report={report} />
       {shown ? (

@@ -10,13 +10,16 @@ import {ticksOf} from './ticksOf';
 export type BarChartProps = {bars: Bar[]; measure: 'cents' | 'count'};
 
 const TOP = 8;
-const PLOT_HEIGHT = 124;
+const PLOT_HEIGHT = 104;
 const HEIGHT = TOP + PLOT_HEIGHT + 22;
 const FONT_SIZE = 11;
 /** SVG can't measure text, so room is given by the letter. */
 const LETTER_WIDTH = 6.6;
 const WIDEST_BAR = 40;
 const LOWEST_BAR = 2;
+const ROUNDEST_CORNER = 6;
+/** With more bars than this, only some get a label. */
+const MOST_ALL_LABELLED = 7;
 
 /** A tap on a bar shows its value. Until then, the last bar with a value is the chosen one. */
 export function BarChart({bars, measure}: BarChartProps): ReactElement {
@@ -42,8 +45,14 @@ export function BarChart({bars, measure}: BarChartProps): ReactElement {
   const barWidth = Math.min(slot * 0.64, WIDEST_BAR);
   const middleOf = (index: number): number => left + slot * (index + 0.5);
   const labelWidth = widthOf(bars.map(bar => bar.label));
-  const labelEvery = bars.length <= 7 ? 1 : Math.ceil((labelWidth + space.sm) / slot);
+  const labelEvery =
+    bars.length <= MOST_ALL_LABELLED ? 1 : Math.ceil((labelWidth + space.sm) / slot);
   const lettering = {fill: colors.quiet, fontFamily: fonts.regular, fontSize: FONT_SIZE};
+
+  /** Counted from the right, and half a step in so that the last label isn't cut. */
+  function hasLabel(index: number): boolean {
+    return (bars.length - 1 - index) % labelEvery === Math.floor(labelEvery / 2);
+  }
 
   function paintOf(bar: Bar): {fill: string; opacity?: number} {
     const tone = bar.tone ?? (bar.value < 0 && measure === 'cents' ? 'bad' : undefined);
@@ -76,10 +85,10 @@ export function BarChart({bars, measure}: BarChartProps): ReactElement {
                       y={bar.value > 0 ? yOf(0) - height : yOf(0)}
                       width={barWidth}
                       height={height}
-                      rx={Math.min(barWidth / 4, height / 2)}
+                      rx={Math.min(barWidth / 4, height / 2, ROUNDEST_CORNER)}
                     />
                   )}
-                  {(bars.length - 1 - index) % labelEvery === Math.floor((labelEvery - 1) / 2) && (
+                  {hasLabel(index) && (
                     <SvgText {...lettering} x={middleOf(index)} y={HEIGHT - 4} textAnchor="middle">
                       {bar.label}
                     </SvgText>

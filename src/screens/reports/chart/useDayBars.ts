@@ -29,16 +29,19 @@ export function useDayBars(): (period: Period, values: DayValue[]) => Bar[] {
     [language],
   );
 
+  const monthOf = (day: string): string => month.format(new Date(day));
+  const dayAndMonth = (day: string): string => `${Number(day.slice(8))} ${monthOf(day)}`;
+
   function grainOf(period: Period): Grain {
     const length = daysIn(period);
     if (length <= MOST_SINGLE_DAYS) {
-      return {keyOf: day => day, labelOf: length <= WEEK ? format.shortWeekday : format.day};
+      return {keyOf: day => day, labelOf: length <= WEEK ? format.shortWeekday : dayAndMonth};
     }
     if (length <= MOST_DAYS_IN_WEEKS) {
       const keyOf = (day: string): string => `${Math.floor(daysBetween(day, period.to) / WEEK)}`;
-      return {keyOf, labelOf: format.day};
+      return {keyOf, labelOf: dayAndMonth};
     }
-    return {keyOf: day => day.slice(0, 7), labelOf: day => month.format(new Date(day))};
+    return {keyOf: day => day.slice(0, 7), labelOf: monthOf};
   }
 
   return (period, values) => {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Figures, ListRow, type IconName} from '../../../components';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useGo} from '../../../navigation/useGo';
+import {Amount} from './Amount';
 import {ReportPage} from './ReportPage';
 import {useNames} from './useNames';
 import type {Report} from './useReport';
@@ -53,7 +54,16 @@ export function DocumentsPage({kinds, ...page}: Props): ReactElement {
             tone={looks[row.kind].tone}
             title={customerOf(row)}
             detail={`${row.number} · ${format.dateTime(row.at)}`}
-            trailing={format.money(row.cents)}
+            trailing={
+              <Amount
+                cents={row.cents}
+                note={
+                  looks[row.kind].screen === 'Payment'
+                    ? {label: t(`reports.kinds.${row.kind}`), tone: 'quiet'}
+                    : undefined
+                }
+              />
+            }
             onPress={() => go.to(looks[row.kind].screen, {id: row.id})}
           />
         </Card>

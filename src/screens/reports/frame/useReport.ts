@@ -69,11 +69,16 @@ export function useReport<Name extends ReportName>(
   const key = `report/${name}`;
   const asked = JSON.stringify(query);
   const kept = useAppSelector(state => state.drafts[key]) as Loaded<object> | undefined;
-  const occasion = [useIsOnline(), useAppSelector(state => isLive && state.copy.cursor)];
+  const isOnline = useIsOnline();
+  const occasion = [isOnline, useAppSelector(state => isLive && state.copy.cursor)];
   const isResting = !useIsFocused() && isLive;
-  const {currentData, fulfilledTimeStamp, isError, refetch} = useReportQuery(
-    isResting ? skipToken : {name, params: query, occasion},
-  );
+  const {
+    currentData,
+    startedTimeStamp = 0,
+    fulfilledTimeStamp,
+    isError,
+    refetch,
+  } = useReportQuery(isResting ? skipToken : {name, params: query, occasion});
 
   const fresh = useMemo((): Loaded<object> | undefined => {
     if (!currentData || !fulfilledTimeStamp) return undefined;
@@ -92,11 +97,20 @@ export function useReport<Name extends ReportName>(
     if (fresh) drafts.save(key, cutToFit(fresh)).catch(() => {});
   }, [drafts, key, fresh]);
 
-  const mayShowKept = kept?.asked === asked || (isError && !onlyAsAsked);
+  const hasSyncedSinceFailing = useAppSelector(
+    state => isError && Date.parse(state.copy.syncedAt ?? '') > startedTimeStamp,
+  );
+  useEffect(() => {
+    if (hasSyncedSinceFailing) void refetch();
+  }, [hasSyncedSinceFailing, refetch]);
+
+  // With a weak signal a call hangs until it times out, so the kept figures don't wait for that.
+  const hasFailed = isError || (!isOnline && !fresh);
+  const mayShowKept = kept?.asked === asked || (hasFailed && !onlyAsAsked);
   const shown = fresh ?? (mayShowKept ? kept : undefined);
   return {
     shown: shown as Loaded<ReportAnswer<Name>> | undefined,
-    hasFailed: isError,
+    hasFailed,
     retry: refetch,
   };
 }

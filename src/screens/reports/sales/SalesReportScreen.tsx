@@ -1,11 +1,12 @@
-import {periodBefore, salesViews, type SalesRow, type SalesView} from '@draybook/domain';
+import {daysIn, salesViews, type SalesRow, type SalesView} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Column, KeyValue, ListRow, Segmented, Text} from '../../../components';
+import {Card, KeyValue, ListRow, Segmented} from '../../../components';
 import {useTable} from '../../../features/hooks';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useGo} from '../../../navigation/useGo';
 import {iconOf, useProductWords} from '../../shared/useProductWords';
+import {Amount} from '../frame/Amount';
 import {PeriodChips} from '../frame/PeriodChips';
 import {ReportPage} from '../frame/ReportPage';
 import {useNames} from '../frame/useNames';
@@ -21,23 +22,13 @@ type RowProps = {row: SalesRow; view: SalesView; name: string};
 function SalesRowCard({row, view, name}: RowProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const format = useFormat();
   const words = useProductWords();
   const periodText = usePeriodText();
-  const trend = useTrend()(row);
+  const trendOf = useTrend();
   const {id, count} = row;
   const product = useTable('products')[id];
   const orders = t('reports.sales.orders', {count});
-  const trailing = (
-    <Column gap={0} align="flex-end">
-      <Text variant="strong">{format.money(row.netCents)}</Text>
-      {trend && (
-        <Text variant="detail" tone={trend.tone}>
-          {trend.label}
-        </Text>
-      )}
-    </Column>
-  );
+  const trailing = <Amount cents={row.netCents} note={trendOf(row)} />;
   return (
     <Card>
       {view === 'day' && (
@@ -74,7 +65,6 @@ function SalesRowCard({row, view, name}: RowProps): ReactElement {
 export function SalesReportScreen({period: initial}: StartingPeriod): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const periodText = usePeriodText();
   const filter = usePeriod(initial);
   const [view, setView] = useState<SalesView>('day');
   const nameOf = useNames(view === 'product' ? 'products' : 'customers', 'id');
@@ -103,7 +93,7 @@ export function SalesReportScreen({period: initial}: StartingPeriod): ReactEleme
             value={format.money(-totals.returnedCents)}
           />
           <KeyValue
-            label={t('reports.sales.before', {period: periodText(periodBefore(period))})}
+            label={t('reports.sales.before', {count: daysIn(period)})}
             value={format.money(totals.beforeCents)}
             tone="quiet"
           />
