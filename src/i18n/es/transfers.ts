@@ -28,7 +28,7 @@ export const transfers: typeof english = {
   didNotArriveText: 'Al recibirlo, el traspaso se cierra y eso consta como pérdida.',
   lossReason: 'Motivo de la pérdida',
   lossExample: 'Por ejemplo, una caja rota',
-  to: 'A {{name}}',
+  to: 'Hacia {{name}}',
   lost_one: '{{count, number}} perdida',
   lost_other: '{{count, number}} perdidas',
   lostOnTheWay_one: '{{count, number}} unidad perdida en tránsito',
