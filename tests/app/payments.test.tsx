@@ -47,6 +47,28 @@ test('a blocked order goes through after the payment that it offers', async () =
   expect(await trade.balance()).toBe(-500);
 });
 
+test('a refused order can’t be discarded while a payment waits behind it', async () => {
+  const {trade, rep, store} = await newTrade({inStock: 10});
+  const phone = await openPhone(rep);
+  await phone.goOffline();
+  await startOrder(phone, store, 10);
+  for (const control of [
+    'Submit order',
+    'More actions',
+    'Take payment',
+    'Confirm payment',
+    'Done',
+  ]) {
+    await phone.tap(control);
+  }
+  await trade.orders(10);
+
+  await phone.goOnline();
+
+  await phone.sees('Fix');
+  expect(screen.queryByLabelText('Discard')).toBeNull();
+});
+
 test('a manager voids a payment with a reason', async () => {
   const {trade, manager} = await newTrade();
   await trade.delivers(10);

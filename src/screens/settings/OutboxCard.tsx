@@ -28,6 +28,10 @@ type Props<Name extends Entity> = {
   isWholeScreen?: boolean;
 };
 
+function isFinal<Name extends Entity>({entity, payload}: OutboxItem<Name>): boolean {
+  return itemWordings[entity].isFinal?.(payload) ?? false;
+}
+
 function WaysOut({ways}: {ways: WayOut[]}): ReactElement {
   const {t} = useTranslation();
   if (ways.length === 0) return <Text variant="detail">{t('money.finalAskManager')}</Text>;
@@ -55,10 +59,11 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const {outbox, sync} = useWorkspace();
   const [isDiscarding, setDiscarding] = useState(false);
   const {payload, lastError} = item;
-  const {icon, title, subjectOf, centsOf, fix, isFinal, waysOut} = itemWordings[item.entity];
+  const {icon, title, subjectOf, centsOf, fix, waysOut} = itemWordings[item.entity];
   const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
   const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
-  const mayChange = !isFinal?.(payload);
+  const mayChange = !isFinal(item);
+  const mayDiscard = !outbox.withItsDependents(item).some(isFinal);
   const notSaved = (): void => toast({code: 'notSaved'});
 
   async function discard(): Promise<void> {
@@ -96,7 +101,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
             />
           )}
           <ButtonRow>
-            {mayChange && (
+            {mayDiscard && (
               <Button
                 compact
                 variant="soft"
