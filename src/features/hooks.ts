@@ -15,6 +15,7 @@ import type {Workspace} from '../sync/openWorkspace';
 import {selectBooks} from './books';
 import {requiredContext} from './requiredContext';
 import type {State} from './store';
+import {useClock} from './useClock';
 
 export const [WorkspaceContext, useWorkspace] = requiredContext<Workspace>('Workspace');
 
@@ -67,7 +68,8 @@ export function useIsOnline(): boolean {
 
 /** Today in the company's time zone. */
 export function useToday(): string {
-  return dayOf(new Date(), useWorkspace().company.timeZone);
+  const {timeZone} = useWorkspace().company;
+  return useClock(now => dayOf(now, timeZone));
 }
 
 /** A driver's van. Everyone else has none. */

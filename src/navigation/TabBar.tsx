@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {TabActions} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -43,7 +44,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
           key={list.name}
           list={list}
           isSelected={state.routes[state.index]?.name === list.name}
-          onPress={() => navigation.navigate(list.name)}
+          onPress={() => navigation.dispatch(TabActions.jumpTo(list.name))}
         />
       ))}
     </View>

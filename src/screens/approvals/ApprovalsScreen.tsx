@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Chips, useSearch} from '../../components';
 import {kindsDecidedBy, selectWaiting, type WaitingItem} from '../../features/approvals';
 import {useAppSelector, useRole, useTable} from '../../features/hooks';
+import {useMinute} from '../../features/useClock';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
-import {useMinute} from './useMinute';
 import {WaitingCard} from './WaitingCard';
 
 export function ApprovalsScreen(): ReactElement {

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
 import {selectWaiting} from '../../features/approvals';
 import {useAppSelector, useRole} from '../../features/hooks';
+import {useMinute} from '../../features/useClock';
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
-import {useMinute} from './useMinute';
 
 export function ApprovalsStat(): ReactElement {
   const {t} = useTranslation();

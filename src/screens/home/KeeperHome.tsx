@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {Row} from '../../components';
+import {ApprovalsStat} from '../approvals/ApprovalsStat';
+import {ArrivalsStat} from './ArrivalsStat';
+import {NextAtDock} from './NextAtDock';
+import {UnsentNotice} from './UnsentNotice';
+import {WarehouseTiles} from './WarehouseTiles';
+
+export function KeeperHome(): ReactElement {
+  return (
+    <>
+      <Row even>
+        <ArrivalsStat />
+        <ApprovalsStat />
+      </Row>
+      <UnsentNotice />
+      <WarehouseTiles />
+      <NextAtDock />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {Row} from '../../components';
+import {ApprovalsStat} from '../approvals/ApprovalsStat';
+import {TodayStats} from '../reports/TodayStats';
+import {ArrivalsStat} from './ArrivalsStat';
+import {DispatchStat} from './DispatchStat';
+import {FirstSteps} from './FirstSteps';
+import {NextAtDock} from './NextAtDock';
+import {StoreTiles} from './StoreTiles';
+import {UnsentNotice} from './UnsentNotice';
+import {WarehouseTiles} from './WarehouseTiles';
+
+export function ManagerHome(): ReactElement {
+  return (
+    <>
+      <UnsentNotice />
+      <FirstSteps />
+      <TodayStats>
+        <ApprovalsStat />
+      </TodayStats>
+      <Row even>
+        <ArrivalsStat />
+        <DispatchStat />
+      </Row>
+      <StoreTiles />
+      <WarehouseTiles />
+      <NextAtDock />
+    </>
+  );
+}

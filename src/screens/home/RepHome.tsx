@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionTitle} from '../../components';
+import {useTodaysRoute} from '../../features/customers';
+import {OpenVisitNotice} from '../customers/OpenVisitNotice';
+import {RouteTotals} from '../customers/RouteTotals';
+import {StopCard} from '../customers/StopCard';
+import {StoreTiles} from './StoreTiles';
+import {UnsentNotice} from './UnsentNotice';
+
+export function RepHome(): ReactElement {
+  const {t} = useTranslation();
+  const {stops, totals} = useTodaysRoute();
+  const next = stops.find(stop => stop.status === 'next');
+  return (
+    <>
+      <RouteTotals totals={totals} />
+      <UnsentNotice />
+      <OpenVisitNotice />
+      {next && (
+        <>
+          <SectionTitle title={t('home.nextStop')} />
+          <StopCard stop={next} />
+        </>
+      )}
+      <StoreTiles />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionTitle, Tile, TileGrid} from '../../components';
+import {selectOutgoing} from '../../features/deliveries';
+import {useAppSelector, useTable} from '../../features/hooks';
+import {useGo} from '../../navigation/useGo';
+
+function openCountOf(rows: Record<string, {finishedAt: string | null}>): number {
+  return Object.values(rows).filter(row => !row.finishedAt).length;
+}
+
+export function WarehouseTiles(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const toDispatch = useAppSelector(selectOutgoing).filter(({stage}) => stage !== 'onTheRoad');
+  return (
+    <>
+      <SectionTitle title={t('shell.sections.warehouse')} />
+      <TileGrid>
+        <Tile
+          icon="truck-check"
+          label={t('home.tiles.receive')}
+          onPress={() => go.toList('Arrivals')}
+        />
+        <Tile
+          icon="swap-horizontal"
+          label={t('home.tiles.transfer')}
+          count={openCountOf(useTable('transfers'))}
+          onPress={() => go.toList('Transfers')}
+        />
+        <Tile
+          icon="clipboard-list"
+          label={t('home.tiles.count')}
+          onPress={() => go.toList('StockCounts')}
+        />
+        <Tile
+          icon="dolly"
+          label={t('home.tiles.dispatch')}
+          count={toDispatch.length}
+          onPress={() => go.toList('Dispatch')}
+        />
+        <Tile
+          icon="van-utility"
+          label={t('home.tiles.vanLoads')}
+          count={openCountOf(useTable('vanLoads'))}
+          onPress={() => go.toList('VanLoads')}
+        />
+        <Tile
+          icon="keyboard-return"
+          label={t('home.tiles.sendBack')}
+          onPress={() => go.to('PurchaseReturnForm', {})}
+        />
+      </TileGrid>
+    </>
+  );
+}
