@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {field, roles, type Role} from '@draybook/domain';
+import {DAY_MS, field, roles, type Role} from '@draybook/domain';
 import {z} from 'zod';
 import {findUserByEmail} from '../server/src/accounts/users';
 import {HttpProblem} from '../server/src/http/problems';
@@ -35,6 +35,12 @@ export const devRoutes: Routes = async (server, services) => {
     '/dev/companies/:orgId/people/:role',
     {schema: {hide: true, params: z.object({orgId: field.id, role: z.enum(roles)})}},
     ({params: {orgId, role}}) => hire(services, orgId, role, testPerson(role)),
+  );
+
+  server.post(
+    '/dev/people/:userId/expired-token',
+    {schema: {hide: true, params: z.object({userId: field.id})}},
+    ({params}) => loginOf({...services, clock: () => new Date(Date.now() - DAY_MS)}, params.userId),
   );
 
   server.get('/dev/barcodes', {schema: {hide: true}}, async () => demoBarcodes());

@@ -11,7 +11,7 @@ export function withDependents(
   return items.filter(item => {
     const text = missing.length > 0 ? JSON.stringify(item.payload) : '';
     const belongs = isRoot(item) || missing.some(id => text.includes(id));
-    if (belongs) missing.push(...item.creates);
+    if (belongs && item.creates) missing.push(item.creates);
     return belongs;
   });
 }

@@ -11,8 +11,8 @@ export type OutboxItem<Name extends Entity = Entity> = {
   actor: Actor;
   /** Its place in the queue. The clock can't give that, since it may be set back. */
   position: number;
-  /** The ids of the records that it makes. A later item that names one depends on it. */
-  creates: string[];
+  /** The id of the record that it makes. A later item that names the record depends on it. */
+  creates: string | null;
   /** How often the server has failed on it. */
   attempts: number;
   /** Why it is set aside. */

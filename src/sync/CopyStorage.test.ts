@@ -2,7 +2,11 @@ import {emptyBooks} from '@draybook/domain';
 import {createMemoryStorage} from '../../dev/standIns/storage';
 import {CopyStorage} from './CopyStorage';
 
-const copyWith = name => ({books: {...emptyBooks(), suppliers: {1: {name}}}, cursor: 'c', syncedAt: 'now'});
+const copyWith = name => ({
+  books: {...emptyBooks(), suppliers: {1: {name}}},
+  cursor: 'c',
+  syncedAt: 'now',
+});
 const large = copyWith('€🍺'.repeat(500_000));
 
 async function afterSaving(...copies) {
@@ -19,9 +23,14 @@ test('no entry of a large table is over 1 MB', async () => {
 });
 
 test('a large table comes back whole through UTF-8', async () => {
-  const stored = [...(await afterSaving(large))].map(([key, text]) => [key, Buffer.from(text).toString()]);
+  const stored = [...(await afterSaving(large))].map(([key, text]) => [
+    key,
+    Buffer.from(text).toString(),
+  ]);
 
-  expect(await new CopyStorage(createMemoryStorage(new Map(stored))).getItem('copy')).toEqual(large);
+  expect(await new CopyStorage(createMemoryStorage(new Map(stored))).getItem('copy')).toEqual(
+    large,
+  );
 });
 
 test('a table that shrinks leaves no parts behind', async () => {

@@ -38,7 +38,16 @@ export class CopyStorage {
     return this.read(key).catch(() => undefined);
   }
 
-  async setItem(key: string, {books, cursor, syncedAt}: Copy): Promise<void> {
+  /** If it fails, the copy on disk stays whole at its older cursor, and the next pull writes again. */
+  setItem(key: string, copy: Copy): Promise<void> {
+    return this.write(key, copy).catch(() => {});
+  }
+
+  removeItem(key: string): Promise<void> {
+    return this.storage.removeItem(key);
+  }
+
+  private async write(key: string, {books, cursor, syncedAt}: Copy): Promise<void> {
     // After a failed read, redux-persist would save the empty copy over the good one.
     if (!syncedAt) return;
 
@@ -54,10 +63,6 @@ export class CopyStorage {
     await this.storage.setMany({...entries, [key]: JSON.stringify({cursor, syncedAt, parts})});
     this.saved = {books, parts};
     if (spare.length > 0) await this.storage.removeMany(spare);
-  }
-
-  removeItem(key: string): Promise<void> {
-    return this.storage.removeItem(key);
   }
 
   private async read(key: string): Promise<Copy | undefined> {

@@ -18,10 +18,8 @@ import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
 import type {Shelf} from './Shelf';
 
-function idsCreatedBy(changes: Changes, books: Books): string[] {
-  return tableNames.flatMap(table =>
-    (changes[table] ?? []).map(row => row.id).filter(id => !books[table][id]),
-  );
+function isCreatedBy(changes: Changes, id: string, books: Books): boolean {
+  return tableNames.some(table => !books[table][id] && changes[table]?.some(row => row.id === id));
 }
 
 /** The queue of commands. Each change is on disk before the store, and so the user, hears of it. */
@@ -65,7 +63,7 @@ export class Outbox {
       entity,
       payload,
       actor: {...actor, at: fixed?.actor.at ?? actor.at},
-      creates: idsCreatedBy(changes, books),
+      creates: isCreatedBy(changes, payload.id, books) ? payload.id : null,
     };
     const followers = fixed ? this.withItsDependents(fixed).slice(1) : [];
     await this.save(this.atTheBack(item, followers), fixed ? [fixed] : [], draftKey);

@@ -6,7 +6,10 @@ function failingLoop() {
   jest.useFakeTimers({now: 0});
   const tries = [];
   const {parts, controls} = createNetwork();
-  const loop = new SyncLoop(async () => Promise.reject(tries.push(Date.now() / 1000)), () => {});
+  const loop = new SyncLoop(
+    async () => Promise.reject(tries.push(Date.now() / 1000)),
+    () => {},
+  );
   loop.start(parts.network);
   return {loop, tries, network: controls};
 }

@@ -30,6 +30,7 @@ export type Workspace = {
   outbox: Outbox;
   drafts: Drafts;
   photos: OwnPhotos;
+  pings: Pings;
   sync: SyncLoop;
   tracker: Tracker;
   /** This person, at this moment. */
@@ -46,8 +47,6 @@ function persistedCopy(device: Device, keyPrefix: string): Reducer<Copy> {
     serialize: false,
     deserialize: false,
     timeout: 0,
-    // The copy on disk stays whole at its older cursor, and the next pull writes it again.
-    writeFailHandler: (): void => {},
   };
   return persistReducer(config, copyReducer) as Reducer as Reducer<Copy>;
 }
@@ -102,6 +101,7 @@ export async function openWorkspace(
     outbox,
     drafts,
     photos,
+    pings,
     sync,
     tracker,
     actor: () => ({

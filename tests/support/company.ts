@@ -12,6 +12,11 @@ async function post(url) {
   return JSON.parse(await (await fetch(url, {method: 'POST'})).text());
 }
 
+async function wholeLedger(client, path, page = '') {
+  const {rows, next} = await client.call('GET', path + page);
+  return next ? [...rows, ...(await wholeLedger(client, path, `&before=${next}`))] : rows;
+}
+
 /** An empty company with one person in each role. */
 export async function emptyCompany({
   serverUrl = process.env.TEST_SERVER_URL,
@@ -52,7 +57,6 @@ export async function newCompany(options = {}) {
     }),
     stockOf: async (productId, warehouseId = warehouse) =>
       stockOf((await manager.books()).stock, warehouseId, productId),
-    ledgerOf: async productId =>
-      (await manager.call('GET', `/stock/moves?productId=${productId}`)).rows,
+    ledgerOf: productId => wholeLedger(manager, `/stock/moves?productId=${productId}`),
   };
 }

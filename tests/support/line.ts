@@ -1,6 +1,12 @@
 import {once} from 'node:events';
 import {createServer, request} from 'node:http';
 
+const proxies = [];
+
+afterEach(() => {
+  for (const proxy of proxies.splice(0)) proxy.close().closeAllConnections();
+});
+
 /** The connection between one phone and the test server, which a test can break. */
 export async function openLine(serverUrl) {
   const line = {
@@ -10,10 +16,6 @@ export async function openLine(serverUrl) {
     passed: [],
     /** Each is used once, on the next request to its path: 'loseRequest', 'loseReply' or an answer. */
     faults: [],
-    close() {
-      proxy.closeAllConnections();
-      proxy.close();
-    },
   };
 
   const proxy = createServer((incoming, outgoing) => {
@@ -30,6 +32,7 @@ export async function openLine(serverUrl) {
     });
     incoming.pipe(onward.on('error', () => outgoing.destroy()));
   });
+  proxies.push(proxy);
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   line.url = `http://127.0.0.1:${proxy.address().port}`;
   return line;

@@ -21,15 +21,9 @@ const metrics = {
   insets: {top: 0, left: 0, right: 0, bottom: 0},
 };
 
-const lines = [];
-
 // The app syncs with a real server in the background, at moments that no `act` can enclose.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-afterEach(() => {
-  for (const line of lines.splice(0)) line.close();
 });
 
 /** The control with this label or text, in the top sheet if one is open. Of several, the last. */
@@ -46,7 +40,6 @@ function find(name) {
  */
 export async function openPhone(client, prepare = _standIns => {}) {
   const line = await openLine(client.serverUrl);
-  lines.push(line);
   const {device, controls} = createStandInDevice();
   const navigation = createNavigationContainerRef();
   let cameraClock = 0;

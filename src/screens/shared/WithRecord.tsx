@@ -23,9 +23,7 @@ export function WithRecord<Table extends TableName>({
 }: Props<Table>): ReactElement {
   const {t} = useTranslation();
   const textOf = useProblemText();
-  const setAside = useAppSelector(state =>
-    selectSetAside(state).find(item => item.creates.includes(id)),
-  );
+  const setAside = useAppSelector(state => selectSetAside(state).find(item => item.creates === id));
   const {row, problem, retry} = useRecord(table, setAside ? null : id);
 
   if (row) return children(row);
