@@ -72,10 +72,10 @@ test("another company's manager is not told where the driver is", async () => {
   expect((await lastSeen(other.manager)).body.code).toBe('notFound');
 });
 
-test('only drivers send pings', async () => {
-  const {sends, rep} = await onTheRoad();
+test('a keeper sends no pings', async () => {
+  const {sends, keeper} = await onTheRoad();
 
-  expect((await sends(pingAt(upTheRoad), rep)).status).toBe(403);
+  expect((await sends(pingAt(upTheRoad), keeper)).status).toBe(403);
 });
 
 test('a ping that is sent twice is stored once', async () => {

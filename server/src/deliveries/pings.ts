@@ -1,6 +1,6 @@
 import {
   DAY_MS,
-  drivers,
+  fieldRoles,
   metresBetween,
   mustFind,
   mustHaveRole,
@@ -21,7 +21,7 @@ export async function savePing(
   {orgId, userId, role}: Caller,
   submission: PingSubmission,
 ): Promise<Accepted> {
-  mustHaveRole(role, drivers);
+  mustHaveRole(role, fieldRoles);
   await db
     .insertInto('locationPings')
     .values({orgId, userId, ...submission.payload, at: happenedAt(submission, clock())})

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, Page, ResultHead, Spinner} from '../../components';
 import {useOpenVisit} from '../../features/customers';
-import {useName} from '../../features/hooks';
+import {useName, useWorkspace} from '../../features/hooks';
 import {useSend} from '../../features/useSend';
 import {useGo} from '../../navigation/useGo';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -53,12 +53,14 @@ function Locating({store, onSettled}: LocatingProps): ReactElement {
 export function CheckInScreen({customerId}: {customerId: string}): ReactElement {
   const go = useGo();
   const send = useSend();
+  const {pings} = useWorkspace();
   const store = useName('customers', customerId);
   const [visitId, setVisitId] = useState(useOpenVisit()?.id);
 
   async function checkIn(position: Position | null): Promise<void> {
     const id = newId();
     const place = {checkInLat: position?.lat ?? null, checkInLng: position?.lng ?? null};
+    if (position) await pings.add(position);
     if (await send('visit', {id, customerId, ...place})) setVisitId(id);
     else go.back();
   }
