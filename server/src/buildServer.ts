@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyInstance, type FastifyServerOptions} from 'fastify';
 import {jsonSchemaTransform, validatorCompiler} from 'fastify-type-provider-zod';
-import {sql} from 'kysely';
+import {aboutRoutes} from './aboutRoutes';
 import {oauthRoutes} from './accounts/oauthRoutes';
 import {apiRoutes} from './apiRoutes';
 import {answerWithProblem, HttpProblem} from './http/problems';
@@ -43,17 +43,8 @@ export async function buildServer(
     },
   });
 
-  server.get(
-    '/health',
-    {schema: {summary: 'Whether the server is ready', security: []}},
-    async () => {
-      await sql`select 1`.execute(services.db);
-      return {service: 'draybook', status: 'ready'};
-    },
-  );
-  server.get('/openapi.json', {schema: {hide: true}}, async () => server.swagger());
-  void server.register(apiRoutes, services);
-  void server.register(oauthRoutes, services);
-  void server.register(pageRoutes, services);
+  for (const routes of [aboutRoutes, apiRoutes, oauthRoutes, pageRoutes]) {
+    await server.register(routes, services);
+  }
   return server;
 }

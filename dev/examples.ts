@@ -1,0 +1,194 @@
+import {randomUUID} from 'node:crypto';
+import {
+  openVisitOf,
+  stockOf,
+  stopsFor,
+  vanOf,
+  type Entity,
+  type OrderPayload,
+  type Role,
+} from '@draybook/domain';
+import type {Client, Given} from './client';
+
+/** The people and records of a company that the examples are about. */
+export type Scene = Record<Role, Client> & {
+  warehouseId: string;
+  depotId: string;
+  vanId: string;
+  supplierId: string;
+  customerId: string;
+  typeId: string;
+  /** One unit each of up to ten products that are in stock. */
+  lines: OrderPayload['lines'];
+};
+
+export async function sceneOf(staff: Record<Role, Client>): Promise<Scene> {
+  const books = await staff.manager.books();
+  const fixed = Object.values(books.warehouses).filter(each => each.type === 'fixed');
+  const warehouseId = fixed.find(each => each.name === 'Main warehouse')!.id;
+  const inStock = Object.values(books.products).filter(
+    ({id}) => stockOf(books.stock, warehouseId, id) > 0,
+  );
+  return {
+    ...staff,
+    warehouseId,
+    depotId: fixed.find(each => each.id !== warehouseId)!.id,
+    vanId: vanOf(books.warehouses, staff.driver.userId)!.id,
+    supplierId: Object.keys(books.suppliers)[0]!,
+    customerId: Object.values(books.customers).find(each => each.status === 'approved')!.id,
+    typeId: Object.keys(books.packagingTypes)[0]!,
+    lines: inStock.slice(0, 10).map(({id, priceCents}) => ({productId: id, qty: 1, priceCents})),
+  };
+}
+
+type Examples = {
+  [Name in Entity]: (scene: Scene, sender: Client) => Given<Name> | Promise<Given<Name>>;
+};
+
+/** Sends the example of a command, and returns its id. */
+export async function sendExample<Name extends Entity>(
+  entity: Name,
+  scene: Scene,
+  sender = scene.manager,
+): Promise<string> {
+  return sender.send(entity, await examples[entity](scene, sender));
+}
+
+export async function approved(entity: Entity, scene: Scene): Promise<string> {
+  const id = await sendExample(entity, scene);
+  await scene.manager.call('POST', `/approvals/${id}/approve`);
+  return id;
+}
+
+export async function deliveryOnTheRoad(scene: Scene): Promise<string> {
+  const dispatch = await examples.dispatch(scene, scene.manager);
+  await scene.manager.send('dispatch', dispatch);
+  return dispatch.orderId;
+}
+
+async function openVisitId({userId}: Client, {manager}: Scene): Promise<string | undefined> {
+  const {rows} = await manager.call<{rows: []}>('GET', `/history/visits?userId=${userId}`);
+  return openVisitOf(Object.fromEntries(rows.entries()), userId)?.id;
+}
+
+const reason = 'An example';
+
+/** A good payload for every command. Each first makes the records that it needs. */
+export const examples: Examples = {
+  product: () => ({name: 'Example', barcode: randomUUID(), unit: 'bottle', priceCents: 100}),
+  productBarcode: async scene => ({
+    productId: await sendExample('product', scene),
+    barcode: randomUUID(),
+    units: 6,
+  }),
+  packagingType: () => ({name: 'Example', depositCents: 10}),
+  capType: () => ({name: 'Example'}),
+
+  supplier: () => ({name: 'Example'}),
+  purchaseOrder: ({supplierId, warehouseId, lines}) => ({
+    supplierId,
+    warehouseId,
+    lines: lines.map(line => ({...line, qtyOrdered: 2})),
+  }),
+  purchaseOrderCancel: async scene => ({
+    purchaseOrderId: await sendExample('purchaseOrder', scene),
+  }),
+  purchaseOrderClose: async scene => ({purchaseOrderId: await sendExample('purchaseOrder', scene)}),
+  async purchaseOrderReopen(scene) {
+    const closing = await examples.purchaseOrderClose(scene, scene.manager);
+    await scene.manager.send('purchaseOrderClose', closing);
+    return closing;
+  },
+  receipt: async scene => ({
+    purchaseOrderId: await sendExample('purchaseOrder', scene),
+    lines: scene.lines,
+  }),
+  receiptReversal: async scene => ({receiptId: await sendExample('receipt', scene), reason}),
+  purchaseReturn: async scene => ({
+    supplierId: scene.supplierId,
+    warehouseId: scene.warehouseId,
+    receiptId: await sendExample('receipt', scene),
+    settlement: 'credit',
+    lines: scene.lines.map(line => ({...line, reason: 'broken'})),
+  }),
+
+  warehouse: () => ({name: 'Example', type: 'van'}),
+  transfer: ({warehouseId, depotId, lines}) => ({fromId: warehouseId, toId: depotId, lines}),
+  transferReceipt: async scene => ({
+    transferId: await sendExample('transfer', scene),
+    lines: scene.lines,
+  }),
+  stockCount: ({vanId, lines}) => ({
+    warehouseId: vanId,
+    reason,
+    lines: lines.map(line => ({...line, qtyShown: 0, qtyCounted: 1})),
+  }),
+
+  customer: () => ({
+    name: 'Example',
+    contact: '',
+    phone: '202 555 0100',
+    lat: null,
+    lng: null,
+    routeId: null,
+    creditLimitCents: 0,
+  }),
+  route: ({rep, customerId}) => ({
+    name: 'Example',
+    ownerId: rep.userId,
+    weekdays: [7],
+    stops: stopsFor([customerId]),
+  }),
+  async visit(scene, sender) {
+    if (await openVisitId(sender, scene)) await sendExample('visitCheckOut', scene, sender);
+    return {customerId: scene.customerId, checkInLat: null, checkInLng: null};
+  },
+  visitCheckOut: async (scene, sender) => ({
+    visitId: (await openVisitId(sender, scene)) ?? (await sendExample('visit', scene, sender)),
+    note: reason,
+    photoId: null,
+  }),
+
+  async order(scene, sender) {
+    const {customerId, warehouseId, vanId, lines} = scene;
+    if (sender !== scene.driver) return {customerId, warehouseId, lines, mode: 'normal'};
+    await approved('vanLoad', scene);
+    return {customerId, warehouseId: vanId, lines, mode: 'van'};
+  },
+  orderCancel: async (scene, sender) => ({
+    orderId: await sendExample('order', scene, sender === scene.keeper ? scene.rep : sender),
+    reason,
+  }),
+  payment: ({customerId}) => ({customerId, amountCents: 100, method: 'cash', orderIds: []}),
+  paymentVoid: async scene => ({paymentId: await sendExample('payment', scene), reason}),
+  iou: ({customerId}) => ({customerId, amountCents: 100, dueDate: '2099-01-01', reason}),
+  iouSettle: async scene => ({iouId: await approved('iou', scene)}),
+  salesReturn: ({customerId, vanId, lines}) => ({
+    customerId,
+    warehouseId: vanId,
+    lines: lines.map(line => ({...line, reason: 'unsold'})),
+  }),
+  recovery: ({customerId, typeId}) => ({
+    customerId,
+    kind: 'packaging',
+    counts: [{typeId, qty: 1}],
+    vanId: null,
+  }),
+
+  dispatch: async scene => ({
+    orderId: await sendExample('order', scene),
+    driverId: scene.driver.userId,
+  }),
+  deliveryFailure: async scene => ({deliveryId: await deliveryOnTheRoad(scene), reason}),
+  deliveryPhoto: async scene => ({
+    deliveryId: await deliveryOnTheRoad(scene),
+    photoId: randomUUID(),
+  }),
+  vanLoad: ({vanId, warehouseId, lines}) => ({
+    vanId,
+    warehouseId,
+    direction: 'load',
+    lines: lines.map(line => ({...line, qtyRequested: 1})),
+    empties: [],
+  }),
+};

@@ -1,0 +1,166 @@
+import {randomUUID} from 'node:crypto';
+import {deliveryOnTheRoad, examples, sendExample} from '../../dev/examples';
+
+/** Who may do what, written out apart from the code that enforces it. */
+
+const everyone = ['manager', 'keeper', 'rep', 'driver'];
+const manager = ['manager'];
+const driver = ['driver'];
+const warehouse = ['manager', 'keeper'];
+const field = ['manager', 'rep', 'driver'];
+const goods = ['manager', 'keeper', 'driver'];
+
+const byRoles = groups =>
+  groups.flatMap(([roles, names]) => names.split(' ').map(name => [name, roles]));
+
+export const commandRoles = byRoles([
+  [
+    manager,
+    'product productBarcode packagingType capType warehouse purchaseOrderReopen route paymentVoid iouSettle',
+  ],
+  [
+    warehouse,
+    'supplier purchaseOrder purchaseOrderCancel purchaseOrderClose receipt receiptReversal purchaseReturn',
+  ],
+  [warehouse, 'transfer transferReceipt dispatch'],
+  [goods, 'stockCount vanLoad'],
+  [field, 'customer visit visitCheckOut order payment iou salesReturn recovery locationPing'],
+  [driver, 'deliveryFailure deliveryPhoto'],
+  [everyone, 'orderCancel'],
+]);
+
+export const historyRoles = byRoles([
+  [warehouse, 'purchaseOrders receipts receiptReversals purchaseReturns transfers'],
+  [goods, 'stockCounts deliveries vanLoads'],
+  [field, 'visits ious payments salesReturns recoveries'],
+  [everyone, 'orders'],
+]);
+
+const reportRoles = byRoles([
+  [
+    manager,
+    'overview glance sales-by-day sales-by-product sales-by-customer sales-documents receivables',
+  ],
+  [manager, 'overdue-ious collections payments packaging vans van-day arrivals'],
+]);
+
+const json = body => ({body: JSON.stringify(body), headers: {'content-type': 'application/json'}});
+const jpeg = {body: Buffer.from([0xff, 0xd8, 0xff]), headers: {'content-type': 'image/jpeg'}};
+
+function priceList() {
+  const body = new FormData();
+  body.append('file', new Blob(['name,barcode,price\nCider,884912129741,2.10']), 'prices.csv');
+  return {body};
+}
+
+function command([entity, roles]) {
+  const payloadOf = examples[entity] ?? (() => ({lat: 0, lng: 0}));
+  async function request(scene, sender) {
+    const payload = {id: randomUUID(), ...(await payloadOf(scene, sender))};
+    return json({id: randomUUID(), entity, payload, createdAt: new Date().toISOString()});
+  }
+  return {name: entity, route: 'POST /outbox', roles, request};
+}
+
+function report([name, roles]) {
+  const day = new Date().toISOString().slice(0, 10);
+  const request = ({vanId, rep}) => ({query: {from: day, to: day, day, vanId, userId: rep.userId}});
+  return {route: `GET /reports/${name}`, roles, request};
+}
+
+function decisions([entity, roles]) {
+  async function waiting(scene) {
+    const payload = await examples[entity](scene, scene.driver);
+    const id = await scene.driver.send(entity, payload);
+    return payload.deliveryId ?? id;
+  }
+  return Object.entries({approve: {}, reject: {reason: 'No'}}).map(([verdict, body]) => ({
+    name: `${verdict} ${entity}`,
+    route: `POST /approvals/:id/${verdict}`,
+    roles,
+    request: async scene => ({params: {id: await waiting(scene)}, ...json(body)}),
+  }));
+}
+
+async function photoOnReceipt(scene) {
+  const [id, {keeper}] = [randomUUID(), scene];
+  await fetch(`${keeper.serverUrl}/photos/${id}`, {
+    ...jpeg,
+    method: 'PUT',
+    headers: {...keeper.headers, ...jpeg.headers},
+  });
+  await keeper.send('receipt', {...(await examples.receipt(scene, keeper)), photoId: id});
+  return {params: {id}};
+}
+
+async function guessAtSentCode(scene) {
+  const id = await deliveryOnTheRoad(scene);
+  await scene.driver.call('POST', `/deliveries/${id}/code`);
+  return {params: {id}, ...json({code: '000000'})};
+}
+
+const onDelivery = async scene => ({params: {id: await deliveryOnTheRoad(scene)}});
+
+function record([table, roles], entity) {
+  const request = async scene => ({params: {table, id: await sendExample(entity, scene)}});
+  return {name: `a record of ${table}`, route: 'GET /records/:table/:id', roles, request};
+}
+
+/** Each row's `request` makes the records that it needs, and returns the parts of a good request. */
+export const accessTable = [
+  ...commandRoles.map(command),
+  ...historyRoles.map(([table, roles]) => ({route: `GET /history/${table}`, roles})),
+  ...reportRoles.map(report),
+  ...byRoles([
+    [manager, 'customer iou recovery deliveryPhoto'],
+    [warehouse, 'vanLoad'],
+  ]).flatMap(decisions),
+  record(['purchaseOrders', warehouse], 'purchaseOrder'),
+  record(['payments', field], 'payment'),
+  {route: 'GET /sync', roles: everyone},
+  {route: 'GET /clock', roles: everyone},
+  {
+    route: 'GET /stock/moves',
+    roles: everyone,
+    request: ({lines}) => ({query: {productId: lines[0].productId}}),
+  },
+  {
+    route: 'GET /suppliers/:id/fill-rate',
+    roles: warehouse,
+    request: ({supplierId}) => ({params: {id: supplierId}}),
+  },
+  {
+    route: 'PUT /photos/:id',
+    roles: everyone,
+    request: () => ({params: {id: randomUUID()}, ...jpeg}),
+  },
+  {route: 'GET /photos/:id', roles: warehouse, request: photoOnReceipt, othersGet: 404},
+  {route: 'POST /deliveries/:id/code', roles: driver, request: onDelivery},
+  {route: 'POST /deliveries/:id/verify', roles: driver, request: guessAtSentCode},
+  {route: 'GET /deliveries/:id/last-seen', roles: manager, request: onDelivery},
+  {route: 'POST /imports/products/preview', roles: manager, request: priceList},
+  {route: 'POST /imports/products', roles: manager, request: priceList},
+].map(row => ({name: row.route, request: () => ({}), othersGet: 403, ...row}));
+
+/** These go by a password or a one-time secret, or tell nothing. */
+export const publicRoutes = [
+  ...['/health', '/openapi.json', '/.well-known/oauth-authorization-server', '/assets/*', '/'].map(
+    path => `GET ${path}`,
+  ),
+  ...['/oauth/token', '/oauth/revoke', '/sign-out'].map(path => `POST ${path}`),
+  ...[
+    '/sign-in',
+    '/oauth/authorize',
+    '/companies/new',
+    '/invites/:secret',
+    '/resets/:secret',
+  ].flatMap(path => [`GET ${path}`, `POST ${path}`]),
+];
+
+export const administratorRoutes = [
+  'GET /companies/:orgId/people',
+  'POST /companies/:orgId/people/:id',
+  'POST /companies/:orgId/people/:id/reset',
+  'POST /companies/:orgId/invites',
+  'POST /companies/:orgId/invites/:id/withdraw',
+];
