@@ -42,10 +42,14 @@ async function administer(
   }
 }
 
-export function createDatabaseIfMissing(url: string): Promise<void> {
+export function createDatabaseIfMissing(url: string, originalUrl?: string): Promise<void> {
+  const source = originalUrl
+    ? `template ${pg.escapeIdentifier(nameIn(originalUrl))} strategy file_copy`
+    : '';
   return administer(url, async client => {
     const found = await client.query('select from pg_database where datname = $1', [nameIn(url)]);
-    if (!found.rowCount) await client.query(`create database ${pg.escapeIdentifier(nameIn(url))}`);
+    if (!found.rowCount)
+      await client.query(`create database ${pg.escapeIdentifier(nameIn(url))} ${source}`);
   });
 }
 
@@ -55,9 +59,16 @@ export function dropDatabase(url: string): Promise<void> {
   );
 }
 
-/** An empty database beside the dev one, for a test run or a benchmark. */
-export async function createScratchDatabase(prefix: string): Promise<ScratchDatabase> {
-  const url = withName(databaseUrl, `draybook_${prefix}_${randomBytes(4).toString('hex')}`);
-  await createDatabaseIfMissing(url);
+export function besideDevDatabase(name: string): string {
+  return withName(databaseUrl, `draybook_${name}`);
+}
+
+/** An empty database, or a copy of another, for a test run or a benchmark. */
+export async function createScratchDatabase(
+  prefix: string,
+  originalUrl?: string,
+): Promise<ScratchDatabase> {
+  const url = besideDevDatabase(`${prefix}_${randomBytes(4).toString('hex')}`);
+  await createDatabaseIfMissing(url, originalUrl);
   return {url, drop: () => dropDatabase(url)};
 }

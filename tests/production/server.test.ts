@@ -1,41 +1,13 @@
-import {hash} from 'node:crypto';
-import {decodeJwt} from 'jose';
 import {beforeAll, expect, test} from 'vitest';
-import {Client} from '../../dev/client';
+import {runInServerFolder} from '../../dev/builtServer';
 import {TEST_PASSWORD} from '../../dev/logins';
 import {companyForm, newAccount, newAdministrator, newBrowser} from '../support/browser';
-import {newInstallation, runNode, startBuiltServer} from './builtServer';
+import {foundCompany, newInstallation, start} from './installation';
 
-beforeAll(() => runNode(['build.js']));
-
-/** Creates the first company from the app's sign-in page. */
-async function foundCompany(url, account = newAccount()) {
-  const app = {client_id: 'draybook-app', redirect_uri: 'com.draybook.app:/oauth'};
-  const code_verifier = crypto.randomUUID().repeat(2);
-  const challenge = {
-    code_challenge: hash('sha256', code_verifier, 'base64url'),
-    code_challenge_method: 'S256',
-  };
-  const query = new URLSearchParams({...app, ...challenge, response_type: 'code'});
-  const {location} = await newBrowser(url).submit(`/companies/new?${query}`, {
-    ...companyForm,
-    ...account,
-  });
-
-  const code = new URL(location).searchParams.get('code');
-  const body = new URLSearchParams({...app, grant_type: 'authorization_code', code, code_verifier});
-  const tokens = await (await fetch(`${url}/oauth/token`, {method: 'POST', body})).json();
-  const {sub, orgs} = decodeJwt(tokens.access_token);
-  return new Client(url, {
-    userId: sub,
-    orgId: orgs[0].id,
-    accessToken: tokens.access_token,
-    refreshToken: tokens.refresh_token,
-  });
-}
+beforeAll(() => runInServerFolder(['build.js']));
 
 test('a new installation receives a first order', async () => {
-  const {url} = await startBuiltServer(await newInstallation());
+  const {url} = await start(await newInstallation());
   const manager = await foundCompany(url);
   const warehouseId = await manager.send('warehouse', {name: 'Main', type: 'fixed'});
   const supplierId = await manager.send('supplier', {name: 'Harbour Brewing'});
@@ -59,22 +31,20 @@ test('a new installation receives a first order', async () => {
 test('it refuses to start without its secret, and says so', async () => {
   const settings = {...(await newInstallation()), SECRET: undefined};
 
-  await expect(startBuiltServer(settings)).rejects.toThrow(
-    'SECRET: Set it to at least 32 random characters.',
-  );
+  await expect(start(settings)).rejects.toThrow('SECRET: Set it to at least 32 random characters.');
 });
 
 test('two copies that start together on an empty database both come up', async () => {
   const settings = await newInstallation();
 
-  const copies = await Promise.all([startBuiltServer(settings), startBuiltServer(settings)]);
+  const copies = await Promise.all([start(settings), start(settings)]);
 
   const answers = await Promise.all(copies.map(({url}) => fetch(`${url}/health`)));
   expect(answers.map(answer => answer.status)).toEqual([200, 200]);
 });
 
 test('no test login works', async () => {
-  const {url} = await startBuiltServer(await newInstallation());
+  const {url} = await start(await newInstallation());
 
   const byRoute = await fetch(`${url}/dev/tokens/manager`, {method: 'POST'});
   const byPage = await newBrowser(url).submit('/sign-in', {
@@ -86,7 +56,7 @@ test('no test login works', async () => {
 });
 
 test('sign-up closes after the first company', async () => {
-  const {url} = await startBuiltServer(await newInstallation());
+  const {url} = await start(await newInstallation());
   await foundCompany(url);
 
   expect((await newBrowser(url).visit('/companies/new')).status).toBe(403);
@@ -94,7 +64,7 @@ test('sign-up closes after the first company', async () => {
 
 test('the log holds no password, token or link', async () => {
   const settings = await newInstallation();
-  const {url, stop} = await startBuiltServer(settings);
+  const {url, stop} = await start(settings);
   const account = newAccount();
   const manager = await foundCompany(url, account);
   await manager.pull();
@@ -114,7 +84,7 @@ test('the log holds no password, token or link', async () => {
 });
 
 test('it shuts down cleanly', async () => {
-  const {url, stop} = await startBuiltServer(await newInstallation());
+  const {url, stop} = await start(await newInstallation());
   await fetch(`${url}/health`);
 
   expect((await stop()).exitCode).toBe(0);
@@ -122,11 +92,11 @@ test('it shuts down cleanly', async () => {
 
 test("the operator's reset link lets a locked-out administrator back in", async () => {
   const settings = await newInstallation();
-  const {url} = await startBuiltServer(settings);
+  const {url} = await start(settings);
   const {email} = (await newAdministrator(url)).account;
   const password = 'a brand new password';
 
-  const {stdout: link} = await runNode(['dist/resetLink.js', email], settings);
+  const {stdout: link} = await runInServerFolder(['dist/resetLink.js', email], settings);
   await newBrowser(url).submit(new URL(link).pathname, {password});
 
   expect((await newBrowser(url).submit('/sign-in', {email, password})).location).toBe('/');

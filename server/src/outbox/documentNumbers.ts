@@ -1,7 +1,7 @@
 import type {TableName} from '@draybook/domain';
 import type {Turn} from './companyTurn';
 
-const prefixes: Partial<Record<TableName, string>> = {
+export const prefixes: Partial<Record<TableName, string>> = {
   purchaseOrders: 'PO',
   receipts: 'GR',
   receiptReversals: 'RV',
@@ -15,6 +15,10 @@ const prefixes: Partial<Record<TableName, string>> = {
   recoveries: 'RC',
   vanLoads: 'VL',
 };
+
+export function documentNumber(prefix: string, count: number): string {
+  return `${prefix}-${String(count).padStart(4, '0')}`;
+}
 
 /** Numbers have no gaps, because a refused command rolls its counter back. */
 export async function nextNumber({db, orgId}: Turn, table: TableName): Promise<string> {
@@ -30,5 +34,5 @@ export async function nextNumber({db, orgId}: Turn, table: TableName): Promise<s
     )
     .returning('last')
     .executeTakeFirstOrThrow();
-  return `${prefix}-${String(last).padStart(4, '0')}`;
+  return documentNumber(prefix, last);
 }
