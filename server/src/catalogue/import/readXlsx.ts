@@ -55,7 +55,7 @@ export function isZip(bytes: Buffer): boolean {
   return bytes.subarray(0, ZIP_START.length).equals(ZIP_START);
 }
 
-async function* sheetsOf(workbook: Blob): AsyncGenerator<SheetRow[]> {
+async function* sheetsOf(workbook: Buffer): AsyncGenerator<SheetRow[]> {
   try {
     for (let position = 1; position <= MOST_SHEETS_TRIED; position++) {
       yield (await readSheet(workbook, position))
@@ -72,7 +72,7 @@ export async function readXlsx(bytes: Buffer): Promise<SheetRow[]> {
   try {
     await checkSize(bytes);
     let longest: SheetRow[] = [];
-    for await (const rows of sheetsOf(new Blob([bytes]))) {
+    for await (const rows of sheetsOf(bytes)) {
       if (rows.slice(0, TOP_ROWS).some(row => isKnownHeader(row.cells))) return rows;
       if (rows.length > longest.length) longest = rows;
     }
