@@ -2,6 +2,13 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {OutboxItem} from './outboxSlice';
 import type {State} from './store';
 
+/** Text that holds the ids of the records an item needs. A payment stands without its orders. */
+function needsOf({entity, payload}: OutboxItem): string {
+  return entity === 'payment' && 'customerId' in payload
+    ? payload.customerId
+    : JSON.stringify(payload);
+}
+
 /** These items, and every later one that needs a record which one of them makes. */
 export function withDependents(
   items: OutboxItem[],
@@ -9,7 +16,7 @@ export function withDependents(
 ): OutboxItem[] {
   const missing: string[] = [];
   return items.filter(item => {
-    const text = missing.length > 0 ? JSON.stringify(item.payload) : '';
+    const text = missing.length > 0 ? needsOf(item) : '';
     const belongs = isRoot(item) || missing.some(id => text.includes(id));
     if (belongs && item.creates) missing.push(item.creates);
     return belongs;
