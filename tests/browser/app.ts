@@ -15,6 +15,7 @@ export function appOn(page) {
       ).click(),
     openTab: name => page.getByRole('tab', {name, ...exact}).click(),
     type: (label, text) => last(page.getByRole('textbox', {name: label, ...exact})).fill(text),
+    setSignal: isOn => page.evaluate(on => window.standIns.network.setConnected(on), isOn),
     async scan(code) {
       await page.waitForFunction(() => window.standIns.camera.isActive);
       await page.evaluate(text => window.standIns.camera.show(text), code);
