@@ -32,6 +32,7 @@ export async function openLine(serverUrl) {
     });
     incoming.pipe(onward.on('error', () => outgoing.destroy()));
   });
+  proxy.keepAliveTimeout = 0;
   proxies.push(proxy);
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   line.url = `http://127.0.0.1:${proxy.address().port}`;

@@ -68,7 +68,7 @@ export function saveCustomer(payload: CustomerPayload, books: Books, actor: Acto
     customers: [customer],
     routes: routesAfterMove(books, customer.id, before?.routeId ?? null, customer.routeId),
     customerAccounts: before ? [] : [newAccount(customer.id)],
-    customerPurchases: before ? [] : [newPurchases(customer.id, actor.userId)],
+    customerPurchases: before ? [] : [newPurchases(customer.id, actor)],
   };
 }
 

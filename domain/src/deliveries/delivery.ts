@@ -122,7 +122,7 @@ export function dispatchOrder(
   return {
     orders: [{...order, status: 'delivering', driverId}],
     deliveries: [newDelivery(order, driverId, actor)],
-    customerPurchases: purchasesAfter(books, {customerId: order.customerId, sellerId: driverId}),
+    customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
   };
 }
 

@@ -39,7 +39,12 @@ export function signOff(delivery: Delivery, books: Books, signedAt: string): Cha
     orders: [{...order, ...signed}],
     deliveries: [{...delivery, ...signed, failureReason: null}],
     ...settle({...account, invoices, packaging}, books.payments, signedAt),
-    customerPurchases: purchasesAfter(books, {customerId, sellerId: driverId}, {products}),
+    customerPurchases: purchasesAfter(
+      books,
+      customerId,
+      {userId: driverId, role: 'driver'},
+      {products},
+    ),
   };
 }
 

@@ -71,7 +71,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     customerAccounts: [
       {...account, unsigned: [...account.unsigned, {orderId: id, totalCents: totals.totalCents}]},
     ],
-    customerPurchases: purchasesAfter(books, {customerId, sellerId: actor.userId}, {lastOrder}),
+    customerPurchases: purchasesAfter(books, customerId, actor, {lastOrder}),
     stockMoves: movesOutOf(warehouseId, lines, {kind: 'order', documentId: id}),
   };
 }

@@ -1,6 +1,7 @@
+import type {Role} from '../accounts/member';
 import type {Books} from '../books';
 
-const SELLERS_KEPT = 4;
+type Seller = {userId: string; role: Role};
 
 /**
  * What a customer has bought. It has the customer's id. All of them together are too much for a
@@ -11,22 +12,23 @@ export type CustomerPurchases = {
   /** By product: units signed for and not returned, and how they were last sold. */
   products: Record<string, {qty: number; priceCents: number; packagingTypeId: string | null}>;
   lastOrder: {at: string; lines: {productId: string; qty: number}[]} | null;
-  /** The people who last sold or delivered here, latest first. */
-  sellerIds: string[];
+  /** In each role, the person who last sold or delivered here. */
+  sellers: Partial<Record<Role, string>>;
 };
 
-export function newPurchases(customerId: string, sellerId: string): CustomerPurchases {
-  return {id: customerId, products: {}, lastOrder: null, sellerIds: [sellerId]};
+export function newPurchases(customerId: string, {userId, role}: Seller): CustomerPurchases {
+  return {id: customerId, products: {}, lastOrder: null, sellers: {[role]: userId}};
 }
 
 /** The changed row, or none on a phone that doesn't keep it. */
 export function purchasesAfter(
   books: Books,
-  {customerId, sellerId}: {customerId: string; sellerId: string},
+  customerId: string,
+  {userId, role}: Seller,
   change: Partial<Pick<CustomerPurchases, 'products' | 'lastOrder'>> = {},
 ): CustomerPurchases[] {
   const before = books.customerPurchases[customerId];
   if (!before) return [];
-  const sellerIds = [...new Set([sellerId, ...before.sellerIds])].slice(0, SELLERS_KEPT);
-  return [{...before, ...change, products: {...before.products, ...change.products}, sellerIds}];
+  const sellers = {...before.sellers, [role]: userId};
+  return [{...before, ...change, products: {...before.products, ...change.products}, sellers}];
 }

@@ -80,11 +80,7 @@ export function takeReturn(payload: SalesReturnPayload, books: Books, actor: Act
       books.payments,
       actor.at,
     ),
-    customerPurchases: purchasesAfter(
-      books,
-      {customerId, sellerId: actor.userId},
-      {products: left},
-    ),
+    customerPurchases: purchasesAfter(books, customerId, actor, {products: left}),
     stockMoves: movesInto(warehouseId, lines, {kind: 'salesReturn', documentId: id}),
   };
 }

@@ -18,7 +18,10 @@ export const salesSharing: SharingOf<
   | 'recoveries'
 > = {
   customerAccounts: {roles},
-  customerPurchases: {roles: fieldRoles, kept: ({userId}) => sql`${userId} = any(seller_ids)`},
+  customerPurchases: {
+    roles: fieldRoles,
+    kept: ({role, userId}) => sql`sellers ->> ${role} = ${userId}`,
+  },
   orders: {
     roles,
     kept: caller =>
