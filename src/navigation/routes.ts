@@ -14,20 +14,25 @@ import {vanLists, vanScreens} from '../screens/vans/routes';
 import type {ListEntry, ScreensOf} from './Area';
 import type {ListName, ScreenParams} from './params';
 
-/** In the drawer's order. */
+const {Deliveries, ...dispatchLists} = deliveryLists;
+const {Van, ...vanLoadLists} = vanLists;
+
+/** In the drawer's order. A driver's own two lists lead their sections. */
 export const lists: Record<ListName, ListEntry> = {
   ...homeLists,
-  ...purchasingLists,
-  ...catalogueLists,
-  ...stockLists,
+  ...approvalLists,
+  ...reportLists,
+  Deliveries,
   ...customerLists,
   ...orderLists,
   ...moneyLists,
   ...returnLists,
-  ...deliveryLists,
-  ...vanLists,
-  ...approvalLists,
-  ...reportLists,
+  ...purchasingLists,
+  ...catalogueLists,
+  Van,
+  ...stockLists,
+  ...dispatchLists,
+  ...vanLoadLists,
   ...settingsLists,
 };
 
