@@ -2,7 +2,7 @@ import {totalStockOf, type Product} from '@draybook/domain';
 import {memo, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, Chips, Column, IconBox, Notice, Row, Text} from '../../components';
+import {Card, Chips, Column, IconBox, Row, Text} from '../../components';
 import {selectBooks} from '../../features/books';
 import {useProductSearch} from '../../features/catalogue';
 import {useAppSelector, useByName, useMay} from '../../features/hooks';
@@ -11,6 +11,7 @@ import {useGo} from '../../navigation/useGo';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {iconOf, useProductWords} from '../shared/useProductWords';
+import {ImportInvitation} from './import/ImportInvitation';
 import {StockBadge} from './StockBadge';
 
 // Categories are trimmed, so neither of these can be the name of one.
@@ -71,15 +72,7 @@ export function ProductsScreen(): ReactElement {
 
   function aboveTheList(): ReactNode {
     if (options.length > 1) return <Chips options={options} value={filter} onChange={setFilter} />;
-    if (!mayEdit || products.length > 0) return null;
-    return (
-      <Notice
-        icon={importing.icon}
-        title={t('imports.invite')}
-        detail={t('imports.inviteText')}
-        onPress={importing.onPress}
-      />
-    );
+    return mayEdit && products.length === 0 && <ImportInvitation />;
   }
 
   return (

@@ -7,6 +7,7 @@ import {ListRow, RowGroup, SectionTitle} from '../../components';
 import {selectBooks} from '../../features/books';
 import {useAppSelector} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
+import {ImportInvitation} from '../catalogue/import/ImportInvitation';
 
 const steps = [
   {table: 'warehouses', icon: 'warehouse', form: 'WarehouseForm'},
@@ -58,6 +59,7 @@ export function FirstSteps(): ReactElement | null {
           );
         })}
       </RowGroup>
+      {left.some(step => step.table === 'products') && <ImportInvitation />}
     </>
   );
 }

@@ -1,0 +1,17 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components';
+import {useGo} from '../../../navigation/useGo';
+
+export function ImportInvitation(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <Notice
+      icon="file-upload-outline"
+      title={t('imports.invite')}
+      detail={t('imports.inviteText')}
+      onPress={() => go.to('ProductImport', {})}
+    />
+  );
+}
