@@ -12,6 +12,7 @@ export const catalogue = {
   managerAddsProducts: 'A manager adds the products.',
   nothingToAdd: 'No products to choose from',
   nothingToAddText: 'A manager adds products, and a keeper receives their stock.',
+  notOffered: '{{name}} can’t be added here.',
   noLinesYet: 'Search or scan to add the first line.',
   barcode: 'Barcode',
   price: 'Price',

@@ -14,6 +14,7 @@ export const catalogue: typeof english = {
   managerAddsProducts: 'Un gerente añade los productos.',
   nothingToAdd: 'No hay productos que elegir',
   nothingToAddText: 'Un gerente añade los productos y un almacenero recibe sus existencias.',
+  notOffered: '{{name}} no se puede añadir aquí.',
   noLinesYet: 'Busca o escanea para añadir la primera línea.',
   barcode: 'Código de barras',
   price: 'Precio',

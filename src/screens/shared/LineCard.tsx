@@ -2,6 +2,7 @@ import {limits} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Button, Card, Column, Row, Stepper, Text} from '../../components';
+import {space} from '../../theme';
 
 export type LineLook = {
   detail: string;
@@ -51,9 +52,11 @@ export function LineCard({
       )}
       {isShort && (
         <Row>
-          <Badge tone="bad" label={t('counting.short', {count: qty - cap.qty})} />
           <Column grow>
-            <Text variant="detail">{cap.text}</Text>
+            <Row wrap gap={space.sm}>
+              <Badge tone="bad" label={t('counting.short', {count: qty - cap.qty})} />
+              <Text variant="detail">{cap.text}</Text>
+            </Row>
           </Column>
           <Button
             compact

@@ -22,7 +22,7 @@ type Props<Line, QtyKey> = {
   products: readonly Product[];
   productDetailOf?(product: Product): string;
   /** What to say when a known product that may not be added is scanned. */
-  notOfferedText(product: Product): string;
+  notOfferedText?(product: Product): string;
   lookOf(line: Line, product: Product, change: (change: Partial<Line>) => void): LineLook;
   above?: ReactNode;
   below?: ReactNode;
@@ -63,14 +63,15 @@ export function LineEditor<
     else setLines([props.newLine(product, total), ...latest.current]);
   }
 
+  function whyNot(product: Product): string {
+    return props.notOfferedText?.(product) ?? t('catalogue.notOffered', {name: product.name});
+  }
+
   function onScan(scan: Scan): void {
     const product = scan.kind === 'known' ? catalogue[scan.productId] : undefined;
     if (scan.kind !== 'known' || !product || !products.includes(product)) {
       buzz('unknown');
-      return setBanner({
-        tone: 'bad',
-        text: product ? props.notOfferedText(product) : missText(scan),
-      });
+      return setBanner({tone: 'bad', text: product ? whyNot(product) : missText(scan)});
     }
     buzz('counted');
     setBanner({tone: 'good', text: `+${qtyOfScan(scan)} · ${product.name}`});
