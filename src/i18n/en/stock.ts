@@ -23,6 +23,9 @@ export const stock = {
   noneHere: 'There is no {{name}} in stock here.',
   fixShortLines: 'Lower the lines that are short.',
   searchDocuments: 'Number, place or product',
+  strays_one: '{{count, number}} scan isn’t counted',
+  strays_other: '{{count, number}} scans aren’t counted',
+  straysText: 'Tap to settle this, or go on without those goods.',
   counts: {
     count: 'Stock count',
     counts: 'Stock counts',

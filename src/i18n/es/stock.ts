@@ -26,6 +26,9 @@ export const stock: typeof english = {
   noneHere: 'Aquí no hay existencias de {{name}}.',
   fixShortLines: 'Reduce las líneas sin existencias suficientes.',
   searchDocuments: 'Número, lugar o producto',
+  strays_one: '{{count, number}} lectura sin contar',
+  strays_other: '{{count, number}} lecturas sin contar',
+  straysText: 'Toca para resolverlo, o sigue sin esa mercancía.',
   counts: {
     count: 'Recuento',
     counts: 'Recuentos',

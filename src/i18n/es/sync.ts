@@ -5,7 +5,7 @@ export const sync: typeof english = {
   offline: 'Sin conexión',
   now: 'Sincronizar',
   syncing: 'sincronizando…',
-  syncedAgo: 'al día {{ago}}',
+  syncedAgo: 'actualizado {{ago}}',
   failed: 'No se llega al servidor. Tu trabajo está a salvo en este teléfono.',
   first: 'Preparando {{company}}',
   rowsSoFar_one: '{{count, number}} registro hasta ahora',

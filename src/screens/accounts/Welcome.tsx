@@ -24,7 +24,7 @@ export function Welcome({children, footer}: Props): ReactElement {
           <Text role="heading" variant="display" tone="onFill">
             Draybook
           </Text>
-          <Text tone="onFill" align="center">
+          <Text tone="onFill" align="center" style={styles.tagline}>
             {t('accounts.tagline')}
           </Text>
         </View>
@@ -45,5 +45,6 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.fill,
   },
   brand: {alignItems: 'center', gap: space.xs, padding: space.xl},
+  tagline: {maxWidth: 240},
   logo: {width: 112, height: 112},
 }));

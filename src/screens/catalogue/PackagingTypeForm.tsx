@@ -6,12 +6,12 @@ import {FormPage} from '../shared/FormPage';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
 
-export function PackagingTypeForm({initial}: {initial?: PackagingType}): ReactElement {
+export function PackagingTypeForm({initial}: {initial?: Partial<PackagingType>}): ReactElement {
   const {t} = useTranslation();
   const form = useCommandForm('packagingType', initial, useSavedAndBack());
   return (
     <FormPage
-      title={t(initial ? 'catalogue.packagingType' : 'catalogue.newPackagingType')}
+      title={t(initial?.name ? 'catalogue.packagingType' : 'catalogue.newPackagingType')}
       form={form}>
       <TextField
         label={t('shell.name')}

@@ -14,6 +14,7 @@ import {useByName} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
+import {useChooseOnceMade} from '../shared/useChooseOnceMade';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useProductWords} from '../shared/useProductWords';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
@@ -30,6 +31,7 @@ export function ProductForm({initial}: {initial?: Partial<ProductPayload>}): Rea
   const form = useCommandForm('product', {...blank, ...initial}, useSavedAndBack());
   const {control} = form;
   const packaging = useField(control, 'packagingTypeId');
+  const idOfNewPackaging = useChooseOnceMade(packagingTypes, packaging.onChange);
   const caps = useField(control, 'capsPerUnit');
   const units = [...new Set([...knownUnits, initial?.unit ?? blank.unit])];
 
@@ -62,7 +64,7 @@ export function ProductForm({initial}: {initial?: Partial<ProductPayload>}): Rea
         onChange={id => packaging.onChange(id || null)}
         create={{
           label: t('catalogue.newPackagingType'),
-          onPress: () => go.to('PackagingTypeForm', {}),
+          onPress: () => go.to('PackagingTypeForm', {initial: {id: idOfNewPackaging()}}),
         }}
       />
       <Row even align="flex-start">

@@ -21,7 +21,7 @@ export type CatalogueParams = {
   Product: {id: string};
   ProductForm: {initial?: Partial<ProductPayload>};
   ProductImport: object;
-  PackagingTypeForm: {initial?: PackagingType};
+  PackagingTypeForm: {initial?: Partial<PackagingType>};
   CapTypeForm: {initial?: CapType};
 };
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Row} from '../../components';
 import {ApprovalsStat} from '../approvals/ApprovalsStat';
+import {UnlistedCounts} from '../purchasing/UnlistedCounts';
 import {ArrivalsStat} from './ArrivalsStat';
 import {NextAtDock} from './NextAtDock';
 import {UnsentNotice} from './UnsentNotice';
@@ -14,6 +15,7 @@ export function KeeperHome(): ReactElement {
         <ApprovalsStat />
       </Row>
       <UnsentNotice />
+      <UnlistedCounts />
       <WarehouseTiles />
       <NextAtDock />
     </>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Row} from '../../components';
 import {ApprovalsStat} from '../approvals/ApprovalsStat';
+import {UnlistedCounts} from '../purchasing/UnlistedCounts';
 import {TodayStats} from '../reports/TodayStats';
 import {ArrivalsStat} from './ArrivalsStat';
 import {DispatchStat} from './DispatchStat';
@@ -14,6 +15,7 @@ export function ManagerHome(): ReactElement {
   return (
     <>
       <UnsentNotice />
+      <UnlistedCounts />
       <FirstSteps />
       <TodayStats>
         <ApprovalsStat />

@@ -9,7 +9,8 @@ import {CountingView} from '../shared/counting/CountingView';
 import {StartOverSheet} from '../shared/counting/StartOverSheet';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {ArrivalLineSheet} from './ArrivalLineSheet';
-import {useArrival, type Truck} from './useArrival';
+import type {Truck} from './truck';
+import {useArrival} from './useArrival';
 
 export function ArrivalCountScreen(truck: Truck): ReactElement {
   const {t} = useTranslation();
@@ -60,6 +61,7 @@ export function ArrivalCountScreen(truck: Truck): ReactElement {
         draft={draft}
         expected={expected}
         unlisted={order ? 'ask' : 'add'}
+        isPaused={isStartingOver}
         renderSheet={(line, close) => (
           <ArrivalLineSheet draft={draft} line={line} onClose={close} />
         )}

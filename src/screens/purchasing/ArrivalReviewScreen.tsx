@@ -2,35 +2,35 @@ import {shortageOf, standingOf, sumOf} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page, RadioGroup} from '../../components';
-import {useTable} from '../../features/hooks';
 import {useDraftValue} from '../../features/useDraft';
 import {useSend} from '../../features/useSend';
 import {useGo} from '../../navigation/useGo';
 import {ScreenHeader} from '../shared/ScreenHeader';
-import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
+import {StraysNotice} from '../shared/StraysNotice';
+import {useGoodsSummary} from '../stock/useGoodsSummary';
 import {arrivingLinesOf, reviewLinesOf} from './arrivalDraft';
 import {DeliveryNoteFields} from './DeliveryNoteFields';
 import {ExcessNotices, isConfirmed} from './ExcessNotices';
 import {ExpiredNotice} from './ExpiredNotice';
 import {ShortLines} from './ShortLines';
-import {useArrival, type Truck} from './useArrival';
+import type {Truck} from './truck';
+import {useArrival} from './useArrival';
 
 export function ArrivalReviewScreen(truck: Truck): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const send = useSend();
-  const words = useProductWords();
-  const products = useTable('products');
   const {draft, name, supplier, ...arrival} = useArrival(truck);
-  const value = useDraftValue(draft, whole => whole);
+  const count = useDraftValue(draft, whole => whole);
   // Goods that are already off the truck can still be taken in when their order has been ended.
   const [isOrderDropped, setOrderDropped] = useState(false);
   const order = isOrderDropped ? undefined : arrival.order;
   const {supplierId, warehouseId} = arrival.order ?? truck;
 
-  const lines = reviewLinesOf(value, order ? arrival.expected : []);
+  const lines = reviewLinesOf(count, order ? arrival.expected : []);
   const arriving = arrivingLinesOf(lines);
   const received = sumOf(lines, line => line.qty);
+  const {title: units} = useGoodsSummary(arriving);
   const stillDue = sumOf(lines, shortageOf);
   const standing = order && standingOf(order);
   const ended = standing === 'closed' || standing === 'cancelled' ? standing : null;
@@ -42,18 +42,20 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
   }
 
   async function post(): Promise<void> {
+    const {id, deliveryNote, photoId, closeShort} = count;
     const receipt = {
-      ...value,
+      id,
       purchaseOrderId: order?.id ?? null,
       supplierId,
       warehouseId,
       lines: arriving,
+      deliveryNote,
+      photoId,
+      closeShort,
     };
-    if (await send('receipt', receipt, {draft}))
-      go.instead('Receipt', {id: value.id, isJustPosted: true}, 2);
+    if (await send('receipt', receipt, {draft})) go.instead('Receipt', {id, isJustPosted: true}, 2);
   }
 
-  const units = words.units(received, sharedUnitOf(arriving, products));
   return (
     <Page
       header={
@@ -84,9 +86,10 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
           />
         </Notice>
       )}
+      <StraysNotice strays={count.strays} onPress={go.back} />
       <ExcessNotices draft={draft} lines={lines} order={order} />
       <ExpiredNotice lines={lines} />
-      {order && lines.every(line => line.qty === line.qtyDue) && (
+      {order && !ended && lines.every(line => line.qty === line.qtyDue) && (
         <Notice
           tone="good"
           title={t('purchasing.allMatches')}
@@ -94,7 +97,7 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
         />
       )}
       <ShortLines lines={lines} />
-      {stillDue > 0 && (
+      {stillDue > 0 && !ended && (
         <RadioGroup
           options={[
             {
@@ -108,7 +111,7 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
               detail: t('purchasing.closeShortText'),
             },
           ]}
-          value={value.closeShort ? 'close' : 'keep'}
+          value={count.closeShort ? 'close' : 'keep'}
           onChange={choice => draft.update(before => ({...before, closeShort: choice === 'close'}))}
         />
       )}

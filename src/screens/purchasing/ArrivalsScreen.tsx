@@ -11,7 +11,8 @@ import {ListPage} from '../shared/ListPage';
 import {ScanSheet} from '../shared/scanning/ScanSheet';
 import {useMissText} from '../shared/scanning/useMissText';
 import {PurchaseOrderCard} from './PurchaseOrderCard';
-import {truckOf} from './useArrival';
+import {truckOf} from './truck';
+import {UnlistedCounts} from './UnlistedCounts';
 import {usePurchaseText} from './usePurchaseText';
 
 type Filter = 'awaited' | 'partial' | 'received' | 'all';
@@ -85,20 +86,23 @@ export function ArrivalsScreen(): ReactElement {
           },
         }}
         above={
-          <Chips<Filter>
-            options={[
-              {value: 'awaited', label: t('purchasing.toReceive'), count: awaited.length},
-              {
-                value: 'partial',
-                label: t('purchasing.standings.partial'),
-                count: awaited.filter(isPartial).length,
-              },
-              {value: 'received', label: t('purchasing.standings.received')},
-              {value: 'all', label: t('shell.all')},
-            ]}
-            value={filter}
-            onChange={setFilter}
-          />
+          <>
+            <Chips<Filter>
+              options={[
+                {value: 'awaited', label: t('purchasing.toReceive'), count: awaited.length},
+                {
+                  value: 'partial',
+                  label: t('purchasing.standings.partial'),
+                  count: awaited.filter(isPartial).length,
+                },
+                {value: 'received', label: t('purchasing.standings.received')},
+                {value: 'all', label: t('shell.all')},
+              ]}
+              value={filter}
+              onChange={setFilter}
+            />
+            <UnlistedCounts />
+          </>
         }
         data={showsAwaited ? found : history.rows}
         paging={history.paging}

@@ -4,15 +4,16 @@ import {Button, Footer, Notice, Page} from '../../components';
 import {useGo} from '../../navigation/useGo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
-import {useFixedWarehouses} from '../stock/useFixedWarehouses';
 import {SupplierChoice} from './SupplierChoice';
+import {useUsualParties} from './useUsualParties';
 
 /** Starts the count of a truck that came without an order. */
 export function NoOrderScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const [supplierId, setSupplierId] = useState('');
-  const [warehouseId, setWarehouseId] = useState(useFixedWarehouses()[0]?.id ?? '');
+  const usual = useUsualParties();
+  const [supplierId, setSupplierId] = useState(usual.supplierId ?? '');
+  const [warehouseId, setWarehouseId] = useState(usual.warehouseId ?? '');
   const isReady = !!supplierId && !!warehouseId;
   return (
     <Page

@@ -13,8 +13,9 @@ import {useAppSelector, useName, useTable, useToday} from '../../features/hooks'
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
 import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
+import {arrivalKeyOf} from './arrivalDraft';
 import {standingTones} from './standingTones';
-import {draftKeyOf, truckOf} from './useArrival';
+import {truckOf} from './truck';
 
 type Props = {
   order: PurchaseOrder;
@@ -28,7 +29,7 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
   const format = useFormat();
   const words = useProductWords();
   const unit = sharedUnitOf(order.lines, useTable('products'));
-  const isBeingCounted = useAppSelector(state => draftKeyOf(truckOf(order)) in state.drafts);
+  const isBeingCounted = useAppSelector(state => arrivalKeyOf(truckOf(order)) in state.drafts);
   const daysLate = daysBetween(order.expectedOn, useToday());
   const standing = standingOf(order);
   const isLate = standing === 'open' && daysLate > 0;

@@ -10,8 +10,8 @@ import {useCommandForm} from '../shared/useCommandForm';
 import {useProductWords} from '../shared/useProductWords';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
 import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
-import {useFixedWarehouses} from '../stock/useFixedWarehouses';
 import {SupplierChoice} from './SupplierChoice';
+import {useUsualParties} from './useUsualParties';
 
 export function PurchaseOrderForm({
   initial,
@@ -24,16 +24,10 @@ export function PurchaseOrderForm({
   const stock = useTable('stock');
   const products = useByName('products');
   const orderable = useMemo(() => products.filter(product => !product.archived), [products]);
-  const suppliers = useByName('suppliers');
   const order = useRow('purchaseOrders', initial?.id);
   const before = byProduct(order?.lines ?? []);
 
-  const blank = {
-    supplierId: suppliers.length === 1 ? suppliers[0]?.id : undefined,
-    warehouseId: useFixedWarehouses()[0]?.id,
-    expectedOn: useToday(),
-    lines: [],
-  };
+  const blank = {...useUsualParties(), expectedOn: useToday(), lines: []};
   const form = useCommandForm('purchaseOrder', {...blank, ...initial}, useSavedAndBack());
   const lines = useField(form.control, 'lines');
   const warehouse = useField(form.control, 'warehouseId');

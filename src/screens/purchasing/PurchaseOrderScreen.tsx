@@ -21,7 +21,7 @@ import {WithRecord} from '../shared/WithRecord';
 import {OrderLineCard} from './OrderLineCard';
 import {OrderTimeline} from './OrderTimeline';
 import {PurchaseOrderCard} from './PurchaseOrderCard';
-import {truckOf} from './useArrival';
+import {truckOf} from './truck';
 import {useOrderNote} from './useOrderNote';
 
 const endings = {

@@ -3,7 +3,6 @@ import {
   returnableOf,
   returnSettlements,
   stockOf,
-  sumOf,
   type PurchaseReturnPayload,
 } from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
@@ -19,8 +18,10 @@ import {ReturnReasonSelect} from '../shared/ReturnReasonSelect';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useProductWords} from '../shared/useProductWords';
 import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
-import {useFixedWarehouses} from '../stock/useFixedWarehouses';
+import {useGoodsSummary} from '../stock/useGoodsSummary';
+import {useHeldProducts} from '../stock/useHeldProducts';
 import {SupplierChoice} from './SupplierChoice';
+import {useUsualParties} from './useUsualParties';
 
 export function PurchaseReturnForm({
   initial,
@@ -35,15 +36,15 @@ export function PurchaseReturnForm({
   const receipt = useRecord('receipts', initial?.receiptId).row;
   const order = useRecord('purchaseOrders', receipt?.purchaseOrderId).row;
   const brought = useMemo(() => receipt && byProduct(receipt.lines), [receipt]);
-  const offered = useMemo(
-    () => (brought ? products.filter(({id}) => brought.get(id)?.qty) : products),
+  const onReceipt = useMemo(
+    () => brought && products.filter(({id}) => brought.get(id)?.qty),
     [products, brought],
   );
 
   const form = useCommandForm(
     'purchaseReturn',
     {
-      warehouseId: useFixedWarehouses()[0]?.id,
+      ...useUsualParties(),
       receiptId: null,
       settlement: 'credit',
       lines: [],
@@ -54,6 +55,7 @@ export function PurchaseReturnForm({
   const lines = useField(form.control, 'lines');
   const warehouse = useField(form.control, 'warehouseId');
   const settlement = useField(form.control, 'settlement');
+  const held = useHeldProducts(stock[warehouse.value]);
 
   function capOf(productId: string): NonNullable<LineLook['cap']> {
     const inStock = stockOf(stock, warehouse.value, productId);
@@ -73,20 +75,16 @@ export function PurchaseReturnForm({
       subtitle={receipt?.number ?? undefined}
       form={form}
       saveLabel={t('purchasing.postReturn')}
-      summary={{
-        title: words.units(
-          sumOf(lines.value, line => line.qty),
-          undefined,
-        ),
-        detail: t('counting.lines', {count: lines.value.length}),
-      }}>
+      summary={useGoodsSummary(lines.value)}>
       <LineEditor
         {...lines}
         qtyKey="qty"
         newLine={({id}, qty) => ({productId: id, qty, reason: lines.value[0]?.reason ?? 'broken'})}
-        products={offered}
+        products={onReceipt ?? held}
         productDetailOf={({id}) => capOf(id).text}
-        notOfferedText={({name}) => t('purchasing.notOnReceipt', {name})}
+        notOfferedText={({name}) =>
+          t(receipt ? 'purchasing.notOnReceipt' : 'stock.noneHere', {name})
+        }
         lookOf={(line, product, change) => ({
           detail: words.cases(line.qty, product),
           cap: capOf(product.id),

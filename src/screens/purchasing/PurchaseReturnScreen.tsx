@@ -1,20 +1,19 @@
 import type {PurchaseReturn} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Footer, ListRow, Page, RowGroup, SectionTitle} from '../../components';
+import {ListRow, Page, RowGroup, SectionTitle} from '../../components';
 import {useName, useTable} from '../../features/hooks';
 import {useRecord} from '../../features/useRecord';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {useShareNote} from '../shared/useShareNote';
 import {WithRecord} from '../shared/WithRecord';
+import {NoteFooter} from './NoteFooter';
 import {ReceiptRow} from './ReceiptRow';
 
 function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElement {
   const {t} = useTranslation();
-  const go = useGo();
   const format = useFormat();
   const shareNote = useShareNote();
   const products = useTable('products');
@@ -41,17 +40,7 @@ function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElemen
   return (
     <Page
       header={<ScreenHeader title={t('purchasing.return')} subtitle={supplier} />}
-      footer={
-        <Footer>
-          <Button
-            variant="soft"
-            icon="share-variant"
-            label={t('purchasing.shareNote')}
-            onPress={share}
-          />
-          <Button label={t('kit.done')} onPress={go.back} />
-        </Footer>
-      }>
+      footer={<NoteFooter onShare={share} />}>
       <PostedHead
         document={sentBack}
         place={useName('warehouses', sentBack.warehouseId)}

@@ -2,16 +2,7 @@ import {returnableOf, standingOf, type Receipt} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {
-  Button,
-  Card,
-  Footer,
-  KeyValue,
-  Notice,
-  Page,
-  ReasonSheet,
-  ResultHead,
-} from '../../components';
+import {Card, KeyValue, Notice, Page, ReasonSheet, ResultHead} from '../../components';
 import {useName} from '../../features/hooks';
 import {useProblemText} from '../../features/useProblemText';
 import {useRecord} from '../../features/useRecord';
@@ -22,6 +13,7 @@ import {Photo} from '../shared/photos/Photo';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
+import {NoteFooter} from './NoteFooter';
 import {ReceivedLines} from './ReceivedLines';
 import {ShortLines} from './ShortLines';
 import {standingTones} from './standingTones';
@@ -84,17 +76,7 @@ function ReceiptPage({
           ]}
         />
       }
-      footer={
-        <Footer>
-          <Button
-            variant="soft"
-            icon="share-variant"
-            label={t('purchasing.shareNote')}
-            onPress={shareNote}
-          />
-          <Button label={t('kit.done')} onPress={go.back} />
-        </Footer>
-      }>
+      footer={<NoteFooter onShare={shareNote} />}>
       {problem && <Notice tone="bad" {...textOf(problem)} />}
       {reversalId ? (
         <ResultHead

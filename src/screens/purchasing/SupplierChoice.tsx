@@ -3,19 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {useByName} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
 import {NamedChoice} from '../shared/NamedChoice';
+import {useChooseOnceMade} from '../shared/useChooseOnceMade';
 
 export function SupplierChoice(
   field: Omit<ComponentProps<typeof NamedChoice>, 'rows' | 'label'>,
 ): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const suppliers = useByName('suppliers');
+  const idOfNew = useChooseOnceMade(suppliers, field.onChange);
   return (
     <NamedChoice
       label={t('purchasing.supplier')}
       icon="factory"
-      rows={useByName('suppliers')}
+      rows={suppliers}
       emptyText={t('purchasing.noSuppliers')}
-      create={{label: t('purchasing.newSupplier'), onPress: () => go.to('SupplierForm', {})}}
+      create={{
+        label: t('purchasing.newSupplier'),
+        onPress: () => go.to('SupplierForm', {initial: {id: idOfNew()}}),
+      }}
       {...field}
     />
   );

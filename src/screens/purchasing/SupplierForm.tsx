@@ -6,11 +6,13 @@ import {FormPage} from '../shared/FormPage';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
 
-export function SupplierForm({initial}: {initial?: SupplierPayload}): ReactElement {
+export function SupplierForm({initial}: {initial?: Partial<SupplierPayload>}): ReactElement {
   const {t} = useTranslation();
   const form = useCommandForm('supplier', initial, useSavedAndBack());
   return (
-    <FormPage title={t(initial ? 'purchasing.editSupplier' : 'purchasing.newSupplier')} form={form}>
+    <FormPage
+      title={t(initial?.name ? 'purchasing.editSupplier' : 'purchasing.newSupplier')}
+      form={form}>
       <TextField
         label={t('shell.name')}
         autoCapitalize="words"

@@ -1,8 +1,14 @@
 import {byProduct, type ReceiptPayload} from '@draybook/domain';
-import {blankCount, lineOf, uncounted, type Count, type CountedLine} from '../../features/count';
+import {blankCount, countOf, lineOf, type Count, type CountedLine} from '../../features/count';
+import type {State} from '../../features/store';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
+import type {Truck} from './truck';
+
+const FOLDER = 'arrival/';
 
 export type ArrivalDraft = Count & {
+  /** Null while a refused receipt is being fixed, since the outbox leads back to that count. */
+  truck: Truck | null;
   deliveryNote: string;
   photoId: string | null;
   closeShort: boolean;
@@ -11,22 +17,23 @@ export type ArrivalDraft = Count & {
 /** A counted line beside what is due of it now. */
 export type ReviewLine = CountedLine & {productId: string; qtyDue: number};
 
-export function blankArrival(): ArrivalDraft {
-  return {...blankCount(), deliveryNote: '', photoId: null, closeShort: false};
+export function arrivalKeyOf({refused, purchaseOrderId, supplierId, warehouseId}: Truck): string {
+  return FOLDER + (refused?.id ?? purchaseOrderId ?? `${supplierId}/${warehouseId}`);
 }
 
-/** The count of a receipt that the server refused. */
-export function draftOf({id, lines, ...rest}: ReceiptPayload): ArrivalDraft {
-  const {deliveryNote = '', photoId = null, closeShort = false} = rest;
-  const counted = lines.map(({productId, ...line}) => [productId, {...uncounted, ...line}]);
-  return {
-    ...blankCount(),
-    id,
-    lines: Object.fromEntries(counted),
-    deliveryNote,
-    photoId,
-    closeShort,
-  };
+export function firstDraftOf({refused, ...truck}: Truck): ArrivalDraft {
+  const {deliveryNote = '', photoId = null, closeShort = false} = refused ?? {};
+  const count = refused ? countOf(refused.id, refused.lines) : blankCount();
+  return {...count, truck: refused ? null : truck, deliveryNote, photoId, closeShort};
+}
+
+/** The trucks whose goods are partly counted and not yet posted. */
+export function selectTrucksInHand({drafts}: State): Truck[] {
+  return Object.entries(drafts)
+    .filter(([key]) => key.startsWith(FOLDER))
+    .map(([, draft]) => draft as ArrivalDraft)
+    .filter(({lines, strays}) => Object.keys(lines).length + strays.length > 0)
+    .flatMap(draft => draft.truck ?? []);
 }
 
 export function reviewLinesOf(

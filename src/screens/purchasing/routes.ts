@@ -19,7 +19,7 @@ import {ReceiptsScreen} from './ReceiptsScreen';
 import {SupplierForm} from './SupplierForm';
 import {SupplierScreen} from './SupplierScreen';
 import {SuppliersScreen} from './SuppliersScreen';
-import type {Truck} from './useArrival';
+import type {Truck} from './truck';
 
 export type PurchasingList = 'Arrivals' | 'Receipts' | 'Suppliers' | 'PurchaseReturns';
 
@@ -33,7 +33,7 @@ export type PurchasingParams = {
   PurchaseReturn: {id: string};
   PurchaseReturnForm: {initial?: Partial<PurchaseReturnPayload>};
   Supplier: {id: string};
-  SupplierForm: {initial?: SupplierPayload};
+  SupplierForm: {initial?: Partial<SupplierPayload>};
 };
 
 const buying = {roles: warehouseRoles, section: 'buying'} as const;

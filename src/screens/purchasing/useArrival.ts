@@ -1,30 +1,14 @@
-import {dueOf, type PurchaseOrder, type ReceiptPayload} from '@draybook/domain';
+import {dueOf, type PurchaseOrder} from '@draybook/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useName} from '../../features/hooks';
 import {useDraft, type Draft} from '../../features/useDraft';
 import {useRecord} from '../../features/useRecord';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
-import {blankArrival, draftOf, type ArrivalDraft} from './arrivalDraft';
+import {arrivalKeyOf, firstDraftOf, type ArrivalDraft} from './arrivalDraft';
+import type {Truck} from './truck';
 
-/** What stands at the dock: a supplier's delivery, with or without an order. */
-export type Truck = {
-  purchaseOrderId: string | null;
-  supplierId: string;
-  warehouseId: string;
-  /** The refused receipt that is being fixed. */
-  refused?: ReceiptPayload;
-};
-
-export function truckOf({id, supplierId, warehouseId}: PurchaseOrder): Truck {
-  return {purchaseOrderId: id, supplierId, warehouseId};
-}
-
-export function draftKeyOf({refused, purchaseOrderId, supplierId}: Truck): string {
-  return `arrival/${refused?.id ?? purchaseOrderId ?? supplierId}`;
-}
-
-export type Arrival = {
+type Arrival = {
   draft: Draft<ArrivalDraft>;
   order: PurchaseOrder | undefined;
   expected: ExpectedLine[];
@@ -35,9 +19,7 @@ export type Arrival = {
 
 export function useArrival(truck: Truck): Arrival {
   const {t} = useTranslation();
-  const draft = useDraft(draftKeyOf(truck), () =>
-    truck.refused ? draftOf(truck.refused) : blankArrival(),
-  );
+  const draft = useDraft(arrivalKeyOf(truck), () => firstDraftOf(truck));
   const order = useRecord('purchaseOrders', truck.purchaseOrderId).row;
   const expected = useMemo(
     () =>

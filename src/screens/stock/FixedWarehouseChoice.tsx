@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useMay} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
 import {NamedChoice} from '../shared/NamedChoice';
+import {useChooseOnceMade} from '../shared/useChooseOnceMade';
 import {useFixedWarehouses} from './useFixedWarehouses';
 
 export function FixedWarehouseChoice(
@@ -10,11 +11,16 @@ export function FixedWarehouseChoice(
 ): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const create = {label: t('stock.newWarehouse'), onPress: (): void => go.to('WarehouseForm', {})};
+  const warehouses = useFixedWarehouses();
+  const idOfNew = useChooseOnceMade(warehouses, field.onChange);
+  const create = {
+    label: t('stock.newWarehouse'),
+    onPress: (): void => go.to('WarehouseForm', {initial: {id: idOfNew()}}),
+  };
   return (
     <NamedChoice
       icon="warehouse"
-      rows={useFixedWarehouses()}
+      rows={warehouses}
       emptyText={t('stock.managerAddsWarehouses')}
       create={useMay('warehouse') ? create : undefined}
       {...field}

@@ -9,18 +9,19 @@ import {NamedChoice} from '../shared/NamedChoice';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
 
-export function WarehouseForm({initial}: {initial?: WarehousePayload}): ReactElement {
+export function WarehouseForm({initial}: {initial?: Partial<WarehousePayload>}): ReactElement {
   const {t} = useTranslation();
   const textOf = useProblemText();
   const isNew = !useRow('warehouses', initial?.id);
   const drivers = useByName('members').filter(member => member.role === 'driver' && member.active);
-  const form = useCommandForm('warehouse', initial ?? {type: 'fixed'}, useSavedAndBack());
+  const form = useCommandForm('warehouse', {type: 'fixed', ...initial}, useSavedAndBack());
   const {control, problem} = form;
   const type = useField(control, 'type');
+  const newTitle = type.value === 'van' ? 'vans.newVan' : 'stock.newWarehouse';
   const driver = useField(control, 'driverId');
 
   return (
-    <FormPage title={t(isNew ? 'stock.newWarehouse' : `stock.types.${type.value}`)} form={form}>
+    <FormPage title={t(isNew ? newTitle : `stock.types.${type.value}`)} form={form}>
       <TextField label={t('shell.name')} {...useField(control, 'name')} />
       {isNew && (
         <Segmented

@@ -34,7 +34,7 @@ export type StockParams = {
   StockCount: {id: string};
   StockCounting: StockCountParams;
   StockCountReview: StockCountParams;
-  WarehouseForm: {initial?: WarehousePayload};
+  WarehouseForm: {initial?: Partial<WarehousePayload>};
 };
 
 export const stockLists: Record<StockList, ListEntry> = {

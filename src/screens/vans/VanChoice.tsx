@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
 import {useMay} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
 import {NamedChoice} from '../shared/NamedChoice';
+import {useChooseOnceMade} from '../shared/useChooseOnceMade';
 import {useVans} from '../stock/useVans';
 
 export function VanChoice(
@@ -11,16 +11,18 @@ export function VanChoice(
 ): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const vans = useVans();
+  const idOfNew = useChooseOnceMade(vans, field.onChange);
 
   function addVan(): void {
-    go.to('WarehouseForm', {initial: {id: newId(), name: '', type: 'van'}});
+    go.to('WarehouseForm', {initial: {id: idOfNew(), type: 'van'}});
   }
 
   return (
     <NamedChoice
       label={t('vans.van')}
       icon="van-utility"
-      rows={useVans()}
+      rows={vans}
       emptyText={t('vans.managerAddsVans')}
       create={useMay('warehouse') ? {label: t('vans.newVan'), onPress: addVan} : undefined}
       {...field}

@@ -9,6 +9,7 @@ import {useProblemText} from '../../features/useProblemText';
 import {useGo} from '../../navigation/useGo';
 import {DecisionFooter} from '../approvals/DecisionFooter';
 import {ComparedLines} from '../shared/counting/ComparedLines';
+import {StraysNotice} from '../shared/StraysNotice';
 import {EmptiesSteppers} from './EmptiesSteppers';
 import {useLoadCount} from './useLoadCount';
 import {VanLoadFrame} from './VanLoadFrame';
@@ -70,6 +71,7 @@ export function VanLoadCheck({load}: {load: VanLoad}): ReactElement {
       {shortfalls.length > 0 && (
         <Notice tone="bad" {...textOf({code: 'stockShort', lines: shortfalls})} />
       )}
+      <StraysNotice strays={count.strays} onPress={scan} />
       {!isCounted && (
         <ButtonRow>
           <Button

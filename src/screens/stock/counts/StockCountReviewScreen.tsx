@@ -8,6 +8,7 @@ import {useDraftValue} from '../../../features/useDraft';
 import {useSend, useShowProblem} from '../../../features/useSend';
 import {useGo} from '../../../navigation/useGo';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {StraysNotice} from '../../shared/StraysNotice';
 import {useSetAsideSales} from '../useSetAsideSales';
 import {CountReasonField} from './CountReasonField';
 import {Differences} from './Differences';
@@ -26,7 +27,7 @@ export function StockCountReviewScreen(params: StockCountParams): ReactElement {
   const products = useTable('products');
   const {sales, sold} = useSetAsideSales(warehouseId);
   const {draft, expected} = useStockCount(params);
-  const {id, reason, uncounted, lines: counted} = useDraftValue(draft, whole => whole);
+  const {id, reason, uncounted, strays, lines: counted} = useDraftValue(draft, whole => whole);
 
   const lines = useMemo(
     () => postedLinesOf({lines: counted, uncounted}, expected, sold),
@@ -66,6 +67,7 @@ export function StockCountReviewScreen(params: StockCountParams): ReactElement {
 
   const fields = (
     <>
+      <StraysNotice strays={strays} onPress={go.back} />
       <SoldNotice sold={sold} />
       {outdated.length > 0 && (
         <Notice

@@ -9,6 +9,7 @@ import {useSend} from '../../../features/useSend';
 import {useGo} from '../../../navigation/useGo';
 import {ComparedLines} from '../../shared/counting/ComparedLines';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {StraysNotice} from '../../shared/StraysNotice';
 import {useGoodsSummary} from '../useGoodsSummary';
 import {useTransferCount, type TransferCountParams} from './useTransferCount';
 
@@ -53,6 +54,7 @@ export function TransferReviewScreen(params: TransferCountParams): ReactElement 
           />
         </Footer>
       }>
+      <StraysNotice strays={count.strays} onPress={go.back} />
       {over.length > 0 && (
         <Notice
           tone="bad"

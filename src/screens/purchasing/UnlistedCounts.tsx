@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
+import {Notice} from '../../components';
+import {useAppSelector} from '../../features/hooks';
+import {selectAwaitedOrders} from '../../features/purchasing';
+import {useGo} from '../../navigation/useGo';
+import {arrivalKeyOf, selectTrucksInHand} from './arrivalDraft';
+import type {Truck} from './truck';
+import {useArrival} from './useArrival';
+
+function CountNotice({truck}: {truck: Truck}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {name, supplier} = useArrival(truck);
+  return (
+    <Notice
+      icon="barcode-scan"
+      title={t('stock.counts.goOn')}
+      detail={`${supplier} · ${name}`}
+      onPress={() => go.to('ArrivalCount', truck)}
+    />
+  );
+}
+
+/** Leads back to the counts that no awaited order does: they have none, or it ended meanwhile. */
+export function UnlistedCounts(): ReactElement {
+  const awaited = useAppSelector(selectAwaitedOrders);
+  const trucks = useAppSelector(selectTrucksInHand, shallowEqual).filter(
+    truck => !awaited.some(order => order.id === truck.purchaseOrderId),
+  );
+  return (
+    <>
+      {trucks.map(truck => (
+        <CountNotice key={arrivalKeyOf(truck)} truck={truck} />
+      ))}
+    </>
+  );
+}
