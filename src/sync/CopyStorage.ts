@@ -1,35 +1,39 @@
-import {emptyBooks, type Books} from '@draybook/domain';
+import {emptyBooks, tableNames, type Books} from '@draybook/domain';
 import type {Storage} from '../device/Device';
 import type {Copy} from '../features/copySlice';
+import {keysOfTable, readTable, updateOfTable, type StoredTable, type Table} from './storedTable';
 
-/** Android can't read back an entry over 2 MB. This many characters are under 1 MB in UTF-8. */
-const PART_LENGTH = 300_000;
+type Index = Omit<Copy, 'books'> & {parts: Record<string, number>};
 
-const tables = Object.keys(emptyBooks()) as (keyof Books)[];
+/** Each warehouse's stock is stored as a table of its own. */
+const STOCK = 'stock/';
 
-type Index = Omit<Copy, 'books'> & {parts: Partial<Record<keyof Books, number>>};
-
-function inParts(text: string): string[] {
-  const parts: string[] = [];
-  for (let start = 0; start < text.length;) {
-    const part = text.slice(start, start + PART_LENGTH);
-    const endsInHalfACharacter = /[\uD800-\uDBFF]/.test(part.slice(-1));
-    parts.push(endsInHalfACharacter ? part.slice(0, -1) : part);
-    start += endsInHalfACharacter ? part.length - 1 : part.length;
-  }
-  return parts;
+function tablesOf({stock, ...tables}: Books): Map<string, Table> {
+  const levels = Object.entries(stock).map(([id, rows]) => [STOCK + id, rows] as const);
+  return new Map<string, Table>([...Object.entries(tables), ...levels]);
 }
 
-function partKeys(key: string, table: string, count = 0): string[] {
-  return Array.from({length: count}, (_, part) => `${key}/${table}/${part}`);
+function booksOf(stored: Map<string, StoredTable>): Books {
+  const tables: Record<string, Table> = {};
+  const stock: Record<string, Table> = {};
+  for (const [name, {rows}] of stored) {
+    if (name.startsWith(STOCK)) stock[name.slice(STOCK.length)] = rows;
+    else tables[name] = rows;
+  }
+  return {...emptyBooks(), ...tables, stock} as Books;
+}
+
+function keysOf(key: string, stored: Map<string, StoredTable>): string[] {
+  return [...stored].flatMap(([name, {parts}]) => keysOfTable(`${key}/${name}`, parts));
 }
 
 /**
- * The storage engine that redux-persist keeps the copy in. Each table has keys of its own and is
- * written only when it has changed, in one step with the cursor.
+ * The storage engine that redux-persist keeps the copy in. Each table has keys of its own, and
+ * only what has changed is written, in one step with the cursor.
  */
 export class CopyStorage {
-  private saved: {books?: Books; parts: Index['parts']} = {parts: {}};
+  private stored = new Map<string, StoredTable>();
+  private lastWrite = Promise.resolve();
 
   constructor(private readonly storage: Storage) {}
 
@@ -38,9 +42,13 @@ export class CopyStorage {
     return this.read(key).catch(() => undefined);
   }
 
-  /** If it fails, the copy on disk stays whole at its older cursor, and the next pull writes again. */
+  /**
+   * Writes take turns, since each builds on what is stored. If one fails, the copy on disk stays
+   * whole at its older cursor, and the next pull writes again.
+   */
   setItem(key: string, copy: Copy): Promise<void> {
-    return this.write(key, copy).catch(() => {});
+    this.lastWrite = this.lastWrite.then(() => this.write(key, copy)).catch(() => {});
+    return this.lastWrite;
   }
 
   removeItem(key: string): Promise<void> {
@@ -51,17 +59,20 @@ export class CopyStorage {
     // After a failed read, redux-persist would save the empty copy over the good one.
     if (!syncedAt) return;
 
-    const parts = {...this.saved.parts};
+    const stored = new Map<string, StoredTable>();
+    const index: Index = {cursor, syncedAt, parts: {}};
     const entries: Record<string, string> = {};
-    const spare: string[] = [];
-    for (const table of tables.filter(each => books[each] !== this.saved.books?.[each])) {
-      const texts = inParts(JSON.stringify(books[table]));
-      texts.forEach((text, part) => (entries[`${key}/${table}/${part}`] = text));
-      spare.push(...partKeys(key, table, parts[table]).slice(texts.length));
-      parts[table] = texts.length;
+    for (const [name, rows] of tablesOf(books)) {
+      const update = updateOfTable(`${key}/${name}`, rows, this.stored.get(name));
+      Object.assign(entries, update.entries);
+      stored.set(name, update.stored);
+      index.parts[name] = update.stored.parts;
     }
-    await this.storage.setMany({...entries, [key]: JSON.stringify({cursor, syncedAt, parts})});
-    this.saved = {books, parts};
+    await this.storage.setMany({...entries, [key]: JSON.stringify(index)});
+
+    const used = new Set(keysOf(key, stored));
+    const spare = keysOf(key, this.stored).filter(each => !used.has(each));
+    this.stored = stored;
     if (spare.length > 0) await this.storage.removeMany(spare);
   }
 
@@ -70,17 +81,13 @@ export class CopyStorage {
     if (!indexText) return undefined;
     const {parts, cursor, syncedAt}: Index = JSON.parse(indexText);
 
-    const books = emptyBooks();
-    const stored = tables.filter(table => parts[table]);
-    for (const table of stored) {
-      const keys = partKeys(key, table, parts[table]);
-      const texts = await Promise.all(keys.map(each => this.storage.getItem(each)));
-      if (texts.includes(null)) return undefined;
-      books[table] = JSON.parse(texts.join(''));
-    }
+    const reads = Object.entries(parts).map(
+      async ([name, count]) =>
+        [name, await readTable(this.storage, `${key}/${name}`, count)] as const,
+    );
+    this.stored = new Map(await Promise.all(reads));
     // A table that is new since the copy was saved has to be pulled from the start.
-    if (stored.length < tables.length) return {books, cursor: null, syncedAt};
-    this.saved = {books, parts};
-    return {books, cursor, syncedAt};
+    const isWhole = tableNames.every(table => this.stored.has(table));
+    return {books: booksOf(this.stored), cursor: isWhole ? cursor : null, syncedAt};
   }
 }
