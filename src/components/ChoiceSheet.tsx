@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from '../theme';
@@ -48,24 +48,27 @@ export function ChoiceSheet({
   const [query, setQuery] = useState('');
   const matches = useSearch(options, query, wordsOf);
 
-  function renderOption({id, title: name, detail}: Choice): ReactElement {
-    const isChosen = id === value;
-    return (
-      <Card
-        tone={isChosen ? 'accent' : undefined}
-        style={styles.option}
-        onPress={() => {
-          onClose();
-          onPick(id);
-        }}>
-        <ListRow
-          title={name}
-          detail={detail}
-          trailing={isChosen && <Icon name="check" tone="accent" />}
-        />
-      </Card>
-    );
-  }
+  const renderOption = useCallback(
+    ({id, title: name, detail}: Choice): ReactElement => {
+      const isChosen = id === value;
+      return (
+        <Card
+          tone={isChosen ? 'accent' : undefined}
+          style={styles.option}
+          onPress={() => {
+            onClose();
+            onPick(id);
+          }}>
+          <ListRow
+            title={name}
+            detail={detail}
+            trailing={isChosen && <Icon name="check" tone="accent" />}
+          />
+        </Card>
+      );
+    },
+    [value, onClose, onPick],
+  );
 
   return (
     <SheetFrame

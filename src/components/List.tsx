@@ -1,7 +1,10 @@
 import {
+  memo,
+  useCallback,
   useImperativeHandle,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -9,6 +12,7 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {space} from '../theme';
+import {bringIntoSight} from './bringIntoSight';
 import {fabClearance} from './Fab';
 import {withSectionTitles, type ListCell} from './listCells';
 import {PullToRefresh} from './PullToRefresh';
@@ -16,13 +20,16 @@ import {SectionTitle} from './SectionTitle';
 import {Spinner} from './Spinner';
 
 export type ListHandle = {
-  /** Brings the item at this index of `data` to the middle. */
+  /** Brings the item at this index of `data` to the middle, unless it is in sight. */
   scrollToIndex(index: number): void;
 };
 
 export type ListProps<Item> = {
   data: readonly Item[];
-  /** Rows are recycled, so they should keep no state of their own. */
+  /**
+   * Rows are recycled, so they should keep no state of their own. While this keeps its identity, a
+   * row renders again only for another item.
+   */
   renderItem(item: Item, index: number): ReactElement | null;
   keyExtractor(item: Item): string;
   /** The title that an item stands under. `data` must already be sorted by it. */
@@ -38,6 +45,18 @@ export type ListProps<Item> = {
   roomForFab?: boolean;
   ref?: Ref<ListHandle>;
 };
+
+/** FlashList lays out every row that it is given, so it gets more only as the user nears them. */
+const FIRST_REACH = 200;
+
+/** What FlashList draws beyond the screen on a phone. In a browser it would draw twice that. */
+const DRAW_DISTANCE = 250;
+
+type ItemProps = Pick<ListProps<unknown>, 'renderItem'> & {item: unknown; index: number};
+
+const RenderedItem = memo(function RenderedItem({item, index, renderItem}: ItemProps): ReactNode {
+  return renderItem(item, index);
+});
 
 /** It brings the page's margin and gap, so it goes in a `<Page scroll={false}>`. */
 export function List<Item>({
@@ -57,29 +76,33 @@ export function List<Item>({
   ref,
 }: ListProps<Item>): ReactElement {
   const list = useRef<FlashListRef<ListCell<Item>>>(null);
+  // A list that is scrolled by index needs all its rows from the start.
+  const [reach, setReach] = useState(ref ? Infinity : FIRST_REACH);
+  const hasMore = data.length > reach;
   const cells = useMemo(
-    () => withSectionTitles(data, keyExtractor, sectionOf),
-    [data, keyExtractor, sectionOf],
+    () => withSectionTitles(data.slice(0, reach), keyExtractor, sectionOf),
+    [data, reach, keyExtractor, sectionOf],
   );
 
   useImperativeHandle(ref, () => ({
     scrollToIndex(itemIndex: number): void {
       const index = cells.findIndex(cell => cell.kind === 'item' && cell.index === itemIndex);
-      if (index >= 0) void list.current?.scrollToIndex({index, animated: true, viewPosition: 0.5});
+      if (list.current && index >= 0) bringIntoSight(list.current, index);
     },
   }));
 
-  function renderCell({item: cell}: {item: ListCell<Item>}): ReactElement {
-    return (
+  const renderCell = useCallback(
+    ({item: cell}: {item: ListCell<Item>}): ReactElement => (
       <View style={[styles.cell, columns > 1 && styles.fill]}>
         {cell.kind === 'section' ? (
           <SectionTitle title={cell.title} />
         ) : (
-          renderItem(cell.item, cell.index)
+          <RenderedItem item={cell.item} index={cell.index} renderItem={renderItem} />
         )}
       </View>
-    );
-  }
+    ),
+    [columns, renderItem],
+  );
 
   return (
     <FlashList
@@ -98,7 +121,7 @@ export function List<Item>({
       ListEmptyComponent={empty}
       ListEmptyComponentStyle={[styles.cell, styles.fill]}
       ListFooterComponent={
-        footer || loadingMore ? (
+        !hasMore && (footer || loadingMore) ? (
           <View style={styles.cell}>
             {loadingMore && <Spinner />}
             {footer}
@@ -106,7 +129,8 @@ export function List<Item>({
         ) : null
       }
       refreshControl={onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />}
-      onEndReached={onEndReached}
+      onEndReached={hasMore ? (): void => setReach(reach * 2) : onEndReached}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, roomForFab && styles.aboveFab]}
     />

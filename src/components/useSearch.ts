@@ -1,4 +1,6 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useDeferredValue, useEffect, useMemo} from 'react';
+import {fold} from './fold';
+import {Preparation} from './Preparation';
 
 /**
  * The items whose text holds every word of the query, whatever the case or accents.
@@ -10,24 +12,22 @@ export function useSearch<Item>(
   textOf: (item: Item) => string,
 ): readonly Item[] {
   const sought = useDeferredValue(fold(query).trim());
-  const isSearching = sought !== '';
-  const entries = useMemo(
-    () => (isSearching ? items.map(item => ({item, text: fold(textOf(item))})) : []),
-    [items, textOf, isSearching],
+  const folding = useMemo(
+    () =>
+      new Preparation<Item, string[]>(items, [], (texts, item) => texts.push(fold(textOf(item)))),
+    [items, textOf],
   );
+  useEffect(() => folding.start(), [folding]);
 
   return useMemo(() => {
     if (sought === '') return items;
     const words = sought.split(/\s+/);
-    return entries
-      .filter(({text}) => words.every(word => text.includes(word)))
-      .map(({item}) => item);
-  }, [items, entries, sought]);
+    const texts = folding.result();
+    return items.filter((_, index) => holdsAll(texts[index] ?? '', words));
+  }, [items, folding, sought]);
 }
 
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+function holdsAll(text: string, words: string[]): boolean {
+  for (const word of words) if (!text.includes(word)) return false;
+  return true;
 }

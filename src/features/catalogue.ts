@@ -1,14 +1,32 @@
-import {indexBarcodes, type Product} from '@draybook/domain';
+import {keyedBarcodesOf, type Pack, type Product} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
+import {useEffect} from 'react';
 import {useSearch} from '../components';
+import {Preparation} from '../components/Preparation';
 import {selectBooks} from './books';
+import {useAppSelector} from './hooks';
 import type {State} from './store';
 
-/** Built once per catalogue, so a scan is one lookup however many products there are. */
-export const selectBarcodeIndex = createSelector(
+function addBarcodes(index: Map<string, Pack>, product: Product): void {
+  for (const {key, units} of keyedBarcodesOf(product))
+    index.set(key, {productId: product.id, units});
+}
+
+const selectIndexing = createSelector(
   [(state: State): Record<string, Product> => selectBooks(state).products],
-  products => indexBarcodes(Object.values(products)),
+  products => new Preparation(Object.values(products), new Map<string, Pack>(), addBarcodes),
 );
+
+/** Built once per catalogue, so a scan is one lookup however many products there are. */
+export function selectBarcodeIndex(state: State): Map<string, Pack> {
+  return selectIndexing(state).result();
+}
+
+/** Builds the index while the user is still aiming the camera. */
+export function usePrepareBarcodeIndex(): void {
+  const indexing = useAppSelector(selectIndexing);
+  useEffect(() => indexing.start(), [indexing]);
+}
 
 function productText({name, barcode, caseBarcodes}: Product): string {
   return [name, barcode, ...caseBarcodes.map(each => each.barcode)].join(' ');

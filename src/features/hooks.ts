@@ -9,11 +9,11 @@ import {
   type TableName,
   type Warehouse,
 } from '@draybook/domain';
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
 import type {Workspace} from '../sync/openWorkspace';
 import {selectBooks} from './books';
 import {requiredContext} from './requiredContext';
+import {sortedByName} from './sortedByName';
 import type {State} from './store';
 import {useClock} from './useClock';
 
@@ -42,15 +42,8 @@ export function useName(table: NamedTable, id: string | null | undefined): strin
   return useRow(table, id)?.name ?? '';
 }
 
-const {compare} = new Intl.Collator(undefined, {numeric: true});
-
-const sortedByName = weakMapMemoize((rows: Record<string, {name: string}>) =>
-  Object.values(rows).sort((a, b) => compare(a.name, b.name)),
-);
-
-/** A table's rows in the order of their names. They are sorted once for all screens. */
 export function useByName<Table extends NamedTable>(table: Table): Rows[Table][] {
-  return sortedByName(useTable(table)) as Rows[Table][];
+  return sortedByName(useTable(table) as Record<string, Rows[Table]>);
 }
 
 export function useRole(): Role {

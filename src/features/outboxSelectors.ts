@@ -35,9 +35,10 @@ export const selectSetAside = createSelector([selectItems], items =>
 );
 
 /** The items that count as done on this phone, and aren't in its copy yet. */
-export const selectUnderWay = createSelector([selectItems, selectSetAside], (items, setAside) =>
-  items.filter(item => !setAside.includes(item)),
-);
+export const selectUnderWay = createSelector([selectItems, selectSetAside], (items, setAside) => {
+  const aside = new Set(setAside);
+  return items.filter(item => !aside.has(item));
+});
 
 export const selectUnsent = createSelector(
   [selectUnderWay, (state: State): string[] => state.outbox.sentIds],

@@ -61,6 +61,20 @@ export function barcodesOf(product: Product): CaseBarcode[] {
   return [{barcode: product.barcode, units: 1}, ...product.caseBarcodes];
 }
 
+type KeyedBarcode = CaseBarcode & {key: string};
+
+const keyedBarcodes = new WeakMap<Product, KeyedBarcode[]>();
+
+/** The same with their keys. These are kept, since reading a whole catalogue's codes is slow. */
+export function keyedBarcodesOf(product: Product): KeyedBarcode[] {
+  let keyed = keyedBarcodes.get(product);
+  if (!keyed) {
+    keyed = barcodesOf(product).map(each => ({...each, key: barcodeKey(each.barcode)}));
+    keyedBarcodes.set(product, keyed);
+  }
+  return keyed;
+}
+
 /** The units in the case that this product usually comes in. Null when it comes loose. */
 export function caseSizeOf(product: Product): number | null {
   const size = product.caseSize ?? product.caseBarcodes.find(each => each.units > 1)?.units ?? 1;
@@ -86,9 +100,8 @@ function mustOwnItsBarcodes(product: Product, books: Books): void {
   const others = Object.values(books.products).filter(other => other.id !== product.id);
   const own = new Map<string, string>();
   for (const holder of [product, ...others]) {
-    for (const each of barcodesOf(holder)) {
-      const key = barcodeKey(each.barcode);
-      const taken = own.get(key);
+    for (const each of keyedBarcodesOf(holder)) {
+      const taken = own.get(each.key);
       if (taken) {
         throw new Refused('A product already has this barcode.', {
           code: 'barcodeTaken',
@@ -96,7 +109,7 @@ function mustOwnItsBarcodes(product: Product, books: Books): void {
           name: holder.name,
         });
       }
-      if (holder === product) own.set(key, each.barcode);
+      if (holder === product) own.set(each.key, each.barcode);
     }
   }
 }

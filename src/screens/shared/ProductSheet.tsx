@@ -1,5 +1,5 @@
 import type {Product} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, EmptyState, List, ListRow, NoMatch, SearchField} from '../../components';
 import {SheetFrame} from '../../components/SheetFrame';
@@ -15,35 +15,44 @@ type Props = {
   onClose(): void;
 };
 
-export function ProductSheet({title, products, detailOf, onPick, onClose}: Props): ReactElement {
-  const {t} = useTranslation();
+type OptionProps = Pick<Props, 'detailOf' | 'onPick' | 'onClose'> & {product: Product};
+
+const ProductOption = memo(function ProductOption({
+  product,
+  detailOf,
+  onPick,
+  onClose,
+}: OptionProps): ReactElement {
   const words = useProductWords();
+  return (
+    <Card
+      label={product.name}
+      onPress={() => {
+        onClose();
+        onPick(product);
+      }}>
+      <ListRow
+        icon={iconOf(product)}
+        title={product.name}
+        detail={(detailOf ?? words.packing)(product)}
+      />
+    </Card>
+  );
+});
+
+const idOf = (product: Product): string => product.id;
+
+export function ProductSheet({title, products, ...option}: Props): ReactElement {
+  const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const found = useProductSearch(products, query);
 
-  function renderProduct(product: Product): ReactElement {
-    return (
-      <Card
-        label={product.name}
-        onPress={() => {
-          onClose();
-          onPick(product);
-        }}>
-        <ListRow
-          icon={iconOf(product)}
-          title={product.name}
-          detail={(detailOf ?? words.packing)(product)}
-        />
-      </Card>
-    );
-  }
-
   return (
-    <SheetFrame tall title={title ?? t('catalogue.addProduct')} onClose={onClose}>
+    <SheetFrame tall title={title ?? t('catalogue.addProduct')} onClose={option.onClose}>
       <List
         data={found}
-        keyExtractor={product => product.id}
-        renderItem={renderProduct}
+        keyExtractor={idOf}
+        renderItem={product => <ProductOption product={product} {...option} />}
         header={
           <SearchField value={query} onChange={setQuery} placeholder={t('catalogue.search')} />
         }

@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Column, EmptyState, List, type ListHandle} from '../../../components';
 import type {Count} from '../../../features/count';
-import {useByName} from '../../../features/hooks';
+import {useTable} from '../../../features/hooks';
+import {sortedByName} from '../../../features/sortedByName';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
 import {space} from '../../../theme';
 import {ProductSheet} from '../ProductSheet';
@@ -38,7 +39,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   const {draft, expected, unlisted, isPaused, renderSheet} = props;
   const {t} = useTranslation();
   const {count, miss, forgetMiss, expectedOf} = useCountScans(draft, expected, unlisted);
-  const products = useByName('products');
+  const products = useTable('products');
   const list = useRef<ListHandle>(null);
   const [openLine, setOpenLine] = useState<ExpectedLine | null>(null);
   const [sheet, setSheet] = useState<'search' | 'match' | null>(null);
@@ -72,7 +73,8 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   }
 
   const closeLine = (): void => setOpenLine(null);
-  const onList = (): Product[] => products.filter(product => listed.has(product.id));
+  const all = (): Product[] => sortedByName(products);
+  const onList = (): Product[] => all().filter(product => listed.has(product.id));
   const isLong = lines.length > LONG_LIST;
   const findButton = (
     <Button
@@ -100,7 +102,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
       <Strays
         draft={draft}
         mayAdd={unlisted !== 'refuse'}
-        candidates={() => (unlisted === 'add' ? products : onList())}
+        candidates={unlisted === 'add' ? all : onList}
         expectedOf={expectedOf}
         isMatching={sheet === 'match'}
         onMatching={isMatching => setSheet(isMatching ? 'match' : null)}
@@ -131,7 +133,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
       {sheet === 'search' && (
         <ProductSheet
           title={t('counting.findProduct')}
-          products={unlisted === 'refuse' ? onList() : products}
+          products={unlisted === 'refuse' ? onList() : all()}
           onPick={open}
           onClose={() => setSheet(null)}
         />

@@ -1,7 +1,7 @@
 import {createScanGate, identify, type Scan, type Symbology} from '@draybook/domain';
 import {useState} from 'react';
 import type {SeenCode} from '../../../device/Device';
-import {selectBarcodeIndex} from '../../../features/catalogue';
+import {selectBarcodeIndex, usePrepareBarcodeIndex} from '../../../features/catalogue';
 import {useWorkspace} from '../../../features/hooks';
 
 type ScanReader = {onFrame(codes: SeenCode[]): void; onTyped(text: string): void};
@@ -10,6 +10,7 @@ type ScanReader = {onFrame(codes: SeenCode[]): void; onTyped(text: string): void
 export function useScanReader(onScan: (scan: Scan) => void): ScanReader {
   const {store} = useWorkspace();
   const [isNew] = useState(createScanGate);
+  usePrepareBarcodeIndex();
 
   function read(text: string, symbology: Symbology): Scan {
     return identify(text, symbology, selectBarcodeIndex(store.getState()));
