@@ -1,4 +1,4 @@
-import type {Database} from './database/schema';
+import type {DatabasePool} from './database/DatabasePool';
 
 export type Clock = () => Date;
 
@@ -20,4 +20,4 @@ export type Policy = {
 };
 
 /** What an entry point hands to the server. */
-export type Services = {db: Database; clock: Clock; sendText: SendText | null; policy: Policy};
+export type Services = {db: DatabasePool; clock: Clock; sendText: SendText | null; policy: Policy};

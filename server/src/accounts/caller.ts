@@ -51,6 +51,6 @@ export function requireCaller(server: FastifyInstance, {db, clock, policy}: Serv
     if (!sessionId) throw signInAgain();
     const orgId = field.id.safeParse(request.headers['x-org-id']).data;
     if (!orgId) throw new HttpProblem(400, 'invalid', "X-Org-Id must hold the company's id.");
-    request.caller = await findCaller(db, sessionId, orgId);
+    request.caller = await findCaller(db.prepared, sessionId, orgId);
   });
 }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, type Role} from '@draybook/domain';
+import type {DatabasePool} from '../database/DatabasePool';
 import type {Database} from '../database/schema';
 import {inTurn} from '../outbox/companyTurn';
 import {AccountProblem} from './AccountProblem';
@@ -60,7 +61,7 @@ export async function deleteInvite(db: Database, orgId: string, id: string): Pro
   return numDeletedRows > 0;
 }
 
-export function acceptInvite(db: Database, invite: Invite, user: User): Promise<void> {
+export function acceptInvite(db: DatabasePool, invite: Invite, user: User): Promise<void> {
   return inTurn(db, invite.orgId, async turn => {
     if (!(await deleteInvite(turn.db, invite.orgId, invite.id))) {
       throw new AccountProblem('linkUsed');

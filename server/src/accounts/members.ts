@@ -1,5 +1,6 @@
 import type {Member, Membership, Role} from '@draybook/domain';
 import {sql} from 'kysely';
+import type {DatabasePool} from '../database/DatabasePool';
 import type {Database} from '../database/schema';
 import {selectRows} from '../database/selectRows';
 import {inTurn, publish, type Turn} from '../outbox/companyTurn';
@@ -47,7 +48,7 @@ export async function addMember(
 }
 
 export function changeMember(
-  db: Database,
+  db: DatabasePool,
   orgId: string,
   change: Pick<Member, 'id'> & Partial<Member>,
 ): Promise<void> {

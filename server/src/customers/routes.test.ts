@@ -92,3 +92,32 @@ test('a customer who is taken off one of two routes keeps the other', async () =
 
   expect((await rep.record('customers', stores[0])).routeId).toBe(second);
 });
+
+test('saving an old copy of a route keeps the store that a rep has added since', async () => {
+  const {manager, rep, stores} = await withStores('Bar', 'Kiosk');
+  const id = await manager.send('route', dailyRoute(rep, stores));
+  const added = await rep.send('customer', {...deli, routeId: id});
+
+  await manager.send('route', dailyRoute(rep, [stores[1]], {id, customerIdsShown: stores}));
+
+  expect(customerIdsOf(await rep.record('routes', id))).toEqual([stores[1], added]);
+});
+
+test('saving an old copy of a route does not bring back a store that has left it', async () => {
+  const {manager, rep, stores} = await withStores('Bridge Deli');
+  const id = await manager.send('route', dailyRoute(rep, stores));
+  await rep.send('customer', {...deli, id: stores[0], routeId: null});
+
+  await manager.send('route', dailyRoute(rep, stores, {id, customerIdsShown: stores}));
+
+  expect((await rep.record('routes', id)).stops).toEqual([]);
+});
+
+test('saving an old copy of a customer keeps the route that they were given since', async () => {
+  const {manager, rep, stores} = await withStores('Bridge Deli');
+  const id = await manager.send('route', dailyRoute(rep, stores));
+
+  await rep.send('customer', {...deli, id: stores[0], routeId: null, routeIdShown: null});
+
+  expect(customerIdsOf(await rep.record('routes', id))).toEqual(stores);
+});

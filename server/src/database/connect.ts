@@ -1,6 +1,5 @@
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
-import type {Database} from './schema';
+import {DatabasePool} from './DatabasePool';
 
 const {builtins} = pg.types;
 
@@ -15,18 +14,17 @@ function wireTypes(): pg.CustomTypesConfig {
   return types;
 }
 
-export function connect(databaseUrl: string): Database {
+export function connect(databaseUrl: string): DatabasePool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
+    // A connection keeps its prepared statements, so a quiet minute shouldn't close it.
+    idleTimeoutMillis: 5 * 60_000,
+    pipeline: true,
     types: wireTypes(),
   });
   // A cut connection fails its query and leaves the pool. Its event would also end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-
-  return new Kysely({
-    dialect: new PostgresDialect({pool}),
-    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
-  });
+  return new DatabasePool(pool);
 }

@@ -35,12 +35,13 @@ async function applyOnce<Name extends Entity>(
   {id, entity, payload}: Submission<Name>,
   actor: Actor,
 ): Promise<Accepted> {
-  const known = await storedAnswer(turn, 'commandId', id);
-  if (known) return known;
-
-  mustHaveRole(actor.role, commands[entity].roles);
   const read = new BookReader(turn.db, turn.orgId);
-  await everyReader[entity](payload, read, actor);
+  const [known] = await Promise.all([
+    storedAnswer(turn, 'commandId', id),
+    everyReader[entity](payload, read, actor),
+  ]);
+  if (known) return known;
+  mustHaveRole(actor.role, commands[entity].roles);
 
   const digest = hash('sha256', JSON.stringify([entity, payload]), 'base64url');
   try {

@@ -1,4 +1,5 @@
 import type {Accepted} from '@draybook/domain';
+import type {DatabasePool} from '../database/DatabasePool';
 import type {Database, SyncedTable} from '../database/schema';
 
 /** A transaction that is the only one writing for its company. */
@@ -19,11 +20,13 @@ export async function takeTurn(transaction: Database, orgId: string): Promise<Tu
 }
 
 export function inTurn<Result>(
-  db: Database,
+  db: DatabasePool,
   orgId: string,
   work: (turn: Turn) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async transaction => work(await takeTurn(transaction, orgId)));
+  return db.pipelined('read committed', async transaction =>
+    work(await takeTurn(transaction, orgId)),
+  );
 }
 
 export type AnsweredCommand = {commandId: string; digest: string; answer: Accepted};

@@ -40,10 +40,12 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   purchaseOrderClose: readOrder,
   purchaseOrderReopen: readOrder,
   async receipt(payload, read) {
-    await read.one('receipts', payload.id);
-    await read.one('suppliers', payload.supplierId);
-    await read.one('warehouses', payload.warehouseId);
-    const order = await read.one('purchaseOrders', payload.purchaseOrderId);
+    const [order] = await Promise.all([
+      read.one('purchaseOrders', payload.purchaseOrderId),
+      read.one('receipts', payload.id),
+      read.one('suppliers', payload.supplierId),
+      read.one('warehouses', payload.warehouseId),
+    ]);
     await readNewProducts(read, payload.lines, order);
   },
   async receiptReversal(payload, read) {

@@ -63,6 +63,33 @@ test('only as much waits as the unsigned order costs', async () => {
   expect(await dues()).toEqual({[older]: 1_500, [newer]: 2_000});
 });
 
+test('a payment that ticks two unsigned orders leaves nothing due on either', async () => {
+  const {trade} = await newTrade();
+  const orderIds = [await trade.orders(10), await trade.orders(5)];
+
+  await trade.collects(3_000, {orderIds});
+
+  expect(unpaidOrdersOf(await trade.account())).toEqual([]);
+});
+
+test('money left on the account counts against an order before it is signed', async () => {
+  const {trade} = await newTrade();
+  await trade.collects(1_500);
+
+  const orderId = await trade.orders(10);
+
+  expect(unpaidOrdersOf(await trade.account())).toEqual([{orderId, dueCents: 500}]);
+});
+
+test('money for an order that is still to arrive counts against no other', async () => {
+  const {trade} = await newTrade();
+  const orderId = await trade.orders(10);
+
+  await trade.collects(1_500, {forOrderId: randomUUID()});
+
+  expect(unpaidOrdersOf(await trade.account())).toEqual([{orderId, dueCents: 2_000}]);
+});
+
 test('"paid now" pays the order behind it, and not an older debt', async () => {
   const {trade, older, newer, dues} = await owing();
   const id = randomUUID();

@@ -2,6 +2,7 @@ import {productIdsOf, type salesCommands} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
+import {everyRow} from '../sync/conditions';
 
 /** A customer's account, with the payments that may come to cover more of it. */
 async function readAccount(read: BookReader, customerId: string | undefined): Promise<void> {
@@ -19,24 +20,25 @@ export async function readOrderInFull(read: BookReader, orderId: string): Promis
 
 export const salesReaders: Readers<keyof typeof salesCommands> = {
   async order({id, customerId, warehouseId, lines}, read) {
-    await read.one('orders', id);
-    await read.one('warehouses', warehouseId);
-    await read.one('customers', customerId);
-    await read.one('customerAccounts', customerId);
-    await read.one('customerPurchases', customerId);
-    await read.where('ious', sql`customer_id = ${customerId} and status = 'approved'`);
-    const products = await read.many('products', productIdsOf(lines));
-    await read.many(
-      'packagingTypes',
-      products.map(product => product.packagingTypeId),
-    );
+    await Promise.all([
+      read.one('orders', id),
+      read.one('warehouses', warehouseId),
+      read.one('customers', customerId),
+      read.one('customerAccounts', customerId),
+      read.one('customerPurchases', customerId),
+      read.where('ious', sql`customer_id = ${customerId} and status = 'approved'`),
+      read.many('products', productIdsOf(lines)),
+      read.where('packagingTypes', everyRow),
+    ]);
   },
   orderCancel: ({orderId}, read) => readOrderInFull(read, orderId),
   async payment({id, customerId, forOrderId, iouId}, read) {
-    await read.one('payments', id);
-    await read.one('orders', forOrderId);
-    await read.one('ious', iouId);
-    await readAccount(read, customerId);
+    await Promise.all([
+      read.one('payments', id),
+      read.one('orders', forOrderId),
+      read.one('ious', iouId),
+      readAccount(read, customerId),
+    ]);
   },
   async paymentVoid({paymentId}, read) {
     const payment = await read.one('payments', paymentId);

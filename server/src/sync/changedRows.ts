@@ -4,6 +4,7 @@ import type {Caller} from '../accounts/caller';
 import type {Database, Stored, SyncedTable} from '../database/schema';
 import {unstamped} from '../database/selectRows';
 import {keptBy, redactedFor} from './access';
+import {everyRow} from './conditions';
 import type {Condition} from './Sharing';
 
 /** A row's place in the order in which a table is pulled. */
@@ -40,20 +41,26 @@ async function changedRecords(
   span: Span,
 ): Promise<ChangedRows> {
   const isKept = keptBy(caller, table, span.recentSince);
-  // A phone that starts from nothing has nothing to remove.
-  const {rows} = await sql<Stored<Rows[TableName]> & {isKept: boolean}>`
-    select *, ${isKept} as is_kept from ${sql.table(table)}
-    where ${within(caller, span)} and ${span.from === 0 ? isKept : sql`true`}
-    order by version, id limit ${span.limit}
+  // A phone that starts from nothing has nothing to remove. Of a row to remove, only the place is read.
+  const {rows} = await sql<Stored<Rows[TableName]> & {placeId: string; placeVersion: number}>`
+    select changed.id as place_id, changed.version as place_version, kept.*
+    from (
+      select * from ${sql.table(table)}
+      where ${within(caller, span)} and ${span.from === 0 ? isKept : everyRow}
+      order by version, id limit ${span.limit}
+    ) as changed
+    left join lateral (select changed.* where ${isKept}) as kept on true
+    order by place_version, place_id
   `.execute(db);
-  const kept = rows
-    .filter(row => row.isKept)
-    .map(({isKept: _isKept, ...row}) => unstamped<Rows[TableName]>(row));
-  return {
-    rows: redactedFor(caller, table, kept),
-    removed: rows.filter(row => !row.isKept).map(row => row.id),
-    last: rows.at(-1),
-  };
+
+  const changed = {rows: [] as Rows[TableName][], removed: [] as string[]};
+  let last: Place | undefined;
+  for (const {placeId, placeVersion, ...row} of rows) {
+    if (row.id) changed.rows.push(unstamped<Rows[TableName]>(row));
+    else changed.removed.push(placeId);
+    last = {id: placeId, version: placeVersion};
+  }
+  return {...changed, rows: redactedFor(caller, table, changed.rows), last};
 }
 
 export function changedRows(

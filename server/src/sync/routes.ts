@@ -12,9 +12,6 @@ export const syncRoutes: Routes = async (server, {db, clock}) => {
       },
     },
     ({caller, query}) =>
-      db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute(snapshot => readPage(snapshot, caller, query.since, clock())),
+      db.pipelined('repeatable read', snapshot => readPage(snapshot, caller, query.since, clock())),
   );
 };

@@ -1,0 +1,66 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type KyselyConfig,
+  type PostgresPool,
+} from 'kysely';
+import type pg from 'pg';
+import type {Database, Schema} from './schema';
+
+const plugins = [new CamelCasePlugin({maintainNestedObjectKeys: true})];
+
+function configFor(pool: PostgresPool): KyselyConfig {
+  return {dialect: new PostgresDialect({pool}), plugins};
+}
+
+const statementNames = new Map<string, string>();
+
+/** A database whose statements have names, so that each connection plans them once. */
+function preparing(send: (query: pg.QueryConfig) => Promise<pg.QueryResult>): Database {
+  const connection = {
+    query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+      if (!statementNames.has(text)) statementNames.set(text, String(statementNames.size));
+      return send({name: statementNames.get(text), text, values});
+    },
+    release(): void {},
+  };
+  // Kysely also types `query` for cursors, which nothing here uses.
+  return new Kysely(configFor({connect: async () => connection} as unknown as PostgresPool));
+}
+
+/** Kysely, with two faster ways in for the calls that every phone makes all day. */
+export class DatabasePool extends Kysely<Schema> {
+  readonly prepared: Database = preparing(query => this.pool.query(query));
+
+  constructor(private readonly pool: pg.Pool) {
+    super(configFor(pool));
+  }
+
+  /** A transaction of prepared statements. Those started together go out in one round trip. */
+  async pipelined<Result>(
+    isolation: 'read committed' | 'repeatable read',
+    work: (transaction: Database) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    let isOpen = true;
+    const transaction = preparing(async query => {
+      if (!isOpen) throw new Error('The transaction has ended');
+      return client.query(query);
+    });
+
+    try {
+      const begun = client.query(`begin isolation level ${isolation}`);
+      const [, result] = await Promise.all([begun, work(transaction)]).finally(
+        () => (isOpen = false),
+      );
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback');
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+}
