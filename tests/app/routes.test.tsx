@@ -1,7 +1,7 @@
 import {addDays, customerIdsOf, dayOf, weekdayOf} from '@draybook/domain';
 import {screen} from '@testing-library/react-native';
 import {openPhone} from '../support/phone';
-import {dailyRoute, withStores} from '../support/stores';
+import {dailyRoute, deli, withStores} from '../support/stores';
 import {newTrade} from '../support/trade';
 
 test('a manager builds a route and puts its stops in order', async () => {
@@ -26,6 +26,24 @@ test('a manager builds a route and puts its stops in order', async () => {
   const [route] = Object.values((await manager.books()).routes);
   expect(route).toMatchObject({ownerId: driver.userId, weekdays: [4]});
   expect(customerIdsOf(route)).toEqual([kiosk, bar]);
+});
+
+test('a route that is renamed offline keeps the store that a rep added meanwhile', async () => {
+  const {manager, rep, stores} = await withStores('Bar');
+  const routeId = await manager.send('route', dailyRoute(rep, stores));
+  const phone = await openPhone(manager);
+  await phone.goOffline();
+  await phone.open('Routes');
+  await phone.tap('Old Town');
+  await phone.type('Name', 'Harbour');
+  await phone.tap('Save');
+  await phone.sees('Saved');
+  const added = await rep.send('customer', {...deli, routeId});
+
+  await phone.goOnline();
+
+  await phone.hasSentAll();
+  expect(customerIdsOf(await rep.record('routes', routeId))).toEqual([...stores, added]);
 });
 
 test("a route for another weekday is not today's", async () => {

@@ -14,9 +14,12 @@ export const routePayload = z.object({
   stops: z
     .array(z.object({customerId: field.id, order: field.qty}))
     .max(limits.lines, 'tooManyLines'),
+  /** The route's customers when the editing began. Left out, `stops` replaces whatever is there. */
+  customerIdsShown: z.array(field.id).max(limits.lines).optional(),
 });
 
-export type Route = z.infer<typeof routePayload>;
+export type RoutePayload = z.infer<typeof routePayload>;
+export type Route = Omit<RoutePayload, 'customerIdsShown'>;
 
 export function weekdayOf(day: string): number {
   return new Date(day).getUTCDay() || 7;
@@ -63,18 +66,28 @@ function otherRouteOf(books: Books, customerId: string, leftId: string): string 
   return others.find(route => stopsAt(route, customerId))?.id ?? null;
 }
 
+/** The edited stops, with the stores that others have put on or taken off since they were shown. */
+function withChangesSince(shown: string[], stored: string[], edited: string[]): string[] {
+  const added = stored.filter(id => !shown.includes(id));
+  const removed = shown.filter(id => !stored.includes(id));
+  return [...edited.filter(id => !removed.includes(id)), ...added];
+}
+
 /** A customer can be on several routes. Their `routeId` names one, until they are taken off it. */
-export function saveRoute(payload: Route, books: Books): Changes {
+export function saveRoute({customerIdsShown, ...payload}: RoutePayload, books: Books): Changes {
   if (!canOwnRoute(mustFind(books, 'members', payload.ownerId))) {
     throw new Refused('A route needs an active rep, driver or manager.', {code: 'notInTheField'});
   }
-  const stopIds = new Set(customerIdsOf(payload));
+  const storedIds = customerIdsOf(books.routes[payload.id] ?? {stops: []});
+  const stopIds = new Set(
+    withChangesSince(customerIdsShown ?? storedIds, storedIds, customerIdsOf(payload)),
+  );
   const joining = [...stopIds]
     .map(id => mustFind(books, 'customers', id))
     .filter(customer => !customer.routeId);
-  const leaving = (books.routes[payload.id]?.stops ?? [])
-    .filter(stop => !stopIds.has(stop.customerId))
-    .map(stop => mustFind(books, 'customers', stop.customerId))
+  const leaving = storedIds
+    .filter(id => !stopIds.has(id))
+    .map(id => mustFind(books, 'customers', id))
     .filter(customer => customer.routeId === payload.id);
   return {
     routes: [

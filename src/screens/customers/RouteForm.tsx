@@ -1,4 +1,4 @@
-import {canOwnRoute, customerIdsOf, stopsFor, type Route} from '@draybook/domain';
+import {canOwnRoute, customerIdsOf, stopsFor, type RoutePayload} from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
@@ -10,11 +10,16 @@ import {useSavedAndBack} from '../shared/useSavedAndBack';
 import {StopsEditor} from './StopsEditor';
 import {WeekdayField} from './WeekdayField';
 
-export function RouteForm({initial}: {initial?: Route}): ReactElement {
+function startOf(initial: RoutePayload | undefined): Partial<RoutePayload> {
+  if (!initial) return {weekdays: [], stops: []};
+  return {customerIdsShown: customerIdsOf(initial), ...initial};
+}
+
+export function RouteForm({initial}: {initial?: RoutePayload}): ReactElement {
   const {t} = useTranslation();
   const isNew = !useRow('routes', initial?.id);
   const people = useByName('members').filter(canOwnRoute);
-  const form = useCommandForm('route', initial ?? {weekdays: [], stops: []}, useSavedAndBack());
+  const form = useCommandForm('route', startOf(initial), useSavedAndBack());
   const {control} = form;
   const owner = useField(control, 'ownerId');
   const stops = useField(control, 'stops');

@@ -1,4 +1,4 @@
-import {fieldRoles, managers, type CustomerPayload, type Route} from '@draybook/domain';
+import {fieldRoles, managers, type CustomerPayload, type RoutePayload} from '@draybook/domain';
 import type {ListEntry, ScreensOf} from '../../navigation/Area';
 import {CheckInScreen} from './CheckInScreen';
 import {CustomerForm} from './CustomerForm';
@@ -15,7 +15,7 @@ export type CustomerList = 'Route' | 'Customers' | 'Routes' | 'Visits';
 export type CustomerParams = {
   Customer: {id: string};
   CustomerForm: {initial?: Partial<CustomerPayload>};
-  RouteForm: {initial?: Route};
+  RouteForm: {initial?: RoutePayload};
   CheckIn: {customerId: string};
   Visit: {id: string};
 };
