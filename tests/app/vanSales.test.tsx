@@ -1,3 +1,4 @@
+import {unpaidOrdersOf} from '@draybook/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {startOrder} from '../support/ordering';
 import {openPhone} from '../support/phone';
@@ -70,6 +71,40 @@ test('a van sale refused for credit is final, and goes through after an IOU is a
 
   await phone.hasSentAll();
   expect(await stockOf(lager, van)).toBe(40);
+});
+
+test('a van sale refused for credit goes through once it is paid', async () => {
+  const company = await newTrade({creditLimitCents: 2_000});
+  const {trade, store, lager, van, stockOf} = company;
+  const phone = await onTheRoad(company);
+  await startOrder(phone, store, 10);
+  await phone.tap('Confirm sale');
+  await trade.delivers(5);
+  await phone.goOnline();
+  await phone.sees('$10.00 over the credit limit');
+
+  for (const control of ['Take payment', 'Confirm payment', 'Done', 'Send again']) {
+    await phone.tap(control);
+  }
+
+  await phone.hasSentAll();
+  expect(await stockOf(lager, van)).toBe(40);
+});
+
+test('cash for a van sale stays with that sale, also when it reaches the server first', async () => {
+  const company = await newTrade({creditLimitCents: 2_000});
+  const {trade, store} = company;
+  const phone = await onTheRoad(company);
+  await startOrder(phone, store, 10);
+  await confirmAndSignOff(phone);
+  for (const control of ['Take payment', 'Confirm payment', 'Done']) await phone.tap(control);
+  const older = await trade.delivers(5);
+  await phone.goOnline();
+
+  await phone.tap('Send again');
+
+  await phone.hasSentAll();
+  expect(unpaidOrdersOf(await trade.account())).toMatchObject([{orderId: older, dueCents: 1_000}]);
 });
 
 test('a van sale refused for stock offers a count of the van', async () => {

@@ -3,9 +3,7 @@ import {undecided, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import {newDated, type Actor, type Dated} from '../documents';
 import * as field from '../fields';
-import {sumOf} from '../lists';
 import {Refused} from '../refusal';
-import type {CustomerAccount} from '../sales/account';
 import {mustBeUnderWay, type Order} from '../sales/order';
 import {purchasesAfter} from '../sales/purchases';
 import {mustBeDriver} from '../stock/warehouse';
@@ -69,15 +67,6 @@ export function isToHandOver({status}: Delivery): boolean {
 /** Whether the driver is still on the way with it. */
 export function isActive(delivery: Delivery): boolean {
   return isToHandOver(delivery) && !delivery.failureReason;
-}
-
-/** What the store has yet to pay for an order. Until it is signed, money waits for it unapplied. */
-export function leftToCollect(order: Order, {invoices, unapplied}: CustomerAccount): number {
-  if (order.status === 'signed') {
-    return invoices.find(invoice => invoice.orderId === order.id)?.dueCents ?? 0;
-  }
-  const paidAhead = unapplied.filter(money => money.forOrderId === order.id);
-  return Math.max(0, order.totalCents - sumOf(paidAhead, money => money.cents));
 }
 
 export function mustNotAwaitDecision(delivery: Delivery): void {

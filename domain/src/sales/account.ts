@@ -49,20 +49,29 @@ export function unsignedOf(account: CustomerAccount): number {
   return sumOf(account.unsigned, order => order.totalCents);
 }
 
-/** What is left to pay of each order: the invoices, then the orders that aren't signed yet. */
+/**
+ * What is left to pay of each order: the invoices, then the orders that aren't signed yet. Money
+ * that will cover an order at sign-off counts already, so that nobody collects it twice.
+ */
 export function unpaidOrdersOf(account: CustomerAccount): UnpaidOrder[] {
   const unsigned = account.unsigned.map(({orderId, totalCents}) => ({
     orderId,
     dueCents: totalCents,
   }));
-  for (const money of account.unapplied) {
-    let left = money.cents;
-    for (const order of chosenBy(money, unsigned)) {
-      const cents = Math.min(left, order.dueCents);
-      left -= cents;
+  const unapplied = account.unapplied
+    .filter(money => !isAheadOfItsOrder(money, account))
+    .map(money => ({...money}));
+
+  function pay(money: Unapplied, orders: UnpaidOrder[]): void {
+    for (const order of orders) {
+      const cents = Math.min(money.cents, order.dueCents);
+      money.cents -= cents;
       order.dueCents -= cents;
     }
   }
+
+  for (const money of unapplied) pay(money, chosenBy(money, unsigned));
+  for (const money of unapplied) pay(money, unsigned);
   return [...account.invoices, ...unsigned.filter(order => order.dueCents > 0)];
 }
 
@@ -74,14 +83,18 @@ function chosenBy<Order extends {orderId: string}>(money: Unapplied, orders: Ord
   return orders.filter(order => money.orderIds.includes(order.orderId));
 }
 
+function isAheadOfItsOrder({forOrderId}: Unapplied, {unsigned}: CustomerAccount): boolean {
+  return !!forOrderId && !unsigned.some(order => order.orderId === forOrderId);
+}
+
 /**
  * How much of this money waits for chosen orders to be signed. "Paid now" goes ahead of its
  * order, so all of it waits a day for that order to arrive.
  */
-function heldOf(money: Unapplied, {unsigned}: CustomerAccount, now: string): number {
-  const isAhead = !!money.forOrderId && !unsigned.some(order => order.orderId === money.forOrderId);
-  if (isAhead && Date.parse(now) - Date.parse(money.at) < DAY_MS) return money.cents;
-  return sumOf(chosenBy(money, unsigned), order => order.totalCents);
+function heldOf(money: Unapplied, account: CustomerAccount, now: string): number {
+  const isRecent = Date.parse(now) - Date.parse(money.at) < DAY_MS;
+  if (isRecent && isAheadOfItsOrder(money, account)) return money.cents;
+  return sumOf(chosenBy(money, account.unsigned), order => order.totalCents);
 }
 
 /** The order was signed or cancelled, so nothing waits for it any more. */

@@ -60,7 +60,7 @@ export const orders = {
   cancelText: 'Its goods go back into stock. Money paid for it stays on the customer’s account.',
   confirmCancel: 'Cancel the order',
   countVan: 'Count the van',
-  countVanHint: 'Count what is on the van, and add the goods of this sale.',
+  countVanHint: 'Count only what is on the van now. The goods of this sale are added for you.',
   problems: {
     overCredit: '{{overCents}} over the credit limit',
     unknownPrice: '{{name}} has never had this price.',

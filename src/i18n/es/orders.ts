@@ -62,7 +62,8 @@ export const orders: typeof english = {
   cancelText: 'La mercancía vuelve a las existencias. Lo ya pagado queda en la cuenta del cliente.',
   confirmCancel: 'Cancelar el pedido',
   countVan: 'Contar la furgoneta',
-  countVanHint: 'Cuenta lo que hay en la furgoneta y suma la mercancía de esta venta.',
+  countVanHint:
+    'Cuenta solo lo que hay ahora en la furgoneta. La mercancía de esta venta se suma sola.',
   problems: {
     overCredit: 'Supera el límite en {{overCents}}',
     unknownPrice: '{{name}} nunca ha tenido este precio.',

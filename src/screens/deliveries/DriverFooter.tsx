@@ -1,10 +1,11 @@
-import {isToHandOver, leftToCollect, type Delivery} from '@draybook/domain';
+import {isToHandOver, type Delivery} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
-import {useIsOnline, useRow} from '../../features/hooks';
+import {useIsOnline} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
+import {useDueOn} from '../sales/orders/useDueOn';
 import {PhotoSignOffSheet} from './signOff/PhotoSignOffSheet';
 import {SendCodeButton} from './signOff/SendCodeButton';
 import type {DeliveryProps} from './WithDelivery';
@@ -47,9 +48,7 @@ function PaymentFooter({order}: Pick<DeliveryProps, 'order'>): ReactElement {
   const go = useGo();
   const format = useFormat();
   const {id, customerId} = order;
-  const account = useRow('customerAccounts', customerId);
-  const amountCents = account ? leftToCollect(order, account) : 0;
-  const aim = order.status === 'signed' ? {orderIds: [id]} : {forOrderId: id};
+  const amountCents = useDueOn(order);
 
   if (amountCents === 0) {
     return (
@@ -62,8 +61,8 @@ function PaymentFooter({order}: Pick<DeliveryProps, 'order'>): ReactElement {
     <Footer summary={{label: t('deliveries.toCollect'), figure: format.money(amountCents)}}>
       <Button
         icon="cash"
-        label={t('deliveries.takePayment')}
-        onPress={() => go.to('PaymentForm', {initial: {customerId, amountCents, ...aim}})}
+        label={t('money.takePayment')}
+        onPress={() => go.to('PaymentForm', {initial: {customerId, amountCents, orderIds: [id]}})}
       />
     </Footer>
   );

@@ -1,5 +1,5 @@
 import {balanceOf, sumOf, unpaidOrdersOf, type PaymentPayload} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, useField} from '../../../components';
 import {useRow} from '../../../features/hooks';
@@ -17,12 +17,7 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
   const {t} = useTranslation();
   const {money} = useFormat();
   const go = useGo();
-  // An order that the payment is for shows as a tick, which the user can take off.
-  const blank: Partial<PaymentPayload> = {
-    method: 'cash',
-    orderIds: initial?.forOrderId ? [initial.forOrderId] : [],
-  };
-  const form = useCommandForm('payment', {...blank, ...initial, forOrderId: null}, ({id}) =>
+  const form = useCommandForm('payment', {method: 'cash', orderIds: [], ...initial}, ({id}) =>
     go.instead('Payment', {id}),
   );
   const customer = useField(form.control, 'customerId');
@@ -32,6 +27,11 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
   const account = useRow('customerAccounts', customer.value);
   const unpaid = account ? unpaidOrdersOf(account) : [];
   const afterCents = (account ? balanceOf(account) : 0) - (amount.value ?? 0);
+  const awaitedId = account?.unsigned.find(({orderId}) => ticked.value.includes(orderId))?.orderId;
+
+  // The payment may reach the server before a ticked order does, and then has to wait for it.
+  const {setValue} = form;
+  useEffect(() => setValue('forOrderId', awaitedId), [setValue, awaitedId]);
 
   function totalOf(orderIds: string[]): number {
     const chosen = unpaid.filter(order => orderIds.includes(order.orderId));

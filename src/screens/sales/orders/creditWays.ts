@@ -1,7 +1,6 @@
 import type {Go} from '../../../navigation/useGo';
 import type {WayOut} from '../../settings/ItemWording';
 
-/** The payment doesn't name the order, since it would then wait behind one that was refused. */
 export function creditWays(customerId: string, overCents: number, go: Go): WayOut[] {
   const initial = {customerId, amountCents: overCents};
   return [

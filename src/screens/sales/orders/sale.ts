@@ -30,15 +30,9 @@ type Circumstances = {
   from: Warehouse;
   /** An earlier try has already queued the draft's payment. */
   isPaid: boolean;
-  /** The order is set aside in the outbox, where it would hold back a payment that names it. */
-  isFixing: boolean;
 };
 
-export function saleOf(
-  draft: OrderDraft,
-  books: Books,
-  {from, isPaid, isFixing}: Circumstances,
-): Sale {
+export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumstances): Sale {
   const {id, customerId, paidNow, paymentId} = draft;
   const lines = pricedLines(draft.lines, books);
   const totals = totalsOf(lines);
@@ -50,7 +44,7 @@ export function saleOf(
           amountCents: totals.totalCents,
           method: paidNow,
           orderIds: [],
-          forOrderId: isFixing ? null : id,
+          forOrderId: id,
         }
       : null;
   return {

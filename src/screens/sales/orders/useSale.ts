@@ -39,7 +39,7 @@ export function useSale({customerId, usual, refused}: SaleStart): SaleInHand {
   const isPaid = isQueued || draft.paymentId in books.payments || !!refused?.paymentId;
   const chosen = usual.type === 'fixed' ? books.warehouses[draft.warehouseId ?? ''] : undefined;
   const from = chosen ?? usual;
-  const sale = saleOf(draft, books, {from, isPaid, isFixing: !!refused});
+  const sale = saleOf(draft, books, {from, isPaid});
 
   async function submit(): Promise<boolean> {
     if (sale.payment) {
