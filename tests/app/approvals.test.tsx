@@ -53,6 +53,29 @@ test('a store gets the limit on the manager’s screen, though the rep has raise
   });
 });
 
+test('a store whose phone number changed unseen is shown again, and not approved', async () => {
+  const {phone, rep, deli} = await lookingAtNewStore();
+  await rep.send('customer', {...deli, phone: '+1 202 555 0199'});
+
+  await phone.tap('Approve');
+
+  await phone.sees(/^The store’s phone number has just changed/);
+  expect(screen.getByText('The phone is now +1 202 555 0199')).toBeVisible();
+  expect((await rep.record('customers', deli.id)).status).toBe('pending');
+});
+
+test('a manager decides on an IOU from its own screen', async () => {
+  const {trade, manager} = await newTrade();
+  const id = await trade.appliesForIou(15_000);
+  const phone = await openPhone(manager);
+  await phone.open('Iou', {id});
+
+  await phone.tap('Approve or reject');
+  await phone.tap('Approve');
+
+  expect(await screen.findByText('Paid so far')).toBeVisible();
+});
+
 test('the second approver is told who decided first', async () => {
   const {phone, trade, hire, deli} = await lookingAtNewStore();
   const other = await hire('manager');

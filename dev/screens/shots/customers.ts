@@ -77,7 +77,7 @@ const asManager: Record<string, Shot['open']> = {
   },
   async 'customer-rejected'(phone) {
     await openStore(phone, 'Bridge Deli');
-    await phone.tap(phone.t('customers.decide'));
+    await phone.tap(phone.t('approvals.decide'));
     await phone.tap(phone.t('approvals.reject'));
     await phone.fill(phone.t('kit.reason'), 'Nobody answers at this number.');
     await phone.tap(phone.t('approvals.reject'));

@@ -26,6 +26,8 @@ export const approvalSchema = z.object({
   kind,
   /** For a customer: the limit that the manager grants. */
   creditLimitCents: field.cents.optional(),
+  /** For a customer: the number that the manager saw. Sign-off codes will go to no other. */
+  phoneShown: field.phone.optional(),
   /** For a van load: what was scanned. Left out, the counts match the request. */
   lines: z
     .array(z.object({productId: field.id, qty: field.qty}))

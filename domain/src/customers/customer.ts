@@ -20,13 +20,17 @@ export const customerPayload = z.object({
   lat: field.latitude.nullable(),
   lng: field.longitude.nullable(),
   routeId: field.id.nullable(),
+  /** The route when the editing began. If it wasn't changed, one that was given since stays. */
+  routeIdShown: field.id.nullable().optional(),
   creditLimitCents: field.cents,
 });
 
 export type CustomerPayload = z.infer<typeof customerPayload>;
 export type CustomerStatus = (typeof customerStatuses)[number];
 
-export type Customer = CustomerPayload &
+type CustomerFields = Omit<CustomerPayload, 'routeIdShown'>;
+
+export type Customer = CustomerFields &
   Decision & {status: CustomerStatus; createdBy: string; createdAt: string};
 
 export function mustBeApproved(books: Books, customerId: string): Customer {
@@ -45,25 +49,31 @@ export function mayChangeTerms({status}: Customer, role: Role): boolean {
   return status !== 'approved' || role === 'manager';
 }
 
-function editApproved(before: Customer, payload: CustomerPayload, actor: Actor): Customer {
+function editApproved(before: Customer, fields: CustomerFields, actor: Actor): Customer {
   const changesTerms =
-    payload.phone !== before.phone || payload.creditLimitCents !== before.creditLimitCents;
+    fields.phone !== before.phone || fields.creditLimitCents !== before.creditLimitCents;
   if (changesTerms && !mayChangeTerms(before, actor.role)) {
     throw new Refused('Only a manager changes the phone or the limit of an approved customer.', {
       code: 'managerChangesTerms',
     });
   }
-  return {...before, ...payload};
+  return {...before, ...fields};
 }
 
 /** A new customer waits for approval, and so does a rejected one that was corrected. */
-export function saveCustomer(payload: CustomerPayload, books: Books, actor: Actor): Changes {
+export function saveCustomer(
+  {routeIdShown, ...payload}: CustomerPayload,
+  books: Books,
+  actor: Actor,
+): Changes {
   const before = books.customers[payload.id];
+  const keepsRoute = before && payload.routeId === routeIdShown;
+  const fields = keepsRoute ? {...payload, routeId: before.routeId} : payload;
   const origin = before ?? {createdBy: actor.userId, createdAt: actor.at};
   const customer: Customer =
     before?.status === 'approved'
-      ? editApproved(before, payload, actor)
-      : {...origin, ...payload, ...undecided, status: 'pending'};
+      ? editApproved(before, fields, actor)
+      : {...origin, ...fields, ...undecided, status: 'pending'};
   return {
     customers: [customer],
     routes: routesAfterMove(books, customer.id, before?.routeId ?? null, customer.routeId),
@@ -75,8 +85,12 @@ export function saveCustomer(payload: CustomerPayload, books: Books, actor: Acto
 export const customerApproval: Approvable<Customer> = {
   roles: managers,
   isWaiting: customer => customer.status === 'pending',
-  approve: (customer, _books, _actor, {creditLimitCents = customer.creditLimitCents}) => ({
-    customers: [{...customer, creditLimitCents, status: 'approved'}],
-  }),
+  approve(customer, _books, _actor, approval) {
+    const {creditLimitCents = customer.creditLimitCents, phoneShown = customer.phone} = approval;
+    if (phoneShown !== customer.phone) {
+      throw new Refused('The phone number has changed since it was shown.', {code: 'phoneChanged'});
+    }
+    return {customers: [{...customer, creditLimitCents, status: 'approved'}]};
+  },
   reject: customer => ({customers: [{...customer, status: 'rejected'}]}),
 };

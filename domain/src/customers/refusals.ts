@@ -1,3 +1,3 @@
 export type CustomerRefusal =
   | {code: 'customerNotApproved'; name: string}
-  | {code: 'managerChangesTerms' | 'notInTheField' | 'visitOpen' | 'visitEnded'};
+  | {code: 'managerChangesTerms' | 'phoneChanged' | 'notInTheField' | 'visitOpen' | 'visitEnded'};

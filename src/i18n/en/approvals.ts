@@ -9,6 +9,8 @@ export const approvals = {
   nothingWaitsText:
     'New customers, IOUs, recoveries, van loads and sign-offs by photo wait here for you.',
   nothingWaitsText_keeper: 'Van loads and unloads wait here for you to check them.',
+  decide: 'Approve or reject',
+  send: 'Send for approval',
   approve: 'Approve',
   approved: 'Approved',
   approved_recoveries: 'Confirmed',
@@ -22,7 +24,8 @@ export const approvals = {
   newCustomer: 'New customer',
   askedLimit: '{{amount}} was asked for. You can grant another amount.',
   limitNeeded: 'Enter a credit limit. A cash store has 0.',
-  noContact: 'No contact named',
+  phoneIsNow: 'The phone is now {{phone}}',
+  phoneWas: 'It was {{phone}} when you opened this. Sign-off codes go to the new one.',
   amount: 'Amount',
   due: 'Due',
   storeCredit: 'The store’s credit',

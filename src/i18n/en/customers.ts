@@ -28,7 +28,7 @@ export const customers = {
   },
   noCustomersText:
     'Sign up a store. Once a manager approves it, you can visit it and take its orders.',
-  noneApproved: 'No customer is approved yet. Add one under Customers, and a manager approves it.',
+  noneApproved: 'A store shows here once it is signed up and a manager has approved it.',
   owes: 'owes {{amount}}',
   owesOfLimit: 'Owes {{balance}} of {{limit}}',
   owesNothing: 'Owes nothing',
@@ -51,7 +51,6 @@ export const customers = {
   locationUnknown: 'Location unknown',
   noFix: 'The phone got no GPS fix. You can go on without it.',
   locationDenied: 'Location access is off. Tap to open the phone’s settings.',
-  sendForApproval: 'Send for approval',
 
   balance: 'Balance',
   paidAhead: 'Paid ahead',
@@ -73,7 +72,6 @@ export const customers = {
   capsHandedIn: 'Caps handed in',
   needsApproval: 'Orders, visits and IOUs start once a manager approves this store.',
   waitingForApproval: 'Waiting for approval',
-  decide: 'Approve or reject',
   correct: 'Correct and send again',
   noRecordsText: 'This store’s records will show here, newest first.',
   records: {
@@ -102,7 +100,7 @@ export const customers = {
       create: 'Take goods back',
     },
     recoveries: {
-      tile: 'Recovery',
+      tile: 'Empties',
       tab: 'Recoveries',
       none: 'No recoveries yet',
       create: 'Recover empties',
@@ -194,6 +192,7 @@ export const customers = {
     customerNotApproved: '{{name}} isn’t approved yet.',
     managerChangesTerms:
       'Only a manager changes the phone or the credit limit of an approved customer.',
+    phoneChanged: 'The store’s phone number has just changed. Check it, then approve.',
     notInTheField: 'Choose an active rep, driver or manager.',
     visitOpen: 'Check out of your open visit first.',
     visitEnded: 'This visit has already ended.',

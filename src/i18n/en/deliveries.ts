@@ -34,7 +34,6 @@ export const deliveries = {
   signed: 'Delivery signed',
   cancelled: 'The order is cancelled',
   toCollect: 'To collect',
-  takePayment: 'Take payment',
   paid: 'Paid in full',
   paidText: 'Nothing to collect',
   code: {
@@ -65,7 +64,6 @@ export const deliveries = {
     waiting: 'The photo awaits a manager',
     waitingText: 'The delivery is signed once they approve it.',
     rejectedBy: '{{name}} rejected the photo',
-    decide: 'Approve or reject',
   },
   failure: {
     report: 'Couldn’t deliver',
@@ -140,7 +138,8 @@ export const deliveries = {
   credit: {
     summary: 'Balance {{balance}} · unsigned {{unsigned}}',
     over: '{{amount}} over the limit once signed',
-    overText: 'It can still go. If in doubt, ask a manager.',
+    overText: 'It can still go.',
+    overText_keeper: 'It can still go, and an IOU may cover it. If in doubt, ask a manager.',
   },
   problems: {
     photoAwaitsDecision: 'A sign-off by photo is waiting for a manager.',

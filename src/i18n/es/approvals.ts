@@ -11,6 +11,8 @@ export const approvals: typeof english = {
   nothingWaitsText:
     'Aquí te esperan los clientes nuevos, los pagarés, las recogidas, las cargas y las firmas con foto.',
   nothingWaitsText_keeper: 'Aquí te esperan las cargas y descargas de las furgonetas.',
+  decide: 'Aprobar o rechazar',
+  send: 'Enviar para aprobación',
   approve: 'Aprobar',
   approved: 'Solicitud aprobada',
   approved_recoveries: 'Recogida confirmada',
@@ -24,7 +26,8 @@ export const approvals: typeof english = {
   newCustomer: 'Cliente nuevo',
   askedLimit: 'Se han pedido {{amount}}. Puedes conceder otro importe.',
   limitNeeded: 'Indica un límite de crédito. Si paga al contado, 0.',
-  noContact: 'Sin persona de contacto',
+  phoneIsNow: 'Ahora el teléfono es {{phone}}',
+  phoneWas: 'Al abrir la solicitud era {{phone}}. Los códigos de entrega irán al nuevo.',
   amount: 'Importe',
   due: 'Vence',
   storeCredit: 'Crédito de la tienda',

@@ -30,7 +30,7 @@ export const customers: typeof english = {
   },
   noCustomersText:
     'Da de alta una tienda. Cuando un gerente la apruebe, podrás visitarla y tomar sus pedidos.',
-  noneApproved: 'Aún no hay clientes aprobados. Añade uno en Clientes y un gerente lo aprobará.',
+  noneApproved: 'Una tienda aparece aquí cuando se da de alta y un gerente la aprueba.',
   owes: 'debe {{amount}}',
   owesOfLimit: 'Debe {{balance}} de\u00a0{{limit}}',
   owesNothing: 'No debe nada',
@@ -53,7 +53,6 @@ export const customers: typeof english = {
   locationUnknown: 'Ubicación desconocida',
   noFix: 'El teléfono no obtuvo señal GPS. Puedes seguir sin ella.',
   locationDenied: 'No hay permiso de ubicación. Toca para abrir los ajustes.',
-  sendForApproval: 'Enviar para aprobación',
 
   balance: 'Saldo',
   paidAhead: 'Saldo a favor',
@@ -76,7 +75,6 @@ export const customers: typeof english = {
   needsApproval:
     'Los pedidos, las visitas y los pagarés requieren que un gerente apruebe la tienda.',
   waitingForApproval: 'Esperando aprobación',
-  decide: 'Aprobar o rechazar',
   correct: 'Corregir y reenviar',
   noRecordsText: 'Aquí verás los registros de esta tienda, del más reciente al más antiguo.',
   records: {
@@ -105,7 +103,7 @@ export const customers: typeof english = {
       create: 'Registrar una devolución',
     },
     recoveries: {
-      tile: 'Recogida',
+      tile: 'Envases',
       tab: 'Recogidas',
       none: 'Aún no hay recogidas',
       create: 'Recoger envases',
@@ -197,6 +195,7 @@ export const customers: typeof english = {
     customerNotApproved: '{{name}} aún no está aprobado.',
     managerChangesTerms:
       'Solo un gerente cambia el teléfono o el límite de crédito de un cliente aprobado.',
+    phoneChanged: 'El teléfono de la tienda acaba de cambiar. Revísalo antes de aprobar.',
     notInTheField: 'Elige un vendedor, repartidor o gerente activo.',
     visitOpen: 'Termina antes tu visita abierta.',
     visitEnded: 'Esta visita ya terminó.',

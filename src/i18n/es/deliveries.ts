@@ -35,7 +35,6 @@ export const deliveries: typeof english = {
   signed: 'Entrega firmada',
   cancelled: 'El pedido está cancelado',
   toCollect: 'Por cobrar',
-  takePayment: 'Cobrar',
   paid: 'Ya está pagado',
   paidText: 'Nada que cobrar',
   code: {
@@ -66,7 +65,6 @@ export const deliveries: typeof english = {
     waiting: 'Un gerente debe revisar la foto',
     waitingText: 'La entrega queda firmada cuando la apruebe.',
     rejectedBy: '{{name}} rechazó la foto',
-    decide: 'Aprobar o rechazar',
   },
   failure: {
     report: 'No pude entregar',
@@ -141,7 +139,8 @@ export const deliveries: typeof english = {
   credit: {
     summary: 'Saldo {{balance}} · sin firmar {{unsigned}}',
     over: 'Al firmarse, superará el límite en {{amount}}',
-    overText: 'Puede salir igualmente. Si dudas, pregunta a un gerente.',
+    overText: 'Puede salir igualmente.',
+    overText_keeper: 'Puede salir, y quizá lo cubra un pagaré. Si dudas, pregunta a un gerente.',
   },
   problems: {
     photoAwaitsDecision: 'Hay una firma con foto esperando a un gerente.',

@@ -1,22 +1,22 @@
 import type {Customer} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListRow, MoneyField, RowGroup} from '../../components';
+import {ListRow, MoneyField, Notice, RowGroup} from '../../components';
 import {useName} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
+import {ContactRow} from '../customers/ContactRow';
 import {coordinatesOf} from '../customers/coordinatesOf';
-import {useCall} from '../shared/useCall';
 import {DecisionPage} from './DecisionPage';
 
 export function CustomerApproval({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const call = useCall();
-  const {id, contact, phone, lat, lng, routeId, creditLimitCents, status} = customer;
+  const {id, phone, lat, lng, routeId, creditLimitCents, status} = customer;
   const route = useName('routes', routeId);
   const place = coordinatesOf(lat, lng);
   // Always sent along, so that a limit which the rep raises meanwhile is never granted unseen.
   const [grantedCents, setGrantedCents] = useState<number | null>(creditLimitCents);
+  const [firstPhone] = useState(phone);
   const isWaiting = status === 'pending';
 
   return (
@@ -25,8 +25,16 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
       row={customer}
       customerId={id}
       title={t('approvals.newCustomer')}
-      approval={{creditLimitCents: grantedCents ?? 0}}
+      approval={{creditLimitCents: grantedCents ?? 0, phoneShown: phone}}
       obstacle={grantedCents === null ? t('approvals.limitNeeded') : null}>
+      {phone !== firstPhone && (
+        <Notice
+          tone="warning"
+          icon="phone-alert"
+          title={t('approvals.phoneIsNow', {phone})}
+          detail={t('approvals.phoneWas', {phone: firstPhone})}
+        />
+      )}
       <MoneyField
         label={t('customers.creditLimit')}
         hint={
@@ -39,19 +47,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
         disabled={!isWaiting}
       />
       <RowGroup>
-        <ListRow
-          icon="account"
-          title={contact || t('approvals.noContact')}
-          detail={phone}
-          trailing={
-            <IconButton
-              variant="soft"
-              icon="phone"
-              label={t('shell.call')}
-              onPress={() => call(phone)}
-            />
-          }
-        />
+        <ContactRow customer={customer} />
         <ListRow
           icon={place ? 'map-marker' : 'map-marker-off'}
           tone={place ? 'accent' : 'warning'}

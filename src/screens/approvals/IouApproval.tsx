@@ -53,7 +53,7 @@ export function IouApproval({iou}: {iou: Iou}): ReactElement {
       <SectionTitle title={t('approvals.otherIous')} />
       <RowGroup>
         {others.map(other => (
-          <IouRow key={other.id} iou={other} />
+          <IouRow key={other.id} isAtStore iou={other} />
         ))}
         {others.length === 0 && <Text variant="detail">{t('approvals.noOtherIous')}</Text>}
       </RowGroup>

@@ -30,7 +30,7 @@ export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
         <>
           <SectionTitle title={t('approvals.order')} />
           <RowGroup>
-            <OrderRow order={order} />
+            <OrderRow isAtStore order={order} />
           </RowGroup>
           <Goods order={order} />
         </>

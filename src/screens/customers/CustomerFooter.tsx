@@ -33,7 +33,7 @@ export function CustomerFooter({customer}: {customer: Customer}): ReactElement {
       ) : (
         <Button
           icon="check-decagram"
-          label={t(isManager ? 'customers.decide' : 'customers.waitingForApproval')}
+          label={t(isManager ? 'approvals.decide' : 'customers.waitingForApproval')}
           disabled={!isManager}
           onPress={() => go.to('Approval', {kind: 'customers', id: customer.id})}
         />

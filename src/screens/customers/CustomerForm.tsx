@@ -20,7 +20,8 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
   const savedAndBack = useSavedAndBack();
   const routes = useByName('routes');
   const stored = useRow('customers', initial?.id);
-  const form = useCommandForm('customer', {...blank, ...initial}, ({id}) =>
+  const start = {...blank, routeIdShown: stored?.routeId, ...initial};
+  const form = useCommandForm('customer', start, ({id}) =>
     stored ? savedAndBack() : go.instead('Customer', {id}),
   );
   const {control, resetField} = form;
@@ -39,7 +40,7 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
     <FormPage
       title={t(stored ? 'customers.editCustomer' : 'customers.newCustomer')}
       form={form}
-      saveLabel={!stored || isRejected ? t('customers.sendForApproval') : undefined}>
+      saveLabel={!stored || isRejected ? t('approvals.send') : undefined}>
       {isRejected && <DecisionNotice decision={stored} />}
       <TextField
         label={t('customers.storeName')}

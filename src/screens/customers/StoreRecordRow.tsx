@@ -9,12 +9,12 @@ import type {StoreTable} from './storeActions';
 import {VisitRow} from './VisitRow';
 
 const renderers: {[Table in StoreTable]: (row: Rows[Table]) => ReactElement} = {
-  orders: order => <OrderRow order={order} />,
-  payments: payment => <PaymentRow payment={payment} />,
-  ious: iou => <IouRow iou={iou} />,
-  salesReturns: salesReturn => <SalesReturnRow salesReturn={salesReturn} />,
-  recoveries: recovery => <RecoveryRow recovery={recovery} />,
-  visits: visit => <VisitRow visit={visit} titledBy="day" />,
+  orders: order => <OrderRow isAtStore order={order} />,
+  payments: payment => <PaymentRow isAtStore payment={payment} />,
+  ious: iou => <IouRow isAtStore iou={iou} />,
+  salesReturns: salesReturn => <SalesReturnRow isAtStore salesReturn={salesReturn} />,
+  recoveries: recovery => <RecoveryRow isAtStore recovery={recovery} />,
+  visits: visit => <VisitRow isAtStore visit={visit} />,
 };
 
 type Props<Table extends StoreTable> = {table: Table; row: Rows[Table]};

@@ -5,10 +5,9 @@ import {Badge, ListRow} from '../../components';
 import {useName} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
+import type {RowPlace} from '../sales/DocumentRow';
 
-type Props = {visit: Visit; titledBy: 'store' | 'day'};
-
-export function VisitRow({visit, titledBy}: Props): ReactElement {
+export function VisitRow({visit, isAtStore}: RowPlace & {visit: Visit}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
@@ -26,7 +25,7 @@ export function VisitRow({visit, titledBy}: Props): ReactElement {
     <ListRow
       icon={isLocated ? 'map-marker-check' : 'map-marker-off'}
       tone={isLocated ? 'good' : 'warning'}
-      title={titledBy === 'store' ? store : format.day(format.dayOf(checkInAt))}
+      title={isAtStore ? format.day(format.dayOf(checkInAt)) : store}
       detail={details.filter(Boolean).join(' · ')}
       trailing={
         checkOutAt ? (

@@ -52,7 +52,7 @@ export function VisitsScreen(): ReactElement {
       sectionOf={dayTitleOf}
       renderItem={visit => (
         <RowGroup>
-          <VisitRow visit={visit} titledBy="store" />
+          <VisitRow visit={visit} />
         </RowGroup>
       )}
       empty={{

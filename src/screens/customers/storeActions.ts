@@ -16,7 +16,7 @@ type StoreAction = {
 
 export const storeActions: Record<StoreTable, StoreAction> = {
   orders: {
-    icon: 'cart-plus',
+    icon: 'receipt-text-plus',
     needsApproval: true,
     start: (customerId, go) => go.to('OrderForm', {customerId}),
   },

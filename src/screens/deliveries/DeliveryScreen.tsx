@@ -5,7 +5,6 @@ import {v4 as newId} from 'uuid';
 import {
   Button,
   Footer,
-  IconButton,
   ListRow,
   Page,
   ReasonSheet,
@@ -18,9 +17,9 @@ import {useSend} from '../../features/useSend';
 import {useSyncNow} from '../../features/useSyncNow';
 import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
+import {ContactRow} from '../customers/ContactRow';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
-import {useCall} from '../shared/useCall';
 import {DeliveryNotice} from './DeliveryNotice';
 import {WarehouseFooter} from './dispatch/WarehouseFooter';
 import {DriverFooter} from './DriverFooter';
@@ -36,7 +35,6 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const send = useSend();
-  const call = useCall();
   const format = useFormat();
   const role = useRole();
   const isDriver = role === 'driver';
@@ -50,17 +48,19 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
       setReportingFailure(false);
   }
 
-  function footer(): ReactElement | null {
-    if (status === 'cancelled') return null;
-    if (isDriver) return <DriverFooter {...props} />;
+  function footer(): ReactElement {
+    if (isDriver && status !== 'cancelled') return <DriverFooter {...props} />;
     if (isToHandOver(delivery)) return <WarehouseFooter order={order} />;
-    if (status !== 'photo_pending' || role !== 'manager') return null;
     return (
       <Footer>
-        <Button
-          label={t('deliveries.photo.decide')}
-          onPress={() => go.to('Approval', {kind: 'deliveries', id})}
-        />
+        {status === 'photo_pending' && role === 'manager' ? (
+          <Button
+            label={t('approvals.decide')}
+            onPress={() => go.to('Approval', {kind: 'deliveries', id})}
+          />
+        ) : (
+          <Button label={t('kit.done')} onPress={go.back} />
+        )}
       </Footer>
     );
   }
@@ -96,22 +96,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
       <DeliveryNotice {...props} />
       <RowGroup>
         <OutgoingRow {...props} />
-        {store && (
-          <ListRow
-            icon="account"
-            tone="quiet"
-            title={store.phone}
-            detail={store.contact}
-            trailing={
-              <IconButton
-                variant="soft"
-                icon="phone"
-                label={t('shell.call')}
-                onPress={() => call(store.phone)}
-              />
-            }
-          />
-        )}
+        {store && <ContactRow customer={store} />}
         {!isDriver && (
           <ListRow icon="truck" tone="quiet" title={driver} detail={t('accounts.roles.driver')} />
         )}

@@ -5,13 +5,14 @@ import {EmptyState, Page} from '../../../components';
 import {blankCount, lineOf, withEverything} from '../../../features/count';
 import {useName} from '../../../features/hooks';
 import {useDraft} from '../../../features/useDraft';
+import {useGo} from '../../../navigation/useGo';
+import {CancelOrderSheet} from '../../sales/orders/CancelOrderSheet';
 import {CountFooter} from '../../shared/counting/CountFooter';
 import {CountingView} from '../../shared/counting/CountingView';
 import {StartOverSheet} from '../../shared/counting/StartOverSheet';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
 import {DeliveryScreen} from '../DeliveryScreen';
-import {CancelOrderSheet} from './CancelOrderSheet';
 import {DriverSheet} from './DriverSheet';
 import {MismatchSheet, type Mismatch} from './MismatchSheet';
 import {PickLineSheet} from './PickLineSheet';
@@ -94,6 +95,7 @@ function PickingPage({order}: {order: Order}): ReactElement {
 /** Someone else may dispatch or cancel the order while it is being picked. */
 export function PickingScreen({orderId}: {orderId: string}): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   return (
     <WithRecord table="orders" id={orderId}>
       {order => {
@@ -106,6 +108,7 @@ export function PickingScreen({orderId}: {orderId: string}): ReactElement {
               tone="quiet"
               title={t('deliveries.cancelled')}
               text={t('deliveries.picking.putBack')}
+              action={{label: t('kit.done'), onPress: go.back}}
             />
           </Page>
         );

@@ -2,7 +2,7 @@ import type {Order} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../../components';
-import {CancelOrderSheet} from './CancelOrderSheet';
+import {CancelOrderSheet} from '../../sales/orders/CancelOrderSheet';
 import {DriverSheet} from './DriverSheet';
 
 /** What the warehouse can do about an order that has left. */

@@ -23,7 +23,7 @@ export function IouForm({initial}: {initial?: Partial<IouPayload>}): ReactElemen
   const dueDate = useField(form.control, 'dueDate');
 
   return (
-    <FormPage title={t('money.applyForIou')} form={form} saveLabel={t('money.sendForApproval')}>
+    <FormPage title={t('money.applyForIou')} form={form} saveLabel={t('approvals.send')}>
       <CustomerChoice {...customer} />
       <Row even align="flex-start">
         <MoneyField label={t('money.amount')} {...useField(form.control, 'amountCents')} />

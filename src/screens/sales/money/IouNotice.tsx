@@ -2,17 +2,15 @@ import {daysBetween, isOverdue, type Iou} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components';
-import {useName, useToday} from '../../../features/hooks';
+import {useToday} from '../../../features/hooks';
+import {DecisionNotice} from '../../approvals/DecisionNotice';
 
 /** What needs attention about an IOU, if anything does. */
 export function IouNotice({iou}: {iou: Iou}): ReactElement | null {
   const {t} = useTranslation();
   const today = useToday();
-  const name = useName('members', iou.approverId);
 
-  if (iou.status === 'rejected') {
-    return <Notice tone="bad" title={t('money.rejectedBy', {name})} detail={iou.rejectReason} />;
-  }
+  if (iou.status === 'rejected') return <DecisionNotice decision={iou} />;
   if (iou.status === 'submitted') {
     const title = t('money.waitsForManager');
     return <Notice tone="warning" icon="clock-outline" title={title} detail={t('money.iouText')} />;

@@ -1,4 +1,4 @@
-import type {Iou} from '@draybook/domain';
+import {iouApproval, type Iou} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
@@ -11,7 +11,7 @@ import {
   SectionTitle,
   type Action,
 } from '../../../components';
-import {useMay, useName} from '../../../features/hooks';
+import {useMay, useName, useRole} from '../../../features/hooks';
 import {useSend} from '../../../features/useSend';
 import {useSyncNow} from '../../../features/useSyncNow';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -26,9 +26,13 @@ import {useIouBadge} from './useIouBadge';
 function useNextStep(iou: Iou): Action | null {
   const {t} = useTranslation();
   const go = useGo();
-  const {customerId, amountCents, reason} = iou;
+  const mayDecide = iouApproval.roles.includes(useRole());
+  const {id, customerId, amountCents, reason} = iou;
+  if (iou.status === 'submitted' && mayDecide) {
+    return {label: t('approvals.decide'), onPress: () => go.to('Approval', {kind: 'ious', id})};
+  }
   if (iou.status === 'approved') {
-    const initial = {customerId, iouId: iou.id, amountCents: amountCents - iou.paidCents};
+    const initial = {customerId, iouId: id, amountCents: amountCents - iou.paidCents};
     return {label: t('money.takePayment'), onPress: () => go.to('PaymentForm', {initial})};
   }
   if (iou.status !== 'rejected') return null;

@@ -29,6 +29,7 @@ function BuyerRow({customer: {id, name}}: {customer: Customer}): ReactElement {
 
 export function ChooseBuyer({title}: {title: string}): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   const customers = useByName('customers');
   const approved = useMemo(() => customers.filter(each => each.status === 'approved'), [customers]);
   const [query, setQuery] = useState('');
@@ -38,7 +39,16 @@ export function ChooseBuyer({title}: {title: string}): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
       data={useSearch(approved, query, nameOf)}
       renderItem={customer => <BuyerRow customer={customer} />}
-      empty={{icon: 'store', title: t('orders.noCustomers'), text: t('customers.noneApproved')}}
+      empty={{
+        icon: 'store',
+        title: t('orders.noCustomers'),
+        text: t('customers.noneApproved'),
+        action: {
+          icon: 'plus',
+          label: t('customers.newCustomer'),
+          onPress: () => go.instead('CustomerForm', {}),
+        },
+      }}
     />
   );
 }

@@ -21,7 +21,7 @@ export function OrderPayments({order}: {order: Order}): ReactElement | null {
       <SectionTitle title={t('money.payments')} />
       <RowGroup>
         {payments.map(payment => (
-          <PaymentRow key={payment.id} payment={payment} />
+          <PaymentRow key={payment.id} isAtStore payment={payment} />
         ))}
       </RowGroup>
     </>

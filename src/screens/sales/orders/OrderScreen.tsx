@@ -1,26 +1,25 @@
 import {warehouseRoles, type Order} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
-import {Button, Footer, KeyValue, List, Page, ReasonSheet} from '../../../components';
+import {Button, Footer, KeyValue, List, Page} from '../../../components';
 import {useMay, useRole, useWorkspace} from '../../../features/hooks';
-import {useSend} from '../../../features/useSend';
 import {useSyncNow} from '../../../features/useSyncNow';
 import {useFormat} from '../../../i18n/FormatContext';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
+import {CancelOrderSheet} from './CancelOrderSheet';
 import {OrderHead} from './OrderHead';
 import {OrderPayments} from './OrderPayments';
 import {OrderProgress} from './OrderProgress';
 import {SoldLineRow} from './SoldLineRow';
 import {TotalsCard} from './TotalsCard';
+import {useDueOn} from './useDueOn';
 import {useOrderShare} from './useOrderShare';
-import {useDueOn, useOrderSteps} from './useOrderSteps';
+import {useOrderSteps} from './useOrderSteps';
 
 function OrderPage({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const send = useSend();
   const share = useOrderShare(order);
   const dueCents = useDueOn(order);
   const {next, others} = useOrderSteps(order);
@@ -28,10 +27,6 @@ function OrderPage({order}: {order: Order}): ReactElement {
   const isOwn = order.createdBy === useWorkspace().userId;
   const mayCancel = (warehouseRoles.includes(useRole()) || isOwn) && !order.finishedAt;
   const [isCancelling, setCancelling] = useState(false);
-
-  async function cancel(reason: string): Promise<void> {
-    if (await send('orderCancel', {id: newId(), orderId: order.id, reason})) setCancelling(false);
-  }
 
   return (
     <Page
@@ -79,16 +74,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
           </>
         }
       />
-      {isCancelling && (
-        <ReasonSheet
-          danger
-          title={t('orders.cancel')}
-          text={t('orders.cancelText')}
-          confirmLabel={t('orders.confirmCancel')}
-          onConfirm={cancel}
-          onClose={() => setCancelling(false)}
-        />
-      )}
+      {isCancelling && <CancelOrderSheet orderId={order.id} onClose={() => setCancelling(false)} />}
     </Page>
   );
 }

@@ -1,13 +1,9 @@
-import {dueOn, warehouseRoles, type Order} from '@draybook/domain';
+import {warehouseRoles, type Order} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import type {Action, MenuAction} from '../../../components';
-import {useMay, useRole, useRow, useWorkspace} from '../../../features/hooks';
+import {useMay, useRole, useWorkspace} from '../../../features/hooks';
 import {useGo} from '../../../navigation/useGo';
-
-export function useDueOn({id, customerId}: Order): number {
-  const account = useRow('customerAccounts', customerId);
-  return account ? dueOn(account, id) : 0;
-}
+import {useDueOn} from './useDueOn';
 
 /** What the order needs next, if this person can do it, and their other ways on from it. */
 export function useOrderSteps(order: Order): {next: Action; others: MenuAction[]} {

@@ -1,24 +1,23 @@
 import {sumOf, type Recovery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Column, ListRow, Text} from '../../../components';
-import {useName} from '../../../features/hooks';
+import {Badge, Column, Text} from '../../../components';
 import {useGo} from '../../../navigation/useGo';
+import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {space} from '../../../theme';
-import {useNumberAndDay} from '../money/useNumberAndDay';
 import {recoveryIcons, recoveryTones} from './recoveryLooks';
 
-export function RecoveryRow({recovery}: {recovery: Recovery}): ReactElement {
+export function RecoveryRow({recovery, isAtStore}: RowPlace & {recovery: Recovery}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const numberAndDay = useNumberAndDay();
-  const {id, number, customerId, createdAt, kind, counts, status} = recovery;
+  const {id, kind, counts, status} = recovery;
   return (
-    <ListRow
+    <DocumentRow
+      document={recovery}
+      kind={t('returns.recovery')}
+      isAtStore={isAtStore}
       icon={recoveryIcons[kind]}
       tone={recoveryTones[status]}
-      title={useName('customers', customerId)}
-      detail={numberAndDay(number, createdAt)}
       trailing={
         <Column gap={space.xs} align="flex-end">
           <Text variant="strong">

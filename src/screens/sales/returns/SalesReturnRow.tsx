@@ -1,22 +1,25 @@
 import type {SalesReturn} from '@draybook/domain';
 import type {ReactElement} from 'react';
-import {ListRow} from '../../../components';
-import {useName} from '../../../features/hooks';
+import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useGo} from '../../../navigation/useGo';
-import {useNumberAndDay} from '../money/useNumberAndDay';
+import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
-export function SalesReturnRow({salesReturn}: {salesReturn: SalesReturn}): ReactElement {
+export function SalesReturnRow({
+  salesReturn,
+  isAtStore,
+}: RowPlace & {salesReturn: SalesReturn}): ReactElement {
+  const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const numberAndDay = useNumberAndDay();
-  const {id, number, customerId, createdAt, creditCents} = salesReturn;
+  const {id, creditCents} = salesReturn;
   return (
-    <ListRow
+    <DocumentRow
+      document={salesReturn}
+      kind={t('customers.records.salesReturns.tile')}
+      isAtStore={isAtStore}
       icon="keyboard-return"
-      title={useName('customers', customerId)}
-      detail={numberAndDay(number, createdAt)}
       trailing={useIsCreditKnown(salesReturn) ? format.money(creditCents) : undefined}
       onPress={() => go.to('SalesReturn', {id})}
     />

@@ -1,0 +1,26 @@
+import type {Customer} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton, ListRow} from '../../components';
+import {useCall} from '../shared/useCall';
+
+export function ContactRow({customer: {name, contact, phone}}: {customer: Customer}): ReactElement {
+  const {t} = useTranslation();
+  const call = useCall();
+  return (
+    <ListRow
+      icon="account"
+      tone="quiet"
+      title={phone}
+      detail={contact}
+      trailing={
+        <IconButton
+          variant="soft"
+          icon="phone"
+          label={t('customers.callStore', {name})}
+          onPress={() => call(phone)}
+        />
+      }
+    />
+  );
+}
