@@ -49,3 +49,20 @@ export async function foundCompany(url, account = newAccount()) {
     refreshToken: tokens.refresh_token,
   });
 }
+
+export async function orderLager(manager) {
+  const warehouseId = await manager.send('warehouse', {name: 'Main', type: 'fixed'});
+  const supplierId = await manager.send('supplier', {name: 'Harbour Brewing'});
+  const productId = await manager.send('product', {
+    name: 'Lager',
+    barcode: 'LAGER',
+    unit: 'bottle',
+    priceCents: 145,
+  });
+  const purchaseOrderId = await manager.send('purchaseOrder', {
+    supplierId,
+    warehouseId,
+    lines: [{productId, qtyOrdered: 50}],
+  });
+  return {purchaseOrderId, productId, warehouseId};
+}

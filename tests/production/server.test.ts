@@ -1,27 +1,13 @@
-import {beforeAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {runInServerFolder} from '../../dev/builtServer';
 import {TEST_PASSWORD} from '../../dev/logins';
 import {companyForm, newAccount, newAdministrator, newBrowser} from '../support/browser';
-import {foundCompany, newInstallation, start} from './installation';
-
-beforeAll(() => runInServerFolder(['build.js']));
+import {foundCompany, newInstallation, orderLager, start} from './installation';
 
 test('a new installation receives a first order', async () => {
   const {url} = await start(await newInstallation());
   const manager = await foundCompany(url);
-  const warehouseId = await manager.send('warehouse', {name: 'Main', type: 'fixed'});
-  const supplierId = await manager.send('supplier', {name: 'Harbour Brewing'});
-  const productId = await manager.send('product', {
-    name: 'Lager',
-    barcode: 'LAGER',
-    unit: 'bottle',
-    priceCents: 145,
-  });
-  const purchaseOrderId = await manager.send('purchaseOrder', {
-    supplierId,
-    warehouseId,
-    lines: [{productId, qtyOrdered: 50}],
-  });
+  const {purchaseOrderId, productId, warehouseId} = await orderLager(manager);
 
   await manager.send('receipt', {purchaseOrderId, lines: [{productId, qty: 30}]});
 
