@@ -6,7 +6,6 @@ type Props = {
   children?: ReactNode;
   gap?: number;
   align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
   /** Takes the room that its siblings leave. */
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -16,15 +15,10 @@ export function Column({
   children,
   gap = space.gap,
   align,
-  justify,
   grow = false,
   style,
 }: Props): ReactElement {
-  return (
-    <View style={[{gap, alignItems: align, justifyContent: justify}, grow && styles.grow, style]}>
-      {children}
-    </View>
-  );
+  return <View style={[{gap, alignItems: align}, grow && styles.grow, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

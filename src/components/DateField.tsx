@@ -11,14 +11,13 @@ import {IconButton} from './IconButton';
 type Props = FieldProps & {
   /** `YYYY-MM-DD`. */
   value: string | null | undefined;
-  placeholder?: string;
 } & (
     | {clearable?: false; onChange(day: string): void}
     | {clearable: true; onChange(day: string | null): void}
   );
 
 export function DateField(props: Props): ReactElement {
-  const {label, error, hint, value, placeholder} = props;
+  const {label, error, hint, value} = props;
   const {t, i18n} = useTranslation();
   const {DatePicker} = useDevice();
   const {isDark} = useTheme();
@@ -37,7 +36,7 @@ export function DateField(props: Props): ReactElement {
         <FieldButton
           label={label}
           text={value ? format.dayWithYear(value) : undefined}
-          placeholder={placeholder ?? t('kit.chooseDate')}
+          placeholder={t('kit.chooseDate')}
           icon={canClear ? undefined : 'calendar'}
           invalid={!!error}
           onPress={() => setOpen(true)}

@@ -14,7 +14,7 @@ export type HeaderProps = {
   title: string;
   subtitle?: string;
   /** The colour of a dot before the subtitle, which says the same in words. */
-  status?: 'good' | 'warning' | 'bad';
+  status?: 'good' | 'warning';
   leading?: 'menu' | 'back' | 'close';
   onLeadingPress?(): void;
   actions?: HeaderAction[];
@@ -82,5 +82,4 @@ const useStyles = makeStyles(({colors}) => ({
   dot: {width: 8, height: 8, borderRadius: radius.round},
   good: {backgroundColor: colors.goodOnFill},
   warning: {backgroundColor: colors.warningOnFill},
-  bad: {backgroundColor: colors.badOnFill},
 }));

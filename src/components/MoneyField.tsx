@@ -8,7 +8,6 @@ type Props = FieldProps & {
   /** Whole cents, or null while the field is empty. */
   value: number | null | undefined;
   onChange(cents: number | null): void;
-  autoFocus?: boolean;
   disabled?: boolean;
 };
 

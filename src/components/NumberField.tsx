@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import type {FieldProps} from './Field';
-import type {IconName} from './Icon';
 import {parseWhole} from './numberText';
 import {TextField} from './TextField';
 
@@ -8,10 +7,7 @@ type Props = FieldProps & {
   /** A whole number, or null while the field is empty. */
   value: number | null | undefined;
   onChange(value: number | null): void;
-  icon?: IconName;
   placeholder?: string;
-  autoFocus?: boolean;
-  disabled?: boolean;
 };
 
 export function NumberField({value, onChange, ...rest}: Props): ReactElement {

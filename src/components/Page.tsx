@@ -8,7 +8,7 @@ import {FormScroll} from './FormScroll';
 import {PullToRefresh} from './PullToRefresh';
 import {useKeyboardOpen} from './useKeyboardOpen';
 
-export type PageProps = {
+type Props = {
   children?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
@@ -28,7 +28,7 @@ export function Page({
   scroll = true,
   refreshing = false,
   onRefresh,
-}: PageProps): ReactElement {
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;

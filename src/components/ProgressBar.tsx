@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTheme, type Tone} from '../theme';
 
-export type ProgressSegment = {value: number; tone: Tone};
+type ProgressSegment = {value: number; tone: Tone};
 
 type Props = {
   segments: ProgressSegment[];

@@ -6,13 +6,13 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {TextField} from './TextField';
 
+const LONGEST_REASON = 200;
+
 type Props = {
   title: string;
   text?: string;
-  label?: string;
   confirmLabel: string;
   danger?: boolean;
-  maxLength?: number;
   /** The sheet stays open with its text, so close it once the work has succeeded. */
   onConfirm(reason: string): unknown;
   onClose(): void;
@@ -21,10 +21,8 @@ type Props = {
 export function ReasonSheet({
   title,
   text,
-  label,
   confirmLabel,
   danger = false,
-  maxLength = 200,
   onConfirm,
   onClose,
 }: Props): ReactElement {
@@ -62,11 +60,11 @@ export function ReasonSheet({
     <Sheet title={title} onClose={leave} footer={footer}>
       {!!text && <Text tone="quiet">{text}</Text>}
       <TextField
-        label={label ?? t('kit.reason')}
+        label={t('kit.reason')}
         value={typed}
         onChange={setTyped}
         error={hasTried && !reason ? 'required' : null}
-        maxLength={maxLength}
+        maxLength={LONGEST_REASON}
         multiline
       />
     </Sheet>

@@ -10,18 +10,11 @@ type Props = {
   onChange(value: string): void;
   /** What can be searched for. It is also the accessible name. */
   placeholder: string;
-  autoFocus?: boolean;
   /** Shown while the field is empty, such as a scan button. */
   trailing?: Required<Action>;
 };
 
-export function SearchField({
-  value,
-  onChange,
-  placeholder,
-  autoFocus,
-  trailing,
-}: Props): ReactElement {
+export function SearchField({value, onChange, placeholder, trailing}: Props): ReactElement {
   const {t} = useTranslation();
   const [isFocused, setFocused] = useState(false);
   const button = value ? (
@@ -45,7 +38,6 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -11,8 +11,6 @@ type Props<Value extends string> = FieldProps & {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange(value: NoInfer<Value>): void;
-  placeholder?: string;
-  disabled?: boolean;
 };
 
 /** The platform's picker, for a short fixed list. Records are picked with a ChoiceField. */
@@ -23,18 +21,15 @@ export function Select<Value extends string>({
   options,
   value,
   onChange,
-  placeholder,
-  disabled = false,
 }: Props<Value>): ReactElement {
   const {t} = useTranslation();
   const [isWheelOpen, setWheelOpen] = useState(false);
   const chosen = options.find(option => option.value === value);
   const face = {
     text: chosen?.label,
-    placeholder: placeholder ?? t('kit.choose'),
+    placeholder: t('kit.choose'),
     chevron: true,
     invalid: !!error,
-    disabled,
   };
 
   if (Platform.OS === 'ios') {
@@ -64,7 +59,6 @@ export function Select<Value extends string>({
           <Picker<Value | ''>
             accessibilityLabel={label}
             prompt={label}
-            enabled={!disabled}
             selectedValue={chosen?.value ?? ''}
             onValueChange={next => {
               const picked = options.find(option => option.value === next);

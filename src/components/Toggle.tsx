@@ -10,19 +10,10 @@ type Props = FieldProps & {
   value: boolean | undefined;
   onChange(value: boolean): void;
   icon?: IconName;
-  disabled?: boolean;
 };
 
 /** The whole row is the switch, since a knob alone is too small a target. */
-export function Toggle({
-  label,
-  error,
-  hint,
-  value = false,
-  onChange,
-  icon,
-  disabled,
-}: Props): ReactElement {
+export function Toggle({label, error, hint, value = false, onChange, icon}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Field error={error}>
@@ -31,14 +22,13 @@ export function Toggle({
         label={label}
         accessibilityHint={hint}
         aria-checked={value}
-        disabled={disabled}
         onPress={() => onChange(!value)}>
         <ListRow
           icon={icon}
           title={label}
           detail={hint}
           trailing={
-            <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
+            <View style={[styles.track, value && styles.on]}>
               <View style={styles.knob} />
             </View>
           }
@@ -51,7 +41,6 @@ export function Toggle({
 const useStyles = makeStyles(({colors}) => ({
   track: {width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.edge.quiet},
   on: {alignItems: 'flex-end', backgroundColor: colors.fill},
-  disabled: {opacity: 0.4},
   knob: {
     width: 24,
     height: 24,

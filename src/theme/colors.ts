@@ -23,7 +23,6 @@ const constant = {
   onFill: '#FFFFFF',
   goodOnFill: '#6EE7B7',
   warningOnFill: '#FCD34D',
-  badOnFill: '#FDA4AF',
   /** A box or round button that lies on a fill or on the camera picture. */
   veil: 'rgba(255, 255, 255, 0.18)',
   camera: '#111827',

@@ -1,7 +1,7 @@
-export type {Colors, Tone} from './colors';
+export type {Tone} from './colors';
 export {makeStyles} from './makeStyles';
 export {navigationThemes} from './navigationTheme';
-export {useTheme, type Scheme, type Theme} from './ThemeContext';
+export {useTheme} from './ThemeContext';
 export {ThemeProvider} from './ThemeProvider';
 export {fonts, radius, size, space} from './tokens';
 export {typography, type TextVariant} from './typography';

@@ -7,7 +7,7 @@ import type {Problem} from '../../services/problems';
 export type WayOut = {label: ParseKeys; hint?: ParseKeys; onPress(): void};
 
 /** How one kind of command shows among the items that wait to be sent. */
-export type ItemWording<Payload> = {
+type ItemWording<Payload> = {
   icon: IconName;
   title: ParseKeys;
   /** What tells it apart from others of its kind, such as the supplier's name. */
