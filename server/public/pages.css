@@ -134,11 +134,13 @@ summary {
 summary::after {
   content: '';
   flex: none;
-  width: 8px;
-  height: 8px;
-  border: solid var(--quiet);
-  border-width: 0 2px 2px 0;
-  rotate: 45deg;
+  width: 22px;
+  height: 22px;
+  margin: 0 -4px;
+  background: url(chevron.svg);
+}
+[open] > summary::after {
+  rotate: 180deg;
 }
 .row {
   display: flex;
@@ -183,6 +185,11 @@ summary::after {
   color: inherit;
   font: inherit;
   font-size: 16px;
+}
+.field select {
+  padding-right: 44px;
+  background: var(--background) url(chevron.svg) no-repeat right 12px center;
+  appearance: none;
 }
 .field [aria-invalid='true'] {
   border-color: var(--bad);
