@@ -97,6 +97,7 @@ export const purchasing = {
   allMatchesText_other: '{{count, number}} lines, with nothing short or over.',
   endedText:
     'Your count is kept. A manager can reopen the order, or you can take the goods in without it.',
+  endedMayReopenText: 'Your count is kept. Reopen the order, or take the goods in without it.',
   receiveWithoutOrder: 'Receive without the order',
   keepOpen: 'Keep the order open',
   stillToCome_one: '{{count, number}} is still to come',
@@ -125,6 +126,8 @@ export const purchasing = {
   reverse: 'Reverse',
   reverseReceipt: 'Reverse this receipt',
   reverseText: 'Its goods leave stock and are due again. The receipt stays on record.',
+  reverseNoOrderText: 'Its goods leave stock. The receipt stays on record.',
+  numberReversed: '{{number}} reversed',
   reversed: 'Reversed',
   reversal: 'Reversal',
   return: 'Return to supplier',

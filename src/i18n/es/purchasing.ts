@@ -99,6 +99,7 @@ export const purchasing: typeof english = {
   allMatchesText_other: '{{count, number}} líneas, sin faltas ni excesos.',
   endedText:
     'Tu recuento se conserva. Un gerente puede reabrir el pedido, o puedes recibir la mercancía sin él.',
+  endedMayReopenText: 'Tu recuento se conserva. Reabre el pedido o recibe la mercancía sin él.',
   receiveWithoutOrder: 'Recibir sin el pedido',
   keepOpen: 'Mantener abierto',
   stillToCome_one: 'Falta {{count, number}} por llegar',
@@ -128,6 +129,8 @@ export const purchasing: typeof english = {
   reverseReceipt: 'Anular esta recepción',
   reverseText:
     'Su mercancía sale del stock y vuelve a estar pendiente. La recepción queda registrada.',
+  reverseNoOrderText: 'Su mercancía sale del stock. La recepción queda registrada.',
+  numberReversed: '{{number}} anulada',
   reversed: 'Anulada',
   reversal: 'Anulación',
   return: 'Devolución a proveedor',

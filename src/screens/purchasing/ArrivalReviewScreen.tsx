@@ -10,6 +10,7 @@ import {StraysNotice} from '../shared/StraysNotice';
 import {useGoodsSummary} from '../stock/useGoodsSummary';
 import {arrivingLinesOf, reviewLinesOf} from './arrivalDraft';
 import {DeliveryNoteFields} from './DeliveryNoteFields';
+import {EndedOrderNotice} from './EndedOrderNotice';
 import {ExcessNotices, isConfirmed} from './ExcessNotices';
 import {ExpiredNotice} from './ExpiredNotice';
 import {ShortLines} from './ShortLines';
@@ -73,19 +74,7 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
           />
         </Footer>
       }>
-      {ended && (
-        <Notice
-          tone="bad"
-          title={t(`purchasing.orderIs.${ended}`)}
-          detail={t('purchasing.endedText')}>
-          <Button
-            compact
-            variant="soft"
-            label={t('purchasing.receiveWithoutOrder')}
-            onPress={() => setOrderDropped(true)}
-          />
-        </Notice>
-      )}
+      {order && ended && <EndedOrderNotice order={order} onDrop={() => setOrderDropped(true)} />}
       <StraysNotice strays={count.strays} onPress={go.back} />
       <ExcessNotices draft={draft} lines={lines} order={order} />
       <ExpiredNotice lines={lines} />

@@ -1,4 +1,11 @@
-import {byProduct, filledOf, stockOf, sumOf, type PurchaseOrderPayload} from '@draybook/domain';
+import {
+  byProduct,
+  filledOf,
+  hasHistory,
+  stockOf,
+  sumOf,
+  type PurchaseOrderPayload,
+} from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, MoneyField, Row, TextField, useField} from '../../components';
@@ -26,6 +33,7 @@ export function PurchaseOrderForm({
   const orderable = useMemo(() => products.filter(product => !product.archived), [products]);
   const order = useRow('purchaseOrders', initial?.id);
   const before = byProduct(order?.lines ?? []);
+  const hasArrivals = order?.lines.some(hasHistory);
 
   const blank = {...useUsualParties(), expectedOn: useToday(), lines: []};
   const form = useCommandForm('purchaseOrder', {...blank, ...initial}, useSavedAndBack());
@@ -73,9 +81,14 @@ export function PurchaseOrderForm({
         }}
         above={
           <>
-            <SupplierChoice {...useField(form.control, 'supplierId')} />
+            <SupplierChoice disabled={hasArrivals} {...useField(form.control, 'supplierId')} />
             <Row even align="flex-start">
-              <FixedWarehouseChoice label={t('stock.warehouse')} icon={undefined} {...warehouse} />
+              <FixedWarehouseChoice
+                label={t('stock.warehouse')}
+                icon={undefined}
+                disabled={hasArrivals}
+                {...warehouse}
+              />
               <DateField
                 label={t('purchasing.expectedOn')}
                 {...useField(form.control, 'expectedOn')}

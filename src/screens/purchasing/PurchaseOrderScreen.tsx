@@ -12,7 +12,7 @@ import {
   Page,
   SectionTitle,
 } from '../../components';
-import {useMay} from '../../features/hooks';
+import {useMay, useName} from '../../features/hooks';
 import {useSend} from '../../features/useSend';
 import {useSyncNow} from '../../features/useSyncNow';
 import {useGo} from '../../navigation/useGo';
@@ -43,6 +43,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
   const send = useSend();
   const shareOrder = useOrderNote(order);
   const mayReopen = useMay('purchaseOrderReopen');
+  const warehouse = useName('warehouses', order.warehouseId);
   const [isEnding, setEnding] = useState(false);
   const ending = order.status === 'open' ? endings.cancel : endings.close;
   const isEnded = order.closedAt !== null || order.cancelledAt !== null;
@@ -59,7 +60,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
       header={
         <ScreenHeader
           title={t('purchasing.purchaseOrder')}
-          subtitle={order.number ?? t('sync.waitingToSend')}
+          subtitle={`${order.number ?? t('sync.waitingToSend')} · ${warehouse}`}
           menu={[
             !isEnded && {
               icon: 'pencil',
@@ -124,7 +125,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
           danger
           title={t(ending.label)}
           text={t(ending.text)}
-          confirmLabel={t('shell.confirm')}
+          confirmLabel={t(ending.label)}
           cancelLabel={t('purchasing.keepOpen')}
           onConfirm={end}
           onClose={() => setEnding(false)}

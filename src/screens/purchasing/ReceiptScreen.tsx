@@ -1,8 +1,8 @@
-import {returnableOf, standingOf, type Receipt} from '@draybook/domain';
+import {returnableOf, type Receipt} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {Card, KeyValue, Notice, Page, ReasonSheet, ResultHead} from '../../components';
+import {Card, KeyValue, Notice, Page, ReasonSheet} from '../../components';
 import {useName} from '../../features/hooks';
 import {useProblemText} from '../../features/useProblemText';
 import {useRecord} from '../../features/useRecord';
@@ -10,13 +10,12 @@ import {useSend} from '../../features/useSend';
 import {useGo} from '../../navigation/useGo';
 import type {Problem} from '../../services/problems';
 import {Photo} from '../shared/photos/Photo';
-import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {NoteFooter} from './NoteFooter';
+import {ReceiptHead} from './ReceiptHead';
 import {ReceivedLines} from './ReceivedLines';
 import {ShortLines} from './ShortLines';
-import {standingTones} from './standingTones';
 import {useReceiptNote} from './useReceiptNote';
 
 function ReceiptPage({
@@ -30,11 +29,9 @@ function ReceiptPage({
   const go = useGo();
   const send = useSend();
   const textOf = useProblemText();
-  const {id: receiptId, number, supplierId, warehouseId, lines, reversalId} = receipt;
+  const {id: receiptId, supplierId, warehouseId, lines, reversalId} = receipt;
   const order = useRecord('purchaseOrders', receipt.purchaseOrderId).row;
-  const reversal = useRecord('receiptReversals', reversalId).row;
   const supplier = useName('suppliers', supplierId);
-  const warehouse = useName('warehouses', warehouseId);
   const keeper = useName('members', receipt.createdBy);
   const shareNote = useReceiptNote(receipt, order);
   const [isReversing, setReversing] = useState(false);
@@ -78,25 +75,7 @@ function ReceiptPage({
       }
       footer={<NoteFooter onShare={shareNote} />}>
       {problem && <Notice tone="bad" {...textOf(problem)} />}
-      {reversalId ? (
-        <ResultHead
-          icon="undo-variant"
-          tone="quiet"
-          title={`${number ?? ''} ${t('purchasing.reversed')}`.trim()}
-          detail={reversal?.reason}
-        />
-      ) : (
-        <PostedHead
-          document={receipt}
-          place={warehouse}
-          badge={
-            order && {
-              label: t(`purchasing.orderIs.${standingOf(order)}`),
-              tone: standingTones[standingOf(order)],
-            }
-          }
-        />
-      )}
+      <ReceiptHead receipt={receipt} order={order} />
       <ReceivedLines receipt={receipt} showsStock={isJustPosted && !reversalId} />
       <ShortLines lines={lines} />
       <Card>
@@ -110,7 +89,7 @@ function ReceiptPage({
         <ReasonSheet
           danger
           title={t('purchasing.reverseReceipt')}
-          text={t('purchasing.reverseText')}
+          text={t(order ? 'purchasing.reverseText' : 'purchasing.reverseNoOrderText')}
           confirmLabel={t('purchasing.reverse')}
           onConfirm={reverse}
           onClose={() => setReversing(false)}

@@ -8,23 +8,28 @@ import {
 } from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Figures, ListRow, RowGroup, Text} from '../../components';
+import {Figures, ListRow, RowGroup, Text, type Figure} from '../../components';
 import {useTable} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
+import type {Tone} from '../../theme';
 import {useProductWords} from '../shared/useProductWords';
 import {useLotText} from './useLotText';
 
 type Props = {receipt: Receipt; showsStock: boolean};
 
-export function ReceivedLines({receipt: {lines, warehouseId}, showsStock}: Props): ReactElement {
+export function ReceivedLines({receipt, showsStock}: Props): ReactElement {
+  const {lines, warehouseId, purchaseOrderId, reversalId} = receipt;
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
   const lotText = useLotText();
   const products = useTable('products');
   const [stockWhenOpened] = useState(useTable('stock'));
-  const total = (amountOf: (line: ReceiptLine) => number): string =>
-    format.number(sumOf(lines, amountOf));
+
+  function figureOf(label: string, qtyOf: (line: ReceiptLine) => number, tone?: Tone): Figure {
+    const total = sumOf(lines, qtyOf);
+    return {label, value: format.number(total), tone: total === 0 || reversalId ? 'quiet' : tone};
+  }
 
   function detailOf({productId, qty, lots}: ReceiptLine): string {
     const product = products[productId];
@@ -33,16 +38,13 @@ export function ReceivedLines({receipt: {lines, warehouseId}, showsStock}: Props
     return [product && words.cases(qty, product), ...lots.map(lotText)].join(' · ');
   }
 
+  const received = figureOf(t('purchasing.received'), line => line.qty, 'good');
+  const over = figureOf(t('purchasing.over'), excessOf, 'warning');
+  const refused = figureOf(t('purchasing.refused'), line => line.qtyRefused, 'bad');
+  const short = figureOf(t('purchasing.short'), shortageOf);
   return (
     <>
-      <Figures
-        figures={[
-          {label: t('purchasing.received'), value: total(line => line.qty), tone: 'good'},
-          {label: t('purchasing.over'), value: total(excessOf), tone: 'warning'},
-          {label: t('purchasing.refused'), value: total(line => line.qtyRefused), tone: 'bad'},
-          {label: t('purchasing.short'), value: total(shortageOf)},
-        ]}
-      />
+      <Figures figures={purchaseOrderId ? [received, over, refused, short] : [received, refused]} />
       <RowGroup>
         {lines
           .filter(line => line.qty > 0)
@@ -51,7 +53,9 @@ export function ReceivedLines({receipt: {lines, warehouseId}, showsStock}: Props
               key={line.productId}
               title={products[line.productId]?.name ?? ''}
               detail={detailOf(line)}
-              trailing={<Text variant="strong" tone="good">{`+${format.number(line.qty)}`}</Text>}
+              trailing={
+                <Text variant="strong" tone={received.tone}>{`+${format.number(line.qty)}`}</Text>
+              }
             />
           ))}
       </RowGroup>

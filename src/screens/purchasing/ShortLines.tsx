@@ -14,7 +14,8 @@ export function ShortLines({lines}: {lines: Line[]}): ReactElement | null {
 
   function renderLine(line: Line): ReactElement {
     const {productId, qty, qtyDue, qtyRefused, refusedReason} = line;
-    const figures = t('purchasing.ofDue', {qty, due: qtyDue});
+    const figures =
+      qtyDue > 0 ? t('purchasing.ofDue', {qty, due: qtyDue}) : t('counting.counted', {count: qty});
     const reason = qtyRefused > 0 && refusedReason;
     return (
       <ListRow

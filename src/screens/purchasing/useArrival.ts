@@ -17,19 +17,24 @@ type Arrival = {
   supplier: string;
 };
 
+/** What is still due comes first, since a second delivery rarely touches the rest. */
+function expectedLinesOf(order: PurchaseOrder | undefined): ExpectedLine[] {
+  const lines = (order?.lines ?? []).map(line => ({
+    productId: line.productId,
+    qtyExpected: dueOf(line),
+    qtyEarlier: line.qtyReceived,
+  }));
+  return [
+    ...lines.filter(line => line.qtyExpected > 0),
+    ...lines.filter(line => line.qtyExpected === 0),
+  ];
+}
+
 export function useArrival(truck: Truck): Arrival {
   const {t} = useTranslation();
   const draft = useDraft(arrivalKeyOf(truck), () => firstDraftOf(truck));
   const order = useRecord('purchaseOrders', truck.purchaseOrderId).row;
-  const expected = useMemo(
-    () =>
-      (order?.lines ?? []).map(line => ({
-        productId: line.productId,
-        qtyExpected: dueOf(line),
-        qtyEarlier: line.qtyReceived,
-      })),
-    [order],
-  );
+  const expected = useMemo(() => expectedLinesOf(order), [order]);
   const name =
     order?.number ?? t(truck.purchaseOrderId ? 'purchasing.newOrder' : 'purchasing.noOrder');
   return {

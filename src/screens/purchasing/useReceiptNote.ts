@@ -33,7 +33,7 @@ export function useReceiptNote(
   function differences(line: ReceiptLine): string[] {
     const {productId, qtyRefused, refusedReason} = line;
     const found = [
-      excessOf(line) > 0 && t('counting.over', {count: excessOf(line)}),
+      receipt.purchaseOrderId && excessOf(line) > 0 && t('counting.over', {count: excessOf(line)}),
       shortageOf(line) > 0 && t('counting.short', {count: shortageOf(line)}),
       refusedReason &&
         `${t('counting.refused', {count: qtyRefused})} (${t(`purchasing.reasons.${refusedReason}`)})`,
@@ -47,6 +47,7 @@ export function useReceiptNote(
       [
         `${t('purchasing.supplier')}: ${supplier}`,
         !!order?.number && `${t('purchasing.purchaseOrder')}: ${order.number}`,
+        !receipt.purchaseOrderId && t('purchasing.deliveryWithoutOrder'),
         !!receipt.deliveryNote && `${t('purchasing.deliveryNote')}: ${receipt.deliveryNote}`,
         `${t('stock.warehouse')}: ${warehouse}`,
         `${t('purchasing.receivedBy')}: ${keeper}`,
