@@ -66,3 +66,13 @@ test('a transfer that is scanned short is received with the reason for its loss'
     lines: [{qtyReceived: 24}],
   });
 });
+
+test('a transfer that was just sent does not offer its sender to receive it', async () => {
+  const phone = await openPhone((await twoWarehouses()).keeper);
+  await draftOneCase(phone);
+
+  await phone.tap('Send');
+
+  await phone.sees(/TR-0001/);
+  expect(screen.queryByLabelText('Receive')).toBeNull();
+});

@@ -33,14 +33,15 @@ function MoveCard({move}: {move: LedgerEntry}): ReactElement {
   const format = useFormat();
   const place = useName('warehouses', move.warehouseId);
   const person = useName('members', move.userId);
+  const where = [move.documentNumber, place].filter(Boolean).join(' · ');
   const isIn = move.qty > 0;
   return (
     <Card onPress={useOpenDocument(move)}>
       <ListRow
         icon={isIn ? 'tray-arrow-down' : 'tray-arrow-up'}
         tone={isIn ? 'good' : 'warning'}
-        title={[t(`stock.moveKinds.${move.kind}`), move.documentNumber].filter(Boolean).join(' · ')}
-        detail={`${place}\n${format.dateTime(move.happenedAt)} · ${person}`}
+        title={t(`stock.moveKinds.${move.kind}`)}
+        detail={`${where}\n${format.dateTime(move.happenedAt)} · ${person}`}
         trailing={<SignedQty qty={move.qty} />}
       />
     </Card>
@@ -69,7 +70,11 @@ export function MovementsScreen({productId}: {productId: string}): ReactElement 
       data={moves.currentData?.pages.flatMap(page => page.rows) ?? []}
       renderItem={move => <MoveCard move={move} />}
       paging={pagingOf(moves)}
-      empty={{icon: 'history', title: t('stock.noMovements'), text: t('stock.noMovementsText')}}
+      empty={{
+        icon: 'history',
+        title: t(moves.isError ? 'kit.loadFailed' : 'stock.noMovements'),
+        text: t('stock.noMovementsText'),
+      }}
     />
   );
 }

@@ -21,11 +21,12 @@ export function StockScreen(): ReactElement {
   const stock = useTable('stock');
   const transfers = useTable('transfers');
   const inTransit = useMemo(() => inTransitOf(Object.values(transfers)), [transfers]);
+  const vans = useVans();
   const road = {id: IN_TRANSIT, name: t('transfers.statuses.sent')};
   const places = [
     ...useFixedWarehouses(),
     ...(Object.keys(inTransit).length > 0 ? [road] : []),
-    ...useVans(),
+    ...vans,
   ];
 
   const [query, setQuery] = useState('');
@@ -33,6 +34,7 @@ export function StockScreen(): ReactElement {
   const placeId = (places.find(place => place.id === chosenId) ?? places[0])?.id ?? '';
   const levels = placeId === IN_TRANSIT ? inTransit : stock[placeId];
   const coming = inTransitOf(Object.values(transfers).filter(({toId}) => toId === placeId));
+  const isVan = vans.some(van => van.id === placeId);
   const held = useHeldProducts(levels);
 
   return (
@@ -59,9 +61,14 @@ export function StockScreen(): ReactElement {
           qtyComing={coming[product.id]}
         />
       )}
-      empty={{icon: 'warehouse', title: t('stock.empty'), text: t('stock.emptyText')}}
+      empty={{
+        icon: 'warehouse',
+        title: t('stock.empty'),
+        text: t(isVan ? 'vans.emptyText' : 'stock.emptyText'),
+      }}
       create={
-        mayReceive && {
+        mayReceive &&
+        !isVan && {
           icon: 'truck-check',
           label: t('stock.receiveGoods'),
           onPress: () => go.toList(placeId === IN_TRANSIT ? 'Transfers' : 'Arrivals'),

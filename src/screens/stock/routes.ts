@@ -27,7 +27,7 @@ export type StockList = 'Stock' | 'Transfers' | 'StockCounts' | 'Warehouses';
 
 export type StockParams = {
   Movements: {productId: string};
-  Transfer: {id: string};
+  Transfer: {id: string; isJustSent?: boolean};
   TransferForm: {refused?: TransferPayload};
   TransferCount: TransferCountParams;
   TransferReview: TransferCountParams;

@@ -40,7 +40,7 @@ export function TransferForm({refused}: {refused?: TransferPayload}): ReactEleme
   async function sendGoods(): Promise<void> {
     setTried(!!error);
     if (!error && (await send('transfer', transfer, {draft})))
-      go.instead('Transfer', {id: transfer.id});
+      go.instead('Transfer', {id: transfer.id, isJustSent: true});
   }
 
   return (
@@ -48,7 +48,7 @@ export function TransferForm({refused}: {refused?: TransferPayload}): ReactEleme
       scroll={false}
       header={
         <ScreenHeader
-          title={t('transfers.new')}
+          title={t(refused ? 'transfers.transfer' : 'transfers.new')}
           subtitle={lines.length > 0 ? t('transfers.draftSaved') : undefined}
           menu={[
             lines.length > 0 && {

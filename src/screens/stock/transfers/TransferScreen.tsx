@@ -20,14 +20,17 @@ import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
 import {TransferCard} from './TransferCard';
 
-function TransferPage({transfer}: {transfer: Transfer}): ReactElement {
+type PageProps = {transfer: Transfer; isJustSent: boolean};
+
+function TransferPage({transfer, isJustSent}: PageProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const {id: transferId, finishedAt, lossReason} = transfer;
   const sender = useName('members', transfer.createdBy);
   const receiver = useName('members', transfer.receivedBy);
-  const isInTransit = transfer.status === 'sent';
+  // "Receive" would lie where the sender's thumb has just pressed "Send".
+  const offersReceiving = transfer.status === 'sent' && !isJustSent;
   const isUnsent = useAppSelector(state =>
     selectUnsent(state).some(
       ({payload}) => ('transferId' in payload ? payload.transferId : payload.id) === transferId,
@@ -61,11 +64,11 @@ function TransferPage({transfer}: {transfer: Transfer}): ReactElement {
       footer={
         <Footer>
           <Button
-            variant={isInTransit ? 'soft' : 'primary'}
+            variant={offersReceiving ? 'soft' : 'primary'}
             label={t('kit.done')}
             onPress={go.back}
           />
-          {isInTransit && (
+          {offersReceiving && (
             <Button
               icon="barcode-scan"
               label={t('transfers.receive')}
@@ -99,10 +102,16 @@ function TransferPage({transfer}: {transfer: Transfer}): ReactElement {
   );
 }
 
-export function TransferScreen({id}: {id: string}): ReactElement {
+export function TransferScreen({
+  id,
+  isJustSent = false,
+}: {
+  id: string;
+  isJustSent?: boolean;
+}): ReactElement {
   return (
     <WithRecord table="transfers" id={id}>
-      {transfer => <TransferPage transfer={transfer} />}
+      {transfer => <TransferPage transfer={transfer} isJustSent={isJustSent} />}
     </WithRecord>
   );
 }
