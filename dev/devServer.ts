@@ -26,6 +26,8 @@ export type DevServer = {
   close(): Promise<void>;
 };
 
+export const DEV_SECRET = 'a secret for development, which protects nothing';
+
 /** The preview runs on this machine, on any port. */
 const LOOPBACK = /^http:\/\/(127\.0\.0\.1|localhost):\d+(\/|$)/;
 
@@ -47,7 +49,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock: options.clock ?? ((): Date => new Date()),
     sendText,
     policy: {
-      secret: 'a secret for development, which protects nothing',
+      secret: DEV_SECRET,
       publicUrl: '',
       isSignUpOpen: true,
       allowsRedirect: uri => uri === APP_REDIRECT || LOOPBACK.test(uri),

@@ -6,6 +6,7 @@ import {jsonSchemaTransform, validatorCompiler} from 'fastify-type-provider-zod'
 import {aboutRoutes} from './aboutRoutes';
 import {oauthRoutes} from './accounts/oauthRoutes';
 import {apiRoutes} from './apiRoutes';
+import {mustBeOfSaneShape} from './http/bodyShape';
 import {answerWithProblem, HttpProblem} from './http/problems';
 import {limitRate} from './http/rateLimit';
 import {pageRoutes} from './pages/routes';
@@ -18,6 +19,7 @@ export async function buildServer(
   options: Pick<FastifyServerOptions, 'logger' | 'trustProxy'> = {},
 ): Promise<FastifyInstance> {
   const server = Fastify({...options, bodyLimit: BODY_LIMIT_BYTES, requestTimeout: 5 * 60_000});
+  server.addHook('preValidation', async request => mustBeOfSaneShape(request.body));
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(answerWithProblem);
   server.setNotFoundHandler(() => {

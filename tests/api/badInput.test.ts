@@ -1,14 +1,27 @@
 import {randomUUID} from 'node:crypto';
-import {entities, limits} from '@draybook/domain';
+import {entities, limits, roles} from '@draybook/domain';
 import fc from 'fast-check';
 import {beforeAll, expect, test} from 'vitest';
+import {startBuiltServer} from '../../dev/builtServer';
+import {DEV_SECRET} from '../../dev/devServer';
 import {newCompany} from '../support/company';
 import {ownServer} from '../support/ownServer';
 import {newTrade} from '../support/trade';
 
 let company;
+
+// The company's people talk to the built server, whose heap is capped.
 beforeAll(async () => {
   company = await newTrade();
+  const server = await startBuiltServer({
+    NODE_OPTIONS: '--max-old-space-size=128',
+    DATABASE_URL: process.env.TEST_DATABASE_URL,
+    SECRET: DEV_SECRET,
+    PUBLIC_URL: 'http://127.0.0.1',
+    PORT: '0',
+  });
+  for (const role of roles) company[role].serverUrl = server.url;
+  return () => server.stop();
 });
 
 async function sendRaw(
@@ -59,9 +72,18 @@ test('a body that is not JSON gets a 415', async () => {
 });
 
 test('too many lines are refused as a whole, and not line by line', async () => {
-  const answer = await company.trade.triesToOrder(1, {lines: Array(200_000).fill({})});
+  const answer = await company.trade.triesToOrder(1, {lines: Array(limits.lines + 1).fill({})});
 
   expect(answer.body.fields).toEqual([{path: '/payload/lines', problem: 'tooManyLines'}]);
+});
+
+test.each([
+  [195, 400],
+  [2_000, 413],
+])('a receipt of %i lines with 100 bad lots each gets a %i', async (lineCount, status) => {
+  const lines = Array(lineCount).fill({lots: Array(100).fill({})});
+
+  expect((await company.keeper.attempt('receipt', {lines})).status).toBe(status);
 });
 
 test.each([
