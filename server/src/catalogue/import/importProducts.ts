@@ -12,8 +12,8 @@ import {actorOf, type Caller} from '../../accounts/caller';
 import type {Database} from '../../database/schema';
 import {selectRows} from '../../database/selectRows';
 import {HttpProblem} from '../../http/problems';
-import {inTurn} from '../../outbox/companyTurn';
-import {saveAndPublish} from '../../outbox/saveChanges';
+import {inTurn, publish} from '../../outbox/companyTurn';
+import {saveChanges} from '../../outbox/saveChanges';
 import type {Services} from '../../services';
 import {mapColumns} from './header';
 import {
@@ -28,6 +28,7 @@ import type {Table} from './readTable';
 import {cellAt, TOP_ROWS} from './sheet';
 
 const SAMPLES_PER_COLUMN = 2;
+const SAVED_AT_ONCE = 5_000;
 
 async function planFor(db: Database, orgId: string, list: PriceList): Promise<ImportPlan> {
   return planImport(list, await selectRows(db, orgId, 'products', sql`true`));
@@ -89,8 +90,13 @@ export async function importProducts(
 
   return inTurn(db, caller.orgId, async turn => {
     const plan = await planFor(turn.db, turn.orgId, list);
-    const products = changing(plan).map(({before, payload}) => editedProduct(before, payload));
-    await saveAndPublish(turn, {products}, actorOf(caller, clock()));
+    const unsaved = changing(plan);
+    while (unsaved.length > 0) {
+      const batch = unsaved.splice(0, SAVED_AT_ONCE);
+      const products = batch.map(({before, payload}) => editedProduct(before, payload));
+      await saveChanges(turn, {products}, actorOf(caller, clock()));
+    }
+    await publish(turn, ['products']);
     return countsOf(plan);
   });
 }
