@@ -1,7 +1,7 @@
 import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import type {PreviewServer, ViteDevServer} from 'vite';
-import {viteConfig} from './viteConfig';
+import {viteConfig, type Mode} from './viteConfig';
 
 export type PreviewOptions = {
   serverUrl: string;
@@ -23,7 +23,7 @@ export async function startPreview({
 }: PreviewOptions): Promise<Preview> {
   const vite = await import('vite');
   const server = await vite.createServer({
-    ...viteConfig(serverUrl, createWorkFolder()),
+    ...viteConfig(serverUrl, createWorkFolder(), 'development'),
     server: {host, port, watch: followsEdits ? {} : null},
   });
   await server.listen();
@@ -34,9 +34,9 @@ export async function startPreview({
  * The app alone, bundled once: quicker when many fresh pages will each load it. Each page names its
  * server, as `phone.html?server=…`.
  */
-export async function startBundledPreview(): Promise<Preview> {
+export async function startBundledPreview(mode: Mode = 'development'): Promise<Preview> {
   const vite = await import('vite');
-  const config = viteConfig('', createWorkFolder());
+  const config = viteConfig('', createWorkFolder(), mode);
   await vite.build(config);
   return previewOf(await vite.preview({...config, preview: {host, port: 0}}));
 }

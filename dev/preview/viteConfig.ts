@@ -6,8 +6,10 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 // Libraries for React Native leave JSX in their `.js` files.
 const moduleTypes = {'.js': 'jsx'} as const;
 
+export type Mode = 'development' | 'production';
+
 /** `workFolder` takes what Vite writes. Previews that run at once must each have their own. */
-export function viteConfig(serverUrl: string, workFolder: string): InlineConfig {
+export function viteConfig(serverUrl: string, workFolder: string, mode: Mode): InlineConfig {
   const root = path.resolve('dev/preview');
   return {
     root,
@@ -18,8 +20,8 @@ export function viteConfig(serverUrl: string, workFolder: string): InlineConfig 
     cacheDir: workFolder,
     define: {
       global: 'globalThis',
-      __DEV__: 'true',
-      'process.env.NODE_ENV': '"development"',
+      __DEV__: JSON.stringify(mode === 'development'),
+      'process.env.NODE_ENV': JSON.stringify(mode),
       DEV_SERVER_URL: JSON.stringify(serverUrl),
     },
     resolve: {alias: {'react-native': 'react-native-web'}, extensions},

@@ -56,6 +56,7 @@ async function openAsTheAddressSays(): Promise<void> {
   else openApp();
 }
 
+window.device = device;
 window.standIns = controls;
 window.navigationRef = navigationRef;
 window.signInAs = signInAs;
