@@ -89,6 +89,42 @@ test('an order that the server refused for credit can be fixed by paying now', a
   expect(await screen.findByText('SO-0002')).toBeVisible();
 });
 
+test('"paid now" collects only what the store hasn’t paid ahead', async () => {
+  const {trade, rep, store} = await newTrade({creditLimitCents: 0});
+  await trade.collects(500);
+  const phone = await openPhone(rep);
+  await startOrder(phone, store, 10);
+
+  await phone.tap('Paid now');
+  await phone.tap('Submit order');
+
+  await phone.sees('SO-0001');
+  expect(await trade.balance()).toBe(-2_000);
+});
+
+test('a blocked order says why its IOU was rejected', async () => {
+  const {trade, rep, store} = await newTrade({creditLimitCents: 0});
+  await trade.rejects(await trade.appliesForIou(2_000), 'Cash only');
+  const phone = await openPhone(rep);
+
+  await startOrder(phone, store, 10);
+
+  expect(await screen.findByText(/The IOU for \$20.00 was rejected: Cash only/)).toBeVisible();
+});
+
+test('an order shows only its part of a payment that covers two', async () => {
+  const {trade, rep} = await newTrade();
+  await trade.delivers(10);
+  const id = await trade.delivers(10);
+  await trade.collects(2_700);
+  const phone = await openPhone(rep);
+
+  await phone.open('Order', {id});
+
+  await phone.sees(/^Part of \$27.00/);
+  expect(screen.getByText('$7.00')).toBeVisible();
+});
+
 test('"paid now" isn’t taken again when the app dies between the payment and the order', async () => {
   const {rep, store} = await newTrade({creditLimitCents: 0});
   const phone = await openPhone(rep);

@@ -123,6 +123,15 @@ test('a van sale refused for stock offers a count of the van', async () => {
   expect(await screen.findByLabelText('Count the van')).toBeVisible();
 });
 
+test('a driver whose van is empty is told to ask for a load', async () => {
+  const {driver, store} = await newTrade();
+  const phone = await openPhone(driver);
+
+  await phone.open('OrderForm', {customerId: store});
+
+  expect(await screen.findByText('The van is empty')).toBeVisible();
+});
+
 test('a driver without a van is told who can give them one', async () => {
   const {hire} = await newTrade();
   const phone = await openPhone(await hire('driver'));

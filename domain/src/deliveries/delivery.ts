@@ -22,7 +22,7 @@ export const deliveryFailurePayload = z.object({
   reason: field.reason,
 });
 
-export type DeliveryStatus = 'assigned' | 'code_sent' | 'photo_pending' | 'signed' | 'cancelled';
+type DeliveryStatus = 'assigned' | 'code_sent' | 'photo_pending' | 'signed' | 'cancelled';
 
 /** An order has one delivery, with the order's id. Its decision is on a sign-off by photo. */
 export type Delivery = Dated &

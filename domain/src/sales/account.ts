@@ -97,6 +97,14 @@ function heldOf(money: Unapplied, account: CustomerAccount, now: string): number
   return sumOf(chosenBy(money, account.unsigned), order => order.totalCents);
 }
 
+export function withUnsigned(
+  account: CustomerAccount,
+  orderId: string,
+  totalCents: number,
+): CustomerAccount {
+  return {...account, unsigned: [...account.unsigned, {orderId, totalCents}]};
+}
+
 /** The order was signed or cancelled, so nothing waits for it any more. */
 export function withoutUnsigned(account: CustomerAccount, orderId: string): CustomerAccount {
   return {

@@ -8,6 +8,7 @@ import {limits} from '../limits';
 import {Refused} from '../refusal';
 import {movesOutOf} from '../stock/stock';
 import {mustBeFixedWarehouse, mustBeOwnVan} from '../stock/warehouse';
+import {withUnsigned} from './account';
 import {checkCredit} from './credit';
 import {totalsOf, type Order, type OrderLine, type OrderPayload} from './order';
 import {purchasesAfter} from './purchases';
@@ -68,9 +69,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   return {
     orders: [order],
     deliveries: isFromVan ? [newDelivery(order, actor.userId, actor)] : [],
-    customerAccounts: [
-      {...account, unsigned: [...account.unsigned, {orderId: id, totalCents: totals.totalCents}]},
-    ],
+    customerAccounts: [withUnsigned(account, id, totals.totalCents)],
     customerPurchases: purchasesAfter(books, customerId, actor, {lastOrder}),
     stockMoves: movesOutOf(warehouseId, lines, {kind: 'order', documentId: id}),
   };

@@ -9,6 +9,7 @@ export const deliveries = {
   standings: {
     toPick: 'To pick',
     assigned: 'On its way',
+    toSign: 'To sign',
     code_sent: 'Code sent',
     photo_pending: 'Photo sent',
     photoRejected: 'Rejected',
@@ -17,7 +18,6 @@ export const deliveries = {
     cancelled: 'Cancelled',
   },
 
-  searchByStore: 'Search by store',
   filters: {open: 'Open', signed: 'Signed'},
   toDeliver: 'To deliver',
   withOffice: 'Waiting for the office',
@@ -28,14 +28,11 @@ export const deliveries = {
   noneText:
     'A delivery shows here when the warehouse gives you an order, or you sell from your van.',
 
-  goods: 'Goods',
   openOrder: 'See the order',
   openCustomer: 'See the customer',
   signed: 'Delivery signed',
   cancelled: 'The order is cancelled',
   toCollect: 'To collect',
-  paid: 'Paid in full',
-  paidText: 'Nothing to collect',
   code: {
     byCode: 'By code',
     send: 'Send code',
@@ -136,7 +133,8 @@ export const deliveries = {
     putBack: 'Put anything that you picked back on the shelf.',
   },
   credit: {
-    summary: 'Balance {{balance}} · unsigned {{unsigned}}',
+    owes: 'Owes {{balance}} · unsigned {{unsigned}}',
+    ahead: '{{balance}} paid ahead · unsigned {{unsigned}}',
     over: '{{amount}} over the limit once signed',
     overText: 'It can still go.',
     overText_keeper: 'It can still go, and an IOU may cover it. If in doubt, ask a manager.',

@@ -31,6 +31,7 @@ export const money = {
   paidAheadNow: 'Paid ahead now',
   receivedBy: 'Received by',
   covers: 'What it covers',
+  partOf: 'Part of {{amount}}',
   forOrder: 'Kept for its order',
   forOrderText: 'Covers it at sign-off',
   leftOver: 'Left on the account',

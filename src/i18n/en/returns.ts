@@ -1,5 +1,4 @@
 export const returns = {
-  search: 'Customer or number',
   return: 'Customer return',
   returns: 'Customer returns',
   newReturn: 'New return',
@@ -42,7 +41,6 @@ export const returns = {
   countsOnceConfirmed: 'It counts for the store once a manager confirms it.',
   total: 'Total',
   depositValue: 'Deposit value',
-  status: 'Status',
   packaging: {
     count_one: '{{count, number}} piece',
     count_other: '{{count, number}} pieces',

@@ -41,7 +41,6 @@ export const customers: typeof english = {
   contact: 'Contacto',
   phoneHint: 'Los códigos de entrega llegan por SMS a este número.',
   phoneLocked: 'Aquí llegan los códigos de entrega, así que solo lo cambia un gerente.',
-  creditLimit: 'Límite de crédito',
   limitHint: 'Con 0, la tienda paga al hacer el pedido.',
   limitLocked: 'Solo un gerente cambia el límite de una tienda aprobada.',
   location: 'Ubicación',
@@ -54,8 +53,6 @@ export const customers: typeof english = {
   noFix: 'El teléfono no obtuvo señal GPS. Puedes seguir sin ella.',
   locationDenied: 'No hay permiso de ubicación. Toca para abrir los ajustes.',
 
-  balance: 'Saldo',
-  paidAhead: 'Saldo a favor',
   unsigned: 'Sin firmar',
   limit: 'Límite {{limit}}',
   limitAskedFor: 'Límite solicitado',
@@ -70,7 +67,6 @@ export const customers: typeof english = {
   pieces_other: '{{count, number}} unidades',
   piecesInCredit_one: '{{count, number}} unidad a favor',
   piecesInCredit_other: '{{count, number}} unidades a favor',
-  depositValue: 'Valor del depósito',
   capsHandedIn: 'Tapones entregados',
   needsApproval:
     'Los pedidos, las visitas y los pagarés requieren que un gerente apruebe la tienda.',

@@ -11,6 +11,7 @@ export const deliveries: typeof english = {
   standings: {
     toPick: 'Preparar',
     assigned: 'En camino',
+    toSign: 'Sin firma',
     code_sent: 'Con código',
     photo_pending: 'Con foto',
     photoRejected: 'Rechazada',
@@ -19,7 +20,6 @@ export const deliveries: typeof english = {
     cancelled: 'Cancelada',
   },
 
-  searchByStore: 'Buscar por tienda',
   filters: {open: 'Abiertas', signed: 'Firmadas'},
   toDeliver: 'Por entregar',
   withOffice: 'A la espera de la oficina',
@@ -29,14 +29,11 @@ export const deliveries: typeof english = {
   none: {open: 'Nada que entregar', signed: 'Aún no hay firmas', all: 'Aún no hay entregas'},
   noneText: 'Verás una entrega aquí cuando el almacén te dé un pedido o vendas desde tu furgoneta.',
 
-  goods: 'Mercancía',
   openOrder: 'Ver el pedido',
   openCustomer: 'Ver el cliente',
   signed: 'Entrega firmada',
   cancelled: 'El pedido está cancelado',
   toCollect: 'Por cobrar',
-  paid: 'Ya está pagado',
-  paidText: 'Nada que cobrar',
   code: {
     byCode: 'Con código',
     send: 'Enviar código',
@@ -137,7 +134,8 @@ export const deliveries: typeof english = {
     putBack: 'Devuelve a su sitio lo que hayas preparado.',
   },
   credit: {
-    summary: 'Saldo {{balance}} · sin firmar {{unsigned}}',
+    owes: 'Debe {{balance}} · sin firmar {{unsigned}}',
+    ahead: '{{balance}} a su favor · sin firmar {{unsigned}}',
     over: 'Al firmarse, superará el límite en {{amount}}',
     overText: 'Puede salir igualmente.',
     overText_keeper: 'Puede salir, y quizá lo cubra un pagaré. Si dudas, pregunta a un gerente.',

@@ -33,6 +33,7 @@ export const money: typeof english = {
   paidAheadNow: 'Saldo actual a su favor',
   receivedBy: 'Cobrado por',
   covers: 'Qué cubre',
+  partOf: 'Parte de {{amount}}',
   forOrder: 'Reservado para su pedido',
   forOrderText: 'Lo cubre al firmarse',
   leftOver: 'Queda a cuenta',

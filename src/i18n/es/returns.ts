@@ -1,7 +1,6 @@
 import type {returns as english} from '../en/returns';
 
 export const returns: typeof english = {
-  search: 'Cliente o número',
   return: 'Devolución de cliente',
   returns: 'Devoluciones',
   newReturn: 'Nueva devolución',
@@ -43,7 +42,6 @@ export const returns: typeof english = {
   countsOnceConfirmed: 'La cuenta de la tienda cambia cuando un gerente confirma la recogida.',
   total: 'Total',
   depositValue: 'Valor del depósito',
-  status: 'Estado',
   packaging: {
     count_one: '{{count, number}} envase',
     count_other: '{{count, number}} envases',

@@ -24,7 +24,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
       kind="customers"
       row={customer}
       customerId={id}
-      title={t('approvals.newCustomer')}
+      title={t('customers.newCustomer')}
       approval={{creditLimitCents: grantedCents ?? 0, phoneShown: phone}}
       obstacle={grantedCents === null ? t('approvals.limitNeeded') : null}>
       {phone !== firstPhone && (
@@ -36,7 +36,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
         />
       )}
       <MoneyField
-        label={t('customers.creditLimit')}
+        label={t('money.creditLimit')}
         hint={
           isWaiting
             ? t('approvals.askedLimit', {amount: format.money(creditLimitCents)})

@@ -32,7 +32,7 @@ export function IouApproval({iou}: {iou: Iou}): ReactElement {
       subtitle={number ?? t('sync.waitingToSend')}>
       <Figures
         figures={[
-          {label: t('approvals.amount'), value: format.money(amountCents), tone: 'accent'},
+          {label: t('money.amount'), value: format.money(amountCents), tone: 'accent'},
           {
             label: t('approvals.due'),
             value: format.day(dueDate),

@@ -28,7 +28,7 @@ export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
       )}
       {order && (
         <>
-          <SectionTitle title={t('approvals.order')} />
+          <SectionTitle title={t('orders.order')} />
           <RowGroup>
             <OrderRow isAtStore order={order} />
           </RowGroup>

@@ -14,7 +14,7 @@ type Look = {icon: IconName; detail: string; trailing?: string};
 function lookOf(item: WaitingItem, t: TFunction, format: Format): Look {
   switch (item.kind) {
     case 'customers':
-      return {icon: 'store-plus', detail: t('approvals.newCustomer')};
+      return {icon: 'store-plus', detail: t('customers.newCustomer')};
     case 'ious':
       return {
         icon: 'file-sign',
@@ -42,7 +42,8 @@ function lookOf(item: WaitingItem, t: TFunction, format: Format): Look {
 
 type Props = {
   item: WaitingItem;
-  /** The customer's or the van's name. */ subject: string;
+  /** The customer's or the van's name. */
+  subject: string;
   now: number;
 };
 

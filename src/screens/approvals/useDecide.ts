@@ -18,7 +18,7 @@ const {useDecideMutation} = onlineApi.injectEndpoints({
 type OnProblem = (problem: Problem) => void;
 
 /** Both resolve to true once the server has taken the decision. */
-export type Decide = {
+type Decide = {
   /** `onProblem` shows the problem in its place on the screen. Without it, a toast does. */
   approve(approval?: Approval, onProblem?: OnProblem): Promise<boolean>;
   reject(reason: string): Promise<boolean>;

@@ -26,8 +26,8 @@ export function CreditFigures({customerId}: {customerId: string}): ReactElement 
       <Figures
         figures={[
           balanceCents < 0
-            ? {label: t('customers.paidAhead'), value: money(-balanceCents), tone: 'good'}
-            : {label: t('customers.balance'), value: money(balanceCents), tone},
+            ? {label: t('money.paidAhead'), value: money(-balanceCents), tone: 'good'}
+            : {label: t('money.balance'), value: money(balanceCents), tone},
           {
             label: t('customers.unsigned'),
             value: money(unsignedCents),
@@ -38,7 +38,7 @@ export function CreditFigures({customerId}: {customerId: string}): ReactElement 
           total={limitCents + iouCents}
           segments={[
             {value: balanceCents, tone},
-            {value: unsignedCents, tone: 'warning'},
+            {value: unsignedCents + Math.min(0, balanceCents), tone: 'warning'},
           ]}
         />
         <Row justify="space-between" gap={2} wrap>

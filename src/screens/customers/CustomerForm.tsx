@@ -72,7 +72,7 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
         onChange={id => route.onChange(id || null)}
       />
       <MoneyField
-        label={t('customers.creditLimit')}
+        label={t('money.creditLimit')}
         hint={t(isLocked ? 'customers.limitLocked' : 'customers.limitHint')}
         disabled={isLocked}
         {...useField(control, 'creditLimitCents')}

@@ -33,7 +33,7 @@ export function PackagingOwed({account}: {account: CustomerAccount}): ReactEleme
         {held.length === 0 && <Text tone="quiet">{t('customers.noPackagingOwed')}</Text>}
         {held.length > 1 && (
           <KeyValue
-            label={t('customers.depositValue')}
+            label={t('returns.depositValue')}
             value={format.money(sumOf(held, type => type.cents))}
           />
         )}

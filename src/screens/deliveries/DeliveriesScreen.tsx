@@ -39,7 +39,7 @@ export function DeliveriesScreen(): ReactElement {
   return (
     <ListPage
       header={<ListHeader title={t('deliveries.deliveries')} detail={van?.name} />}
-      search={{value: query, onChange: setQuery, placeholder: t('deliveries.searchByStore')}}
+      search={{value: query, onChange: setQuery, placeholder: t('customers.searchByStore')}}
       above={
         <>
           <Chips<Filter>

@@ -52,7 +52,7 @@ function PaymentFooter({order}: Pick<DeliveryProps, 'order'>): ReactElement {
 
   if (amountCents === 0) {
     return (
-      <Footer summary={{title: t('deliveries.paid'), detail: t('deliveries.paidText')}}>
+      <Footer summary={{title: t('orders.paid'), detail: t('orders.nothingToCollect')}}>
         <Button label={t('kit.done')} onPress={go.back} />
       </Footer>
     );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyValue, ListRow, RowGroup, SectionTitle} from '../../components';
 import {useTable} from '../../features/hooks';
 import {useFormat} from '../../i18n/FormatContext';
+import {DueLine} from '../sales/orders/DueLine';
 import {iconOf, useProductWords} from '../shared/useProductWords';
 
 /** An order's lines as they are carried: in cases. */
@@ -14,7 +15,7 @@ export function Goods({order}: {order: Order}): ReactElement {
   const products = useTable('products');
   return (
     <>
-      <SectionTitle title={t('deliveries.goods')} />
+      <SectionTitle title={t('orders.goods')} />
       <RowGroup>
         {order.lines.map(({productId, qty}) => {
           const product = products[productId];
@@ -31,6 +32,7 @@ export function Goods({order}: {order: Order}): ReactElement {
           );
         })}
         <KeyValue label={t('orders.total')} value={format.money(order.totalCents)} />
+        {order.status !== 'cancelled' && <DueLine order={order} />}
       </RowGroup>
     </>
   );

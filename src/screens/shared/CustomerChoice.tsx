@@ -1,7 +1,7 @@
-import {useMemo, type ComponentProps, type ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useByName} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
+import {useApprovedCustomers} from '../customers/useApprovedCustomers';
 import {NamedChoice} from './NamedChoice';
 
 /** Picks one of the approved customers. One that a form opened with shows whatever its status. */
@@ -10,11 +10,7 @@ export function CustomerChoice(
 ): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const customers = useByName('customers');
-  const offered = useMemo(
-    () => customers.filter(({id, status}) => status === 'approved' || id === field.value),
-    [customers, field.value],
-  );
+  const offered = useApprovedCustomers(field.value);
   const signUp = {
     label: t('customers.newCustomer'),
     onPress: (): void => go.to('CustomerForm', {}),

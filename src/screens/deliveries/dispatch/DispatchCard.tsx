@@ -26,8 +26,8 @@ export function DispatchCard({id, order, delivery}: Outgoing): ReactElement {
       )}
       {!delivery && account && (
         <Text variant="detail" tone="text">
-          {t('deliveries.credit.summary', {
-            balance: format.money(balanceOf(account)),
+          {t(balanceOf(account) < 0 ? 'deliveries.credit.ahead' : 'deliveries.credit.owes', {
+            balance: format.money(Math.abs(balanceOf(account))),
             unsigned: format.money(unsignedOf(account)),
           })}
         </Text>

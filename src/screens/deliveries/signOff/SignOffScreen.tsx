@@ -1,18 +1,8 @@
 import {signOffCode} from '@draybook/domain';
-import {useEffect, useState, type ComponentProps, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  Footer,
-  Notice,
-  Page,
-  showDone,
-  showProblem,
-  Text,
-} from '../../../components';
+import {Keyboard, StyleSheet} from 'react-native';
+import {Button, Card, Column, Footer, Page, showDone, showProblem, Text} from '../../../components';
 import {useIsOnline, useRow, useWorkspace} from '../../../features/hooks';
 import {useShowProblem} from '../../../features/useSend';
 import {useGo} from '../../../navigation/useGo';
@@ -23,6 +13,7 @@ import {useVerifyCodeMutation} from '../deliveryApi';
 import {OutgoingRow} from '../OutgoingRow';
 import {WithDelivery, type DeliveryProps} from '../WithDelivery';
 import {CodeBoxes} from './CodeBoxes';
+import {CodeNotice} from './CodeNotice';
 import {PhotoSignOffSheet} from './PhotoSignOffSheet';
 import {SendCodeButton} from './SendCodeButton';
 import {minutesAndSeconds, useCodeCountdowns} from './useCodeCountdowns';
@@ -55,25 +46,14 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
     const {data, error} = await verify({id, code});
     if (error) toast(error as Problem);
     if (data?.result === 'expired') showProblem(t('deliveries.code.expired'));
+    // On a small phone, the keyboard covers the notice under the boxes.
+    if (data?.result === 'wrong' && Keyboard.isVisible()) {
+      showProblem(t('deliveries.code.wrong', {count: data.attemptsLeft}));
+    }
     // The screen follows the delivery's row, and the signal may go before that arrives.
     const hasRow = await sync.now();
     if (!hasRow && data?.result === 'ok') showDone(t('deliveries.signed'));
   }
-
-  function notice(): ComponentProps<typeof Notice> | null {
-    const detail = t('deliveries.code.voidText');
-    if (triesLeft === 0)
-      return {tone: 'bad', icon: 'lock', title: t('deliveries.code.locked'), detail};
-    if (isVoid)
-      return {tone: 'bad', icon: 'timer-off', title: t('deliveries.code.expired'), detail};
-    if (attempts === 0) return null;
-    return {
-      tone: 'warning',
-      icon: 'alert-circle',
-      title: t('deliveries.code.wrong', {count: triesLeft}),
-    };
-  }
-  const problem = notice();
 
   return (
     <Page
@@ -114,7 +94,7 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
         disabled={isVoid}
         onChange={digits => setTyped({atTry: thisTry, digits})}
       />
-      {problem && <Notice {...problem} />}
+      <CodeNotice triesLeft={triesLeft} hasExpired={expiresInMs === 0} />
       <SendCodeButton
         deliveryId={id}
         variant={isVoid ? 'primary' : 'soft'}

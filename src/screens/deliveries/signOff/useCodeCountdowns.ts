@@ -6,7 +6,7 @@ import {useClockQuery} from '../deliveryApi';
 const TICK_MS = 1_000;
 const COMPARE_CLOCKS_EVERY_MS = 30_000;
 
-export type CodeCountdowns = {expiresInMs: number; resendInMs: number};
+type CodeCountdowns = {expiresInMs: number; resendInMs: number};
 
 /** "13:20" */
 export function minutesAndSeconds(ms: number): string {

@@ -1,24 +1,37 @@
 import type {Payment} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../i18n/FormatContext';
 import {useGo} from '../../../navigation/useGo';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {Amount} from './Amount';
 
-export function PaymentRow({payment, isAtStore}: RowPlace & {payment: Payment}): ReactElement {
+type Props = RowPlace & {
+  payment: Payment;
+  /** Under an order: as much of the payment as went to it. */
+  partCents?: number;
+};
+
+export function PaymentRow({
+  payment,
+  partCents = payment.amountCents,
+  isAtStore,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const {money} = useFormat();
   const {id, method, amountCents, voidedAt} = payment;
+  const isPart = partCents < amountCents;
   const tone = voidedAt ? 'quiet' : 'good';
   const label = t(voidedAt ? 'money.void' : `money.methods.${method}`);
   return (
     <DocumentRow
       document={payment}
-      kind={t('money.payment')}
+      kind={isPart ? t('money.partOf', {amount: money(amountCents)}) : t('money.payment')}
       isAtStore={isAtStore}
       icon={method === 'cash' ? 'cash' : 'bank'}
       tone={tone}
-      trailing={<Amount cents={amountCents} tone={tone} label={label} />}
+      trailing={<Amount cents={partCents} tone={tone} label={label} />}
       onPress={() => go.to('Payment', {id})}
     />
   );

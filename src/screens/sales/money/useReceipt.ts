@@ -10,11 +10,11 @@ type Entry = {label: string; value: string};
 type Part = Entry & {detail: string; orderId?: string};
 
 /** A receipt's words, the same on the screen and in the shared text. */
-export type Receipt = {facts: Entry[]; parts: Part[]; share(): Promise<void>};
+type ReceiptWords = {facts: Entry[]; parts: Part[]; share(): Promise<void>};
 
 const asLine = ({label, value}: Entry): string => `${label}: ${value}`;
 
-export function useReceipt(payment: Payment): Receipt {
+export function useReceipt(payment: Payment): ReceiptWords {
   const {t} = useTranslation();
   const {money, day, dayOf} = useFormat();
   const shareNote = useShareNote();

@@ -1,9 +1,10 @@
 import type {Customer} from '@draybook/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, RowGroup, useSearch} from '../../../components';
-import {useAppSelector, useByName} from '../../../features/hooks';
+import {useAppSelector} from '../../../features/hooks';
 import {useGo} from '../../../navigation/useGo';
+import {useApprovedCustomers} from '../../customers/useApprovedCustomers';
 import {ListPage} from '../../shared/ListPage';
 import {nameOf} from '../../shared/nameOf';
 import {ScreenHeader} from '../../shared/ScreenHeader';
@@ -30,8 +31,7 @@ function BuyerRow({customer: {id, name}}: {customer: Customer}): ReactElement {
 export function ChooseBuyer({title}: {title: string}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const customers = useByName('customers');
-  const approved = useMemo(() => customers.filter(each => each.status === 'approved'), [customers]);
+  const approved = useApprovedCustomers();
   const [query, setQuery] = useState('');
   return (
     <ListPage

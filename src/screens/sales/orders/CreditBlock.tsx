@@ -1,4 +1,4 @@
-import {sumOf} from '@draybook/domain';
+import {newestFirst, sumOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Notice} from '../../../components';
@@ -17,17 +17,28 @@ export function CreditBlock({customerId, overCents}: Props): ReactElement {
   const go = useGo();
   const {onRefresh} = useSyncNow();
   const figures = useCreditText(customerId);
-  const waiting = Object.values(useTable('ious')).filter(
-    iou => iou.customerId === customerId && iou.status === 'submitted',
-  );
-  const amount = money(sumOf(waiting, iou => iou.amountCents));
-  const waits = t('orders.iousWait', {count: waiting.length, amount});
+  const ious = Object.values(useTable('ious')).filter(iou => iou.customerId === customerId);
+  const waiting = ious.filter(iou => iou.status === 'submitted');
+  const [latest] = ious.sort(newestFirst);
+
+  function iouNews(): string | null {
+    if (waiting.length > 0) {
+      const amount = money(sumOf(waiting, iou => iou.amountCents));
+      return t('orders.iousWait', {count: waiting.length, amount});
+    }
+    if (!latest?.rejectReason) return null;
+    return t('orders.iouRejected', {
+      amount: money(latest.amountCents),
+      reason: latest.rejectReason,
+    });
+  }
+
   return (
     <Notice
       tone="bad"
       icon="credit-card-off"
       title={t('problems.overCredit', {overCents: money(overCents)})}
-      detail={waiting.length > 0 ? `${figures}\n${waits}` : figures}>
+      detail={[figures, iouNews()].filter(Boolean).join('\n')}>
       <ButtonRow>
         {creditWays(customerId, overCents, go).map(({label, onPress}) => (
           <Button key={label} compact variant="soft" label={t(label)} onPress={onPress} />

@@ -81,7 +81,7 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
         <Footer
           summary={{
             label: t(sale.payment ? 'orders.collectNow' : 'orders.total'),
-            figure: money(sale.totalCents),
+            figure: money(sale.payment?.amountCents ?? sale.totalCents),
           }}
           reason={obstacle()}>
           <Button

@@ -21,7 +21,12 @@ export function OrderPayments({order}: {order: Order}): ReactElement | null {
       <SectionTitle title={t('money.payments')} />
       <RowGroup>
         {payments.map(payment => (
-          <PaymentRow key={payment.id} isAtStore payment={payment} />
+          <PaymentRow
+            key={payment.id}
+            isAtStore
+            payment={payment}
+            partCents={payment.covers.find(cover => cover.orderId === order.id)?.cents}
+          />
         ))}
       </RowGroup>
     </>

@@ -17,7 +17,7 @@ export function OrderProgress({order}: {order: Order}): ReactElement {
     {icon: 'pencil', title: t('orders.taken'), detail: `${dateTime(order.createdAt)} · ${seller}`},
   ];
   if (driver && order.mode === 'normal') {
-    events.push({icon: 'truck', title: t('orders.withDriver', {name: driver})});
+    events.push({icon: 'truck', title: t('deliveries.givenTo', {name: driver})});
   }
   if (finishedAt) {
     events.push({

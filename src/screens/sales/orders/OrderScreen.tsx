@@ -1,27 +1,24 @@
 import {warehouseRoles, type Order} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Footer, KeyValue, List, Page} from '../../../components';
+import {Button, Footer, List, Page} from '../../../components';
 import {useMay, useRole, useWorkspace} from '../../../features/hooks';
 import {useSyncNow} from '../../../features/useSyncNow';
-import {useFormat} from '../../../i18n/FormatContext';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
 import {CancelOrderSheet} from './CancelOrderSheet';
+import {DueLine} from './DueLine';
 import {OrderHead} from './OrderHead';
 import {OrderPayments} from './OrderPayments';
 import {OrderProgress} from './OrderProgress';
 import {SoldLineRow} from './SoldLineRow';
 import {TotalsCard} from './TotalsCard';
-import {useDueOn} from './useDueOn';
 import {useOrderShare} from './useOrderShare';
 import {useOrderSteps} from './useOrderSteps';
 
 function OrderPage({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
-  const {money} = useFormat();
   const share = useOrderShare(order);
-  const dueCents = useDueOn(order);
   const {next, others} = useOrderSteps(order);
   const seesPayments = useMay('payment');
   const isOwn = order.createdBy === useWorkspace().userId;
@@ -61,13 +58,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
         footer={
           <>
             <TotalsCard totals={order}>
-              {order.status !== 'cancelled' && (
-                <KeyValue
-                  label={t(dueCents > 0 ? 'orders.stillDue' : 'orders.paid')}
-                  value={money(dueCents || order.totalCents)}
-                  tone={dueCents > 0 ? 'warning' : 'good'}
-                />
-              )}
+              {order.status !== 'cancelled' && <DueLine order={order} />}
             </TotalsCard>
             {seesPayments && <OrderPayments order={order} />}
             <OrderProgress order={order} />

@@ -24,12 +24,13 @@ export function PaidNow({sale}: {sale: SaleInHand}): ReactElement {
       />
     );
   }
+  if (sale.dueCents === 0) return <Notice tone="good" title={t('orders.nothingToCollect')} />;
   return (
     <Card>
       <Toggle
         icon="cash"
         label={t('orders.paidNow')}
-        hint={t('orders.paidNowText', {amount: money(sale.totalCents)})}
+        hint={t('orders.paidNowText', {amount: money(sale.dueCents)})}
         value={paidNow !== null}
         onChange={isOn => sale.change({paidNow: isOn ? 'cash' : null})}
       />

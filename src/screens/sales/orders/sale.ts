@@ -3,10 +3,13 @@ import {
   checkCredit,
   claimsOf,
   commands,
+  dueOn,
+  mustFind,
   mustHaveStock,
   Refused,
   stockOf,
   totalsOf,
+  withUnsigned,
   type Actor,
   type Books,
   type OrderPayload,
@@ -20,6 +23,8 @@ import {pricedLines, type OrderDraft} from './orderDraft';
 /** What submitting a draft would send, and what stands in its way. */
 export type Sale = OrderTotals & {
   order: OrderPayload;
+  /** The total, less what the store has paid ahead or been credited. */
+  dueCents: number;
   /** "Paid now", while it still has to be queued. */
   payment: PaymentPayload | null;
   overCents: number;
@@ -36,19 +41,23 @@ export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumst
   const {id, customerId, paidNow, paymentId} = draft;
   const lines = pricedLines(draft.lines, books);
   const totals = totalsOf(lines);
+  const account = mustFind(books, 'customerAccounts', customerId);
+  const dueCents = dueOn(withUnsigned(account, id, totals.totalCents), id);
   const payment =
-    paidNow && !isPaid && totals.totalCents > 0
+    paidNow && !isPaid && dueCents > 0
       ? {
           id: paymentId,
           customerId,
-          amountCents: totals.totalCents,
+          amountCents: dueCents,
           method: paidNow,
           orderIds: [],
           forOrderId: id,
         }
       : null;
+  const onCreditCents = totals.totalCents - (payment?.amountCents ?? 0);
   return {
     ...totals,
+    dueCents,
     payment,
     order: {
       id,
@@ -58,7 +67,7 @@ export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumst
       lines,
       paymentId: payment || isPaid ? paymentId : undefined,
     },
-    overCents: checkCredit(books, customerId, payment ? 0 : totals.totalCents).overCents,
+    overCents: checkCredit(books, customerId, onCreditCents).overCents,
     hasBadLines: lines.some(
       ({productId, qty}) =>
         books.products[productId]?.archived || qty > stockOf(books.stock, from.id, productId),

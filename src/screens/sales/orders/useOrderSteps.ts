@@ -22,7 +22,7 @@ export function useOrderSteps(order: Order): {next: Action; others: MenuAction[]
   };
   const deliver: MenuAction = {
     icon: 'truck-delivery',
-    label: t('orders.delivery'),
+    label: t('deliveries.delivery'),
     onPress: () => go.to('Delivery', {id}),
   };
   const collect: MenuAction = {

@@ -21,10 +21,10 @@ export function RecoveriesScreen(): ReactElement {
   return (
     <ListPage
       header={<ListHeader title={t('returns.recoveries')} />}
-      search={{value: query, onChange: setQuery, placeholder: t('returns.search')}}
+      search={{value: query, onChange: setQuery, placeholder: t('orders.search')}}
       above={
         <Chips
-          label={t('returns.status')}
+          label={t('customers.status')}
           options={[
             {value: 'all', label: t('shell.all')},
             ...recoveryStatuses.map(value => ({value, label: t(`returns.statuses.${value}`)})),

@@ -16,7 +16,7 @@ export function SalesReturnsScreen(): ReactElement {
   return (
     <ListPage
       header={<ListHeader title={t('returns.returns')} />}
-      search={{value: query, onChange: setQuery, placeholder: t('returns.search')}}
+      search={{value: query, onChange: setQuery, placeholder: t('orders.search')}}
       data={rows}
       paging={paging}
       renderItem={row => (
