@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useFormat} from '../i18n/FormatContext';
 import {makeStyles, radius, space} from '../theme';
@@ -13,6 +13,26 @@ type Props<Value extends string> = {
   /** The group's name for screen readers. */
   label?: string;
 };
+
+type ChipProps = {value: string; text: string; isChosen: boolean; onChoose(value: string): void};
+
+/** Chips stand under search fields, and a keystroke should not render them all again. */
+const Chip = memo(function Chip({value, text, isChosen, onChoose}: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(value)}
+      style={styles.target}>
+      <View style={[styles.chip, isChosen && styles.chosen]}>
+        <Text variant="detailStrong" tone={isChosen ? 'onFill' : 'text'} align="center">
+          {text}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
 
 /** One choice out of a row that scrolls to the edges of the page. */
 export function Chips<Value extends string>({
@@ -33,23 +53,15 @@ export function Chips<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.row}>
-      {options.map(option => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            style={styles.target}>
-            <View style={[styles.chip, isChosen && styles.chosen]}>
-              <Text variant="detailStrong" tone={isChosen ? 'onFill' : 'text'} align="center">
-                {option.count ? `${option.label} ${format.number(option.count)}` : option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          value={option.value}
+          text={option.count ? `${option.label} ${format.number(option.count)}` : option.label}
+          isChosen={option.value === value}
+          onChoose={onChange}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -121,7 +121,7 @@ export function List<Item>({
       ListEmptyComponent={empty}
       ListEmptyComponentStyle={[styles.cell, styles.fill]}
       ListFooterComponent={
-        !hasMore && (footer || loadingMore) ? (
+        footer || loadingMore ? (
           <View style={styles.cell}>
             {loadingMore && <Spinner />}
             {footer}

@@ -9,6 +9,7 @@ import {
   type RefusedReason,
   type UnknownScan,
 } from '@draybook/domain';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
 
 /** Counting goods by scanning, as a draft holds it. Arrivals, transfers and loads all count so. */
@@ -73,9 +74,12 @@ export function lineOf(count: Count, productId: string): CountedLine {
   return count.lines[productId] ?? uncounted;
 }
 
-export function unitsCounted(count: Count): number {
-  return sumOf(Object.values(count.lines), line => line.qty);
-}
+// Several parts of a screen ask for these after each scan, and a count can have thousands of lines.
+export const productsCounted = weakMapMemoize((count: Count) => Object.keys(count.lines));
+
+export const unitsCounted = weakMapMemoize((count: Count) =>
+  sumOf(productsCounted(count), productId => lineOf(count, productId).qty),
+);
 
 /** Every expected line, counted or not, and then whatever else was counted. */
 export function comparedLinesOf(count: Count, expected: Expected): ComparedLine[] {

@@ -1,4 +1,5 @@
 import {
+  addDays,
   customerIdsOf,
   dayOf,
   openVisitOf,
@@ -12,6 +13,7 @@ import {
   type Recovery,
   type Visit,
 } from '@draybook/domain';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {selectBooks} from './books';
 import {useAppSelector, useTable, useToday, useWorkspace} from './hooks';
@@ -37,10 +39,15 @@ export type TodaysRoute = {
 
 type Work = {visits: Visit[]; orders: Order[]; payments: Payment[]; recoveries: Recovery[]};
 
+/** Time zones are slow on Hermes, so this is asked once for a row, and only for a recent one. */
+const dayOfRow = weakMapMemoize((row: Dated, timeZone: string) => dayOf(row.createdAt, timeZone));
+
 function workOf(books: Books, userId: string, day: string, timeZone: string): Work {
+  const dayBefore = addDays(day, -1);
   function ofTheDay<Row extends Dated>(rows: Record<string, Row>): Row[] {
     return Object.values(rows).filter(
-      row => row.createdBy === userId && dayOf(row.createdAt, timeZone) === day,
+      row =>
+        row.createdBy === userId && row.createdAt >= dayBefore && dayOfRow(row, timeZone) === day,
     );
   }
   return {

@@ -1,9 +1,17 @@
 import {byProduct, type Product, type Scan} from '@draybook/domain';
-import {useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Column, EmptyState, List, type ListHandle} from '../../../components';
-import type {Count} from '../../../features/count';
+import {productsCounted, type Count} from '../../../features/count';
 import {useTable} from '../../../features/hooks';
 import {sortedByName} from '../../../features/sortedByName';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
@@ -45,8 +53,8 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   const [sheet, setSheet] = useState<'search' | 'match' | null>(null);
 
   const listed = useMemo(() => byProduct(expected), [expected]);
-  const extraIds = useDraftValue(draft, ({lines}) =>
-    Object.keys(lines)
+  const extraIds = useDraftValue(draft, value =>
+    productsCounted(value)
       .filter(productId => !listed.has(productId))
       .join(),
   );
@@ -71,6 +79,14 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   function open(product: Product): void {
     setOpenLine(listed.get(product.id) ?? {productId: product.id, qtyExpected: 0});
   }
+
+  const hasTarget = expected.length > 0;
+  const renderLine = useCallback(
+    (line: ExpectedLine) => (
+      <CountLineCard draft={draft} line={line} hasTarget={hasTarget} onPress={setOpenLine} />
+    ),
+    [draft, hasTarget],
+  );
 
   const closeLine = (): void => setOpenLine(null);
   const all = (): Product[] => sortedByName(products);
@@ -112,14 +128,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
         ref={list}
         data={lines}
         keyExtractor={productOf}
-        renderItem={line => (
-          <CountLineCard
-            draft={draft}
-            line={line}
-            hasTarget={expected.length > 0}
-            onPress={setOpenLine}
-          />
-        )}
+        renderItem={renderLine}
         empty={
           <EmptyState
             icon="barcode-scan"
