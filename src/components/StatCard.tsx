@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space, type Tone} from '../theme';
 import {Card} from './Card';
 import {Divider} from './Divider';
@@ -18,6 +18,9 @@ type Props = {
   onPress?(): void;
 };
 
+/** Below this, only some figures fit beside their icon, so all of them go under it. */
+const ROOMY_WIDTH = 385;
+
 /** Two of them fit side by side in a `<Row even>`. */
 export function StatCard({
   icon,
@@ -27,17 +30,27 @@ export function StatCard({
   footer,
   onPress,
 }: Props): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  const name = <Text variant="label">{label}</Text>;
+  const amount = (
+    <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+      {figure}
+    </Text>
+  );
+  const isNarrow = width / fontScale < ROOMY_WIDTH;
+
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap={10} wrap style={styles.head}>
-        <IconBox icon={icon} tone={tone} />
-        <View style={styles.words}>
-          <Text variant="label">{label}</Text>
-          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-            {figure}
-          </Text>
-        </View>
-      </Row>
+      <View style={styles.head}>
+        <Row gap={isNarrow ? space.sm : 10} wrap={!isNarrow}>
+          <IconBox icon={icon} tone={tone} size={isNarrow ? 32 : 44} />
+          <View style={styles.words}>
+            {name}
+            {!isNarrow && amount}
+          </View>
+        </Row>
+        {isNarrow && amount}
+      </View>
       {footer && (
         <>
           <Divider />
@@ -57,6 +70,6 @@ export function StatCard({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, paddingHorizontal: space.gap},
-  head: {flexGrow: 1, alignContent: 'flex-start'},
-  words: {maxWidth: '100%'},
+  head: {gap: space.xs},
+  words: {flexShrink: 1, maxWidth: '100%'},
 });

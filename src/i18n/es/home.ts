@@ -8,7 +8,7 @@ export const home: typeof english = {
   onTheRoad: '{{count, number}} en reparto',
   failedCount_one: '{{count, number}} fallida',
   failedCount_other: '{{count, number}} fallidas',
-  cashToday: 'Caja de hoy',
+  cashToday: 'Efectivo hoy',
   paymentCount_one: '{{count, number}} cobro',
   paymentCount_other: '{{count, number}} cobros',
   nextAtDock: 'Próximo en el muelle',

@@ -45,6 +45,6 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.fill,
   },
   brand: {alignItems: 'center', gap: space.xs, padding: space.xl},
-  tagline: {maxWidth: 240},
+  tagline: {maxWidth: 220},
   logo: {width: 112, height: 112},
 }));
