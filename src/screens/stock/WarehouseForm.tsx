@@ -2,18 +2,19 @@ import {warehouseTypes, type WarehousePayload} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Segmented, TextField, useField} from '../../components';
-import {useByName, useRow} from '../../features/hooks';
+import {useRow} from '../../features/hooks';
 import {useProblemText} from '../../features/useProblemText';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 import {useCommandForm} from '../shared/useCommandForm';
 import {useSavedAndBack} from '../shared/useSavedAndBack';
+import {useDrivers} from './useDrivers';
 
 export function WarehouseForm({initial}: {initial?: Partial<WarehousePayload>}): ReactElement {
   const {t} = useTranslation();
   const textOf = useProblemText();
   const isNew = !useRow('warehouses', initial?.id);
-  const drivers = useByName('members').filter(member => member.role === 'driver' && member.active);
+  const drivers = useDrivers();
   const form = useCommandForm('warehouse', {type: 'fixed', ...initial}, useSavedAndBack());
   const {control, problem} = form;
   const type = useField(control, 'type');
@@ -35,7 +36,7 @@ export function WarehouseForm({initial}: {initial?: Partial<WarehousePayload>}):
           label={t('accounts.roles.driver')}
           icon="account"
           rows={[...drivers, {id: '', name: t('stock.noDriver')}]}
-          value={driver.value ?? ''}
+          value={drivers.find(({id}) => id === driver.value)?.id ?? ''}
           onChange={id => driver.onChange(id || null)}
           hint={t(drivers.length > 0 ? 'stock.driverHint' : 'stock.noDriversYet')}
           error={problem?.code === 'driverHasVan' ? textOf(problem).title : null}

@@ -2,17 +2,19 @@ import type {Warehouse} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup, useSearch} from '../../components';
-import {useByName, useName} from '../../features/hooks';
+import {useByName} from '../../features/hooks';
 import {useGo} from '../../navigation/useGo';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {nameOf} from '../shared/nameOf';
+import {useDrivers} from './useDrivers';
 import {warehouseIcons} from './warehouseIcons';
 
 function WarehouseRow({warehouse}: {warehouse: Warehouse}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const driver = useName('members', warehouse.driverId) || t('stock.noDriver');
+  const driver =
+    useDrivers().find(({id}) => id === warehouse.driverId)?.name ?? t('stock.noDriver');
   return (
     <RowGroup>
       <ListRow
