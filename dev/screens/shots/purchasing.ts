@@ -53,6 +53,10 @@ const steps: Record<string, Shot['open']> = {
     await phone.tap(phone.t('counting.match'));
   },
   review: reviewBeer,
+  async 'review-unknown'(phone) {
+    await scanUnknown(phone);
+    await phone.tap(phone.t('counting.review'));
+  },
   posted: postBeerOffline,
   async outbox(phone) {
     await postBeerOffline(phone);

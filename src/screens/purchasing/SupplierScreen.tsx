@@ -97,7 +97,7 @@ function SupplierPage({supplier}: {supplier: Supplier}): ReactElement {
               {
                 label: t('purchasing.fillRate'),
                 value: rate?.ordered ? format.percent(rate.filled / rate.ordered) : '–',
-                tone: 'good',
+                tone: rate?.ordered ? 'good' : 'quiet',
               },
             ]}
           />
