@@ -43,17 +43,21 @@ type Props = {ref?: Ref<NavigationContainerRef<ReactNavigation.RootParamList>>};
 
 export function Navigator({ref}: Props): ReactElement {
   const {isDark} = useTheme();
+  const role = useRole();
   return (
     <NavigationContainer ref={ref} theme={navigationThemes[isDark ? 'dark' : 'light']}>
       <Stack.Navigator
         screenLayout={({children}) => <CrashGuard>{children}</CrashGuard>}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Main" component={Main} />
-        {(Object.entries(screens) as [string, ComponentType][]).map(([name, Screen]) => (
-          <Stack.Screen key={name} name={name}>
-            {({route}) => <Screen key={JSON.stringify(route.params)} {...route.params} />}
-          </Stack.Screen>
-        ))}
+        {/* A change of role closes the screens that the old one had open. */}
+        <Stack.Group navigationKey={role}>
+          {(Object.entries(screens) as [string, ComponentType][]).map(([name, Screen]) => (
+            <Stack.Screen key={name} name={name}>
+              {({route}) => <Screen key={JSON.stringify(route.params)} {...route.params} />}
+            </Stack.Screen>
+          ))}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

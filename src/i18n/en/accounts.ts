@@ -4,6 +4,8 @@ export const accounts = {
   chooseCompany: 'Choose a company',
   expired: 'Please sign in again',
   expiredText: 'Your unsent work is safe on this phone, and goes out once you have.',
+  lostCompany: 'You are no longer active in that company',
+  lostCompanyText: 'Its administrator can let you back in. Your unsent work is kept.',
   noCompany: 'You aren’t active in any company',
   noCompanyText: 'Ask your administrator for access, then sign in again. Your unsent work is kept.',
   noServer: 'No Draybook server answers there. Check the address and your connection.',

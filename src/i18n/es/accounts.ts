@@ -6,6 +6,8 @@ export const accounts: typeof english = {
   chooseCompany: 'Elige una empresa',
   expired: 'Vuelve a iniciar sesión',
   expiredText: 'Tu trabajo sin enviar sigue en este teléfono y saldrá cuando lo hagas.',
+  lostCompany: 'Ya no tienes acceso a esa empresa',
+  lostCompanyText: 'Su administrador puede devolvértelo. Tu trabajo sin enviar se conserva.',
   noCompany: 'No estás activo en ninguna empresa',
   noCompanyText:
     'Pide acceso a tu administrador y vuelve a iniciar sesión. Tu trabajo sin enviar se conserva.',

@@ -21,7 +21,8 @@ export function SignedIn({children}: {children: ReactNode}): ReactElement {
     case 'signedIn': {
       const {api, profile, chosenOrgId} = state;
       const company = profile.orgs.find(org => org.id === chosenOrgId);
-      if (!company) return <ChooseCompanyScreen />;
+      if (!company)
+        return <ChooseCompanyScreen hasLostOne={!!chosenOrgId && profile.orgs.length > 0} />;
       return (
         <InCompany key={profile.sub + company.id} api={api} userId={profile.sub} company={company}>
           {children}

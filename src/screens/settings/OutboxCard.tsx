@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../components';
 import {selectBooks} from '../../features/books';
-import {useAppSelector, useWorkspace} from '../../features/hooks';
+import {useAppSelector, useMay, useWorkspace} from '../../features/hooks';
 import {selectSetAside} from '../../features/outboxSelectors';
 import type {OutboxItem} from '../../features/outboxSlice';
 import {useProblemText} from '../../features/useProblemText';
@@ -62,6 +62,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const {icon, title, subjectOf, centsOf, fix, waysOut} = itemWordings[item.entity];
   const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
   const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
+  const maySend = useMay(item.entity);
   const mayChange = !isFinal(item);
   const mayDiscard = !outbox.withItsDependents(item).some(isFinal);
   const notSaved = (): void => toast({code: 'notSaved'});
@@ -93,7 +94,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
         <>
           <Notice tone="bad" {...textOf(lastError)} />
           {!mayChange && <WaysOut ways={waysOut?.(payload, lastError, go) ?? []} />}
-          {fix && mayChange && (
+          {fix && mayChange && maySend && (
             <Button
               compact
               label={t('sync.fix')}
