@@ -46,10 +46,19 @@ async function fillTheWarehouse(demo: Demo): Promise<void> {
         .map(drink => [
           drink.name,
           scarce[drink.name] ??
-            (drink.caseSize ?? 1) * (drink.name === 'Harbour Lager 330 ml' ? 220 : 100),
+            (drink.caseSize ?? 1) * (drink.name === 'Harbour Lager 330 ml' ? 250 : 140),
         ]),
     );
     const daysAgo = 40 - index;
+    await receive(demo, await order(demo, supplier, -daysAgo, goods), daysAgo, goods);
+  }
+}
+
+async function restockWeekly(demo: Demo): Promise<void> {
+  for (const [index, daysAgo] of [26, 23, 19, 16, 12, 9, 6, 5].entries()) {
+    const supplier = index % 2 === 0 ? 'Harbour Brewing' : 'Brightside Soft Drinks';
+    const range = drinks.filter(drink => drink.supplier === supplier && !(drink.name in scarce));
+    const goods = Object.fromEntries(range.map(drink => [drink.name, (drink.caseSize ?? 1) * 20]));
     await receive(demo, await order(demo, supplier, -daysAgo, goods), daysAgo, goods);
   }
 }
@@ -80,6 +89,7 @@ async function receiveWineWithFaults(demo: Demo): Promise<void> {
 
 export async function seedPurchasing(demo: Demo): Promise<void> {
   await fillTheWarehouse(demo);
+  await restockWeekly(demo);
   await receiveWineWithFaults(demo);
 
   await order(demo, 'Kestrel Spirits', -2, {
