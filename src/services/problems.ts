@@ -11,7 +11,9 @@ export type Problem =
 /** An answer that isn't our server's, such as a proxy's error page, counts as no answer. */
 export function problemOf(error: unknown): Problem {
   const body = isAxiosError<Problem>(error) ? error.response?.data : undefined;
-  return typeof body?.code === 'string' ? body : {code: 'unreachable'};
+  if (typeof body?.code === 'string') return body;
+  // A proxy's size limit won't pass with time, so retrying would jam the outbox.
+  return {code: isAxiosError(error) && error.status === 413 ? 'tooLarge' : 'unreachable'};
 }
 
 const passing: Problem['code'][] = [
