@@ -15,6 +15,7 @@ export type DevServerOptions = {
   host?: string;
   port?: number;
   withDemo?: boolean;
+  logLevel?: 'error' | 'silent';
   clock?: Clock;
   policy?: Partial<Policy>;
 };
@@ -59,7 +60,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
   await migrate(services.db);
 
-  const server = await buildServer(services, {logger: {level: 'error'}});
+  const server = await buildServer(services, {logger: {level: options.logLevel ?? 'error'}});
   await server.register(cors, {origin: LOOPBACK, methods: ['GET', 'POST', 'PUT'], maxAge: 600});
   await server.register(devRoutes, services);
   server.get('/dev/texts', {schema: {hide: true}}, async () => texts);

@@ -2,6 +2,7 @@ import {productPayload} from '@draybook/domain';
 import {sql} from 'kysely';
 import {expect, onTestFinished, test} from 'vitest';
 import {barcodes, emptyCompany, newCompany} from '../../../../tests/support/company';
+import {ownServer} from '../../../../tests/support/ownServer';
 import {connect} from '../../database/connect';
 import {importFile, lines, preview} from './testFiles';
 
@@ -107,7 +108,8 @@ test('two imports at once create each product once', async () => {
 });
 
 test('an import that fails at its last step leaves nothing behind', async () => {
-  const {manager, orgId, lager} = await newCompany();
+  const {url} = await ownServer({logLevel: 'silent'});
+  const {manager, orgId, lager} = await newCompany({serverUrl: url});
   const before = await productsOf(manager);
   await sql`insert into product_barcodes values (${orgId}, ${`0${cider}`}, ${lager})`.execute(
     database(),
