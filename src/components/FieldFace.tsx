@@ -28,7 +28,7 @@ export function FieldFace({
       <Text tone={text ? 'text' : 'quiet'} style={styles.text}>
         {text ?? placeholder}
       </Text>
-      {chevron && <Icon name="chevron-down" />}
+      {chevron && !box.disabled && <Icon name="chevron-down" />}
     </InputBox>
   );
 }

@@ -176,3 +176,16 @@ test('a return to the supplier shows its shortfall on the line, and posts once i
   await phone.sees('PR-0001 posted');
   expect(await stockOf(lager)).toBe(0);
 });
+
+test('a replacement on a closed order is warned of before posting', async () => {
+  const {dock, keeper, supplier, lager} = await newDock();
+  const order = await dock.orders({[lager]: 48});
+  const receiptId = await dock.receives(order, lager, 24);
+  await dock.closes(order);
+  const phone = await openPhone(keeper);
+  await phone.open('PurchaseReturnForm', {initial: {supplierId: supplier, receiptId}});
+
+  await phone.tap('Replacement');
+
+  expect(await screen.findByText(/^The order is closed. Choose credit/)).toBeVisible();
+});

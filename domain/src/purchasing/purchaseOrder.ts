@@ -64,8 +64,13 @@ export function isAwaited(order: PurchaseOrder): boolean {
 /** Brings the status and the finishing time into line with the rest of a changed order. */
 export function restated(order: PurchaseOrder, at: string): PurchaseOrder {
   const status = statusOf(order.lines);
-  const isFinished = status === 'received' || order.closedAt !== null || order.cancelledAt !== null;
+  const isFinished = status === 'received' || isEnded(order);
   return {...order, status, finishedAt: isFinished ? at : null};
+}
+
+/** Closed short or cancelled. */
+export function isEnded(order: PurchaseOrder): boolean {
+  return order.closedAt !== null || order.cancelledAt !== null;
 }
 
 export function mustNotBeEnded(order: PurchaseOrder): void {

@@ -143,6 +143,7 @@ export const purchasing = {
   notOnReceipt: '{{name}} didn’t come with this receipt.',
   settlement: 'Settled by',
   dueAgain: 'The goods become due again on their order.',
+  endedNoReplacement: 'The order is closed. Choose credit, or have a manager reopen it first.',
   settlements: {
     credit: 'Credit',
     replace: 'Replacement',

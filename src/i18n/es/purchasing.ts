@@ -146,6 +146,8 @@ export const purchasing: typeof english = {
   notOnReceipt: '{{name}} no llegó en esta recepción.',
   settlement: 'Se compensa con',
   dueAgain: 'La mercancía vuelve a quedar pendiente en su pedido.',
+  endedNoReplacement:
+    'El pedido está cerrado. Elige abono, o pide antes a un gerente que lo reabra.',
   settlements: {
     credit: 'Abono',
     replace: 'Reposición',

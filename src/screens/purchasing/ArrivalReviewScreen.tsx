@@ -1,4 +1,4 @@
-import {shortageOf, standingOf, sumOf} from '@draybook/domain';
+import {isEnded, shortageOf, standingOf, sumOf} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page, RadioGroup} from '../../components';
@@ -33,11 +33,10 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
   const received = sumOf(lines, line => line.qty);
   const {title: units} = useGoodsSummary(arriving);
   const stillDue = sumOf(lines, shortageOf);
-  const standing = order && standingOf(order);
-  const ended = standing === 'closed' || standing === 'cancelled' ? standing : null;
+  const ended = order && isEnded(order) ? order : null;
 
   function obstacle(): string | null {
-    if (ended) return t(`purchasing.orderIs.${ended}`);
+    if (ended) return t(`purchasing.orderIs.${standingOf(ended)}`);
     if (arriving.length === 0) return t('kit.errors.nothingCounted');
     return lines.every(isConfirmed) ? null : t('purchasing.tickFirst');
   }
@@ -74,7 +73,7 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
           />
         </Footer>
       }>
-      {order && ended && <EndedOrderNotice order={order} onDrop={() => setOrderDropped(true)} />}
+      {ended && <EndedOrderNotice order={ended} onDrop={() => setOrderDropped(true)} />}
       <StraysNotice strays={count.strays} onPress={go.back} />
       <ExcessNotices draft={draft} lines={lines} order={order} />
       <ExpiredNotice lines={lines} />

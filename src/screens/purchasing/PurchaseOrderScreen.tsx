@@ -1,4 +1,4 @@
-import {isAwaited, type PurchaseOrder} from '@draybook/domain';
+import {isAwaited, isEnded, type PurchaseOrder} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
@@ -46,7 +46,6 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
   const warehouse = useName('warehouses', order.warehouseId);
   const [isEnding, setEnding] = useState(false);
   const ending = order.status === 'open' ? endings.cancel : endings.close;
-  const isEnded = order.closedAt !== null || order.cancelledAt !== null;
   const editable = {...order, lines: order.lines.filter(line => line.qtyOrdered > 0)};
 
   async function end(): Promise<void> {
@@ -62,7 +61,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
           title={t('purchasing.purchaseOrder')}
           subtitle={`${order.number ?? t('sync.waitingToSend')} · ${warehouse}`}
           menu={[
-            !isEnded && {
+            !isEnded(order) && {
               icon: 'pencil',
               label: t('purchasing.editOrder'),
               onPress: () => go.to('PurchaseOrderForm', {initial: editable}),
@@ -77,7 +76,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
         />
       }
       footer={
-        <Footer reason={isEnded && !mayReopen ? t('purchasing.managerReopens') : null}>
+        <Footer reason={isEnded(order) && !mayReopen ? t('purchasing.managerReopens') : null}>
           <Button
             variant="soft"
             icon="share-variant"
@@ -91,7 +90,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
               onPress={() => go.to('ArrivalCount', truckOf(order))}
             />
           )}
-          {isEnded && mayReopen && (
+          {isEnded(order) && mayReopen && (
             <Button
               label={t('purchasing.reopenOrder')}
               onPress={() => send('purchaseOrderReopen', {id: newId(), purchaseOrderId: order.id})}

@@ -1,5 +1,6 @@
 import {
   byProduct,
+  isEnded,
   returnableOf,
   returnSettlements,
   stockOf,
@@ -55,6 +56,7 @@ export function PurchaseReturnForm({
   const lines = useField(form.control, 'lines');
   const warehouse = useField(form.control, 'warehouseId');
   const settlement = useField(form.control, 'settlement');
+  const refillsOrder = !!order && settlement.value === 'replace';
   const held = useHeldProducts(stock[warehouse.value]);
 
   function capOf(productId: string): NonNullable<LineLook['cap']> {
@@ -102,8 +104,9 @@ export function PurchaseReturnForm({
                 value,
                 label: t(`purchasing.settlements.${value}`),
               }))}
-              hint={order && settlement.value === 'replace' ? t('purchasing.dueAgain') : undefined}
+              hint={refillsOrder ? t('purchasing.dueAgain') : undefined}
               {...settlement}
+              error={refillsOrder && isEnded(order) ? t('purchasing.endedNoReplacement') : null}
             />
           </>
         }
