@@ -62,6 +62,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const server = await buildServer(services, {logger: {level: options.logLevel ?? 'error'}});
   await server.register(cors, {origin: LOOPBACK, methods: ['GET', 'POST', 'PUT'], maxAge: 600});
+  // Added last, the plugin's hook comes after the token check, and so misses a 401.
+  server.addHook('onError', async ({headers: {origin = ''}}, reply) => {
+    if (LOOPBACK.test(origin)) void reply.header('access-control-allow-origin', origin);
+  });
   await server.register(devRoutes, services);
   server.get('/dev/texts', {schema: {hide: true}}, async () => texts);
   server.addHook('onClose', () => services.db.destroy());
