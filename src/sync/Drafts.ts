@@ -1,3 +1,4 @@
+import {freeze} from '@reduxjs/toolkit';
 import {draftsSlice} from '../features/draftsSlice';
 import type {AppStore} from '../features/store';
 import type {Shelf} from './Shelf';
@@ -19,7 +20,8 @@ export class Drafts {
 
   /** Null discards the draft. */
   save(key: string, value: unknown): Promise<void> {
-    this.store.dispatch(value === null ? cleared(key) : saved({key, value}));
+    // Immer leaves a frozen value alone. Otherwise it would walk every line of a count on each scan.
+    this.store.dispatch(value === null ? cleared(key) : saved({key, value: freeze(value)}));
     return this.shelf.write({[`draft/${key}`]: value});
   }
 }
