@@ -28,7 +28,12 @@ export async function buildServer(
 
   // The hosted pages set their own content policy, since a sign-in form ends in the app.
   await server.register(helmet, {contentSecurityPolicy: false});
-  await server.register(compress, {globalDecompression: false});
+  // Answers are mostly ids, which a higher level takes far longer over and hardly shrinks.
+  await server.register(compress, {
+    globalDecompression: false,
+    encodings: ['gzip'],
+    zlibOptions: {level: 1},
+  });
   await limitRate(server, services.policy);
   await server.register(swagger, {
     transform: jsonSchemaTransform,
