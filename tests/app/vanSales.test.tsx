@@ -73,22 +73,33 @@ test('a van sale refused for credit is final, and goes through after an IOU is a
   expect(await stockOf(lager, van)).toBe(40);
 });
 
-test('a van sale refused for credit goes through once it is paid', async () => {
+async function afterPayingForARefusedSale() {
   const company = await newTrade({creditLimitCents: 2_000});
-  const {trade, store, lager, van, stockOf} = company;
   const phone = await onTheRoad(company);
-  await startOrder(phone, store, 10);
+  await startOrder(phone, company.store, 10);
   await phone.tap('Confirm sale');
-  await trade.delivers(5);
+  await company.trade.delivers(5);
   await phone.goOnline();
   await phone.sees('$10.00 over the credit limit');
+  for (const control of ['Take payment', 'Confirm payment', 'Done']) await phone.tap(control);
+  return {...company, phone};
+}
 
-  for (const control of ['Take payment', 'Confirm payment', 'Done', 'Send again']) {
-    await phone.tap(control);
-  }
+test('a van sale refused for credit goes through once it is paid', async () => {
+  const {phone, lager, van, stockOf} = await afterPayingForARefusedSale();
+
+  await phone.tap('Send again');
 
   await phone.hasSentAll();
   expect(await stockOf(lager, van)).toBe(40);
+});
+
+test('a refused van sale that has been paid asks for no more money', async () => {
+  const {phone} = await afterPayingForARefusedSale();
+
+  await phone.sees('The credit now covers this. Send it again.');
+
+  expect(screen.queryByLabelText('Take payment')).toBeNull();
 });
 
 test('cash for a van sale stays with that sale, also when it reaches the server first', async () => {

@@ -24,6 +24,7 @@ export const sync = {
   held: 'Held',
   heldText: 'This goes once the item that it depends on is fixed.',
   fix: 'Fix',
+  wayIsClear: 'The credit now covers this. Send it again.',
   sendAgain: 'Send again',
   discardQuestion: 'Discard this item?',
   discardText_one: 'The server will never hear of it.',

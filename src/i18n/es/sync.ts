@@ -26,6 +26,7 @@ export const sync: typeof english = {
   held: 'Retenido',
   heldText: 'Saldrá cuando se corrija el elemento del que depende.',
   fix: 'Corregir',
+  wayIsClear: 'El crédito ya lo cubre. Reenvíalo.',
   sendAgain: 'Reenviar',
   discardQuestion: '¿Descartar este elemento?',
   discardText_one: 'El servidor nunca lo recibirá.',

@@ -21,6 +21,7 @@ import {useFormat} from '../../i18n/FormatContext';
 import {useGo} from '../../navigation/useGo';
 import type {WayOut} from './ItemWording';
 import {itemWordings} from './itemWordings';
+import {useProblemNow} from './useProblemNow';
 
 type Props<Name extends Entity> = {
   item: OutboxItem<Name>;
@@ -62,6 +63,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const {icon, title, subjectOf, centsOf, fix, waysOut} = itemWordings[item.entity];
   const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
   const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
+  const problem = useProblemNow(item);
   const maySend = useMay(item.entity);
   const mayChange = !isFinal(item);
   const mayDiscard = !outbox.withItsDependents(item).some(isFinal);
@@ -92,8 +94,12 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
       {isHeld && <Text variant="detail">{t('sync.heldText')}</Text>}
       {lastError && (
         <>
-          <Notice tone="bad" {...textOf(lastError)} />
-          {!mayChange && <WaysOut ways={waysOut?.(payload, lastError, go) ?? []} />}
+          {problem ? (
+            <Notice tone="bad" {...textOf(problem)} />
+          ) : (
+            <Notice tone="good" title={t('sync.wayIsClear')} />
+          )}
+          {problem && !mayChange && <WaysOut ways={waysOut?.(payload, problem, go) ?? []} />}
           {fix && mayChange && maySend && (
             <Button
               compact
