@@ -32,8 +32,8 @@ export const commandRoles = byRoles([
 export const historyRoles = byRoles([
   [warehouse, 'purchaseOrders receipts receiptReversals purchaseReturns transfers'],
   [goods, 'stockCounts deliveries vanLoads'],
-  [field, 'visits ious payments salesReturns recoveries'],
-  [everyone, 'orders'],
+  [field, 'visits payments salesReturns recoveries'],
+  [everyone, 'orders ious'],
 ]);
 
 const reportRoles = byRoles([

@@ -22,3 +22,8 @@ export function holdsProductLike(search: Search): Condition {
 export function byCustomer(search: Search): Condition {
   return sql`customer_id in ${namedLike('customers', search)}`;
 }
+
+/** Numbers are in capitals, and `like` is several times faster than `ilike`. */
+export function byNumber({pattern}: Search): Condition {
+  return sql`number like ${pattern.toUpperCase()}`;
+}

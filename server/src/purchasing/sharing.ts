@@ -1,16 +1,16 @@
 import {warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {holdsProductLike, namedLike} from '../history/search';
+import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
 
 function bySupplierNumberOrProduct(search: Search): Condition {
-  return sql`number ilike ${search.pattern}
+  return sql`${byNumber(search)}
     or supplier_id in ${namedLike('suppliers', search)}
     or ${holdsProductLike(search)}`;
 }
 
 function bySupplierNumberNoteOrLot(search: Search): Condition {
-  return sql`number ilike ${search.pattern}
+  return sql`${byNumber(search)}
     or delivery_note ilike ${search.pattern}
     or supplier_id in ${namedLike('suppliers', search)}
     or exists (

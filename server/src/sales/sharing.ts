@@ -1,11 +1,11 @@
 import {fieldRoles, roles, warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {byCustomer} from '../history/search';
+import {byCustomer, byNumber} from '../history/search';
 import {openOrOwnRows, ownRows} from '../sync/conditions';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
 
 function search(typed: Search): Condition {
-  return sql`number ilike ${typed.pattern} or ${byCustomer(typed)}`;
+  return sql`${byNumber(typed)} or ${byCustomer(typed)}`;
 }
 
 export const salesSharing: SharingOf<
@@ -30,9 +30,9 @@ export const salesSharing: SharingOf<
         : sql`${ownRows(caller)} or driver_id = ${caller.userId}`,
     history: {filters: ['customerId', 'createdBy', 'status'], search},
   },
-  // An open IOU raises the credit limit, so everyone who sells needs it.
+  // An open IOU raises the credit limit, so everyone who sells or dispatches needs it.
   ious: {
-    roles: fieldRoles,
+    roles,
     kept: openOrOwnRows,
     history: {filters: ['customerId', 'status'], search},
   },

@@ -1,11 +1,11 @@
 import {roles, stockRoles, warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {holdsProductLike, namedLike} from '../history/search';
+import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import {everyRow, ownRows} from '../sync/conditions';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
 
 function byNumberOrProduct(search: Search): Condition {
-  return sql`number ilike ${search.pattern} or ${holdsProductLike(search)}`;
+  return sql`${byNumber(search)} or ${holdsProductLike(search)}`;
 }
 
 function transfersLike(search: Search): Condition {

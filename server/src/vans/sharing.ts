@@ -1,6 +1,6 @@
 import {stockRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {holdsProductLike, namedLike} from '../history/search';
+import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import {everyRow, openOrOwnRows} from '../sync/conditions';
 import type {SharingOf} from '../sync/Sharing';
 
@@ -19,7 +19,7 @@ export const vanSharing: SharingOf<'vanHoldings' | 'vanLoads'> = {
     history: {
       filters: ['vanId', 'status'],
       search: search =>
-        sql`number ilike ${search.pattern}
+        sql`${byNumber(search)}
           or van_id in ${namedLike('warehouses', search)}
           or ${holdsProductLike(search)}`,
     },

@@ -137,7 +137,6 @@ export const deliveries = {
     ahead: '{{balance}} paid ahead · unsigned {{unsigned}}',
     over: '{{amount}} over the limit once signed',
     overText: 'It can still go.',
-    overText_keeper: 'It can still go, and an IOU may cover it. If in doubt, ask a manager.',
   },
   problems: {
     photoAwaitsDecision: 'A sign-off by photo is waiting for a manager.',

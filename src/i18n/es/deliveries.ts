@@ -138,7 +138,6 @@ export const deliveries: typeof english = {
     ahead: '{{balance}} a su favor · sin firmar {{unsigned}}',
     over: 'Al firmarse, superará el límite en {{amount}}',
     overText: 'Puede salir igualmente.',
-    overText_keeper: 'Puede salir, y quizá lo cubra un pagaré. Si dudas, pregunta a un gerente.',
   },
   problems: {
     photoAwaitsDecision: 'Hay una firma con foto esperando a un gerente.',

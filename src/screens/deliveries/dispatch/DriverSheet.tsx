@@ -3,9 +3,10 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, Notice, RadioGroup, Sheet, showDone} from '../../../components';
-import {useByName, useName, useTable} from '../../../features/hooks';
+import {useName, useTable} from '../../../features/hooks';
 import {useSend, type SendOptions} from '../../../features/useSend';
 import {useGo} from '../../../navigation/useGo';
+import {useDrivers} from '../../stock/useDrivers';
 import {StoreBalance} from './StoreBalance';
 
 type Props = Pick<SendOptions, 'draft'> & {order: Order; onClose(): void};
@@ -17,7 +18,7 @@ export function DriverSheet({order, draft, onClose}: Props): ReactElement {
   const send = useSend();
   const warehouses = useTable('warehouses');
   const onTheRoad = Object.values(useTable('deliveries')).filter(isActive);
-  const drivers = useByName('members').filter(({role, active}) => role === 'driver' && active);
+  const drivers = useDrivers();
   const [driverId, setDriverId] = useState(drivers.length === 1 ? drivers[0]?.id : undefined);
   const [hasTried, setTried] = useState(false);
   const name = useName('members', driverId);

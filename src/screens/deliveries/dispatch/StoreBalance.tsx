@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components';
-import {useRole} from '../../../features/hooks';
 import {useFormat} from '../../../i18n/FormatContext';
 import {AccountCard} from '../../sales/money/AccountCard';
 import {useCredit} from '../../sales/money/useCredit';
@@ -10,7 +9,6 @@ import {useCredit} from '../../sales/money/useCredit';
 export function StoreBalance({customerId}: {customerId: string}): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const role = useRole();
   const credit = useCredit(customerId);
   const overCents = credit ? credit.overCents + credit.unsignedCents : 0;
   return (
@@ -20,7 +18,7 @@ export function StoreBalance({customerId}: {customerId: string}): ReactElement {
         <Notice
           tone="warning"
           title={t('deliveries.credit.over', {amount: money(overCents)})}
-          detail={t('deliveries.credit.overText', {context: role})}
+          detail={t('deliveries.credit.overText')}
         />
       )}
     </>
