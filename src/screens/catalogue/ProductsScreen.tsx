@@ -40,6 +40,10 @@ const ProductTile = memo(function ProductTile({product}: {product: Product}): Re
   );
 });
 
+function renderProduct(product: Product): ReactElement {
+  return <ProductTile product={product} />;
+}
+
 export function ProductsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -88,7 +92,7 @@ export function ProductsScreen(): ReactElement {
       above={aboveTheList()}
       columns={2}
       data={useProductSearch(filtered, query)}
-      renderItem={product => <ProductTile product={product} />}
+      renderItem={renderProduct}
       empty={{
         icon: 'bottle-wine',
         title: t('catalogue.noProducts'),

@@ -56,7 +56,9 @@ export function ListPage<Item extends {id: string | number}>({
   const refresh = useSyncNow();
   const hasRows = list.data.length > 0;
 
-  function nothing(): ReactElement {
+  function nothing(): ReactElement | undefined {
+    // Without the server, there is no telling whether the list is empty.
+    if (paging?.hasFailed) return undefined;
     if (paging?.isLoading) return <Skeleton />;
     if (search?.value.trim()) return <NoMatch />;
     return <EmptyState {...empty} action={create ? {icon: 'plus', ...create} : empty.action} />;
@@ -67,7 +69,7 @@ export function ListPage<Item extends {id: string | number}>({
       scroll={false}
       header={header}
       footer={footer}
-      fab={hasRows && create && <Fab {...create} />}>
+      fab={(hasRows || paging?.hasFailed) && create && <Fab {...create} />}>
       <List
         {...list}
         {...refresh}

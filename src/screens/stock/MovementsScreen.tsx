@@ -72,7 +72,7 @@ export function MovementsScreen({productId}: {productId: string}): ReactElement 
       paging={pagingOf(moves)}
       empty={{
         icon: 'history',
-        title: t(moves.isError ? 'kit.loadFailed' : 'stock.noMovements'),
+        title: t('stock.noMovements'),
         text: t('stock.noMovementsText'),
       }}
     />

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page, type Action} from '../../../components';
+import {Page, type Action, type MenuAction} from '../../../components';
 import {withEverything, type Count} from '../../../features/count';
 import {useIsOnline} from '../../../features/hooks';
 import type {Draft} from '../../../features/useDraft';
@@ -19,11 +19,13 @@ type Props<Value> = {
   fillLabel?: string;
   mayBeEmpty?: boolean;
   next: Action;
+  menuAction?: MenuAction;
+  renderSheet?(line: ExpectedLine, close: () => void): ReactElement;
 };
 
 /** A whole counting screen: its header and menu, a `CountingView` and a `CountFooter`. */
 export function CountingPage<Value extends Count>(props: Props<Value>): ReactElement {
-  const {title, subtitle, unlisted, ...footer} = props;
+  const {title, subtitle, unlisted, menuAction, renderSheet, ...footer} = props;
   const {draft, expected, fillLabel} = footer;
   const {t} = useTranslation();
   const isOnline = useIsOnline();
@@ -40,6 +42,7 @@ export function CountingPage<Value extends Count>(props: Props<Value>): ReactEle
           label: fillLabel,
           onPress: () => draft.update(count => withEverything(count, expected)),
         },
+        menuAction ?? false,
         {
           icon: 'restart',
           danger: true,
@@ -56,6 +59,7 @@ export function CountingPage<Value extends Count>(props: Props<Value>): ReactEle
         expected={expected}
         unlisted={unlisted}
         isPaused={isStartingOver}
+        renderSheet={renderSheet}
       />
       {isStartingOver && <StartOverSheet draft={draft} onClose={() => setStartingOver(false)} />}
     </Page>
