@@ -53,10 +53,15 @@ export function createDatabaseIfMissing(url: string, originalUrl?: string): Prom
   });
 }
 
+/** `with (force)` would fail on an autovacuum worker, which only a superuser may end. */
 export function dropDatabase(url: string): Promise<void> {
-  return administer(url, client =>
-    client.query(`drop database if exists ${pg.escapeIdentifier(nameIn(url))} with (force)`),
-  );
+  return administer(url, async client => {
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [nameIn(url)],
+    );
+    await client.query(`drop database if exists ${pg.escapeIdentifier(nameIn(url))}`);
+  });
 }
 
 export function besideDevDatabase(name: string): string {

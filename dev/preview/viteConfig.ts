@@ -34,7 +34,7 @@ export function viteConfig(serverUrl: string, workFolder: string, mode: Mode): I
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
-        input: path.join(root, 'phone.html'),
+        input: ['phone.html', 'signed-in.html'].map(page => path.join(root, page)),
         moduleTypes,
         checks: {moduleLevelDirective: false, bundlerTimings: false},
       },
