@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {runInServerFolder} from '../../dev/builtServer';
 import {TEST_PASSWORD} from '../../dev/logins';
-import {companyForm, newAccount, newAdministrator, newBrowser} from '../support/browser';
+import {newAccount, newAdministrator, newBrowser} from '../support/browser';
 import {foundCompany, newInstallation, orderLager, start} from './installation';
 
 test('a new installation receives a first order', async () => {
