@@ -21,7 +21,8 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
       screenLayout={({children}) => <CrashGuard>{children}</CrashGuard>}
-      screenOptions={{headerShown: false, freezeOnBlur: true}}>
+      // A frozen screen can't render, so it couldn't turn its camera off.
+      screenOptions={({route}) => ({headerShown: false, freezeOnBlur: route.name !== 'Scan'})}>
       {listsFor(useRole()).map(({name, component}) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
