@@ -1,5 +1,5 @@
 import type {Actor, Entity, Payloads} from '@draybook/domain';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, prepareAutoBatched, type PayloadAction} from '@reduxjs/toolkit';
 import type {Problem} from '../services/problems';
 import {pulled} from './copySlice';
 
@@ -49,8 +49,12 @@ export const outboxSlice = createSlice({
       return {...rest, items: [...rest.items, ...items].sort((a, b) => a.position - b.position)};
     },
     discarded: (state, {payload: ids}: PayloadAction<string[]>) => without(state, ids),
-    accepted(state, {payload: id}: PayloadAction<string>) {
-      state.sentIds.push(id);
+    /** Screens hear of it at the next frame, so the next item needn't wait for them to render. */
+    accepted: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, {payload: id}: PayloadAction<string>) {
+        state.sentIds.push(id);
+      },
     },
     doubted(state) {
       state.sentIds = [];
