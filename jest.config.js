@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 /** Packages that ship ES modules, JSX or Flow, by the start of their names. */
 const packagesForBabel = [
   'react-native',
@@ -33,6 +35,7 @@ function projectFor(platform) {
 /** @type {import('jest').Config} */
 module.exports = {
   projects: [projectFor('android'), projectFor('ios')],
+  maxWorkers: Math.min(4, availableParallelism()),
   globalSetup: '<rootDir>/tests/support/jestSetup.js',
   globalTeardown: '<rootDir>/tests/support/jestTeardown.js',
   // React Native loads its modules on first use, so a file's first test pays for compiling them.

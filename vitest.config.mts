@@ -1,9 +1,12 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{domain,server}/**/*.test.ts', 'tests/{api,native,production}/**/*.test.ts'],
     globalSetup: 'tests/support/vitestSetup.ts',
+    // More workers could use up PostgreSQL's 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },
