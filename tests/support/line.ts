@@ -1,11 +1,16 @@
 import {once} from 'node:events';
-import {createServer, request} from 'node:http';
+import {Agent, createServer, request} from 'node:http';
 
 const proxies = [];
+const agent = new Agent({keepAlive: true});
 
 afterEach(() => {
   for (const proxy of proxies.splice(0)) proxy.close().closeAllConnections();
+  agent.destroy();
 });
+
+// RTK Query leaves a 500 ms timer behind, and Jest warns of a worker that it keeps alive.
+afterAll(() => new Promise(resolve => setTimeout(resolve, 500)));
 
 /** The connection between one phone and the test server, which a test can break. */
 export async function openLine(serverUrl) {
@@ -26,7 +31,7 @@ export async function openLine(serverUrl) {
 
     line.passed.push(incoming.url);
     const {method, headers} = incoming;
-    const onward = request(serverUrl + incoming.url, {method, headers}, answer => {
+    const onward = request(serverUrl + incoming.url, {method, headers, agent}, answer => {
       if (fault === 'loseReply') answer.resume().on('end', () => outgoing.destroy());
       else answer.pipe(outgoing.writeHead(answer.statusCode, answer.headers));
     });

@@ -26,9 +26,6 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// RTK Query leaves a 500 ms timer behind, and Jest warns of a worker that it keeps alive.
-afterAll(() => new Promise(resolve => setTimeout(resolve, 500)));
-
 /** The control with this label or text, in the top sheet if one is open. Of several, the last. */
 function find(name) {
   return waitFor(() => {
