@@ -36,6 +36,8 @@ function projectFor(platform) {
 module.exports = {
   projects: [projectFor('android'), projectFor('ios')],
   maxWorkers: Math.min(4, availableParallelism()),
+  // A worker with a larger heap is so slow to exit that Jest warns of a leak.
+  workerIdleMemoryLimit: '700MB',
   globalSetup: '<rootDir>/tests/support/jestSetup.js',
   globalTeardown: '<rootDir>/tests/support/jestTeardown.js',
   // React Native loads its modules on first use, so a file's first test pays for compiling them.
