@@ -6,22 +6,25 @@ import {startBuiltServer} from '../../dev/builtServer';
 import {DEV_SECRET} from '../../dev/devServer';
 import {newCompany} from '../support/company';
 import {ownServer} from '../support/ownServer';
+import {startTestServer} from '../support/testServer.mjs';
 import {newTrade} from '../support/trade';
 
 let company;
 
-// The company's people talk to the built server, whose heap is capped.
+// The company's people talk to the built server, whose heap is capped. It runs housekeeping as
+// it starts, so it stays off the run's database.
 beforeAll(async () => {
-  company = await newTrade();
+  const apart = await startTestServer();
+  company = await newTrade({serverUrl: apart.env.TEST_SERVER_URL});
   const server = await startBuiltServer({
     NODE_OPTIONS: '--max-old-space-size=128',
-    DATABASE_URL: process.env.TEST_DATABASE_URL,
+    DATABASE_URL: apart.env.TEST_DATABASE_URL,
     SECRET: DEV_SECRET,
     PUBLIC_URL: 'http://127.0.0.1',
     PORT: '0',
   });
   for (const role of roles) company[role].serverUrl = server.url;
-  return () => server.stop();
+  return () => server.stop().then(apart.stop);
 });
 
 async function sendRaw(

@@ -3,15 +3,13 @@ import {decodeJwt} from 'jose';
 import {onTestFinished} from 'vitest';
 import {startBuiltServer} from '../../dev/builtServer';
 import {Client} from '../../dev/client';
-import {createScratchDatabase} from '../../dev/database';
 import {companyForm, newAccount, newBrowser} from '../support/browser';
+import {ownDatabase} from '../support/ownServer';
 
 /** The settings of a new installation, with an empty database. */
 export async function newInstallation() {
-  const database = await createScratchDatabase('production');
-  onTestFinished(database.drop);
   return {
-    DATABASE_URL: database.url,
+    DATABASE_URL: await ownDatabase(),
     SECRET: crypto.randomUUID(),
     PUBLIC_URL: 'https://draybook.example.com',
     PORT: '0',

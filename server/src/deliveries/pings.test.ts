@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@draybook/domain';
 import {expect, test} from 'vitest';
-import {ownServer} from '../../../tests/support/ownServer';
+import {ownDatabase, ownServer} from '../../../tests/support/ownServer';
 import {newTrade} from '../../../tests/support/trade';
 import {deleteExpired} from '../housekeeping';
 import {inTurn} from '../outbox/companyTurn';
@@ -15,8 +15,8 @@ function pingAt(position, agoMs = 0) {
   return {id, entity: 'locationPing', payload: {id, ...position}, createdAt};
 }
 
-async function onTheRoad(storePosition = atTheStore) {
-  const server = await ownServer();
+async function onTheRoad({storePosition = atTheStore, ...serverOptions} = {}) {
+  const server = await ownServer(serverOptions);
   const company = await newTrade({serverUrl: server.url});
   const {trade, manager, driver, store, orgId} = company;
   await manager.send('customer', {...trade.storeFields, id: store, ...storePosition});
@@ -43,7 +43,7 @@ test('a manager sees when the driver was last seen, and how far from the store',
 });
 
 test('a store whose location is unknown has no distance', async () => {
-  const {sends, lastSeen} = await onTheRoad({lat: null, lng: null});
+  const {sends, lastSeen} = await onTheRoad({storePosition: {lat: null, lng: null}});
 
   await sends(pingAt(upTheRoad));
 
@@ -96,7 +96,7 @@ test("a ping doesn't wait for the company's turn", async () => {
 });
 
 test('pings are deleted after 90 days', async () => {
-  const {server, sends, stored} = await onTheRoad();
+  const {server, sends, stored} = await onTheRoad({databaseUrl: await ownDatabase()});
   const younger = pingAt(upTheRoad, 89 * DAY_MS);
   await sends(younger);
   await sends(pingAt(upTheRoad, 91 * DAY_MS));

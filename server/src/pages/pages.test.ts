@@ -1,13 +1,12 @@
 import {DAY_MS} from '@draybook/domain';
-import {expect, onTestFinished, test} from 'vitest';
-import {createScratchDatabase} from '../../../dev/database';
+import {expect, test} from 'vitest';
 import {
   companyForm,
   newAccount,
   newAdministrator,
   newBrowser,
 } from '../../../tests/support/browser';
-import {ownServer} from '../../../tests/support/ownServer';
+import {ownDatabase, ownServer} from '../../../tests/support/ownServer';
 
 async function withKeeper() {
   const [admin, keeper] = [await newAdministrator(), newAccount()];
@@ -16,9 +15,7 @@ async function withKeeper() {
 }
 
 test('of two visitors to an empty server, only one creates a company', async () => {
-  const database = await createScratchDatabase('test');
-  onTestFinished(database.drop);
-  const {url} = await ownServer({databaseUrl: database.url, policy: {isSignUpOpen: false}});
+  const {url} = await ownServer({databaseUrl: await ownDatabase(), policy: {isSignUpOpen: false}});
   const signUp = () => newBrowser(url).submit('/companies/new', {...companyForm, ...newAccount()});
 
   const answers = await Promise.all([signUp(), signUp()]);
