@@ -67,9 +67,10 @@ export function takePayment(payload: PaymentPayload, books: Books, actor: Actor)
     orderIds: forOrderId ? [forOrderId, ...orderIds] : orderIds,
     forOrderId: awaitedId && !books.orders[awaitedId]?.finishedAt ? awaitedId : null,
   };
+  const earlier = account.unapplied.map(({documentId}) => [documentId, books.payments[documentId]]);
   const {customerAccounts, payments} = settle(
     {...account, unapplied: [...account.unapplied, money]},
-    {...books.payments, [id]: payment},
+    {...Object.fromEntries(earlier), [id]: payment},
     actor.at,
   );
   return {
