@@ -1,9 +1,10 @@
-import type {SeenCode, Tokens} from '../../src/device/Device';
+import type {SeenCode} from '../../src/device/Device';
+import type {Login} from '../client';
 
 export type SentText = {to: string; body: string; at: string};
 export type DemoBarcode = SeenCode & {label: string};
 
-export function fetchTokens(serverUrl: string, role: string): Promise<Tokens & {orgId: string}> {
+export function fetchTokens(serverUrl: string, role: string): Promise<Login> {
   return fetchJson(`${serverUrl}/dev/tokens/${role}`, {method: 'POST'});
 }
 
@@ -15,7 +16,7 @@ export function fetchBarcodes(serverUrl: string): Promise<DemoBarcode[]> {
   return fetchJson(`${serverUrl}/dev/barcodes`);
 }
 
-export async function fetchJson<Answer>(url: string, request?: RequestInit): Promise<Answer> {
+async function fetchJson<Answer>(url: string, request?: RequestInit): Promise<Answer> {
   const response = await fetch(url, request);
   if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   return response.json();

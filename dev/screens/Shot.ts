@@ -1,4 +1,4 @@
-import type {Symbology} from '@draybook/domain';
+import type {Rows, Symbology, TableName} from '@draybook/domain';
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import type {PermissionName} from '../../src/device/Device';
@@ -17,8 +17,6 @@ export type Shot = {
   open?(phone: Phone): Promise<unknown>;
 };
 
-export type SyncedRow = {id: string; [field: string]: unknown};
-
 /** Each step resolves once the screen has come to rest. */
 export type Phone = {
   page: Page;
@@ -33,5 +31,5 @@ export type Phone = {
   offline(): Promise<void>;
   deny(permission: PermissionName, status?: 'denied' | 'blocked'): Promise<void>;
   /** The role's rows on the server, to find the demo's ids. */
-  rows<Row = SyncedRow>(table: string): Promise<Row[]>;
+  rows<Table extends TableName>(table: Table): Promise<Rows[Table][]>;
 };

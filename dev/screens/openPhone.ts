@@ -1,18 +1,17 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {OUT_OF_VIEW_MS} from '@draybook/domain';
 import type {Page} from '@playwright/test';
 import {createInstance} from 'i18next';
 import {en} from '../../src/i18n/en';
 import {es} from '../../src/i18n/es';
+import {Client} from '../client';
+import {fetchTokens} from '../preview/devApi';
 import {findOnTop} from './findOnTop';
 import type {Look} from './looks';
 import {watchForRest} from './rest';
 import type {Phone, Shot} from './Shot';
-import {syncedRows} from './syncedRows';
 
 export type Stage = {look: Look; previewUrl: string; serverUrl: string};
-
-/** The app counts the same code again only after it has been out of view for 2 s. */
-const outOfViewMs = 2100;
 
 export async function openPhone(
   page: Page,
@@ -62,7 +61,7 @@ export async function openPhone(
       await rest();
     },
     async scan(text, symbology) {
-      if (text === lastCode) await sleep(outOfViewMs);
+      if (text === lastCode) await sleep(OUT_OF_VIEW_MS);
       lastCode = text;
       await page.waitForFunction(() => window.standIns.camera.isActive);
       await page.evaluate(code => window.standIns.camera.show(code.text, code.symbology), {
@@ -83,7 +82,8 @@ export async function openPhone(
     },
     async rows(table) {
       if (!role) throw new Error('A signed-out phone has no rows.');
-      return syncedRows(serverUrl, role, table);
+      const books = await new Client(serverUrl, await fetchTokens(serverUrl, role)).books();
+      return Object.values(books[table]);
     },
   };
 }

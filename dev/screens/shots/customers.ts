@@ -1,8 +1,8 @@
-import {newestFirst, type Customer, type Visit} from '@draybook/domain';
+import {newestFirst, type Customer} from '@draybook/domain';
 import type {Phone, Shot} from '../Shot';
 
 async function storeNamed(phone: Phone, name: string): Promise<Customer> {
-  return (await phone.rows<Customer>('customers')).find(customer => customer.name === name)!;
+  return (await phone.rows('customers')).find(customer => customer.name === name)!;
 }
 
 async function openStore(phone: Phone, name: string): Promise<void> {
@@ -10,7 +10,7 @@ async function openStore(phone: Phone, name: string): Promise<void> {
 }
 
 async function openLastVisit(phone: Phone): Promise<void> {
-  const [last] = (await phone.rows<Visit>('visits')).sort(newestFirst);
+  const [last] = (await phone.rows('visits')).sort(newestFirst);
   await phone.go('Visit', {id: last?.id});
 }
 

@@ -1,4 +1,4 @@
-import type {Order, Product} from '@draybook/domain';
+import type {Product} from '@draybook/domain';
 import {fetchTexts} from '../../preview/devApi';
 import type {Phone, Shot} from '../Shot';
 
@@ -30,8 +30,8 @@ async function withoutLocation(phone: Phone): Promise<void> {
 
 /** Scans one case of an order's first product, and returns its second. */
 async function startPicking(phone: Phone): Promise<Product> {
-  const order = (await phone.rows<Order>('orders')).find(({status}) => status === 'submitted')!;
-  const products = await phone.rows<Product>('products');
+  const order = (await phone.rows('orders')).find(({status}) => status === 'submitted')!;
+  const products = await phone.rows('products');
   const [first, second] = order.lines.map(line => products.find(({id}) => id === line.productId)!);
   await phone.go('Picking', {orderId: order.id});
   await phone.scan(first!.caseBarcodes[0]!.barcode);

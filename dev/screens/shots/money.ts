@@ -8,7 +8,7 @@ async function fillPayment(phone: Phone): Promise<void> {
 }
 
 async function openIou(phone: Phone, status: Iou['status']): Promise<void> {
-  const ious = await phone.rows<Iou>('ious');
+  const ious = await phone.rows('ious');
   await phone.go('Iou', {id: ious.find(iou => iou.status === status)?.id});
 }
 

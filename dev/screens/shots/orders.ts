@@ -15,7 +15,7 @@ async function startOrder(phone: Phone, store: string, goods: string[] = []): Pr
 }
 
 async function openOrder(phone: Phone, isWanted: (order: Order) => boolean): Promise<void> {
-  await phone.go('Order', {id: (await phone.rows<Order>('orders')).findLast(isWanted)?.id});
+  await phone.go('Order', {id: (await phone.rows('orders')).findLast(isWanted)?.id});
 }
 
 const [lager, gin] = ['Harbour Lager 330 ml', 'Kestrel Dry Gin 700 ml'];

@@ -1,4 +1,4 @@
-import type {PurchaseOrder, Receipt} from '@draybook/domain';
+import type {Receipt} from '@draybook/domain';
 import {demoBarcodes} from '../../demo/barcodes';
 import {drinkNamed} from '../../demo/drinks';
 import type {Phone, Shot} from '../Shot';
@@ -35,9 +35,7 @@ async function scanUnknown(phone: Phone): Promise<void> {
 }
 
 async function wineReceipt(phone: Phone): Promise<Receipt> {
-  return (await phone.rows<Receipt>('receipts')).find(
-    receipt => receipt.deliveryNote === 'MC-2291',
-  )!;
+  return (await phone.rows('receipts')).find(receipt => receipt.deliveryNote === 'MC-2291')!;
 }
 
 const steps: Record<string, Shot['open']> = {
@@ -68,7 +66,7 @@ const steps: Record<string, Shot['open']> = {
   receipt: async phone => phone.go('Receipt', {id: (await wineReceipt(phone)).id}),
   order: async phone => phone.go('PurchaseOrder', {id: (await wineReceipt(phone)).purchaseOrderId}),
   async 'order-form'(phone) {
-    const orders = await phone.rows<PurchaseOrder>('purchaseOrders');
+    const orders = await phone.rows('purchaseOrders');
     await phone.go('PurchaseOrderForm', {initial: orders.find(order => order.status === 'open')});
   },
   suppliers: phone => phone.go('Suppliers'),

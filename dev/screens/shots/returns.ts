@@ -1,11 +1,10 @@
-import type {CustomerPurchases, Recovery, SalesReturn} from '@draybook/domain';
 import type {Phone, Shot} from '../Shot';
 
 /** One line within what the store bought, and one with 4 units beyond it. */
 async function fillReturn(phone: Phone): Promise<void> {
-  const {id: customerId, products} = (
-    await phone.rows<CustomerPurchases>('customerPurchases')
-  ).find(purchases => Object.keys(purchases.products).length > 1)!;
+  const {id: customerId, products} = (await phone.rows('customerPurchases')).find(
+    purchases => Object.keys(purchases.products).length > 1,
+  )!;
   const lines = Object.entries(products)
     .slice(0, 2)
     .map(([productId, {qty}], index) =>
@@ -26,7 +25,7 @@ async function fillReturnUnknown(phone: Phone): Promise<void> {
 }
 
 async function fillRecovery(phone: Phone): Promise<void> {
-  const [earlier] = await phone.rows<Recovery>('recoveries');
+  const [earlier] = await phone.rows('recoveries');
   await phone.go('RecoveryForm', {initial: {customerId: earlier?.customerId}});
   await phone.fill('Glass bottle', '48');
   await phone.fill('Keg', '2');
@@ -59,8 +58,7 @@ export const shots: Shot[] = [
   {
     name: 'return',
     role: 'rep',
-    open: async phone =>
-      phone.go('SalesReturn', {id: (await phone.rows<SalesReturn>('salesReturns'))[0]?.id}),
+    open: async phone => phone.go('SalesReturn', {id: (await phone.rows('salesReturns'))[0]?.id}),
   },
   {name: 'recoveries', role: 'driver', open: phone => phone.go('Recoveries')},
   {name: 'recovery-form', role: 'driver', open: fillRecovery},

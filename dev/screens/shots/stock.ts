@@ -1,11 +1,10 @@
-import type {Transfer} from '@draybook/domain';
 import {drinkNamed} from '../../demo/drinks';
 import type {Phone, Shot} from '../Shot';
 
 export const lager = 'Harbour Lager 330 ml';
 export const cola = 'Brightside Cola 330 ml';
 
-async function idOf(phone: Phone, table: string, name: string): Promise<string> {
+async function idOf(phone: Phone, table: 'products' | 'warehouses', name: string): Promise<string> {
   return (await phone.rows(table)).find(row => row.name === name)!.id;
 }
 
@@ -35,7 +34,7 @@ async function draftTransfer(phone: Phone): Promise<void> {
 }
 
 async function openTransfer(phone: Phone): Promise<void> {
-  const transfers = await phone.rows<Transfer>('transfers');
+  const transfers = await phone.rows('transfers');
   await phone.go('Transfer', {id: transfers.find(({status}) => status === 'sent')?.id});
 }
 

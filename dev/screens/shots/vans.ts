@@ -3,7 +3,7 @@ import type {Phone, Shot} from '../Shot';
 import {cola, countCaseLess, lager, scanCases} from './stock';
 
 async function openLoad(phone: Phone, isWanted: (load: VanLoad) => boolean): Promise<void> {
-  await phone.go('VanLoad', {id: (await phone.rows<VanLoad>('vanLoads')).find(isWanted)?.id});
+  await phone.go('VanLoad', {id: (await phone.rows('vanLoads')).find(isWanted)?.id});
 }
 
 function openPending(phone: Phone): Promise<void> {

@@ -1,5 +1,5 @@
 /** Long enough to ride out a few blurred frames, and shorter than picking up the next case. */
-const OUT_OF_VIEW_MS = 1_200;
+export const OUT_OF_VIEW_MS = 1_200;
 
 /** Told of each code in each frame. True when this sighting is a new scan. */
 export type ScanGate = (code: string, nowMs: number) => boolean;
