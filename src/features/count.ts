@@ -11,6 +11,7 @@ import {
 } from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
+import {asOnePage, inPages, valueIn, withoutValue, withValue, type Page, type Pages} from './pages';
 
 /** Counting goods by scanning, as a draft holds it. Arrivals, transfers and loads all count so. */
 
@@ -35,7 +36,8 @@ export type CountedScan = {productId: string; qty: number; addedLot: Lot | null}
 export type Count = {
   /** The id of the document that this count will become. */
   id: string;
-  lines: Record<string, CountedLine>;
+  /** The counted lines, by product. */
+  pages: Pages<CountedLine>;
   /** The latest scans, oldest first, to undo. */
   scans: CountedScan[];
   strays: Stray[];
@@ -58,7 +60,7 @@ export const uncounted: CountedLine = {
 };
 
 export function blankCount(): Count {
-  return {id: newId(), lines: {}, scans: [], strays: [], matches: []};
+  return {id: newId(), pages: [], scans: [], strays: [], matches: []};
 }
 
 /** The count behind a document that the server refused. */
@@ -67,24 +69,35 @@ export function countOf(
   lines: readonly (Partial<CountedLine> & {productId: string})[],
 ): Count {
   const counted = lines.map(({productId, ...line}) => [productId, {...uncounted, ...line}]);
-  return {...blankCount(), id, lines: Object.fromEntries(counted)};
+  return {...blankCount(), id, pages: inPages(Object.fromEntries(counted))};
 }
 
 export function lineOf(count: Count, productId: string): CountedLine {
-  return count.lines[productId] ?? uncounted;
+  return valueIn(count.pages, productId) ?? uncounted;
 }
 
-// Several parts of a screen ask for these after each scan, and a count can have thousands of lines.
-export const productsCounted = weakMapMemoize((count: Count) => Object.keys(count.lines));
+export function isCounted(count: Count, productId: string): boolean {
+  return valueIn(count.pages, productId) !== undefined;
+}
 
-export const unitsCounted = weakMapMemoize((count: Count) =>
-  sumOf(productsCounted(count), productId => lineOf(count, productId).qty),
-);
+// A screen asks for the totals after each scan, which changes only one page.
+const totalsOf = weakMapMemoize((page: Page<CountedLine>) => {
+  const lines = Object.values(page);
+  return {lines: lines.length, units: sumOf(lines, line => line.qty)};
+});
+
+export function linesCounted(count: Count): number {
+  return sumOf(count.pages, page => totalsOf(page).lines);
+}
+
+export function unitsCounted(count: Count): number {
+  return sumOf(count.pages, page => totalsOf(page).units);
+}
 
 /** Every expected line, counted or not, and then whatever else was counted. */
 export function comparedLinesOf(count: Count, expected: Expected): ComparedLine[] {
   const listed = byProduct(expected);
-  return [...new Set([...listed.keys(), ...Object.keys(count.lines)])]
+  return [...new Set([...listed.keys(), ...Object.keys(asOnePage(count.pages))])]
     .map(productId => ({
       productId,
       qty: lineOf(count, productId).qty,
@@ -101,7 +114,7 @@ export function withLine<Draft extends Count>(
   const before = lineOf(count, productId);
   const after = {...before, ...change};
   if (after.qty !== before.qty) after.confirmedExcess = 0;
-  return {...count, lines: {...count.lines, [productId]: after}};
+  return {...count, pages: withValue(count.pages, productId, after)};
 }
 
 /** A typed quantity replaces the line's scans, so those can no longer be undone. */
@@ -116,13 +129,13 @@ export function withTyped<Draft extends Count>(
 
 /** Sets each line to what is expected, less what was refused. */
 export function withEverything<Draft extends Count>(count: Draft, expected: Expected): Draft {
-  const lines = {...count.lines};
+  const lines = {...asOnePage(count.pages)};
   for (const {productId, qtyExpected} of expected.filter(line => line.qtyExpected > 0)) {
-    const before = lineOf(count, productId);
+    const before = lines[productId] ?? uncounted;
     const qty = Math.max(0, qtyExpected - before.qtyRefused);
     lines[productId] = {...before, qty, qtyExpected, confirmedExcess: 0};
   }
-  return {...count, lines, scans: []};
+  return {...count, pages: inPages(lines), scans: []};
 }
 
 function isSameLot(a: Lot, b: Lot | null): boolean {
@@ -157,8 +170,8 @@ export function withoutLastScan<Draft extends Count>(count: Draft): Draft {
     qty: before.qty - last.qty,
     lots: before.lots.filter(lot => !isSameLot(lot, last.addedLot)),
   });
-  if (before.qty === last.qty && before.qtyRefused === 0) delete after.lines[last.productId];
-  return after;
+  const isLineEmpty = before.qty === last.qty && before.qtyRefused === 0;
+  return isLineEmpty ? {...after, pages: withoutValue(after.pages, last.productId)} : after;
 }
 
 export function withoutStray<Draft extends Count>(count: Draft, key: string): Draft {

@@ -35,3 +35,38 @@ test('a draft that shrinks leaves no parts behind', async () => {
 test('a long draft that is removed leaves nothing', async () => {
   expect((await afterSaving(long, null)).size).toBe(0);
 });
+
+const paged = {note: 'Line one\nLine two', pages: [{lager: 1}, {stout: long}, {cider: 3}]};
+
+test.each([
+  ['pages', paged],
+  ['no pages yet', {...paged, pages: []}],
+])('a draft with %s comes back whole', async (_, draft) => {
+  const shelf = shelfOn(await afterSaving(draft));
+
+  expect(await shelf.readFolder('draft')).toEqual(new Map([['count', draft]]));
+});
+
+test('a change to one page writes only that page', async () => {
+  const storage = createMemoryStorage();
+  const shelf = new Shelf(storage, 'ana/');
+  await shelf.write({'draft/count': paged});
+  const setMany = jest.spyOn(storage, 'setMany');
+
+  await shelf.write({'draft/count': {...paged, pages: paged.pages.with(0, {lager: 2})}});
+
+  expect(setMany.mock.calls).toEqual([[{'ana/draft/count#1': '\n{"lager":2}'}]]);
+});
+
+test('a page that a full disk turned away is saved with the next change', async () => {
+  const entries = new Map();
+  const storage = createMemoryStorage(entries);
+  const shelf = new Shelf(storage, 'ana/');
+  await shelf.write({'draft/count': {pages: [{lager: 1}, {stout: 1}]}});
+  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('The disk is full'));
+  await shelf.write({'draft/count': {pages: [{lager: 2}, {stout: 1}]}}).catch(() => {});
+
+  await shelf.write({'draft/count': {pages: [{lager: 2}, {stout: 2}]}});
+
+  expect(entries).toEqual(await afterSaving({pages: [{lager: 2}, {stout: 2}]}));
+});

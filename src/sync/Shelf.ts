@@ -1,7 +1,7 @@
 import type {Storage} from '../device/Device';
-import {inParts} from './inParts';
+import {partsOf, valueOf} from './storedValue';
 
-/** A value too long for one entry, such as a whole warehouse's count, goes on in `<key>#1`, … */
+/** A value with several parts, such as a count, goes on in `<key>#1`, … */
 const PART_MARK = '#';
 
 function partKey(key: string, part: number): string {
@@ -11,8 +11,8 @@ function partKey(key: string, part: number): string {
 /** The part of the phone's storage that belongs to one person in one company. Values are JSON. */
 export class Shelf {
   private lastWrite: Promise<unknown> = Promise.resolve();
-  /** The entries that were read or written, so that a value which shrinks leaves no part behind. */
-  private readonly storedKeys = new Set<string>();
+  /** The entries as they were read or written, to tell which parts a write changes or drops. */
+  private readonly stored = new Map<string, string>();
 
   constructor(
     private readonly storage: Storage,
@@ -23,15 +23,14 @@ export class Shelf {
   async readFolder<Value>(folder: string): Promise<Map<string, Value>> {
     const start = `${this.prefix}${folder}/`;
     const found = (await this.storage.getAllKeys()).filter(key => key.startsWith(start));
-    for (const key of found) this.storedKeys.add(key);
+    const texts = await Promise.all(found.map(key => this.storage.getItem(key)));
+    found.forEach((key, index) => this.stored.set(key, texts[index] ?? ''));
 
-    const keys = found.filter(key => !key.includes(PART_MARK));
-    const texts = await Promise.all(keys.map(key => this.read(key)));
     const values = new Map<string, Value>();
-    keys.forEach((key, index) => {
-      const text = texts[index];
-      if (text) values.set(key.slice(start.length), JSON.parse(text));
-    });
+    for (const key of found.filter(each => !each.includes(PART_MARK))) {
+      const text = this.textOf(key);
+      if (text) values.set(key.slice(start.length), valueOf(text));
+    }
     return values;
   }
 
@@ -44,12 +43,12 @@ export class Shelf {
 
   private keysOfParts(key: string): string[] {
     const keys = [key];
-    while (this.storedKeys.has(partKey(key, keys.length))) keys.push(partKey(key, keys.length));
+    while (this.stored.has(partKey(key, keys.length))) keys.push(partKey(key, keys.length));
     return keys;
   }
 
-  private async read(key: string): Promise<string> {
-    const parts = await Promise.all(this.keysOfParts(key).map(each => this.storage.getItem(each)));
+  private textOf(key: string): string {
+    const parts = this.keysOfParts(key).map(each => this.stored.get(each));
     return parts.join('');
   }
 
@@ -58,21 +57,21 @@ export class Shelf {
     const texts: Record<string, string> = {};
     for (const [name, value] of Object.entries(entries)) {
       const key = this.prefix + name;
-      const parts = value === null ? [] : inParts(JSON.stringify(value));
+      const parts = value === null ? [] : partsOf(value);
       for (const old of this.keysOfParts(key)) texts[old] = '';
       parts.forEach((text, part) => (texts[partKey(key, part)] = text));
     }
-    const filled = Object.keys(texts).filter(key => texts[key] !== '');
+    const changed = Object.entries(texts).filter(([key, text]) => text !== this.stored.get(key));
     const emptied = Object.keys(texts).filter(key => texts[key] === '');
 
-    if (filled.length === 0) {
-      await this.storage.removeMany(emptied);
+    if (changed.every(([, text]) => text === '')) {
+      if (emptied.length > 0) await this.storage.removeMany(emptied);
     } else {
-      await this.storage.setMany(texts);
+      await this.storage.setMany(Object.fromEntries(changed));
       // The write has succeeded by now, and an empty entry reads as none.
       if (emptied.length > 0) await this.storage.removeMany(emptied).catch(() => {});
     }
-    for (const key of filled) this.storedKeys.add(key);
-    for (const key of emptied) this.storedKeys.delete(key);
+    for (const [key, text] of changed) this.stored.set(key, text);
+    for (const key of emptied) this.stored.delete(key);
   }
 }

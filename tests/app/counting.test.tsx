@@ -122,14 +122,15 @@ test('pallet labels add all their cases, and the line keeps every lot', async ()
   ]);
 });
 
-test('a scan writes its draft and nothing else', async () => {
+test('a scan writes its draft’s head and its own page, and nothing else', async () => {
   const {phone} = await countingLager(50);
   const setMany = jest.spyOn(phone.device.storage, 'setMany');
 
   await phone.scan(barcodes.lager);
 
   expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
-    expect.stringContaining('/draft/'),
+    expect.stringMatching(/\/draft\/[^#]+$/),
+    expect.stringMatching(/\/draft\/.+#1$/),
   ]);
 });
 

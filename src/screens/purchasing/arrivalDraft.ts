@@ -1,5 +1,13 @@
 import {byProduct, type ReceiptPayload} from '@draybook/domain';
-import {blankCount, countOf, lineOf, type Count, type CountedLine} from '../../features/count';
+import {
+  blankCount,
+  countOf,
+  lineOf,
+  linesCounted,
+  type Count,
+  type CountedLine,
+} from '../../features/count';
+import {asOnePage} from '../../features/pages';
 import type {State} from '../../features/store';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 import type {Truck} from './truck';
@@ -32,7 +40,7 @@ export function selectTrucksInHand({drafts}: State): Truck[] {
   return Object.entries(drafts)
     .filter(([key]) => key.startsWith(FOLDER))
     .map(([, draft]) => draft as ArrivalDraft)
-    .filter(({lines, strays}) => Object.keys(lines).length + strays.length > 0)
+    .filter(draft => linesCounted(draft) + draft.strays.length > 0)
     .flatMap(draft => draft.truck ?? []);
 }
 
@@ -41,7 +49,7 @@ export function reviewLinesOf(
   expected: readonly ExpectedLine[],
 ): ReviewLine[] {
   const due = byProduct(expected);
-  return [...new Set([...due.keys(), ...Object.keys(draft.lines)])].map(productId => ({
+  return [...new Set([...due.keys(), ...Object.keys(asOnePage(draft.pages))])].map(productId => ({
     ...lineOf(draft, productId),
     productId,
     qtyDue: due.get(productId)?.qtyExpected ?? 0,

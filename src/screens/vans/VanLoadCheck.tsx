@@ -2,7 +2,7 @@ import {shortfallsOf, unloadRests, vanLoadMovesOf, type VanLoad} from '@draybook
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Notice, RadioGroup, SectionTitle} from '../../components';
-import {comparedLinesOf, withEverything} from '../../features/count';
+import {comparedLinesOf, linesCounted, withEverything} from '../../features/count';
 import {useRow, useTable} from '../../features/hooks';
 import {useDraftValue} from '../../features/useDraft';
 import {useProblemText} from '../../features/useProblemText';
@@ -24,7 +24,7 @@ export function VanLoadCheck({load}: {load: VanLoad}): ReactElement {
   const {draft, expected} = useLoadCount(load);
   const count = useDraftValue(draft, whole => whole);
 
-  const isCounted = Object.keys(count.lines).length > 0 || expected.length === 0;
+  const isCounted = linesCounted(count) > 0 || expected.length === 0;
   // Until it is counted the request stands in, so that a shortfall shows before anyone scans.
   const lines = comparedLinesOf(isCounted ? count : withEverything(count, expected), expected);
   const empties = load.empties.map(({typeId, qtyRequested}) => ({

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, type Action} from '../../../components';
-import {productsCounted, unitsCounted, withEverything, type Count} from '../../../features/count';
+import {linesCounted, unitsCounted, withEverything, type Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
 import type {ExpectedLine} from './ExpectedLine';
 
@@ -24,7 +24,7 @@ export function CountFooter<Value extends Count>({
 }: Props<Value>): ReactElement {
   const {t} = useTranslation();
   const units = useDraftValue(draft, unitsCounted);
-  const done = useDraftValue(draft, count => productsCounted(count).length);
+  const done = useDraftValue(draft, linesCounted);
 
   if (done === 0 && fillLabel) {
     return (

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, ProgressBar, Row, Text} from '../../../components';
-import {lineOf, type Count} from '../../../features/count';
+import {isCounted, lineOf, type Count} from '../../../features/count';
 import {useRow} from '../../../features/hooks';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -42,12 +42,12 @@ export const CountLineCard = memo(function CountLineCard({
   const words = useProductWords();
   const product = useRow('products', productId);
   const {qty, qtyRefused} = useDraftValue(draft, count => lineOf(count, productId));
-  const isCounted = useDraftValue(draft, count => productId in count.lines);
+  const hasCount = useDraftValue(draft, count => isCounted(count, productId));
   const isLast = useDraftValue(draft, count => count.scans.at(-1)?.productId === productId);
   if (!product) return null;
 
   const details = [
-    isCounted ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
+    hasCount ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
     qtyRefused > 0 && t('counting.refused', {count: qtyRefused}),
     qtyEarlier > 0 && t('counting.earlier', {count: qtyEarlier}),
     line.note,

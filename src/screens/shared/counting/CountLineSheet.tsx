@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ListRow, Sheet} from '../../../components';
-import {lineOf, withTyped, type Count} from '../../../features/count';
+import {isCounted, lineOf, withTyped, type Count} from '../../../features/count';
 import {useRow} from '../../../features/hooks';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
 import {iconOf} from '../useProductWords';
@@ -32,7 +32,7 @@ export function CountLineSheet<Value extends Count>(props: Props<Value>): ReactE
 
   function save(): void {
     // Saving an untouched line says that there are none, which a stock count has to know.
-    if (!(productId in draft.get().lines)) type(0);
+    if (!isCounted(draft.get(), productId)) type(0);
     onClose();
   }
 

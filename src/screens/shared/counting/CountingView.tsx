@@ -11,7 +11,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Column, EmptyState, List, type ListHandle} from '../../../components';
-import {productsCounted, type Count} from '../../../features/count';
+import type {Count} from '../../../features/count';
 import {useTable} from '../../../features/hooks';
 import {sortedByName} from '../../../features/sortedByName';
 import {useDraftValue, type Draft} from '../../../features/useDraft';
@@ -24,6 +24,7 @@ import {CountLineSheet} from './CountLineSheet';
 import type {ExpectedLine, Unlisted} from './ExpectedLine';
 import {LastScan} from './LastScan';
 import {Strays} from './Strays';
+import {useCountLines} from './useCountLines';
 import {useCountScans} from './useCountScans';
 
 type Props<Value> = {
@@ -53,15 +54,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   const [sheet, setSheet] = useState<'search' | 'match' | null>(null);
 
   const listed = useMemo(() => byProduct(expected), [expected]);
-  const extraIds = useDraftValue(draft, value =>
-    productsCounted(value)
-      .filter(productId => !listed.has(productId))
-      .join(),
-  );
-  const lines = useMemo(() => {
-    const extras = extraIds.split(',').filter(Boolean);
-    return [...expected, ...extras.map(productId => ({productId, qtyExpected: 0}))];
-  }, [expected, extraIds]);
+  const lines = useCountLines(draft, expected);
   const hasScans = useDraftValue(draft, ({scans}) => scans.length > 0);
 
   // A product that is new to the list has no row to scroll to until this render.

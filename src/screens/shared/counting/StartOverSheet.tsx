@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../../components';
-import type {Count} from '../../../features/count';
+import {linesCounted, type Count} from '../../../features/count';
 import type {Draft} from '../../../features/useDraft';
 
 type Props<Value> = {draft: Draft<Value>; onClose(): void};
@@ -12,7 +12,7 @@ export function StartOverSheet<Value extends Count>({draft, onClose}: Props<Valu
   function startOver(): void {
     draft.discard();
     // Without its draft, the count of a refused item falls back to the refused lines.
-    if (Object.keys(draft.get().lines).length > 0) draft.update(count => ({...count, lines: {}}));
+    if (linesCounted(draft.get()) > 0) draft.update(count => ({...count, pages: []}));
     onClose();
   }
 

@@ -2,7 +2,7 @@ import {byProduct, type Scan} from '@draybook/domain';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../../device/DeviceContext';
-import {fitsOnLine, lineOf, withScan, type Count} from '../../../features/count';
+import {fitsOnLine, isCounted, lineOf, withScan, type Count} from '../../../features/count';
 import type {Draft} from '../../../features/useDraft';
 import {useMissText} from '../scanning/useMissText';
 import type {ExpectedLine, Unlisted} from './ExpectedLine';
@@ -45,7 +45,8 @@ export function useCountScans<Value extends Count>(
     if (scan.kind === 'unreadable') return turnAway(missText(scan));
 
     const hasLine =
-      scan.kind === 'known' && (listed.has(scan.productId) || scan.productId in draft.get().lines);
+      scan.kind === 'known' &&
+      (listed.has(scan.productId) || isCounted(draft.get(), scan.productId));
     if (scan.kind === 'unknown' || (!hasLine && unlisted !== 'add')) {
       draft.update(value => ({...value, strays: [...value.strays, scan]}));
       return turnAway(t(`counting.notCounted.${scan.kind}`));

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page, RadioGroup} from '../../../components';
 import {withLine} from '../../../features/count';
 import {useName, useTable, useWorkspace} from '../../../features/hooks';
+import {asOnePage} from '../../../features/pages';
 import {useDraftValue} from '../../../features/useDraft';
 import {useSend, useShowProblem} from '../../../features/useSend';
 import {useGo} from '../../../navigation/useGo';
@@ -27,12 +28,13 @@ export function StockCountReviewScreen(params: StockCountParams): ReactElement {
   const products = useTable('products');
   const {sales, sold} = useSetAsideSales(warehouseId);
   const {draft, expected} = useStockCount(params);
-  const {id, reason, uncounted, strays, lines: counted} = useDraftValue(draft, whole => whole);
+  const {id, reason, uncounted, strays, pages} = useDraftValue(draft, whole => whole);
 
   const lines = useMemo(
-    () => postedLinesOf({lines: counted, uncounted}, expected, sold),
-    [counted, uncounted, expected, sold],
+    () => postedLinesOf({pages, uncounted}, expected, sold),
+    [pages, uncounted, expected, sold],
   );
+  const counted = asOnePage(pages);
   const left = expected.filter(line => line.qtyExpected > 0 && !(line.productId in counted)).length;
   // So much has gone out since these were counted that their difference would take stock below 0.
   const outdated = lines.filter(

@@ -1,5 +1,6 @@
 import type {StockCountLine, StockCountPayload} from '@draybook/domain';
 import {blankCount, countOf, type ComparedLine, type Count} from '../../../features/count';
+import {asOnePage} from '../../../features/pages';
 import type {ExpectedLine} from '../../shared/counting/ExpectedLine';
 
 export const uncountedChoices = ['unchanged', 'none'] as const;
@@ -34,13 +35,14 @@ function postedLineOf({productId, qty, qtyExpected}: ComparedLine, sold: Sold): 
 
 /** A product that was sold beyond its stock is always in, though none of it is left to scan. */
 export function postedLinesOf(
-  draft: Pick<StockCountDraft, 'lines' | 'uncounted'>,
+  draft: Pick<StockCountDraft, 'pages' | 'uncounted'>,
   expected: readonly ExpectedLine[],
   sold: Sold,
 ): StockCountLine[] {
-  const counted = Object.entries(draft.lines).map(([productId, line]) => ({...line, productId}));
+  const lines = asOnePage(draft.pages);
+  const counted = Object.entries(lines).map(([productId, line]) => ({...line, productId}));
   const gone = expected
-    .filter(line => !(line.productId in draft.lines))
+    .filter(line => !(line.productId in lines))
     .filter(line => draft.uncounted === 'none' || line.qtyExpected < 0)
     .map(line => ({...line, qty: 0}));
   return [...counted, ...gone].map(line => postedLineOf(line, sold));
