@@ -4,8 +4,7 @@ import type {SharingOf} from '../sync/Sharing';
 export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTypes'> = {
   products: {
     roles,
-    redact: (product, {role}) =>
-      warehouseRoles.includes(role) ? product : {...product, costCents: null},
+    hidden: ({role}) => (warehouseRoles.includes(role) ? [] : ['costCents']),
   },
   packagingTypes: {roles},
   capTypes: {roles},

@@ -1,22 +1,26 @@
 import type {Rows, TableName} from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
-import type {Database, Stored} from './schema';
+import type {Database} from './schema';
+import {wireRow} from './wireRow';
 
-/** A row as `domain` knows it, without the columns that only the server needs. */
-export function unstamped<Row>({orgId: _orgId, version: _version, ...row}: Stored<Row>): Row {
-  return row as Row;
-}
+type Options = {
+  /** For `order by` and `limit`. */
+  tail?: RawBuilder<unknown>;
+  /** The fields that come as null. */
+  hidden?: readonly string[];
+};
 
-/** One company's rows that meet a condition. `tail` is for `order by` and `limit`. */
+/** One company's rows that meet a condition. */
 export async function selectRows<Table extends TableName>(
   db: Database,
   orgId: string,
   table: Table,
   condition: RawBuilder<unknown>,
-  tail: RawBuilder<unknown> = sql``,
+  {tail = sql``, hidden}: Options = {},
 ): Promise<Rows[Table][]> {
-  const {rows} = await sql<Stored<Rows[Table]>>`
-    select * from ${sql.table(table)} where org_id = ${orgId} and (${condition}) ${tail}
+  const {rows} = await sql<{row: Rows[Table]}>`
+    select ${await wireRow(db, table, hidden)} as row
+    from (select * from ${sql.table(table)} where org_id = ${orgId} and (${condition}) ${tail}) as found
   `.execute(db);
-  return rows.map(unstamped<Rows[Table]>);
+  return rows.map(({row}) => row);
 }

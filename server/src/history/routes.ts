@@ -5,7 +5,7 @@ import type {Caller} from '../accounts/caller';
 import {selectRows} from '../database/selectRows';
 import {HttpProblem} from '../http/problems';
 import type {Routes} from '../http/Routes';
-import {redactedFor, sharing, visibleTo} from '../sync/access';
+import {hiddenFrom, sharing, visibleTo} from '../sync/access';
 import type {Condition} from '../sync/Sharing';
 import {PAGE_SIZE, pageOf} from './paging';
 import {searchFor} from './search';
@@ -52,11 +52,9 @@ export const historyRoutes: Routes = async (server, {db}) => {
         mustHaveRole(caller.role, roles);
         const condition = sql.join(conditionsOf(table, caller, query), sql` and `);
         const tail = sql`order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
-        const rows = await selectRows(db, caller.orgId, table, condition, tail);
-        return pageOf(
-          redactedFor(caller, table, rows) as Dated[],
-          last => `${last.createdAt}_${last.id}`,
-        );
+        const hidden = hiddenFrom(caller, table);
+        const rows = await selectRows(db, caller.orgId, table, condition, {tail, hidden});
+        return pageOf(rows as Dated[], last => `${last.createdAt}_${last.id}`);
       },
     );
   }
@@ -72,11 +70,8 @@ export const historyRoutes: Routes = async (server, {db}) => {
     async ({caller, params: {table, id}}) => {
       mustHaveRole(caller.role, sharing[table].roles);
       const condition = sql`id = ${id} and ${visibleTo(caller, table)}`;
-      const [row] = redactedFor(
-        caller,
-        table,
-        await selectRows(db, caller.orgId, table, condition),
-      );
+      const hidden = hiddenFrom(caller, table);
+      const [row] = await selectRows(db, caller.orgId, table, condition, {hidden});
       if (!row) throw new HttpProblem(404, 'notFound', 'There is no such record.');
       return row;
     },

@@ -1,10 +1,7 @@
 import type {Rows, TableName} from '@draybook/domain';
 import {sql} from 'kysely';
+import {snakeCase} from '../database/names';
 import type {Turn} from './companyTurn';
-
-function columnOf(field: string): string {
-  return field.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
-}
 
 /** Inserts or replaces whole rows in one statement, stamped with the turn's version. */
 export async function saveRows<Table extends TableName>(
@@ -13,7 +10,7 @@ export async function saveRows<Table extends TableName>(
   rows: Rows[Table][],
 ): Promise<void> {
   if (!rows[0]) return;
-  const columnByField = new Map(Object.keys(rows[0]).map(field => [field, columnOf(field)]));
+  const columnByField = new Map(Object.keys(rows[0]).map(field => [field, snakeCase(field)]));
   const records = rows.map(row =>
     Object.fromEntries(
       Object.entries(row).map(([field, value]) => [columnByField.get(field), value]),

@@ -21,7 +21,8 @@ export type Sharing<Row> = {
   visible?: (caller: Caller) => Condition;
   /** Of those, the rows that their phone keeps. All of them, if left out. */
   kept?: (caller: Caller) => Condition;
-  redact?: (row: Row, caller: Caller) => Row;
+  /** The fields that the caller gets as null. */
+  hidden?: (caller: Caller) => (keyof Row & string)[];
   /** A table with a history keeps only its open and recent rows on phones. */
   history?: History<Row>;
 };

@@ -32,11 +32,6 @@ export function keptBy(caller: Caller, table: TableName, recentSince: string): C
   return sql`${visibleTo(caller, table)} and (${isCurrent}) and (${kept?.(caller) ?? everyRow})`;
 }
 
-export function redactedFor<Table extends TableName>(
-  caller: Caller,
-  table: Table,
-  rows: Rows[Table][],
-): Rows[Table][] {
-  const {redact} = sharing[table];
-  return redact ? rows.map(row => redact(row, caller)) : rows;
+export function hiddenFrom(caller: Caller, table: TableName): string[] {
+  return sharing[table].hidden?.(caller) ?? [];
 }

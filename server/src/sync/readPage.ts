@@ -34,7 +34,15 @@ async function newsSince(db: Database, orgId: string, cursor: Cursor | undefined
   return rows[0] as News;
 }
 
+function pageJson(page: Omit<SyncPage, 'changes'>, lists: Map<SyncedTable, string>): string {
+  const changes = syncedTables.map(table => `"${table}":${lists.get(table) ?? '[]'}`);
+  const fields = Object.entries(page).map(([name, value]) => `"${name}":${JSON.stringify(value)}`);
+  return `{${fields.join()},"changes":{${changes.join()}}}`;
+}
+
 /**
+ * Returns a `SyncPage` in JSON.
+ *
  * A round brings a phone from one version up to another, table by table, in as many pages as it
  * takes. A row that changes meanwhile leaves the round and comes with the next one, so the copy
  * is whole once a page says there is no more.
@@ -44,7 +52,7 @@ export async function readPage(
   caller: Caller,
   since: string | undefined,
   now: Date,
-): Promise<SyncPage> {
+): Promise<string> {
   const given = since ? decodeCursor(since) : undefined;
   const latest = await newsSince(db, caller.orgId, given);
   // A cursor from before a restored backup, or from another role, describes another copy.
@@ -62,7 +70,7 @@ export async function readPage(
     .filter(table => written.includes(table))
     .filter(table => table === 'stock' || sharing[table].roles.includes(caller.role));
 
-  const changes = Object.fromEntries<object[]>(syncedTables.map(table => [table, []]));
+  const lists = new Map<SyncedTable, string>();
   const removed: Record<string, string[]> = {};
   const span = {from, upTo: goal.version, limit: ROWS_PER_PAGE, recentSince: recentSince(now)};
   let round: Cursor['round'];
@@ -70,20 +78,20 @@ export async function readPage(
   for (const table of tables) {
     const after = table === resumed?.table ? resumed.after : undefined;
     const read = await changedRows(db, caller, table, {...span, after});
-    changes[table] = read.rows;
+    lists.set(table, read.rowsJson);
     if (read.removed.length > 0) removed[table] = read.removed;
-    span.limit -= read.rows.length + read.removed.length;
+    span.limit -= read.count;
     if (span.limit === 0 && read.last) {
       round = {from, table, after: {version: read.last.version, id: read.last.id}};
       break;
     }
   }
 
-  return {
+  const page = {
     cursor: encodeCursor({role: caller.role, version: goal.version, token: goal.token, round}),
     hasMore: round !== undefined || goal.version < latest.version,
     reset: !cursor,
-    changes: changes as SyncPage['changes'],
     removed,
   };
+  return pageJson(page, lists);
 }

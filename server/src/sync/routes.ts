@@ -11,7 +11,11 @@ export const syncRoutes: Routes = async (server, {db, clock}) => {
         querystring: z.object({since: z.string().optional()}),
       },
     },
-    ({caller, query}) =>
-      db.pipelined('repeatable read', snapshot => readPage(snapshot, caller, query.since, clock())),
+    async ({caller, query}, reply) => {
+      const page = await db.pipelined('repeatable read', snapshot =>
+        readPage(snapshot, caller, query.since, clock()),
+      );
+      return reply.type('application/json').send(page);
+    },
   );
 };
