@@ -1,4 +1,5 @@
 import type {Accepted} from '@draybook/domain';
+import pLimit, {type LimitFunction} from 'p-limit';
 import type {DatabasePool} from '../database/DatabasePool';
 import type {Database, SyncedTable} from '../database/schema';
 
@@ -19,13 +20,26 @@ export async function takeTurn(transaction: Database, orgId: string): Promise<Tu
   return {db: transaction, orgId, version};
 }
 
+const queues = new Map<string, LimitFunction>();
+
+/**
+ * Lets two of a company's writes reach PostgreSQL: one to have the turn, and one to be next. The
+ * rest would take every connection of the pool while they waited, and so stall other companies.
+ */
+function queueOf(orgId: string): LimitFunction {
+  const queue = queues.get(orgId) ?? pLimit(2);
+  queues.set(orgId, queue);
+  return queue;
+}
+
 export function inTurn<Result>(
   db: DatabasePool,
   orgId: string,
   work: (turn: Turn) => Promise<Result>,
 ): Promise<Result> {
-  return db.pipelined('read committed', async transaction =>
-    work(await takeTurn(transaction, orgId)),
+  const enqueue = queueOf(orgId);
+  return enqueue(() =>
+    db.pipelined('read committed', async transaction => work(await takeTurn(transaction, orgId))),
   );
 }
 
