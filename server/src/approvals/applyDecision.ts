@@ -14,7 +14,7 @@ import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
 import {readNothing} from '../outbox/Readers';
-import {saveAndPublish} from '../outbox/saveChanges';
+import {saveChanges} from '../outbox/saveChanges';
 import {readOrderInFull} from '../sales/readers';
 import type {Services} from '../services';
 
@@ -59,7 +59,7 @@ export function applyDecision(
     const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, clock())];
     for (const kind of verdict.kind ? [verdict.kind] : approvalKinds) {
       if (await readAs(kind, id, read, verdict)) {
-        await saveAndPublish(turn, decide({kind, id}, verdict, read.books, actor), actor);
+        await saveChanges(turn, decide({kind, id}, verdict, read.books, actor), actor);
         return {id};
       }
     }

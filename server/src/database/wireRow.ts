@@ -5,12 +5,22 @@ import type {Database, SyncedTable} from './schema';
 
 type Column = {name: string; isInstant: boolean};
 
-/** A migrated database keeps its columns, so each table is looked up once. */
-const columnsByTable = new Map<SyncedTable, Column[]>();
+/** A field of a row, with the SQL that selects its value, and the SQL that selects null instead. */
+type Field = {name: string; shown: string; hidden: string};
 
-async function wireColumnsOf(db: Database, table: SyncedTable): Promise<Column[]> {
-  const known = columnsByTable.get(table);
-  if (known) return known;
+function fieldOf(column: Column): Field {
+  const name = camelCase(column.name);
+  const [source, alias] = [column.name, name].map(pg.escapeIdentifier);
+  const value = column.isInstant
+    ? `to_char(${source} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : source;
+  return {name, shown: `${value} as ${alias}`, hidden: `null as ${alias}`};
+}
+
+/** A migrated database keeps its columns, so each table is looked up once. */
+const fieldsByTable = new Map<SyncedTable, Field[]>();
+
+async function lookUpFields(db: Database, table: SyncedTable): Promise<Field[]> {
   const serverOnly = table === 'stock' ? ['org_id', 'version', 'id'] : ['org_id', 'version'];
   const {rows} = await sql<Column>`
     select attname as name, atttypid = 'timestamptz'::regtype as is_instant
@@ -19,14 +29,9 @@ async function wireColumnsOf(db: Database, table: SyncedTable): Promise<Column[]
       and attname <> all(${serverOnly})
     order by attnum
   `.execute(db);
-  columnsByTable.set(table, rows);
-  return rows;
-}
-
-function valueOf({name, isInstant}: Column): string {
-  const column = pg.escapeIdentifier(name);
-  if (!isInstant) return column;
-  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  const fields = rows.map(fieldOf);
+  fieldsByTable.set(table, fields);
+  return fields;
 }
 
 /** SQL for the row in hand as JSON, in the shape that `domain` knows. Hidden fields are null. */
@@ -35,9 +40,7 @@ export async function wireRow(
   table: SyncedTable,
   hidden: readonly string[] = [],
 ): Promise<RawBuilder<unknown>> {
-  const fields = (await wireColumnsOf(db, table)).map(column => {
-    const field = camelCase(column.name);
-    return `${hidden.includes(field) ? 'null' : valueOf(column)} as ${pg.escapeIdentifier(field)}`;
-  });
-  return sql.raw(`(select to_json(wire) from (select ${fields.join(', ')}) as wire)`);
+  const fields = fieldsByTable.get(table) ?? (await lookUpFields(db, table));
+  const selected = fields.map(field => (hidden.includes(field.name) ? field.hidden : field.shown));
+  return sql.raw(`(select to_json(wire) from (select ${selected.join(', ')}) as wire)`);
 }

@@ -6,7 +6,7 @@ import {later} from '../accounts/secrets';
 import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
-import {saveAndPublish} from '../outbox/saveChanges';
+import {saveChanges} from '../outbox/saveChanges';
 import {readOrderInFull} from '../sales/readers';
 import type {Services} from '../services';
 import {codeText, type CodeRequest} from './codeText';
@@ -68,7 +68,7 @@ export async function sendCode(
   await inTurn(db, caller.orgId, async turn => {
     const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, clock())];
     await readDelivery({deliveryId}, read);
-    await saveAndPublish(turn, recordCodeSent(deliveryId, read.books, actor), actor);
+    await saveChanges(turn, recordCodeSent(deliveryId, read.books, actor), actor);
     const codeHash = hashOfCode(services, deliveryId, code);
     await turn.db
       .updateTable('deliveryCodes')
@@ -95,7 +95,7 @@ export function verifyCode(
       .executeTakeFirst();
     const isRight = stored?.codeHash === hashOfCode(services, deliveryId, code);
     const {verification, changes} = tryCode(deliveryId, isRight, read.books, actor);
-    await saveAndPublish(turn, changes, actor);
+    await saveChanges(turn, changes, actor);
     return verification;
   });
 }

@@ -11,7 +11,7 @@ import {
 import {actorOf, type Caller} from '../accounts/caller';
 import type {Services} from '../services';
 import {BookReader} from './BookReader';
-import {inTurn, publish, type Turn} from './companyTurn';
+import {inTurn, type Turn} from './companyTurn';
 import {everyReader} from './everyReader';
 import {happenedAt} from './happenedAt';
 import {saveChanges} from './saveChanges';
@@ -46,9 +46,7 @@ async function applyOnce<Name extends Entity>(
   const digest = hash('sha256', JSON.stringify([entity, payload]), 'base64url');
   try {
     const changes = commands[entity].rule(payload, read.books, actor);
-    const {tables, number} = await saveChanges(turn, changes, actor);
-    await publish(turn, tables, {commandId: id, digest, answer: {id, number}});
-    return {id, number};
+    return {id, number: await saveChanges(turn, changes, actor, {id, digest})};
   } catch (error) {
     // The very same document under a new item id is a repeat too, and as harmless.
     const isPosted = error instanceof Refused && error.refusal.code === 'alreadyPosted';

@@ -9,12 +9,6 @@ import {publish, type Turn} from './companyTurn';
 import {nextNumber} from './documentNumbers';
 import {saveRows} from './saveRows';
 
-export type Saved = {
-  tables: SyncedTable[];
-  /** The number of the document that was made, if one was. */
-  number: string | null;
-};
-
 /** Gives each new document its number. Returns the last one given, and every document's by id. */
 async function numberDocuments(
   turn: Turn,
@@ -32,14 +26,28 @@ async function numberDocuments(
   return {given, byId};
 }
 
-/** Writes what a rule decided: numbers its new documents, saves its rows and moves its stock. */
-export async function saveChanges(turn: Turn, changes: Changes, actor: Actor): Promise<Saved> {
+/**
+ * Ends a turn with what a rule decided: numbers its new documents, saves its rows and moves its
+ * stock. An outbox item's answer is stored too. Returns the new document's number, if there is one.
+ */
+export async function saveChanges(
+  turn: Turn,
+  changes: Changes,
+  actor: Actor,
+  item?: {id: string; digest: string},
+): Promise<string | null> {
   const {products, stockMoves = []} = changes;
   const tables = tableNames.filter(table => changes[table]?.length);
   const [numbers] = await Promise.all([
     numberDocuments(turn, changes),
     checkStock(turn, claimsOf(changes)),
   ]);
+  const written: SyncedTable[] = stockMoves.length > 0 ? [...tables, 'stock'] : tables;
+  const command = item && {
+    commandId: item.id,
+    digest: item.digest,
+    answer: {id: item.id, number: numbers.given},
+  };
 
   // One connection runs these in the order listed, which the foreign keys rely on.
   await Promise.all([
@@ -48,11 +56,7 @@ export async function saveChanges(turn: Turn, changes: Changes, actor: Actor): P
     stockMoves.length > 0 && moveStock(turn, stockMoves, numbers.byId, actor),
     addToDays(turn, changes, actor.timeZone),
     addToVanDays(turn, changes, numbers.byId, actor),
+    publish(turn, written, command),
   ]);
-  return {tables: stockMoves.length > 0 ? [...tables, 'stock'] : tables, number: numbers.given};
-}
-
-/** Ends the turn of a write that doesn't come through the outbox. */
-export async function saveAndPublish(turn: Turn, changes: Changes, actor: Actor): Promise<void> {
-  await publish(turn, (await saveChanges(turn, changes, actor)).tables);
+  return numbers.given;
 }

@@ -8,13 +8,14 @@ import {
   type ImportPreview,
 } from '@draybook/domain';
 import {sql} from 'kysely';
-import {actorOf, type Caller} from '../../accounts/caller';
+import type {Caller} from '../../accounts/caller';
 import type {Database} from '../../database/schema';
 import {selectRows} from '../../database/selectRows';
 import {HttpProblem} from '../../http/problems';
 import {inTurn, publish} from '../../outbox/companyTurn';
-import {saveChanges} from '../../outbox/saveChanges';
+import {saveRows} from '../../outbox/saveRows';
 import type {Services} from '../../services';
+import {registerBarcodes} from '../barcodes';
 import {mapColumns} from './header';
 import {
   countsOf,
@@ -71,7 +72,7 @@ function changing(plan: ImportPlan): PlannedProduct[] {
 }
 
 export async function importProducts(
-  {db, clock}: Services,
+  {db}: Services,
   caller: Caller,
   table: Table,
   chosen: ColumnMapping,
@@ -94,7 +95,8 @@ export async function importProducts(
     while (unsaved.length > 0) {
       const batch = unsaved.splice(0, SAVED_AT_ONCE);
       const products = batch.map(({before, payload}) => editedProduct(before, payload));
-      await saveChanges(turn, {products}, actorOf(caller, clock()));
+      await saveRows(turn, 'products', products);
+      await registerBarcodes(turn, products);
     }
     await publish(turn, ['products']);
     return countsOf(plan);
