@@ -7,11 +7,21 @@ import {
   type PackagingTotals,
 } from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {onDays, rowsOf, type Scope} from './scope';
+import {onDays, rowsOf, totalOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
 function mostDepositFirst(a: {depositCents: number}, b: {depositCents: number}): number {
   return b.depositCents - a.depositCents;
+}
+
+function withoutCustomer({
+  typeId,
+  held,
+  depositCents,
+  wentOut,
+  cameBack,
+}: PackagingBalance): PackagingBalance {
+  return {typeId, held, depositCents, wentOut, cameBack};
 }
 
 function totalled(types: PackagingBalance[]): PackagingTotals {
@@ -35,7 +45,8 @@ function balancesBy<Row>(scope: Scope, keys: RawBuilder<unknown>): RawBuilder<Ro
       select customer_id, type_id, 0, went_out, came_back
       from packaging_days where ${onDays(scope)}
     ), balances as (
-      select ${keys}, sum(held) as held, sum(went_out) as went_out, sum(came_back) as came_back
+      select ${keys}, ${totalOf(sql`held`)} as held,
+        ${totalOf(sql`went_out`)} as went_out, ${totalOf(sql`came_back`)} as came_back
       from entries group by ${keys}
     )
     select balances.*, held * deposit_cents as deposit_cents
@@ -63,7 +74,7 @@ export async function readPackaging(scope: Scope): Promise<PackagingReport> {
   }));
   const rows = [...groupBy(balances, balance => balance.customerId)].map(([id, own]) => ({
     id,
-    ...totalled(own.map(({customerId, ...balance}) => balance)),
+    ...totalled(own.map(withoutCustomer)),
   }));
   return {
     totals: {...totalled(types), days: await rowsOf(scope, perDay)},

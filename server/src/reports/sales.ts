@@ -8,7 +8,7 @@ import {
 } from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Condition} from '../sync/Sharing';
-import {during, onDays, rowsOf, type Scope} from './scope';
+import {during, onDays, rowsOf, totalOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
 type Figure = RawBuilder<unknown>;
@@ -16,12 +16,12 @@ type Figure = RawBuilder<unknown>;
 const netOfCustomer = sql`sold_cents - returned_cents`;
 
 function inPeriod({from}: Scope, figure: Figure): Figure {
-  return sql`coalesce(sum(${figure}) filter (where day >= ${from}), 0)`;
+  return sql`coalesce(${totalOf(figure)} filter (where day >= ${from}), 0)`;
 }
 
 function salesColumns(scope: Scope, count: Figure, cents: Figure): Figure {
   return sql`${inPeriod(scope, count)} as count, ${inPeriod(scope, cents)} as net_cents,
-    coalesce(sum(${cents}) filter (where day < ${scope.from}), 0) as before_cents`;
+    coalesce(${totalOf(cents)} filter (where day < ${scope.from}), 0) as before_cents`;
 }
 
 function inBothPeriods(scope: Scope): Condition {

@@ -30,6 +30,11 @@ export async function rowsOf<Row>({db}: Scope, query: RawBuilder<Row>): Promise<
   return (await query.execute(db)).rows;
 }
 
+/** A quicker `sum` for long tables. Like a JavaScript number, it is exact up to 2^53. */
+export function totalOf(figure: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`sum((${figure})::float8)`;
+}
+
 /** The instant at which a day starts for the company. */
 export function startOf({timeZone}: Scope, day: string | RawBuilder<unknown>): RawBuilder<string> {
   return sql`((${day})::timestamp at time zone ${timeZone})`;
