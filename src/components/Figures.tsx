@@ -17,7 +17,7 @@ type Props = {
 export function Figures({figures, children}: Props): ReactElement {
   return (
     <Card>
-      <Row gap={space.sm} align="flex-start" wrap>
+      <Row gap={space.page} align="flex-start" wrap>
         {figures.map(({label, value, tone}) => (
           <View key={label} accessible style={styles.figure}>
             <Text variant="figure" tone={tone} align="center">

@@ -25,13 +25,13 @@ test('compact money keeps its suffix beside the digits', () => {
 });
 
 test('a day names its year only when it isn’t this one', () => {
-  expect(english.day('2027-01-07')).toBe('7 Jan');
-  expect(english.day('2026-12-31')).toBe('31 Dec 2026');
+  expect(english.day('2027-01-07')).toBe('7\u00a0Jan');
+  expect(english.day('2026-12-31')).toBe('31\u00a0Dec 2026');
 });
 
 test('an instant is shown in the company’s time zone', () => {
-  expect(english.dateTime('2027-01-07T23:30:00Z')).toBe('7 Jan, 18:30');
-  expect(spanish.dateTime('2027-01-07T23:30:00Z')).toBe('8 ene, 00:30');
+  expect(english.dateTime('2027-01-07T23:30:00Z')).toBe('7\u00a0Jan, 18:30');
+  expect(spanish.dateTime('2027-01-07T23:30:00Z')).toBe('8\u00a0ene, 00:30');
 });
 
 test.each([

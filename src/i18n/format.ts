@@ -97,7 +97,7 @@ function dateFormats({language, timeZone}: FormatSettings): DateFormats {
 
   function dayAndMonth(day: string): string {
     const date = new Date(day);
-    return `${date.getUTCDate()} ${month.format(date)}`;
+    return `${date.getUTCDate()}\u00a0${month.format(date)}`;
   }
 
   function dayWithYear(day: string): string {

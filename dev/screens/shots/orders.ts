@@ -1,4 +1,6 @@
 import type {Order} from '@draybook/domain';
+import {Client} from '../../client';
+import {fetchTokens} from '../../preview/devApi';
 import type {Phone, Shot} from '../Shot';
 
 export async function storeNamed(phone: Phone, name: string): Promise<string> {
@@ -45,9 +47,14 @@ const asRep: Record<string, Shot['open']> = {
   },
 };
 
-async function refuseForCredit(phone: Phone): Promise<void> {
-  const json = {code: 'overCredit', overCents: 2_480};
-  await phone.page.route('**/outbox', route => route.fulfill({status: 409, json}));
+/** The manager cuts the store's limit while the next sale is on its way. */
+async function refuseForCredit(phone: Phone, name: string): Promise<void> {
+  const manager = new Client(phone.serverUrl, await fetchTokens(phone.serverUrl, 'manager'));
+  const store = await manager.record('customers', await storeNamed(phone, name));
+  await phone.page.route('**/outbox', async route => {
+    await manager.send('customer', {...store, creditLimitCents: 1_000});
+    await route.continue();
+  });
 }
 
 const asDriver: Record<string, Shot['open']> = {
@@ -58,7 +65,7 @@ const asDriver: Record<string, Shot['open']> = {
   'van-sale': phone => openOrder(phone, order => order.mode === 'van'),
   async 'van-refused'(phone) {
     await startOrder(phone, 'Ferry Inn', [lager]);
-    await refuseForCredit(phone);
+    await refuseForCredit(phone, 'Ferry Inn');
     await phone.tap(phone.t('orders.sell'));
   },
 };

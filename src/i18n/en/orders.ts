@@ -43,6 +43,7 @@ export const orders = {
   sell: 'Confirm sale',
   fixLines: 'Fix the marked lines first.',
   overLimit: 'Over the credit limit. The draft is kept.',
+  hasNoCredit: 'Owes nothing · no credit',
   owesAndLimit: 'Owes {{balance}} · limit {{limit}}',
   aheadAndLimit: '{{balance}} paid ahead · limit {{limit}}',
   plusIous: 'IOUs {{amount}}',

@@ -45,6 +45,7 @@ export const orders: typeof english = {
   sell: 'Confirmar venta',
   fixLines: 'Corrige antes las líneas marcadas.',
   overLimit: 'Supera el límite. El borrador queda guardado.',
+  hasNoCredit: 'No debe nada · sin crédito',
   owesAndLimit: 'Debe {{balance}} de {{limit}}',
   aheadAndLimit: '{{balance}} a su favor · límite {{limit}}',
   plusIous: 'pagarés {{amount}}',

@@ -82,7 +82,7 @@ export const purchasing: typeof english = {
   lot: 'Lote',
   lotNamed: 'lote {{lot}}',
   addLot: 'Añadir otro lote',
-  bestBefore: 'Consumir antes de',
+  bestBefore: 'Caducidad',
   bestBeforeDay: 'consumir antes del {{day}}',
   pastItsDate: 'Esta fecha ya pasó.',
   reviewArrival: 'Revisar entrada',

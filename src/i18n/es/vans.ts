@@ -39,7 +39,7 @@ export const vans: typeof english = {
   waitingText: 'El stock no cambia hasta que se apruebe.',
   requestedBy: 'Solicitada por {{name}}',
   scan: 'Escanear',
-  changeCount: 'Cambiar el recuento',
+  changeCount: 'Recontar',
   countsMatch: 'Todo cuadra',
   compare: 'Comparar',
   countFirst: 'Escanea la mercancía o indica que todo cuadra.',

@@ -2,7 +2,7 @@ import type {Position} from '@draybook/domain';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {Button, Page, ResultHead, Spinner} from '../../components';
+import {Button, Footer, Page, ResultHead, Spinner} from '../../components';
 import {useOpenVisit} from '../../features/customers';
 import {useName, useWorkspace} from '../../features/hooks';
 import {useSend} from '../../features/useSend';
@@ -36,7 +36,13 @@ function Locating({store, onSettled}: LocatingProps): ReactElement {
   }, [locate]);
 
   return (
-    <Page header={<ScreenHeader title={t('customers.visit')} subtitle={store} />}>
+    <Page
+      header={<ScreenHeader title={t('customers.visit')} subtitle={store} />}
+      footer={
+        <Footer>
+          <Button variant="soft" label={t('customers.skipLocation')} onPress={() => settle(null)} />
+        </Footer>
+      }>
       <ResultHead
         icon="crosshairs-gps"
         tone="accent"
@@ -44,7 +50,6 @@ function Locating({store, onSettled}: LocatingProps): ReactElement {
         detail={t('customers.locatingText')}
       />
       <Spinner />
-      <Button variant="soft" label={t('customers.skipLocation')} onPress={() => settle(null)} />
     </Page>
   );
 }

@@ -20,7 +20,7 @@ export function SupplierForm({initial}: {initial?: Partial<SupplierPayload>}): R
       />
       <TextField
         label={t('shell.phone')}
-        hint={t('shell.optional')}
+        placeholder={t('shell.optional')}
         icon="phone"
         inputMode="tel"
         {...useField(form.control, 'phone')}

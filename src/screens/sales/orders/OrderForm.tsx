@@ -36,7 +36,10 @@ export function OrderForm({customerId, refused}: OrderFormProps): ReactElement {
   }
   if (!usual) {
     const next = mayAddWarehouse
-      ? {action: {label: t('stock.newWarehouse'), onPress: (): void => go.to('WarehouseForm', {})}}
+      ? {
+          text: t('stock.noWarehousesText'),
+          action: {label: t('stock.newWarehouse'), onPress: (): void => go.to('WarehouseForm', {})},
+        }
       : {text: t('stock.managerAddsWarehouses')};
     return cannotSell({icon: 'warehouse', title: t('orders.noWarehouse'), ...next});
   }

@@ -10,6 +10,7 @@ export function useCreditText(customerId: string): string | null {
   if (!credit) return null;
 
   const {balanceCents, limitCents, iouCents} = credit;
+  if (balanceCents === 0 && limitCents + iouCents === 0) return t('orders.hasNoCredit');
   const standing = t(balanceCents < 0 ? 'orders.aheadAndLimit' : 'orders.owesAndLimit', {
     balance: money(Math.abs(balanceCents)),
     limit: money(limitCents),
