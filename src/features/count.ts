@@ -95,14 +95,18 @@ export function unitsCounted(count: Count): number {
 }
 
 /** Every expected line, counted or not, and then whatever else was counted. */
-export function comparedLinesOf(count: Count, expected: Expected): ComparedLine[] {
+export function expectedOrCounted(count: Count, expected: Expected): Expected {
   const listed = byProduct(expected);
-  return [...new Set([...listed.keys(), ...Object.keys(asOnePage(count.pages))])]
-    .map(productId => ({
-      productId,
-      qty: lineOf(count, productId).qty,
-      qtyExpected: listed.get(productId)?.qtyExpected ?? 0,
-    }))
+  const productIds = new Set([...listed.keys(), ...Object.keys(asOnePage(count.pages))]);
+  return [...productIds].map(productId => ({
+    productId,
+    qtyExpected: listed.get(productId)?.qtyExpected ?? 0,
+  }));
+}
+
+export function comparedLinesOf(count: Count, expected: Expected): ComparedLine[] {
+  return expectedOrCounted(count, expected)
+    .map(line => ({...line, qty: lineOf(count, line.productId).qty}))
     .filter(line => line.qty + line.qtyExpected > 0);
 }
 

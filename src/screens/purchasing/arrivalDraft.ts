@@ -1,13 +1,13 @@
-import {byProduct, type ReceiptPayload} from '@draybook/domain';
+import type {ReceiptPayload} from '@draybook/domain';
 import {
   blankCount,
   countOf,
+  expectedOrCounted,
   lineOf,
   linesCounted,
   type Count,
   type CountedLine,
 } from '../../features/count';
-import {asOnePage} from '../../features/pages';
 import type {State} from '../../features/store';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 import type {Truck} from './truck';
@@ -48,11 +48,10 @@ export function reviewLinesOf(
   draft: ArrivalDraft,
   expected: readonly ExpectedLine[],
 ): ReviewLine[] {
-  const due = byProduct(expected);
-  return [...new Set([...due.keys(), ...Object.keys(asOnePage(draft.pages))])].map(productId => ({
+  return expectedOrCounted(draft, expected).map(({productId, qtyExpected}) => ({
     ...lineOf(draft, productId),
     productId,
-    qtyDue: due.get(productId)?.qtyExpected ?? 0,
+    qtyDue: qtyExpected,
   }));
 }
 
