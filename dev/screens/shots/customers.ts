@@ -1,12 +1,9 @@
-import {newestFirst, type Customer} from '@draybook/domain';
+import {newestFirst} from '@draybook/domain';
+import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
 
-async function storeNamed(phone: Phone, name: string): Promise<Customer> {
-  return (await phone.rows('customers')).find(customer => customer.name === name)!;
-}
-
 async function openStore(phone: Phone, name: string): Promise<void> {
-  await phone.go('Customer', {id: (await storeNamed(phone, name)).id});
+  await phone.go('Customer', {id: (await rowNamed(phone, 'customers', name)).id});
 }
 
 async function openLastVisit(phone: Phone): Promise<void> {
@@ -42,7 +39,7 @@ const asRep: Record<string, Shot['open']> = {
     await phone.tap(phone.t('customers.capture'));
   },
   'customer-edit': async phone =>
-    phone.go('CustomerForm', {initial: await storeNamed(phone, 'Corner Pantry')}),
+    phone.go('CustomerForm', {initial: await rowNamed(phone, 'customers', 'Corner Pantry')}),
   'visit-ended': openLastVisit,
   async 'visit-locating'(phone) {
     await phone.page.evaluate(() => {

@@ -1,9 +1,11 @@
 import type {Iou} from '@draybook/domain';
+import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
-import {storeNamed} from './orders';
 
 async function fillPayment(phone: Phone): Promise<void> {
-  await phone.go('PaymentForm', {initial: {customerId: await storeNamed(phone, 'Orchard Hotel')}});
+  await phone.go('PaymentForm', {
+    initial: {customerId: (await rowNamed(phone, 'customers', 'Orchard Hotel')).id},
+  });
   await phone.tap('SO-');
 }
 
@@ -23,7 +25,7 @@ const steps: Record<string, Shot['open']> = {
   receipt: async phone => phone.go('Payment', {id: (await phone.rows('payments')).at(-1)?.id}),
   ious: phone => phone.go('Ious'),
   async 'iou-form'(phone) {
-    const customerId = await storeNamed(phone, 'Mill Street Liquor');
+    const customerId = (await rowNamed(phone, 'customers', 'Mill Street Liquor')).id;
     await phone.go('IouForm', {initial: {customerId, amountCents: 17_570}});
   },
   'iou-overdue': phone => openIou(phone, 'approved'),

@@ -1,14 +1,11 @@
 import type {Order} from '@draybook/domain';
 import {Client} from '../../client';
 import {fetchTokens} from '../../preview/devApi';
+import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
 
-export async function storeNamed(phone: Phone, name: string): Promise<string> {
-  return (await phone.rows('customers')).find(store => store.name === name)!.id;
-}
-
 async function startOrder(phone: Phone, store: string, goods: string[] = []): Promise<void> {
-  await phone.go('OrderForm', {customerId: await storeNamed(phone, store)});
+  await phone.go('OrderForm', {customerId: (await rowNamed(phone, 'customers', store)).id});
   for (const name of goods) {
     await phone.tap(phone.t('catalogue.addProduct'));
     await phone.fill(phone.t('catalogue.search'), name);
@@ -50,7 +47,7 @@ const asRep: Record<string, Shot['open']> = {
 /** The manager cuts the store's limit while the next sale is on its way. */
 async function refuseForCredit(phone: Phone, name: string): Promise<void> {
   const manager = new Client(phone.serverUrl, await fetchTokens(phone.serverUrl, 'manager'));
-  const store = await manager.record('customers', await storeNamed(phone, name));
+  const store = await rowNamed(phone, 'customers', name);
   await phone.page.route('**/outbox', async route => {
     await manager.send('customer', {...store, creditLimitCents: 1_000});
     await route.continue();

@@ -1,12 +1,9 @@
 import {drinkNamed} from '../../demo/drinks';
+import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
 
 export const lager = 'Harbour Lager 330 ml';
 export const cola = 'Brightside Cola 330 ml';
-
-async function idOf(phone: Phone, table: 'products' | 'warehouses', name: string): Promise<string> {
-  return (await phone.rows(table)).find(row => row.name === name)!.id;
-}
 
 export function scanCases(phone: Phone, name: string, cases: number): Promise<void> {
   return phone.scan(`02${drinkNamed(name).caseBarcode}37${cases}`);
@@ -47,7 +44,9 @@ async function reviewTransfer(phone: Phone): Promise<void> {
 }
 
 async function countDepot(phone: Phone): Promise<void> {
-  await phone.go('StockCounting', {warehouseId: await idOf(phone, 'warehouses', 'East depot')});
+  await phone.go('StockCounting', {
+    warehouseId: (await rowNamed(phone, 'warehouses', 'East depot')).id,
+  });
   await scanCases(phone, lager, 3);
   await scanCases(phone, cola, 4);
 }
@@ -56,7 +55,7 @@ const steps: Record<string, Shot['open']> = {
   stock: phone => phone.go('Stock'),
   'stock-coming': phone => phone.go('Stock').then(() => phone.tap('East depot')),
   movements: async phone =>
-    phone.go('Movements', {productId: await idOf(phone, 'products', lager)}),
+    phone.go('Movements', {productId: (await rowNamed(phone, 'products', lager)).id}),
   async transfers(phone) {
     await draftTransfer(phone);
     await phone.tap(phone.t('kit.back'));
@@ -80,7 +79,7 @@ const steps: Record<string, Shot['open']> = {
   counts: phone => phone.go('StockCounts'),
   async counting(phone) {
     await phone.go('StockCounting', {
-      warehouseId: await idOf(phone, 'warehouses', 'Main warehouse'),
+      warehouseId: (await rowNamed(phone, 'warehouses', 'Main warehouse')).id,
     });
     await scanCases(phone, cola, 4);
   },
