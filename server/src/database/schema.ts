@@ -10,7 +10,7 @@ import type {
 import type {Generated, Kysely} from 'kysely';
 
 /** A row of one company, stamped with the version of the write that last changed it. */
-export type Stored<Row> = Row & {orgId: string; version: number};
+type Stored<Row> = Row & {orgId: string; version: number};
 
 /** The tables that phones pull. */
 export type SyncedTable = TableName | 'stock';
