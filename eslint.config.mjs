@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
@@ -42,6 +43,60 @@ const nativeOnly = {
   message: 'Native-only libraries belong in src/device. Reach them through the Device.',
 };
 
+/** Each folder of the app imports only from those after it, types included. */
+const appFolders = [
+  'navigation',
+  'screens/home',
+  'screens/settings',
+  'screens/accounts',
+  'screens/outbox',
+  'screens/reports',
+  'screens/approvals',
+  'screens/dispatch',
+  'screens/deliveries',
+  'screens/customers',
+  'screens/sales',
+  'screens/vans',
+  'screens/purchasing',
+  'screens/transfers',
+  'screens/counts',
+  'screens/stock',
+  'screens/catalogue',
+  'screens/shared',
+  'hooks',
+  'params',
+  'context',
+  'sync',
+  'storage',
+  'features',
+  'services',
+  'device',
+  'components',
+  'i18n',
+  'theme',
+  'utils',
+  'assets',
+];
+
+const foldersIn = parent =>
+  readdirSync(`${import.meta.dirname}/src/${parent}`, {withFileTypes: true})
+    .filter(entry => entry.isDirectory())
+    .map(entry => parent + entry.name);
+
+for (const folder of [...foldersIn(''), ...foldersIn('screens/')]) {
+  if (folder !== 'screens' && !appFolders.includes(folder))
+    throw new Error(`Give src/${folder} its place in appFolders.`);
+}
+
+function foldersAbove(folder) {
+  const above = appFolders.slice(0, appFolders.indexOf(folder));
+  const names = ['App', ...above.map(each => each.replace('screens/', '(screens/)?'))];
+  return {
+    regex: String.raw`^(\.\./)+(${names.join('|')})(/|$)`,
+    message: `src/${folder} imports only from the folders after it in appFolders.`,
+  };
+}
+
 function forbidImports(files, patterns) {
   return {files, ignores: tests, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
@@ -76,7 +131,18 @@ export default defineConfig(
     rules: {'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error'},
   },
   forbidImports(['index.js', 'src/**'], [devAndTests, theServer, domainByPath, nativeOnly]),
-  forbidImports(['src/device/**'], [devAndTests, theServer, domainByPath]),
+  appFolders.map(folder =>
+    forbidImports(
+      [`src/${folder}/**`],
+      [
+        devAndTests,
+        theServer,
+        domainByPath,
+        foldersAbove(folder),
+        ...(folder === 'device' ? [] : [nativeOnly]),
+      ],
+    ),
+  ),
   forbidImports(['server/**'], [devAndTests, theApp, domainByPath, nativeOnly]),
   forbidImports(['domain/**'], [devAndTests, theApp, theServer, nativeOnly]),
   forbidImports(['dev/**'], [nativeOnly]),

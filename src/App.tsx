@@ -3,15 +3,15 @@ import {useEffect, useState, type ReactElement, type Ref} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {Toasts} from './components';
+import {DatePickerContext, Toasts} from './components';
+import {DeviceContext} from './context/DeviceContext';
+import {SessionContext} from './context/SessionContext';
+import {SettingsProvider} from './context/SettingsProvider';
 import type {Device} from './device/Device';
-import {DeviceContext} from './device/DeviceContext';
-import {Session} from './features/Session';
-import {SessionContext} from './features/SessionContext';
-import {SettingsProvider} from './features/SettingsProvider';
 import {Navigator} from './navigation/Navigator';
 import {SignedIn} from './screens/accounts/SignedIn';
 import {closeWorkspaceOnLeaving} from './sync/liveWorkspace';
+import {Session} from './sync/Session';
 
 type Props = {
   device: Device;
@@ -36,7 +36,9 @@ export function App({device, serverUrl, navigationRef}: Props): ReactElement {
             <SettingsProvider>
               <StatusBar barStyle="light-content" />
               <SignedIn>
-                <Navigator ref={navigationRef} />
+                <DatePickerContext value={device.DatePicker}>
+                  <Navigator ref={navigationRef} />
+                </DatePickerContext>
               </SignedIn>
               <Toasts />
             </SettingsProvider>

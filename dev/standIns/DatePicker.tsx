@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Modal, StyleSheet, Text, TextInput, View} from 'react-native';
 import {z} from 'zod';
-import type {DatePickerProps} from '../../src/device/Device';
+import type {DatePickerProps} from '../../src/components';
 
 const label = 'Day (YYYY-MM-DD)';
 

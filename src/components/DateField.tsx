@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDevice} from '../device/DeviceContext';
 import {useFormat} from '../i18n/FormatContext';
 import {size, useTheme} from '../theme';
+import {useDatePicker} from './DatePickerContext';
 import {Field, type FieldProps} from './Field';
 import {FieldButton} from './FieldButton';
 import {IconButton} from './IconButton';
@@ -19,7 +19,7 @@ type Props = FieldProps & {
 export function DateField(props: Props): ReactElement {
   const {label, error, hint, value} = props;
   const {t, i18n} = useTranslation();
-  const {DatePicker} = useDevice();
+  const DatePicker = useDatePicker();
   const {isDark} = useTheme();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);

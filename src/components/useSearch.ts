@@ -1,6 +1,6 @@
 import {useDeferredValue, useEffect, useMemo} from 'react';
-import {fold} from './fold';
-import {Preparation} from './Preparation';
+import {fold} from '../utils/fold';
+import {Preparation} from '../utils/Preparation';
 
 /**
  * The items whose text holds every word of the query, whatever the case or accents.

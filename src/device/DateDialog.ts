@@ -1,6 +1,6 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useEffect, useRef} from 'react';
-import type {DatePickerProps} from './Device';
+import type {DatePickerProps} from '../components';
 import {dateOn, localDayOf} from './localDay';
 
 /** Android's calendar. It follows the phone's own language and theme. */

@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import type {DatePickerProps} from '../components';
 import {Button, Sheet} from '../components';
 import {useTheme} from '../theme';
-import type {DatePickerProps} from './Device';
 import {dateOn, localDayOf} from './localDay';
 
 /** The iOS calendar. It needs a Done button, since turning its month wheel also changes the day. */

@@ -1,5 +1,6 @@
-import type {ComponentType} from 'react';
 import type {Position, Symbology} from '@draybook/domain';
+import type {ComponentType} from 'react';
+import type {DatePickerProps} from '../components';
 
 /** Everything the app needs from the phone. The entry point hands it to `App`. */
 export type Device = {
@@ -111,13 +112,4 @@ export type PickedFile = {
   sizeBytes: number | null;
   /** Adds the file to a multipart body without reading it into memory. */
   appendTo(form: FormData, field: string): void;
-};
-
-/** The platform's calendar. It is open for as long as it is mounted. Days are `YYYY-MM-DD`. */
-export type DatePickerProps = {
-  day: string;
-  language: string;
-  isDark: boolean;
-  onPick(day: string): void;
-  onCancel(): void;
 };

@@ -11,7 +11,15 @@ import {
 } from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
-import {asOnePage, inPages, valueIn, withoutValue, withValue, type Page, type Pages} from './pages';
+import {
+  asOnePage,
+  inPages,
+  valueIn,
+  withoutValue,
+  withValue,
+  type Page,
+  type Pages,
+} from '../utils/pages';
 
 /** Counting goods by scanning, as a draft holds it. Arrivals, transfers and loads all count so. */
 

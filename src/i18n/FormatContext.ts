@@ -1,4 +1,4 @@
-import {requiredContext} from '../features/requiredContext';
+import {requiredContext} from '../utils/requiredContext';
 import type {Format} from './format';
 
 export const [FormatContext, useFormat] = requiredContext<Format>('Format');

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Column, Icon, Text, Touchable} from '../components';
-import {useName, useRole, useWorkspace} from '../features/hooks';
+import {useName, useRole, useWorkspace} from '../hooks/workspace';
 import {CompanySheet} from '../screens/accounts/CompanySheet';
 import {makeStyles, radius, space} from '../theme';
 

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CountBadge, Icon, Text, Touchable} from '../components';
-import {useRole} from '../features/hooks';
+import {useRole} from '../hooks/workspace';
+import {drawerSections} from '../screens/shared/Area';
 import {fonts, makeStyles, radius, size, space} from '../theme';
-import {drawerSections} from './Area';
 import {DrawerHead} from './DrawerHead';
 import {listsFor, useBadge, type NamedList} from './listsFor';
 

@@ -3,7 +3,7 @@ import {createDrawerNavigator} from '@react-navigation/drawer';
 import {NavigationContainer, type NavigationContainerRef} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement, Ref} from 'react';
-import {useRole} from '../features/hooks';
+import {useRole} from '../hooks/workspace';
 import {navigationThemes, useTheme} from '../theme';
 import {CrashGuard} from './CrashGuard';
 import {DrawerMenu} from './DrawerMenu';

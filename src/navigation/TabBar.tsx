@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CountBadge, Icon, Text, Touchable} from '../components';
 import {useKeyboardOpen} from '../components/useKeyboardOpen';
-import {useRole} from '../features/hooks';
+import {useRole} from '../hooks/workspace';
 import {fonts, makeStyles, radius, space} from '../theme';
 import {tabsFor, useBadge, type NamedList} from './listsFor';
 

@@ -1,7 +1,7 @@
 import type {Role} from '@draybook/domain';
-import {useAppSelector, useRole, useWorkspace} from '../features/hooks';
-import type {ListEntry} from './Area';
-import type {ListName} from './params';
+import {useAppSelector, useRole, useWorkspace} from '../hooks/workspace';
+import type {ListName} from '../params';
+import type {ListEntry} from '../screens/shared/Area';
 import {lists} from './routes';
 
 export type NamedList = ListEntry & {name: ListName};

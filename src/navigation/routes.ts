@@ -1,20 +1,23 @@
+import type {ListName, ScreenParams} from '../params';
 import {approvalLists, approvalScreens} from '../screens/approvals/routes';
 import {catalogueLists, catalogueScreens} from '../screens/catalogue/routes';
+import {countLists, countScreens} from '../screens/counts/routes';
 import {customerLists, customerScreens} from '../screens/customers/routes';
 import {deliveryLists, deliveryScreens} from '../screens/deliveries/routes';
+import {dispatchLists, dispatchScreens} from '../screens/dispatch/routes';
 import {homeLists} from '../screens/home/routes';
+import {outboxLists} from '../screens/outbox/routes';
 import {purchasingLists, purchasingScreens} from '../screens/purchasing/routes';
 import {reportLists, reportScreens} from '../screens/reports/routes';
 import {moneyLists, moneyScreens} from '../screens/sales/money/routes';
 import {orderLists, orderScreens} from '../screens/sales/orders/routes';
 import {returnLists, returnScreens} from '../screens/sales/returns/routes';
 import {settingsLists} from '../screens/settings/routes';
+import type {ListEntry, ScreensOf} from '../screens/shared/Area';
 import {stockLists, stockScreens} from '../screens/stock/routes';
+import {transferLists, transferScreens} from '../screens/transfers/routes';
 import {vanLists, vanScreens} from '../screens/vans/routes';
-import type {ListEntry, ScreensOf} from './Area';
-import type {ListName, ScreenParams} from './params';
 
-const {Deliveries, ...dispatchLists} = deliveryLists;
 const {Van, ...vanLoadLists} = vanLists;
 
 /** In the drawer's order. A driver's own two lists lead their sections. */
@@ -22,7 +25,7 @@ export const lists: Record<ListName, ListEntry> = {
   ...homeLists,
   ...approvalLists,
   ...reportLists,
-  Deliveries,
+  ...deliveryLists,
   ...customerLists,
   ...orderLists,
   ...moneyLists,
@@ -31,8 +34,11 @@ export const lists: Record<ListName, ListEntry> = {
   ...catalogueLists,
   Van,
   ...stockLists,
+  ...transferLists,
+  ...countLists,
   ...dispatchLists,
   ...vanLoadLists,
+  ...outboxLists,
   ...settingsLists,
 };
 
@@ -48,4 +54,7 @@ export const screens: ScreensOf<ScreenParams> = {
   ...approvalScreens,
   ...reportScreens,
   ...stockScreens,
+  ...transferScreens,
+  ...countScreens,
+  ...dispatchScreens,
 };

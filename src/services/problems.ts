@@ -16,7 +16,7 @@ export function problemOf(error: unknown): Problem {
   return {code: isAxiosError(error) && error.status === 413 ? 'tooLarge' : 'unreachable'};
 }
 
-const passing: Problem['code'][] = [
+const temporary: Problem['code'][] = [
   'unreachable',
   'serverError',
   'tooManyRequests',
@@ -25,6 +25,6 @@ const passing: Problem['code'][] = [
 ];
 
 /** Whether the problem lies with the moment, and not with what was sent. */
-export function mayPass(problem: Problem): boolean {
-  return passing.includes(problem.code);
+export function isTemporary(problem: Problem): boolean {
+  return temporary.includes(problem.code);
 }

@@ -16,7 +16,7 @@ import {draftsSlice} from '../features/draftsSlice';
 import {selectItems, withDependents} from '../features/outboxSelectors';
 import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
-import type {Shelf} from './Shelf';
+import type {Shelf} from '../storage/Disk';
 
 function isCreatedBy(changes: Changes, id: string, books: Books): boolean {
   return tableNames.some(table => !books[table][id] && changes[table]?.some(row => row.id === id));

@@ -3,8 +3,8 @@ import {isAxiosError, type AxiosInstance} from 'axios';
 import type {Photos} from '../device/Device';
 import {photosSlice, type OwnPhoto} from '../features/photosSlice';
 import type {AppStore} from '../features/store';
-import {mayPass, problemOf, type Problem} from '../services/problems';
-import type {Shelf} from './Shelf';
+import {isTemporary, problemOf, type Problem} from '../services/problems';
+import type {Shelf} from '../storage/Disk';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -38,7 +38,7 @@ export class OwnPhotos {
     await this.files.remove(id);
   }
 
-  /** Stops at the first failure that may pass. The next sync tries again. */
+  /** Stops at the first temporary failure. The next sync tries again. */
   async uploadWaiting(): Promise<void> {
     if (this.isUploading) return;
     this.isUploading = true;
@@ -61,7 +61,7 @@ export class OwnPhotos {
       });
     } catch (error) {
       lastError = isAxiosError(error) ? problemOf(error) : {code: 'notSaved'};
-      if (mayPass(lastError)) throw error;
+      if (isTemporary(lastError)) throw error;
     }
     const wasRetaken = !this.store.getState().photos[photo.id];
     if (!wasRetaken) await this.save({...photo, isUploaded: !lastError, lastError});

@@ -1,9 +1,9 @@
 import type {PingSubmission, Position} from '@draybook/domain';
 import type {AxiosInstance} from 'axios';
 import {v4 as newId} from 'uuid';
-import {mayPass, problemOf} from '../services/problems';
+import {isTemporary, problemOf} from '../services/problems';
+import type {Shelf} from '../storage/Disk';
 import {submit} from './push';
-import type {Shelf} from './Shelf';
 
 /**
  * The outbox's second queue. Pings aren't the user's work, so they show in no count or list and
@@ -35,14 +35,14 @@ export class Pings {
     await this.shelf.write({[`ping/${id}`]: ping}).catch(() => {});
   }
 
-  /** Drops a ping that is refused, and stops at the first failure that may pass. */
+  /** Drops a ping that is refused, and stops at the first temporary failure. */
   async sendWaiting(): Promise<void> {
     if (this.isSending) return;
     this.isSending = true;
     try {
       for (const [id, ping] of this.waiting) {
         await submit(this.http, ping).catch((error: unknown) => {
-          if (mayPass(problemOf(error))) throw error;
+          if (isTemporary(problemOf(error))) throw error;
         });
         this.waiting.delete(id);
         await this.shelf.write({[`ping/${id}`]: null});

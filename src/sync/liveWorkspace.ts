@@ -1,8 +1,8 @@
 import {AppState} from 'react-native';
 import type {Device} from '../device/Device';
 import {selectActiveDeliveries} from '../features/deliveries';
-import type {Session} from '../features/Session';
 import type {Workspace} from './openWorkspace';
+import type {Session} from './Session';
 
 /**
  * When a driver swipes the app away, Android unmounts the screens while the location service keeps

@@ -9,15 +9,15 @@ import {selectUnsent} from '../features/outboxSelectors';
 import {createStore, type AppStore} from '../features/store';
 import type {ApiClient} from '../services/ApiClient';
 import {onlineApi} from '../services/onlineApi';
-import {CopyStorage} from './CopyStorage';
-import {Drafts} from './Drafts';
+import {CopyStorage} from '../storage/CopyStorage';
+import {Shelf} from '../storage/Disk';
+import {Drafts} from '../storage/Drafts';
 import {closeLiveWorkspace, goLive} from './liveWorkspace';
 import {Outbox} from './Outbox';
 import {OwnPhotos} from './OwnPhotos';
 import {Pings} from './Pings';
 import {pull} from './pull';
 import {push} from './push';
-import {Shelf} from './Shelf';
 import {SyncLoop} from './SyncLoop';
 import {Tracker} from './Tracker';
 

@@ -3,7 +3,7 @@ import type {AxiosInstance} from 'axios';
 import {selectUnsent} from '../features/outboxSelectors';
 import {outboxSlice} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
-import {mayPass, problemOf} from '../services/problems';
+import {isTemporary, problemOf} from '../services/problems';
 import type {Outbox} from './Outbox';
 
 /** After this many failures of a healthy server, an item is set aside so that the rest can go. */
@@ -35,7 +35,7 @@ export async function push(store: AppStore, http: AxiosInstance, outbox: Outbox)
         const attempts = item.attempts + 1;
         await outbox.mark(item, {attempts});
         if (attempts < MOST_ATTEMPTS) throw error;
-      } else if (mayPass(problem)) {
+      } else if (isTemporary(problem)) {
         throw error;
       }
       await outbox.mark(item, {lastError: problem});

@@ -3,8 +3,8 @@ import {createStandInDevice} from '../../dev/standIns';
 import {createMemoryStorage} from '../../dev/standIns/storage';
 import {selectBooks} from '../../src/features/books';
 import {selectSetAside} from '../../src/features/outboxSelectors';
-import {Session} from '../../src/features/Session';
 import {openWorkspace} from '../../src/sync/openWorkspace';
+import {Session} from '../../src/sync/Session';
 import {openLine} from './line';
 
 /** Storage that fails as a test says. Each count is how many more calls succeed. */

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, ErrorState, ListRow, Skeleton, Spinner} from '../../components';
-import {useAppSelector, useWorkspace} from '../../features/hooks';
+import {useAppSelector, useWorkspace} from '../../hooks/workspace';
 import {SignOutFooter} from './SignOutFooter';
 import {Welcome} from './Welcome';
 

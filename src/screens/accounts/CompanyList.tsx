@@ -1,7 +1,7 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, Notice, RowGroup} from '../../components';
-import {useSession, useSessionState} from '../../features/SessionContext';
+import {useSession, useSessionState} from '../../context/SessionContext';
 
 export function CompanyList({onChosen}: {onChosen?(): void}): ReactElement | null {
   const {t} = useTranslation();

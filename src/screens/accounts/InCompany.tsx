@@ -1,9 +1,9 @@
 import type {Membership} from '@draybook/domain';
 import {useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {Provider} from 'react-redux';
-import {useDevice} from '../../device/DeviceContext';
-import {WorkspaceContext} from '../../features/hooks';
-import {useSettings} from '../../features/SettingsProvider';
+import {useDevice} from '../../context/DeviceContext';
+import {useSettings} from '../../context/SettingsProvider';
+import {WorkspaceContext} from '../../hooks/workspace';
 import {createFormat} from '../../i18n/format';
 import {FormatContext} from '../../i18n/FormatContext';
 import type {ApiClient} from '../../services/ApiClient';

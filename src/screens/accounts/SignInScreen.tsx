@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, ListRow, Notice, RowGroup, showProblem, TextField} from '../../components';
-import {useSession} from '../../features/SessionContext';
-import {useSettings} from '../../features/SettingsProvider';
+import {useSession} from '../../context/SessionContext';
+import {useSettings} from '../../context/SettingsProvider';
 import {isDraybookServer, originOf} from '../../services/serverAddress';
-import {LanguageChoice} from '../settings/LanguageChoice';
+import {LanguageChoice} from '../shared/LanguageChoice';
 import {Welcome} from './Welcome';
 
 type Props = {knownUrl: string | null; hasExpired: boolean};

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
-import {useSession} from '../../features/SessionContext';
+import {useSession} from '../../context/SessionContext';
 
 export function SignOutFooter(): ReactElement {
   const {t} = useTranslation();

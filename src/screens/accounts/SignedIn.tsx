@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useSession, useSessionState} from '../../features/SessionContext';
+import {useSession, useSessionState} from '../../context/SessionContext';
 import {ChooseCompanyScreen} from './ChooseCompanyScreen';
 import {InCompany} from './InCompany';
 import {SignInScreen} from './SignInScreen';

@@ -1,5 +1,5 @@
-import type {ApprovalKind} from '@draybook/domain';
 import type {ReactElement} from 'react';
+import type {ToDecide} from '../../params/approvals';
 import {RecoveryScreen} from '../sales/returns/RecoveryScreen';
 import {WithRecord} from '../shared/WithRecord';
 import {CustomerApproval} from './CustomerApproval';
@@ -7,8 +7,6 @@ import {IouApproval} from './IouApproval';
 import {PhotoApproval} from './PhotoApproval';
 
 /** A van load is decided on its own screen, where it is scanned. */
-export type ToDecide = {kind: Exclude<ApprovalKind, 'vanLoads'>; id: string};
-
 export function ApprovalScreen({kind, id}: ToDecide): ReactElement {
   switch (kind) {
     case 'customers':

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
 import {selectWaiting} from '../../features/approvals';
-import {useAppSelector, useRole} from '../../features/hooks';
-import {useMinute} from '../../features/useClock';
+import {useMinute} from '../../hooks/useClock';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector, useRole} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 export function ApprovalsStat(): ReactElement {
   const {t} = useTranslation();

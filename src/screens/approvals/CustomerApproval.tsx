@@ -2,11 +2,11 @@ import type {Customer} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, MoneyField, Notice, RowGroup} from '../../components';
-import {useName} from '../../features/hooks';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {ContactRow} from '../customers/ContactRow';
 import {coordinatesOf} from '../customers/coordinatesOf';
-import {DecisionPage} from './DecisionPage';
+import {DecisionPage} from '../shared/decisions/DecisionPage';
 
 export function CustomerApproval({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();

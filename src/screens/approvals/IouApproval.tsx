@@ -2,12 +2,12 @@ import {newestFirst, type Iou} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Figures, KeyValue, RowGroup, SectionTitle, Text} from '../../components';
-import {useTable, useToday} from '../../features/hooks';
+import {useCredit} from '../../hooks/useCredit';
+import {useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {AccountCard} from '../sales/money/AccountCard';
 import {IouRow} from '../sales/money/IouRow';
-import {useCredit} from '../sales/money/useCredit';
-import {DecisionPage} from './DecisionPage';
+import {DecisionPage} from '../shared/decisions/DecisionPage';
 
 export function IouApproval({iou}: {iou: Iou}): ReactElement {
   const {t} = useTranslation();

@@ -2,11 +2,11 @@ import type {Delivery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowGroup, SectionTitle, Text} from '../../components';
-import {useRecord} from '../../features/useRecord';
+import {useRecord} from '../../hooks/useRecord';
 import {Goods} from '../deliveries/Goods';
 import {OrderRow} from '../sales/orders/OrderRow';
+import {DecisionPage} from '../shared/decisions/DecisionPage';
 import {Photo} from '../shared/photos/Photo';
-import {DecisionPage} from './DecisionPage';
 
 export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
   const {t} = useTranslation();

@@ -4,10 +4,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, ListRow, Row, Text, type IconName} from '../../components';
 import type {WaitingItem} from '../../features/approvals';
-import {useName} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useName} from '../../hooks/workspace';
 import type {Format} from '../../i18n/format';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 type Look = {icon: IconName; detail: string; trailing?: string};
 

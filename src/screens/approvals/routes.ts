@@ -1,12 +1,9 @@
 import {warehouseRoles} from '@draybook/domain';
 import {selectWaiting} from '../../features/approvals';
-import type {ListEntry, ScreensOf} from '../../navigation/Area';
-import {ApprovalScreen, type ToDecide} from './ApprovalScreen';
+import type {ApprovalList, ApprovalParams} from '../../params/approvals';
+import type {ListEntry, ScreensOf} from '../shared/Area';
+import {ApprovalScreen} from './ApprovalScreen';
 import {ApprovalsScreen} from './ApprovalsScreen';
-
-export type ApprovalList = 'Approvals';
-
-export type ApprovalParams = {Approval: ToDecide};
 
 export const approvalLists: Record<ApprovalList, ListEntry> = {
   Approvals: {

@@ -2,7 +2,7 @@ import {printedForm, type Scan} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, type FieldBinding} from '../../components';
-import {useProblemText} from '../../features/useProblemText';
+import {useProblemText} from '../../hooks/useProblemText';
 import type {Problem} from '../../services/problems';
 import {ScanSheet} from '../shared/scanning/ScanSheet';
 import {useMissText} from '../shared/scanning/useMissText';

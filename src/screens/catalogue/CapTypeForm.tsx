@@ -2,11 +2,11 @@ import type {CapType} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import {FormPage} from '../shared/FormPage';
-import {useCommandForm} from '../shared/useCommandForm';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
 
-export function CapTypeForm({initial}: {initial?: CapType}): ReactElement {
+export function CapTypeForm({initial}: {initial?: Partial<CapType>}): ReactElement {
   const {t} = useTranslation();
   const form = useCommandForm('capType', initial, useSavedAndBack());
   return (

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Bound, Button, Card, Column, IconButton, NumberField, Row} from '../../components';
-import type {CommandForm} from '../shared/useCommandForm';
+import type {CommandForm} from '../../hooks/useCommandForm';
 import {BarcodeField} from './BarcodeField';
 
 export function CaseBarcodes({form}: {form: CommandForm<'product'>}): ReactElement {

@@ -2,9 +2,9 @@ import type {CapType, PackagingType} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, ListRow, RowGroup} from '../../components';
-import {useByName} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useByName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 

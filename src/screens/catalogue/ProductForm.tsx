@@ -10,14 +10,14 @@ import {
   TextField,
   useField,
 } from '../../components';
-import {useByName} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGo} from '../../hooks/useGo';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import {useByName} from '../../hooks/workspace';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
-import {useChooseOnceMade} from '../shared/useChooseOnceMade';
-import {useCommandForm} from '../shared/useCommandForm';
 import {useProductWords} from '../shared/useProductWords';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
 import {BarcodeField} from './BarcodeField';
 import {CaseBarcodes} from './CaseBarcodes';
 

@@ -11,10 +11,10 @@ import {
   RowGroup,
   SectionTitle,
 } from '../../components';
-import {useMay, useName} from '../../features/hooks';
-import {useSend} from '../../features/useSend';
+import {useGo} from '../../hooks/useGo';
+import {useSend} from '../../hooks/useSend';
+import {useMay, useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {ProductSummary} from './ProductSummary';

@@ -2,10 +2,10 @@ import {stockOf, totalStockOf, type Product} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, RowGroup, SectionTitle} from '../../components';
-import {useByName, useTable} from '../../features/hooks';
+import {useByName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {warehouseIcons} from '../shared/goods/warehouseIcons';
 import {iconOf, useProductWords} from '../shared/useProductWords';
-import {warehouseIcons} from '../stock/warehouseIcons';
 import {StockBadge} from './StockBadge';
 
 type Props = {product: Product; onPress?(): void};

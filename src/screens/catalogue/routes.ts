@@ -1,11 +1,6 @@
-import {
-  managers,
-  roles,
-  type CapType,
-  type PackagingType,
-  type ProductPayload,
-} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {managers, roles} from '@draybook/domain';
+import type {CatalogueList, CatalogueParams} from '../../params/catalogue';
+import type {ListEntry, ScreensOf} from '../shared/Area';
 import {CapTypeForm} from './CapTypeForm';
 import {ImportScreen} from './import/ImportScreen';
 import {PackagingScreen} from './PackagingScreen';
@@ -14,16 +9,6 @@ import {ProductForm} from './ProductForm';
 import {ProductScreen} from './ProductScreen';
 import {ProductsScreen} from './ProductsScreen';
 import {ScanScreen} from './ScanScreen';
-
-export type CatalogueList = 'Scan' | 'Products' | 'Packaging';
-
-export type CatalogueParams = {
-  Product: {id: string};
-  ProductForm: {initial?: Partial<ProductPayload>};
-  ProductImport: object;
-  PackagingTypeForm: {initial?: Partial<PackagingType>};
-  CapTypeForm: {initial?: CapType};
-};
 
 export const catalogueLists: Record<CatalogueList, ListEntry> = {
   Scan: {

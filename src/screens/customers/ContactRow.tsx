@@ -2,7 +2,7 @@ import type {Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, ListRow} from '../../components';
-import {useCall} from '../shared/useCall';
+import {useCall} from '../../hooks/useCall';
 
 export function ContactRow({customer: {name, contact, phone}}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();

@@ -2,10 +2,10 @@ import {isOverdue, openIousOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Figures, Notice, ProgressBar, Row, Text} from '../../components';
-import {useTable, useToday} from '../../features/hooks';
+import {useCredit} from '../../hooks/useCredit';
+import {useGo} from '../../hooks/useGo';
+import {useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
-import {useCredit} from '../sales/money/useCredit';
 
 /** The balance against the limit, and any IOU that is overdue. */
 export function CreditFigures({customerId}: {customerId: string}): ReactElement | null {

@@ -2,9 +2,9 @@ import type {Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
-import {useOpenVisit} from '../../features/customers';
-import {useName, useRole} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useOpenVisit} from '../../hooks/useTodaysRoute';
+import {useName, useRole} from '../../hooks/workspace';
 import {VisitButton} from './VisitButton';
 
 /** The customer's next step: a visit, or whatever stands before their approval. */

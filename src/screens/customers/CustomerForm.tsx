@@ -2,13 +2,13 @@ import {mayChangeTerms, type CustomerPayload} from '@draybook/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, TextField, useField} from '../../components';
-import {useByName, useRole, useRow} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
-import {DecisionNotice} from '../approvals/DecisionNotice';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGo} from '../../hooks/useGo';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import {useByName, useRole, useRow} from '../../hooks/workspace';
+import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
-import {useCommandForm} from '../shared/useCommandForm';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
 import {LocationField} from './LocationField';
 
 const blank = {contact: '', lat: null, lng: null, routeId: null, creditLimitCents: 0};

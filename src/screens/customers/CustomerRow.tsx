@@ -2,9 +2,9 @@ import {balanceOf, type Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
-import {useName, useRow} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useName, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {statusTones} from './statusTones';
 
 export function CustomerRow({customer}: {customer: Customer}): ReactElement {

@@ -2,8 +2,8 @@ import {customerStatuses, groupBy, type Customer, type CustomerStatus} from '@dr
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, RowGroup, useSearch} from '../../components';
-import {useByName} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useByName} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {CustomerRow} from './CustomerRow';

@@ -1,7 +1,7 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useDevice} from '../../device/DeviceContext';
+import {useDevice} from '../../context/DeviceContext';
 
 /** Says why this phone found no position, and leads to its settings when access is off. */
 export function NoLocationNotice(): ReactElement | null {

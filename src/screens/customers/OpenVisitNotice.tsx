@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useOpenVisit} from '../../features/customers';
-import {useName} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useOpenVisit} from '../../hooks/useTodaysRoute';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 /** The way back to this person's open visit, if they have one. */
 export function OpenVisitNotice(): ReactElement | null {

@@ -2,7 +2,7 @@ import {sumOf, type CustomerAccount} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue, ListRow, RowGroup, SectionTitle, Text} from '../../components';
-import {useByName} from '../../features/hooks';
+import {useByName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
 export function PackagingOwed({account}: {account: CustomerAccount}): ReactElement {

@@ -2,20 +2,20 @@ import {canOwnRoute, customerIdsOf, stopsFor, type RoutePayload} from '@draybook
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
-import {useByName, useRow} from '../../features/hooks';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import {useByName, useRow} from '../../hooks/workspace';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
-import {useCommandForm} from '../shared/useCommandForm';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
 import {StopsEditor} from './StopsEditor';
 import {WeekdayField} from './WeekdayField';
 
-function startOf(initial: RoutePayload | undefined): Partial<RoutePayload> {
+function startOf(initial: Partial<RoutePayload> | undefined): Partial<RoutePayload> {
   if (!initial) return {weekdays: [], stops: []};
-  return {customerIdsShown: customerIdsOf(initial), ...initial};
+  return {customerIdsShown: customerIdsOf({stops: initial.stops ?? []}), ...initial};
 }
 
-export function RouteForm({initial}: {initial?: RoutePayload}): ReactElement {
+export function RouteForm({initial}: {initial?: Partial<RoutePayload>}): ReactElement {
   const {t} = useTranslation();
   const isNew = !useRow('routes', initial?.id);
   const people = useByName('members').filter(canOwnRoute);

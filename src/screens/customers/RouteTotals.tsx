@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Figures, ProgressBar} from '../../components';
-import type {TodaysRoute} from '../../features/customers';
+import type {TodaysRoute} from '../../hooks/useTodaysRoute';
 import {useFormat} from '../../i18n/FormatContext';
 
 export function RouteTotals({totals}: Pick<TodaysRoute, 'totals'>): ReactElement {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, IconButton, ListRow, Row} from '../../components';
-import type {Stop} from '../../features/customers';
-import {useRow} from '../../features/hooks';
+import {useCall} from '../../hooks/useCall';
+import {useGo} from '../../hooks/useGo';
+import type {Stop} from '../../hooks/useTodaysRoute';
+import {useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
-import {useCall} from '../shared/useCall';
 import {statusTones} from './statusTones';
 import {StopNumber} from './StopNumber';
 import {useDebtText} from './useDebtText';

@@ -10,7 +10,7 @@ import {
   SectionTitle,
   Text,
 } from '../../components';
-import {useByName, useTable} from '../../features/hooks';
+import {useByName, useTable} from '../../hooks/workspace';
 import {PlannedStop} from './PlannedStop';
 
 type AddProps = {takenIds: string[]; onPick(customerId: string): void; onClose(): void};

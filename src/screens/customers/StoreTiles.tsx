@@ -2,7 +2,7 @@ import type {Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Tile, TileGrid} from '../../components';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
 import {isOfferedTo, storeActions, workTables} from './storeActions';
 
 type Props = {

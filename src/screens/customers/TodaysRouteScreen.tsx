@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components';
-import {useTodaysRoute} from '../../features/customers';
-import {useMay, useToday} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useTodaysRoute} from '../../hooks/useTodaysRoute';
+import {useMay, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {OpenVisitNotice} from './OpenVisitNotice';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components';
-import {useOpenVisit} from '../../features/customers';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useOpenVisit} from '../../hooks/useTodaysRoute';
 
 /** Checks in at a store or, since a person has one visit at a time, leads back to the open one. */
 export function VisitButton({customerId}: {customerId: string}): ReactElement {

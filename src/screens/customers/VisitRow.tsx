@@ -2,9 +2,9 @@ import type {Visit} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
-import {useName} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import type {RowPlace} from '../sales/DocumentRow';
 
 export function VisitRow({visit, isAtStore}: RowPlace & {visit: Visit}): ReactElement {

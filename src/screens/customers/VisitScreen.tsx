@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWorkspace} from '../../features/hooks';
+import {useWorkspace} from '../../hooks/workspace';
 import {WithRecord} from '../shared/WithRecord';
 import {OpenVisit} from './OpenVisit';
 import {VisitReport} from './VisitReport';

@@ -2,8 +2,8 @@ import {isPartOfVisit, newestFirst, recentSince, type Rows, type Visit} from '@d
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, RowGroup, SectionTitle, Skeleton} from '../../components';
-import {useWorkspace} from '../../features/hooks';
-import {useHistory, type Paging} from '../../features/useHistory';
+import {useHistory, type Paging} from '../../hooks/useHistory';
+import {useWorkspace} from '../../hooks/workspace';
 import type {WorkTable} from './storeActions';
 import {StoreRecordRow} from './StoreRecordRow';
 

@@ -1,5 +1,6 @@
-import {fieldRoles, managers, type CustomerPayload, type RoutePayload} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {fieldRoles, managers} from '@draybook/domain';
+import type {CustomerList, CustomerParams} from '../../params/customers';
+import type {ListEntry, ScreensOf} from '../shared/Area';
 import {CheckInScreen} from './CheckInScreen';
 import {CustomerForm} from './CustomerForm';
 import {CustomerScreen} from './CustomerScreen';
@@ -9,16 +10,6 @@ import {RoutesScreen} from './RoutesScreen';
 import {TodaysRouteScreen} from './TodaysRouteScreen';
 import {VisitScreen} from './VisitScreen';
 import {VisitsScreen} from './VisitsScreen';
-
-export type CustomerList = 'Route' | 'Customers' | 'Routes' | 'Visits';
-
-export type CustomerParams = {
-  Customer: {id: string};
-  CustomerForm: {initial?: Partial<CustomerPayload>};
-  RouteForm: {initial?: RoutePayload};
-  CheckIn: {customerId: string};
-  Visit: {id: string};
-};
 
 const selling = {roles: fieldRoles, section: 'selling'} as const;
 

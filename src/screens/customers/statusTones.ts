@@ -1,5 +1,5 @@
 import type {CustomerStatus} from '@draybook/domain';
-import type {StopStatus} from '../../features/customers';
+import type {StopStatus} from '../../hooks/useTodaysRoute';
 import type {Tone} from '../../theme';
 
 export const statusTones: Record<CustomerStatus | StopStatus, Tone> = {

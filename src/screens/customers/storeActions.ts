@@ -1,6 +1,6 @@
 import type {Customer} from '@draybook/domain';
 import type {IconName} from '../../components';
-import type {Go} from '../../navigation/useGo';
+import type {Go} from '../../hooks/useGo';
 
 /** The tables of the five things that staff do at a store. */
 export const workTables = ['orders', 'payments', 'ious', 'salesReturns', 'recoveries'] as const;

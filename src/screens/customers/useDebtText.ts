@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useCredit} from '../../hooks/useCredit';
 import {useFormat} from '../../i18n/FormatContext';
-import {useCredit} from '../sales/money/useCredit';
 
 /** "Owes $900.00 of $1,000.00". */
 export function useDebtText(customerId: string): string {

@@ -1,6 +1,6 @@
 import type {Position} from '@draybook/domain';
 import {useCallback} from 'react';
-import {useDevice} from '../../device/DeviceContext';
+import {useDevice} from '../../context/DeviceContext';
 
 /** Asks for access, then for one fix. It gives null without either. */
 export function useLocate(): () => Promise<Position | null> {

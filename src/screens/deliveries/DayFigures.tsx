@@ -2,7 +2,7 @@ import {isActive, sumOf, type Delivery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Figures, ProgressBar} from '../../components';
-import {useTable, useToday} from '../../features/hooks';
+import {useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
 /** How far the driver's day has come. A driver's phone holds nobody else's deliveries. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useName, useRole} from '../../features/hooks';
+import {useName, useRole} from '../../hooks/workspace';
 import type {DeliveryProps} from './WithDelivery';
 
 /** What keeps a delivery from being signed, and what happens next. */

@@ -1,7 +1,7 @@
 import type {Delivery} from '@draybook/domain';
 import type {ReactElement} from 'react';
-import {useRow} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useRow} from '../../hooks/workspace';
 import {OutgoingRow} from './OutgoingRow';
 
 export function DeliveryRow({delivery}: {delivery: Delivery}): ReactElement {

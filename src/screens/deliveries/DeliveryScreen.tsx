@@ -12,21 +12,21 @@ import {
   RowGroup,
   SectionTitle,
 } from '../../components';
-import {useName, useRole, useRow} from '../../features/hooks';
-import {useSend} from '../../features/useSend';
-import {useSyncNow} from '../../features/useSyncNow';
+import {useGo} from '../../hooks/useGo';
+import {useSend} from '../../hooks/useSend';
+import {useSyncNow} from '../../hooks/useSyncNow';
+import {useName, useRole, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {ContactRow} from '../customers/ContactRow';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {DeliveryNotice} from './DeliveryNotice';
-import {WarehouseFooter} from './dispatch/WarehouseFooter';
 import {DriverFooter} from './DriverFooter';
 import {Goods} from './Goods';
 import {LastSeenRow} from './location/LastSeenRow';
 import {LocationAccess} from './location/LocationAccess';
 import {OutgoingRow} from './OutgoingRow';
+import {WarehouseFooter} from './WarehouseFooter';
 import {WithDelivery, type DeliveryProps} from './WithDelivery';
 
 function DeliveryPage(props: DeliveryProps): ReactElement {

@@ -2,7 +2,7 @@ import type {Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue, ListRow, RowGroup, SectionTitle} from '../../components';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {DueLine} from '../sales/orders/DueLine';
 import {iconOf, useProductWords} from '../shared/useProductWords';

@@ -2,7 +2,7 @@ import type {Delivery, Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
-import {useName} from '../../features/hooks';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {useLoadText} from './useLoadText';
 

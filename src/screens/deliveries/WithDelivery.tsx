@@ -2,7 +2,7 @@ import type {Delivery, Order} from '@draybook/domain';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from '../../components';
-import {useRole, useWorkspace} from '../../features/hooks';
+import {useRole, useWorkspace} from '../../hooks/workspace';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 

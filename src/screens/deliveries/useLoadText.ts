@@ -1,6 +1,6 @@
 import {caseSizeOf, sumOf, type Order} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
 
 /** What there is to carry, such as "14 cases + 6". */

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
-import {useAppSelector, useToday} from '../../features/hooks';
 import {selectAwaitedOrders} from '../../features/purchasing';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 export function ArrivalsStat(): ReactElement {
   const {t} = useTranslation();

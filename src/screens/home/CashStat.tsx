@@ -2,9 +2,9 @@ import {sumOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
-import {useTable, useToday, useWorkspace} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useTable, useToday, useWorkspace} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 /** The cash that this person has to hand in tonight. */
 export function CashStat(): ReactElement {

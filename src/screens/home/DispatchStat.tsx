@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
 import {selectOutgoing, type DispatchStage} from '../../features/deliveries';
-import {useAppSelector} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 export function DispatchStat(): ReactElement {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, RowGroup, SectionTitle} from '../../components';
 import {selectActiveDeliveries} from '../../features/deliveries';
-import {useAppSelector, useWorkspace} from '../../features/hooks';
+import {useAppSelector, useWorkspace} from '../../hooks/workspace';
 import {OpenVisitNotice} from '../customers/OpenVisitNotice';
 import {DeliveryRow} from '../deliveries/DeliveryRow';
 import {VanStat} from '../vans/VanStat';

@@ -1,12 +1,12 @@
 import type {Books} from '@draybook/domain';
+import {createSelector} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
-import {createSelector} from '@reduxjs/toolkit';
 import {ListRow, RowGroup, SectionTitle} from '../../components';
 import {selectBooks} from '../../features/books';
-import {useAppSelector} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector} from '../../hooks/workspace';
 import {ImportInvitation} from '../catalogue/import/ImportInvitation';
 
 const steps = [

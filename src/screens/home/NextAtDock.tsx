@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle} from '../../components';
-import {useAppSelector} from '../../features/hooks';
 import {selectAwaitedOrders} from '../../features/purchasing';
+import {useAppSelector} from '../../hooks/workspace';
 import {PurchaseOrderCard} from '../purchasing/PurchaseOrderCard';
 
 export function NextAtDock(): ReactElement | null {

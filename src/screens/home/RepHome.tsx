@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle} from '../../components';
-import {useTodaysRoute} from '../../features/customers';
+import {useTodaysRoute} from '../../hooks/useTodaysRoute';
 import {OpenVisitNotice} from '../customers/OpenVisitNotice';
 import {RouteTotals} from '../customers/RouteTotals';
 import {StopCard} from '../customers/StopCard';

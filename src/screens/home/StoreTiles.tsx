@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle, Tile, TileGrid} from '../../components';
-import {useRole} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useRole} from '../../hooks/workspace';
 
 export function StoreTiles(): ReactElement {
   const {t} = useTranslation();

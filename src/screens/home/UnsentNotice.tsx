@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useAppSelector, useIsOnline} from '../../features/hooks';
 import {selectRefused, selectUnsent} from '../../features/outboxSelectors';
-import {useProblemText} from '../../features/useProblemText';
-import {useGo} from '../../navigation/useGo';
-import {itemWordings} from '../settings/itemWordings';
+import {useGo} from '../../hooks/useGo';
+import {useProblemText} from '../../hooks/useProblemText';
+import {useAppSelector, useIsOnline} from '../../hooks/workspace';
+import {itemWordings} from '../shared/unsent/itemWordings';
 
 /** Points to items that the server refused or, without signal, to those that wait. */
 export function UnsentNotice(): ReactElement | null {

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle, Tile, TileGrid} from '../../components';
 import {selectOutgoing} from '../../features/deliveries';
-import {useAppSelector, useTable} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector, useTable} from '../../hooks/workspace';
 
 function openCountOf(rows: Record<string, {finishedAt: string | null}>): number {
   return Object.values(rows).filter(row => !row.finishedAt).length;

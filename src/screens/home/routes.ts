@@ -1,10 +1,8 @@
 import {roles} from '@draybook/domain';
-import type {ListEntry} from '../../navigation/Area';
+import type {ListEntry} from '../shared/Area';
 import {HomeScreen} from './HomeScreen';
 
-export type HomeList = 'Home';
-
-export const homeLists: Record<HomeList, ListEntry> = {
+export const homeLists: Record<'Home', ListEntry> = {
   Home: {
     component: HomeScreen,
     title: 'home.home',

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useName} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useName} from '../../hooks/workspace';
+import type {Truck} from '../../params/purchasing';
 import {CountingPage} from '../shared/counting/CountingPage';
 import {ArrivalLineSheet} from './ArrivalLineSheet';
-import type {Truck} from './truck';
 import {useArrival} from './useArrival';
 
 export function ArrivalCountScreen(truck: Truck): ReactElement {

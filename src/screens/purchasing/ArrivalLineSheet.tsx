@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, Row, Select, Stepper} from '../../components';
 import {lineOf, withLine, type CountedLine} from '../../features/count';
-import {useDraftValue, type Draft} from '../../features/useDraft';
+import {useDraftValue, type Draft} from '../../hooks/useDraft';
 import {CountLineSheet} from '../shared/counting/CountLineSheet';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 import type {ArrivalDraft} from './arrivalDraft';

@@ -2,19 +2,19 @@ import {isEnded, shortageOf, standingOf, sumOf} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page, RadioGroup} from '../../components';
-import {useDraftValue} from '../../features/useDraft';
-import {useSend} from '../../features/useSend';
-import {useGo} from '../../navigation/useGo';
+import {useDraftValue} from '../../hooks/useDraft';
+import {useGo} from '../../hooks/useGo';
+import {useSend} from '../../hooks/useSend';
+import type {Truck} from '../../params/purchasing';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {StraysNotice} from '../shared/StraysNotice';
-import {useGoodsSummary} from '../stock/useGoodsSummary';
 import {arrivingLinesOf, reviewLinesOf} from './arrivalDraft';
 import {DeliveryNoteFields} from './DeliveryNoteFields';
 import {EndedOrderNotice} from './EndedOrderNotice';
 import {ExcessNotices, isConfirmed} from './ExcessNotices';
 import {ExpiredNotice} from './ExpiredNotice';
 import {ShortLines} from './ShortLines';
-import type {Truck} from './truck';
 import {useArrival} from './useArrival';
 
 export function ArrivalReviewScreen(truck: Truck): ReactElement {

@@ -2,8 +2,8 @@ import {DELIVERY_NOTE_LENGTH, usedDeliveryNote, type Receipt} from '@draybook/do
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Notice, Row, TextField} from '../../components';
-import {useDraftValue, type Draft} from '../../features/useDraft';
-import {useHistory} from '../../features/useHistory';
+import {useDraftValue, type Draft} from '../../hooks/useDraft';
+import {useHistory} from '../../hooks/useHistory';
 import {useFormat} from '../../i18n/FormatContext';
 import {Photo} from '../shared/photos/Photo';
 import {PhotoButton} from '../shared/photos/PhotoButton';

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, ButtonRow, Notice} from '../../components';
-import {useMay} from '../../features/hooks';
-import {useSend} from '../../features/useSend';
+import {useSend} from '../../hooks/useSend';
+import {useMay} from '../../hooks/workspace';
 
 type Props = {order: PurchaseOrder; onDrop(): void};
 

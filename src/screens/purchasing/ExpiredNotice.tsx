@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useTable, useToday} from '../../features/hooks';
+import {useTable, useToday} from '../../hooks/workspace';
 import type {ReviewLine} from './arrivalDraft';
 import {useLotText} from './useLotText';
 

@@ -2,7 +2,7 @@ import {limits, LOT_LENGTH, type Lot} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, DateField, Row, TextField} from '../../components';
-import {useToday} from '../../features/hooks';
+import {useToday} from '../../hooks/workspace';
 
 const noLot: Lot = {lot: '', bestBefore: null};
 

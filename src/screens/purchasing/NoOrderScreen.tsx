@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page} from '../../components';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
 import {ScreenHeader} from '../shared/ScreenHeader';
-import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
 import {SupplierChoice} from './SupplierChoice';
 import {useUsualParties} from './useUsualParties';
 

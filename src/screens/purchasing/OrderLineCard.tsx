@@ -2,7 +2,7 @@ import {dueOf, type PurchaseOrderLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, ListRow, Row, Text} from '../../components';
-import {useName} from '../../features/hooks';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
 type Props = {line: PurchaseOrderLine; isAwaited: boolean};

@@ -9,9 +9,9 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, ProgressBar, Row, Text} from '../../components';
-import {useAppSelector, useName, useTable, useToday} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector, useName, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
 import {arrivalKeyOf} from './arrivalDraft';
 import {standingTones} from './standingTones';

@@ -9,14 +9,14 @@ import {
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, MoneyField, Row, TextField, useField} from '../../components';
-import {useByName, useRow, useTable, useToday} from '../../features/hooks';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import {useByName, useRow, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {FormPage} from '../shared/FormPage';
+import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
 import {LineEditor} from '../shared/LineEditor';
-import {useCommandForm} from '../shared/useCommandForm';
 import {useProductWords} from '../shared/useProductWords';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
-import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
 import {SupplierChoice} from './SupplierChoice';
 import {useUsualParties} from './useUsualParties';
 

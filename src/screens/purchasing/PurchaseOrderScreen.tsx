@@ -12,10 +12,10 @@ import {
   Page,
   SectionTitle,
 } from '../../components';
-import {useMay, useName} from '../../features/hooks';
-import {useSend} from '../../features/useSend';
-import {useSyncNow} from '../../features/useSyncNow';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useSend} from '../../hooks/useSend';
+import {useSyncNow} from '../../hooks/useSyncNow';
+import {useMay, useName} from '../../hooks/workspace';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {OrderLineCard} from './OrderLineCard';

@@ -9,18 +9,18 @@ import {
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Segmented, useField} from '../../components';
-import {useByName, useTable} from '../../features/hooks';
-import {useRecord} from '../../features/useRecord';
-import {useGo} from '../../navigation/useGo';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGo} from '../../hooks/useGo';
+import {useHeldProducts} from '../../hooks/useHeldProducts';
+import {useRecord} from '../../hooks/useRecord';
+import {useByName, useTable} from '../../hooks/workspace';
 import {FormPage} from '../shared/FormPage';
+import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import type {LineLook} from '../shared/LineCard';
 import {LineEditor} from '../shared/LineEditor';
 import {ReturnReasonSelect} from '../shared/ReturnReasonSelect';
-import {useCommandForm} from '../shared/useCommandForm';
 import {useProductWords} from '../shared/useProductWords';
-import {FixedWarehouseChoice} from '../stock/FixedWarehouseChoice';
-import {useGoodsSummary} from '../stock/useGoodsSummary';
-import {useHeldProducts} from '../stock/useHeldProducts';
 import {SupplierChoice} from './SupplierChoice';
 import {useUsualParties} from './useUsualParties';
 

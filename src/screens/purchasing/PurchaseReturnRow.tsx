@@ -2,9 +2,9 @@ import {sumOf, type PurchaseReturn} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
-import {useName} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 
 export function PurchaseReturnRow({
   purchaseReturn,

@@ -9,7 +9,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Figures, ListRow, RowGroup, Text, type Figure} from '../../components';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import type {Tone} from '../../theme';
 import {useProductWords} from '../shared/useProductWords';

@@ -2,7 +2,7 @@ import {shortageOf, type ReceiptLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, RowGroup, SectionTitle} from '../../components';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 
 type Line = Pick<ReceiptLine, 'productId' | 'qty' | 'qtyDue' | 'qtyRefused' | 'refusedReason'>;
 

@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useByName} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
+import {useGo} from '../../hooks/useGo';
+import {useByName} from '../../hooks/workspace';
 import {NamedChoice} from '../shared/NamedChoice';
-import {useChooseOnceMade} from '../shared/useChooseOnceMade';
 
 export function SupplierChoice(
   field: Omit<ComponentProps<typeof NamedChoice>, 'rows' | 'label'>,

@@ -2,9 +2,9 @@ import type {SupplierPayload} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import {FormPage} from '../shared/FormPage';
-import {useCommandForm} from '../shared/useCommandForm';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
 
 export function SupplierForm({initial}: {initial?: Partial<SupplierPayload>}): ReactElement {
   const {t} = useTranslation();

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {Notice} from '../../components';
-import {useAppSelector} from '../../features/hooks';
 import {selectAwaitedOrders} from '../../features/purchasing';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector} from '../../hooks/workspace';
+import type {Truck} from '../../params/purchasing';
 import {arrivalKeyOf, selectTrucksInHand} from './arrivalDraft';
-import type {Truck} from './truck';
 import {useArrival} from './useArrival';
 
 function CountNotice({truck}: {truck: Truck}): ReactElement {

@@ -9,8 +9,8 @@ import {
   type CountedLine,
 } from '../../features/count';
 import type {State} from '../../features/store';
+import type {Truck} from '../../params/purchasing';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
-import type {Truck} from './truck';
 
 const FOLDER = 'arrival/';
 

@@ -1,10 +1,6 @@
-import {
-  warehouseRoles,
-  type PurchaseOrderPayload,
-  type PurchaseReturnPayload,
-  type SupplierPayload,
-} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {warehouseRoles} from '@draybook/domain';
+import type {PurchasingList, PurchasingParams} from '../../params/purchasing';
+import type {ListEntry, ScreensOf} from '../shared/Area';
 import {ArrivalCountScreen} from './ArrivalCountScreen';
 import {ArrivalReviewScreen} from './ArrivalReviewScreen';
 import {ArrivalsScreen} from './ArrivalsScreen';
@@ -19,22 +15,6 @@ import {ReceiptsScreen} from './ReceiptsScreen';
 import {SupplierForm} from './SupplierForm';
 import {SupplierScreen} from './SupplierScreen';
 import {SuppliersScreen} from './SuppliersScreen';
-import type {Truck} from './truck';
-
-export type PurchasingList = 'Arrivals' | 'Receipts' | 'Suppliers' | 'PurchaseReturns';
-
-export type PurchasingParams = {
-  ArrivalCount: Truck;
-  ArrivalReview: Truck;
-  NoOrder: object;
-  Receipt: {id: string; isJustPosted?: boolean};
-  PurchaseOrder: {id: string};
-  PurchaseOrderForm: {initial?: Partial<PurchaseOrderPayload>};
-  PurchaseReturn: {id: string};
-  PurchaseReturnForm: {initial?: Partial<PurchaseReturnPayload>};
-  Supplier: {id: string};
-  SupplierForm: {initial?: Partial<SupplierPayload>};
-};
 
 const buying = {roles: warehouseRoles, section: 'buying'} as const;
 

@@ -1,12 +1,12 @@
 import {dueOf, type PurchaseOrder} from '@draybook/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useName} from '../../features/hooks';
-import {useDraft, type Draft} from '../../features/useDraft';
-import {useRecord} from '../../features/useRecord';
+import {useDraft, type Draft} from '../../hooks/useDraft';
+import {useRecord} from '../../hooks/useRecord';
+import {useName} from '../../hooks/workspace';
+import type {Truck} from '../../params/purchasing';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 import {arrivalKeyOf, firstDraftOf, type ArrivalDraft} from './arrivalDraft';
-import type {Truck} from './truck';
 
 type Arrival = {
   draft: Draft<ArrivalDraft>;

@@ -1,8 +1,8 @@
 import type {PurchaseOrder, PurchaseOrderLine} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import {useName, useTable} from '../../features/hooks';
+import {useShareNote} from '../../hooks/useShareNote';
+import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useShareNote} from '../shared/useShareNote';
 
 /** Shares a purchase order as its supplier needs it. */
 export function useOrderNote(order: PurchaseOrder): () => Promise<void> {

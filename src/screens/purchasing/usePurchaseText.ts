@@ -1,6 +1,6 @@
 import type {PurchaseOrder, PurchaseReturn} from '@draybook/domain';
 import {useCallback} from 'react';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 
 /** What an order or a return is found by: its number, its supplier and its products. */
 export function usePurchaseText(): (document: PurchaseOrder | PurchaseReturn) => string {

@@ -6,9 +6,9 @@ import {
   type ReceiptLine,
 } from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import {useName, useTable} from '../../features/hooks';
+import {useShareNote} from '../../hooks/useShareNote';
+import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useShareNote} from '../shared/useShareNote';
 import {useLotText} from './useLotText';
 
 /** Shares the goods-received note: what came, and how it differs from what was due. */

@@ -1,5 +1,5 @@
-import {useByName} from '../../features/hooks';
-import {useFixedWarehouses} from '../stock/useFixedWarehouses';
+import {useFixedWarehouses} from '../../hooks/useFixedWarehouses';
+import {useByName} from '../../hooks/workspace';
 
 /** What a purchasing form starts with: the main warehouse, and the supplier if there is just one. */
 export function useUsualParties(): {supplierId?: string; warehouseId?: string} {

@@ -2,15 +2,16 @@ import {arrivalFigures, type ArrivalsReport} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, ProgressBar, Row} from '../../components';
+import {useGo} from '../../hooks/useGo';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
+import type {StartingPeriod} from '../../params/reports';
 import {space} from '../../theme';
 import {ChartCard} from './chart/ChartCard';
 import {fillRateText} from './fillRateText';
 import {PeriodChips} from './frame/PeriodChips';
 import {ReportPage} from './frame/ReportPage';
 import {useNames} from './frame/useNames';
-import {usePeriod, type StartingPeriod} from './frame/usePeriod';
+import {usePeriod} from './frame/usePeriod';
 import {useReport} from './frame/useReport';
 
 const tones = {

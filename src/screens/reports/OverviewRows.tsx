@@ -2,11 +2,11 @@ import {over30Of, type ReportsOverview, type VanTotals} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, RowGroup} from '../../components';
+import {useGo} from '../../hooks/useGo';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
+import type {PeriodChoice} from '../../params/reports';
 import {fillRateText} from './fillRateText';
 import {useNames} from './frame/useNames';
-import type {PeriodChoice} from './frame/usePeriod';
 import {useVanWords} from './vans/useVanWords';
 
 const TYPES_NAMED = 2;

@@ -2,14 +2,15 @@ import {sumOf, type PackagingBalance} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, KeyValue, ListRow} from '../../components';
+import {useGo} from '../../hooks/useGo';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
+import type {StartingPeriod} from '../../params/reports';
 import {ChartCard} from './chart/ChartCard';
 import {useDayBars} from './chart/useDayBars';
 import {PeriodChips} from './frame/PeriodChips';
 import {ReportPage} from './frame/ReportPage';
 import {useNames} from './frame/useNames';
-import {usePeriod, type StartingPeriod} from './frame/usePeriod';
+import {usePeriod} from './frame/usePeriod';
 import {useReport} from './frame/useReport';
 import {amountOf} from './frame/useShareCsv';
 

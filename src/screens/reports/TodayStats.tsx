@@ -2,9 +2,9 @@ import {addDays} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, StatCard} from '../../components';
-import {useToday} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {useReport} from './frame/useReport';
 
 const NO_FIGURE = '–';

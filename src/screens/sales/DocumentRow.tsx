@@ -2,7 +2,7 @@ import type {Document} from '@draybook/domain';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
-import {useName} from '../../features/hooks';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
 export type RowPlace = {

@@ -9,14 +9,14 @@ import {
   SectionTitle,
   Segmented,
 } from '../../components';
-import {useDevice} from '../../device/DeviceContext';
-import {useAppSelector, useRole, useRow, useWorkspace} from '../../features/hooks';
-import {useSession} from '../../features/SessionContext';
-import {themes, useSettings} from '../../features/SettingsProvider';
-import {useGo} from '../../navigation/useGo';
+import {useDevice} from '../../context/DeviceContext';
+import {useSession} from '../../context/SessionContext';
+import {themes, useSettings} from '../../context/SettingsProvider';
+import {useGo} from '../../hooks/useGo';
+import {useAppSelector, useRole, useRow, useWorkspace} from '../../hooks/workspace';
 import {CompanySheet} from '../accounts/CompanySheet';
+import {LanguageChoice} from '../shared/LanguageChoice';
 import {ListHeader} from '../shared/ListHeader';
-import {LanguageChoice} from './LanguageChoice';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();

@@ -1,20 +1,8 @@
 import {roles} from '@draybook/domain';
-import {selectRefused} from '../../features/outboxSelectors';
-import type {ListEntry} from '../../navigation/Area';
-import {OutboxScreen} from './OutboxScreen';
+import type {ListEntry} from '../shared/Area';
 import {SettingsScreen} from './SettingsScreen';
 
-export type SettingsList = 'Outbox' | 'Settings';
-
-export const settingsLists: Record<SettingsList, ListEntry> = {
-  Outbox: {
-    component: OutboxScreen,
-    title: 'sync.waitingToSend',
-    icon: 'cloud-upload',
-    roles,
-    section: 'phone',
-    selectBadge: state => selectRefused(state).length,
-  },
+export const settingsLists: Record<'Settings', ListEntry> = {
   Settings: {
     component: SettingsScreen,
     title: 'shell.settings',

@@ -1,7 +1,7 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGo} from '../../navigation/useGo';
-import {useApprovedCustomers} from '../customers/useApprovedCustomers';
+import {useApprovedCustomers} from '../../hooks/useApprovedCustomers';
+import {useGo} from '../../hooks/useGo';
 import {NamedChoice} from './NamedChoice';
 
 /** Picks one of the approved customers. One that a form opened with shows whatever its status. */

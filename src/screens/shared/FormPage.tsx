@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Page, type FooterSummary} from '../../components';
+import type {Saving} from '../../hooks/useCommandForm';
 import {AskBeforeLeaving} from './AskBeforeLeaving';
 import {ScreenHeader} from './ScreenHeader';
-import type {Saving} from './useCommandForm';
 
 type Props = {
   title: string;

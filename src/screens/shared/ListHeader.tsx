@@ -2,8 +2,8 @@ import {DrawerActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header, type HeaderAction} from '../../components';
-import {useSyncNow} from '../../features/useSyncNow';
-import {useConnectionStatus} from './useConnectionStatus';
+import {useConnectionStatus} from '../../hooks/useConnectionStatus';
+import {useSyncNow} from '../../hooks/useSyncNow';
 
 export type ListHeaderProps = {title: string; detail?: string; actions?: HeaderAction[]};
 

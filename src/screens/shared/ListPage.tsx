@@ -14,8 +14,8 @@ import {
   type IconName,
   type ListProps,
 } from '../../components';
-import type {Paging} from '../../features/useHistory';
-import {useSyncNow} from '../../features/useSyncNow';
+import type {Paging} from '../../hooks/useHistory';
+import {useSyncNow} from '../../hooks/useSyncNow';
 
 type Props<Item> = Pick<ListProps<Item>, 'data' | 'renderItem' | 'sectionOf' | 'columns'> & {
   /** A `ListHeader` or a `ScreenHeader`. */

@@ -3,7 +3,7 @@ import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, EmptyState, List, ListRow, NoMatch, SearchField} from '../../components';
 import {SheetFrame} from '../../components/SheetFrame';
-import {useProductSearch} from '../../features/catalogue';
+import {useProductSearch} from '../../hooks/catalogue';
 import {iconOf, useProductWords} from './useProductWords';
 
 type Props = {

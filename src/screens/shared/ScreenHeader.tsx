@@ -7,7 +7,7 @@ import {
   type HeaderProps,
   type MenuAction,
 } from '../../components';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
 
 type Props = HeaderProps & {
   /** The less usual actions. Those that are false are left out. */

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
 import type {Count} from '../../features/count';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 
 type Props = {strays: Count['strays']; onPress(): void};
 

@@ -2,12 +2,12 @@ import type {Rows, TableName} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorState, Page, Skeleton} from '../../components';
-import {useAppSelector} from '../../features/hooks';
 import {selectSetAside} from '../../features/outboxSelectors';
-import {useProblemText} from '../../features/useProblemText';
-import {useRecord} from '../../features/useRecord';
-import {OutboxCard} from '../settings/OutboxCard';
+import {useProblemText} from '../../hooks/useProblemText';
+import {useRecord} from '../../hooks/useRecord';
+import {useAppSelector} from '../../hooks/workspace';
 import {ScreenHeader} from './ScreenHeader';
+import {OutboxCard} from './unsent/OutboxCard';
 
 type Props<Table extends TableName> = {
   table: Table;

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 
 /** What a customer's document is found by: its number and the customer's name. */
 export function useCustomerText(): (record: {

@@ -2,13 +2,13 @@ import type {HistoryPage, LedgerEntry} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Chips, ListRow} from '../../components';
-import {useByName, useName} from '../../features/hooks';
-import {historyPaging, pagingOf} from '../../features/useHistory';
+import {historyPaging, pagingOf} from '../../hooks/useHistory';
+import {useByName, useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {onlineApi} from '../../services/onlineApi';
+import {SignedQty} from '../shared/goods/SignedQty';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
-import {SignedQty} from './SignedQty';
 import {useOpenDocument} from './useOpenDocument';
 
 const {useMovesInfiniteQuery} = onlineApi.injectEndpoints({

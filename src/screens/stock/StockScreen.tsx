@@ -2,15 +2,15 @@ import {inTransitOf} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips} from '../../components';
-import {useProductSearch} from '../../features/catalogue';
-import {useMay, useTable} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useProductSearch} from '../../hooks/catalogue';
+import {useFixedWarehouses} from '../../hooks/useFixedWarehouses';
+import {useGo} from '../../hooks/useGo';
+import {useHeldProducts} from '../../hooks/useHeldProducts';
+import {useVans} from '../../hooks/useVans';
+import {useMay, useTable} from '../../hooks/workspace';
+import {HeldProductCard} from '../shared/goods/HeldProductCard';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
-import {HeldProductCard} from './HeldProductCard';
-import {useFixedWarehouses} from './useFixedWarehouses';
-import {useHeldProducts} from './useHeldProducts';
-import {useVans} from './useVans';
 
 const IN_TRANSIT = 'inTransit';
 

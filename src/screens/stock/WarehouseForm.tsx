@@ -2,13 +2,13 @@ import {warehouseTypes, type WarehousePayload} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Segmented, TextField, useField} from '../../components';
-import {useRow} from '../../features/hooks';
-import {useProblemText} from '../../features/useProblemText';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {useDrivers} from '../../hooks/useDrivers';
+import {useProblemText} from '../../hooks/useProblemText';
+import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import {useRow} from '../../hooks/workspace';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
-import {useCommandForm} from '../shared/useCommandForm';
-import {useSavedAndBack} from '../shared/useSavedAndBack';
-import {useDrivers} from './useDrivers';
 
 export function WarehouseForm({initial}: {initial?: Partial<WarehousePayload>}): ReactElement {
   const {t} = useTranslation();

@@ -2,13 +2,13 @@ import type {Warehouse} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup, useSearch} from '../../components';
-import {useByName} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useDrivers} from '../../hooks/useDrivers';
+import {useGo} from '../../hooks/useGo';
+import {useByName} from '../../hooks/workspace';
+import {warehouseIcons} from '../shared/goods/warehouseIcons';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {nameOf} from '../shared/nameOf';
-import {useDrivers} from './useDrivers';
-import {warehouseIcons} from './warehouseIcons';
 
 function WarehouseRow({warehouse}: {warehouse: Warehouse}): ReactElement {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {fieldRoles, warehouseRoles, type LedgerEntry, type StockMoveKind} from '@draybook/domain';
-import {useMyVan, useRole, useWorkspace} from '../../features/hooks';
-import {useRecord} from '../../features/useRecord';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
+import {useRecord} from '../../hooks/useRecord';
+import {useMyVan, useRole, useWorkspace} from '../../hooks/workspace';
 
 const screens = {
   receipt: 'Receipt',

@@ -2,7 +2,7 @@ import {limits, type TypeCount} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, ListRow, RowGroup, SectionTitle, Stepper, Text} from '../../components';
-import {useRow} from '../../features/hooks';
+import {useRow} from '../../hooks/workspace';
 import {space} from '../../theme';
 import {useTypeName} from './useTypeName';
 

@@ -1,10 +1,10 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMay} from '../../features/hooks';
-import {useGo} from '../../navigation/useGo';
+import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
+import {useGo} from '../../hooks/useGo';
+import {useVans} from '../../hooks/useVans';
+import {useMay} from '../../hooks/workspace';
 import {NamedChoice} from '../shared/NamedChoice';
-import {useChooseOnceMade} from '../shared/useChooseOnceMade';
-import {useVans} from '../stock/useVans';
 
 export function VanChoice(
   field: Omit<ComponentProps<typeof NamedChoice>, 'rows' | 'label'>,

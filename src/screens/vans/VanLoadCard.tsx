@@ -2,8 +2,8 @@ import {sourceOf, sumOf, targetOf, type VanLoad} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components';
-import {useGo} from '../../navigation/useGo';
-import {GoodsCard} from '../stock/GoodsCard';
+import {useGo} from '../../hooks/useGo';
+import {GoodsCard} from '../shared/goods/GoodsCard';
 import {directionIcons} from './directionIcons';
 
 const tones = {pending: 'warning', approved: 'good', rejected: 'bad'} as const;

@@ -1,10 +1,10 @@
 import {sourceOf, targetOf, type VanLoad} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGo} from '../../navigation/useGo';
+import {useGo} from '../../hooks/useGo';
 import {CountingPage} from '../shared/counting/CountingPage';
+import {useWayText} from '../shared/goods/useWayText';
 import {WithRecord} from '../shared/WithRecord';
-import {useWayText} from '../stock/useWayText';
 import {useLoadCount} from './useLoadCount';
 
 function VanLoadCountPage({load}: {load: VanLoad}): ReactElement {

@@ -2,8 +2,8 @@ import type {VanLoad} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '../../components';
-import {useName} from '../../features/hooks';
-import {useSyncNow} from '../../features/useSyncNow';
+import {useSyncNow} from '../../hooks/useSyncNow';
+import {useName} from '../../hooks/workspace';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {VanLoadCard} from './VanLoadCard';
 

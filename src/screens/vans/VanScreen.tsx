@@ -15,15 +15,15 @@ import {
   Tile,
   TileGrid,
 } from '../../components';
-import {useProductSearch} from '../../features/catalogue';
-import {useMyVan} from '../../features/hooks';
-import {useHistory} from '../../features/useHistory';
-import {useSyncNow} from '../../features/useSyncNow';
+import {useProductSearch} from '../../hooks/catalogue';
+import {useGo} from '../../hooks/useGo';
+import {useHeldProducts} from '../../hooks/useHeldProducts';
+import {useHistory} from '../../hooks/useHistory';
+import {useSyncNow} from '../../hooks/useSyncNow';
+import {useMyVan} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
+import {HeldProductCard} from '../shared/goods/HeldProductCard';
 import {ListHeader} from '../shared/ListHeader';
-import {HeldProductCard} from '../stock/HeldProductCard';
-import {useHeldProducts} from '../stock/useHeldProducts';
 import {directionIcons} from './directionIcons';
 import {NoVan} from './NoVan';
 import {useCargo} from './useCargo';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
-import {useMyVan} from '../../features/hooks';
+import {useGo} from '../../hooks/useGo';
+import {useMyVan} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useGo} from '../../navigation/useGo';
 import {useCargo} from './useCargo';
 
 export function VanStat(): ReactElement {

@@ -1,18 +1,11 @@
-import {drivers, stockRoles, type VanLoadPayload} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../navigation/Area';
+import {drivers, stockRoles} from '@draybook/domain';
+import type {VanList, VanParams} from '../../params/vans';
+import type {ListEntry, ScreensOf} from '../shared/Area';
 import {VanLoadCountScreen} from './VanLoadCountScreen';
 import {VanLoadForm} from './VanLoadForm';
 import {VanLoadScreen} from './VanLoadScreen';
 import {VanLoadsScreen} from './VanLoadsScreen';
 import {VanScreen} from './VanScreen';
-
-export type VanList = 'Van' | 'VanLoads';
-
-export type VanParams = {
-  VanLoad: {id: string};
-  VanLoadCount: {id: string};
-  VanLoadForm: {initial?: Partial<VanLoadPayload>};
-};
 
 export const vanLists: Record<VanList, ListEntry> = {
   Van: {

@@ -1,7 +1,7 @@
 import {sumOf, type TypeCount} from '@draybook/domain';
 import {useMemo} from 'react';
-import {useByName, useRow, useTable} from '../../features/hooks';
-import {useSetAsideSales} from '../stock/useSetAsideSales';
+import {useSetAsideSales} from '../../hooks/useSetAsideSales';
+import {useByName, useRow, useTable} from '../../hooks/workspace';
 
 type Held = TypeCount & {name: string};
 

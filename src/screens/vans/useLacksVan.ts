@@ -1,4 +1,4 @@
-import {useMyVan, useRole} from '../../features/hooks';
+import {useMyVan, useRole} from '../../hooks/workspace';
 
 /** True for a driver whom no manager has linked to a van yet. */
 export function useLacksVan(): boolean {

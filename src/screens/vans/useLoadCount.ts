@@ -1,7 +1,7 @@
 import type {Approval, Tally, VanLoad} from '@draybook/domain';
 import {useMemo} from 'react';
 import {blankCount, type Count} from '../../features/count';
-import {useDraft, type Draft} from '../../features/useDraft';
+import {useDraft, type Draft} from '../../hooks/useDraft';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 
 /** `empties` holds only the counts that the approver has changed. */

@@ -1,4 +1,4 @@
-import {useTable} from '../../features/hooks';
+import {useTable} from '../../hooks/workspace';
 
 /** Names a type of packaging or of cap, since a van's empties are of both. */
 export function useTypeName(): (typeId: string) => string {

@@ -1,6 +1,6 @@
 import {heldOnVan, stockOf, type VanLoadPayload} from '@draybook/domain';
-import {useByName, useMyVan, useTable} from '../../features/hooks';
-import {useSetAsideSales} from '../stock/useSetAsideSales';
+import {useSetAsideSales} from '../../hooks/useSetAsideSales';
+import {useByName, useMyVan, useTable} from '../../hooks/workspace';
 
 /** The lines of an unload that takes everything off a van. */
 export function useWholeCargo(): (vanId: string) => Pick<VanLoadPayload, 'lines' | 'empties'> {

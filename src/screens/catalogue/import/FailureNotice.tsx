@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Notice} from '../../../components';
-import {useProblemText} from '../../../features/useProblemText';
+import {useProblemText} from '../../../hooks/useProblemText';
 import type {Import} from './useImport';
 
 type Props = {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
 
 export function ImportInvitation(): ReactElement {
   const {t} = useTranslation();

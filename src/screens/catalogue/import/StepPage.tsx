@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Page, type Action} from '../../../components';
-import {useIsOnline} from '../../../features/hooks';
+import {useIsOnline} from '../../../hooks/workspace';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 
 const steps = ['file', 'columns', 'review'] as const;

@@ -7,7 +7,7 @@ import {
 } from '@draybook/domain';
 import {useState} from 'react';
 import type {PickedFile} from '../../../device/Device';
-import {useWorkspace} from '../../../features/hooks';
+import {useWorkspace} from '../../../hooks/workspace';
 import type {Problem} from '../../../services/problems';
 import {useImportProductsMutation, usePreviewImportMutation} from './importApi';
 

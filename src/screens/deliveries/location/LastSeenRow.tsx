@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useLastSeenQuery} from '../deliveryApi';
+import {useLastSeenQuery} from '../../../services/deliveryApi';
 
 const ASK_EVERY_MS = 60_000;
 

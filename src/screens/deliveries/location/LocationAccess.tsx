@@ -2,8 +2,8 @@ import {pings} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, ListRow, Notice, RowGroup, Sheet, Text} from '../../../components';
-import {useWorkspace} from '../../../features/hooks';
-import {usePermission} from '../../shared/usePermission';
+import {usePermission} from '../../../hooks/usePermission';
+import {useWorkspace} from '../../../hooks/workspace';
 
 const points = [
   {name: 'when', icon: 'map-marker-radius'},

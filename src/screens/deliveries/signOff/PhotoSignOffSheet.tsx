@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {useSend} from '../../../features/useSend';
+import {useSend} from '../../../hooks/useSend';
 import {PhotoSheet} from '../../shared/photos/PhotoSheet';
 
 type Props = {deliveryId: string; onClose(): void};

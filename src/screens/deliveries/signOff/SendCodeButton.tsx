@@ -1,11 +1,11 @@
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ConfirmSheet} from '../../../components';
-import {useWorkspace} from '../../../features/hooks';
-import {useSettings} from '../../../features/SettingsProvider';
-import {useProblemText} from '../../../features/useProblemText';
+import {useSettings} from '../../../context/SettingsProvider';
+import {useProblemText} from '../../../hooks/useProblemText';
+import {useWorkspace} from '../../../hooks/workspace';
+import {useSendCodeMutation} from '../../../services/deliveryApi';
 import type {Problem} from '../../../services/problems';
-import {useSendCodeMutation} from '../deliveryApi';
 import {PhotoSignOffSheet} from './PhotoSignOffSheet';
 
 type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & {deliveryId: string; onSent(): void};

@@ -1,7 +1,7 @@
 import {signOffCode, type Delivery} from '@draybook/domain';
 import {useEffect, useState} from 'react';
-import {useIsOnline} from '../../../features/hooks';
-import {useClockQuery} from '../deliveryApi';
+import {useIsOnline} from '../../../hooks/workspace';
+import {useClockQuery} from '../../../services/deliveryApi';
 
 const TICK_MS = 1_000;
 const COMPARE_CLOCKS_EVERY_MS = 30_000;

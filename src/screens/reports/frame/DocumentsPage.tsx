@@ -2,8 +2,8 @@ import {sumOf, type CollectedPayment, type SalesDocument} from '@draybook/domain
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Figures, ListRow, type IconName} from '../../../components';
+import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {Amount} from './Amount';
 import {ReportPage} from './ReportPage';
 import {useNames} from './useNames';

@@ -1,8 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips} from '../../../components';
+import {presets} from '../../../params/reports';
 import {PeriodSheet} from './PeriodSheet';
-import {presets, type PeriodFilter} from './usePeriod';
+import {type PeriodFilter} from './usePeriod';
 
 export function PeriodChips({choice, period, choose}: PeriodFilter): ReactElement {
   const {t} = useTranslation();

@@ -11,7 +11,7 @@ import {
   type IconName,
   type ListProps,
 } from '../../../components';
-import {useSyncNow} from '../../../features/useSyncNow';
+import {useSyncNow} from '../../../hooks/useSyncNow';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {KeptNotice} from './KeptNotice';
 import {NotLoaded} from './NotLoaded';

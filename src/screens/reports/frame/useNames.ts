@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {useTable} from '../../../features/hooks';
+import {useTable} from '../../../hooks/workspace';
 
 type NamedTable =
   'customers' | 'members' | 'packagingTypes' | 'products' | 'suppliers' | 'warehouses';

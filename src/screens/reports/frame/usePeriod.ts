@@ -1,14 +1,7 @@
 import {addDays, type Period} from '@draybook/domain';
 import {useState} from 'react';
-import {useToday} from '../../../features/hooks';
-
-export const presets = ['week', 'today', 'month'] as const;
-
-/** A preset moves on with the date. */
-export type PeriodChoice = (typeof presets)[number] | Period;
-
-/** The params of a report's screen. */
-export type StartingPeriod = {period?: PeriodChoice};
+import {useToday} from '../../../hooks/workspace';
+import type {PeriodChoice} from '../../../params/reports';
 
 export type PeriodFilter = {choice: PeriodChoice; period: Period; choose(to: PeriodChoice): void};
 

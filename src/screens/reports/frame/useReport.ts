@@ -2,7 +2,7 @@ import type {Period, ReportAnswer, ReportName, ReportQuery} from '@draybook/doma
 import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo} from 'react';
-import {useAppSelector, useIsOnline, useWorkspace} from '../../../features/hooks';
+import {useAppSelector, useIsOnline, useWorkspace} from '../../../hooks/workspace';
 import {onlineApi} from '../../../services/onlineApi';
 
 /** Every kept report is read at start-up, and no storage entry may pass 1 MB. */

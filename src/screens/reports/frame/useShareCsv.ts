@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import {useTranslation} from 'react-i18next';
 import {showProblem, type HeaderAction} from '../../../components';
-import {useDevice} from '../../../device/DeviceContext';
+import {useDevice} from '../../../context/DeviceContext';
 import type {Loaded} from './useReport';
 
 /** The headings and then the rows. Figures are numbers, so that a spreadsheet can add them up. */

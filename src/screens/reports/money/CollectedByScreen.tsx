@@ -1,7 +1,7 @@
 import {paymentMethods, type ReportQuery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useName} from '../../../features/hooks';
+import {useName} from '../../../hooks/workspace';
 import {DocumentsPage} from '../frame/DocumentsPage';
 import {useReport} from '../frame/useReport';
 

@@ -2,8 +2,8 @@ import {debtAges, over30Of, type CustomerDebt, type Debt, type DebtAge} from '@d
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue, ListRow, ProgressBar} from '../../../components';
+import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import type {Tone} from '../../../theme';
 import {ChartCard} from '../chart/ChartCard';
 import {ReportPage} from '../frame/ReportPage';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Figures, ListRow} from '../../../components';
+import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {ReportPage} from '../frame/ReportPage';
 import {useNames} from '../frame/useNames';
 import {useReport} from '../frame/useReport';

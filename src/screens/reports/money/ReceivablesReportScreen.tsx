@@ -1,14 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Segmented} from '../../../components';
+import type {ReceivablesParams} from '../../../params/reports';
+import {moneyViews} from '../../../params/reports';
 import {PeriodChips} from '../frame/PeriodChips';
-import {usePeriod, type StartingPeriod} from '../frame/usePeriod';
+import {usePeriod} from '../frame/usePeriod';
 import {CollectionsPage} from './CollectionsPage';
 import {DebtsPage} from './DebtsPage';
-import {moneyViews, type MoneyView} from './MoneyView';
 import {OverdueIousPage} from './OverdueIousPage';
-
-export type ReceivablesParams = StartingPeriod & {view?: MoneyView};
 
 const pages = {debts: DebtsPage, ious: OverdueIousPage, collections: CollectionsPage};
 

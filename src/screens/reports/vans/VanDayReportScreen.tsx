@@ -8,7 +8,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Figures, ListRow, Notice} from '../../../components';
-import {useName, useRow} from '../../../features/hooks';
+import {useName, useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {iconOf} from '../../shared/useProductWords';
 import {ReportPage} from '../frame/ReportPage';

@@ -2,8 +2,8 @@ import type {VanMove} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup, Sheet} from '../../../components';
+import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 
 type Props = {title: string; moves: VanMove[]; onClose(): void};
 

@@ -3,12 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue} from '../../../components';
 import {useFormat} from '../../../i18n/FormatContext';
+import type {StartingPeriod} from '../../../params/reports';
 import {ChartCard} from '../chart/ChartCard';
 import {useDayBars} from '../chart/useDayBars';
 import {PeriodChips} from '../frame/PeriodChips';
 import {ReportPage} from '../frame/ReportPage';
 import {useNames} from '../frame/useNames';
-import {usePeriod, type StartingPeriod} from '../frame/usePeriod';
+import {usePeriod} from '../frame/usePeriod';
 import {useReport} from '../frame/useReport';
 import {VanDayCard} from './VanDayCard';
 

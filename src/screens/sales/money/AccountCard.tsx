@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue} from '../../../components';
+import {useCredit} from '../../../hooks/useCredit';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useCredit} from './useCredit';
 
 export function AccountCard({customerId}: {customerId: string | undefined}): ReactElement | null {
   const {t} = useTranslation();

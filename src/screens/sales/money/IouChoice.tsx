@@ -2,7 +2,7 @@ import {openIousOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Checkbox, RowGroup, SectionTitle} from '../../../components';
-import {useTable} from '../../../features/hooks';
+import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 
 type Props = {

@@ -2,7 +2,7 @@ import {wasGranted, type Iou} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue} from '../../../components';
-import {useName} from '../../../features/hooks';
+import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 
 export function IouFacts({iou}: {iou: Iou}): ReactElement {

@@ -2,11 +2,11 @@ import {addDays, type IouPayload} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, MoneyField, Row, showDone, Text, TextField, useField} from '../../../components';
-import {useToday} from '../../../features/hooks';
-import {useGo} from '../../../navigation/useGo';
+import {useCommandForm} from '../../../hooks/useCommandForm';
+import {useGo} from '../../../hooks/useGo';
+import {useToday} from '../../../hooks/workspace';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
-import {useCommandForm} from '../../shared/useCommandForm';
 import {AccountCard} from './AccountCard';
 
 const USUAL_DAYS = 14;

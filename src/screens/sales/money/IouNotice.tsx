@@ -2,8 +2,8 @@ import {daysBetween, isOverdue, type Iou} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components';
-import {useToday} from '../../../features/hooks';
-import {DecisionNotice} from '../../approvals/DecisionNotice';
+import {useToday} from '../../../hooks/workspace';
+import {DecisionNotice} from '../../shared/decisions/DecisionNotice';
 
 /** What needs attention about an IOU, if anything does. */
 export function IouNotice({iou}: {iou: Iou}): ReactElement | null {

@@ -11,11 +11,11 @@ import {
   SectionTitle,
   type Action,
 } from '../../../components';
-import {useMay, useName, useRole} from '../../../features/hooks';
-import {useSend} from '../../../features/useSend';
-import {useSyncNow} from '../../../features/useSyncNow';
+import {useGo} from '../../../hooks/useGo';
+import {useSend} from '../../../hooks/useSend';
+import {useSyncNow} from '../../../hooks/useSyncNow';
+import {useMay, useName, useRole} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
 import {AccountCard} from './AccountCard';

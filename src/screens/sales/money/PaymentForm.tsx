@@ -2,12 +2,12 @@ import {balanceOf, sumOf, unpaidOrdersOf, type PaymentPayload} from '@draybook/d
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, useField} from '../../../components';
-import {useRow} from '../../../features/hooks';
+import {useCommandForm} from '../../../hooks/useCommandForm';
+import {useGo} from '../../../hooks/useGo';
+import {useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
-import {useCommandForm} from '../../shared/useCommandForm';
 import {AccountCard} from './AccountCard';
 import {InvoiceChoice} from './InvoiceChoice';
 import {IouChoice} from './IouChoice';

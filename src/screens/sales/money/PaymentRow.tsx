@@ -1,8 +1,8 @@
 import type {Payment} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {Amount} from './Amount';
 

@@ -16,21 +16,21 @@ import {
   SectionTitle,
   Text,
 } from '../../../components';
-import {useMay, useName} from '../../../features/hooks';
-import {useSend} from '../../../features/useSend';
+import {useGo} from '../../../hooks/useGo';
+import {useSend} from '../../../hooks/useSend';
+import {useMay, useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
-import {useReceipt} from './useReceipt';
+import {usePaymentSlip} from './usePaymentSlip';
 
 function PaymentPage({payment}: {payment: Payment}): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
   const go = useGo();
   const send = useSend();
-  const {facts, parts, share} = useReceipt(payment);
+  const {facts, parts, share} = usePaymentSlip(payment);
   const customer = useName('customers', payment.customerId);
   const voider = useName('members', payment.voidedBy);
   const mayVoid = useMay('paymentVoid') && !payment.voidedAt;

@@ -1,20 +1,12 @@
-import {fieldRoles, type IouPayload, type PaymentPayload} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../../navigation/Area';
+import {fieldRoles} from '@draybook/domain';
+import type {MoneyList, MoneyParams} from '../../../params/sales';
+import type {ListEntry, ScreensOf} from '../../shared/Area';
 import {IouForm} from './IouForm';
 import {IouScreen} from './IouScreen';
 import {IousScreen} from './IousScreen';
 import {PaymentForm} from './PaymentForm';
 import {PaymentScreen} from './PaymentScreen';
 import {PaymentsScreen} from './PaymentsScreen';
-
-export type MoneyList = 'Payments' | 'Ious';
-
-export type MoneyParams = {
-  Payment: {id: string};
-  PaymentForm: {initial?: Partial<PaymentPayload>};
-  Iou: {id: string};
-  IouForm: {initial?: Partial<IouPayload>};
-};
 
 const selling = {roles: fieldRoles, section: 'selling'} as const;
 

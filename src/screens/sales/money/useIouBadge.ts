@@ -1,6 +1,6 @@
 import {isOverdue, type Iou} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import {useToday} from '../../../features/hooks';
+import {useToday} from '../../../hooks/workspace';
 import type {Tone} from '../../../theme';
 
 const tones: Record<Iou['status'] | 'overdue', Tone> = {

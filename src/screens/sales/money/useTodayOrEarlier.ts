@@ -1,6 +1,6 @@
 import type {Dated} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import {useToday} from '../../../features/hooks';
+import {useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 
 /** The section of a list that a record stands in. */

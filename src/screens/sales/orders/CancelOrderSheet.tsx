@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {ReasonSheet} from '../../../components';
-import {useSend, type SendOptions} from '../../../features/useSend';
+import {useSend, type SendOptions} from '../../../hooks/useSend';
 
 type Props = Pick<SendOptions, 'draft'> & {orderId: string; onClose(): void};
 

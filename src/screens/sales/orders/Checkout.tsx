@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue} from '../../../components';
+import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
 import {useFormat} from '../../../i18n/FormatContext';
-import {FixedWarehouseChoice} from '../../stock/FixedWarehouseChoice';
-import {useFixedWarehouses} from '../../stock/useFixedWarehouses';
+import {FixedWarehouseChoice} from '../../shared/goods/FixedWarehouseChoice';
 import {AccountCard} from '../money/AccountCard';
 import {CreditBlock} from './CreditBlock';
 import {EmptyVanNotice} from './EmptyVanNotice';

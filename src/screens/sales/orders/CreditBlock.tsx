@@ -2,11 +2,11 @@ import {newestFirst, sumOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Notice} from '../../../components';
-import {useTable} from '../../../features/hooks';
-import {useSyncNow} from '../../../features/useSyncNow';
+import {useGo} from '../../../hooks/useGo';
+import {useSyncNow} from '../../../hooks/useSyncNow';
+import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
-import {creditWays} from './creditWays';
+import {creditWays} from '../../shared/unsent/creditWays';
 import {useCreditText} from './useCreditText';
 
 type Props = {customerId: string; overCents: number};

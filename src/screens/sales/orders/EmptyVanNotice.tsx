@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
 import {useCargo} from '../../vans/useCargo';
 
 export function EmptyVanNotice({vanId}: {vanId: string}): ReactElement | null {

@@ -1,19 +1,17 @@
-import type {OrderPayload} from '@draybook/domain';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from '../../../components';
-import {useMay, useMyVan, useRole} from '../../../features/hooks';
-import {useGo} from '../../../navigation/useGo';
+import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
+import {useGo} from '../../../hooks/useGo';
+import {useMay, useMyVan, useRole} from '../../../hooks/workspace';
+import type {OrderFormParams} from '../../../params/sales';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
-import {useFixedWarehouses} from '../../stock/useFixedWarehouses';
 import {ChooseBuyer} from './ChooseBuyer';
 import {OrderEditor} from './OrderEditor';
 
-export type OrderFormProps = {customerId?: string; refused?: OrderPayload};
-
 /** Finds out where the goods come from and who buys them, and then opens the editor. */
-export function OrderForm({customerId, refused}: OrderFormProps): ReactElement {
+export function OrderForm({customerId, refused}: OrderFormParams): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const isDriver = useRole() === 'driver';

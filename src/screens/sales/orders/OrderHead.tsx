@@ -2,8 +2,8 @@ import type {Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, Notice, RowGroup, SectionTitle} from '../../../components';
-import {useMay, useName} from '../../../features/hooks';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
+import {useMay, useName} from '../../../hooks/workspace';
 import {Amount} from '../money/Amount';
 import {orderTones} from './orderTones';
 

@@ -2,7 +2,7 @@ import type {Order, Payment} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowGroup, SectionTitle} from '../../../components';
-import {useHistory} from '../../../features/useHistory';
+import {useHistory} from '../../../hooks/useHistory';
 import {PaymentRow} from '../money/PaymentRow';
 
 function isFor({id, status}: Order, {covers, orderIds, forOrderId}: Payment): boolean {

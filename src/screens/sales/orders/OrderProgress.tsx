@@ -2,7 +2,7 @@ import type {Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, SectionTitle, Timeline, type TimelineEvent} from '../../../components';
-import {useName} from '../../../features/hooks';
+import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {orderTones} from './orderTones';
 

@@ -1,7 +1,7 @@
 import type {Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {Amount} from '../money/Amount';
 import {orderTones} from './orderTones';

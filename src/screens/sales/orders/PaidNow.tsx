@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Notice, Toggle} from '../../../components';
-import {useRow} from '../../../features/hooks';
+import {useGo} from '../../../hooks/useGo';
+import {useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {MethodChoice} from '../money/MethodChoice';
 import type {SaleInHand} from './useSale';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup} from '../../../components';
-import {useTable} from '../../../features/hooks';
-import {useRecord} from '../../../features/useRecord';
+import {useRecord} from '../../../hooks/useRecord';
+import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import type {DraftLine} from './orderDraft';
 

@@ -1,7 +1,7 @@
 import type {OrderLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {ListRow, RowGroup} from '../../../components';
-import {useRow} from '../../../features/hooks';
+import {useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useProductWords} from '../../shared/useProductWords';
 

@@ -1,12 +1,9 @@
 import {fieldRoles} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../../navigation/Area';
-import {OrderForm, type OrderFormProps} from './OrderForm';
+import type {OrderList, OrderParams} from '../../../params/sales';
+import type {ListEntry, ScreensOf} from '../../shared/Area';
+import {OrderForm} from './OrderForm';
 import {OrderScreen} from './OrderScreen';
 import {OrdersScreen} from './OrdersScreen';
-
-export type OrderList = 'Orders';
-
-export type OrderParams = {Order: {id: string}; OrderForm: OrderFormProps};
 
 export const orderLists: Record<OrderList, ListEntry> = {
   Orders: {

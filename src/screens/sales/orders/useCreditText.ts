@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useCredit} from '../../../hooks/useCredit';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useCredit} from '../money/useCredit';
 
 /** "Owes $900.00 · limit $1,000.00 · IOUs $150.00" */
 export function useCreditText(customerId: string): string | null {

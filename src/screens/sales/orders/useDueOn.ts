@@ -1,5 +1,5 @@
 import {dueOn, type Order} from '@draybook/domain';
-import {useRow} from '../../../features/hooks';
+import {useRow} from '../../../hooks/workspace';
 
 export function useDueOn({id, customerId}: Order): number {
   const account = useRow('customerAccounts', customerId);

@@ -1,8 +1,8 @@
 import type {Order} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import {useName, useTable} from '../../../features/hooks';
+import {useShareNote} from '../../../hooks/useShareNote';
+import {useName, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useShareNote} from '../../shared/useShareNote';
 
 export function useOrderShare(order: Order): () => Promise<void> {
   const {t} = useTranslation();

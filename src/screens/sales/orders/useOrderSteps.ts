@@ -1,8 +1,8 @@
 import {warehouseRoles, type Order} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import type {Action, MenuAction} from '../../../components';
-import {useMay, useRole, useWorkspace} from '../../../features/hooks';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
+import {useMay, useRole, useWorkspace} from '../../../hooks/workspace';
 import {useDueOn} from './useDueOn';
 
 /** What the order needs next, if this person can do it, and their other ways on from it. */

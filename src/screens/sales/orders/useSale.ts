@@ -1,9 +1,9 @@
 import type {OrderPayload, Warehouse} from '@draybook/domain';
 import {selectBooks} from '../../../features/books';
-import {useAppSelector, useWorkspace} from '../../../features/hooks';
 import {selectItems} from '../../../features/outboxSelectors';
-import {useDraft} from '../../../features/useDraft';
-import {useSend, useShowProblem} from '../../../features/useSend';
+import {useDraft} from '../../../hooks/useDraft';
+import {useSend, useShowProblem} from '../../../hooks/useSend';
+import {useAppSelector, useWorkspace} from '../../../hooks/workspace';
 import {draftKeyOf, newDraft, type OrderDraft} from './orderDraft';
 import {problemAfterPaying, saleOf, type Sale} from './sale';
 

@@ -2,8 +2,8 @@ import {recoveryTypeTables, type RecoveryKind} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components';
-import {useMay} from '../../../features/hooks';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
+import {useMay} from '../../../hooks/workspace';
 import {recoveryIcons} from './recoveryLooks';
 
 const adding = {

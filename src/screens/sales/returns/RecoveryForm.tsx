@@ -2,12 +2,12 @@ import {limits, type RecoveryKind, type RecoveryPayload} from '@draybook/domain'
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldError, RowGroup, Stepper, Text, useField} from '../../../components';
-import {useMyVan} from '../../../features/hooks';
+import {useCommandForm} from '../../../hooks/useCommandForm';
+import {useGo} from '../../../hooks/useGo';
+import {useMyVan} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
-import {useCommandForm} from '../../shared/useCommandForm';
 import {EmptiesRow} from './EmptiesRow';
 import {NoTypesYet} from './NoTypesYet';
 import {RecoveryKindChoice} from './RecoveryKindChoice';

@@ -2,9 +2,9 @@ import {sumOf, type Recovery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Column, Text} from '../../../components';
-import {useGo} from '../../../navigation/useGo';
-import {DocumentRow, type RowPlace} from '../DocumentRow';
+import {useGo} from '../../../hooks/useGo';
 import {space} from '../../../theme';
+import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {recoveryIcons, recoveryTones} from './recoveryLooks';
 
 export function RecoveryRow({recovery, isAtStore}: RowPlace & {recovery: Recovery}): ReactElement {

@@ -1,8 +1,8 @@
 import {useEffect, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useByName, useMyVan, useRole, useRow} from '../../../features/hooks';
+import {useByName, useMyVan, useRole, useRow} from '../../../hooks/workspace';
+import {warehouseIcons} from '../../shared/goods/warehouseIcons';
 import {NamedChoice} from '../../shared/NamedChoice';
-import {warehouseIcons} from '../../stock/warehouseIcons';
 
 /** The warehouse or van that returned goods go into. A driver has only their own van. */
 export function ReturnPlaceChoice(

@@ -10,18 +10,18 @@ import {
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Notice, Row, Text, useField, type FooterSummary} from '../../../components';
-import {useByName, useMyVan, useRole} from '../../../features/hooks';
-import {useRecord} from '../../../features/useRecord';
+import {useCommandForm} from '../../../hooks/useCommandForm';
+import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
+import {useGo} from '../../../hooks/useGo';
+import {useRecord} from '../../../hooks/useRecord';
+import {useByName, useMyVan, useRole} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
 import type {LineLook} from '../../shared/LineCard';
 import {LineEditor} from '../../shared/LineEditor';
 import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
-import {useCommandForm} from '../../shared/useCommandForm';
 import {useProductWords} from '../../shared/useProductWords';
-import {useFixedWarehouses} from '../../stock/useFixedWarehouses';
 import {ReturnPlaceChoice} from './ReturnPlaceChoice';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
 

@@ -2,12 +2,12 @@ import {uncreditedOf, type CreditedLine, type SalesReturn} from '@draybook/domai
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Footer, KeyValue, ListRow, Page, RowGroup} from '../../../components';
-import {useName, useTable} from '../../../features/hooks';
+import {useGo} from '../../../hooks/useGo';
+import {useShareNote} from '../../../hooks/useShareNote';
+import {useName, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useGo} from '../../../navigation/useGo';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
-import {useShareNote} from '../../shared/useShareNote';
 import {WithRecord} from '../../shared/WithRecord';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
 import {useIsCreditKnown} from './useIsCreditKnown';

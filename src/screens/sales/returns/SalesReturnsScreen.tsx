@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowGroup} from '../../../components';
-import {useHistory} from '../../../features/useHistory';
-import {useGo} from '../../../navigation/useGo';
+import {useGo} from '../../../hooks/useGo';
+import {useHistory} from '../../../hooks/useHistory';
 import {ListHeader} from '../../shared/ListHeader';
 import {ListPage} from '../../shared/ListPage';
 import {useCustomerText} from '../../shared/useCustomerText';

@@ -1,20 +1,12 @@
-import {fieldRoles, type RecoveryPayload, type SalesReturnPayload} from '@draybook/domain';
-import type {ListEntry, ScreensOf} from '../../../navigation/Area';
+import {fieldRoles} from '@draybook/domain';
+import type {ReturnList, ReturnParams} from '../../../params/sales';
+import type {ListEntry, ScreensOf} from '../../shared/Area';
 import {RecoveriesScreen} from './RecoveriesScreen';
 import {RecoveryForm} from './RecoveryForm';
 import {RecoveryScreen} from './RecoveryScreen';
 import {SalesReturnForm} from './SalesReturnForm';
 import {SalesReturnScreen} from './SalesReturnScreen';
 import {SalesReturnsScreen} from './SalesReturnsScreen';
-
-export type ReturnList = 'SalesReturns' | 'Recoveries';
-
-export type ReturnParams = {
-  SalesReturn: {id: string};
-  SalesReturnForm: {initial?: Partial<SalesReturnPayload>};
-  Recovery: {id: string};
-  RecoveryForm: {initial?: Partial<RecoveryPayload>};
-};
 
 const selling = {roles: fieldRoles, section: 'selling'} as const;
 

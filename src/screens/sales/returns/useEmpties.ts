@@ -6,7 +6,7 @@ import {
   type PackagingType,
   type RecoveryPayload,
 } from '@draybook/domain';
-import {useByName, useRow} from '../../../features/hooks';
+import {useByName, useRow} from '../../../hooks/workspace';
 
 export type EmptiesLine = {
   typeId: string;

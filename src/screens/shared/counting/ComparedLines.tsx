@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {RowGroup} from '../../../components';
-import {useTable} from '../../../features/hooks';
+import {useTable} from '../../../hooks/workspace';
 import {useProductWords} from '../useProductWords';
 import {ComparedRow} from './ComparedRow';
 

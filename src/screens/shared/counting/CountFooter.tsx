@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, type Action} from '../../../components';
 import {linesCounted, unitsCounted, withEverything, type Count} from '../../../features/count';
-import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import type {ExpectedLine} from './ExpectedLine';
 
 type Props<Value> = {

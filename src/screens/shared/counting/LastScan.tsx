@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lineOf, withoutLastScan, type Count} from '../../../features/count';
-import {useRow} from '../../../features/hooks';
-import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {useDraftValue, type Draft} from '../../../hooks/useDraft';
+import {useRow} from '../../../hooks/workspace';
 import {ScanBanner} from '../scanning/ScanBanner';
 import {useProductWords} from '../useProductWords';
 

@@ -3,8 +3,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, Checkbox, Segmented, Sheet, Stepper, Text} from '../../../components';
-import {useMay} from '../../../features/hooks';
-import {useSend} from '../../../features/useSend';
+import {useSend} from '../../../hooks/useSend';
+import {useMay} from '../../../hooks/workspace';
 import {NamedChoice} from '../NamedChoice';
 
 type Props = {barcode: string; products: Product[]; onMatch(pack: Pack): void; onClose(): void};

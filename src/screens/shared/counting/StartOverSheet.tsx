@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../../components';
 import {linesCounted, type Count} from '../../../features/count';
-import type {Draft} from '../../../features/useDraft';
+import type {Draft} from '../../../hooks/useDraft';
 
 type Props<Value> = {draft: Draft<Value>; onClose(): void};
 

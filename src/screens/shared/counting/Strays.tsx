@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, IconButton, Row, Text} from '../../../components';
 import {withoutStray, withStrayCounted, type Count} from '../../../features/count';
-import {useName} from '../../../features/hooks';
-import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {useDraftValue, type Draft} from '../../../hooks/useDraft';
+import {useName} from '../../../hooks/workspace';
 import {makeStyles, space} from '../../../theme';
 import {MatchSheet} from './MatchSheet';
 

@@ -2,7 +2,7 @@ import {productIdsOf} from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import type {Count} from '../../../features/count';
-import {useDraftValue, type Draft} from '../../../features/useDraft';
+import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import type {ExpectedLine} from './ExpectedLine';
 
 /** The expected lines, then whatever else was counted. Only a new product makes a new list. */

@@ -1,9 +1,9 @@
 import {byProduct, type Scan} from '@draybook/domain';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDevice} from '../../../device/DeviceContext';
+import {useDevice} from '../../../context/DeviceContext';
 import {fitsOnLine, isCounted, lineOf, withScan, type Count} from '../../../features/count';
-import type {Draft} from '../../../features/useDraft';
+import type {Draft} from '../../../hooks/useDraft';
 import {useMissText} from '../scanning/useMissText';
 import type {ExpectedLine, Unlisted} from './ExpectedLine';
 

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
 import {Notice, Skeleton} from '../../../components';
-import {useDevice} from '../../../device/DeviceContext';
-import {useAppSelector} from '../../../features/hooks';
+import {useDevice} from '../../../context/DeviceContext';
+import {useAppSelector} from '../../../hooks/workspace';
 import {onlineApi} from '../../../services/onlineApi';
 import {makeStyles, radius} from '../../../theme';
 

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {v4 as newId} from 'uuid';
 import {Button, ButtonRow, Notice, Sheet, showProblem, Text} from '../../../components';
+import {useDevice} from '../../../context/DeviceContext';
 import type {PhotoCameraHandle} from '../../../device/Device';
-import {useDevice} from '../../../device/DeviceContext';
-import {useWorkspace} from '../../../features/hooks';
+import {usePermission} from '../../../hooks/usePermission';
+import {useWorkspace} from '../../../hooks/workspace';
 import {makeStyles, radius} from '../../../theme';
-import {usePermission} from '../usePermission';
 
 type Props = {
   title: string;

@@ -2,7 +2,7 @@ import type {Scan} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Sheet} from '../../../components';
-import {useDevice} from '../../../device/DeviceContext';
+import {useDevice} from '../../../context/DeviceContext';
 import {radius} from '../../../theme';
 import {ScanBanner} from './ScanBanner';
 import {ScanPanel} from './ScanPanel';

@@ -1,8 +1,8 @@
 import {createScanGate, identify, type Scan, type Symbology} from '@draybook/domain';
 import {useState} from 'react';
 import type {SeenCode} from '../../../device/Device';
-import {selectBarcodeIndex, usePrepareBarcodeIndex} from '../../../features/catalogue';
-import {useWorkspace} from '../../../features/hooks';
+import {selectBarcodeIndex, usePrepareBarcodeIndex} from '../../../hooks/catalogue';
+import {useWorkspace} from '../../../hooks/workspace';
 
 type ScanReader = {onFrame(codes: SeenCode[]): void; onTyped(text: string): void};
 

@@ -1,0 +1,35 @@
+import {CommonActions, StackActions, useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import type {ListName, ScreenParams} from '../params';
+
+export type Go = {
+  /** Opens a screen above this one. */
+  to<Name extends keyof ScreenParams>(name: Name, params: ScreenParams[Name]): void;
+  /** Opens a screen in place of the last one or more, as when a form gives way to its result. */
+  instead<Name extends keyof ScreenParams>(
+    name: Name,
+    params: ScreenParams[Name],
+    screens?: number,
+  ): void;
+  /** Closes whatever is open and shows a list. */
+  toList(name: ListName): void;
+  back(): void;
+};
+
+export function useGo(): Go {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      to: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
+      instead: (name, params, screens = 1) =>
+        navigation.dispatch(stack => {
+          const routes = [...stack.routes.slice(0, -screens), {name, params}];
+          return CommonActions.reset({...stack, routes, index: routes.length - 1});
+        }),
+      toList: screen =>
+        navigation.dispatch(StackActions.popTo('Main', {screen: 'Tabs', params: {screen}})),
+      back: () => navigation.goBack(),
+    }),
+    [navigation],
+  );
+}

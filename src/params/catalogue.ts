@@ -1,0 +1,11 @@
+import type {RecordFormParams} from './recordForm';
+
+export type CatalogueList = 'Scan' | 'Products' | 'Packaging';
+
+export type CatalogueParams = {
+  Product: {id: string};
+  ProductForm: RecordFormParams<'product'>;
+  ProductImport: object;
+  PackagingTypeForm: RecordFormParams<'packagingType'>;
+  CapTypeForm: RecordFormParams<'capType'>;
+};

@@ -1,0 +1,7 @@
+export type DeliveryList = 'Deliveries';
+
+export type DeliveryParams = {Delivery: {id: string}; SignOff: {id: string}};
+
+export type DispatchList = 'Dispatch';
+
+export type DispatchParams = {Picking: {orderId: string}};

@@ -1,0 +1,31 @@
+import type {
+  IouPayload,
+  OrderPayload,
+  PaymentPayload,
+  RecoveryPayload,
+  SalesReturnPayload,
+} from '@draybook/domain';
+
+export type OrderList = 'Orders';
+
+export type OrderFormParams = {customerId?: string; refused?: OrderPayload};
+
+export type OrderParams = {Order: {id: string}; OrderForm: OrderFormParams};
+
+export type MoneyList = 'Payments' | 'Ious';
+
+export type MoneyParams = {
+  Payment: {id: string};
+  PaymentForm: {initial?: Partial<PaymentPayload>};
+  Iou: {id: string};
+  IouForm: {initial?: Partial<IouPayload>};
+};
+
+export type ReturnList = 'SalesReturns' | 'Recoveries';
+
+export type ReturnParams = {
+  SalesReturn: {id: string};
+  SalesReturnForm: {initial?: Partial<SalesReturnPayload>};
+  Recovery: {id: string};
+  RecoveryForm: {initial?: Partial<RecoveryPayload>};
+};

@@ -1,0 +1,69 @@
+import {differenceOf, sumOf, type StockCountLine} from '@draybook/domain';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Column, Figures, Icon, List, ListRow, RowGroup} from '../../components';
+import {useName} from '../../hooks/workspace';
+import {useFormat} from '../../i18n/FormatContext';
+import {SignedQty} from '../shared/goods/SignedQty';
+
+type Props = {lines: StockCountLine[]; aboveFigures?: ReactNode; belowFigures: ReactNode};
+
+const productOf = (line: StockCountLine): string => line.productId;
+
+function DifferenceRow({line}: {line: StockCountLine}): ReactElement {
+  const {t} = useTranslation();
+  const difference = differenceOf(line);
+  return (
+    <RowGroup>
+      <ListRow
+        title={useName('products', line.productId)}
+        detail={
+          difference === 0
+            ? t('counting.counted', {count: line.qtyCounted})
+            : t('stock.counts.change', {before: line.qtyShown, after: line.qtyCounted})
+        }
+        trailing={
+          difference === 0 ? <Icon name="check" tone="good" /> : <SignedQty qty={difference} />
+        }
+      />
+    </RowGroup>
+  );
+}
+
+/** A count's totals and its lines, the largest difference first. It fills a `<Page scroll={false}>`. */
+export function Differences({lines, aboveFigures, belowFigures}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const sorted = useMemo(
+    () => [...lines].sort((a, b) => Math.abs(differenceOf(b)) - Math.abs(differenceOf(a))),
+    [lines],
+  );
+  const sectionOf = useMemo(() => {
+    const [differing, matching] = [t('stock.counts.differences'), t('stock.counts.matching')];
+    return (line: StockCountLine): string => (differenceOf(line) === 0 ? matching : differing);
+  }, [t]);
+  const over = sumOf(lines, line => Math.max(0, differenceOf(line)));
+  const short = sumOf(lines, line => Math.max(0, -differenceOf(line)));
+
+  return (
+    <List
+      data={sorted}
+      keyExtractor={productOf}
+      sectionOf={sectionOf}
+      renderItem={line => <DifferenceRow line={line} />}
+      header={
+        <Column>
+          {aboveFigures}
+          <Figures
+            figures={[
+              {label: t('catalogue.products'), value: format.number(lines.length)},
+              {label: t('stock.counts.over'), value: format.number(over), tone: 'good'},
+              {label: t('stock.counts.short'), value: format.number(short), tone: 'warning'},
+            ]}
+          />
+          {belowFigures}
+        </Column>
+      }
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import {balanceOf, sumOf, type Payment} from '@draybook/domain';
+import {useTranslation} from 'react-i18next';
+import {useShareNote} from '../../../hooks/useShareNote';
+import {useName, useRow} from '../../../hooks/workspace';
+import {useFormat} from '../../../i18n/FormatContext';
+
+type Entry = {label: string; value: string};
+
+/** One use of the money: an invoice, or the rest. */
+type Part = Entry & {detail: string; orderId?: string};
+
+/** A receipt's words, the same on the screen and in the shared text. */
+type SlipWords = {facts: Entry[]; parts: Part[]; share(): Promise<void>};
+
+const asLine = ({label, value}: Entry): string => `${label}: ${value}`;
+
+export function usePaymentSlip(payment: Payment): SlipWords {
+  const {t} = useTranslation();
+  const {money, day, dayOf} = useFormat();
+  const shareNote = useShareNote();
+  const {customerId, amountCents, orderIds, forOrderId, voidedAt} = payment;
+  const customer = useName('customers', customerId);
+  const account = useRow('customerAccounts', customerId);
+  const iou = useRow('ious', payment.iouId);
+
+  const facts: Entry[] = [
+    {label: t('money.method'), value: t(`money.methods.${payment.method}`)},
+    {label: t('money.receivedBy'), value: useName('members', payment.createdBy)},
+  ];
+  if (iou?.number) facts.push({label: t('money.iou'), value: iou.number});
+  if (account) {
+    const label = t(balanceOf(account) < 0 ? 'money.paidAheadNow' : 'money.balanceNow');
+    facts.push({label, value: money(Math.abs(balanceOf(account)))});
+  }
+
+  function partsOf({covers}: Payment): Part[] {
+    const covered = covers.map(({orderId, number, signedAt, cents}) => ({
+      orderId,
+      label: number ?? t('orders.order'),
+      detail: t('money.signedOn', {day: day(dayOf(signedAt))}),
+      value: money(cents),
+    }));
+    const restCents = amountCents - sumOf(covers, cover => cover.cents);
+    if (restCents === 0) return covered;
+    const waits = account?.unsigned.some(({orderId}) =>
+      [forOrderId, ...orderIds].includes(orderId),
+    );
+    const rest = waits
+      ? {label: t('money.forOrder'), detail: t('money.forOrderText')}
+      : {label: t('money.leftOver'), detail: t('money.leftOverText')};
+    return [...covered, {...rest, value: money(restCents)}];
+  }
+
+  const parts = voidedAt ? [] : partsOf(payment);
+  const head = [
+    {label: t('customers.customer'), value: customer},
+    {label: t('money.amount'), value: money(amountCents)},
+  ];
+  return {
+    facts,
+    parts,
+    share: () =>
+      shareNote(t('money.receipt'), payment, [
+        [!!voidedAt && `${t('money.void')}: ${payment.voidReason}`],
+        [...head, ...facts].map(asLine),
+        [parts.length > 0 && t('money.covers'), ...parts.map(asLine)],
+      ]),
+  };
+}

@@ -1,0 +1,50 @@
+import type {Approval, ApprovalKind, Rejection} from '@draybook/domain';
+import {useShowProblem} from '../../../hooks/useSend';
+import {useWorkspace} from '../../../hooks/workspace';
+import {onlineApi} from '../../../services/onlineApi';
+import type {Problem} from '../../../services/problems';
+
+type Verdict = {verb: 'approve'; body: Approval} | {verb: 'reject'; body: Rejection};
+
+const {useDecideMutation} = onlineApi.injectEndpoints({
+  endpoints: build => ({
+    decide: build.mutation<{id: string}, Verdict & {id: string}>({
+      query: ({id, verb, body}) => ({method: 'POST', url: `/approvals/${id}/${verb}`, data: body}),
+      invalidatesTags: ['OwnWork'],
+    }),
+  }),
+});
+
+type OnProblem = (problem: Problem) => void;
+
+/** Both resolve to true once the server has taken the decision. */
+type Decide = {
+  /** `onProblem` shows the problem in its place on the screen. Without it, a toast does. */
+  approve(approval?: Approval, onProblem?: OnProblem): Promise<boolean>;
+  reject(reason: string): Promise<boolean>;
+};
+
+export function useDecide(kind: ApprovalKind, id: string): Decide {
+  const {sync} = useWorkspace();
+  const toast = useShowProblem();
+  const [post] = useDecideMutation();
+
+  async function decide(verdict: Verdict, onProblem: OnProblem = toast): Promise<boolean> {
+    // The record may be this phone's own, and still in its outbox.
+    if (!(await sync.now())) {
+      onProblem({code: 'unreachable'});
+      return false;
+    }
+    const {error} = await post({id, ...verdict});
+    // Also after a refusal, which may come from a decision or from stock that this phone missed.
+    await sync.now();
+    if (error) onProblem(error as Problem);
+    return !error;
+  }
+
+  return {
+    approve: (approval, onProblem) =>
+      decide({verb: 'approve', body: {...approval, kind}}, onProblem),
+    reject: reason => decide({verb: 'reject', body: {kind, reason}}),
+  };
+}

@@ -1,0 +1,140 @@
+import type {Entity} from '@draybook/domain';
+import {Fragment, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  Text,
+} from '../../../components';
+import {selectBooks} from '../../../features/books';
+import {selectSetAside} from '../../../features/outboxSelectors';
+import type {OutboxItem} from '../../../features/outboxSlice';
+import {useGo} from '../../../hooks/useGo';
+import {useProblemText} from '../../../hooks/useProblemText';
+import {useShowProblem} from '../../../hooks/useSend';
+import {useAppSelector, useMay, useWorkspace} from '../../../hooks/workspace';
+import {useFormat} from '../../../i18n/FormatContext';
+import type {WayOut} from './ItemWording';
+import {itemWordings} from './itemWordings';
+import {useProblemNow} from './useProblemNow';
+
+type Props<Name extends Entity> = {
+  item: OutboxItem<Name>;
+  /** The card stands in for a refused record's screen, which then gives way to the form. */
+  isWholeScreen?: boolean;
+};
+
+function isFinal<Name extends Entity>({entity, payload}: OutboxItem<Name>): boolean {
+  return itemWordings[entity].isFinal?.(payload) ?? false;
+}
+
+function WaysOut({ways}: {ways: WayOut[]}): ReactElement {
+  const {t} = useTranslation();
+  if (ways.length === 0) return <Text variant="detail">{t('money.finalAskManager')}</Text>;
+  return (
+    <>
+      <Text variant="detail">{t('money.finalClearWay')}</Text>
+      <ButtonRow>
+        {ways.map(({label, hint, onPress}) => (
+          <Fragment key={label}>
+            <Button compact label={t(label)} onPress={onPress} />
+            {hint && <Text variant="detail">{t(hint)}</Text>}
+          </Fragment>
+        ))}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Name>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const textOf = useProblemText();
+  const toast = useShowProblem();
+  const {outbox, sync} = useWorkspace();
+  const [isDiscarding, setDiscarding] = useState(false);
+  const {payload, lastError} = item;
+  const {icon, title, subjectOf, centsOf, fix, waysOut} = itemWordings[item.entity];
+  const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
+  const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
+  const problem = useProblemNow(item);
+  const maySend = useMay(item.entity);
+  const mayChange = !isFinal(item);
+  const mayDiscard = !outbox.withItsDependents(item).some(isFinal);
+  const notSaved = (): void => toast({code: 'notSaved'});
+
+  async function discard(): Promise<void> {
+    setDiscarding(false);
+    if (isWholeScreen) go.back();
+    await outbox.discard(item).catch(notSaved);
+  }
+
+  return (
+    <Card tone={lastError ? 'bad' : undefined}>
+      <ListRow
+        icon={icon}
+        tone={lastError ? 'bad' : 'accent'}
+        title={centsOf ? `${t(title)} · ${format.money(centsOf(payload))}` : t(title)}
+        detail={[subject, format.dateTime(item.actor.at)].filter(Boolean).join(' · ')}
+        trailing={
+          !lastError && (
+            <Badge
+              tone={isHeld ? 'warning' : 'quiet'}
+              label={t(isHeld ? 'sync.held' : 'sync.queued')}
+            />
+          )
+        }
+      />
+      {isHeld && <Text variant="detail">{t('sync.heldText')}</Text>}
+      {lastError && (
+        <>
+          {problem ? (
+            <Notice tone="bad" {...textOf(problem)} />
+          ) : (
+            <Notice tone="good" title={t('sync.wayIsClear')} />
+          )}
+          {problem && !mayChange && <WaysOut ways={waysOut?.(payload, problem, go) ?? []} />}
+          {fix && mayChange && maySend && (
+            <Button
+              compact
+              label={t('sync.fix')}
+              onPress={() => fix(payload, isWholeScreen ? {...go, to: go.instead} : go)}
+            />
+          )}
+          <ButtonRow>
+            {mayDiscard && (
+              <Button
+                compact
+                variant="soft"
+                label={t('kit.discard')}
+                onPress={() => setDiscarding(true)}
+              />
+            )}
+            <Button
+              compact
+              variant="soft"
+              label={t('sync.sendAgain')}
+              onPress={() => outbox.sendAgain(item).then(() => void sync.now(), notSaved)}
+            />
+          </ButtonRow>
+        </>
+      )}
+      {isDiscarding && (
+        <ConfirmSheet
+          danger
+          title={t('sync.discardQuestion')}
+          text={t('sync.discardText', {count: outbox.withItsDependents(item).length})}
+          confirmLabel={t('sync.discardForGood')}
+          onConfirm={discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import type {Entity} from '@draybook/domain';
+import {catalogueItems} from './catalogueItems';
+import {customerItems} from './customerItems';
+import {deliveryItems} from './deliveryItems';
+import type {ItemWordings} from './ItemWording';
+import {moneyItems} from './moneyItems';
+import {orderItems} from './orderItems';
+import {purchasingItems} from './purchasingItems';
+import {returnItems} from './returnItems';
+import {stockItems} from './stockItems';
+import {vanItems} from './vanItems';
+
+export const itemWordings: ItemWordings<Entity> = {
+  ...catalogueItems,
+  ...purchasingItems,
+  ...stockItems,
+  ...customerItems,
+  ...orderItems,
+  ...moneyItems,
+  ...returnItems,
+  ...deliveryItems,
+  ...vanItems,
+};

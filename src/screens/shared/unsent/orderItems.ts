@@ -1,0 +1,26 @@
+import {totalsOf} from '@draybook/domain';
+import {creditWays} from './creditWays';
+import {customerOf} from './customerOf';
+import type {ItemWordings} from './ItemWording';
+
+export const orderItems: ItemWordings<'order' | 'orderCancel'> = {
+  order: {
+    icon: 'receipt-text',
+    title: 'orders.order',
+    subjectOf: customerOf,
+    centsOf: order => totalsOf(order.lines).totalCents,
+    fix: (refused, go) => go.to('OrderForm', {customerId: refused.customerId, refused}),
+    isFinal: order => order.mode === 'van',
+    waysOut({customerId, warehouseId}, problem, go) {
+      if (problem.code === 'overCredit') return creditWays(customerId, problem.overCents, go);
+      if (problem.code !== 'stockShort') return [];
+      const onPress = (): void => go.to('StockCounting', {warehouseId});
+      return [{label: 'orders.countVan', hint: 'orders.countVanHint', onPress}];
+    },
+  },
+  orderCancel: {
+    icon: 'cancel',
+    title: 'orders.cancellation',
+    subjectOf: ({orderId}, books) => customerOf(books.orders[orderId], books),
+  },
+};

@@ -1,0 +1,47 @@
+import type {Books, purchasingCommands} from '@draybook/domain';
+import type {ItemWordings} from './ItemWording';
+
+type Named = {supplierId?: string; purchaseOrderId?: string | null};
+
+function supplierOf({supplierId, purchaseOrderId}: Named, books: Books): string | undefined {
+  const order = books.purchaseOrders[purchaseOrderId ?? ''];
+  return books.suppliers[order?.supplierId ?? supplierId ?? '']?.name;
+}
+
+export const purchasingItems: ItemWordings<keyof typeof purchasingCommands> = {
+  supplier: {
+    icon: 'factory',
+    title: 'purchasing.supplier',
+    subjectOf: supplier => supplier.name,
+    fix: (initial, go) => go.to('SupplierForm', {initial}),
+  },
+  purchaseOrder: {
+    icon: 'truck-delivery',
+    title: 'purchasing.purchaseOrder',
+    subjectOf: supplierOf,
+    fix: (initial, go) => go.to('PurchaseOrderForm', {initial}),
+  },
+  purchaseOrderCancel: {icon: 'cancel', title: 'purchasing.cancelOrder', subjectOf: supplierOf},
+  purchaseOrderClose: {icon: 'lock', title: 'purchasing.closeOrder', subjectOf: supplierOf},
+  purchaseOrderReopen: {icon: 'lock-open', title: 'purchasing.reopenOrder', subjectOf: supplierOf},
+  receipt: {
+    icon: 'truck-check',
+    title: 'purchasing.receipt',
+    subjectOf: supplierOf,
+    fix(refused, go) {
+      const {purchaseOrderId = null, supplierId = '', warehouseId = ''} = refused;
+      go.to('ArrivalCount', {purchaseOrderId, supplierId, warehouseId, refused});
+    },
+  },
+  receiptReversal: {
+    icon: 'undo-variant',
+    title: 'purchasing.reversal',
+    subjectOf: ({receiptId}, books) => books.receipts[receiptId]?.number,
+  },
+  purchaseReturn: {
+    icon: 'keyboard-return',
+    title: 'purchasing.return',
+    subjectOf: supplierOf,
+    fix: (initial, go) => go.to('PurchaseReturnForm', {initial}),
+  },
+};

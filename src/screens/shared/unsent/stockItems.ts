@@ -1,0 +1,29 @@
+import type {stockCommands} from '@draybook/domain';
+import type {ItemWordings} from './ItemWording';
+
+export const stockItems: ItemWordings<keyof typeof stockCommands> = {
+  warehouse: {
+    icon: 'warehouse',
+    title: 'stock.warehouse',
+    subjectOf: warehouse => warehouse.name,
+    fix: (initial, go) => go.to('WarehouseForm', {initial}),
+  },
+  transfer: {
+    icon: 'swap-horizontal',
+    title: 'transfers.transfer',
+    subjectOf: ({toId}, books) => books.warehouses[toId]?.name,
+    fix: (refused, go) => go.to('TransferForm', {refused}),
+  },
+  transferReceipt: {
+    icon: 'swap-horizontal',
+    title: 'transfers.receipt',
+    subjectOf: ({transferId}, books) => books.transfers[transferId]?.number,
+    fix: (refused, go) => go.to('TransferCount', {transferId: refused.transferId, refused}),
+  },
+  stockCount: {
+    icon: 'clipboard-list',
+    title: 'stock.counts.count',
+    subjectOf: ({warehouseId}, books) => books.warehouses[warehouseId]?.name,
+    fix: (refused, go) => go.to('StockCounting', {warehouseId: refused.warehouseId, refused}),
+  },
+};

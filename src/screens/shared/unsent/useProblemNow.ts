@@ -1,0 +1,22 @@
+import {commands, Refused, type Entity} from '@draybook/domain';
+import {selectBooks} from '../../../features/books';
+import type {OutboxItem} from '../../../features/outboxSlice';
+import {useAppSelector} from '../../../hooks/workspace';
+import type {Problem} from '../../../services/problems';
+
+/**
+ * What stands in a refused item's way, or null once that is cleared. Credit is checked again, so
+ * that a driver never asks for money which the store has paid since.
+ */
+export function useProblemNow<Name extends Entity>(item: OutboxItem<Name>): Problem | null {
+  const isOverCredit = item.lastError?.code === 'overCredit';
+  const books = useAppSelector(state => isOverCredit && selectBooks(state));
+  if (!books) return item.lastError;
+  try {
+    commands[item.entity].rule(item.payload, books, item.actor);
+    return null;
+  } catch (error) {
+    if (error instanceof Refused) return error.refusal;
+    throw error;
+  }
+}

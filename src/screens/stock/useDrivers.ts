@@ -1,7 +1,0 @@
-import type {Member} from '@draybook/domain';
-import {useByName} from '../../features/hooks';
-
-/** The people who can be given a van or a delivery. */
-export function useDrivers(): Member[] {
-  return useByName('members').filter(member => member.role === 'driver' && member.active);
-}

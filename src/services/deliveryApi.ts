@@ -1,0 +1,25 @@
+import type {LastSeen, Verification} from '@draybook/domain';
+import type {Language} from '../i18n';
+import {onlineApi} from './onlineApi';
+
+export const {useSendCodeMutation, useVerifyCodeMutation, useClockQuery, useLastSeenQuery} =
+  onlineApi.injectEndpoints({
+    endpoints: build => ({
+      sendCode: build.mutation<{id: string}, {id: string; language: Language}>({
+        query: ({id, ...params}) => ({
+          method: 'POST',
+          url: `/deliveries/${id}/code`,
+          params,
+          data: {},
+        }),
+      }),
+      verifyCode: build.mutation<Verification, {id: string; code: string}>({
+        query: ({id, ...data}) => ({method: 'POST', url: `/deliveries/${id}/verify`, data}),
+      }),
+      clock: build.query<{now: string}, void>({query: () => ({url: '/clock'})}),
+      lastSeen: build.query<LastSeen, string>({
+        query: id => ({url: `/deliveries/${id}/last-seen`}),
+        providesTags: ['OwnWork'],
+      }),
+    }),
+  });
