@@ -5,6 +5,7 @@ import type {Customer} from './customers/customer';
 import type {Route} from './customers/route';
 import type {Visit} from './customers/visit';
 import type {Delivery} from './deliveries/delivery';
+import type {Document} from './documents';
 import type {PurchaseOrder} from './purchasing/purchaseOrder';
 import type {PurchaseReturn} from './purchasing/purchaseReturn';
 import type {Receipt} from './purchasing/receipt';
@@ -56,11 +57,16 @@ export type Rows = {
 
 export type TableName = keyof Rows;
 
+/** The tables whose rows the server numbers. */
+export type DocumentTable = {
+  [Table in TableName]: Rows[Table] extends Document ? Table : never;
+}[TableName];
+
 export type Tables = {[Table in TableName]: Record<string, Rows[Table]>};
 
 /**
  * A company's rows by id, as a rule reads them. The phone passes its whole copy. The server
- * passes only the rows that the command needs.
+ * passes only the rows that the command's reader asked for, and looking up any other throws.
  */
 export type Books = Tables & {stock: StockLevels};
 
@@ -73,7 +79,6 @@ export type Changes = Partial<RowLists> & {
   stockNeeded?: Stock[];
 };
 
-/** A table comes after the tables that it refers to, so rows can be saved in this order. */
 function emptyTables(): Tables {
   return {
     members: {},

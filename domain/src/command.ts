@@ -7,13 +7,11 @@ import type {Actor} from './documents';
 export type Command<Payload> = {
   schema: z.ZodType<Payload>;
   roles: readonly Role[];
-  rule: (payload: Payload, books: Books, actor: Actor) => Changes;
+  rule: (payload: NoInfer<Payload>, books: Books, actor: Actor) => Changes;
+  /** The ids of the records that it can't go without. It waits for a refused item that makes one. */
+  needs: (payload: NoInfer<Payload>) => (string | null | undefined)[];
 };
 
-export function command<Payload>(
-  schema: z.ZodType<Payload>,
-  roles: readonly Role[],
-  rule: Command<Payload>['rule'],
-): Command<Payload> {
-  return {schema, roles, rule};
+export function command<Payload>(parts: Command<Payload>): Command<Payload> {
+  return parts;
 }

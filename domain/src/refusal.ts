@@ -10,6 +10,7 @@ import type {VanRefusal} from './vans/refusals';
 /** Why a rule said no, with the figures that the phone needs to word it. */
 export type Refusal =
   | {code: 'notFound' | 'alreadyPosted' | 'forbidden'}
+  | {code: 'invalid'; fields?: {path: string; problem: string}[]}
   | CatalogueRefusal
   | PurchasingRefusal
   | StockRefusal

@@ -52,3 +52,19 @@ export type SyncPage = {
 
 /** One page of a list, newest first. `next` asks for the page after it. */
 export type HistoryPage<Row> = {rows: Row[]; next: string | null};
+
+/**
+ * The shapes that the app stores and sends. It rises with each release that changes one. The app
+ * names it in this header, and `GET /health` names the server's.
+ */
+export const FORMAT = 2;
+export const FORMAT_HEADER = 'x-draybook-format';
+
+/** The body of `POST /app-errors`. An error's message is left out, since it may quote a record. */
+export const appErrorSchema = z.object({
+  during: z.enum(['opening', 'rendering', 'saving', 'syncing']),
+  name: field.text(100),
+  frames: z.array(field.text(300)).max(30),
+});
+
+export type AppError = z.infer<typeof appErrorSchema>;

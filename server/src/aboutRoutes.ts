@@ -1,3 +1,4 @@
+import {FORMAT} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Routes} from './http/Routes';
 
@@ -8,7 +9,7 @@ export const aboutRoutes: Routes = async (server, {db}) => {
     {schema: {summary: 'Whether the server is ready', security: []}},
     async () => {
       await sql`select 1`.execute(db);
-      return {service: 'draybook', status: 'ready'};
+      return {service: 'draybook', status: 'ready', format: FORMAT};
     },
   );
   server.get('/openapi.json', {schema: {hide: true}}, async () => server.swagger());

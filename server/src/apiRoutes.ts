@@ -1,8 +1,10 @@
 import {requireCaller} from './accounts/caller';
+import {appErrorRoutes} from './appErrorRoutes';
 import {approvalRoutes} from './approvals/routes';
 import {importRoutes} from './catalogue/import/routes';
 import {deliveryRoutes} from './deliveries/routes';
 import {historyRoutes} from './history/routes';
+import {mustShareFormat} from './http/appFormat';
 import type {Routes} from './http/Routes';
 import {outboxRoutes} from './outbox/routes';
 import {photoRoutes} from './photos/routes';
@@ -22,10 +24,12 @@ const areas: Routes[] = [
   approvalRoutes,
   importRoutes,
   reportRoutes,
+  appErrorRoutes,
 ];
 
 /** Every route that needs a signed-in member of a company. */
 export const apiRoutes: Routes = async (server, services) => {
   requireCaller(server, services);
+  server.addHook('onRequest', mustShareFormat);
   for (const routes of areas) await server.register(routes, services);
 };

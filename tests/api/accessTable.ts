@@ -120,6 +120,11 @@ export const accessTable = [
   {route: 'GET /sync', roles: everyone},
   {route: 'GET /clock', roles: everyone},
   {
+    route: 'POST /app-errors',
+    roles: everyone,
+    request: () => json({during: 'saving', name: 'TypeError', frames: []}),
+  },
+  {
     route: 'GET /stock/moves',
     roles: everyone,
     request: ({lines}) => ({query: {productId: lines[0].productId}}),

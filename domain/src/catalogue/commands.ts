@@ -4,8 +4,28 @@ import {capTypePayload, packagingTypePayload, saveCapType, savePackagingType} fr
 import {addProductBarcode, productBarcodePayload, productPayload, saveProduct} from './product';
 
 export const catalogueCommands = {
-  product: command(productPayload, managers, saveProduct),
-  productBarcode: command(productBarcodePayload, managers, addProductBarcode),
-  packagingType: command(packagingTypePayload, managers, savePackagingType),
-  capType: command(capTypePayload, managers, saveCapType),
+  product: command({
+    schema: productPayload,
+    roles: managers,
+    rule: saveProduct,
+    needs: ({id, packagingTypeId}) => [id, packagingTypeId],
+  }),
+  productBarcode: command({
+    schema: productBarcodePayload,
+    roles: managers,
+    rule: addProductBarcode,
+    needs: ({productId}) => [productId],
+  }),
+  packagingType: command({
+    schema: packagingTypePayload,
+    roles: managers,
+    rule: savePackagingType,
+    needs: ({id}) => [id],
+  }),
+  capType: command({
+    schema: capTypePayload,
+    roles: managers,
+    rule: saveCapType,
+    needs: ({id}) => [id],
+  }),
 };

@@ -1,22 +1,43 @@
 import {z} from 'zod';
-import type {Changes} from '../books';
+import type {Books, Changes} from '../books';
+import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 
-export const packagingTypePayload = z.object({
-  id: field.id,
-  name: field.name,
-  depositCents: field.cents,
-});
+const packagingTypeFields = z.object({id: field.id, name: field.name, depositCents: field.cents});
+const capTypeFields = z.object({id: field.id, name: field.name});
 
-export const capTypePayload = z.object({id: field.id, name: field.name});
+export const packagingTypePayload = packagingTypeFields.partial().extend({id: field.id});
+export const capTypePayload = capTypeFields.partial().extend({id: field.id});
 
-export type PackagingType = z.infer<typeof packagingTypePayload>;
-export type CapType = z.infer<typeof capTypePayload>;
+type PackagingTypePayload = z.infer<typeof packagingTypePayload>;
+type CapTypePayload = z.infer<typeof capTypePayload>;
 
-export function savePackagingType(payload: PackagingType): Changes {
-  return {packagingTypes: [payload]};
+export type PackagingType = z.infer<typeof packagingTypeFields>;
+export type CapType = z.infer<typeof capTypeFields>;
+
+export function savePackagingType(payload: PackagingTypePayload, books: Books): Changes {
+  const before = books.packagingTypes[payload.id];
+  return {packagingTypes: [mustBeWhole(packagingTypeFields, {...before, ...payload})]};
 }
 
-export function saveCapType(payload: CapType): Changes {
-  return {capTypes: [payload]};
+export function saveCapType(payload: CapTypePayload, books: Books): Changes {
+  return {capTypes: [mustBeWhole(capTypeFields, {...books.capTypes[payload.id], ...payload})]};
 }
+
+export const editablePackagingType: Editable<
+  'packagingTypes',
+  PackagingType,
+  PackagingTypePayload
+> = {
+  table: 'packagingTypes',
+  fields: packagingTypeFields,
+  fieldsOf: (row, edit) => ({...row, ...edit}),
+  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
+};
+
+export const editableCapType: Editable<'capTypes', CapType, CapTypePayload> = {
+  table: 'capTypes',
+  fields: capTypeFields,
+  fieldsOf: (row, edit) => ({...row, ...edit}),
+  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
+};

@@ -1,5 +1,13 @@
 import {z} from 'zod';
 import {mustFind, type Books, type Changes} from '../books';
+import {
+  changedFields,
+  listEdit,
+  listEditOf,
+  mustBeWhole,
+  withListEdit,
+  type Editable,
+} from '../edits';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
@@ -17,8 +25,7 @@ const barcode = field
 
 const caseBarcode = z.object({barcode, units: field.positiveQty});
 
-/** When a product is edited, a field that is left out keeps its value. */
-export const productPayload = z.object({
+export const productFields = z.object({
   id: field.id,
   name: field.name,
   barcode,
@@ -34,13 +41,24 @@ export const productPayload = z.object({
   archived: z.boolean().optional(),
 });
 
+/** `caseBarcodes` replaces the whole list, and `caseBarcodeEdits` changes single entries. */
+export const productPayload = productFields.partial().extend({
+  id: field.id,
+  caseBarcodeEdits: listEdit(
+    caseBarcode.partial({units: true}),
+    barcode,
+    limits.caseBarcodes,
+  ).optional(),
+});
+
 export const productBarcodePayload = caseBarcode.extend({id: field.id, productId: field.id});
 
 export type CaseBarcode = z.infer<typeof caseBarcode>;
+export type ProductFields = z.infer<typeof productFields>;
 export type ProductPayload = z.infer<typeof productPayload>;
 export type ProductBarcodePayload = z.infer<typeof productBarcodePayload>;
 
-export type Product = Required<ProductPayload> & {
+export type Product = Required<ProductFields> & {
   /** An order taken offline may still carry one of these. */
   pastPricesCents: number[];
 };
@@ -89,11 +107,11 @@ export function mustBeOrderable(books: Books, productId: string): Product {
   return product;
 }
 
-/** The row that a payload makes of a new or a known product. */
-export function editedProduct(before: Product | undefined, payload: ProductPayload): Product {
+/** The row that these fields make of a new or a known product. */
+export function editedProduct(before: Product | undefined, fields: ProductFields): Product {
   const prices = before ? [...before.pastPricesCents, before.priceCents] : [];
-  const pastPricesCents = prices.filter(price => price !== payload.priceCents);
-  return {...productDefaults, ...before, ...payload, pastPricesCents};
+  const pastPricesCents = prices.filter(price => price !== fields.priceCents);
+  return {...productDefaults, ...before, ...fields, pastPricesCents};
 }
 
 function mustOwnItsBarcodes(product: Product, books: Books): void {
@@ -114,8 +132,32 @@ function mustOwnItsBarcodes(product: Product, books: Books): void {
   }
 }
 
+function withEdit<Before extends Pick<Product, 'caseBarcodes'>>(
+  before: Before,
+  {caseBarcodeEdits, caseBarcodes = before.caseBarcodes, ...changed}: ProductPayload,
+): Before {
+  return {
+    ...before,
+    ...changed,
+    caseBarcodes: withListEdit('barcode', caseBarcodes, caseBarcodeEdits),
+  };
+}
+
+export const editableProduct: Editable<'products', ProductFields, ProductPayload> = {
+  table: 'products',
+  fields: productFields,
+  fieldsOf: withEdit,
+  editOf: (shown, {caseBarcodes = [], ...typed}) => ({
+    ...changedFields(shown, typed),
+    id: shown.id,
+    caseBarcodeEdits: listEditOf('barcode', shown.caseBarcodes, caseBarcodes),
+  }),
+};
+
 export function saveProduct(payload: ProductPayload, books: Books): Changes {
-  const product = editedProduct(books.products[payload.id], payload);
+  const before = books.products[payload.id];
+  const fields = mustBeWhole(productFields, withEdit(before ?? productDefaults, payload));
+  const product = editedProduct(before, fields);
   if (payload.packagingTypeId) mustFind(books, 'packagingTypes', payload.packagingTypeId);
   mustOwnItsBarcodes(product, books);
   return {products: [product]};

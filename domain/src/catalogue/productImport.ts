@@ -1,4 +1,4 @@
-import type {ProductPayload} from './product';
+import type {ProductFields} from './product';
 
 export const importLimits = {megabytes: 20, bytes: 20 * 1024 * 1024, rows: 100_000} as const;
 
@@ -44,7 +44,7 @@ export type CellFault =
 /** `row` is the number that a spreadsheet shows, `name` the row's product and `value` the cell. */
 export type RowProblem = {row: number; name: string; field: ImportField; value: string} & CellFault;
 
-export type ImportedProduct = ProductPayload & {
+export type ImportedProduct = ProductFields & {
   outcome: ImportOutcome;
   /** What an update changes. */
   changed?: ImportField[];

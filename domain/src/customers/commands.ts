@@ -1,12 +1,32 @@
 import {fieldRoles, managers} from '../accounts/member';
 import {command} from '../command';
 import {customerPayload, saveCustomer} from './customer';
-import {routePayload, saveRoute} from './route';
+import {customerIdsOf, routePayload, saveRoute} from './route';
 import {checkIn, checkInPayload, checkOut, checkOutPayload} from './visit';
 
 export const customerCommands = {
-  customer: command(customerPayload, fieldRoles, saveCustomer),
-  route: command(routePayload, managers, saveRoute),
-  visit: command(checkInPayload, fieldRoles, checkIn),
-  visitCheckOut: command(checkOutPayload, fieldRoles, checkOut),
+  customer: command({
+    schema: customerPayload,
+    roles: fieldRoles,
+    rule: saveCustomer,
+    needs: ({id, routeId}) => [id, routeId],
+  }),
+  route: command({
+    schema: routePayload,
+    roles: managers,
+    rule: saveRoute,
+    needs: ({id, stops = []}) => [id, ...customerIdsOf({stops})],
+  }),
+  visit: command({
+    schema: checkInPayload,
+    roles: fieldRoles,
+    rule: checkIn,
+    needs: ({customerId}) => [customerId],
+  }),
+  visitCheckOut: command({
+    schema: checkOutPayload,
+    roles: fieldRoles,
+    rule: checkOut,
+    needs: ({visitId}) => [visitId],
+  }),
 };

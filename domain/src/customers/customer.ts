@@ -3,6 +3,7 @@ import {managers, type Role} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
+import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 import {Refused} from '../refusal';
 import {newAccount} from '../sales/account';
@@ -11,7 +12,7 @@ import {routesAfterMove} from './route';
 
 export const customerStatuses = ['approved', 'pending', 'rejected'] as const;
 
-export const customerPayload = z.object({
+const customerFields = z.object({
   id: field.id,
   name: field.name,
   contact: field.text(200),
@@ -20,15 +21,21 @@ export const customerPayload = z.object({
   lat: field.latitude.nullable(),
   lng: field.longitude.nullable(),
   routeId: field.id.nullable(),
-  /** The route when the editing began. If it wasn't changed, one that was given since stays. */
-  routeIdShown: field.id.nullable().optional(),
   creditLimitCents: field.cents,
 });
 
+export const customerPayload = customerFields.partial().extend({
+  id: field.id,
+  /** For a caller that sends every field: the route that it read. If unchanged, a newer one stays. */
+  routeIdShown: field.id.nullable().optional(),
+  /** Whether this answers a rejection. Left out, an edit made after the rejection does. */
+  resubmit: z.boolean().optional(),
+});
+
+type CustomerFields = z.infer<typeof customerFields>;
+
 export type CustomerPayload = z.infer<typeof customerPayload>;
 export type CustomerStatus = (typeof customerStatuses)[number];
-
-type CustomerFields = Omit<CustomerPayload, 'routeIdShown'>;
 
 export type Customer = CustomerFields &
   Decision & {status: CustomerStatus; createdBy: string; createdAt: string};
@@ -49,31 +56,45 @@ export function mayChangeTerms({status}: Customer, role: Role): boolean {
   return status !== 'approved' || role === 'manager';
 }
 
-function editApproved(before: Customer, fields: CustomerFields, actor: Actor): Customer {
+function edited(
+  before: Customer,
+  {routeIdShown, resubmit, ...changed}: CustomerPayload,
+  actor: Actor,
+): Customer {
+  const after = {...before, ...changed};
+  if (changed.routeId === routeIdShown) after.routeId = before.routeId;
   const changesTerms =
-    fields.phone !== before.phone || fields.creditLimitCents !== before.creditLimitCents;
+    after.phone !== before.phone || after.creditLimitCents !== before.creditLimitCents;
   if (changesTerms && !mayChangeTerms(before, actor.role)) {
     throw new Refused('Only a manager changes the phone or the limit of an approved customer.', {
       code: 'managerChangesTerms',
     });
   }
-  return {...before, ...fields};
+  const isCorrected =
+    before.status === 'rejected' && (resubmit ?? actor.at >= (before.decidedAt ?? ''));
+  return isCorrected ? {...after, ...undecided, status: 'pending'} : after;
 }
 
+function proposed(payload: CustomerPayload, actor: Actor): Customer {
+  const origin = {createdBy: actor.userId, createdAt: actor.at};
+  return {...mustBeWhole(customerFields, payload), ...origin, ...undecided, status: 'pending'};
+}
+
+export const editableCustomer: Editable<'customers', CustomerFields, CustomerPayload> = {
+  table: 'customers',
+  fields: customerFields,
+  fieldsOf: (row, edit) => ({...row, ...edit}),
+  editOf: (shown, typed) => ({
+    ...changedFields(shown, typed),
+    id: shown.id,
+    resubmit: shown.status === 'rejected',
+  }),
+};
+
 /** A new customer waits for approval, and so does a rejected one that was corrected. */
-export function saveCustomer(
-  {routeIdShown, ...payload}: CustomerPayload,
-  books: Books,
-  actor: Actor,
-): Changes {
+export function saveCustomer(payload: CustomerPayload, books: Books, actor: Actor): Changes {
   const before = books.customers[payload.id];
-  const keepsRoute = before && payload.routeId === routeIdShown;
-  const fields = keepsRoute ? {...payload, routeId: before.routeId} : payload;
-  const origin = before ?? {createdBy: actor.userId, createdAt: actor.at};
-  const customer: Customer =
-    before?.status === 'approved'
-      ? editApproved(before, fields, actor)
-      : {...origin, ...fields, ...undecided, status: 'pending'};
+  const customer = before ? edited(before, payload, actor) : proposed(payload, actor);
   return {
     customers: [customer],
     routes: routesAfterMove(books, customer.id, before?.routeId ?? null, customer.routeId),

@@ -1,25 +1,33 @@
 import {z} from 'zod';
 import {fieldRoles, type Member} from '../accounts/member';
 import {mustFind, type Books, type Changes} from '../books';
+import {changedFields, mustBeWhole, withChangesMade, type Editable} from '../edits';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
 
-export const routePayload = z.object({
+/** 1 is Monday and 7 is Sunday. */
+const weekdays = z.array(field.wholeNumber(1, 7)).min(1, 'required').max(7);
+
+const routeFields = z.object({
   id: field.id,
   name: field.name,
   ownerId: field.id,
-  /** 1 is Monday and 7 is Sunday. */
-  weekdays: z.array(field.wholeNumber(1, 7)).min(1, 'required').max(7),
+  weekdays,
   stops: z
     .array(z.object({customerId: field.id, order: field.qty}))
     .max(limits.lines, 'tooManyLines'),
-  /** The route's customers when the editing began. Left out, `stops` replaces whatever is there. */
+});
+
+/** A list replaces the stored one, unless it comes with what was shown when the editing began. */
+export const routePayload = routeFields.partial().extend({
+  id: field.id,
+  weekdaysShown: weekdays.optional(),
   customerIdsShown: z.array(field.id).max(limits.lines).optional(),
 });
 
 export type RoutePayload = z.infer<typeof routePayload>;
-export type Route = Omit<RoutePayload, 'customerIdsShown'>;
+export type Route = z.infer<typeof routeFields>;
 
 export function weekdayOf(day: string): number {
   return new Date(day).getUTCDay() || 7;
@@ -66,33 +74,53 @@ function otherRouteOf(books: Books, customerId: string, leftId: string): string 
   return others.find(route => stopsAt(route, customerId))?.id ?? null;
 }
 
-/** The edited stops, with the stores that others have put on or taken off since they were shown. */
-function withChangesSince(shown: string[], stored: string[], edited: string[]): string[] {
-  const added = stored.filter(id => !shown.includes(id));
-  const removed = shown.filter(id => !stored.includes(id));
-  return [...edited.filter(id => !removed.includes(id)), ...added];
+function withEdit<Before extends Pick<Route, 'weekdays' | 'stops'>>(
+  before: Before,
+  {weekdaysShown, customerIdsShown, ...changed}: RoutePayload,
+): Before {
+  const after = {...before, ...changed};
+  const days =
+    weekdaysShown && changed.weekdays
+      ? withChangesMade(before.weekdays, weekdaysShown, changed.weekdays)
+      : after.weekdays;
+  const customerIds =
+    customerIdsShown && changed.stops
+      ? withChangesMade(customerIdsOf(before), customerIdsShown, customerIdsOf(after))
+      : customerIdsOf(after);
+  return {...after, weekdays: [...new Set(days)].sort(), stops: stopsFor(customerIds)};
 }
 
+export const editableRoute: Editable<'routes', Route, RoutePayload> = {
+  table: 'routes',
+  fields: routeFields,
+  fieldsOf: withEdit,
+  editOf: (shown, {weekdays, stops, ...typed}) => ({
+    ...changedFields(shown, typed),
+    id: shown.id,
+    weekdays,
+    weekdaysShown: shown.weekdays,
+    stops,
+    customerIdsShown: customerIdsOf(shown),
+  }),
+};
+
 /** A customer can be on several routes. Their `routeId` names one, until they are taken off it. */
-export function saveRoute({customerIdsShown, ...payload}: RoutePayload, books: Books): Changes {
-  if (!canOwnRoute(mustFind(books, 'members', payload.ownerId))) {
+export function saveRoute(payload: RoutePayload, books: Books): Changes {
+  const before = books.routes[payload.id] ?? {weekdays: [], stops: []};
+  const route = mustBeWhole(routeFields, withEdit(before, payload));
+  if (payload.ownerId && !canOwnRoute(mustFind(books, 'members', payload.ownerId))) {
     throw new Refused('A route needs an active rep, driver or manager.', {code: 'notInTheField'});
   }
-  const storedIds = customerIdsOf(books.routes[payload.id] ?? {stops: []});
-  const stopIds = new Set(
-    withChangesSince(customerIdsShown ?? storedIds, storedIds, customerIdsOf(payload)),
-  );
+  const stopIds = new Set(customerIdsOf(route));
   const joining = [...stopIds]
     .map(id => mustFind(books, 'customers', id))
     .filter(customer => !customer.routeId);
-  const leaving = storedIds
+  const leaving = customerIdsOf(before)
     .filter(id => !stopIds.has(id))
     .map(id => mustFind(books, 'customers', id))
     .filter(customer => customer.routeId === payload.id);
   return {
-    routes: [
-      {...payload, weekdays: [...new Set(payload.weekdays)].sort(), stops: stopsFor([...stopIds])},
-    ],
+    routes: [route],
     customers: [
       ...joining.map(customer => ({...customer, routeId: payload.id})),
       ...leaving.map(customer => ({

@@ -4,7 +4,22 @@ import {deliveryFailurePayload, dispatchOrder, dispatchPayload, reportFailure} f
 import {deliveryPhotoPayload, signOffByPhoto} from './signOff';
 
 export const deliveryCommands = {
-  dispatch: command(dispatchPayload, warehouseRoles, dispatchOrder),
-  deliveryFailure: command(deliveryFailurePayload, drivers, reportFailure),
-  deliveryPhoto: command(deliveryPhotoPayload, drivers, signOffByPhoto),
+  dispatch: command({
+    schema: dispatchPayload,
+    roles: warehouseRoles,
+    rule: dispatchOrder,
+    needs: ({orderId}) => [orderId],
+  }),
+  deliveryFailure: command({
+    schema: deliveryFailurePayload,
+    roles: drivers,
+    rule: reportFailure,
+    needs: ({deliveryId}) => [deliveryId],
+  }),
+  deliveryPhoto: command({
+    schema: deliveryPhotoPayload,
+    roles: drivers,
+    rule: signOffByPhoto,
+    needs: ({deliveryId}) => [deliveryId],
+  }),
 };

@@ -1,5 +1,6 @@
 import {managers, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
+import {productIdsOf} from '../lists';
 import {
   cancelPurchaseOrder,
   closePurchaseOrder,
@@ -10,16 +11,71 @@ import {postReceipt} from './postReceipt';
 import {postPurchaseReturn, purchaseReturnPayload} from './purchaseReturn';
 import {receiptPayload} from './receipt';
 import {receiptReversalPayload, reverseReceipt} from './receiptReversal';
-import {purchaseOrderPayload, savePurchaseOrder} from './savePurchaseOrder';
+import {linesNamedIn, purchaseOrderPayload, savePurchaseOrder} from './savePurchaseOrder';
 import {saveSupplier, supplierPayload} from './supplier';
 
 export const purchasingCommands = {
-  supplier: command(supplierPayload, warehouseRoles, saveSupplier),
-  purchaseOrder: command(purchaseOrderPayload, warehouseRoles, savePurchaseOrder),
-  purchaseOrderCancel: command(purchaseOrderStepPayload, warehouseRoles, cancelPurchaseOrder),
-  purchaseOrderClose: command(purchaseOrderStepPayload, warehouseRoles, closePurchaseOrder),
-  purchaseOrderReopen: command(purchaseOrderStepPayload, managers, reopenPurchaseOrder),
-  receipt: command(receiptPayload, warehouseRoles, postReceipt),
-  receiptReversal: command(receiptReversalPayload, warehouseRoles, reverseReceipt),
-  purchaseReturn: command(purchaseReturnPayload, warehouseRoles, postPurchaseReturn),
+  supplier: command({
+    schema: supplierPayload,
+    roles: warehouseRoles,
+    rule: saveSupplier,
+    needs: ({id}) => [id],
+  }),
+  purchaseOrder: command({
+    schema: purchaseOrderPayload,
+    roles: warehouseRoles,
+    rule: savePurchaseOrder,
+    needs: order => [
+      order.id,
+      order.supplierId,
+      order.warehouseId,
+      ...productIdsOf(linesNamedIn(order)),
+    ],
+  }),
+  purchaseOrderCancel: command({
+    schema: purchaseOrderStepPayload,
+    roles: warehouseRoles,
+    rule: cancelPurchaseOrder,
+    needs: ({purchaseOrderId}) => [purchaseOrderId],
+  }),
+  purchaseOrderClose: command({
+    schema: purchaseOrderStepPayload,
+    roles: warehouseRoles,
+    rule: closePurchaseOrder,
+    needs: ({purchaseOrderId}) => [purchaseOrderId],
+  }),
+  purchaseOrderReopen: command({
+    schema: purchaseOrderStepPayload,
+    roles: managers,
+    rule: reopenPurchaseOrder,
+    needs: ({purchaseOrderId}) => [purchaseOrderId],
+  }),
+  receipt: command({
+    schema: receiptPayload,
+    roles: warehouseRoles,
+    rule: postReceipt,
+    needs: ({purchaseOrderId, supplierId, warehouseId, lines}) => [
+      purchaseOrderId,
+      supplierId,
+      warehouseId,
+      ...productIdsOf(lines),
+    ],
+  }),
+  receiptReversal: command({
+    schema: receiptReversalPayload,
+    roles: warehouseRoles,
+    rule: reverseReceipt,
+    needs: ({receiptId}) => [receiptId],
+  }),
+  purchaseReturn: command({
+    schema: purchaseReturnPayload,
+    roles: warehouseRoles,
+    rule: postPurchaseReturn,
+    needs: ({receiptId, supplierId, warehouseId, lines}) => [
+      receiptId,
+      supplierId,
+      warehouseId,
+      ...productIdsOf(lines),
+    ],
+  }),
 };

@@ -3,7 +3,16 @@ import {mustFind, type Books, type Changes} from '../books';
 import {mustBeOrderable} from '../catalogue/product';
 import {dayOf} from '../days';
 import {newDocument, type Actor} from '../documents';
+import {
+  changedFields,
+  listEdit,
+  listEditOf,
+  mustBeWhole,
+  withListEdit,
+  type Editable,
+} from '../edits';
 import * as field from '../fields';
+import {limits} from '../limits';
 import {byProduct} from '../lists';
 import {Refused} from '../refusal';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
@@ -17,28 +26,40 @@ import {
   type PurchaseOrderLine,
 } from './purchaseOrder';
 
-export const purchaseOrderPayload = z.object({
+const orderedLine = z.object({
+  productId: field.id,
+  qtyOrdered: field.positiveQty,
+  costCents: field.cents.nullable().optional(),
+});
+
+const purchaseOrderFields = z.object({
   id: field.id,
   supplierId: field.id,
   warehouseId: field.id,
   expectedOn: field.day.optional(),
   note: field.note.optional(),
-  lines: field.linePerProduct(
-    z.object({
-      productId: field.id,
-      qtyOrdered: field.positiveQty,
-      costCents: field.cents.nullable().optional(),
-    }),
-  ),
+  lines: field.linePerProduct(orderedLine),
 });
+
+/** `lines` replaces every line, and `lineEdits` changes single ones. */
+export const purchaseOrderPayload = purchaseOrderFields.partial().extend({
+  id: field.id,
+  lineEdits: listEdit(orderedLine.partial({qtyOrdered: true}), field.id, limits.lines).optional(),
+});
+
+type PurchaseOrderFields = z.infer<typeof purchaseOrderFields>;
 
 export type PurchaseOrderPayload = z.infer<typeof purchaseOrderPayload>;
 
-function newOrder(payload: PurchaseOrderPayload, actor: Actor): PurchaseOrder {
+export function linesNamedIn({lines = [], lineEdits}: PurchaseOrderPayload): {productId: string}[] {
+  return [...lines, ...(lineEdits?.put ?? [])];
+}
+
+function newOrder(fields: PurchaseOrderFields, actor: Actor): PurchaseOrder {
   return {
-    ...newDocument(payload.id, actor),
-    supplierId: payload.supplierId,
-    warehouseId: payload.warehouseId,
+    ...newDocument(fields.id, actor),
+    supplierId: fields.supplierId,
+    warehouseId: fields.warehouseId,
     expectedOn: dayOf(actor.at, actor.timeZone),
     note: '',
     lines: [],
@@ -49,8 +70,8 @@ function newOrder(payload: PurchaseOrderPayload, actor: Actor): PurchaseOrder {
 }
 
 /** An accepted excess doesn't have to be ordered afterwards, so only the filled part binds. */
-function mustCoverWhatArrived(order: PurchaseOrder, payload: PurchaseOrderPayload): void {
-  const wanted = byProduct(payload.lines);
+function mustCoverWhatArrived(order: PurchaseOrder, fields: PurchaseOrderFields): void {
+  const wanted = byProduct(fields.lines);
   const lines = order.lines
     .filter(line => (wanted.get(line.productId)?.qtyOrdered ?? 0) < filledOf(line))
     .map(({productId, qtyReceived}) => ({productId, qtyReceived}));
@@ -61,12 +82,12 @@ function mustCoverWhatArrived(order: PurchaseOrder, payload: PurchaseOrderPayloa
 
 function editedLines(
   order: PurchaseOrder,
-  payload: PurchaseOrderPayload,
+  fields: PurchaseOrderFields,
   books: Books,
 ): PurchaseOrderLine[] {
   const before = byProduct(order.lines);
-  const wanted = byProduct(payload.lines);
-  const ordered = payload.lines.map(line => ({
+  const wanted = byProduct(fields.lines);
+  const ordered = fields.lines.map(line => ({
     ...(before.get(line.productId) ??
       emptyOrderLine(line.productId, mustBeOrderable(books, line.productId).costCents)),
     ...line,
@@ -77,25 +98,54 @@ function editedLines(
   return [...ordered, ...keptForTheRecord];
 }
 
+/** A new cost alone doesn't bring back a line that someone else has taken out. */
+function withEdit<Before extends Pick<PurchaseOrderFields, 'lines'>>(
+  before: Before,
+  {lineEdits, lines = before.lines, ...changed}: PurchaseOrderPayload,
+): Before {
+  const edited = withListEdit('productId', lines, lineEdits);
+  return {...before, ...changed, lines: edited.filter(line => line.qtyOrdered)};
+}
+
+export const editablePurchaseOrder: Editable<
+  'purchaseOrders',
+  PurchaseOrderFields,
+  PurchaseOrderPayload
+> = {
+  table: 'purchaseOrders',
+  fields: purchaseOrderFields,
+  fieldsOf: withEdit,
+  editOf(shown, {lines, ...typed}) {
+    const ordered = shown.lines.filter(line => line.qtyOrdered > 0);
+    return {
+      ...changedFields(shown, typed),
+      id: shown.id,
+      lineEdits: listEditOf('productId', ordered, lines),
+    };
+  },
+};
+
 export function savePurchaseOrder(
   payload: PurchaseOrderPayload,
   books: Books,
   actor: Actor,
 ): Changes {
-  mustFind(books, 'suppliers', payload.supplierId);
-  mustBeFixedWarehouse(books, payload.warehouseId);
-  const order = books.purchaseOrders[payload.id] ?? newOrder(payload, actor);
+  const before = books.purchaseOrders[payload.id];
+  const fields = mustBeWhole(purchaseOrderFields, withEdit(before ?? {lines: []}, payload));
+  if (payload.supplierId) mustFind(books, 'suppliers', payload.supplierId);
+  if (payload.warehouseId) mustBeFixedWarehouse(books, payload.warehouseId);
+  const order = before ?? newOrder(fields, actor);
   mustNotBeEnded(order);
-  mustCoverWhatArrived(order, payload);
+  mustCoverWhatArrived(order, fields);
 
   const isRedirected =
-    order.supplierId !== payload.supplierId || order.warehouseId !== payload.warehouseId;
+    order.supplierId !== fields.supplierId || order.warehouseId !== fields.warehouseId;
   if (isRedirected && order.lines.some(hasHistory)) {
     throw new Refused('Goods have arrived, so the supplier and the warehouse stay.', {
       code: 'purchaseOrderStarted',
     });
   }
 
-  const lines = editedLines(order, payload, books);
-  return {purchaseOrders: [restated({...order, ...payload, lines}, actor.at)]};
+  const lines = editedLines(order, fields, books);
+  return {purchaseOrders: [restated({...order, ...fields, lines}, actor.at)]};
 }

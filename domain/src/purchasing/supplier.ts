@@ -1,19 +1,32 @@
 import {z} from 'zod';
 import type {Books, Changes} from '../books';
+import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 
-export const supplierPayload = z.object({
+const supplierFields = z.object({
   id: field.id,
   name: field.name,
   phone: field.phone.optional(),
 });
 
+export const supplierPayload = supplierFields.partial().extend({id: field.id});
+
+type SupplierFields = z.infer<typeof supplierFields>;
+
 export type SupplierPayload = z.infer<typeof supplierPayload>;
-export type Supplier = Required<SupplierPayload>;
+export type Supplier = Required<SupplierFields>;
 
 /** Fill rate is `filled ÷ ordered`, where a line fills no more than it ordered. */
 export type FillRate = {ordered: number; filled: number};
 
 export function saveSupplier(payload: SupplierPayload, books: Books): Changes {
-  return {suppliers: [{phone: '', ...books.suppliers[payload.id], ...payload}]};
+  const fields = mustBeWhole(supplierFields, {...books.suppliers[payload.id], ...payload});
+  return {suppliers: [{phone: '', ...fields}]};
 }
+
+export const editableSupplier: Editable<'suppliers', SupplierFields, SupplierPayload> = {
+  table: 'suppliers',
+  fields: supplierFields,
+  fieldsOf: (row, edit) => ({...row, ...edit}),
+  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
+};

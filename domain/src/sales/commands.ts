@@ -1,5 +1,6 @@
 import {fieldRoles, managers, roles} from '../accounts/member';
 import {command} from '../command';
+import {productIdsOf} from '../lists';
 import {cancelOrder, orderCancelPayload} from './cancelOrder';
 import {applyForIou, iouPayload, iouSettlePayload, settleIou} from './iou';
 import {orderPayload} from './order';
@@ -9,12 +10,62 @@ import {recordRecovery, recoveryPayload} from './recovery';
 import {salesReturnPayload, takeReturn} from './salesReturn';
 
 export const salesCommands = {
-  order: command(orderPayload, fieldRoles, placeOrder),
-  orderCancel: command(orderCancelPayload, roles, cancelOrder),
-  payment: command(paymentPayload, fieldRoles, takePayment),
-  paymentVoid: command(paymentVoidPayload, managers, voidPayment),
-  iou: command(iouPayload, fieldRoles, applyForIou),
-  iouSettle: command(iouSettlePayload, managers, settleIou),
-  salesReturn: command(salesReturnPayload, fieldRoles, takeReturn),
-  recovery: command(recoveryPayload, fieldRoles, recordRecovery),
+  order: command({
+    schema: orderPayload,
+    roles: fieldRoles,
+    rule: placeOrder,
+    needs: ({customerId, warehouseId, paymentId, lines}) => [
+      customerId,
+      warehouseId,
+      paymentId,
+      ...productIdsOf(lines),
+    ],
+  }),
+  orderCancel: command({
+    schema: orderCancelPayload,
+    roles: roles,
+    rule: cancelOrder,
+    needs: ({orderId}) => [orderId],
+  }),
+  payment: command({
+    schema: paymentPayload,
+    roles: fieldRoles,
+    rule: takePayment,
+    // The money has changed hands, so it stands without the orders that it names.
+    needs: ({customerId}) => [customerId],
+  }),
+  paymentVoid: command({
+    schema: paymentVoidPayload,
+    roles: managers,
+    rule: voidPayment,
+    needs: ({paymentId}) => [paymentId],
+  }),
+  iou: command({
+    schema: iouPayload,
+    roles: fieldRoles,
+    rule: applyForIou,
+    needs: ({customerId}) => [customerId],
+  }),
+  iouSettle: command({
+    schema: iouSettlePayload,
+    roles: managers,
+    rule: settleIou,
+    needs: ({iouId}) => [iouId],
+  }),
+  salesReturn: command({
+    schema: salesReturnPayload,
+    roles: fieldRoles,
+    rule: takeReturn,
+    needs: ({customerId, warehouseId, lines}) => [customerId, warehouseId, ...productIdsOf(lines)],
+  }),
+  recovery: command({
+    schema: recoveryPayload,
+    roles: fieldRoles,
+    rule: recordRecovery,
+    needs: ({customerId, vanId, counts}) => [
+      customerId,
+      vanId,
+      ...counts.map(count => count.typeId),
+    ],
+  }),
 };

@@ -1,12 +1,33 @@
 import {managers, stockRoles, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
+import {productIdsOf} from '../lists';
 import {postStockCount, stockCountPayload} from './stockCount';
 import {receiveTransfer, sendTransfer, transferPayload, transferReceiptPayload} from './transfer';
 import {saveWarehouse, warehousePayload} from './warehouse';
 
 export const stockCommands = {
-  warehouse: command(warehousePayload, managers, saveWarehouse),
-  transfer: command(transferPayload, warehouseRoles, sendTransfer),
-  transferReceipt: command(transferReceiptPayload, warehouseRoles, receiveTransfer),
-  stockCount: command(stockCountPayload, stockRoles, postStockCount),
+  warehouse: command({
+    schema: warehousePayload,
+    roles: managers,
+    rule: saveWarehouse,
+    needs: ({id}) => [id],
+  }),
+  transfer: command({
+    schema: transferPayload,
+    roles: warehouseRoles,
+    rule: sendTransfer,
+    needs: ({fromId, toId, lines}) => [fromId, toId, ...productIdsOf(lines)],
+  }),
+  transferReceipt: command({
+    schema: transferReceiptPayload,
+    roles: warehouseRoles,
+    rule: receiveTransfer,
+    needs: ({transferId}) => [transferId],
+  }),
+  stockCount: command({
+    schema: stockCountPayload,
+    roles: stockRoles,
+    rule: postStockCount,
+    needs: ({warehouseId, lines}) => [warehouseId, ...productIdsOf(lines)],
+  }),
 };

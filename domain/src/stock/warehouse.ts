@@ -1,20 +1,25 @@
 import {z} from 'zod';
 import {mustFind, type Books, type Changes, type Tables} from '../books';
 import type {Actor} from '../documents';
+import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 import {Refused} from '../refusal';
 
 export const warehouseTypes = ['fixed', 'van'] as const;
 
-export const warehousePayload = z.object({
+const warehouseFields = z.object({
   id: field.id,
   name: field.name,
   type: z.enum(warehouseTypes),
   driverId: field.id.nullable().optional(),
 });
 
+export const warehousePayload = warehouseFields.partial().extend({id: field.id});
+
+type WarehouseFields = z.infer<typeof warehouseFields>;
+
 export type WarehousePayload = z.infer<typeof warehousePayload>;
-export type Warehouse = Required<WarehousePayload>;
+export type Warehouse = Required<WarehouseFields>;
 
 export function vanOf(warehouses: Tables['warehouses'], driverId: string): Warehouse | undefined {
   return Object.values(warehouses).find(warehouse => warehouse.driverId === driverId);
@@ -47,12 +52,13 @@ export function mustBeDriver(books: Books, memberId: string): void {
 
 export function saveWarehouse(payload: WarehousePayload, books: Books): Changes {
   const before = books.warehouses[payload.id];
-  if (before && before.type !== payload.type) {
+  const fields = mustBeWhole(warehouseFields, {...before, ...payload});
+  if (before && before.type !== fields.type) {
     throw new Refused('A warehouse keeps its type.', {code: 'warehouseTypeIsSet'});
   }
-  if (payload.type === 'fixed') return {warehouses: [{...payload, driverId: null}]};
+  if (fields.type === 'fixed') return {warehouses: [{...fields, driverId: null}]};
 
-  const van = {driverId: null, ...before, ...payload};
+  const van = {driverId: null, ...fields};
   if (van.driverId && van.driverId !== before?.driverId) {
     mustBeDriver(books, van.driverId);
     const other = vanOf(books.warehouses, van.driverId);
@@ -62,3 +68,10 @@ export function saveWarehouse(payload: WarehousePayload, books: Books): Changes 
   }
   return {warehouses: [van]};
 }
+
+export const editableWarehouse: Editable<'warehouses', WarehouseFields, WarehousePayload> = {
+  table: 'warehouses',
+  fields: warehouseFields,
+  fieldsOf: (row, edit) => ({...row, ...edit}),
+  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
+};

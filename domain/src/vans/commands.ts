@@ -1,7 +1,13 @@
 import {stockRoles} from '../accounts/member';
 import {command} from '../command';
+import {productIdsOf} from '../lists';
 import {requestVanLoad, vanLoadPayload} from './vanLoad';
 
 export const vanCommands = {
-  vanLoad: command(vanLoadPayload, stockRoles, requestVanLoad),
+  vanLoad: command({
+    schema: vanLoadPayload,
+    roles: stockRoles,
+    rule: requestVanLoad,
+    needs: ({vanId, warehouseId, lines}) => [vanId, warehouseId, ...productIdsOf(lines)],
+  }),
 };

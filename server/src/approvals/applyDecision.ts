@@ -13,12 +13,13 @@ import {actorOf, type Caller} from '../accounts/caller';
 import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
-import {readNothing} from '../outbox/Readers';
 import {saveChanges} from '../outbox/saveChanges';
 import {readOrderInFull} from '../sales/readers';
 import type {Services} from '../services';
 
 type Reader<Row> = (row: Row, read: BookReader, approval: Approval) => Promise<void>;
+
+async function readNothing(): Promise<void> {}
 
 const readers: {[Kind in ApprovalKind]: Reader<Rows[Kind]>} = {
   customers: readNothing,
@@ -59,7 +60,7 @@ export function applyDecision(
     const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, clock())];
     for (const kind of verdict.kind ? [verdict.kind] : approvalKinds) {
       if (await readAs(kind, id, read, verdict)) {
-        await saveChanges(turn, decide({kind, id}, verdict, read.books, actor), actor);
+        await saveChanges(turn, read.books, decide({kind, id}, verdict, read.books, actor), actor);
         return {id};
       }
     }

@@ -1,17 +1,21 @@
 import type {catalogueCommands} from '@draybook/domain';
-import {readNothing, type Readers} from '../outbox/Readers';
+import type {Readers} from '../outbox/Readers';
 import {readHoldersOf} from './barcodes';
 
 export const catalogueReaders: Readers<keyof typeof catalogueCommands> = {
-  async product({id, barcode, caseBarcodes = [], packagingTypeId}, read) {
+  async product({id, barcode, caseBarcodes = [], caseBarcodeEdits, packagingTypeId}, read) {
+    const named = [{barcode}, ...caseBarcodes, ...(caseBarcodeEdits?.put ?? [])];
     await read.one('products', id);
     await read.one('packagingTypes', packagingTypeId);
-    await readHoldersOf(read, [barcode, ...caseBarcodes.map(each => each.barcode)]);
+    await readHoldersOf(
+      read,
+      named.flatMap(each => each.barcode ?? []),
+    );
   },
   async productBarcode({productId, barcode}, read) {
     await read.one('products', productId);
     await readHoldersOf(read, [barcode]);
   },
-  packagingType: readNothing,
-  capType: readNothing,
+  packagingType: ({id}, read) => read.one('packagingTypes', id),
+  capType: ({id}, read) => read.one('capTypes', id),
 };

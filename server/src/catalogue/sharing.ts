@@ -3,9 +3,25 @@ import type {SharingOf} from '../sync/Sharing';
 
 export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTypes'> = {
   products: {
+    fields: {
+      id: 'plain',
+      name: 'plain',
+      barcode: 'plain',
+      unit: 'plain',
+      priceCents: 'plain',
+      pastPricesCents: 'plain',
+      costCents: 'plain',
+      category: 'plain',
+      lowStockQty: 'plain',
+      caseSize: 'plain',
+      caseBarcodes: 'plain',
+      packagingTypeId: 'plain',
+      capsPerUnit: 'plain',
+      archived: 'plain',
+    },
     roles,
     hidden: ({role}) => (warehouseRoles.includes(role) ? [] : ['costCents']),
   },
-  packagingTypes: {roles},
-  capTypes: {roles},
+  packagingTypes: {fields: {id: 'plain', name: 'plain', depositCents: 'plain'}, roles},
+  capTypes: {fields: {id: 'plain', name: 'plain'}, roles},
 };

@@ -11,11 +11,12 @@ export const customerReaders: Readers<keyof typeof customerCommands> = {
   async route({id, ownerId, stops}, read) {
     const before = await read.one('routes', id);
     // A store that is taken off this route falls back on another one that it is on.
-    const kept = new Set(customerIdsOf({stops}));
-    if (before?.stops.some(stop => !kept.has(stop.customerId)))
-      await read.where('routes', everyRow);
+    if (stops) await read.where('routes', everyRow);
     await read.one('members', ownerId);
-    await read.many('customers', customerIdsOf({stops: [...stops, ...(before?.stops ?? [])]}));
+    await read.many(
+      'customers',
+      customerIdsOf({stops: [...(stops ?? []), ...(before?.stops ?? [])]}),
+    );
   },
   async visit({id, customerId}, read, {userId}) {
     await read.one('customers', customerId);

@@ -1,5 +1,6 @@
 import type {Rows, TableName} from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
+import {sharing} from '../sync/access';
 import type {Database} from './schema';
 import {wireRow} from './wireRow';
 
@@ -19,7 +20,7 @@ export async function selectRows<Table extends TableName>(
   {tail = sql``, hidden}: Options = {},
 ): Promise<Rows[Table][]> {
   const {rows} = await sql<{row: Rows[Table]}>`
-    select ${await wireRow(db, table, hidden)} as row
+    select ${wireRow(sharing[table].fields, hidden)} as row
     from (select * from ${sql.table(table)} where org_id = ${orgId} and (${condition}) ${tail}) as found
   `.execute(db);
   return rows.map(({row}) => row);

@@ -1,6 +1,6 @@
-import {createHmac, randomInt} from 'node:crypto';
 import {recordCodeSent, signOffCode, tryCode, type Verification} from '@draybook/domain';
 import type {FastifyBaseLogger} from 'fastify';
+import {createHmac, randomInt} from 'node:crypto';
 import {actorOf, type Caller} from '../accounts/caller';
 import {later} from '../accounts/secrets';
 import {HttpProblem} from '../http/problems';
@@ -68,7 +68,7 @@ export async function sendCode(
   await inTurn(db, caller.orgId, async turn => {
     const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, clock())];
     await readDelivery({deliveryId}, read);
-    await saveChanges(turn, recordCodeSent(deliveryId, read.books, actor), actor);
+    await saveChanges(turn, read.books, recordCodeSent(deliveryId, read.books, actor), actor);
     const codeHash = hashOfCode(services, deliveryId, code);
     await turn.db
       .updateTable('deliveryCodes')
@@ -95,7 +95,7 @@ export function verifyCode(
       .executeTakeFirst();
     const isRight = stored?.codeHash === hashOfCode(services, deliveryId, code);
     const {verification, changes} = tryCode(deliveryId, isRight, read.books, actor);
-    await saveChanges(turn, changes, actor);
+    await saveChanges(turn, read.books, changes, actor);
     return verification;
   });
 }

@@ -15,18 +15,23 @@ export class HttpProblem extends Error {
 
 const MOST_FIELDS_LISTED = 20;
 
+function invalid(faults: {path: string; problem?: string}[]): HttpProblem {
+  const fields = faults.slice(0, MOST_FIELDS_LISTED);
+  const summary = fields.map(({path, problem}) => `${path}: ${problem}`).join('; ');
+  return new HttpProblem(400, 'invalid', `The request is not valid. ${summary}`, {fields});
+}
+
 export function problemOf(error: FastifyError | Refused | HttpProblem): HttpProblem {
   if (error instanceof HttpProblem) return error;
   if (error instanceof Refused) {
+    if (error.refusal.code === 'invalid') return invalid(error.refusal.fields ?? []);
     const {code, ...figures} = error.refusal;
     return new HttpProblem(code === 'forbidden' ? 403 : 409, code, error.message, figures);
   }
   if (error.validation) {
-    const fields = error.validation
-      .slice(0, MOST_FIELDS_LISTED)
-      .map(issue => ({path: issue.instancePath, problem: issue.message}));
-    const summary = fields.map(({path, problem}) => `${path}: ${problem}`).join('; ');
-    return new HttpProblem(400, 'invalid', `The request is not valid. ${summary}`, {fields});
+    return invalid(
+      error.validation.map(issue => ({path: issue.instancePath, problem: issue.message})),
+    );
   }
   if (error.statusCode && error.statusCode < 500) {
     const code = error.statusCode === 413 ? 'tooLarge' : 'invalid';

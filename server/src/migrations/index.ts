@@ -9,6 +9,7 @@ import {sales} from './008-sales';
 import {deliveries} from './009-deliveries';
 import {vans} from './010-vans';
 import {reports} from './011-reports';
+import {keysAtCommit} from './012-keys-at-commit';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-deliveries': deliveries,
   '010-vans': vans,
   '011-reports': reports,
+  '012-keys-at-commit': keysAtCommit,
 };

@@ -1,35 +1,53 @@
-import {emptyBooks, type Books, type Rows, type TableName} from '@draybook/domain';
+import {tableNames, type Books, type Rows, type TableName} from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {selectRows} from '../database/selectRows';
 import type {Database} from '../database/schema';
+import {selectRows} from '../database/selectRows';
+import {LoadedRows} from './LoadedRows';
 
 type MaybeId = string | null | undefined;
 
 /** Reads rows of one company into the books that a rule will get. */
 export class BookReader {
-  readonly books: Books = emptyBooks();
+  private readonly loaded = Object.fromEntries(
+    [...tableNames, 'stock'].map(table => [table, new LoadedRows(table)]),
+  ) as Record<keyof Books, LoadedRows>;
+
+  /** A look-up of anything that wasn't asked for here throws. */
+  readonly books = Object.fromEntries(
+    Object.entries(this.loaded).map(([table, rows]) => [table, rows.byId]),
+  ) as Books;
 
   constructor(
     private readonly db: Database,
     readonly orgId: string,
   ) {}
 
+  /** Also lets the rule go through the table, which then holds just these rows. */
   async where<Table extends TableName>(
     table: Table,
     condition: RawBuilder<unknown>,
   ): Promise<Rows[Table][]> {
     const rows = await selectRows(this.db, this.orgId, table, condition);
-    const byId: Record<string, Rows[TableName]> = this.books[table];
-    for (const row of rows) byId[row.id] = row;
+    this.loaded[table].addListed(rows);
     return rows;
   }
 
   async many<Table extends TableName>(table: Table, ids: MaybeId[]): Promise<Rows[Table][]> {
-    const given = ids.filter(Boolean);
-    return given.length > 0 ? this.where(table, sql`id = any(${given})`) : [];
+    const given = ids.filter(id => typeof id === 'string');
+    return given.length > 0 ? this.byIds(table, given, sql`id = any(${given})`) : [];
   }
 
   async one<Table extends TableName>(table: Table, id: MaybeId): Promise<Rows[Table] | undefined> {
-    return id ? (await this.where(table, sql`id = ${id}`))[0] : undefined;
+    return id ? (await this.byIds(table, [id], sql`id = ${id}`))[0] : undefined;
+  }
+
+  private async byIds<Table extends TableName>(
+    table: Table,
+    ids: string[],
+    condition: RawBuilder<unknown>,
+  ): Promise<Rows[Table][]> {
+    const rows = await selectRows(this.db, this.orgId, table, condition);
+    this.loaded[table].addAskedFor(ids, rows);
+    return rows;
   }
 }

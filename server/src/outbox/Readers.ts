@@ -5,5 +5,3 @@ import type {BookReader} from './BookReader';
 export type Readers<Names extends Entity> = {
   [Name in Names]: (payload: Payloads[Name], read: BookReader, actor: Actor) => Promise<unknown>;
 };
-
-export async function readNothing(): Promise<void> {}

@@ -1,4 +1,3 @@
-import {hash} from 'node:crypto';
 import {
   commands,
   mustHaveRole,
@@ -8,6 +7,7 @@ import {
   type Entity,
   type Submission,
 } from '@draybook/domain';
+import {hash} from 'node:crypto';
 import {actorOf, type Caller} from '../accounts/caller';
 import type {Services} from '../services';
 import {BookReader} from './BookReader';
@@ -46,7 +46,7 @@ async function applyOnce<Name extends Entity>(
   const digest = hash('sha256', JSON.stringify([entity, payload]), 'base64url');
   try {
     const changes = commands[entity].rule(payload, read.books, actor);
-    return {id, number: await saveChanges(turn, changes, actor, {id, digest})};
+    return {id, number: await saveChanges(turn, read.books, changes, actor, {id, digest})};
   } catch (error) {
     // The very same document under a new item id is a repeat too, and as harmless.
     const isPosted = error instanceof Refused && error.refusal.code === 'alreadyPosted';

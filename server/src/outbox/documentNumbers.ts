@@ -1,7 +1,7 @@
-import type {TableName} from '@draybook/domain';
+import type {DocumentTable} from '@draybook/domain';
 import type {Turn} from './companyTurn';
 
-export const prefixes: Partial<Record<TableName, string>> = {
+export const prefixes: Record<DocumentTable, string> = {
   purchaseOrders: 'PO',
   receipts: 'GR',
   receiptReversals: 'RV',
@@ -16,14 +16,15 @@ export const prefixes: Partial<Record<TableName, string>> = {
   vanLoads: 'VL',
 };
 
+export const documentTables = Object.keys(prefixes) as DocumentTable[];
+
 export function documentNumber(prefix: string, count: number): string {
   return `${prefix}-${String(count).padStart(4, '0')}`;
 }
 
 /** Numbers have no gaps, because a refused command rolls its counter back. */
-export async function nextNumber({db, orgId}: Turn, table: TableName): Promise<string> {
+export async function nextNumber({db, orgId}: Turn, table: DocumentTable): Promise<string> {
   const prefix = prefixes[table];
-  if (!prefix) throw new Error(`${table} has no number prefix`);
   const {last} = await db
     .insertInto('counters')
     .values({orgId, prefix, last: 1})

@@ -1,4 +1,4 @@
-import {claimsOf, tableNames, type Actor, type Changes} from '@draybook/domain';
+import {claimsOf, tableNames, type Actor, type Changes, type Tables} from '@draybook/domain';
 import {registerBarcodes} from '../catalogue/barcodes';
 import type {SyncedTable} from '../database/schema';
 import {addToDays} from '../reports/addToDays';
@@ -6,7 +6,7 @@ import {addToVanDays} from '../reports/addToVanDays';
 import {checkStock} from '../stock/checkStock';
 import {moveStock} from '../stock/moveStock';
 import {publish, type Turn} from './companyTurn';
-import {nextNumber} from './documentNumbers';
+import {documentTables, nextNumber} from './documentNumbers';
 import {saveRows} from './saveRows';
 
 /** Gives each new document its number. Returns the last one given, and every document's by id. */
@@ -16,9 +16,8 @@ async function numberDocuments(
 ): Promise<{given: string | null; byId: Map<string, string>}> {
   let given: string | null = null;
   const byId = new Map<string, string>();
-  for (const table of tableNames) {
+  for (const table of documentTables) {
     for (const row of changes[table] ?? []) {
-      if (!('number' in row)) continue;
       if (row.number === null) given = row.number = await nextNumber(turn, table);
       byId.set(row.id, row.number);
     }
@@ -32,6 +31,7 @@ async function numberDocuments(
  */
 export async function saveChanges(
   turn: Turn,
+  before: Tables,
   changes: Changes,
   actor: Actor,
   item?: {id: string; digest: string},
@@ -49,12 +49,12 @@ export async function saveChanges(
     answer: {id: item.id, number: numbers.given},
   };
 
-  // One connection runs these in the order listed, which the foreign keys rely on.
+  // These go out in one round trip. Their order is free, since foreign keys are checked at commit.
   await Promise.all([
     ...tables.map(table => saveRows(turn, table, changes[table] ?? [])),
     products && registerBarcodes(turn, products),
     stockMoves.length > 0 && moveStock(turn, stockMoves, numbers.byId, actor),
-    addToDays(turn, changes, actor.timeZone),
+    addToDays(turn, before, changes, actor.timeZone),
     addToVanDays(turn, changes, numbers.byId, actor),
     publish(turn, written, command),
   ]);

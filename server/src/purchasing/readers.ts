@@ -1,5 +1,6 @@
 import {
   byProduct,
+  linesNamedIn,
   productIdsOf,
   type PurchaseOrder,
   type purchasingCommands,
@@ -34,7 +35,11 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   async purchaseOrder(payload, read) {
     await read.one('suppliers', payload.supplierId);
     await read.one('warehouses', payload.warehouseId);
-    await readNewProducts(read, payload.lines, await read.one('purchaseOrders', payload.id));
+    await readNewProducts(
+      read,
+      linesNamedIn(payload),
+      await read.one('purchaseOrders', payload.id),
+    );
   },
   purchaseOrderCancel: readOrder,
   purchaseOrderClose: readOrder,

@@ -1,5 +1,6 @@
 import {warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
+import {documentFields} from '../database/fields';
 import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
 
@@ -22,17 +23,51 @@ function bySupplierNumberNoteOrLot(search: Search): Condition {
 export const purchasingSharing: SharingOf<
   'suppliers' | 'purchaseOrders' | 'receipts' | 'receiptReversals' | 'purchaseReturns'
 > = {
-  suppliers: {roles: warehouseRoles},
+  suppliers: {fields: {id: 'plain', name: 'plain', phone: 'plain'}, roles: warehouseRoles},
   purchaseOrders: {
+    fields: {
+      ...documentFields,
+      supplierId: 'plain',
+      warehouseId: 'plain',
+      expectedOn: 'plain',
+      note: 'plain',
+      lines: 'plain',
+      status: 'plain',
+      closedAt: 'instant',
+      cancelledAt: 'instant',
+    },
     roles: warehouseRoles,
     history: {filters: ['supplierId', 'status'], search: bySupplierNumberOrProduct},
   },
   receipts: {
+    fields: {
+      ...documentFields,
+      purchaseOrderId: 'plain',
+      supplierId: 'plain',
+      warehouseId: 'plain',
+      lines: 'plain',
+      deliveryNote: 'plain',
+      photoId: 'plain',
+      reversalId: 'plain',
+    },
     roles: warehouseRoles,
     history: {filters: ['supplierId', 'purchaseOrderId'], search: bySupplierNumberNoteOrLot},
   },
-  receiptReversals: {roles: warehouseRoles, history: {filters: ['receiptId']}},
+  receiptReversals: {
+    fields: {...documentFields, receiptId: 'plain', reason: 'plain'},
+    roles: warehouseRoles,
+    history: {filters: ['receiptId']},
+  },
   purchaseReturns: {
+    fields: {
+      ...documentFields,
+      supplierId: 'plain',
+      warehouseId: 'plain',
+      receiptId: 'plain',
+      purchaseOrderId: 'plain',
+      settlement: 'plain',
+      lines: 'plain',
+    },
     roles: warehouseRoles,
     history: {filters: ['supplierId', 'purchaseOrderId'], search: bySupplierNumberOrProduct},
   },

@@ -1,5 +1,6 @@
-import {dayOf, packagingOf, type Changes, type Order} from '@draybook/domain';
+import {dayOf, packagingOf, type Changes, type Order, type Tables} from '@draybook/domain';
 import {sql} from 'kysely';
+import {isDeepStrictEqual} from 'node:util';
 import type {Turn} from '../outbox/companyTurn';
 
 const dayTables = {
@@ -51,25 +52,47 @@ function additionsOf(changes: Changes, timeZone: string): Additions {
   return add;
 }
 
-async function addTo({db, orgId}: Turn, table: DayTable, additions: object[]): Promise<void> {
+async function addTo(
+  {db, orgId}: Turn,
+  table: DayTable,
+  added: object[],
+  takenBack: object[],
+): Promise<void> {
   const keys = sql.join(dayTables[table].keys.map(column => sql.ref(column)));
   const sums = dayTables[table].sums.map(column => sql.ref(column));
   await sql`
     insert into ${sql.table(table)} as kept (org_id, ${keys}, ${sql.join(sums)})
-    select ${orgId}, ${keys}, ${sql.join(sums.map(each => sql`coalesce(sum(${each}), 0)`))}
-    from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(additions)})
+    select ${orgId}, ${keys}, ${sql.join(sums.map(each => sql`coalesce(sum(sign * ${each}), 0)`))}
+    from (values (1, ${JSON.stringify(added)}::jsonb), (-1, ${JSON.stringify(takenBack)}::jsonb))
+      as given (sign, additions), jsonb_populate_recordset(null::${sql.table(table)}, additions)
     group by ${keys}
     on conflict (org_id, ${keys}) do update
     set ${sql.join(sums.map(each => sql`${each} = kept.${each} + excluded.${each}`))}
   `.execute(db);
 }
 
+function asStored<Row extends {id: string}>(stored: Record<string, Row>, rows: Row[] = []): Row[] {
+  return rows.flatMap(row => stored[row.id] ?? []);
+}
+
 /**
- * Adds signed orders, returns and confirmed recoveries to the sums of their days. No rule changes
- * one of these again, so each passes here once.
+ * Adds signed orders, returns and confirmed recoveries to the sums of their days. What each added
+ * as it was stored before is taken back, so a document can be saved any number of times.
  */
-export async function addToDays(turn: Turn, changes: Changes, timeZone: string): Promise<void> {
-  for (const [table, additions] of Object.entries(additionsOf(changes, timeZone))) {
-    if (additions.length > 0) await addTo(turn, table as DayTable, additions);
+export async function addToDays(
+  turn: Turn,
+  before: Tables,
+  changes: Changes,
+  timeZone: string,
+): Promise<void> {
+  const replaced = {
+    orders: asStored(before.orders, changes.orders),
+    salesReturns: asStored(before.salesReturns, changes.salesReturns),
+    recoveries: asStored(before.recoveries, changes.recoveries),
+  };
+  const [added, takenBack] = [additionsOf(changes, timeZone), additionsOf(replaced, timeZone)];
+  for (const table of Object.keys(dayTables) as DayTable[]) {
+    if (!isDeepStrictEqual(added[table], takenBack[table]))
+      await addTo(turn, table, added[table], takenBack[table]);
   }
 }

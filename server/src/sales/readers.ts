@@ -32,10 +32,10 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
     ]);
   },
   orderCancel: ({orderId}, read) => readOrderInFull(read, orderId),
-  async payment({id, customerId, forOrderId, iouId}, read) {
+  async payment({id, customerId, orderIds, forOrderId, iouId}, read) {
     await Promise.all([
       read.one('payments', id),
-      read.one('orders', forOrderId),
+      read.many('orders', [forOrderId, ...orderIds]),
       read.one('ious', iouId),
       readAccount(read, customerId),
     ]);
@@ -52,6 +52,7 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
   iouSettle: ({iouId}, read) => read.one('ious', iouId),
   async salesReturn({id, customerId, warehouseId, lines}, read) {
     await read.one('salesReturns', id);
+    await read.one('payments', id);
     await read.one('warehouses', warehouseId);
     await read.many('products', productIdsOf(lines));
     await read.one('customerPurchases', customerId);

@@ -1,5 +1,6 @@
 import {fieldRoles, roles, warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
+import {decisionFields, documentFields} from '../database/fields';
 import {byCustomer, byNumber} from '../history/search';
 import {openOrOwnRows, ownRows} from '../sync/conditions';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
@@ -17,12 +18,36 @@ export const salesSharing: SharingOf<
   | 'salesReturns'
   | 'recoveries'
 > = {
-  customerAccounts: {roles},
+  customerAccounts: {
+    fields: {
+      id: 'plain',
+      invoices: 'plain',
+      unapplied: 'plain',
+      unsigned: 'plain',
+      packaging: 'plain',
+      caps: 'plain',
+    },
+    roles,
+  },
   customerPurchases: {
+    fields: {id: 'plain', products: 'plain', lastOrder: 'plain', sellers: 'plain'},
     roles: fieldRoles,
     kept: ({role, userId}) => sql`sellers ->> ${role} = ${userId}`,
   },
   orders: {
+    fields: {
+      ...documentFields,
+      customerId: 'plain',
+      warehouseId: 'plain',
+      mode: 'plain',
+      status: 'plain',
+      totalCents: 'plain',
+      depositTotalCents: 'plain',
+      driverId: 'plain',
+      signedAt: 'instant',
+      cancelReason: 'plain',
+      lines: 'plain',
+    },
     roles,
     kept: caller =>
       warehouseRoles.includes(caller.role)
@@ -32,21 +57,62 @@ export const salesSharing: SharingOf<
   },
   // An open IOU raises the credit limit, so everyone who sells or dispatches needs it.
   ious: {
+    fields: {
+      ...documentFields,
+      ...decisionFields,
+      customerId: 'plain',
+      amountCents: 'plain',
+      paidCents: 'plain',
+      dueDate: 'plain',
+      reason: 'plain',
+      status: 'plain',
+      settledBy: 'plain',
+    },
     roles,
     kept: openOrOwnRows,
     history: {filters: ['customerId', 'status'], search},
   },
   payments: {
+    fields: {
+      ...documentFields,
+      customerId: 'plain',
+      amountCents: 'plain',
+      method: 'plain',
+      orderIds: 'plain',
+      forOrderId: 'plain',
+      iouId: 'plain',
+      covers: 'plain',
+      voidedAt: 'instant',
+      voidedBy: 'plain',
+      voidReason: 'plain',
+    },
     roles: fieldRoles,
     kept: ownRows,
     history: {filters: ['customerId', 'createdBy'], search},
   },
   salesReturns: {
+    fields: {
+      ...documentFields,
+      kind: 'plain',
+      customerId: 'plain',
+      warehouseId: 'plain',
+      creditCents: 'plain',
+      lines: 'plain',
+    },
     roles: fieldRoles,
     kept: ownRows,
     history: {filters: ['customerId', 'createdBy'], search},
   },
   recoveries: {
+    fields: {
+      ...documentFields,
+      ...decisionFields,
+      customerId: 'plain',
+      kind: 'plain',
+      counts: 'plain',
+      vanId: 'plain',
+      status: 'plain',
+    },
     roles: fieldRoles,
     kept: caller => (caller.role === 'manager' ? openOrOwnRows(caller) : ownRows(caller)),
     history: {filters: ['customerId', 'createdBy', 'status'], search},

@@ -4,7 +4,8 @@ import type {Readers} from '../outbox/Readers';
 
 export const stockReaders: Readers<keyof typeof stockCommands> = {
   async warehouse({id, driverId}, read) {
-    await read.where('warehouses', sql`id = ${id} or driver_id = ${driverId ?? null}`);
+    await read.one('warehouses', id);
+    await read.where('warehouses', sql`driver_id = ${driverId ?? null}`);
     await read.one('members', driverId);
   },
   async transfer({id, fromId, toId, lines}, read) {

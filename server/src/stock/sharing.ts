@@ -1,5 +1,6 @@
-import {roles, stockRoles, warehouseRoles} from '@draybook/domain';
+import {roles, stockRoles, warehouseRoles, type Stock} from '@draybook/domain';
 import {sql} from 'kysely';
+import {documentFields, type Fields} from '../database/fields';
 import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import {everyRow, ownRows} from '../sync/conditions';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
@@ -17,10 +18,26 @@ function countsLike(search: Search): Condition {
   return sql`warehouse_id in ${namedLike('warehouses', search)} or ${byNumberOrProduct(search)}`;
 }
 
+/** Every role gets every level. */
+export const stockFields: Fields<Stock> = {warehouseId: 'plain', productId: 'plain', qty: 'plain'};
+
 export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'> = {
-  warehouses: {roles},
-  transfers: {roles: warehouseRoles, history: {filters: ['status'], search: transfersLike}},
+  warehouses: {fields: {id: 'plain', name: 'plain', type: 'plain', driverId: 'plain'}, roles},
+  transfers: {
+    fields: {
+      ...documentFields,
+      fromId: 'plain',
+      toId: 'plain',
+      lines: 'plain',
+      status: 'plain',
+      receivedBy: 'plain',
+      lossReason: 'plain',
+    },
+    roles: warehouseRoles,
+    history: {filters: ['status'], search: transfersLike},
+  },
   stockCounts: {
+    fields: {...documentFields, warehouseId: 'plain', reason: 'plain', lines: 'plain'},
     roles: stockRoles,
     visible: caller => (caller.role === 'driver' ? ownRows(caller) : everyRow),
     kept: ownRows,

@@ -1,6 +1,7 @@
 import type {Dated, Role, Rows, TableName} from '@draybook/domain';
 import type {RawBuilder} from 'kysely';
 import type {Caller} from '../accounts/caller';
+import type {Fields} from '../database/fields';
 
 /** SQL that is true of some rows of a table. */
 export type Condition = RawBuilder<unknown>;
@@ -16,6 +17,8 @@ export type History<Row> = {
 
 /** Who gets the rows of one table, through sync, history and single records alike. */
 export type Sharing<Row> = {
+  /** The columns that make up a row. Any other stays in the database. */
+  fields: Fields<Row>;
   roles: readonly Role[];
   /** The rows that the caller may read. All of them, if left out. */
   visible?: (caller: Caller) => Condition;

@@ -12,7 +12,10 @@ import {everyRow} from './conditions';
 import type {Condition, Sharing} from './Sharing';
 
 export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
-  members: {roles},
+  members: {
+    fields: {id: 'plain', name: 'plain', role: 'plain', isAdmin: 'plain', active: 'plain'},
+    roles,
+  },
   ...catalogueSharing,
   ...stockSharing,
   ...purchasingSharing,

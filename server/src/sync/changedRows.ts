@@ -2,7 +2,8 @@ import {sql} from 'kysely';
 import type {Caller} from '../accounts/caller';
 import type {Database, SyncedTable} from '../database/schema';
 import {wireRow} from '../database/wireRow';
-import {hiddenFrom, keptBy} from './access';
+import {stockFields} from '../stock/sharing';
+import {hiddenFrom, keptBy, sharing} from './access';
 import {everyRow} from './conditions';
 import type {Condition} from './Sharing';
 
@@ -35,7 +36,10 @@ export async function changedRows(
   span: Span,
 ): Promise<ChangedRows> {
   const isKept = table === 'stock' ? everyRow : keptBy(caller, table, span.recentSince);
-  const row = await wireRow(db, table, table === 'stock' ? [] : hiddenFrom(caller, table));
+  const row =
+    table === 'stock'
+      ? wireRow(stockFields)
+      : wireRow(sharing[table].fields, hiddenFrom(caller, table));
   // A phone that starts from nothing has nothing to remove.
   const {rows} = await sql<ChangedRows>`
     with changed as (

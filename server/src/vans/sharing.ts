@@ -1,12 +1,24 @@
 import {stockRoles} from '@draybook/domain';
 import {sql} from 'kysely';
+import {decisionFields, documentFields} from '../database/fields';
 import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import {everyRow, openOrOwnRows} from '../sync/conditions';
 import type {SharingOf} from '../sync/Sharing';
 
 export const vanSharing: SharingOf<'vanHoldings' | 'vanLoads'> = {
-  vanHoldings: {roles: stockRoles},
+  vanHoldings: {fields: {id: 'plain', counts: 'plain'}, roles: stockRoles},
   vanLoads: {
+    fields: {
+      ...documentFields,
+      ...decisionFields,
+      vanId: 'plain',
+      warehouseId: 'plain',
+      direction: 'plain',
+      lines: 'plain',
+      empties: 'plain',
+      status: 'plain',
+      rest: 'plain',
+    },
     roles: stockRoles,
     visible: ({role, orgId, userId}) =>
       role === 'driver'

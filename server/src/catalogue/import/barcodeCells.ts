@@ -1,4 +1,4 @@
-import {hasRightCheckDigit, productPayload, readBarcode, type CellFault} from '@draybook/domain';
+import {hasRightCheckDigit, productFields, readBarcode, type CellFault} from '@draybook/domain';
 import type {Cell} from './sheet';
 
 /** What people write where a product has no barcode. */
@@ -53,6 +53,6 @@ export function readCode(cell: Cell, isInHouse: boolean): string | CellFault {
   if (SCIENTIFIC.test(bare) || wasRounded(cell)) return {reason: 'scientificNotation'};
 
   const code = !isInHouse && MAY_LACK_ZEROS.test(bare) ? withZeros(bare) : bare;
-  if (productPayload.shape.barcode.safeParse(code).success) return code;
+  if (productFields.shape.barcode.safeParse(code).success) return code;
   return {reason: /^\d{8,14}$/.test(code) ? 'wrongCheckDigit' : 'notABarcode'};
 }

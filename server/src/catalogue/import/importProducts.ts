@@ -7,15 +7,15 @@ import {
   type ImportedProduct,
   type ImportPreview,
 } from '@draybook/domain';
-import {sql} from 'kysely';
-import type {Caller} from '../../accounts/caller';
+import {actorOf, type Caller} from '../../accounts/caller';
 import type {Database} from '../../database/schema';
 import {selectRows} from '../../database/selectRows';
 import {HttpProblem} from '../../http/problems';
-import {inTurn, publish} from '../../outbox/companyTurn';
-import {saveRows} from '../../outbox/saveRows';
+import {BookReader} from '../../outbox/BookReader';
+import {inTurn} from '../../outbox/companyTurn';
+import {saveChanges} from '../../outbox/saveChanges';
 import type {Services} from '../../services';
-import {registerBarcodes} from '../barcodes';
+import {everyRow} from '../../sync/conditions';
 import {mapColumns} from './header';
 import {
   countsOf,
@@ -29,10 +29,9 @@ import type {Table} from './readTable';
 import {cellAt, TOP_ROWS} from './sheet';
 
 const SAMPLES_PER_COLUMN = 2;
-const SAVED_AT_ONCE = 5_000;
 
 async function planFor(db: Database, orgId: string, list: PriceList): Promise<ImportPlan> {
-  return planImport(list, await selectRows(db, orgId, 'products', sql`true`));
+  return planImport(list, await selectRows(db, orgId, 'products', everyRow));
 }
 
 function samplesOf({columns, rows}: Table): string[][] {
@@ -72,7 +71,7 @@ function changing(plan: ImportPlan): PlannedProduct[] {
 }
 
 export async function importProducts(
-  {db}: Services,
+  {db, clock}: Services,
   caller: Caller,
   table: Table,
   chosen: ColumnMapping,
@@ -90,15 +89,10 @@ export async function importProducts(
   if (changing(forecast).length === 0) return countsOf(forecast);
 
   return inTurn(db, caller.orgId, async turn => {
-    const plan = await planFor(turn.db, turn.orgId, list);
-    const unsaved = changing(plan);
-    while (unsaved.length > 0) {
-      const batch = unsaved.splice(0, SAVED_AT_ONCE);
-      const products = batch.map(({before, payload}) => editedProduct(before, payload));
-      await saveRows(turn, 'products', products);
-      await registerBarcodes(turn, products);
-    }
-    await publish(turn, ['products']);
+    const read = new BookReader(turn.db, turn.orgId);
+    const plan = planImport(list, await read.where('products', everyRow));
+    const products = changing(plan).map(({before, payload}) => editedProduct(before, payload));
+    await saveChanges(turn, read.books, {products}, actorOf(caller, clock()));
     return countsOf(plan);
   });
 }

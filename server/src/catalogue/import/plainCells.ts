@@ -1,4 +1,4 @@
-import {field, knownUnits, productPayload, type CellFault, type KnownUnit} from '@draybook/domain';
+import {field, knownUnits, productFields, type CellFault, type KnownUnit} from '@draybook/domain';
 import type {Cell} from './sheet';
 
 const unitWords: Record<KnownUnit, RegExp> = {
@@ -17,7 +17,7 @@ export function readName(cell: Cell): string | CellFault {
 
 export function readUnit(cell: Cell): string | CellFault {
   const unit = knownUnits.find(known => unitWords[known].test(String(cell))) ?? String(cell);
-  return productPayload.shape.unit.safeParse(unit).data ?? {reason: 'tooLong'};
+  return productFields.shape.unit.safeParse(unit).data ?? {reason: 'tooLong'};
 }
 
 export function readCount(cell: Cell): number | CellFault {

@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-import {isDeepStrictEqual} from 'node:util';
 import {
   barcodeKey,
   barcodesOf,
@@ -11,14 +9,16 @@ import {
   type ImportField,
   type ImportOutcome,
   type Product,
-  type ProductPayload,
+  type ProductFields,
   type RowProblem,
 } from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import type {PriceLine, PriceList} from './priceList';
 
 export type PlannedProduct = {
   before: Product | undefined;
-  payload: ProductPayload;
+  payload: ProductFields;
   outcome: ImportOutcome;
   changed: ImportField[];
 };
@@ -36,7 +36,7 @@ type Claims = {
   asCase: Map<string, PriceLine[]>;
 };
 
-const updatable: [ImportField, keyof ProductPayload][] = [
+const updatable: [ImportField, keyof ProductFields][] = [
   ['name', 'name'],
   ['price', 'priceCents'],
   ['cost', 'costCents'],
@@ -84,7 +84,7 @@ function planProduct(
   before: Product | undefined,
   caseBarcodes: CaseBarcode[] | undefined,
 ): PlannedProduct {
-  const payload: ProductPayload = {
+  const payload: ProductFields = {
     id: before?.id ?? randomUUID(),
     name,
     barcode: before?.barcode ?? barcode,

@@ -3,7 +3,7 @@ import {
   type CellFault,
   type ColumnMapping,
   type ImportField,
-  type ProductPayload,
+  type ProductFields,
   type RowProblem,
 } from '@draybook/domain';
 import {decimalMarkOf, readCents} from './amounts';
@@ -13,7 +13,7 @@ import type {Table} from './readTable';
 import {cellAt, isFilled, type Cell, type SheetRow} from './sheet';
 
 /** What one row says. A field that the row leaves empty is undefined. */
-export type PriceLine = Pick<ProductPayload, 'name' | 'barcode' | 'priceCents'> & {
+export type PriceLine = Pick<ProductFields, 'name' | 'barcode' | 'priceCents'> & {
   row: number;
   costCents?: number;
   category?: string;

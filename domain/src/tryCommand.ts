@@ -1,0 +1,32 @@
+import {mustHaveRole} from './accounts/member';
+import type {Books, Changes} from './books';
+import {commands, type Entity, type Payloads} from './commands';
+import type {Actor} from './documents';
+import {Refused, type Refusal} from './refusal';
+import {claimsOf, mustHaveStock} from './stock/stock';
+
+export type Attempt<Name extends Entity = Entity> = {
+  entity: Name;
+  payload: Payloads[Name];
+  actor: Actor;
+};
+
+/** A refused command has no changes. */
+export type Outcome = {changes: Changes; refusal: Refusal | null};
+
+/** What the server would say to a command, if these books were its own. */
+export function tryCommand<Name extends Entity>(
+  {entity, payload, actor}: Attempt<Name>,
+  books: Books,
+): Outcome {
+  const {roles, rule} = commands[entity];
+  try {
+    mustHaveRole(actor.role, roles);
+    const changes = rule(payload, books, actor);
+    mustHaveStock(claimsOf(changes), books.stock);
+    return {changes, refusal: null};
+  } catch (error) {
+    if (error instanceof Refused) return {changes: {}, refusal: error.refusal};
+    throw error;
+  }
+}
