@@ -8,6 +8,7 @@ import {DeviceContext} from './context/DeviceContext';
 import {SessionContext} from './context/SessionContext';
 import {SettingsProvider} from './context/SettingsProvider';
 import type {Device} from './device/Device';
+import {CrashGuard} from './navigation/CrashGuard';
 import {Navigator} from './navigation/Navigator';
 import {SignedIn} from './screens/accounts/SignedIn';
 import {closeWorkspaceOnLeaving} from './sync/liveWorkspace';
@@ -37,7 +38,9 @@ export function App({device, serverUrl, navigationRef}: Props): ReactElement {
               <StatusBar barStyle="light-content" />
               <SignedIn>
                 <DatePickerContext value={device.DatePicker}>
-                  <Navigator ref={navigationRef} />
+                  <CrashGuard>
+                    <Navigator ref={navigationRef} />
+                  </CrashGuard>
                 </DatePickerContext>
               </SignedIn>
               <Toasts />

@@ -1,27 +1,11 @@
-import {
-  BooksEditor,
-  commands,
-  Refused,
-  type Books,
-  type Changes,
-  type Entity,
-} from '@draybook/domain';
+import {BooksEditor, tryCommand, type Books} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectUnderWay} from './outboxSelectors';
 import type {OutboxItem} from './outboxSlice';
 import type {State} from './store';
 
-/** The copy may have moved on since the item was made. Then the server will refuse it too. */
-function changesOf<Name extends Entity>(item: OutboxItem<Name>, books: Books): Changes {
-  try {
-    return commands[item.entity].rule(item.payload, books, item.actor);
-  } catch (error) {
-    if (error instanceof Refused) return {};
-    throw error;
-  }
-}
-
-type Overlay = {items: OutboxItem[]; books: Books};
+/** `errors` are what rules threw, other than refusals. */
+type Overlay = {items: OutboxItem[]; books: Books; errors: unknown[]};
 
 const lastOverlays = new WeakMap<Books, Overlay>();
 
@@ -29,21 +13,32 @@ const lastOverlays = new WeakMap<Books, Overlay>();
  * A new item mostly joins the back of the queue. Then only its own rule runs, and the tables that
  * it doesn't touch keep their identity.
  */
-function laidOver(copy: Books, items: OutboxItem[]): Books {
+function laidOver(copy: Books, items: OutboxItem[]): Overlay {
   const last = lastOverlays.get(copy);
   const start = last?.items.every((item, index) => item === items[index])
     ? last
-    : {items: [], books: copy};
+    : {items: [], books: copy, errors: []};
   const editor = new BooksEditor(start.books);
+  const errors = [...start.errors];
   for (const item of items.slice(start.items.length)) {
-    editor.applyChanges(changesOf(item, editor.books));
+    // An item that the copy now refuses, or that a rule fails on, shows no effect. It still goes.
+    try {
+      editor.applyChanges(tryCommand(item, editor.books).changes);
+    } catch (error) {
+      errors.push(error);
+    }
   }
-  lastOverlays.set(copy, {items, books: editor.books});
-  return editor.books;
+  const overlay = {items, books: editor.books, errors};
+  lastOverlays.set(copy, overlay);
+  return overlay;
 }
 
-/** What screens read: the server's copy, with this phone's unsent work laid over it. */
-export const selectBooks = createSelector(
+const selectOverlay = createSelector(
   [(state: State): Books => state.copy.books, selectUnderWay],
   laidOver,
 );
+
+/** What screens read: the server's copy, with this phone's unsent work laid over it. */
+export const selectBooks = (state: State): Books => selectOverlay(state).books;
+
+export const selectRuleErrors = (state: State): unknown[] => selectOverlay(state).errors;

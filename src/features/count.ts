@@ -6,52 +6,19 @@ import {
   type KnownScan,
   type Lot,
   type Pack,
-  type RefusedReason,
-  type UnknownScan,
 } from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
-import {
-  asOnePage,
-  inPages,
-  valueIn,
-  withoutValue,
-  withValue,
-  type Page,
-  type Pages,
-} from '../utils/pages';
+import {asOnePage, inPages, valueIn, withoutValue, withValue, type Page} from '../utils/pages';
+import type {Count, CountedLine} from './draftShapes';
 
 /** Counting goods by scanning, as a draft holds it. Arrivals, transfers and loads all count so. */
 
 const UNDO_DEPTH = 100;
 
-export type CountedLine = {
-  qty: number;
-  lots: Lot[];
-  qtyRefused: number;
-  refusedReason: RefusedReason | null;
-  /** The excess that the user accepted. Any change of the count clears it. */
-  confirmedExcess: number;
-  /** What the screen expected when the line was last counted. */
-  qtyExpected: number;
-};
-
-/** A scan that wasn't counted, and waits for the user to say what it is. */
-export type Stray = KnownScan | UnknownScan;
-
-export type CountedScan = {productId: string; qty: number; addedLot: Lot | null};
-
-export type Count = {
-  /** The id of the document that this count will become. */
-  id: string;
-  /** The counted lines, by product. */
-  pages: Pages<CountedLine>;
-  /** The latest scans, oldest first, to undo. */
-  scans: CountedScan[];
-  strays: Stray[];
-  /** Unknown codes that the user has matched to a product, for this count. */
-  matches: (Pack & {key: string})[];
-};
+export type {Count, CountedLine};
+export type Stray = Count['strays'][number];
+export type CountedScan = Count['scans'][number];
 
 /** What was counted of a product, beside what was expected of it. */
 export type ComparedLine = {productId: string; qty: number; qtyExpected: number};

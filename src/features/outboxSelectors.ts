@@ -1,12 +1,11 @@
+import {commands, type Entity} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import type {OutboxItem} from './outboxSlice';
 import type {State} from './store';
+import type {Unreadable} from './unreadableSlice';
 
-/** Text that holds the ids of the records an item needs. A payment stands without its orders. */
-function needsOf({entity, payload}: OutboxItem): string {
-  return entity === 'payment' && 'customerId' in payload
-    ? payload.customerId
-    : JSON.stringify(payload);
+function needsOf<Name extends Entity>({entity, payload}: OutboxItem<Name>): unknown[] {
+  return commands[entity].needs(payload);
 }
 
 /** These items, and every later one that needs a record which one of them makes. */
@@ -14,16 +13,17 @@ export function withDependents(
   items: OutboxItem[],
   isRoot: (item: OutboxItem) => boolean,
 ): OutboxItem[] {
-  const missing: string[] = [];
+  const missing = new Set<unknown>();
   return items.filter(item => {
-    const text = missing.length > 0 ? needsOf(item) : '';
-    const belongs = isRoot(item) || missing.some(id => text.includes(id));
-    if (belongs && item.creates) missing.push(item.creates);
+    const belongs = isRoot(item) || (missing.size > 0 && needsOf(item).some(id => missing.has(id)));
+    if (belongs && item.creates) missing.add(item.creates);
     return belongs;
   });
 }
 
 export const selectItems = (state: State): OutboxItem[] => state.outbox.items;
+
+export const selectUnreadable = (state: State): Unreadable[] => state.unreadable;
 
 export const selectRefused = createSelector([selectItems], items =>
   items.filter(item => item.lastError),

@@ -1,16 +1,20 @@
 import {combineReducers, configureStore, type Reducer, type Store} from '@reduxjs/toolkit';
 import type {AxiosInstance} from 'axios';
 import {onlineApi} from '../services/onlineApi';
+import {cacheSlice} from './cacheSlice';
 import {connectionSlice} from './connectionSlice';
 import type {Copy} from './copySlice';
 import {draftsSlice} from './draftsSlice';
 import {outboxSlice} from './outboxSlice';
 import {photosSlice} from './photosSlice';
+import {unreadableSlice} from './unreadableSlice';
 
 const reducers = {
   outbox: outboxSlice.reducer,
   drafts: draftsSlice.reducer,
   photos: photosSlice.reducer,
+  unreadable: unreadableSlice.reducer,
+  cache: cacheSlice.reducer,
   connection: connectionSlice.reducer,
   online: onlineApi.reducer,
 };

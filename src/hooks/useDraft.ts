@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {showProblem} from '../components';
+import type {DraftKey, DraftKind, DraftOf} from '../features/draftShapes';
 import type {State} from '../features/store';
 import {i18n} from '../i18n';
 import {useAppSelector, useWorkspace} from './workspace';
 
 /** Work that is saved at each change, and is still there after a restart. */
 export type Draft<Value> = {
-  key: string;
+  key: DraftKey;
   select(state: State): Value;
   get(): Value;
   update(change: (value: Value) => Value): void;
@@ -14,7 +15,11 @@ export type Draft<Value> = {
 };
 
 /** Holding a draft renders nothing again. `useDraftValue` does, for the part that it picks. */
-export function useDraft<Value>(key: string, makeBlank: () => Value): Draft<Value> {
+export function useDraft<Kind extends DraftKind>(
+  key: DraftKey<Kind>,
+  makeBlank: () => DraftOf<Kind>,
+): Draft<DraftOf<Kind>> {
+  type Value = DraftOf<Kind>;
   const {store, drafts} = useWorkspace();
   const [draft] = useState((): Draft<Value> => {
     const blank = makeBlank();

@@ -1,11 +1,11 @@
-import {Refused, type Entity, type Payloads} from '@draybook/domain';
-import {ZodError} from 'zod';
+import {type Entity, type Payloads} from '@draybook/domain';
 import {showProblem} from '../components';
 import type {Problem} from '../services/problems';
+import type {AddOptions} from '../sync/Outbox';
 import {useProblemText} from './useProblemText';
 import {useWorkspace} from './workspace';
 
-export type SendOptions = {
+export type SendOptions = Pick<AddOptions, 'fixes'> & {
   /** The draft that this command finishes. */
   draft?: {key: string};
   /** Shows the problem in its place on the screen. Without it, a toast does. */
@@ -19,11 +19,6 @@ export type Send = <Name extends Entity>(
   options?: SendOptions,
 ) => Promise<boolean>;
 
-function problemBehind(error: unknown): Problem {
-  if (error instanceof Refused) return error.refusal;
-  return {code: error instanceof ZodError ? 'invalid' : 'notSaved'};
-}
-
 export function useShowProblem(): (problem: Problem) => void {
   const textOf = useProblemText();
   return problem => {
@@ -33,14 +28,14 @@ export function useShowProblem(): (problem: Problem) => void {
 }
 
 export function useSend(): Send {
-  const {outbox, sync, actor} = useWorkspace();
+  const {outbox, sync, actor, errors} = useWorkspace();
   const toast = useShowProblem();
 
-  return async (entity, payload, {draft, onProblem = toast} = {}) => {
+  return async (entity, payload, {draft, fixes, onProblem = toast} = {}) => {
     try {
-      await outbox.add(entity, payload, actor(), draft?.key);
+      await outbox.add(entity, payload, actor(), {draftKey: draft?.key, fixes});
     } catch (error) {
-      onProblem(problemBehind(error));
+      onProblem(errors.problemOf('saving', error));
       return false;
     }
     sync.soon();

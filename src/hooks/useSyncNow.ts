@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showProblem} from '../components';
+import {selectSyncBlock} from '../features/connectionSlice';
 import {onlineApi} from '../services/onlineApi';
+import {useShowProblem} from './useSend';
 import {useWorkspace} from './workspace';
 
 export type SyncNow = {refreshing: boolean; onRefresh(): Promise<void>};
@@ -10,11 +12,15 @@ export type SyncNow = {refreshing: boolean; onRefresh(): Promise<void>};
 export function useSyncNow(): SyncNow {
   const {t} = useTranslation();
   const {sync, store} = useWorkspace();
+  const toast = useShowProblem();
   const [refreshing, setRefreshing] = useState(false);
 
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
-    if (await sync.now()) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
+    const gotThrough = await sync.now();
+    const block = selectSyncBlock(store.getState());
+    if (gotThrough) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
+    else if (block) toast(block);
     else showProblem(t('sync.failed'));
     setRefreshing(false);
   }

@@ -33,7 +33,7 @@ export function useRow<Table extends TableName>(
   return useAppSelector(state => selectBooks(state)[table][id ?? ''] as Rows[Table] | undefined);
 }
 
-type NamedTable = {
+export type NamedTable = {
   [Table in TableName]: Rows[Table] extends {name: string} ? Table : never;
 }[TableName];
 

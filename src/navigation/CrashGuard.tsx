@@ -1,15 +1,18 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, type ReactElement, type ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {ErrorState, Header, Page} from '../components';
+import {useWorkspace} from '../hooks/workspace';
 
 function Crashed({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const leading = navigation.canGoBack() ? 'back' : undefined;
+  // The guard around the navigators themselves has none.
+  const navigation = useContext(NavigationContext);
+  const leading = navigation?.canGoBack() ? 'back' : undefined;
   return (
-    <Page header={<Header title="Draybook" leading={leading} onLeadingPress={navigation.goBack} />}>
+    <Page
+      header={<Header title="Draybook" leading={leading} onLeadingPress={navigation?.goBack} />}>
       <ErrorState
         icon="alert-circle-outline"
         title={t('shell.crashed')}
@@ -20,7 +23,12 @@ function Crashed({resetErrorBoundary}: FallbackProps): ReactElement {
   );
 }
 
-/** Keeps a fault in one screen from taking the app down. Drafts and the outbox live above it. */
+/** Reports a fault, and keeps it from taking the app down. Drafts and the outbox live above it. */
 export function CrashGuard({children}: {children: ReactNode}): ReactElement {
-  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+  const {errors} = useWorkspace();
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} onError={error => errors.report('rendering', error)}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -1,6 +1,7 @@
+import {FORMAT, FORMAT_HEADER} from '@draybook/domain';
 import axios, {isAxiosError, type AxiosInstance} from 'axios';
 import type {Tokens} from '../device/Device';
-import {problemOf} from './problems';
+import {Failure, problemOf} from './problems';
 
 /** A call that takes longer counts as unreachable. */
 export const TIMEOUT_MS = 15_000;
@@ -25,7 +26,7 @@ export class ApiClient {
     const http = axios.create({
       baseURL: this.serverUrl,
       timeout: TIMEOUT_MS,
-      headers: {'X-Org-Id': orgId},
+      headers: {'X-Org-Id': orgId, [FORMAT_HEADER]: FORMAT},
       signal,
     });
     http.interceptors.request.use(request => {
@@ -62,7 +63,7 @@ export class ApiClient {
     const grant = {grant_type: 'refresh_token', refresh_token: this.tokens.refreshToken};
     const answer = await this.postOAuth('token', grant);
     if (answer.error === 'invalid_grant') this.listener.onSignedOut();
-    if (!answer.access_token || !answer.refresh_token) throw new Error('No tokens were granted');
+    if (!answer.access_token || !answer.refresh_token) throw new Failure({code: 'unreachable'});
     this.tokens = {accessToken: answer.access_token, refreshToken: answer.refresh_token};
     await this.listener.onRefreshed(this.tokens);
   }

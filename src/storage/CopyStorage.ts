@@ -1,99 +1,85 @@
 import {emptyBooks, tableNames, type Books} from '@draybook/domain';
-import type {Storage} from '../device/Device';
 import type {Copy} from '../features/copySlice';
-import {
-  keysOfTable,
-  readTable,
-  updateOfTable,
-  type StoredTable,
-  type Table,
-} from './storedTable';
+import type {Disk, Pieces} from './Disk';
+import {rowsOf, storedTableOf, type StoredTable, type Table} from './storedTable';
 
-type Index = Omit<Copy, 'books'> & {parts: Record<string, number>};
+export const COPY_KEY = 'copy';
+
+const TABLES = 'table/';
 
 /** Each warehouse's stock is stored as a table of its own. */
 const STOCK = 'stock/';
 
-function tablesOf({stock, ...tables}: Books): Map<string, Table> {
-  const levels = Object.entries(stock).map(([id, rows]) => [STOCK + id, rows] as const);
-  return new Map<string, Table>([...Object.entries(tables), ...levels]);
+type Index = Omit<Copy, 'books'> & {tables: string[]};
+
+function tablesOf({stock, ...tables}: Books): [string, Table][] {
+  const levels = Object.entries(stock).map(([id, rows]): [string, Table] => [STOCK + id, rows]);
+  return [...Object.entries(tables), ...levels];
 }
 
-function booksOf(stored: Map<string, StoredTable>): Books {
+export function booksOf(stored: [string, Table][]): Books {
   const tables: Record<string, Table> = {};
   const stock: Record<string, Table> = {};
-  for (const [name, {rows}] of stored) {
+  for (const [name, rows] of stored) {
     if (name.startsWith(STOCK)) stock[name.slice(STOCK.length)] = rows;
     else tables[name] = rows;
   }
   return {...emptyBooks(), ...tables, stock} as Books;
 }
 
-function keysOf(key: string, stored: Map<string, StoredTable>): string[] {
-  return [...stored].flatMap(([name, {parts}]) => keysOfTable(`${key}/${name}`, parts));
-}
-
-/**
- * The storage engine that redux-persist keeps the copy in. Each table has keys of its own, and
- * only what has changed is written, in one step with the cursor.
- */
+/** The engine that redux-persist keeps the copy in. Tables are written in one step with the cursor. */
 export class CopyStorage {
-  private stored = new Map<string, StoredTable>();
-  private lastWrite = Promise.resolve();
+  /** Rejects when the latest copy isn't on disk. */
+  saved: Promise<void> = Promise.resolve();
+  private readonly latest = new Map<string, {rows: Table; stored: StoredTable}>();
 
-  constructor(private readonly storage: Storage) {}
+  constructor(private readonly disk: Disk) {}
 
-  /** A copy that can't be read whole counts as none, and is pulled afresh. */
-  getItem(key: string): Promise<Copy | undefined> {
-    return this.read(key).catch(() => undefined);
+  /** When this rejects, redux-persist starts from the empty copy, which is then pulled afresh. */
+  async getItem(key: string): Promise<Copy | undefined> {
+    const [index] = await this.disk.read(key);
+    if (!index) return undefined;
+    const {tables, cursor, ...rest} = index as Index;
+    const books = booksOf(await Promise.all(tables.map(name => this.readTable(name))));
+    // A table that is new since the copy was saved has to be pulled from the start.
+    const isWhole = tableNames.every(table => tables.includes(table));
+    return {...rest, books, cursor: isWhole ? cursor : null};
   }
 
-  /**
-   * Writes take turns, since each builds on what is stored. If one fails, the copy on disk stays
-   * whole at its older cursor, and the next pull writes again.
-   */
-  setItem(key: string, copy: Copy): Promise<void> {
-    this.lastWrite = this.lastWrite.then(() => this.write(key, copy)).catch(() => {});
-    return this.lastWrite;
+  /** redux-persist would only log a failure, so that is reported through `saved`. */
+  async setItem(key: string, copy: Copy): Promise<void> {
+    // After a failed read, redux-persist would save the empty copy over the good one.
+    if (copy.syncedAt) this.saved = this.disk.write(this.valuesOf(key, copy));
+    await Promise.allSettled([this.saved]);
   }
 
   removeItem(key: string): Promise<void> {
-    return this.storage.removeItem(key);
+    return this.disk.write({[key]: []});
   }
 
-  private async write(key: string, {books, cursor, syncedAt}: Copy): Promise<void> {
-    // After a failed read, redux-persist would save the empty copy over the good one.
-    if (!syncedAt) return;
-
-    const stored = new Map<string, StoredTable>();
-    const index: Index = {cursor, syncedAt, parts: {}};
-    const entries: Record<string, string> = {};
-    for (const [name, rows] of tablesOf(books)) {
-      const update = updateOfTable(`${key}/${name}`, rows, this.stored.get(name));
-      Object.assign(entries, update.entries);
-      stored.set(name, update.stored);
-      index.parts[name] = update.stored.parts;
-    }
-    await this.storage.setMany({...entries, [key]: JSON.stringify(index)});
-
-    const used = new Set(keysOf(key, stored));
-    const spare = keysOf(key, this.stored).filter(each => !used.has(each));
-    this.stored = stored;
-    if (spare.length > 0) await this.storage.removeMany(spare);
+  /** What to write so that the disk holds this copy and no other table. */
+  valuesOf(key: string, {books, cursor, syncedAt}: Copy): Record<string, Pieces> {
+    const tables = tablesOf(books);
+    const index: Index = {cursor, syncedAt, tables: tables.map(([name]) => name)};
+    return Object.fromEntries([
+      ...this.disk.keysIn(TABLES).map(spare => [spare, []]),
+      ...tables.map(([name, rows]) => [TABLES + name, this.asStored(name, rows)]),
+      [key, [index]],
+    ]);
   }
 
-  private async read(key: string): Promise<Copy | undefined> {
-    const indexText = await this.storage.getItem(key);
-    if (!indexText) return undefined;
-    const {parts, cursor, syncedAt}: Index = JSON.parse(indexText);
+  private async readTable(name: string): Promise<[string, Table]> {
+    const stored = (await this.disk.read(TABLES + name)) as StoredTable;
+    if (stored.length !== 2) throw new Error(`A part of the table ${name} is missing`);
+    const rows = rowsOf(stored);
+    this.latest.set(name, {rows, stored});
+    return [name, rows];
+  }
 
-    const reads = Object.entries(parts).map(
-      async ([name, count]) =>
-        [name, await readTable(this.storage, `${key}/${name}`, count)] as const,
-    );
-    this.stored = new Map(await Promise.all(reads));
-    // A table that is new since the copy was saved has to be pulled from the start.
-    const isWhole = tableNames.every(table => this.stored.has(table));
-    return {books: booksOf(this.stored), cursor: isWhole ? cursor : null, syncedAt};
+  private asStored(name: string, rows: Table): StoredTable {
+    const before = this.latest.get(name);
+    const stored = before?.rows === rows ? before.stored : storedTableOf(rows, before?.stored[0]);
+    this.latest.set(name, {rows, stored});
+    return stored;
   }
 }

@@ -1,77 +1,125 @@
 import type {Storage} from '../device/Device';
-import {partsOf, valueOf} from './storedValue';
+import {Failure} from '../services/problems';
+import {inParts} from './inParts';
 
-/** A value with several parts, such as a count, goes on in `<key>#1`, … */
+/**
+ * What one key holds: values that are each stored as a line of JSON. Most keys have one, and none
+ * removes the key. A piece that is the same object as in the last write isn't written again.
+ */
+export type Pieces = readonly unknown[];
+
+/** A piece takes one or more of the key's parts: `<key>`, `<key>#1`, … */
+type StoredPiece = {value: unknown; firstPart: number; parts: number};
+
+type Layout = {pieces: StoredPiece[]; parts: number};
+
 const PART_MARK = '#';
 
-function partKey(key: string, part: number): string {
-  return part === 0 ? key : key + PART_MARK + part;
+function failed(cause: unknown): never {
+  throw new Failure({code: 'notSaved'}, cause);
 }
 
-/** The part of the phone's storage that belongs to one person in one company. Values are JSON. */
-export class Shelf {
+/** One person's values in one company. Each call rejects with a `Failure` when the storage fails. */
+export class Disk {
   private lastWrite: Promise<unknown> = Promise.resolve();
-  /** The entries as they were read or written, to tell which parts a write changes or drops. */
-  private readonly stored = new Map<string, string>();
 
-  constructor(
+  private constructor(
     private readonly storage: Storage,
     private readonly prefix: string,
+    private readonly layouts: Map<string, Layout>,
   ) {}
 
-  /** Every value in a folder, by the rest of its key. It throws rather than leave one out. */
-  async readFolder<Value>(folder: string): Promise<Map<string, Value>> {
-    const start = `${this.prefix}${folder}/`;
-    const found = (await this.storage.getAllKeys()).filter(key => key.startsWith(start));
-    const texts = await Promise.all(found.map(key => this.storage.getItem(key)));
-    found.forEach((key, index) => this.stored.set(key, texts[index] ?? ''));
-
-    const values = new Map<string, Value>();
-    for (const key of found.filter(each => !each.includes(PART_MARK))) {
-      const text = this.textOf(key);
-      if (text) values.set(key.slice(start.length), valueOf(text));
+  static async open(storage: Storage, prefix: string): Promise<Disk> {
+    const layouts = new Map<string, Layout>();
+    for (const name of await storage.getAllKeys().catch(failed)) {
+      if (!name.startsWith(prefix)) continue;
+      const [key = '', part = 0] = name.slice(prefix.length).split(PART_MARK);
+      const parts = Math.max(Number(part) + 1, layouts.get(key)?.parts ?? 0);
+      layouts.set(key, {pieces: [], parts});
     }
-    return values;
+    return new Disk(storage, prefix, layouts);
   }
 
-  /** Writes all the entries or none, after every earlier write. Null removes an entry. */
-  write(entries: Record<string, unknown>): Promise<void> {
-    const done = this.lastWrite.then(() => this.writeNow(entries));
-    this.lastWrite = done.catch(() => {});
+  keysIn(folder: string): string[] {
+    return [...this.layouts.keys()].filter(key => key.startsWith(folder));
+  }
+
+  /** What is stored, also when it is damaged. */
+  async readText(key: string): Promise<string> {
+    return (await this.readParts(key)).join('');
+  }
+
+  /** Throws a `SyntaxError` when what is stored is damaged. */
+  async read(key: string): Promise<Pieces> {
+    const parts = await this.readParts(key);
+    const texts = parts.filter(Boolean);
+    const starts = texts.flatMap((text, part) => (part === 0 || text[0] === '\n' ? part : []));
+    const pieces = starts.map((firstPart, index) => {
+      const own = texts.slice(firstPart, starts[index + 1]);
+      return {value: JSON.parse(own.join('')), firstPart, parts: own.length};
+    });
+    if (parts.length > 0) this.layouts.set(key, {pieces, parts: parts.length});
+    return pieces.map(piece => piece.value);
+  }
+
+  /** Writes all the keys or none, after every earlier write. */
+  write(values: Record<string, Pieces>): Promise<void> {
+    const writeNow = (): Promise<void> => this.writeNow(values);
+    const done = this.lastWrite.then(writeNow, writeNow);
+    this.lastWrite = done;
     return done;
   }
 
-  private keysOfParts(key: string): string[] {
-    const keys = [key];
-    while (this.stored.has(partKey(key, keys.length))) keys.push(partKey(key, keys.length));
-    return keys;
+  private nameOf(key: string, part: number): string {
+    return this.prefix + (part === 0 ? key : key + PART_MARK + part);
   }
 
-  private textOf(key: string): string {
-    const parts = this.keysOfParts(key).map(each => this.stored.get(each));
-    return parts.join('');
+  private readParts(key: string): Promise<string[]> {
+    const reads = Array.from({length: this.layouts.get(key)?.parts ?? 0}, (_, part) =>
+      this.storage.getItem(this.nameOf(key, part)).then(text => text ?? '', failed),
+    );
+    return Promise.all(reads);
   }
 
-  /** Storage can't set and remove in one step, so a removed entry is first set to nothing. */
-  private async writeNow(entries: Record<string, unknown>): Promise<void> {
+  /** Adds the parts that have to be written to `texts`. One that is left over is set to nothing. */
+  private layOut(key: string, values: Pieces, texts: Record<string, string>): Layout {
+    const before = this.layouts.get(key) ?? {pieces: [], parts: 0};
+    const after: Layout = {pieces: [], parts: 0};
+    for (const [index, value] of values.entries()) {
+      const firstPart = after.parts;
+      let piece = before.pieces[index];
+      if (!piece || piece.value !== value || piece.firstPart !== firstPart) {
+        const parts = inParts((index > 0 ? '\n' : '') + JSON.stringify(value));
+        parts.forEach((text, part) => (texts[this.nameOf(key, firstPart + part)] = text));
+        piece = {value, firstPart, parts: parts.length};
+      }
+      after.pieces.push(piece);
+      after.parts += piece.parts;
+    }
+    for (let part = after.parts; part < before.parts; part++) texts[this.nameOf(key, part)] = '';
+    return after;
+  }
+
+  private async writeNow(values: Record<string, Pieces>): Promise<void> {
     const texts: Record<string, string> = {};
-    for (const [name, value] of Object.entries(entries)) {
-      const key = this.prefix + name;
-      const parts = value === null ? [] : partsOf(value);
-      for (const old of this.keysOfParts(key)) texts[old] = '';
-      parts.forEach((text, part) => (texts[partKey(key, part)] = text));
+    const layouts = Object.entries(values).map(
+      ([key, pieces]) => [key, this.layOut(key, pieces, texts)] as const,
+    );
+    await this.store(texts).catch(failed);
+    for (const [key, layout] of layouts) {
+      if (layout.parts > 0) this.layouts.set(key, layout);
+      else this.layouts.delete(key);
     }
-    const changed = Object.entries(texts).filter(([key, text]) => text !== this.stored.get(key));
-    const emptied = Object.keys(texts).filter(key => texts[key] === '');
+  }
 
-    if (changed.every(([, text]) => text === '')) {
-      if (emptied.length > 0) await this.storage.removeMany(emptied);
-    } else {
-      await this.storage.setMany(Object.fromEntries(changed));
-      // The write has succeeded by now, and an empty entry reads as none.
-      if (emptied.length > 0) await this.storage.removeMany(emptied).catch(() => {});
-    }
-    for (const [key, text] of changed) this.stored.set(key, text);
-    for (const key of emptied) this.stored.delete(key);
+  /** Storage can't set and remove in one step, so a removed part is first set to nothing. */
+  private async store(texts: Record<string, string>): Promise<void> {
+    const emptied = Object.keys(texts).filter(name => texts[name] === '');
+    const onlyRemoves = emptied.length === Object.keys(texts).length;
+    if (!onlyRemoves) await this.storage.setMany(texts);
+    if (emptied.length === 0) return;
+    const removal = this.storage.removeMany(emptied);
+    // Once the parts are empty the write has succeeded, since they read as none.
+    await (onlyRemoves ? removal : removal.catch(() => {}));
   }
 }

@@ -1,9 +1,8 @@
 import {
-  claimsOf,
   commands,
-  mustHaveRole,
-  mustHaveStock,
+  isEditable,
   tableNames,
+  tryCommand,
   type Actor,
   type Books,
   type Changes,
@@ -13,50 +12,57 @@ import {
 import {v4 as newId} from 'uuid';
 import {selectBooks} from '../features/books';
 import {draftsSlice} from '../features/draftsSlice';
-import {selectItems, withDependents} from '../features/outboxSelectors';
+import {selectItems, selectRefused, withDependents} from '../features/outboxSelectors';
 import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
-import type {Shelf} from '../storage/Disk';
+import {unreadableSlice, type Unreadable} from '../features/unreadableSlice';
+import {Failure} from '../services/problems';
+import type {Disk, Pieces} from '../storage/Disk';
+import {folders} from '../storage/folders';
 
 function isCreatedBy(changes: Changes, id: string, books: Books): boolean {
   return tableNames.some(table => !books[table][id] && changes[table]?.some(row => row.id === id));
 }
 
+export type AddOptions = {
+  /** The draft that this command finishes. It goes in the same write. */
+  draftKey?: string;
+  /** The payload of the refused edit that this one takes the place of. */
+  fixes?: object;
+};
+
 /** The queue of commands. Each change is on disk before the store, and so the user, hears of it. */
 export class Outbox {
-  private lastPosition = 0;
+  private lastPosition: number;
 
   constructor(
     private readonly store: AppStore,
-    private readonly shelf: Shelf,
-  ) {}
-
-  async load(): Promise<void> {
-    const items = await this.shelf.readFolder<OutboxItem>('outbox');
-    this.store.dispatch(outboxSlice.actions.stored([...items.values()]));
+    private readonly disk: Disk,
+  ) {
     this.lastPosition = this.items().at(-1)?.position ?? 0;
   }
 
   /**
-   * Checks a command by the server's own rule, which may throw `Refused`, and queues it. It takes
-   * the place of a refused item for the same record. Its draft goes in the same write.
+   * Checks a command by the server's own rule and queues it, or throws a `Failure`. A document
+   * takes the place of a refused item with its id. Each edit of a record stands for itself.
    */
   async add<Name extends Entity>(
     entity: Name,
     given: Payloads[Name],
     actor: Actor,
-    draftKey?: string,
+    {draftKey, fixes}: AddOptions = {},
   ): Promise<void> {
-    const {schema, roles, rule} = commands[entity];
     // As the server will see it: JSON has no `undefined`.
-    const payload = schema.parse(JSON.parse(JSON.stringify(given)));
+    const {data: payload} = commands[entity].schema.safeParse(JSON.parse(JSON.stringify(given)));
+    if (!payload) throw new Failure({code: 'invalid'});
     const books = selectBooks(this.store.getState());
-    mustHaveRole(actor.role, roles);
-    const changes = rule(payload, books, actor);
-    mustHaveStock(claimsOf(changes), books.stock);
+    const {changes, refusal} = tryCommand({entity, payload, actor}, books);
+    if (refusal) throw new Failure(refusal);
 
-    const fixed = this.items().find(
-      item => item.lastError && item.entity === entity && item.payload.id === payload.id,
+    const fixed = selectRefused(this.store.getState()).find(item =>
+      isEditable(entity)
+        ? item.payload === fixes
+        : item.entity === entity && item.payload.id === payload.id,
     );
     const item = {
       id: newId(),
@@ -86,9 +92,13 @@ export class Outbox {
   }
 
   /** Takes items off the disk once their effect is in the saved copy. */
-  async forget(ids: string[]): Promise<void> {
-    if (ids.length > 0)
-      await this.shelf.write(Object.fromEntries(ids.map(id => [`outbox/${id}`, null])));
+  forget(ids: string[]): Promise<void> {
+    return this.disk.write(Object.fromEntries(ids.map(id => [folders.outbox + id, []])));
+  }
+
+  async discardUnreadable({id}: Unreadable): Promise<void> {
+    await this.disk.write({[id]: []});
+    this.store.dispatch(unreadableSlice.actions.discarded(id));
   }
 
   withItsDependents(item: OutboxItem): OutboxItem[] {
@@ -112,12 +122,10 @@ export class Outbox {
     removed: OutboxItem[] = [],
     draftKey?: string,
   ): Promise<void> {
-    const entries: Record<string, OutboxItem | null> = draftKey
-      ? {[`draft/${draftKey}`]: null}
-      : {};
-    for (const item of removed) entries[`outbox/${item.id}`] = null;
-    for (const item of stored) entries[`outbox/${item.id}`] = item;
-    await this.shelf.write(entries);
+    const entries: Record<string, Pieces> = draftKey ? {[folders.drafts + draftKey]: []} : {};
+    for (const item of removed) entries[folders.outbox + item.id] = [];
+    for (const item of stored) entries[folders.outbox + item.id] = [item];
+    await this.disk.write(entries);
 
     this.store.dispatch(outboxSlice.actions.stored(stored));
     this.store.dispatch(outboxSlice.actions.discarded(removed.map(item => item.id)));

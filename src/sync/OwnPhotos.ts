@@ -1,10 +1,11 @@
 import {DAY_MS} from '@draybook/domain';
-import {isAxiosError, type AxiosInstance} from 'axios';
+import {type AxiosInstance} from 'axios';
 import type {Photos} from '../device/Device';
 import {photosSlice, type OwnPhoto} from '../features/photosSlice';
 import type {AppStore} from '../features/store';
-import {isTemporary, problemOf, type Problem} from '../services/problems';
-import type {Shelf} from '../storage/Disk';
+import {Failure, isTemporary, problemOf, type Problem} from '../services/problems';
+import type {Disk} from '../storage/Disk';
+import {folders} from '../storage/folders';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -17,23 +18,17 @@ export class OwnPhotos {
 
   constructor(
     private readonly store: AppStore,
-    private readonly shelf: Shelf,
+    private readonly disk: Disk,
     private readonly files: Photos,
     private readonly http: AxiosInstance,
   ) {}
-
-  async load(): Promise<void> {
-    for (const photo of (await this.shelf.readFolder<OwnPhoto>('photo')).values()) {
-      this.store.dispatch(photosSlice.actions.stored(photo));
-    }
-  }
 
   add(id: string): Promise<void> {
     return this.save({id, takenAt: new Date().toISOString(), isUploaded: false, lastError: null});
   }
 
   async remove(id: string): Promise<void> {
-    await this.shelf.write({[`photo/${id}`]: null});
+    await this.disk.write({[folders.photos + id]: []});
     this.store.dispatch(photosSlice.actions.removed(id));
     await this.files.remove(id);
   }
@@ -55,12 +50,15 @@ export class OwnPhotos {
   private async upload(photo: OwnPhoto): Promise<void> {
     let lastError: Problem | null = null;
     try {
-      await this.http.put(`/photos/${photo.id}`, await this.files.read(photo.id), {
+      const jpeg = await this.files.read(photo.id).catch((cause: unknown) => {
+        throw new Failure({code: 'notFound'}, cause);
+      });
+      await this.http.put(`/photos/${photo.id}`, jpeg, {
         headers: {'Content-Type': 'image/jpeg'},
         timeout: UPLOAD_TIMEOUT_MS,
       });
     } catch (error) {
-      lastError = isAxiosError(error) ? problemOf(error) : {code: 'notSaved'};
+      lastError = problemOf(error);
       if (isTemporary(lastError)) throw error;
     }
     const wasRetaken = !this.store.getState().photos[photo.id];
@@ -68,7 +66,7 @@ export class OwnPhotos {
   }
 
   private async save(photo: OwnPhoto): Promise<void> {
-    await this.shelf.write({[`photo/${photo.id}`]: photo});
+    await this.disk.write({[folders.photos + photo.id]: [photo]});
     this.store.dispatch(photosSlice.actions.stored(photo));
   }
 }

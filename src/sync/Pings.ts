@@ -2,7 +2,9 @@ import type {PingSubmission, Position} from '@draybook/domain';
 import type {AxiosInstance} from 'axios';
 import {v4 as newId} from 'uuid';
 import {isTemporary, problemOf} from '../services/problems';
-import type {Shelf} from '../storage/Disk';
+import type {Disk} from '../storage/Disk';
+import {folders} from '../storage/folders';
+import {readEach} from '../storage/loadUnsentWork';
 import {submit} from './push';
 
 /**
@@ -10,16 +12,24 @@ import {submit} from './push';
  * hold nothing up.
  */
 export class Pings {
-  private waiting = new Map<string, PingSubmission>();
+  private readonly waiting = new Map<string, PingSubmission>();
   private isSending = false;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly disk: Disk,
     private readonly http: AxiosInstance,
   ) {}
 
+  /** A damaged ping is dropped. */
   async load(): Promise<void> {
-    this.waiting = await this.shelf.readFolder<PingSubmission>('ping').catch(() => new Map());
+    const drop = (key: string): void => void this.disk.write({[key]: []}).catch(() => {});
+    const stored = await readEach(
+      this.disk,
+      folders.pings,
+      ([ping]) => ping as PingSubmission,
+      drop,
+    );
+    for (const ping of stored) this.waiting.set(ping.id, ping);
   }
 
   /** A ping that can't be saved is still sent, unless the app ends first. */
@@ -32,7 +42,7 @@ export class Pings {
       createdAt: new Date().toISOString(),
     };
     this.waiting.set(id, ping);
-    await this.shelf.write({[`ping/${id}`]: ping}).catch(() => {});
+    await this.disk.write({[folders.pings + id]: [ping]}).catch(() => {});
   }
 
   /** Drops a ping that is refused, and stops at the first temporary failure. */
@@ -45,7 +55,7 @@ export class Pings {
           if (isTemporary(problemOf(error))) throw error;
         });
         this.waiting.delete(id);
-        await this.shelf.write({[`ping/${id}`]: null});
+        await this.disk.write({[folders.pings + id]: []});
       }
     } finally {
       this.isSending = false;

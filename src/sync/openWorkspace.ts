@@ -3,22 +3,24 @@ import type {Reducer} from '@reduxjs/toolkit';
 import type {AxiosInstance} from 'axios';
 import {persistReducer, persistStore, type Persistor} from 'redux-persist';
 import type {Device} from '../device/Device';
+import {selectRuleErrors} from '../features/books';
 import {connectionSlice} from '../features/connectionSlice';
 import {aged, copyReducer, type Copy} from '../features/copySlice';
-import {selectUnsent} from '../features/outboxSelectors';
 import {createStore, type AppStore} from '../features/store';
 import type {ApiClient} from '../services/ApiClient';
-import {onlineApi} from '../services/onlineApi';
-import {CopyStorage} from '../storage/CopyStorage';
-import {Shelf} from '../storage/Disk';
+import {ErrorLog} from '../services/ErrorLog';
+import {Cache} from '../storage/Cache';
+import {COPY_KEY, CopyStorage} from '../storage/CopyStorage';
+import {Disk} from '../storage/Disk';
 import {Drafts} from '../storage/Drafts';
+import {loadUnsentWork} from '../storage/loadUnsentWork';
+import {upgrade} from '../storage/upgrade';
 import {closeLiveWorkspace, goLive} from './liveWorkspace';
 import {Outbox} from './Outbox';
 import {OwnPhotos} from './OwnPhotos';
 import {Pings} from './Pings';
-import {pull} from './pull';
-import {push} from './push';
 import {SyncLoop} from './SyncLoop';
+import {syncRound} from './syncRound';
 import {Tracker} from './Tracker';
 
 /** Everything that one person has in one company on this phone. */
@@ -31,6 +33,8 @@ export type Workspace = {
   drafts: Drafts;
   photos: OwnPhotos;
   pings: Pings;
+  cache: Cache;
+  errors: ErrorLog;
   sync: SyncLoop;
   tracker: Tracker;
   /** This person, at this moment. */
@@ -39,11 +43,11 @@ export type Workspace = {
   start(): () => void;
 };
 
-function persistedCopy(device: Device, keyPrefix: string): Reducer<Copy> {
+function persistedCopy(storage: CopyStorage): Reducer<Copy> {
   const config = {
-    key: 'copy',
-    keyPrefix,
-    storage: new CopyStorage(device.storage),
+    key: COPY_KEY,
+    keyPrefix: '',
+    storage,
     serialize: false,
     deserialize: false,
     timeout: 0,
@@ -51,7 +55,7 @@ function persistedCopy(device: Device, keyPrefix: string): Reducer<Copy> {
   return persistReducer(config, copyReducer) as Reducer as Reducer<Copy>;
 }
 
-/** Rejects when unsent work can't be read, because going on would hide it. */
+/** Rejects when the phone's storage fails, because going on would hide unsent work. */
 export async function openWorkspace(
   device: Device,
   api: ApiClient,
@@ -59,31 +63,33 @@ export async function openWorkspace(
   company: Membership,
 ): Promise<Workspace> {
   closeLiveWorkspace(device);
-  const prefix = `${userId}/${company.id}/`;
   const calls = new AbortController();
   const http = api.forCompany(company.id, calls.signal);
-  const store = createStore(persistedCopy(device, prefix), http);
-  const shelf = new Shelf(device.storage, prefix);
-  const outbox = new Outbox(store, shelf);
-  const drafts = new Drafts(store, shelf);
-  const photos = new OwnPhotos(store, shelf, device.photos, http);
-  const pings = new Pings(shelf, http);
+  const errors = new ErrorLog(http);
+  const disk = await Disk.open(device.storage, `${userId}/${company.id}/`);
+  await upgrade(disk, error => errors.report('opening', error));
 
-  await Promise.all([outbox.load(), drafts.load(), photos.load(), pings.load()]);
+  const copyStorage = new CopyStorage(disk);
+  const store = createStore(persistedCopy(copyStorage), http);
+  const pings = new Pings(disk, http);
+  const cache = new Cache(store, disk);
+  await Promise.all([loadUnsentWork(disk, store), pings.load(), cache.load()]);
+  const outbox = new Outbox(store, disk);
+  const drafts = new Drafts(store, disk);
+  const photos = new OwnPhotos(store, disk, device.photos, http);
+
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () => resolve(started));
   });
   store.dispatch(aged({recentSince: recentSince(new Date())}));
 
-  // Pushing comes first, so a pull never holds the effect of an item that still looks unsent.
+  const saveCopy = (): Promise<void> => persistor.flush().then(() => copyStorage.saved);
+  const exchange = syncRound({store, http, outbox, errors, saveCopy});
+
   async function round(): Promise<void> {
-    do {
-      await push(store, http, outbox);
-      const doneIds = await pull(store, http);
-      await persistor.flush();
-      await outbox.forget(doneIds);
-      if (doneIds.length > 0) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
-    } while (selectUnsent(store.getState()).length > 0);
+    for (const error of selectRuleErrors(store.getState())) errors.report('syncing', error);
+    await exchange();
+    errors.sendWaiting();
     pings.sendWaiting().catch(() => {});
     photos.uploadWaiting().catch(() => {});
   }
@@ -102,6 +108,8 @@ export async function openWorkspace(
     drafts,
     photos,
     pings,
+    cache,
+    errors,
     sync,
     tracker,
     actor: () => ({

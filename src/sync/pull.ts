@@ -4,6 +4,7 @@ import {connectionSlice} from '../features/connectionSlice';
 import {pulled} from '../features/copySlice';
 import {outboxSlice} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
+import {Failure} from '../services/problems';
 
 async function readPages(store: AppStore, http: AxiosInstance): Promise<SyncPage[]> {
   let pages: SyncPage[] = [];
@@ -11,7 +12,7 @@ async function readPages(store: AppStore, http: AxiosInstance): Promise<SyncPage
   do {
     const since = pages.at(-1)?.cursor ?? store.getState().copy.cursor;
     const {data: page} = await http.get<SyncPage>('/sync', {params: {since}});
-    if (!page.cursor) throw new Error('The answer is not from the server');
+    if (!page.cursor) throw new Failure({code: 'unreachable'});
     pages = page.reset ? [page] : [...pages, page];
     rowsPulled += sumOf(Object.values(page.changes), rows => rows.length);
     store.dispatch(connectionSlice.actions.changed({rowsPulled}));

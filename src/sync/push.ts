@@ -3,7 +3,7 @@ import type {AxiosInstance} from 'axios';
 import {selectUnsent} from '../features/outboxSelectors';
 import {outboxSlice} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
-import {isTemporary, problemOf} from '../services/problems';
+import {Failure, isTemporary, problemOf} from '../services/problems';
 import type {Outbox} from './Outbox';
 
 /** After this many failures of a healthy server, an item is set aside so that the rest can go. */
@@ -16,7 +16,7 @@ export async function submit(
   const sentAt = new Date().toISOString();
   const {data} = await http.post<Accepted>('/outbox', {...submission, sentAt});
   // A hotspot's log-in page answers 200 as well.
-  if (data.id !== submission.id) throw new Error('The answer is not from the server');
+  if (data.id !== submission.id) throw new Failure({code: 'unreachable'});
 }
 
 /** Sends the waiting items in order. It throws when the server can't be reached. */

@@ -12,7 +12,8 @@ const faults = {
   loseReply: ({phone}) => phone.line.faults.push({path: '/outbox', fault: 'loseReply'}),
   losePull: ({phone}) => phone.line.faults.push({path: '/sync', fault: 'loseReply'}),
   loseNewToken: ({phone}) => phone.line.faults.push({path: '/oauth', fault: 'loseReply'}),
-  fillDisk: ({phone}, size) => (phone.disk.writes = size % 3),
+  fillDisk: ({phone}, size) => (phone.disk.isFull = size % 3 > 0),
+  breakDisk: ({phone}, size) => (phone.disk.writes = size % 3),
   async killMidSync({phone}, size) {
     phone.disk.writes = size % 3;
     await phone.sync();

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {barcodes} from '../support/company';
 import {newDock} from '../support/dock';
 import {openPhone} from '../support/phone';
@@ -25,4 +25,12 @@ test('a screen that crashes leads back to the work before it', async () => {
   await phone.tap('Back');
 
   expect(await screen.findByText('24 counted')).toBeVisible();
+});
+
+test('a crash is reported to the server', async () => {
+  const phone = await openPhone((await newDock()).keeper);
+
+  await phone.open('ArrivalReview');
+
+  await waitFor(() => expect(phone.line.passed).toContain('/app-errors'));
 });

@@ -32,15 +32,16 @@ test('a rejected customer is corrected and sent again', async () => {
   expect(await rep.record('customers', id)).toMatchObject({status: 'pending', lat: 38.9});
 });
 
-test("an edit that was refused for an old limit is fixed with the manager's new one", async () => {
-  const {manager, rep, stores} = await withStores('Bridge Deli');
-  const [id] = stores;
+test("an edit whose limit was locked meanwhile is fixed with the manager's limit", async () => {
+  const {manager, rep} = await withStores();
+  const id = await rep.send('customer', deli);
   const phone = await openPhone(rep);
   await phone.goOffline();
-  await phone.open('CustomerForm', {initial: {...deli, id}});
+  await phone.open('CustomerForm', {initial: {id}});
+  await phone.type('Credit limit', '900');
   await phone.type('Contact', 'The cook');
   await phone.tap('Save');
-  await manager.send('customer', {...deli, id, creditLimitCents: 80_000});
+  await manager.call('POST', `/approvals/${id}/approve`, {creditLimitCents: 80_000});
   await phone.goOnline();
 
   await phone.open('Outbox');

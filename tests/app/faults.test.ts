@@ -62,7 +62,7 @@ test('a failed read of the outbox keeps the app from opening without it', async 
   const {phone, receive10} = await atTheDock();
   await receive10();
 
-  await expect(phone.restart({reads: 2})).rejects.toThrow('The storage failed');
+  await expect(phone.restart({reads: 3})).rejects.toThrow('The storage failed');
 });
 
 test('a failed read of the copy leaves the stored copy as it was', async () => {
@@ -75,6 +75,30 @@ test('a failed read of the copy leaves the stored copy as it was', async () => {
   await phone.restart();
 
   expect(stockOnPhone()).toBe(10);
+});
+
+test('a sent receipt still shows after a restart, when the disk had no room for the copy', async () => {
+  const {phone, receive10, stockOnPhone} = await atTheDock();
+  await receive10();
+  phone.disk.isFull = true;
+  await phone.sync();
+
+  await phone.restart();
+
+  expect(stockOnPhone()).toBe(10);
+});
+
+test('a sent item leaves the disk once there is room for the copy again', async () => {
+  const {phone, receive10} = await atTheDock();
+  await receive10();
+  phone.disk.isFull = true;
+  await phone.sync();
+  phone.disk.isFull = false;
+
+  await phone.sync();
+
+  await phone.restart();
+  expect(phone.items()).toEqual([]);
 });
 
 test('on a full disk, an item is not called saved and does not show', async () => {

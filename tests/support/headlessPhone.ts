@@ -7,13 +7,14 @@ import {openWorkspace} from '../../src/sync/openWorkspace';
 import {Session} from '../../src/sync/Session';
 import {openLine} from './line';
 
-/** Storage that fails as a test says. Each count is how many more calls succeed. */
+/** Storage that fails as a test says. Each count is how many more calls succeed. A full disk still deletes. */
 function faultyStorage(entries, disk) {
   const storage = createMemoryStorage(entries);
   const failing =
     (name, count) =>
     async (...args) => {
-      if (disk[count]-- <= 0) throw new Error('The storage failed');
+      if (disk[count]-- <= 0 || (disk.isFull && name.startsWith('set')))
+        throw new Error('The storage failed');
       return storage[name](...args);
     };
   return {
@@ -27,10 +28,13 @@ function faultyStorage(entries, disk) {
   };
 }
 
-/** The app's real session, store and sync code, without screens. It syncs only when told to. */
-export async function openHeadlessPhone(client) {
+/**
+ * The app's real session, store and sync code, without screens. It starts on what was `stored`, or
+ * else with a first sync, and then syncs only when told to.
+ */
+export async function openHeadlessPhone(client, stored = null) {
   const line = await openLine(client.serverUrl);
-  const entries = new Map();
+  const entries = new Map(Object.entries(stored ?? {}));
   const {tokenStore} = createStandInDevice().device;
   let workspace;
 
@@ -60,13 +64,15 @@ export async function openHeadlessPhone(client) {
       return id;
     },
     sync: () => workspace.sync.now(),
+    workspace: () => workspace,
+    state: () => workspace.store.getState(),
     books: () => selectBooks(workspace.store.getState()),
     items: () => workspace.store.getState().outbox.items,
     setAside: () => selectSetAside(workspace.store.getState()),
   };
   await tokenStore.save(client.login);
   await phone.restart();
-  await phone.sync();
+  if (!stored) await phone.sync();
   return phone;
 }
 

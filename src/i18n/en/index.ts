@@ -1,3 +1,4 @@
+import type {Refusal} from '@draybook/domain';
 import {accounts} from './accounts';
 import {approvals} from './approvals';
 import {catalogue} from './catalogue';
@@ -54,6 +55,10 @@ export const en = {
     ...deliveries.problems,
     ...vans.problems,
     ...approvals.problems,
-  },
-  problemLines: {...stock.problemLines, ...purchasing.problemLines, ...transfers.problemLines},
+  } satisfies Record<Refusal['code'], string>,
+  problemLines: {
+    ...stock.problemLines,
+    ...purchasing.problemLines,
+    ...transfers.problemLines,
+  } satisfies Record<Extract<Refusal, {lines: unknown}>['code'], string>,
 };

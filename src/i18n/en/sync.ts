@@ -42,7 +42,17 @@ export const sync = {
   savedOnPhone: 'Saved on this phone',
   numberComes: 'It gets its number when it reaches the server.',
   numberToFollow: 'number to follow',
+  blocked: 'Syncing has stopped',
+  unreadable_one: '{{count, number}} saved item can’t be read',
+  unreadable_other: '{{count, number}} saved items can’t be read',
+  unreadableText:
+    'It is kept as it is, and hasn’t been sent. Share it with your administrator, who can see what it held.',
+  shareUnreadable: 'Share it',
   problems: {
+    appTooOld: 'Update the app. Your work is safe on this phone until then.',
+    serverTooOld:
+      'Ask your administrator to update the server. Your work is safe on this phone until then.',
+    unexpected: 'The app ran into a fault, and reports it to your server. Try again.',
     notFound: 'A record that this needs no longer exists.',
     alreadyPosted: 'This is already posted.',
     forbidden: 'Your role may not do this. Ask a manager.',

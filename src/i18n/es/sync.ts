@@ -44,7 +44,17 @@ export const sync: typeof english = {
   savedOnPhone: 'Guardado en el teléfono',
   numberComes: 'Recibirá su número al llegar al servidor.',
   numberToFollow: 'número pendiente',
+  blocked: 'La sincronización se ha detenido',
+  unreadable_one: 'No se puede leer {{count, number}} elemento guardado',
+  unreadable_other: 'No se pueden leer {{count, number}} elementos guardados',
+  unreadableText:
+    'Se conserva tal cual y no se ha enviado. Compártelo con tu administrador, que podrá ver qué contenía.',
+  shareUnreadable: 'Compartirlo',
   problems: {
+    appTooOld: 'Actualiza la app. Mientras tanto, tu trabajo está a salvo en este teléfono.',
+    serverTooOld:
+      'Pide a tu administrador que actualice el servidor. Mientras tanto, tu trabajo está a salvo en este teléfono.',
+    unexpected: 'La app tuvo un fallo y lo comunica a tu servidor. Inténtalo de nuevo.',
     notFound: 'Ya no existe un registro que esto necesita.',
     alreadyPosted: 'Esto ya está registrado.',
     forbidden: 'Tu función no permite esto. Consulta a un gerente.',

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, ErrorState, ListRow, Skeleton, Spinner} from '../../components';
+import {selectSyncBlock} from '../../features/connectionSlice';
+import {useProblemText} from '../../hooks/useProblemText';
 import {useAppSelector, useWorkspace} from '../../hooks/workspace';
 import {SignOutFooter} from './SignOutFooter';
 import {Welcome} from './Welcome';
@@ -11,6 +13,8 @@ export function AfterFirstSync({children}: {children: ReactNode}): ReactNode {
   const {company, sync} = useWorkspace();
   const hasCopy = useAppSelector(state => state.copy.syncedAt !== null);
   const {isOnline, rowsPulled} = useAppSelector(state => state.connection);
+  const block = useAppSelector(selectSyncBlock);
+  const textOf = useProblemText();
 
   if (hasCopy) return children;
   return (
@@ -29,8 +33,8 @@ export function AfterFirstSync({children}: {children: ReactNode}): ReactNode {
         </>
       ) : (
         <ErrorState
-          title={t('sync.firstFailed')}
-          text={t('sync.firstFailedText')}
+          title={t(block ? 'sync.blocked' : 'sync.firstFailed')}
+          text={block ? textOf(block).title : t('sync.firstFailedText')}
           onRetry={() => sync.now()}
         />
       )}

@@ -7,6 +7,7 @@ import {WorkspaceContext} from '../../hooks/workspace';
 import {createFormat} from '../../i18n/format';
 import {FormatContext} from '../../i18n/FormatContext';
 import type {ApiClient} from '../../services/ApiClient';
+import {problemOf, type Problem} from '../../services/problems';
 import {openWorkspace, type Workspace} from '../../sync/openWorkspace';
 import {AfterFirstSync} from './AfterFirstSync';
 import {StorageFailure} from './StorageFailure';
@@ -21,17 +22,25 @@ export function InCompany({api, userId, company: latest, children}: Props): Reac
   // Each new token brings a new object for the same company.
   const [company] = useState(latest);
   const [workspace, setWorkspace] = useState<Workspace | null>(null);
-  const [hasFailed, setFailed] = useState(false);
+  const [problem, setProblem] = useState<Problem | null>(null);
   const format = useMemo(() => createFormat({...company, language}), [company, language]);
 
   const open = useCallback(
-    () => openWorkspace(device, api, userId, company).then(setWorkspace, () => setFailed(true)),
+    () =>
+      openWorkspace(device, api, userId, company).then(setWorkspace, (error: unknown) =>
+        setProblem(problemOf(error)),
+      ),
     [device, api, userId, company],
   );
   useEffect(() => void open(), [open]);
   useEffect(() => workspace?.start(), [workspace]);
 
-  if (!workspace) return hasFailed ? <StorageFailure onRetry={open} /> : <Welcome />;
+  if (!workspace)
+    return problem ? (
+      <StorageFailure isFromNewerApp={problem.code === 'appTooOld'} onRetry={open} />
+    ) : (
+      <Welcome />
+    );
   return (
     <WorkspaceContext value={workspace}>
       <Provider store={workspace.store}>

@@ -3,14 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {ErrorState} from '../../components';
 import {Welcome} from './Welcome';
 
-export function StorageFailure({onRetry}: {onRetry(): unknown}): ReactElement {
+type Props = {isFromNewerApp?: boolean; onRetry(): unknown};
+
+export function StorageFailure({isFromNewerApp, onRetry}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <Welcome>
       <ErrorState
         icon="database-alert-outline"
         title={t('accounts.storageFailed')}
-        text={t('accounts.storageFailedText')}
+        text={t(isFromNewerApp ? 'problems.appTooOld' : 'accounts.storageFailedText')}
         onRetry={onRetry}
       />
     </Welcome>

@@ -1,16 +1,16 @@
-import type {CapType} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 
-export function CapTypeForm({initial}: {initial?: Partial<CapType>}): ReactElement {
+export function CapTypeForm(params: RecordFormParams<'capType'>): ReactElement {
   const {t} = useTranslation();
-  const form = useCommandForm('capType', initial, useSavedAndBack());
+  const form = useRecordForm('capType', params, {}, useSavedAndBack());
   return (
-    <FormPage title={t(initial ? 'catalogue.capType' : 'catalogue.newCapType')} form={form}>
+    <FormPage title={t(form.isNew ? 'catalogue.newCapType' : 'catalogue.capType')} form={form}>
       <TextField
         label={t('shell.name')}
         placeholder={t('catalogue.capExample')}

@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Bound, Button, Card, Column, IconButton, NumberField, Row} from '../../components';
-import type {CommandForm} from '../../hooks/useCommandForm';
+import type {RecordForm} from '../../hooks/useRecordForm';
 import {BarcodeField} from './BarcodeField';
 
-export function CaseBarcodes({form}: {form: CommandForm<'product'>}): ReactElement {
+export function CaseBarcodes({form}: {form: RecordForm<'product'>}): ReactElement {
   const {t} = useTranslation();
   const {control, problem} = form;
   const {fields, append, remove} = useFieldArray({control, name: 'caseBarcodes'});

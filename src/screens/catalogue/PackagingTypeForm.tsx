@@ -1,17 +1,17 @@
-import type {PackagingType} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 
-export function PackagingTypeForm({initial}: {initial?: Partial<PackagingType>}): ReactElement {
+export function PackagingTypeForm(params: RecordFormParams<'packagingType'>): ReactElement {
   const {t} = useTranslation();
-  const form = useCommandForm('packagingType', initial, useSavedAndBack());
+  const form = useRecordForm('packagingType', params, {}, useSavedAndBack());
   return (
     <FormPage
-      title={t(initial?.name ? 'catalogue.packagingType' : 'catalogue.newPackagingType')}
+      title={t(form.isNew ? 'catalogue.newPackagingType' : 'catalogue.packagingType')}
       form={form}>
       <TextField
         label={t('shell.name')}

@@ -1,4 +1,4 @@
-import {knownUnits, productDefaults, type ProductPayload} from '@draybook/domain';
+import {knownUnits, productDefaults} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,10 +11,11 @@ import {
   useField,
 } from '../../components';
 import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
-import {useCommandForm} from '../../hooks/useCommandForm';
 import {useGo} from '../../hooks/useGo';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import {useByName} from '../../hooks/workspace';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 import {useProductWords} from '../shared/useProductWords';
@@ -23,20 +24,20 @@ import {CaseBarcodes} from './CaseBarcodes';
 
 const blank = {...productDefaults, name: '', barcode: '', unit: 'bottle'};
 
-export function ProductForm({initial}: {initial?: Partial<ProductPayload>}): ReactElement {
+export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const words = useProductWords();
   const packagingTypes = useByName('packagingTypes');
-  const form = useCommandForm('product', {...blank, ...initial}, useSavedAndBack());
+  const form = useRecordForm('product', params, blank, useSavedAndBack());
   const {control} = form;
   const packaging = useField(control, 'packagingTypeId');
   const idOfNewPackaging = useChooseOnceMade(packagingTypes, packaging.onChange);
   const caps = useField(control, 'capsPerUnit');
-  const units = [...new Set([...knownUnits, initial?.unit ?? blank.unit])];
+  const units = [...new Set([...knownUnits, form.formState.defaultValues?.unit ?? blank.unit])];
 
   return (
-    <FormPage title={t(initial?.id ? 'catalogue.editProduct' : 'catalogue.newProduct')} form={form}>
+    <FormPage title={t(form.isNew ? 'catalogue.newProduct' : 'catalogue.editProduct')} form={form}>
       <TextField label={t('shell.name')} {...useField(control, 'name')} />
       <BarcodeField
         label={t('catalogue.barcode')}

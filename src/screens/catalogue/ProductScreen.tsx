@@ -38,7 +38,7 @@ function ProductPage({product}: {product: Product}): ReactElement {
               icon: archived ? 'archive-arrow-up' : 'archive',
               label: t(archived ? 'catalogue.restore' : 'catalogue.archive'),
               detail: t(archived ? 'catalogue.restoreText' : 'catalogue.archiveText'),
-              onPress: () => send('product', {...product, archived: !archived}),
+              onPress: () => send('product', {id: product.id, archived: !archived}),
             },
           ]}
         />
@@ -49,7 +49,7 @@ function ProductPage({product}: {product: Product}): ReactElement {
             <Button
               icon="pencil"
               label={t('shell.edit')}
-              onPress={() => go.to('ProductForm', {initial: product})}
+              onPress={() => go.to('ProductForm', {initial: {id: product.id}})}
             />
           </Footer>
         )

@@ -3,6 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page, RadioGroup} from '../../components';
 import {withLine} from '../../features/count';
+import {uncountedChoices} from '../../features/draftShapes';
 import {useDraftValue} from '../../hooks/useDraft';
 import {useGo} from '../../hooks/useGo';
 import {useSend, useShowProblem} from '../../hooks/useSend';
@@ -15,7 +16,7 @@ import {StraysNotice} from '../shared/StraysNotice';
 import {CountReasonField} from './CountReasonField';
 import {Differences} from './Differences';
 import {SoldNotice} from './SoldNotice';
-import {postedLinesOf, uncountedChoices, type StockCountDraft} from './stockCountDraft';
+import {postedLinesOf, type StockCountDraft} from './stockCountDraft';
 import {useStockCount} from './useStockCount';
 
 export function StockCountReviewScreen(params: StockCountParams): ReactElement {

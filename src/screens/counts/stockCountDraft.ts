@@ -1,18 +1,14 @@
 import type {StockCountLine, StockCountPayload} from '@draybook/domain';
-import {blankCount, countOf, type ComparedLine, type Count} from '../../features/count';
+import {blankCount, countOf, type ComparedLine} from '../../features/count';
+import type {DraftOf} from '../../features/draftShapes';
 import {asOnePage} from '../../utils/pages';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
-
-export const uncountedChoices = ['unchanged', 'none'] as const;
 
 /**
  * The draft holds what is really there. The posted count adds `sold`, the goods of van sales that
  * are set aside, because those sales will take them out of the books when they go through.
  */
-export type StockCountDraft = Count & {
-  reason: string;
-  uncounted: (typeof uncountedChoices)[number];
-};
+export type StockCountDraft = DraftOf<'stockCount'>;
 
 type Sold = Map<string, number>;
 

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectBooks} from '../../features/books';
+import type {DraftKey} from '../../features/draftShapes';
 import {useDraft, type Draft} from '../../hooks/useDraft';
 import {useSetAsideSales} from '../../hooks/useSetAsideSales';
 import {useAppSelector, useByName} from '../../hooks/workspace';
@@ -10,7 +11,7 @@ import {blankStockCount, draftOf, type StockCountDraft} from './stockCountDraft'
 
 type Counting = {draft: Draft<StockCountDraft>; expected: ExpectedLine[]};
 
-export function countKeyOf({warehouseId, refused}: StockCountParams): string {
+export function countKeyOf({warehouseId, refused}: StockCountParams): DraftKey<'stockCount'> {
   return `stockCount/${refused?.id ?? warehouseId}`;
 }
 

@@ -28,7 +28,7 @@ export function CustomerFooter({customer}: {customer: Customer}): ReactElement {
         <Button
           icon="pencil"
           label={t('customers.correct')}
-          onPress={() => go.to('CustomerForm', {initial: customer})}
+          onPress={() => go.to('CustomerForm', {initial: {id: customer.id}})}
         />
       ) : (
         <Button

@@ -1,11 +1,12 @@
-import {mayChangeTerms, type CustomerPayload} from '@draybook/domain';
-import {useEffect, type ReactElement} from 'react';
+import {mayChangeTerms} from '@draybook/domain';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
 import {useGo} from '../../hooks/useGo';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import {useByName, useRole, useRow} from '../../hooks/workspace';
+import type {RecordFormParams} from '../../params/recordForm';
 import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
@@ -13,15 +14,14 @@ import {LocationField} from './LocationField';
 
 const blank = {contact: '', lat: null, lng: null, routeId: null, creditLimitCents: 0};
 
-export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): ReactElement {
+export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const role = useRole();
   const savedAndBack = useSavedAndBack();
   const routes = useByName('routes');
-  const stored = useRow('customers', initial?.id);
-  const start = {...blank, routeIdShown: stored?.routeId, ...initial};
-  const form = useCommandForm('customer', start, ({id}) =>
+  const stored = useRow('customers', (params.refused ?? params.initial)?.id);
+  const form = useRecordForm('customer', params, blank, ({id}) =>
     stored ? savedAndBack() : go.instead('Customer', {id}),
   );
   const {control, resetField} = form;
@@ -29,12 +29,13 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
   const isLocked = !!stored && !mayChangeTerms(stored, role);
   const isRejected = stored?.status === 'rejected';
 
-  // Locked fields follow the manager's changes. A stale value would get the whole edit refused.
+  // A change of a locked field would get the whole edit refused.
+  const [shown] = useState(stored);
   useEffect(() => {
-    if (!isLocked) return;
-    resetField('phone', {defaultValue: stored.phone});
-    resetField('creditLimitCents', {defaultValue: stored.creditLimitCents});
-  }, [isLocked, stored, resetField]);
+    if (!isLocked || !shown) return;
+    resetField('phone', {defaultValue: shown.phone});
+    resetField('creditLimitCents', {defaultValue: shown.creditLimitCents});
+  }, [isLocked, shown, resetField]);
 
   return (
     <FormPage
@@ -62,6 +63,7 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
         inputMode="tel"
         disabled={isLocked}
         {...useField(control, 'phone')}
+        {...(isLocked && {value: stored.phone})}
       />
       <LocationField control={control} />
       <NamedChoice
@@ -76,6 +78,7 @@ export function CustomerForm({initial}: {initial?: Partial<CustomerPayload>}): R
         hint={t(isLocked ? 'customers.limitLocked' : 'customers.limitHint')}
         disabled={isLocked}
         {...useField(control, 'creditLimitCents')}
+        {...(isLocked && {value: stored.creditLimitCents})}
       />
     </FormPage>
   );

@@ -25,7 +25,7 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
   const edit: HeaderAction = {
     icon: 'pencil',
     label: t('shell.edit'),
-    onPress: () => go.to('CustomerForm', {initial: customer}),
+    onPress: () => go.to('CustomerForm', {initial: {id: customer.id}}),
   };
   const createFirst: Action = {
     icon: 'plus',

@@ -1,4 +1,4 @@
-import type {CustomerPayload} from '@draybook/domain';
+import type {FormFields} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +7,7 @@ import {coordinatesOf} from './coordinatesOf';
 import {NoLocationNotice} from './NoLocationNotice';
 import {useLocate} from './useLocate';
 
-export function LocationField({control}: {control: Control<CustomerPayload>}): ReactElement {
+export function LocationField({control}: {control: Control<FormFields['customer']>}): ReactElement {
   const {t} = useTranslation();
   const locate = useLocate();
   const lat = useField(control, 'lat');

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, Footer, ListRow, Page, RowGroup, showDone, TextField, Tile} from '../../components';
+import type {DraftOf} from '../../features/draftShapes';
 import {useDraft, useDraftValue, type Draft} from '../../hooks/useDraft';
 import {useGo} from '../../hooks/useGo';
 import {useSend} from '../../hooks/useSend';
@@ -16,7 +17,7 @@ import {StoreTiles} from './StoreTiles';
 import {useDebtText} from './useDebtText';
 import {VisitWork} from './VisitWork';
 
-type Notes = Pick<Visit, 'note' | 'photoId'>;
+type Notes = DraftOf<'visit'>;
 
 function NoteField({draft}: {draft: Draft<Notes>}): ReactElement {
   const {t} = useTranslation();
@@ -41,7 +42,7 @@ export function OpenVisit({visit}: {visit: Visit}): ReactElement {
   const {photos} = useWorkspace();
   const customer = useRow('customers', visit.customerId);
   const debt = useDebtText(visit.customerId);
-  const draft = useDraft<Notes>(`visit/${visit.id}`, () => ({note: '', photoId: null}));
+  const draft = useDraft(`visit/${visit.id}`, () => ({note: '', photoId: null}));
   const photoId = useDraftValue(draft, notes => notes.photoId);
   const [isCameraOpen, setCameraOpen] = useState(false);
 

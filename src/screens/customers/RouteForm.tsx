@@ -1,26 +1,21 @@
-import {canOwnRoute, customerIdsOf, stopsFor, type RoutePayload} from '@draybook/domain';
+import {canOwnRoute, customerIdsOf, stopsFor} from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
-import {useByName, useRow} from '../../hooks/workspace';
+import {useByName} from '../../hooks/workspace';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 import {StopsEditor} from './StopsEditor';
 import {WeekdayField} from './WeekdayField';
 
-function startOf(initial: Partial<RoutePayload> | undefined): Partial<RoutePayload> {
-  if (!initial) return {weekdays: [], stops: []};
-  return {customerIdsShown: customerIdsOf({stops: initial.stops ?? []}), ...initial};
-}
-
-export function RouteForm({initial}: {initial?: Partial<RoutePayload>}): ReactElement {
+export function RouteForm(params: RecordFormParams<'route'>): ReactElement {
   const {t} = useTranslation();
-  const isNew = !useRow('routes', initial?.id);
   const people = useByName('members').filter(canOwnRoute);
-  const form = useCommandForm('route', startOf(initial), useSavedAndBack());
-  const {control} = form;
+  const form = useRecordForm('route', params, {weekdays: [], stops: []}, useSavedAndBack());
+  const {control, isNew} = form;
   const owner = useField(control, 'ownerId');
   const stops = useField(control, 'stops');
   const customerIds = useMemo(() => customerIdsOf({stops: stops.value}), [stops.value]);

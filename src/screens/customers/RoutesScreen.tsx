@@ -34,7 +34,7 @@ export function RoutesScreen(): ReactElement {
           trailing={
             <Badge tone="quiet" label={t('customers.stopCount', {count: route.stops.length})} />
           }
-          onPress={() => go.to('RouteForm', {initial: route})}
+          onPress={() => go.to('RouteForm', {initial: {id: route.id}})}
         />
       </RowGroup>
     );

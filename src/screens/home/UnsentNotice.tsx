@@ -1,13 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {selectRefused, selectUnsent} from '../../features/outboxSelectors';
+import {selectSyncBlock} from '../../features/connectionSlice';
+import {selectRefused, selectUnreadable, selectUnsent} from '../../features/outboxSelectors';
 import {useGo} from '../../hooks/useGo';
 import {useProblemText} from '../../hooks/useProblemText';
 import {useAppSelector, useIsOnline} from '../../hooks/workspace';
 import {itemWordings} from '../shared/unsent/itemWordings';
+import {SyncBlockNotice} from '../shared/unsent/SyncBlockNotice';
 
-/** Points to items that the server refused or, without signal, to those that wait. */
+/** Points to work that is stuck or, without signal, to those that wait. */
 export function UnsentNotice(): ReactElement | null {
   const {t} = useTranslation();
   const go = useGo();
@@ -15,15 +17,28 @@ export function UnsentNotice(): ReactElement | null {
   const isOnline = useIsOnline();
   const refused = useAppSelector(selectRefused);
   const count = useAppSelector(state => selectUnsent(state).length);
+  const unreadable = useAppSelector(selectUnreadable);
+  const isBlocked = useAppSelector(state => selectSyncBlock(state) !== null);
   const [first] = refused;
   const open = (): void => go.toList('Outbox');
 
+  if (isBlocked) return <SyncBlockNotice />;
+  if (unreadable.length > 0 && !first) {
+    return (
+      <Notice
+        tone="bad"
+        icon="file-alert-outline"
+        title={t('sync.unreadable', {count: unreadable.length})}
+        onPress={open}
+      />
+    );
+  }
   if (first?.lastError) {
     return (
       <Notice
         tone="bad"
         icon="cloud-alert"
-        title={t('sync.itemsNeedFixing', {count: refused.length})}
+        title={t('sync.itemsNeedFixing', {count: refused.length + unreadable.length})}
         detail={`${t(itemWordings[first.entity].title)}: ${textOf(first.lastError).title}`}
         onPress={open}
       />

@@ -2,16 +2,18 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components';
-import {selectSetAside, selectUnsent} from '../../features/outboxSelectors';
+import {selectSetAside, selectUnreadable, selectUnsent} from '../../features/outboxSelectors';
 import {useAppSelector, useWorkspace} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {OutboxCard} from '../shared/unsent/OutboxCard';
+import {SyncBlockNotice} from '../shared/unsent/SyncBlockNotice';
+import {UnreadableCard} from './UnreadableCard';
 
-const selectShown = createSelector([selectSetAside, selectUnsent], (setAside, unsent) => [
-  ...setAside,
-  ...unsent,
-]);
+const selectShown = createSelector(
+  [selectUnreadable, selectSetAside, selectUnsent],
+  (unreadable, setAside, unsent) => [...unreadable, ...setAside, ...unsent],
+);
 
 function WaitingPhotos(): ReactElement {
   const {t} = useTranslation();
@@ -50,9 +52,20 @@ export function OutboxScreen(): ReactElement {
   return (
     <ListPage
       header={<ListHeader title={t('sync.waitingToSend')} />}
-      above={<WaitingPhotos />}
+      above={
+        <>
+          <SyncBlockNotice />
+          <WaitingPhotos />
+        </>
+      }
       data={useAppSelector(selectShown)}
-      renderItem={item => <OutboxCard key={item.id} item={item} />}
+      renderItem={item =>
+        'entity' in item ? (
+          <OutboxCard key={item.id} item={item} />
+        ) : (
+          <UnreadableCard key={item.id} item={item} />
+        )
+      }
       empty={{icon: 'cloud-check', title: t('sync.allSent'), text: t('sync.allSentText')}}
     />
   );

@@ -1,18 +1,12 @@
-import {
-  byProduct,
-  filledOf,
-  hasHistory,
-  stockOf,
-  sumOf,
-  type PurchaseOrderPayload,
-} from '@draybook/domain';
+import {byProduct, filledOf, hasHistory, stockOf, sumOf} from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, MoneyField, Row, TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import {useByName, useRow, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
 import {LineEditor} from '../shared/LineEditor';
@@ -20,23 +14,19 @@ import {useProductWords} from '../shared/useProductWords';
 import {SupplierChoice} from './SupplierChoice';
 import {useUsualParties} from './useUsualParties';
 
-export function PurchaseOrderForm({
-  initial,
-}: {
-  initial?: Partial<PurchaseOrderPayload>;
-}): ReactElement {
+export function PurchaseOrderForm(params: RecordFormParams<'purchaseOrder'>): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
   const stock = useTable('stock');
   const products = useByName('products');
   const orderable = useMemo(() => products.filter(product => !product.archived), [products]);
-  const order = useRow('purchaseOrders', initial?.id);
+  const order = useRow('purchaseOrders', (params.refused ?? params.initial)?.id);
   const before = byProduct(order?.lines ?? []);
   const hasArrivals = order?.lines.some(hasHistory);
 
   const blank = {...useUsualParties(), expectedOn: useToday(), lines: []};
-  const form = useCommandForm('purchaseOrder', {...blank, ...initial}, useSavedAndBack());
+  const form = useRecordForm('purchaseOrder', params, blank, useSavedAndBack());
   const lines = useField(form.control, 'lines');
   const warehouse = useField(form.control, 'warehouseId');
   const totalCents = sumOf(lines.value, line => line.qtyOrdered * (line.costCents ?? 0));

@@ -46,7 +46,6 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
   const warehouse = useName('warehouses', order.warehouseId);
   const [isEnding, setEnding] = useState(false);
   const ending = order.status === 'open' ? endings.cancel : endings.close;
-  const editable = {...order, lines: order.lines.filter(line => line.qtyOrdered > 0)};
 
   async function end(): Promise<void> {
     await send(ending.entity, {id: newId(), purchaseOrderId: order.id});
@@ -64,7 +63,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
             !isEnded(order) && {
               icon: 'pencil',
               label: t('purchasing.editOrder'),
-              onPress: () => go.to('PurchaseOrderForm', {initial: editable}),
+              onPress: () => go.to('PurchaseOrderForm', {initial: {id: order.id}}),
             },
             isAwaited(order) && {
               icon: 'lock',

@@ -1,17 +1,17 @@
-import type {SupplierPayload} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 
-export function SupplierForm({initial}: {initial?: Partial<SupplierPayload>}): ReactElement {
+export function SupplierForm(params: RecordFormParams<'supplier'>): ReactElement {
   const {t} = useTranslation();
-  const form = useCommandForm('supplier', initial, useSavedAndBack());
+  const form = useRecordForm('supplier', params, {}, useSavedAndBack());
   return (
     <FormPage
-      title={t(initial?.name ? 'purchasing.editSupplier' : 'purchasing.newSupplier')}
+      title={t(form.isNew ? 'purchasing.newSupplier' : 'purchasing.editSupplier')}
       form={form}>
       <TextField
         label={t('shell.name')}

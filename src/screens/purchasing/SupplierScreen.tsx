@@ -63,7 +63,7 @@ function SupplierPage({supplier}: {supplier: Supplier}): ReactElement {
             {
               icon: 'pencil',
               label: t('shell.edit'),
-              onPress: () => go.to('SupplierForm', {initial: supplier}),
+              onPress: () => go.to('SupplierForm', {initial: {id: supplier.id}}),
             },
           ]}
         />

@@ -5,28 +5,28 @@ import {
   expectedOrCounted,
   lineOf,
   linesCounted,
-  type Count,
   type CountedLine,
 } from '../../features/count';
+import type {DraftKey, DraftOf} from '../../features/draftShapes';
 import type {State} from '../../features/store';
 import type {Truck} from '../../params/purchasing';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 
 const FOLDER = 'arrival/';
 
-export type ArrivalDraft = Count & {
-  /** Null while a refused receipt is being fixed, since the outbox leads back to that count. */
-  truck: Truck | null;
-  deliveryNote: string;
-  photoId: string | null;
-  closeShort: boolean;
-};
+export type ArrivalDraft = DraftOf<'arrival'>;
 
 /** A counted line beside what is due of it now. */
 export type ReviewLine = CountedLine & {productId: string; qtyDue: number};
 
-export function arrivalKeyOf({refused, purchaseOrderId, supplierId, warehouseId}: Truck): string {
-  return FOLDER + (refused?.id ?? purchaseOrderId ?? `${supplierId}/${warehouseId}`);
+export function arrivalKeyOf({
+  refused,
+  purchaseOrderId,
+  supplierId,
+  warehouseId,
+}: Truck): DraftKey<'arrival'> {
+  const about = refused?.id ?? purchaseOrderId ?? `${supplierId}/${warehouseId}`;
+  return `${FOLDER}${about}`;
 }
 
 export function firstDraftOf({refused, ...truck}: Truck): ArrivalDraft {

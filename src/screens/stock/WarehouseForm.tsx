@@ -1,22 +1,21 @@
-import {warehouseTypes, type WarehousePayload} from '@draybook/domain';
+import {warehouseTypes} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Segmented, TextField, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
 import {useDrivers} from '../../hooks/useDrivers';
 import {useProblemText} from '../../hooks/useProblemText';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
-import {useRow} from '../../hooks/workspace';
+import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 
-export function WarehouseForm({initial}: {initial?: Partial<WarehousePayload>}): ReactElement {
+export function WarehouseForm(params: RecordFormParams<'warehouse'>): ReactElement {
   const {t} = useTranslation();
   const textOf = useProblemText();
-  const isNew = !useRow('warehouses', initial?.id);
   const drivers = useDrivers();
-  const form = useCommandForm('warehouse', {type: 'fixed', ...initial}, useSavedAndBack());
-  const {control, problem} = form;
+  const form = useRecordForm('warehouse', params, {type: 'fixed'}, useSavedAndBack());
+  const {control, problem, isNew} = form;
   const type = useField(control, 'type');
   const newTitle = type.value === 'van' ? 'vans.newVan' : 'stock.newWarehouse';
   const driver = useField(control, 'driverId');

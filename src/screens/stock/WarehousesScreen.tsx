@@ -23,7 +23,7 @@ function WarehouseRow({warehouse}: {warehouse: Warehouse}): ReactElement {
         detail={
           warehouse.type === 'van' ? `${t('stock.types.van')} · ${driver}` : t('stock.types.fixed')
         }
-        onPress={() => go.to('WarehouseForm', {initial: warehouse})}
+        onPress={() => go.to('WarehouseForm', {initial: {id: warehouse.id}})}
       />
     </RowGroup>
   );

@@ -1,6 +1,7 @@
 import type {Transfer} from '@draybook/domain';
 import {useMemo} from 'react';
-import {blankCount, countOf, type Count} from '../../features/count';
+import {blankCount, countOf} from '../../features/count';
+import type {DraftOf} from '../../features/draftShapes';
 import {useDraft, type Draft} from '../../hooks/useDraft';
 import {useRecord} from '../../hooks/useRecord';
 import type {TransferCountParams} from '../../params/stock';
@@ -10,7 +11,7 @@ import {useWayText} from '../shared/goods/useWayText';
 type TransferCount = {
   transfer: Transfer | undefined;
   way: string;
-  draft: Draft<Count & {lossReason: string}>;
+  draft: Draft<DraftOf<'transferReceipt'>>;
   expected: ExpectedLine[];
 };
 

@@ -1,17 +1,15 @@
-import type {Approval, Tally, VanLoad} from '@draybook/domain';
+import type {VanLoad} from '@draybook/domain';
 import {useMemo} from 'react';
-import {blankCount, type Count} from '../../features/count';
+import {blankCount} from '../../features/count';
+import type {DraftOf} from '../../features/draftShapes';
 import {useDraft, type Draft} from '../../hooks/useDraft';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 
-/** `empties` holds only the counts that the approver has changed. */
-type LoadCount = Count & {empties: Tally; rest?: Approval['rest']};
-
 export function useLoadCount({id, lines}: VanLoad): {
-  draft: Draft<LoadCount>;
+  draft: Draft<DraftOf<'vanLoad'>>;
   expected: ExpectedLine[];
 } {
-  const draft = useDraft<LoadCount>(`vanLoad/${id}`, () => ({...blankCount(), empties: {}}));
+  const draft = useDraft(`vanLoad/${id}`, () => ({...blankCount(), empties: {}}));
   const expected = useMemo(
     () => lines.map(({productId, qtyRequested}) => ({productId, qtyExpected: qtyRequested})),
     [lines],

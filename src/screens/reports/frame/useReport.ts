@@ -65,10 +65,10 @@ export function useReport<Name extends ReportName>(
   query: ReportQuery<Name>,
   {isLive = false, onlyAsAsked = false}: Options = {},
 ): Report<ReportAnswer<Name>> {
-  const {drafts} = useWorkspace();
+  const {cache} = useWorkspace();
   const key = `report/${name}`;
   const asked = JSON.stringify(query);
-  const kept = useAppSelector(state => state.drafts[key]) as Loaded<object> | undefined;
+  const kept = useAppSelector(state => state.cache[key]) as Loaded<object> | undefined;
   const isOnline = useIsOnline();
   const occasion = [isOnline, useAppSelector(state => isLive && state.copy.cursor)];
   const isResting = !useIsFocused() && isLive;
@@ -93,9 +93,8 @@ export function useReport<Name extends ReportName>(
   }, [currentData, fulfilledTimeStamp, asked]);
 
   useEffect(() => {
-    // No work is lost when this fails, and the next answer is saved again.
-    if (fresh) drafts.save(key, cutToFit(fresh)).catch(() => {});
-  }, [drafts, key, fresh]);
+    if (fresh) cache.keep(key, cutToFit(fresh));
+  }, [cache, key, fresh]);
 
   const hasSyncedSinceFailing = useAppSelector(
     state => isError && Date.parse(state.copy.syncedAt ?? '') > startedTimeStamp,

@@ -1,28 +1,21 @@
-import type {Books, OrderPayload, PaymentMethod} from '@draybook/domain';
+import type {Books, OrderPayload} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
+import type {DraftKey, DraftOf} from '../../../features/draftShapes';
 import type {State} from '../../../features/store';
 
 type SoldLine = OrderPayload['lines'][number];
 
-/** Only the lines of an order that is being fixed have a price. The others sell at today's. */
-export type DraftLine = Pick<SoldLine, 'productId' | 'qty'> & Partial<SoldLine>;
-
-export type OrderDraft = {
-  id: string;
-  customerId: string;
-  /** Null until one is chosen over the usual one. */
-  warehouseId: string | null;
-  lines: DraftLine[];
-  paidNow: PaymentMethod | null;
-  /** Made with the draft, so that a second try finds the payment of the first. */
-  paymentId: string;
-};
+export type OrderDraft = DraftOf<'order'>;
+export type DraftLine = OrderDraft['lines'][number];
 
 const FOLDER = 'order/';
 
-export function draftKeyOf(customerId: string, refused: OrderPayload | undefined): string {
-  return refused ? `orderFix/${refused.id}` : FOLDER + customerId;
+export function draftKeyOf(
+  customerId: string,
+  refused: OrderPayload | undefined,
+): DraftKey<'order' | 'orderFix'> {
+  return refused ? `orderFix/${refused.id}` : `${FOLDER}${customerId}`;
 }
 
 export function newDraft(customerId: string, refused: OrderPayload | undefined): OrderDraft {

@@ -1,14 +1,12 @@
 import {
   BooksEditor,
   checkCredit,
-  claimsOf,
   commands,
   dueOn,
   mustFind,
-  mustHaveStock,
-  Refused,
   stockOf,
   totalsOf,
+  tryCommand,
   withUnsigned,
   type Actor,
   type Books,
@@ -84,12 +82,6 @@ export function problemAfterPaying(
 ): Problem | null {
   if (!commands.order.schema.safeParse(order).success) return {code: 'invalid'};
   const paid = new BooksEditor(books);
-  try {
-    paid.applyChanges(commands.payment.rule(payment, books, actor));
-    mustHaveStock(claimsOf(commands.order.rule(order, paid.books, actor)), books.stock);
-    return null;
-  } catch (error) {
-    if (error instanceof Refused) return error.refusal;
-    throw error;
-  }
+  paid.applyChanges(tryCommand({entity: 'payment', payload: payment, actor}, books).changes);
+  return tryCommand({entity: 'order', payload: order, actor}, paid.books).refusal;
 }

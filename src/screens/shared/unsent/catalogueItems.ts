@@ -1,12 +1,13 @@
 import type {catalogueCommands} from '@draybook/domain';
 import type {ItemWordings} from './ItemWording';
+import {nameIn} from './nameIn';
 
 export const catalogueItems: ItemWordings<keyof typeof catalogueCommands> = {
   product: {
     icon: 'bottle-wine',
     title: 'catalogue.product',
-    subjectOf: product => product.name,
-    fix: (initial, go) => go.to('ProductForm', {initial}),
+    subjectOf: nameIn('products'),
+    fix: (refused, go) => go.to('ProductForm', {refused}),
   },
   productBarcode: {
     icon: 'barcode',
@@ -16,7 +17,7 @@ export const catalogueItems: ItemWordings<keyof typeof catalogueCommands> = {
   packagingType: {
     icon: 'package-variant',
     title: 'catalogue.packagingType',
-    subjectOf: type => type.name,
+    subjectOf: nameIn('packagingTypes'),
   },
-  capType: {icon: 'circle-slice-8', title: 'catalogue.capType', subjectOf: type => type.name},
+  capType: {icon: 'circle-slice-8', title: 'catalogue.capType', subjectOf: nameIn('capTypes')},
 };

@@ -1,19 +1,20 @@
 import type {customerCommands} from '@draybook/domain';
 import {customerOf} from './customerOf';
 import type {ItemWordings} from './ItemWording';
+import {nameIn} from './nameIn';
 
 export const customerItems: ItemWordings<keyof typeof customerCommands> = {
   customer: {
     icon: 'store',
     title: 'customers.customer',
-    subjectOf: customer => customer.name,
-    fix: (initial, go) => go.to('CustomerForm', {initial}),
+    subjectOf: nameIn('customers'),
+    fix: (refused, go) => go.to('CustomerForm', {refused}),
   },
   route: {
     icon: 'routes',
     title: 'customers.route',
-    subjectOf: route => route.name,
-    fix: (initial, go) => go.to('RouteForm', {initial}),
+    subjectOf: nameIn('routes'),
+    fix: (refused, go) => go.to('RouteForm', {refused}),
   },
   visit: {
     icon: 'map-marker-check',

@@ -1,5 +1,6 @@
 import type {Books, purchasingCommands} from '@draybook/domain';
 import type {ItemWordings} from './ItemWording';
+import {nameIn} from './nameIn';
 
 type Named = {supplierId?: string; purchaseOrderId?: string | null};
 
@@ -12,14 +13,14 @@ export const purchasingItems: ItemWordings<keyof typeof purchasingCommands> = {
   supplier: {
     icon: 'factory',
     title: 'purchasing.supplier',
-    subjectOf: supplier => supplier.name,
-    fix: (initial, go) => go.to('SupplierForm', {initial}),
+    subjectOf: nameIn('suppliers'),
+    fix: (refused, go) => go.to('SupplierForm', {refused}),
   },
   purchaseOrder: {
     icon: 'truck-delivery',
     title: 'purchasing.purchaseOrder',
-    subjectOf: supplierOf,
-    fix: (initial, go) => go.to('PurchaseOrderForm', {initial}),
+    subjectOf: ({id, supplierId}, books) => supplierOf({supplierId, purchaseOrderId: id}, books),
+    fix: (refused, go) => go.to('PurchaseOrderForm', {refused}),
   },
   purchaseOrderCancel: {icon: 'cancel', title: 'purchasing.cancelOrder', subjectOf: supplierOf},
   purchaseOrderClose: {icon: 'lock', title: 'purchasing.closeOrder', subjectOf: supplierOf},

@@ -1,12 +1,13 @@
 import type {stockCommands} from '@draybook/domain';
 import type {ItemWordings} from './ItemWording';
+import {nameIn} from './nameIn';
 
 export const stockItems: ItemWordings<keyof typeof stockCommands> = {
   warehouse: {
     icon: 'warehouse',
     title: 'stock.warehouse',
-    subjectOf: warehouse => warehouse.name,
-    fix: (initial, go) => go.to('WarehouseForm', {initial}),
+    subjectOf: nameIn('warehouses'),
+    fix: (refused, go) => go.to('WarehouseForm', {refused}),
   },
   transfer: {
     icon: 'swap-horizontal',

@@ -1,4 +1,4 @@
-import {commands, Refused, type Entity} from '@draybook/domain';
+import {tryCommand, type Entity} from '@draybook/domain';
 import {selectBooks} from '../../../features/books';
 import type {OutboxItem} from '../../../features/outboxSlice';
 import {useAppSelector} from '../../../hooks/workspace';
@@ -11,12 +11,5 @@ import type {Problem} from '../../../services/problems';
 export function useProblemNow<Name extends Entity>(item: OutboxItem<Name>): Problem | null {
   const isOverCredit = item.lastError?.code === 'overCredit';
   const books = useAppSelector(state => isOverCredit && selectBooks(state));
-  if (!books) return item.lastError;
-  try {
-    commands[item.entity].rule(item.payload, books, item.actor);
-    return null;
-  } catch (error) {
-    if (error instanceof Refused) return error.refusal;
-    throw error;
-  }
+  return books ? tryCommand(item, books).refusal : item.lastError;
 }

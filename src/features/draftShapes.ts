@@ -1,0 +1,100 @@
+import {paymentMethods, refusedReasons, unloadRests} from '@draybook/domain';
+import {z} from 'zod';
+
+/** What each kind of draft holds. A change here needs a step in `storage/upgrades/`. */
+
+const id = z.string();
+const lot = z.object({lot: z.string(), bestBefore: z.string().nullable()});
+
+const countedLine = z.object({
+  qty: z.number(),
+  lots: z.array(lot),
+  qtyRefused: z.number(),
+  refusedReason: z.enum(refusedReasons).nullable(),
+  /** The excess that the user accepted. Any change of the count clears it. */
+  confirmedExcess: z.number(),
+  /** What the screen expected when the line was last counted. */
+  qtyExpected: z.number(),
+});
+
+const pack = z.object({key: z.string(), productId: id, units: z.number()});
+const unknownScan = lot.extend({kind: z.literal('unknown'), key: z.string(), packs: z.number()});
+const knownScan = unknownScan.extend({...pack.shape, kind: z.literal('known')});
+
+const count = z.object({
+  /** The id of the document that this count will become. */
+  id,
+  /** The counted lines, by product. */
+  pages: z.array(z.record(id, countedLine).readonly()).readonly(),
+  /** The latest scans, oldest first, to undo. */
+  scans: z.array(z.object({productId: id, qty: z.number(), addedLot: lot.nullable()})),
+  /** Scans that weren't counted, and wait for the user to say what they are. */
+  strays: z.array(z.union([knownScan, unknownScan])),
+  /** Unknown codes that the user has matched to a product, for this count. */
+  matches: z.array(pack),
+});
+
+const order = z.object({
+  id,
+  customerId: id,
+  /** Null until one is chosen over the usual one. */
+  warehouseId: id.nullable(),
+  /** Only the lines of an order that is being fixed have a price. The others sell at today's. */
+  lines: z.array(
+    z.object({
+      productId: id,
+      qty: z.number(),
+      priceCents: z.number().optional(),
+      depositCents: z.number().optional(),
+    }),
+  ),
+  paidNow: z.enum(paymentMethods).nullable(),
+  /** Made with the draft, so that a second try finds the payment of the first. */
+  paymentId: id,
+});
+
+export const uncountedChoices = ['unchanged', 'none'] as const;
+
+export const countShapes = {
+  arrival: count.extend({
+    /** Null while a refused receipt is being fixed, since the outbox leads back to that count. */
+    truck: z.object({purchaseOrderId: id.nullable(), supplierId: id, warehouseId: id}).nullable(),
+    deliveryNote: z.string(),
+    photoId: id.nullable(),
+    closeShort: z.boolean(),
+  }),
+  stockCount: count.extend({reason: z.string(), uncounted: z.enum(uncountedChoices)}),
+  transferReceipt: count.extend({lossReason: z.string()}),
+  picking: count,
+  vanLoad: count.extend({
+    /** Only the counts that the approver has changed. */
+    empties: z.record(id, z.number()),
+    rest: z.enum(unloadRests).optional(),
+  }),
+};
+
+export const draftShapes = {
+  ...countShapes,
+  transfer: z.object({
+    id,
+    fromId: id,
+    toId: id,
+    lines: z.array(z.object({productId: id, qty: z.number()})),
+  }),
+  order,
+  orderFix: order,
+  visit: z.object({note: z.string(), photoId: id.nullable()}),
+};
+
+export type Count = z.infer<typeof count>;
+export type CountedLine = z.infer<typeof countedLine>;
+
+export type DraftKind = keyof typeof draftShapes;
+export type DraftOf<Kind extends DraftKind> = z.infer<(typeof draftShapes)[Kind]>;
+
+/** The rest of the key says what the draft is about, such as which order. */
+export type DraftKey<Kind extends DraftKind = DraftKind> = `${Kind}/${string}`;
+
+export function kindOfDraft(key: string): DraftKind {
+  return key.slice(0, key.indexOf('/')) as DraftKind;
+}

@@ -1,0 +1,11 @@
+/** How the keys of a workspace start, apart from those of the copy. */
+export const folders = {
+  outbox: 'outbox/',
+  drafts: 'draft/',
+  photos: 'photo/',
+  pings: 'ping/',
+  /** Answers of the server, which may be dropped at any time. */
+  cache: 'cache/',
+  /** Work that an upgrade couldn't rewrite, as the text that it was. */
+  notUpgraded: 'notUpgraded/',
+} as const;

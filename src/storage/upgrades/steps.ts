@@ -1,0 +1,7 @@
+import {editsOfChangedFields} from './editsOfChangedFields';
+import type {Step} from './Step';
+
+/** By format, the steps that lead to it from the one before, in order. Released ones stay. */
+export const stepsTo: Record<number, Step[]> = {
+  2: [editsOfChangedFields],
+};
