@@ -65,7 +65,7 @@ export type SeenCode = {text: string; symbology: Symbology};
 export type ScannerProps = {
   isActive: boolean;
   isTorchOn: boolean;
-  /** Called for every frame that holds a code, so many times a second for the same one. */
+  /** Gets the codes that the user can see, for every frame that has any: many times a second. */
   onCodes(codes: SeenCode[]): void;
   onError(error: Error): void;
 };
