@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {
   openVisitOf,
   stockOf,
@@ -8,6 +7,7 @@ import {
   type OrderPayload,
   type Role,
 } from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import type {Client, Given} from './client';
 
 /** The people and records of a company that the examples are about. */
@@ -191,4 +191,13 @@ export const examples: Examples = {
     lines: lines.map(line => ({...line, qtyRequested: 1})),
     empties: [],
   }),
+
+  async noticesSeen(scene) {
+    const {manager, driver} = scene;
+    const cancelling = await examples.orderCancel(scene, driver);
+    await driver.send('orderCancel', cancelling);
+    const path = `/history/notices?documentId=${cancelling.orderId}`;
+    const {rows} = await manager.call<{rows: {id: string}[]}>('GET', path);
+    return {noticeIds: rows.map(notice => notice.id)};
+  },
 };

@@ -6,6 +6,7 @@ import type {Route} from './customers/route';
 import type {Visit} from './customers/visit';
 import type {Delivery} from './deliveries/delivery';
 import type {Document} from './documents';
+import type {ManagerNotice} from './notices/notice';
 import type {PurchaseOrder} from './purchasing/purchaseOrder';
 import type {PurchaseReturn} from './purchasing/purchaseReturn';
 import type {Receipt} from './purchasing/receipt';
@@ -53,6 +54,7 @@ export type Rows = {
   deliveries: Delivery;
   vanHoldings: VanHolding;
   vanLoads: VanLoad;
+  notices: ManagerNotice;
 };
 
 export type TableName = keyof Rows;
@@ -106,6 +108,7 @@ function emptyTables(): Tables {
     deliveries: {},
     vanHoldings: {},
     vanLoads: {},
+    notices: {},
   };
 }
 

@@ -4,6 +4,7 @@ import {catalogueCommands} from './catalogue/commands';
 import type {Command} from './command';
 import {customerCommands} from './customers/commands';
 import {deliveryCommands} from './deliveries/commands';
+import {noticeCommands} from './notices/commands';
 import {purchasingCommands} from './purchasing/commands';
 import {salesCommands} from './sales/commands';
 import {stockCommands} from './stock/commands';
@@ -17,6 +18,7 @@ const everyArea = {
   ...salesCommands,
   ...deliveryCommands,
   ...vanCommands,
+  ...noticeCommands,
 };
 
 /** A command's name in the outbox and on the wire. */

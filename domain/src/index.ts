@@ -13,6 +13,7 @@ export * from './edits';
 export * as field from './fields';
 export * from './limits';
 export * from './lists';
+export * from './notices';
 export * from './position';
 export * from './purchasing';
 export * from './refusal';

@@ -27,6 +27,7 @@ export const commandRoles = byRoles([
   [field, 'customer visit visitCheckOut order payment iou salesReturn recovery locationPing'],
   [driver, 'deliveryFailure deliveryPhoto'],
   [everyone, 'orderCancel'],
+  [manager, 'noticesSeen'],
 ]);
 
 export const historyRoles = byRoles([
@@ -34,6 +35,7 @@ export const historyRoles = byRoles([
   [goods, 'stockCounts deliveries vanLoads'],
   [field, 'visits payments salesReturns recoveries'],
   [everyone, 'orders ious'],
+  [manager, 'notices'],
 ]);
 
 const reportRoles = byRoles([

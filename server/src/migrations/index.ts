@@ -10,6 +10,7 @@ import {deliveries} from './009-deliveries';
 import {vans} from './010-vans';
 import {reports} from './011-reports';
 import {keysAtCommit} from './012-keys-at-commit';
+import {notices} from './013-notices';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-vans': vans,
   '011-reports': reports,
   '012-keys-at-commit': keysAtCommit,
+  '013-notices': notices,
 };

@@ -2,6 +2,7 @@ import type {Entity} from '@draybook/domain';
 import {catalogueReaders} from '../catalogue/readers';
 import {customerReaders} from '../customers/readers';
 import {deliveryReaders} from '../deliveries/readers';
+import {noticeReaders} from '../notices/readers';
 import {purchasingReaders} from '../purchasing/readers';
 import {salesReaders} from '../sales/readers';
 import {stockReaders} from '../stock/readers';
@@ -16,4 +17,5 @@ export const everyReader: Readers<Entity> = {
   ...salesReaders,
   ...deliveryReaders,
   ...vanReaders,
+  ...noticeReaders,
 };

@@ -4,6 +4,7 @@ import type {Caller} from '../accounts/caller';
 import {catalogueSharing} from '../catalogue/sharing';
 import {customerSharing} from '../customers/sharing';
 import {deliverySharing} from '../deliveries/sharing';
+import {noticeSharing} from '../notices/sharing';
 import {purchasingSharing} from '../purchasing/sharing';
 import {salesSharing} from '../sales/sharing';
 import {stockSharing} from '../stock/sharing';
@@ -23,6 +24,7 @@ export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
   ...salesSharing,
   ...deliverySharing,
   ...vanSharing,
+  ...noticeSharing,
 };
 
 export function visibleTo(caller: Caller, table: TableName): Condition {

@@ -9,6 +9,7 @@ import {home} from './home';
 import {imports} from './imports';
 import {kit} from './kit';
 import {money} from './money';
+import {notices} from './notices';
 import {orders} from './orders';
 import {photos} from './photos';
 import {purchasing} from './purchasing';
@@ -42,6 +43,7 @@ export const en = {
   deliveries,
   vans,
   approvals,
+  notices,
   reports,
   problems: {
     ...sync.problems,

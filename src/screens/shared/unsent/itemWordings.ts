@@ -4,6 +4,7 @@ import {customerItems} from './customerItems';
 import {deliveryItems} from './deliveryItems';
 import type {ItemWordings} from './ItemWording';
 import {moneyItems} from './moneyItems';
+import {noticeItems} from './noticeItems';
 import {orderItems} from './orderItems';
 import {purchasingItems} from './purchasingItems';
 import {returnItems} from './returnItems';
@@ -20,4 +21,5 @@ export const itemWordings: ItemWordings<Entity> = {
   ...returnItems,
   ...deliveryItems,
   ...vanItems,
+  ...noticeItems,
 };

@@ -1,0 +1,31 @@
+import type {Matter} from '@draybook/domain';
+
+export const notices = {
+  notices: 'Notices',
+  toSee_one: '{{count, number}} notice',
+  toSee_other: '{{count, number}} notices',
+  toDecide: 'To decide',
+  seen: 'Seen',
+  seenBy: 'Seen by {{name}}',
+  markSeen: 'Mark as seen',
+  markAllSeen: 'Mark all as seen',
+  markedSeen: 'Notices seen',
+  kinds: {
+    overridden: 'Recorded against a rule, since the goods had left',
+    refund: 'Money refunded',
+    cashWrittenOff: 'Missing cash written off',
+    goodsWrittenOff: 'Goods written off',
+    vanSaleCancelled: 'Van sale cancelled',
+    lossReduced: 'A late entry made a counted loss smaller',
+    oldPrice: 'Sold at an earlier, lower price',
+    neverBought: 'Returned goods that the store never bought',
+    earlierRole: 'Entered before a change of role',
+  } satisfies Record<Matter['kind'], string>,
+  lines: {
+    goodsWrittenOff: '{{product}}: {{qty, number}}',
+    lossReduced: '{{product}}: {{qty, number}} fewer missing',
+    oldPrice: '{{product}}: {{chargedCents}}, now {{todayCents}}',
+    neverBought: '{{product}}: {{qty, number}} without credit',
+  } satisfies Record<Extract<Matter, {lines: unknown}>['kind'], string>,
+  roleThen: 'Role at the time: {{role}}',
+};

@@ -1,0 +1,31 @@
+import type {notices as english} from '../en/notices';
+
+export const notices: typeof english = {
+  notices: 'Avisos',
+  toSee_one: '{{count, number}} aviso',
+  toSee_other: '{{count, number}} avisos',
+  toDecide: 'Por decidir',
+  seen: 'Vistos',
+  seenBy: 'Visto por {{name}}',
+  markSeen: 'Marcar como visto',
+  markAllSeen: 'Marcar todos como vistos',
+  markedSeen: 'Avisos vistos',
+  kinds: {
+    overridden: 'Registrado pese a una regla: la mercancía ya había salido',
+    refund: 'Dinero reembolsado',
+    cashWrittenOff: 'Efectivo faltante dado de baja',
+    goodsWrittenOff: 'Mercancía dada de baja',
+    vanSaleCancelled: 'Venta de furgoneta cancelada',
+    lossReduced: 'Un registro tardío redujo una pérdida ya contada',
+    oldPrice: 'Vendido a un precio anterior, más bajo',
+    neverBought: 'Devolución de mercancía que la tienda no compró',
+    earlierRole: 'Registrado antes de un cambio de rol',
+  },
+  lines: {
+    goodsWrittenOff: '{{product}}: {{qty, number}}',
+    lossReduced: '{{product}}: la pérdida baja en {{qty, number}}',
+    oldPrice: '{{product}}: {{chargedCents}}, ahora {{todayCents}}',
+    neverBought: '{{product}}: {{qty, number}} sin abono',
+  },
+  roleThen: 'Rol en ese momento: {{role}}',
+};
