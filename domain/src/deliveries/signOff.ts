@@ -4,9 +4,7 @@ import {undecided, type Approvable} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import * as field from '../fields';
-import {settle, withoutUnsigned} from '../sales/account';
-import {purchasesAfter} from '../sales/purchases';
-import {packagingOf, plus} from '../tally';
+import {bookOrder} from '../sales/bookOrder';
 import {mustBeOwnOpenDelivery, type Delivery} from './delivery';
 
 export const deliveryPhotoPayload = z.object({
@@ -17,34 +15,11 @@ export const deliveryPhotoPayload = z.object({
 
 /** From here on the customer owes the order's money and its packaging. */
 export function signOff(delivery: Delivery, books: Books, signedAt: string): Changes {
-  const {orderId, customerId, driverId} = delivery;
-  const order = mustFind(books, 'orders', orderId);
-  const account = withoutUnsigned(mustFind(books, 'customerAccounts', customerId), orderId);
-  const invoices = [
-    ...account.invoices,
-    {orderId, number: order.number, signedAt, dueCents: order.totalCents},
-  ];
-  const packaging = plus(account.packaging, packagingOf(order.lines));
-
-  const bought = books.customerPurchases[customerId]?.products ?? {};
-  const products = Object.fromEntries(
-    order.lines.map(({productId, qty, priceCents, packagingTypeId}) => [
-      productId,
-      {qty: (bought[productId]?.qty ?? 0) + qty, priceCents, packagingTypeId},
-    ]),
-  );
-
+  const order = mustFind(books, 'orders', delivery.orderId);
   const signed = {status: 'signed', signedAt, finishedAt: signedAt} as const;
   return {
-    orders: [{...order, ...signed}],
+    ...bookOrder({...order, ...signed}, books, signedAt),
     deliveries: [{...delivery, ...signed, failureReason: null}],
-    ...settle({...account, invoices, packaging}, books.payments, signedAt),
-    customerPurchases: purchasesAfter(
-      books,
-      customerId,
-      {userId: driverId, role: 'driver'},
-      {products},
-    ),
   };
 }
 

@@ -5,7 +5,7 @@ import {mustNotAwaitDecision} from '../deliveries/delivery';
 import type {Actor} from '../documents';
 import * as field from '../fields';
 import {movesInto} from '../stock/stock';
-import {settle, withoutUnsigned} from './account';
+import {bookOrder} from './bookOrder';
 import {mustBeUnderWay} from './order';
 
 export const orderCancelPayload = z.object({id: field.id, orderId: field.id, reason: field.reason});
@@ -22,12 +22,10 @@ export function cancelOrder(
   const delivery = books.deliveries[orderId];
   if (delivery) mustNotAwaitDecision(delivery);
 
-  const account = withoutUnsigned(mustFind(books, 'customerAccounts', order.customerId), orderId);
   const ended = {status: 'cancelled', finishedAt: actor.at} as const;
   return {
-    orders: [{...order, ...ended, cancelReason: reason}],
+    ...bookOrder({...order, ...ended, cancelReason: reason}, books, actor.at),
     deliveries: delivery ? [{...delivery, ...ended}] : [],
-    ...settle(account, books.payments, actor.at),
     stockMoves: movesInto(order.warehouseId, order.lines, {
       kind: 'orderCancel',
       documentId: orderId,

@@ -1,5 +1,6 @@
 import {mustFind, type Books} from '../books';
 import {sumOf} from '../lists';
+import {Refused} from '../refusal';
 import {balanceOf} from './account';
 import type {Iou} from './iou';
 
@@ -25,4 +26,10 @@ export function checkCredit(books: Books, customerId: string, totalCents: number
   const iouCents = sumOf(openIousOf(books.ious, customerId), iou => iou.amountCents);
   const overCents = balanceCents + totalCents - limitCents - iouCents;
   return {balanceCents, limitCents, iouCents, totalCents, overCents};
+}
+
+export function mustHaveCredit(books: Books, customerId: string, totalCents: number): void {
+  const credit = checkCredit(books, customerId, totalCents);
+  if (credit.overCents > 0)
+    throw new Refused('The order is over the credit limit.', {code: 'overCredit', ...credit});
 }

@@ -1,5 +1,5 @@
 import {mustHaveRole} from '../accounts/member';
-import {mustBeNew, mustFind, type Books, type Changes} from '../books';
+import {mustBeNew, type Books, type Changes} from '../books';
 import {mustBeOrderable} from '../catalogue/product';
 import {mustBeApproved} from '../customers/customer';
 import {newDelivery} from '../deliveries/delivery';
@@ -8,27 +8,11 @@ import {limits} from '../limits';
 import {Refused} from '../refusal';
 import {movesOutOf} from '../stock/stock';
 import {mustBeFixedWarehouse, mustBeOwnVan} from '../stock/warehouse';
-import {withUnsigned} from './account';
-import {checkCredit} from './credit';
-import {totalsOf, type Order, type OrderLine, type OrderPayload} from './order';
+import {bookOrder} from './bookOrder';
+import {mustHaveCredit} from './credit';
+import {totalsOf, type Order, type OrderPayload} from './order';
+import {soldLine} from './prices';
 import {purchasesAfter} from './purchases';
-
-/** Any price that the product has had is good, since the order may have been taken offline. */
-function soldLine(line: OrderPayload['lines'][number], books: Books): OrderLine {
-  const {name, priceCents, pastPricesCents, packagingTypeId} = mustBeOrderable(
-    books,
-    line.productId,
-  );
-  if (line.priceCents !== priceCents && !pastPricesCents.includes(line.priceCents)) {
-    throw new Refused('The product has never had this price.', {code: 'unknownPrice', name});
-  }
-  const packaging = packagingTypeId && mustFind(books, 'packagingTypes', packagingTypeId);
-  return {
-    ...line,
-    packagingTypeId,
-    depositCents: packaging ? (line.depositCents ?? packaging.depositCents) : 0,
-  };
-}
 
 function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, actor: Actor): void {
   if (mode === 'van') return mustBeOwnVan(books, warehouseId, actor.userId);
@@ -42,14 +26,13 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   mustBeApproved(books, customerId);
   mustSellFromThere(payload, books, actor);
 
+  for (const {productId} of payload.lines) mustBeOrderable(books, productId);
   const lines = payload.lines.map(line => soldLine(line, books));
   const totals = totalsOf(lines);
   if (Math.max(totals.totalCents, totals.depositTotalCents) > limits.cents) {
     throw new Refused('The total is too large for one order.', {code: 'totalTooLarge'});
   }
-  const credit = checkCredit(books, customerId, totals.totalCents);
-  if (credit.overCents > 0)
-    throw new Refused('The order is over the credit limit.', {code: 'overCredit', ...credit});
+  mustHaveCredit(books, customerId, totals.totalCents);
 
   const isFromVan = mode === 'van';
   const order: Order = {
@@ -64,12 +47,10 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     signedAt: null,
     cancelReason: null,
   };
-  const account = mustFind(books, 'customerAccounts', customerId);
   const lastOrder = {at: actor.at, lines: lines.map(({productId, qty}) => ({productId, qty}))};
   return {
-    orders: [order],
+    ...bookOrder(order, books, actor.at),
     deliveries: isFromVan ? [newDelivery(order, actor.userId, actor)] : [],
-    customerAccounts: [withUnsigned(account, id, totals.totalCents)],
     customerPurchases: purchasesAfter(books, customerId, actor, {lastOrder}),
     stockMoves: movesOutOf(warehouseId, lines, {kind: 'order', documentId: id}),
   };

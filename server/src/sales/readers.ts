@@ -5,7 +5,7 @@ import type {Readers} from '../outbox/Readers';
 import {everyRow} from '../sync/conditions';
 
 /** A customer's account, with the payments that may come to cover more of it. */
-async function readAccount(read: BookReader, customerId: string | undefined): Promise<void> {
+export async function readAccount(read: BookReader, customerId: string | undefined): Promise<void> {
   const account = await read.one('customerAccounts', customerId);
   await read.many('payments', account?.unapplied.map(money => money.documentId) ?? []);
 }
@@ -24,7 +24,7 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
       read.one('orders', id),
       read.one('warehouses', warehouseId),
       read.one('customers', customerId),
-      read.one('customerAccounts', customerId),
+      readAccount(read, customerId),
       read.one('customerPurchases', customerId),
       read.where('ious', sql`customer_id = ${customerId} and status = 'approved'`),
       read.many('products', productIdsOf(lines)),
