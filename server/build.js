@@ -11,5 +11,7 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // The domain would otherwise get the app's, which needs packages that a server doesn't install.
+  tsconfig: 'tsconfig.json',
   external: Object.keys(dependencies).filter(name => name !== '@draybook/domain'),
 });
