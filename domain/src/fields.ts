@@ -42,7 +42,9 @@ export const longitude = z.number().min(-180).max(180);
 export const day = z.iso.date(requiredOrInvalid).regex(/^(19|2\d)/, 'invalid');
 export const instant = z.iso
   .datetime({offset: true, ...requiredOrInvalid})
-  .regex(/^[1-9]/, 'invalid');
+  .regex(/^[1-9]/, 'invalid')
+  // ISO 8601 allows any number of fractional digits, and PostgreSQL doesn't.
+  .max(50, 'invalid');
 
 /** The lines of a document: at least one. */
 export function lines<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {

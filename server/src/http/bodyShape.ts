@@ -8,6 +8,9 @@ function listEntriesIn(value: unknown, level: number): number {
   if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return 0;
   if (level > MOST_LEVELS)
     throw new HttpProblem(400, 'invalid', `The body nests more than ${MOST_LEVELS} levels deep.`);
+  // Such an object throws wherever it is compared or turned into text.
+  if (Object.hasOwn(value, 'toString'))
+    throw new HttpProblem(400, 'invalid', 'No field may be named toString.');
   const own = Array.isArray(value) ? value.length : 0;
   return own + sumOf(Object.values(value), part => listEntriesIn(part, level + 1));
 }
