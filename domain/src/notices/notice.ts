@@ -6,10 +6,12 @@ import * as field from '../fields';
 import {limits} from '../limits';
 import type {Matter} from './matters';
 
+export type NoticeTable = DocumentTable | 'deliveries';
+
 /** Something that is already recorded, and that the managers should know. It is finished once seen. */
 export type ManagerNotice = Dated & {
   matter: Matter;
-  documentTable: DocumentTable;
+  documentTable: NoticeTable;
   documentId: string;
   customerId: string | null;
   warehouseId: string | null;
@@ -23,7 +25,7 @@ const NOTICE_IDS = '7c0a5d1e-93b4-4f62-8a17-5e2d6b9c04f3';
 
 /** A row for `changes.notices`. Its id follows from what it says, so the rule stays pure. */
 export function noticeAbout(
-  documentTable: DocumentTable,
+  documentTable: NoticeTable,
   {id: documentId, customerId = null, warehouseId = null}: Subject,
   matter: Matter,
   actor: Actor,

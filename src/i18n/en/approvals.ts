@@ -38,6 +38,7 @@ export const approvals = {
     recoveries: 'Recoveries',
     vanLoads: 'Van loads',
     deliveries: 'Photos',
+    notices: 'Notices',
   },
   problems: {
     notWaiting: 'This is no longer waiting for a decision.',

@@ -1,7 +1,8 @@
 import type {Matter} from '@draybook/domain';
 
 export const notices = {
-  notices: 'Notices',
+  unseen: 'Already recorded',
+  andMore: 'and {{count, number}} more',
   toSee_one: '{{count, number}} notice',
   toSee_other: '{{count, number}} notices',
   toDecide: 'To decide',
@@ -11,14 +12,14 @@ export const notices = {
   markAllSeen: 'Mark all as seen',
   markedSeen: 'Notices seen',
   kinds: {
-    overridden: 'Recorded against a rule, since the goods had left',
+    overridden: 'Goods left despite a rule',
     refund: 'Money refunded',
     cashWrittenOff: 'Missing cash written off',
     goodsWrittenOff: 'Goods written off',
     vanSaleCancelled: 'Van sale cancelled',
-    lossReduced: 'A late entry made a counted loss smaller',
+    lossReduced: 'A late entry reduced a loss',
     oldPrice: 'Sold at an earlier, lower price',
-    neverBought: 'Returned goods that the store never bought',
+    neverBought: 'Returned, but never bought',
     earlierRole: 'Entered before a change of role',
   } satisfies Record<Matter['kind'], string>,
   lines: {

@@ -40,6 +40,7 @@ export const approvals: typeof english = {
     recoveries: 'Recogidas',
     vanLoads: 'Cargas',
     deliveries: 'Fotos',
+    notices: 'Avisos',
   },
   problems: {
     notWaiting: 'Esto ya no espera ninguna decisión.',

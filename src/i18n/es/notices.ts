@@ -1,7 +1,8 @@
 import type {notices as english} from '../en/notices';
 
 export const notices: typeof english = {
-  notices: 'Avisos',
+  unseen: 'Ya registrado',
+  andMore: 'y {{count, number}} más',
   toSee_one: '{{count, number}} aviso',
   toSee_other: '{{count, number}} avisos',
   toDecide: 'Por decidir',
@@ -11,14 +12,14 @@ export const notices: typeof english = {
   markAllSeen: 'Marcar todos como vistos',
   markedSeen: 'Avisos vistos',
   kinds: {
-    overridden: 'Registrado pese a una regla: la mercancía ya había salido',
+    overridden: 'Salió mercancía pese a una regla',
     refund: 'Dinero reembolsado',
     cashWrittenOff: 'Efectivo faltante dado de baja',
     goodsWrittenOff: 'Mercancía dada de baja',
     vanSaleCancelled: 'Venta de furgoneta cancelada',
-    lossReduced: 'Un registro tardío redujo una pérdida ya contada',
+    lossReduced: 'Un registro tardío redujo una pérdida',
     oldPrice: 'Vendido a un precio anterior, más bajo',
-    neverBought: 'Devolución de mercancía que la tienda no compró',
+    neverBought: 'Devuelto sin haberse comprado',
     earlierRole: 'Registrado antes de un cambio de rol',
   },
   lines: {

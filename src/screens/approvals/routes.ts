@@ -1,5 +1,5 @@
 import {warehouseRoles} from '@draybook/domain';
-import {selectWaiting} from '../../features/approvals';
+import {selectInbox} from '../../features/inbox';
 import type {ApprovalList, ApprovalParams} from '../../params/approvals';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {ApprovalScreen} from './ApprovalScreen';
@@ -13,7 +13,7 @@ export const approvalLists: Record<ApprovalList, ListEntry> = {
     roles: warehouseRoles,
     tab: {manager: 4, keeper: 5},
     section: 'top',
-    selectBadge: (state, {role}) => selectWaiting(state, role).length,
+    selectBadge: (state, {role}) => selectInbox(state, role).length,
   },
 };
 

@@ -1,0 +1,33 @@
+import type {ManagerNotice, NoticeTable} from '@draybook/domain';
+import {useGo} from '../../hooks/useGo';
+import {useRecord} from '../../hooks/useRecord';
+import type {ScreenParams} from '../../params';
+
+const screens = {
+  receipts: 'Receipt',
+  purchaseReturns: 'PurchaseReturn',
+  purchaseOrders: 'PurchaseOrder',
+  receiptReversals: 'Receipt',
+  transfers: 'Transfer',
+  stockCounts: 'StockCount',
+  orders: 'Order',
+  ious: 'Iou',
+  payments: 'Payment',
+  salesReturns: 'SalesReturn',
+  recoveries: 'Recovery',
+  deliveries: 'Delivery',
+  vanLoads: 'VanLoad',
+} as const satisfies Record<NoticeTable, keyof ScreenParams>;
+
+/** Opens the record that a notice is about. */
+export function useOpenNotice({
+  documentTable,
+  documentId,
+}: ManagerNotice): (() => void) | undefined {
+  const go = useGo();
+  // A reversal has no screen of its own. It shows on the receipt that it reverses.
+  const isReversal = documentTable === 'receiptReversals';
+  const reversal = useRecord('receiptReversals', isReversal ? documentId : null);
+  const id = isReversal ? reversal.row?.receiptId : documentId;
+  return id ? (): void => go.to(screens[documentTable], {id}) : undefined;
+}
