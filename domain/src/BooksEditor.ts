@@ -1,12 +1,5 @@
-import {
-  tableNames,
-  type Books,
-  type Changes,
-  type RowLists,
-  type Rows,
-  type TableName,
-} from './books';
-import {stockOf, type Stock} from './stock/stock';
+import {tableNames, type Books, type RowLists, type Rows, type TableName} from './books';
+import type {Stock} from './stock/stock';
 import type {SyncPage} from './wire';
 
 /**
@@ -34,18 +27,13 @@ export class BooksEditor {
 
   /** What the server says. */
   applyPage({changes, removed}: SyncPage): void {
-    this.put(changes);
+    this.applyChanges(changes);
     for (const table of tableNames) this.remove(table, removed[table] ?? []);
-    for (const stock of changes.stock) this.setStock(stock);
   }
 
-  /** What a rule decided on this phone. */
-  applyChanges(changes: Changes): void {
+  applyChanges(changes: Partial<RowLists> & {stock?: Stock[]}): void {
     this.put(changes);
-    for (const move of changes.stockMoves ?? []) {
-      const before = stockOf(this.books.stock, move.warehouseId, move.productId);
-      this.setStock({...move, qty: Math.max(0, before + move.qty)});
-    }
+    for (const stock of changes.stock ?? []) this.setStock(stock);
   }
 
   private writable(table: TableName): Record<string, Rows[TableName]> {
@@ -55,13 +43,13 @@ export class BooksEditor {
     return this.books[table];
   }
 
-  private setStock({warehouseId, productId, qty}: Stock): void {
+  private setStock({warehouseId, productId, ...level}: Stock): void {
     if (this.books.stock === this.original.stock) {
       this.books = {...this.books, stock: {...this.original.stock}};
     }
     let levels = this.books.stock[warehouseId];
     if (!levels || levels === this.original.stock[warehouseId]) levels = {...levels};
-    levels[productId] = qty;
+    levels[productId] = level;
     this.books.stock[warehouseId] = levels;
   }
 }

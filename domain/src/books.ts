@@ -20,7 +20,8 @@ import type {Payment} from './sales/payment';
 import type {CustomerPurchases} from './sales/purchases';
 import type {Recovery} from './sales/recovery';
 import type {SalesReturn} from './sales/salesReturn';
-import type {Stock, StockLevels, StockMove} from './stock/stock';
+import type {ShelfCount, ShelfQty, StockMove} from './stock/moves';
+import type {StockLevels} from './stock/stock';
 import type {StockCount} from './stock/stockCount';
 import type {Transfer} from './stock/transfer';
 import type {Warehouse} from './stock/warehouse';
@@ -78,7 +79,10 @@ export type RowLists = {[Table in TableName]: Rows[Table][]};
 export type Changes = Partial<RowLists> & {
   stockMoves?: StockMove[];
   /** Goods that have to be there, though they don't move yet. */
-  stockNeeded?: Stock[];
+  stockNeeded?: ShelfQty[];
+  /** Goods promised to an order. A negative quantity frees them. */
+  reservations?: ShelfQty[];
+  shelfCounts?: ShelfCount[];
 };
 
 function emptyTables(): Tables {

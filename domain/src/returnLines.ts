@@ -14,3 +14,8 @@ export const returnLines = field.lines(
 
 export type ReturnReason = (typeof returnReasons)[number];
 export type ReturnLine = z.infer<typeof returnLines>[number];
+
+/** Whether goods that came back for this reason can't be sold again. */
+export function isDamage({reason}: {reason: ReturnReason}): boolean {
+  return reason === 'broken' || reason === 'expired' || reason === 'recalled';
+}

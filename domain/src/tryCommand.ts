@@ -1,9 +1,10 @@
 import {mustHaveRole} from './accounts/member';
-import type {Books, Changes} from './books';
+import type {Books} from './books';
 import {commands, type Entity, type Payloads} from './commands';
 import type {Actor} from './documents';
 import {Refused, type Refusal} from './refusal';
-import {claimsOf, mustHaveStock} from './stock/stock';
+import {ledgerBehind} from './stock/ledger';
+import {postStock, type Posted} from './stock/postStock';
 
 export type Attempt<Name extends Entity = Entity> = {
   entity: Name;
@@ -12,7 +13,7 @@ export type Attempt<Name extends Entity = Entity> = {
 };
 
 /** A refused command has no changes. */
-export type Outcome = {changes: Changes; refusal: Refusal | null};
+export type Outcome = {changes: Partial<Posted>; refusal: Refusal | null};
 
 /** What the server would say to a command, if these books were its own. */
 export function tryCommand<Name extends Entity>(
@@ -22,8 +23,8 @@ export function tryCommand<Name extends Entity>(
   const {roles, rule} = commands[entity];
   try {
     mustHaveRole(actor.role, roles);
-    const changes = rule(payload, books, actor);
-    mustHaveStock(claimsOf(changes), books.stock);
+    const decided = rule(payload, books, actor);
+    const changes = postStock(decided, books.stock, ledgerBehind(books.stock), actor);
     return {changes, refusal: null};
   } catch (error) {
     if (error instanceof Refused) return {changes: {}, refusal: error.refusal};

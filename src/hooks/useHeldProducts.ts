@@ -1,9 +1,12 @@
-import type {Product} from '@draybook/domain';
+import type {Level, Product} from '@draybook/domain';
 import {useMemo} from 'react';
 import {useByName} from './workspace';
 
-/** The products of which these levels hold any, by name. */
-export function useHeldProducts(levels: Record<string, number> | undefined): Product[] {
+/** The products of which these levels hold any, sound or damaged, by name. */
+export function useHeldProducts(levels: Record<string, Partial<Level>> | undefined): Product[] {
   const products = useByName('products');
-  return useMemo(() => products.filter(product => levels?.[product.id]), [products, levels]);
+  return useMemo(
+    () => products.filter(({id}) => levels?.[id]?.qty || levels?.[id]?.damaged),
+    [products, levels],
+  );
 }

@@ -1,4 +1,5 @@
 import {
+  beforeHandOver,
   commands,
   isEditable,
   tableNames,
@@ -56,14 +57,16 @@ export class Outbox {
     const {data: payload} = commands[entity].schema.safeParse(JSON.parse(JSON.stringify(given)));
     if (!payload) throw new Failure({code: 'invalid'});
     const books = selectBooks(this.store.getState());
-    const {changes, refusal} = tryCommand({entity, payload, actor}, books);
-    if (refusal) throw new Failure(refusal);
-
     const fixed = selectRefused(this.store.getState()).find(item =>
       isEditable(entity)
         ? item.payload === fixes
         : item.entity === entity && item.payload.id === payload.id,
     );
+    // The goods of a refused item have left already. Others leave only if every rule allows it.
+    const checked = fixed ? payload : beforeHandOver(payload);
+    const {changes, refusal} = tryCommand({entity, payload: checked, actor}, books);
+    if (refusal) throw new Failure(refusal);
+
     const item = {
       id: newId(),
       entity,

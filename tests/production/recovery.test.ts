@@ -21,7 +21,7 @@ async function runningInstallation() {
       ids.map(id =>
         client.send('receipt', {id, purchaseOrderId, lines: [{productId, qty: 1}]}, {id}),
       ),
-    stockAt: async client => (await client.books()).stock[warehouseId]?.[productId] ?? 0,
+    stockAt: async client => (await client.books()).stock[warehouseId]?.[productId]?.qty ?? 0,
   };
 }
 

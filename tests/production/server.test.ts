@@ -11,7 +11,7 @@ test('a new installation receives a first order', async () => {
 
   await manager.send('receipt', {purchaseOrderId, lines: [{productId, qty: 30}]});
 
-  expect((await manager.books()).stock).toEqual({[warehouseId]: {[productId]: 30}});
+  expect((await manager.books()).stock).toMatchObject({[warehouseId]: {[productId]: {qty: 30}}});
 });
 
 test('it refuses to start without its secret, and says so', async () => {

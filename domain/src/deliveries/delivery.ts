@@ -6,7 +6,7 @@ import * as field from '../fields';
 import {Refused} from '../refusal';
 import {mustBeUnderWay, type Order} from '../sales/order';
 import {purchasesAfter} from '../sales/purchases';
-import {mustBeDriver} from '../stock/warehouse';
+import {mustBeDriver, type Warehouse} from '../stock/warehouse';
 
 export const dispatchPayload = z.object({
   id: field.id,
@@ -67,6 +67,17 @@ export function isToHandOver({status}: Delivery): boolean {
 /** Whether the driver is still on the way with it. */
 export function isActive(delivery: Delivery): boolean {
   return isToHandOver(delivery) && !delivery.failureReason;
+}
+
+/** Their goods are on the van, and in no stock. A fixed warehouse has none. */
+export function openDeliveriesOn(
+  books: Pick<Books, 'deliveries'>,
+  {driverId}: Pick<Warehouse, 'driverId'>,
+): Delivery[] {
+  if (!driverId) return [];
+  return Object.values(books.deliveries).filter(
+    delivery => delivery.driverId === driverId && !delivery.finishedAt,
+  );
 }
 
 export function mustNotAwaitDecision(delivery: Delivery): void {

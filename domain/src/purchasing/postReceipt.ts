@@ -2,7 +2,7 @@ import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor} from '../documents';
 import {byProduct, groupBy, sumOf} from '../lists';
 import {Refused} from '../refusal';
-import {movesInto} from '../stock/stock';
+import {movesInto} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
 import {
   dueOf,

@@ -5,7 +5,7 @@ import * as field from '../fields';
 import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
 import {returnLines} from '../returnLines';
-import {movesOutOf} from '../stock/stock';
+import {movesOutOf} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
 import {mustNotBeEnded, restated, type PurchaseOrder} from './purchaseOrder';
 import {returnableOf, type Receipt} from './receipt';

@@ -4,7 +4,7 @@ import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {byProduct} from '../lists';
 import {Refused} from '../refusal';
-import {movesOutOf} from '../stock/stock';
+import {movesOutOf} from '../stock/moves';
 import {hasHistory, restated, type PurchaseOrder} from './purchaseOrder';
 import type {Receipt} from './receipt';
 

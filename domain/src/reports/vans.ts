@@ -1,4 +1,4 @@
-import type {StockMoveKind} from '../stock/stock';
+import type {StockMoveKind} from '../stock/moves';
 import type {DayValue} from './period';
 
 export const vanMoveKinds = [

@@ -4,7 +4,7 @@ import {mustFind, type Books, type Changes} from '../books';
 import {mustNotAwaitDecision} from '../deliveries/delivery';
 import type {Actor} from '../documents';
 import * as field from '../fields';
-import {movesInto} from '../stock/stock';
+import {movesInto} from '../stock/moves';
 import {bookOrder} from './bookOrder';
 import {mustBeUnderWay} from './order';
 

@@ -6,7 +6,7 @@ import {newDelivery} from '../deliveries/delivery';
 import {newDocument, type Actor} from '../documents';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
-import {movesOutOf} from '../stock/stock';
+import {movesOutOf} from '../stock/moves';
 import {mustBeFixedWarehouse, mustBeOwnVan} from '../stock/warehouse';
 import {bookOrder} from './bookOrder';
 import {mustHaveCredit} from './credit';

@@ -4,7 +4,7 @@ import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {sumOf} from '../lists';
 import {returnLines, type ReturnLine} from '../returnLines';
-import {movesInto} from '../stock/stock';
+import {movesInto} from '../stock/moves';
 import {mustReach} from '../stock/warehouse';
 import {minus, packagingOf} from '../tally';
 import {settle} from './account';

@@ -1,4 +1,9 @@
 export * from './commands';
+export * from './handedOver';
+export * from './ledger';
+export * from './moves';
+export type {Shortfall} from './Posting';
+export * from './postStock';
 export * from './stock';
 export * from './stockCount';
 export * from './transfer';

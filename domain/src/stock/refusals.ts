@@ -1,7 +1,7 @@
-import type {Shortfall} from './stock';
+import type {Shortfall} from './Posting';
 
 export type StockRefusal =
-  | {code: 'stockShort'; lines: Shortfall[]}
+  | {code: 'stockShort' | 'stockReserved' | 'damagedShort'; lines: Shortfall[]}
   | {code: 'needsFixedWarehouse' | 'warehouseTypeIsSet' | 'notADriver' | 'notOwnVan'}
   | {code: 'transferReceived' | 'lossNeedsReason'}
   | {code: 'moreThanSent'; lines: {productId: string; qty: number; sent: number}[]}

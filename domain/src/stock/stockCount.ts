@@ -1,18 +1,23 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
+import {openDeliveriesOn} from '../deliveries/delivery';
 import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
-import {movesInto} from './stock';
+import {byProduct} from '../lists';
+import {loadsHoldingUp} from '../vans/vanLoad';
+import type {CountMark} from './ledger';
 import {mustReach} from './warehouse';
 
 /** One count may cover a whole warehouse, so it holds more lines than other documents. */
 export const MOST_COUNTED_LINES = 10_000;
 
-const stockCountLine = z.object({
+const countedLine = z.object({
   productId: field.id,
-  /** The stock that the phone showed when the line was counted. */
-  qtyShown: field.wholeNumber(0, 1_000_000_000),
   qtyCounted: field.qty,
+  /** Left out, it is the item's time. */
+  countedAt: field.instant.optional(),
+  /** What the phone showed then. The server goes by its ledger instead. */
+  qtyShown: field.wholeNumber(0, 1_000_000_000).optional(),
 });
 
 export const stockCountPayload = z.object({
@@ -20,30 +25,75 @@ export const stockCountPayload = z.object({
   warehouseId: field.id,
   reason: field.reason,
   lines: z
-    .array(stockCountLine)
+    .array(countedLine)
     .min(1, 'noLines')
     .max(MOST_COUNTED_LINES, 'tooManyLines')
     .refine(field.namesEachOnce('productId'), 'repeatedProduct'),
+  /** For a van: the deliveries whose goods weren't counted. Left out, those that are open. */
+  deliveriesApart: z.array(field.id).max(MOST_COUNTED_LINES).optional(),
 });
 
-export type StockCountLine = z.infer<typeof stockCountLine>;
 export type StockCountPayload = z.infer<typeof stockCountPayload>;
-export type StockCount = Document & StockCountPayload;
+
+export type StockCountLine = {
+  productId: string;
+  qtyCounted: number;
+  countedAt?: string;
+  /** What the books held at that moment. */
+  qtyShown: number;
+  /** Why the line changed nothing. */
+  leftOut?: 'onPendingLoad' | 'countedSince';
+};
+
+export type StockCount = Document &
+  Pick<StockCountPayload, 'warehouseId' | 'reason'> & {lines: StockCountLine[]};
 
 export function differenceOf(line: StockCountLine): number {
-  return line.qtyCounted - line.qtyShown;
+  return line.leftOut ? 0 : line.qtyCounted - line.qtyShown;
 }
 
-/** Posts the differences and not the counts, so sales made in between are kept. */
-export function postStockCount(payload: StockCountPayload, books: Books, actor: Actor): Changes {
-  const {id, warehouseId, lines} = payload;
-  mustBeNew(books, 'stockCounts', id);
-  mustReach(books, warehouseId, actor);
-  for (const line of lines) mustFind(books, 'products', line.productId);
+/** The count with what posting it found. */
+export function withFindings(count: StockCount, marks: CountMark[]): StockCount {
+  const found = byProduct(marks.filter(mark => mark.documentId === count.id));
+  const lines = count.lines.map((line): StockCountLine => {
+    const mark = found.get(line.productId);
+    return mark
+      ? {...line, qtyShown: line.qtyCounted - mark.qty}
+      : {leftOut: 'countedSince', ...line};
+  });
+  return {...count, lines};
+}
 
-  const differences = lines.map(line => ({...line, qty: differenceOf(line)}));
+/** Each line says what was there at its moment. */
+export function postStockCount(payload: StockCountPayload, books: Books, actor: Actor): Changes {
+  const {id, warehouseId, reason} = payload;
+  mustBeNew(books, 'stockCounts', id);
+  const place = mustReach(books, warehouseId, actor);
+  const deliveriesApart =
+    payload.deliveriesApart ?? openDeliveriesOn(books, place).map(delivery => delivery.id);
+  const loadHoldingUp = loadsHoldingUp(books, warehouseId);
+
+  const lines = payload.lines.map(({productId, qtyCounted, qtyShown, countedAt = actor.at}) => {
+    mustFind(books, 'products', productId);
+    const at = new Date(Math.min(Date.parse(countedAt), Date.parse(actor.at))).toISOString();
+    return {productId, qty: qtyCounted, qtyShown, at, isHeldUp: !!loadHoldingUp(productId, at)};
+  });
+  const count: StockCount = {
+    ...newDocument(id, actor),
+    warehouseId,
+    reason,
+    lines: lines.map(({productId, qty, at, isHeldUp}) => ({
+      productId,
+      qtyCounted: qty,
+      qtyShown: qty,
+      countedAt: at,
+      ...(isHeldUp && {leftOut: 'onPendingLoad'}),
+    })),
+    finishedAt: actor.at,
+  };
+  const cause = {warehouseId, kind: 'stockCount', documentId: id, deliveriesApart} as const;
   return {
-    stockCounts: [{...newDocument(id, actor), ...payload, finishedAt: actor.at}],
-    stockMoves: movesInto(warehouseId, differences, {kind: 'stockCount', documentId: id}),
+    stockCounts: [count],
+    shelfCounts: lines.filter(line => !line.isHeldUp).map(line => ({...line, ...cause})),
   };
 }

@@ -5,7 +5,8 @@ import * as field from '../fields';
 import {limits} from '../limits';
 import {qtyByProduct, sumOf} from '../lists';
 import {Refused} from '../refusal';
-import {movesInto, movesOutOf} from './stock';
+import {handedOverMark} from './handedOver';
+import {movesInto, movesOutOf} from './moves';
 import {mustBeFixedWarehouse} from './warehouse';
 
 export const transferPayload = z
@@ -14,6 +15,7 @@ export const transferPayload = z
     fromId: field.id,
     toId: field.id,
     lines: field.linePerProduct(z.object({productId: field.id, qty: field.positiveQty})),
+    handedOver: handedOverMark,
   })
   .refine(transfer => transfer.fromId !== transfer.toId, {error: 'sameWarehouse', path: ['toId']});
 
@@ -30,7 +32,7 @@ export type TransferReceiptPayload = z.infer<typeof transferReceiptPayload>;
 
 /** While it is `sent`, its goods are in transit and in no warehouse. A draft lives on its phone. */
 export type Transfer = Document &
-  Omit<TransferPayload, 'lines'> & {
+  Omit<TransferPayload, 'lines' | 'handedOver'> & {
     lines: {productId: string; qty: number; qtyReceived: number | null}[];
     status: 'sent' | 'received';
     receivedBy: string | null;
@@ -48,7 +50,7 @@ export function lostInTransit({lines}: Transfer): number {
 }
 
 export function sendTransfer(payload: TransferPayload, books: Books, actor: Actor): Changes {
-  const {id, fromId, toId} = payload;
+  const {id, fromId, toId, handedOver} = payload;
   mustBeNew(books, 'transfers', id);
   mustBeFixedWarehouse(books, fromId);
   mustBeFixedWarehouse(books, toId);
@@ -67,7 +69,7 @@ export function sendTransfer(payload: TransferPayload, books: Books, actor: Acto
         lossReason: null,
       },
     ],
-    stockMoves: movesOutOf(fromId, lines, {kind: 'transferOut', documentId: id}),
+    stockMoves: movesOutOf(fromId, lines, {kind: 'transferOut', documentId: id, handedOver}),
   };
 }
 

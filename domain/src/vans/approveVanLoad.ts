@@ -4,7 +4,7 @@ import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
-import {movesInto, movesOutOf, type StockMove} from '../stock/stock';
+import {movesInto, movesOutOf, type StockMove} from '../stock/moves';
 import {plus} from '../tally';
 import {heldOnVan, takenOffVan} from './holdings';
 import {sourceOf, targetOf, type VanLoad} from './vanLoad';

@@ -4,6 +4,7 @@ import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
+import {groupBy} from '../lists';
 import {Refused} from '../refusal';
 import {mustBeFixedWarehouse, mustReach} from '../stock/warehouse';
 import {heldOnVan} from './holdings';
@@ -55,6 +56,24 @@ export function sourceOf(load: Way): string {
 
 export function targetOf(load: Way): string {
   return load.direction === 'load' ? load.vanId : load.warehouseId;
+}
+
+/**
+ * While a load waits for its decision, nobody can say at which end its goods are. This finds the
+ * load that keeps a product out of a count of this place at a moment.
+ */
+export function loadsHoldingUp(
+  books: Pick<Books, 'vanLoads'>,
+  placeId: string,
+): (productId: string, at: string) => VanLoad | undefined {
+  const lines = Object.values(books.vanLoads)
+    .filter(load => load.vanId === placeId || load.warehouseId === placeId)
+    .flatMap(load => load.lines.map(({productId}) => ({productId, load})));
+  const perProduct = groupBy(lines, line => line.productId);
+  return (productId, at) =>
+    perProduct
+      .get(productId)
+      ?.find(({load}) => load.createdAt <= at && (!load.finishedAt || at < load.finishedAt))?.load;
 }
 
 function mustHoldEmpties({vanId, empties}: VanLoadPayload, books: Books): void {

@@ -1,4 +1,5 @@
 import type {deliveryCommands} from '@draybook/domain';
+import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
 
@@ -8,6 +9,12 @@ export async function readDelivery(
 ): Promise<void> {
   const delivery = await read.one('deliveries', deliveryId);
   await read.one('orders', delivery?.orderId);
+}
+
+/** The open deliveries of whoever drives this van. */
+export async function readDeliveriesOn(read: BookReader, vanId: string): Promise<void> {
+  const driver = sql`select driver_id from warehouses where org_id = ${read.orgId} and id = ${vanId}`;
+  await read.where('deliveries', sql`finished_at is null and driver_id = (${driver})`);
 }
 
 export const deliveryReaders: Readers<keyof typeof deliveryCommands> = {

@@ -11,6 +11,7 @@ import {vans} from './010-vans';
 import {reports} from './011-reports';
 import {keysAtCommit} from './012-keys-at-commit';
 import {notices} from './013-notices';
+import {stockFollowsGoods} from './014-stock';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011-reports': reports,
   '012-keys-at-commit': keysAtCommit,
   '013-notices': notices,
+  '014-stock': stockFollowsGoods,
 };

@@ -1,10 +1,10 @@
-import {claimsOf, tableNames, type Actor, type Changes, type Tables} from '@draybook/domain';
+import {postStock, tableNames, type Actor, type Changes, type Tables} from '@draybook/domain';
 import {registerBarcodes} from '../catalogue/barcodes';
 import type {SyncedTable} from '../database/schema';
 import {addToDays} from '../reports/addToDays';
 import {addToVanDays} from '../reports/addToVanDays';
-import {checkStock} from '../stock/checkStock';
 import {moveStock} from '../stock/moveStock';
+import {readStock} from '../stock/readStock';
 import {publish, type Turn} from './companyTurn';
 import {documentTables, nextNumber} from './documentNumbers';
 import {saveRows} from './saveRows';
@@ -32,17 +32,18 @@ async function numberDocuments(
 export async function saveChanges(
   turn: Turn,
   before: Tables,
-  changes: Changes,
+  decided: Changes,
   actor: Actor,
   item?: {id: string; digest: string},
 ): Promise<string | null> {
-  const {products, stockMoves = []} = changes;
-  const tables = tableNames.filter(table => changes[table]?.length);
-  const [numbers] = await Promise.all([
-    numberDocuments(turn, changes),
-    checkStock(turn, claimsOf(changes)),
+  const [numbers, readings] = await Promise.all([
+    numberDocuments(turn, decided),
+    readStock(turn, decided, actor),
   ]);
-  const written: SyncedTable[] = stockMoves.length > 0 ? [...tables, 'stock'] : tables;
+  const changes = postStock(decided, readings.levels, readings.ledger, actor);
+  const {products, stock} = changes;
+  const tables = tableNames.filter(table => changes[table]?.length);
+  const written: SyncedTable[] = stock.length > 0 ? [...tables, 'stock'] : tables;
   const command = item && {
     commandId: item.id,
     digest: item.digest,
@@ -53,7 +54,7 @@ export async function saveChanges(
   await Promise.all([
     ...tables.map(table => saveRows(turn, table, changes[table] ?? [])),
     products && registerBarcodes(turn, products),
-    stockMoves.length > 0 && moveStock(turn, stockMoves, numbers.byId, actor),
+    stock.length > 0 && moveStock(turn, changes, numbers.byId),
     addToDays(turn, before, changes, actor.timeZone),
     addToVanDays(turn, changes, numbers.byId, actor),
     publish(turn, written, command),

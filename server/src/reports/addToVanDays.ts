@@ -1,4 +1,4 @@
-import {dayOf, vanMoveKinds, type Actor, type Changes} from '@draybook/domain';
+import {dayOf, vanMoveKinds, type Actor, type Changes, type Posted} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Turn} from '../outbox/companyTurn';
 
@@ -13,14 +13,17 @@ function countedAt({vanLoads = []}: Changes, actor: Actor): string {
 /** Files the moves of vans under their day, and adds them to that day's sums. */
 export async function addToVanDays(
   {db, orgId}: Turn,
-  changes: Changes,
+  changes: Posted,
   documentNumbers: Map<string, string>,
   actor: Actor,
 ): Promise<void> {
-  const moves = changes.stockMoves?.filter(move => vanMoveKinds.some(kind => kind === move.kind));
-  if (!moves?.length) return;
+  const moves = changes.entries.filter(move => vanMoveKinds.some(kind => kind === move.kind));
+  if (moves.length === 0) return;
   const at = countedAt(changes, actor);
-  const numbered = moves.map(move => ({...move, number: documentNumbers.get(move.documentId)}));
+  const numbered = moves.map(move => ({
+    ...move,
+    number: move.documentNumber ?? documentNumbers.get(move.documentId),
+  }));
   await sql`
     with moved as (
       insert into van_moves (org_id, day, happened_at,

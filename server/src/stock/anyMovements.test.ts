@@ -1,13 +1,13 @@
-import {randomUUID} from 'node:crypto';
 import {
   differenceOf,
   inTransitOf,
   lostInTransit,
   stockOf,
   sumOf,
-  totalStockOf,
+  totalForSaleOf,
 } from '@draybook/domain';
 import fc from 'fast-check';
+import {randomUUID} from 'node:crypto';
 import {expect, test, vi} from 'vitest';
 import {newTrade} from '../../../tests/support/trade';
 
@@ -123,7 +123,7 @@ function afterAnyMovements(check) {
 test('after any movements, goods are neither made nor lost', () =>
   afterAnyMovements(async company => {
     const {bought, inTransit, atCustomers, lost} = await accountsOf(company);
-    const inStock = totalStockOf((await company.manager.books()).stock, company.lager);
+    const inStock = totalForSaleOf((await company.manager.books()).stock, company.lager);
 
     expect(inStock + inTransit + atCustomers + lost).toBe(bought);
   }));

@@ -1,34 +1,43 @@
-import type {Actor, StockMove} from '@draybook/domain';
+import {type Posted} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Turn} from '../outbox/companyTurn';
 
 /** The only way that stock changes: the ledger and the levels, in one statement. */
 export async function moveStock(
   {db, orgId, version}: Turn,
-  moves: StockMove[],
+  {entries, marks, stock}: Posted,
   documentNumbers: Map<string, string>,
-  actor: Actor,
 ): Promise<void> {
+  function numbered(rows: {documentId: string; documentNumber: string | null}[]): string {
+    return JSON.stringify(
+      rows.map(row => ({
+        ...row,
+        documentNumber: row.documentNumber ?? documentNumbers.get(row.documentId),
+      })),
+    );
+  }
+
+  const columns = sql`warehouse_id, product_id, qty, kind, document_id, document_number,
+    user_id, happened_at`;
+  const fields = sql`"warehouseId" uuid, "productId" uuid, qty bigint, kind text,
+    "documentId" uuid, "documentNumber" text, "userId" uuid, "happenedAt" timestamptz`;
   await sql`
     with moved as (
-      insert into stock_moves (org_id, user_id, happened_at,
-        warehouse_id, product_id, qty, kind, document_id, document_number)
-      select ${orgId}, ${actor.userId}, ${actor.at}, * from unnest(
-        ${moves.map(move => move.warehouseId)}::uuid[],
-        ${moves.map(move => move.productId)}::uuid[],
-        ${moves.map(move => move.qty)}::bigint[],
-        ${moves.map(move => move.kind)}::text[],
-        ${moves.map(move => move.documentId)}::uuid[],
-        ${moves.map(move => documentNumbers.get(move.documentId))}::text[])
-      returning warehouse_id, product_id, qty
+      insert into stock_moves (org_id, ${columns}, damaged)
+      select ${orgId}, * from json_to_recordset(${numbered(entries)})
+        as given(${fields}, damaged bigint)
+    ), counted as (
+      insert into count_marks (org_id, ${columns}, deliveries_apart)
+      select ${orgId}, * from json_to_recordset(${numbered(marks)})
+        as given(${fields}, "deliveriesApart" uuid[])
     )
-    insert into stock (org_id, version, warehouse_id, product_id, qty)
-    select ${orgId}, ${version}, warehouse_id, product_id, sum(qty) + coalesce((
-      select qty from stock
-      where (org_id, warehouse_id, product_id) = (${orgId}, moved.warehouse_id, moved.product_id)
-    ), 0)
-    from moved group by warehouse_id, product_id
+    insert into stock (org_id, version,
+      warehouse_id, product_id, qty, reserved, damaged, counted_at, moved_at)
+    select ${orgId}, ${version}, * from json_to_recordset(${JSON.stringify(stock)})
+      as given("warehouseId" uuid, "productId" uuid, qty bigint, reserved bigint, damaged bigint,
+        "countedAt" timestamptz, "movedAt" timestamptz)
     on conflict (org_id, warehouse_id, product_id) do update
-    set qty = excluded.qty, version = excluded.version
+    set (version, qty, reserved, damaged, counted_at, moved_at) = (excluded.version, excluded.qty,
+      excluded.reserved, excluded.damaged, excluded.counted_at, excluded.moved_at)
   `.execute(db);
 }

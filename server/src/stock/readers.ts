@@ -1,5 +1,6 @@
 import {productIdsOf, type stockCommands} from '@draybook/domain';
 import {sql} from 'kysely';
+import {readDeliveriesOn} from '../deliveries/readers';
 import type {Readers} from '../outbox/Readers';
 
 export const stockReaders: Readers<keyof typeof stockCommands> = {
@@ -14,9 +15,18 @@ export const stockReaders: Readers<keyof typeof stockCommands> = {
     await read.many('products', productIdsOf(lines));
   },
   transferReceipt: ({transferId}, read) => read.one('transfers', transferId),
-  async stockCount({id, warehouseId, lines}, read) {
-    await read.one('stockCounts', id);
-    await read.one('warehouses', warehouseId);
-    await read.many('products', productIdsOf(lines));
+  async stockCount({id, warehouseId, lines}, read, {at}) {
+    const moments = lines.map(line => Date.parse(line.countedAt ?? at));
+    const since = new Date(Math.min(Date.parse(at), ...moments));
+    await Promise.all([
+      read.one('stockCounts', id),
+      read.one('warehouses', warehouseId),
+      read.many('products', productIdsOf(lines)),
+      readDeliveriesOn(read, warehouseId),
+      read.where(
+        'vanLoads',
+        sql`${warehouseId} in (van_id, warehouse_id) and (finished_at is null or finished_at > ${since})`,
+      ),
+    ]);
   },
 };

@@ -16,7 +16,7 @@ export const stockRoutes: Routes = async (server, {db}) => {
     async ({caller, query}): Promise<HistoryPage<LedgerEntry>> => {
       let moves = db
         .selectFrom('stockMoves')
-        .select(['id', 'warehouseId', 'productId', 'qty', 'kind'])
+        .select(['id', 'warehouseId', 'productId', 'qty', 'damaged', 'kind'])
         .select(['documentId', 'documentNumber', 'userId', 'happenedAt'])
         .where('orgId', '=', caller.orgId)
         .where('productId', '=', query.productId);

@@ -19,7 +19,15 @@ function countsLike(search: Search): Condition {
 }
 
 /** Every role gets every level. */
-export const stockFields: Fields<Stock> = {warehouseId: 'plain', productId: 'plain', qty: 'plain'};
+export const stockFields: Fields<Stock> = {
+  warehouseId: 'plain',
+  productId: 'plain',
+  qty: 'plain',
+  reserved: 'plain',
+  damaged: 'plain',
+  countedAt: 'instant',
+  movedAt: 'instant',
+};
 
 export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'> = {
   warehouses: {fields: {id: 'plain', name: 'plain', type: 'plain', driverId: 'plain'}, roles},

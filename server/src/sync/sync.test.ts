@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {newDock} from '../../../tests/support/dock';
 import {ownServer} from '../../../tests/support/ownServer';
@@ -30,7 +30,7 @@ test('a pull brings only what changed since its cursor', async () => {
   const [{changes, reset}] = await keeper.pull(cursor);
 
   expect(reset).toBe(false);
-  expect(changes.stock).toEqual([{warehouseId: warehouse, productId: lager, qty: 5}]);
+  expect(changes.stock).toMatchObject([{warehouseId: warehouse, productId: lager, qty: 5}]);
   expect(changes.products).toEqual([]);
 });
 

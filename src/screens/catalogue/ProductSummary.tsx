@@ -1,4 +1,4 @@
-import {stockOf, totalStockOf, type Product} from '@draybook/domain';
+import {stockOf, totalForSaleOf, type Product} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, RowGroup, SectionTitle} from '../../components';
@@ -28,7 +28,7 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
             product.archived ? (
               <Badge tone="quiet" label={t('catalogue.archived')} />
             ) : (
-              <StockBadge product={product} qty={totalStockOf(stock, product.id)} />
+              <StockBadge product={product} qty={totalForSaleOf(stock, product.id)} />
             )
           }
         />

@@ -1,4 +1,4 @@
-import {totalStockOf, type Product} from '@draybook/domain';
+import {totalForSaleOf, type Product} from '@draybook/domain';
 import {memo, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -22,7 +22,7 @@ const ProductTile = memo(function ProductTile({product}: {product: Product}): Re
   const go = useGo();
   const format = useFormat();
   const words = useProductWords();
-  const qty = useAppSelector(state => totalStockOf(selectBooks(state).stock, product.id));
+  const qty = useAppSelector(state => totalForSaleOf(selectBooks(state).stock, product.id));
   return (
     <Card onPress={() => go.to('Product', {id: product.id})} style={styles.fill}>
       <Row justify="space-between" gap={0} wrap>

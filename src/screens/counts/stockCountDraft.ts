@@ -17,7 +17,7 @@ export function blankStockCount(): StockCountDraft {
 }
 
 export function draftOf({id, reason, lines}: StockCountPayload, sold: Sold): StockCountDraft {
-  const counted = lines.map(({productId, qtyCounted, qtyShown}) => {
+  const counted = lines.map(({productId, qtyCounted, qtyShown = 0}) => {
     const qtySold = Math.min(sold.get(productId) ?? 0, qtyCounted);
     return {productId, qty: qtyCounted - qtySold, qtyExpected: qtyShown - qtySold};
   });
@@ -26,7 +26,7 @@ export function draftOf({id, reason, lines}: StockCountPayload, sold: Sold): Sto
 
 function postedLineOf({productId, qty, qtyExpected}: ComparedLine, sold: Sold): StockCountLine {
   const qtySold = Math.max(sold.get(productId) ?? 0, -qtyExpected);
-  return {productId, qtyShown: qtyExpected + qtySold, qtyCounted: qty + qtySold};
+  return {productId, qtyShown: qtyExpected + qtySold, qtyCounted: qty};
 }
 
 /** A product that was sold beyond its stock is always in, though none of it is left to scan. */

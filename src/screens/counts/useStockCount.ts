@@ -27,12 +27,12 @@ export function useStockCount(params: StockCountParams): Counting {
   const expected = useMemo(
     () =>
       products
-        .filter(({id}) => levels?.[id] || sold.has(id))
+        .filter(({id}) => levels?.[id]?.qty || sold.has(id))
         .map(({id}) => {
           const qtySold = sold.get(id) ?? 0;
           return {
             productId: id,
-            qtyExpected: (levels?.[id] ?? 0) - qtySold,
+            qtyExpected: (levels?.[id]?.qty ?? 0) - qtySold,
             note: qtySold > 0 ? t('stock.counts.soldUnsent', {count: qtySold}) : undefined,
           };
         }),

@@ -1,4 +1,4 @@
-import {inTransitOf} from '@draybook/domain';
+import {inTransitOf, type Level} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips} from '../../components';
@@ -13,6 +13,10 @@ import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 
 const IN_TRANSIT = 'inTransit';
+
+function asLevels(units: Record<string, number>): Record<string, Partial<Level>> {
+  return Object.fromEntries(Object.entries(units).map(([productId, qty]) => [productId, {qty}]));
+}
 
 export function StockScreen(): ReactElement {
   const {t} = useTranslation();
@@ -32,7 +36,7 @@ export function StockScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState<string>();
   const placeId = (places.find(place => place.id === chosenId) ?? places[0])?.id ?? '';
-  const levels = placeId === IN_TRANSIT ? inTransit : stock[placeId];
+  const levels = placeId === IN_TRANSIT ? asLevels(inTransit) : stock[placeId];
   const coming = inTransitOf(Object.values(transfers).filter(({toId}) => toId === placeId));
   const isVan = vans.some(van => van.id === placeId);
   const held = useHeldProducts(levels);
@@ -57,7 +61,7 @@ export function StockScreen(): ReactElement {
       renderItem={product => (
         <HeldProductCard
           product={product}
-          qty={levels?.[product.id]}
+          qty={levels?.[product.id]?.qty}
           qtyComing={coming[product.id]}
         />
       )}

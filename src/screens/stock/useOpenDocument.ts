@@ -1,22 +1,18 @@
-import {fieldRoles, warehouseRoles, type LedgerEntry, type StockMoveKind} from '@draybook/domain';
+import {fieldRoles, moveDocuments, warehouseRoles, type LedgerEntry} from '@draybook/domain';
 import {useGo} from '../../hooks/useGo';
 import {useRecord} from '../../hooks/useRecord';
 import {useMyVan, useRole, useWorkspace} from '../../hooks/workspace';
 
 const screens = {
-  receipt: 'Receipt',
-  receiptReversal: 'Receipt',
-  purchaseReturn: 'PurchaseReturn',
-  transferOut: 'Transfer',
-  transferIn: 'Transfer',
-  stockCount: 'StockCount',
-  order: 'Order',
-  orderCancel: 'Order',
-  salesReturn: 'SalesReturn',
-  vanLoad: 'VanLoad',
-  vanUnload: 'VanLoad',
-  vanLoss: 'VanLoad',
-} as const satisfies Record<StockMoveKind, string>;
+  receipts: 'Receipt',
+  receiptReversals: 'Receipt',
+  purchaseReturns: 'PurchaseReturn',
+  transfers: 'Transfer',
+  stockCounts: 'StockCount',
+  orders: 'Order',
+  salesReturns: 'SalesReturn',
+  vanLoads: 'VanLoad',
+} as const;
 
 /** Opens the document behind a row of the ledger. Undefined where this person may not read it. */
 export function useOpenDocument(move: LedgerEntry): (() => void) | undefined {
@@ -36,9 +32,10 @@ export function useOpenDocument(move: LedgerEntry): (() => void) | undefined {
   };
 
   // A reversal has no screen of its own. It shows on the receipt that it reverses.
-  const isReversal = move.kind === 'receiptReversal';
+  const table = moveDocuments[move.kind];
+  const isReversal = table === 'receiptReversals';
   const reversal = useRecord('receiptReversals', isReversal && keepsStock ? move.documentId : null);
   const id = isReversal ? reversal.row?.receiptId : move.documentId;
-  const screen = screens[move.kind];
+  const screen = screens[table];
   return id && mayOpen[screen] ? (): void => go.to(screen, {id}) : undefined;
 }

@@ -1,4 +1,4 @@
-import {stockOf, transferPayload, type TransferPayload} from '@draybook/domain';
+import {forSaleOf, transferPayload, type TransferPayload} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -31,7 +31,7 @@ export function TransferForm({refused}: {refused?: TransferPayload}): ReactEleme
 
   const {error} = transferPayload.safeParse(transfer);
   const errors = hasTried && error ? z.flattenError(error).fieldErrors : {};
-  const isShort = lines.some(line => line.qty > stockOf(stock, fromId, line.productId));
+  const isShort = lines.some(line => line.qty > forSaleOf(stock, fromId, line.productId));
 
   function change(fields: Partial<TransferPayload>): void {
     draft.update(before => ({...before, ...fields}));
@@ -39,7 +39,7 @@ export function TransferForm({refused}: {refused?: TransferPayload}): ReactEleme
 
   async function sendGoods(): Promise<void> {
     setTried(!!error);
-    if (!error && (await send('transfer', transfer, {draft})))
+    if (!error && (await send('transfer', {...transfer, handedOver: true}, {draft})))
       go.instead('Transfer', {id: transfer.id, isJustSent: true});
   }
 

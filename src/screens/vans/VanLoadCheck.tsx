@@ -1,4 +1,4 @@
-import {shortfallsOf, unloadRests, vanLoadMovesOf, type VanLoad} from '@draybook/domain';
+import {forSaleOf, sourceOf, unloadRests, type VanLoad} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Notice, RadioGroup, SectionTitle} from '../../components';
@@ -36,12 +36,13 @@ export function VanLoadCheck({load}: {load: VanLoad}): ReactElement {
   const all = [...lines, ...empties];
   const hasRest = load.direction === 'unload' && all.some(line => line.qty < line.qtyExpected);
   const rest = hasRest ? count.rest : undefined;
-  const scanned = lines.map(line => ({
-    ...line,
-    qtyRequested: line.qtyExpected,
-    qtyScanned: line.qty,
-  }));
-  const shortfalls = shortfallsOf(vanLoadMovesOf({...load, rest: rest ?? null}, scanned), stock);
+  const warehouseId = sourceOf(load);
+  const shortfalls = lines
+    .map(({productId, qty: requested}) => {
+      const available = forSaleOf(stock, warehouseId, productId);
+      return {warehouseId, productId, requested, available, shortfall: requested - available};
+    })
+    .filter(line => line.shortfall > 0);
   const scan = (): void => go.to('VanLoadCount', {id: load.id});
 
   function obstacle(): string | null {

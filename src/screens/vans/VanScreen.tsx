@@ -116,7 +116,7 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
         {...useSyncNow()}
         data={useProductSearch(held, query)}
         keyExtractor={product => product.id}
-        renderItem={product => <HeldProductCard product={product} qty={goods[product.id]} />}
+        renderItem={product => <HeldProductCard product={product} qty={goods[product.id]?.qty} />}
         header={above}
         footer={below}
         empty={

@@ -1,4 +1,4 @@
-import {sumOf, type TypeCount} from '@draybook/domain';
+import {sumOf, type Level, type TypeCount} from '@draybook/domain';
 import {useMemo} from 'react';
 import {useSetAsideSales} from '../../hooks/useSetAsideSales';
 import {useByName, useRow, useTable} from '../../hooks/workspace';
@@ -6,8 +6,7 @@ import {useByName, useRow, useTable} from '../../hooks/workspace';
 type Held = TypeCount & {name: string};
 
 type Cargo = {
-  /** Units by product. */
-  goods: Record<string, number>;
+  goods: Record<string, Level>;
   packaging: Held[];
   caps: Held[];
   totals: {units: number; empties: number; caps: number};
@@ -20,7 +19,8 @@ export function useCargo(vanId: string): Cargo {
   const {sold} = useSetAsideSales(vanId);
   const goods = useMemo(() => {
     const left = {...levels};
-    for (const [id, qty] of sold) left[id] = Math.max(0, (left[id] ?? 0) - qty);
+    for (const [id, level] of Object.entries(left))
+      if (sold.has(id)) left[id] = {...level, qty: Math.max(0, level.qty - (sold.get(id) ?? 0))};
     return left;
   }, [levels, sold]);
 
@@ -33,7 +33,7 @@ export function useCargo(vanId: string): Cargo {
   const packaging = heldOf(useByName('packagingTypes'));
   const caps = heldOf(useByName('capTypes'));
   const totals = {
-    units: sumOf(Object.values(goods), qty => qty),
+    units: sumOf(Object.values(goods), level => level.qty),
     empties: sumOf(packaging, held => held.qty),
     caps: sumOf(caps, held => held.qty),
   };

@@ -1,4 +1,4 @@
-import type {Product} from '@draybook/domain';
+import {forSaleIn, type Product} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHeldProducts} from '../../../hooks/useHeldProducts';
@@ -24,7 +24,7 @@ export function StockLineEditor({warehouseId, ...editor}: Props): ReactElement {
   const levels = useTable('stock')[warehouseId];
 
   function capOf(product: Product): {qty: number; text: string} {
-    const qty = levels?.[product.id] ?? 0;
+    const qty = forSaleIn(levels?.[product.id]);
     return {qty, text: t('stock.inStock', {count: qty})};
   }
 

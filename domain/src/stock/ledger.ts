@@ -1,0 +1,48 @@
+import type {LedgerEntry, ShelfCount, StockMoveKind} from './moves';
+import {levelOf, type Shelf, type StockLevels} from './stock';
+
+/** A new document has no number yet. The server gives it one as it saves these rows. */
+export type NewEntry = Omit<LedgerEntry, 'id'>;
+
+/** A count as the ledger remembers it. `qty` is the difference that it found. */
+export type CountMark = Omit<NewEntry, 'damaged'> & Pick<ShelfCount, 'deliveriesApart'>;
+
+/** What posting needs to know of the past. */
+export type Ledger = {
+  /** The sum of the moves that this count didn't see. */
+  unseenBy(count: ShelfCount): number;
+  /** The counts of a shelf after a moment, oldest first. */
+  countsAfter(shelf: Shelf, at: string): CountMark[];
+};
+
+/** The moves that settle whether a delivery's goods are the van's own again. */
+export const deliveryEndings: StockMoveKind[] = ['orderCancel', 'orderRestored', 'notTaken'];
+
+function saw(count: CountMark, {kind, documentId}: NewEntry): boolean {
+  return !(deliveryEndings.includes(kind) && count.deliveriesApart.includes(documentId));
+}
+
+/** For a move that today's stock already holds, since it was counted: the first count that saw it. */
+export function firstCountToSee(entry: NewEntry, ledger: Ledger): CountMark | undefined {
+  const counts = ledger.countsAfter(entry, entry.happenedAt);
+  const latest = counts.at(-1);
+  return latest && saw(latest, entry) ? counts.find(count => saw(count, entry)) : undefined;
+}
+
+/** As much of the ledger as a phone can tell from its levels. Its next sync brings the truth. */
+export function ledgerBehind(levels: StockLevels): Ledger {
+  return {
+    unseenBy({warehouseId, productId, at, qtyShown}): number {
+      const {qty, movedAt} = levelOf(levels, warehouseId, productId);
+      return movedAt && movedAt > at ? qty - (qtyShown ?? qty) : 0;
+    },
+    countsAfter({warehouseId, productId}, at): CountMark[] {
+      const {countedAt: happenedAt} = levelOf(levels, warehouseId, productId);
+      if (!happenedAt || happenedAt <= at) return [];
+      const unknown = {qty: 0, documentId: '', documentNumber: null, userId: ''};
+      return [
+        {...unknown, warehouseId, productId, happenedAt, kind: 'stockCount', deliveriesApart: []},
+      ];
+    },
+  };
+}

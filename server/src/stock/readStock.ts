@@ -1,0 +1,87 @@
+import {
+  deliveryEndings,
+  groupBy,
+  levelOf,
+  shelfKeyOf,
+  type Actor,
+  type Changes,
+  type CountMark,
+  type Ledger,
+  type Shelf,
+  type ShelfCount,
+  type ShelfQty,
+  type StockLevels,
+} from '@draybook/domain';
+import {sql} from 'kysely';
+import type {Turn} from '../outbox/companyTurn';
+import {onTheseShelves, readLevels} from './readLevels';
+
+type Moment = Shelf & {at: string};
+
+async function readUnseen({db, orgId}: Turn, counts: ShelfCount[]): Promise<ShelfQty[]> {
+  if (counts.length === 0) return [];
+  const {rows} = await sql<ShelfQty>`
+    select "warehouseId" as warehouse_id, "productId" as product_id, coalesce((
+      select sum(qty) from stock_moves
+      where (org_id, warehouse_id, product_id) = (${orgId}, "warehouseId", "productId")
+        and happened_at > at
+    ), 0) + coalesce((
+      select sum(qty) from stock_moves
+      where (org_id, warehouse_id, product_id) = (${orgId}, "warehouseId", "productId")
+        and happened_at <= at and document_id = any("deliveriesApart")
+        and kind in (${sql.join(deliveryEndings.map(kind => sql.lit(kind)))})
+    ), 0) as qty
+    from jsonb_to_recordset(${JSON.stringify(counts)})
+      as counted("warehouseId" uuid, "productId" uuid, at timestamptz, "deliveriesApart" uuid[])
+  `.execute(db);
+  return rows;
+}
+
+async function readCountsAfter({db, orgId}: Turn, moments: Moment[]): Promise<CountMark[]> {
+  if (moments.length === 0) return [];
+  const {rows} = await sql<CountMark>`
+    select warehouse_id, product_id, qty, kind, document_id, document_number, user_id,
+      happened_at, to_json(deliveries_apart) as deliveries_apart
+    from (
+      select "warehouseId" as warehouse_id, "productId" as product_id, min(at) as at
+      from jsonb_to_recordset(${JSON.stringify(moments)})
+        as late("warehouseId" uuid, "productId" uuid, at timestamptz)
+      group by 1, 2
+    ) as earliest join count_marks using (warehouse_id, product_id)
+    where org_id = ${orgId} and happened_at > at
+    order by happened_at, id
+  `.execute(db);
+  return rows;
+}
+
+/** The levels that these changes touch, and of the ledger only what happened since. Mostly nothing did. */
+export async function readStock(
+  turn: Turn,
+  {stockNeeded = [], reservations = [], stockMoves = [], shelfCounts = []}: Changes,
+  actor: Actor,
+): Promise<{levels: StockLevels; ledger: Ledger}> {
+  const shelves = [...stockNeeded, ...reservations, ...stockMoves, ...shelfCounts];
+  const levels =
+    shelves.length > 0 ? await readLevels(turn.db, turn.orgId, onTheseShelves(shelves)) : {};
+
+  function isBefore(event: 'countedAt' | 'movedAt', {warehouseId, productId, at}: Moment): boolean {
+    return at < (levelOf(levels, warehouseId, productId)[event] ?? '');
+  }
+
+  const lateMoves = stockMoves
+    .map(move => ({...move, at: move.at ?? actor.at}))
+    .filter(move => isBefore('countedAt', move));
+  const lateCounts = shelfCounts.filter(
+    count => isBefore('movedAt', count) || count.deliveriesApart.length > 0,
+  );
+  const [unseen, counts] = await Promise.all([
+    readUnseen(turn, lateCounts).then(rows => groupBy(rows, shelfKeyOf)),
+    readCountsAfter(turn, lateMoves).then(rows => groupBy(rows, shelfKeyOf)),
+  ]);
+  const ledger: Ledger = {
+    unseenBy: count => unseen.get(shelfKeyOf(count))?.[0].qty ?? 0,
+    countsAfter: (shelf, at) =>
+      counts.get(shelfKeyOf(shelf))?.filter(count => count.happenedAt > at) ?? [],
+  };
+  return {levels, ledger};
+}
