@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {DAY_MS, field, roles, type Role} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {findUserByEmail} from '../server/src/accounts/users';
 import {HttpProblem} from '../server/src/http/problems';
@@ -7,6 +7,11 @@ import type {Routes} from '../server/src/http/Routes';
 import {demoBarcodes} from './demo/barcodes';
 import {demoLogins, demoPerson} from './demo/people';
 import {foundWithStaff, hire, loginOf, type Person} from './logins';
+
+const place = z.object({
+  timeZone: z.string().default('UTC'),
+  currency: z.enum(Intl.supportedValuesOf('currency')).default('USD'),
+});
 
 function testPerson(role: Role): Person {
   return {name: `Test ${role}`, email: `${role}-${randomUUID()}@example.com`};
@@ -24,11 +29,8 @@ export const devRoutes: Routes = async (server, services) => {
     },
   );
 
-  server.post(
-    '/dev/companies',
-    {schema: {hide: true, querystring: z.object({timeZone: z.string().default('UTC')})}},
-    ({query}) =>
-      foundWithStaff(services, {name: 'Test Drinks', currency: 'USD', ...query}, testPerson),
+  server.post('/dev/companies', {schema: {hide: true, querystring: place}}, ({query}) =>
+    foundWithStaff(services, {name: 'Test Drinks', ...query}, testPerson),
   );
 
   server.post(

@@ -1,3 +1,4 @@
+export * from './accounts/currency';
 export * from './accounts/member';
 export * from './approvals';
 export * from './books';

@@ -4,6 +4,7 @@ import {makeStyles, radius, size, space, useTheme} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useUnlessTypo} from './Typos';
 import {useSinglePress} from './useSinglePress';
 
 /** What a part needs to draw a button of its own. */
@@ -35,7 +36,9 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
-  const {isBusy, press} = useSinglePress(onPress);
+  const unlessTypo = useUnlessTypo(onPress);
+  const isMain = variant === 'primary' || variant === 'danger';
+  const {isBusy, press} = useSinglePress(isMain ? unlessTypo : onPress);
   const ink = disabled ? 'quiet' : inks[variant];
 
   return (

@@ -13,12 +13,12 @@ export type FieldProps = {
 /** One of a short fixed list. */
 export type Option<Value extends string> = {value: Value; label: string};
 
-type Props = Partial<FieldProps> & {children: ReactNode};
+type Props = Partial<FieldProps> & {children: ReactNode; width?: number};
 
 /** A label above a control, and its error or hint below. */
-export function Field({label, error, hint, children}: Props): ReactElement {
+export function Field({label, error, hint, width, children}: Props): ReactElement {
   return (
-    <Column gap={6}>
+    <Column gap={6} style={{width}}>
       {!!label && <Text variant="label">{label}</Text>}
       {children}
       {!!error && <FieldError error={error} />}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text} from './Text';
+import {AlertText} from './AlertText';
 import {useErrorText} from './useErrorText';
 
 type Props = {error: string};
@@ -7,8 +7,8 @@ type Props = {error: string};
 export function FieldError({error}: Props): ReactElement {
   const text = useErrorText(error);
   return (
-    <Text role="alert" aria-live="polite" variant="detail" tone="bad">
+    <AlertText variant="detail" tone="bad">
       {text}
-    </Text>
+    </AlertText>
   );
 }

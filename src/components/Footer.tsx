@@ -4,6 +4,7 @@ import {makeStyles, space} from '../theme';
 import {ButtonRow} from './ButtonRow';
 import {Row} from './Row';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /** Either a bold line over a quiet one, or a quiet label over a large figure. */
 export type FooterSummary = {title: string; detail?: string} | {label: string; figure: string};
@@ -18,10 +19,11 @@ type Props = {
 
 export function Footer({children, summary, reason}: Props): ReactElement {
   const styles = useStyles();
+  useAnnouncement(reason);
   return (
     <View style={styles.footer}>
       {!!reason && (
-        <Text variant="detail" align={summary ? 'left' : 'center'} aria-live="polite">
+        <Text variant="detail" align={summary ? 'left' : 'center'}>
           {reason}
         </Text>
       )}

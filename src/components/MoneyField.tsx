@@ -1,8 +1,11 @@
-import {useState, type ReactElement} from 'react';
+import {toCents} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useFormat} from '../i18n/FormatContext';
 import type {FieldProps} from './Field';
-import {parseCents, writeCents} from './numberText';
+import {parseCents} from './numberText';
 import {TextField} from './TextField';
+import {useTypedNumber, type Reading} from './useTypedNumber';
 
 type Props = FieldProps & {
   /** Whole cents, or null while the field is empty. */
@@ -11,29 +14,29 @@ type Props = FieldProps & {
   disabled?: boolean;
 };
 
-export function MoneyField({value = null, onChange, ...rest}: Props): ReactElement {
-  const {currencySymbol, decimalMark} = useFormat();
-  const [typed, setTyped] = useState<string | null>(null);
-  const written = value === null ? '' : writeCents(value, decimalMark);
-  // "12," stays as typed for as long as it means the value that the form holds.
-  const isTyping = typed !== null && (parseCents(typed) ?? 0) === (value ?? 0);
+export function MoneyField({label, value = null, onChange, error, ...rest}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const typed = useTypedNumber({label, value, onChange, read});
 
-  function type(text: string): void {
-    const cents = parseCents(text);
-    if (cents === undefined) return;
-    setTyped(text);
-    onChange(cents);
+  function read(text: string): Reading<number | null> {
+    const cents = parseCents(text, format);
+    if (cents !== undefined) return {value: cents};
+    const example = format.bareMoney(toCents(1250, format.decimals));
+    return {error: t('kit.typos.amount', {example})};
   }
 
   return (
     <TextField
       {...rest}
-      value={isTyping ? typed : written}
-      onChange={type}
-      onBlur={() => setTyped(null)}
-      prefix={currencySymbol}
-      placeholder={writeCents(0, decimalMark)}
-      inputMode="decimal"
+      label={label}
+      error={typed.error ?? error}
+      value={typed.text ?? (value === null ? '' : format.bareMoney(value))}
+      onChange={typed.type}
+      onBlur={typed.leave}
+      prefix={format.currencySymbol}
+      placeholder={format.bareMoney(0)}
+      inputMode={format.decimals > 0 ? 'decimal' : 'numeric'}
       selectTextOnFocus
     />
   );

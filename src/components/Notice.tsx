@@ -4,6 +4,7 @@ import {radius, space, useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 type Props = {
   title: string;
@@ -32,6 +33,7 @@ export function Notice({
   children,
 }: Props): ReactElement {
   const {colors} = useTheme();
+  useAnnouncement(tone === 'bad' ? title : null);
   const message = (
     <>
       <Icon name={icon} size={24} tone={tone} />

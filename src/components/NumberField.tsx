@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {FieldProps} from './Field';
 import {parseWhole} from './numberText';
 import {TextField} from './TextField';
+import {useTypedNumber, type Reading} from './useTypedNumber';
 
 type Props = FieldProps & {
   /** A whole number, or null while the field is empty. */
@@ -10,17 +12,23 @@ type Props = FieldProps & {
   placeholder?: string;
 };
 
-export function NumberField({value, onChange, ...rest}: Props): ReactElement {
-  function type(text: string): void {
+export function NumberField({label, value = null, onChange, error, ...rest}: Props): ReactElement {
+  const {t} = useTranslation();
+  const typed = useTypedNumber({label, value, onChange, read});
+
+  function read(text: string): Reading<number | null> {
     const whole = parseWhole(text);
-    if (whole !== undefined) onChange(whole);
+    return whole === undefined ? {error: t('kit.typos.whole')} : {value: whole};
   }
 
   return (
     <TextField
       {...rest}
-      value={value?.toString()}
-      onChange={type}
+      label={label}
+      error={typed.error ?? error}
+      value={typed.text ?? value?.toString()}
+      onChange={typed.type}
+      onBlur={typed.leave}
       inputMode="numeric"
       selectTextOnFocus
     />

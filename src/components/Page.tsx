@@ -1,11 +1,12 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {makeStyles, space} from '../theme';
 import {fabClearance} from './Fab';
 import {FormScroll} from './FormScroll';
 import {PullToRefresh} from './PullToRefresh';
+import {Typos} from './Typos';
 import {useKeyboardOpen} from './useKeyboardOpen';
 
 type Props = {
@@ -39,22 +40,24 @@ export function Page({
   return (
     // Android needs the padding too: an edge-to-edge window isn't resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {header}
-      <View style={[styles.body, sides]}>
-        {scroll ? (
-          <FormScroll
-            contentStyle={[styles.content, !!fab && styles.aboveFab]}
-            refreshControl={
-              onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
-            }>
-            {children}
-          </FormScroll>
-        ) : (
-          children
-        )}
-        {fab}
-      </View>
-      <View style={[!!footer && styles.footer, sides, {paddingBottom}]}>{footer}</View>
+      <Typos>
+        {header}
+        <View style={[styles.body, sides]}>
+          {scroll ? (
+            <FormScroll
+              contentStyle={[styles.content, !!fab && styles.aboveFab]}
+              refreshControl={
+                onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
+              }>
+              {children}
+            </FormScroll>
+          ) : (
+            children
+          )}
+          {fab}
+        </View>
+        <View style={[!!footer && styles.footer, sides, {paddingBottom}]}>{footer}</View>
+      </Typos>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AlertText} from './AlertText';
 import {Button} from './Button';
 import {ButtonRow} from './ButtonRow';
 import {Sheet} from './Sheet';
@@ -44,9 +45,9 @@ export function ReasonSheet({
 
   const footer = isLeaving ? (
     <>
-      <Text role="alert" variant="strong" align="center">
+      <AlertText variant="strong" align="center">
         {t('kit.discardQuestion')}
-      </Text>
+      </AlertText>
       <ButtonRow>
         <Button variant="soft" label={t('kit.discard')} onPress={onClose} />
         <Button label={t('kit.keepEditing')} onPress={() => setLeaving(false)} />

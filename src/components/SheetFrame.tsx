@@ -9,6 +9,7 @@ import {Row} from './Row';
 import {useSheetTurn} from './sheetTurn';
 import {Text} from './Text';
 import {Toasts} from './Toasts';
+import {Typos} from './Typos';
 import {useKeyboardOpen} from './useKeyboardOpen';
 
 export type SheetFrameProps = {
@@ -79,8 +80,10 @@ export function SheetFrame({
               <IconButton icon="close" tone="quiet" label={t('kit.close')} onPress={onClose} />
             </Row>
           )}
-          {children}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          <Typos>
+            {children}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </Typos>
         </Animated.View>
       </KeyboardAvoidingView>
       <Toasts />

@@ -7,10 +7,11 @@ import {IconButton} from './IconButton';
 import {Input} from './Input';
 import {InputBox} from './InputBox';
 import {parseWhole} from './numberText';
+import {useTypedNumber, type Reading} from './useTypedNumber';
 
 type Props = FieldProps & {
   value: number;
-  /** An emptied field counts as `min`. */
+  /** An emptied field counts as 0. */
   onChange(value: number): void;
   min?: number;
   max?: number;
@@ -21,6 +22,8 @@ type Props = FieldProps & {
 };
 
 const digitWidth = 13;
+/** Longer than any quantity, so that a text which is cut off here is an error already. */
+const LONGEST_TEXT = 9;
 
 export function Stepper({
   label,
@@ -36,29 +39,32 @@ export function Stepper({
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const [isFocused, setFocused] = useState(false);
-  // Text below the minimum stays while it is typed, since "1" may be on its way to "12".
-  const [unfinished, setUnfinished] = useState<string | null>(null);
-  const text = unfinished !== null && value === min ? unfinished : String(value);
+  const typed = useTypedNumber({label, value, onChange, read});
+  const text = typed.text ?? String(value);
+  const isBeingRetyped = isFocused && text === '';
+  const shownError = isBeingRetyped ? error : (typed.error ?? error);
   const numberWidth = Math.max(size.touch, text.length * digitWidth * fontScale);
 
+  function read(entered: string): Reading<number> {
+    const whole = parseWhole(entered);
+    if (whole === undefined) return {error: t('kit.typos.whole')};
+    const qty = whole ?? 0;
+    if (qty < min) return {error: t('kit.typos.atLeast', {min})};
+    if (qty > max) return {error: t('kit.typos.atMost', {max})};
+    return {value: qty};
+  }
+
   function change(next: number): void {
-    setUnfinished(null);
     onChange(Math.min(max, Math.max(min, next)));
   }
 
-  function type(typed: string): void {
-    const whole = parseWhole(typed);
-    if (whole === undefined) return;
-    change(whole ?? min);
-    if (whole === null || whole < min) setUnfinished(typed);
-  }
-
   return (
-    <Field label={compact ? undefined : label} error={error} hint={hint}>
-      <InputBox
-        focused={isFocused}
-        invalid={!!error}
-        style={[styles.box, compact && {width: numberWidth + 2 * (size.touch + 1)}]}>
+    <Field
+      label={compact ? undefined : label}
+      error={shownError}
+      hint={hint}
+      width={compact ? numberWidth + 2 * (size.touch + 1) : undefined}>
+      <InputBox focused={isFocused} invalid={!!shownError} style={styles.box}>
         {onRemove && value <= min ? (
           <IconButton
             icon="trash-can-outline"
@@ -77,12 +83,13 @@ export function Stepper({
         <Input
           aria-label={label}
           value={text}
-          onChangeText={type}
+          onChangeText={typed.type}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
-            setUnfinished(null);
+            typed.leave();
           }}
+          maxLength={LONGEST_TEXT}
           inputMode="numeric"
           selectTextOnFocus
           style={styles.number}

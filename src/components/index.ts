@@ -1,3 +1,4 @@
+export {AlertText} from './AlertText';
 export {Badge} from './Badge';
 export {Bound} from './Bound';
 export {Button, type Action} from './Button';
@@ -57,5 +58,6 @@ export {showDone, showProblem} from './toastHosts';
 export {Toasts} from './Toasts';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
+export {useAnnouncement} from './useAnnouncement';
 export {useField, type FieldBinding} from './useField';
 export {useSearch} from './useSearch';

@@ -1,30 +1,43 @@
-import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {AccessibilityInfo} from 'react-native';
 import {z} from 'zod';
+import {Button, MoneyField, NumberField, Stepper, TextField, useField} from '.';
 import {createFormat} from '../i18n/format';
 import {FormatContext} from '../i18n/FormatContext';
-import {Button, MoneyField, Stepper, Text, TextField, useField} from '.';
 
-const format = createFormat({language: 'en', currency: 'USD', timeZone: 'UTC'});
+const save = jest.fn();
+beforeEach(jest.clearAllMocks);
 
-function Price(): ReactElement {
-  const [cents, setCents] = useState<number | null>(100);
-  return (
-    <FormatContext value={format}>
-      <MoneyField label="Price" value={cents} onChange={setCents} />
-      <Text>{`${cents} cents`}</Text>
-    </FormatContext>
-  );
+/** One field, which starts at 6, and a button that saves it. */
+function showField(Control, {props = {}, settings = {}} = {}) {
+  const dollars = {currencySymbol: '$', decimals: 2};
+  const format = createFormat({language: 'en', timeZone: 'UTC', ...dollars, ...settings});
+  function Form() {
+    const [value, setValue] = useState(6);
+    return (
+      <FormatContext value={format}>
+        <Control label="Lager" value={value} onChange={setValue} {...props} />
+        <Button label="Save" onPress={() => save(value)} />
+      </FormatContext>
+    );
+  }
+  render(<Form />);
 }
 
-function Cases(): ReactElement {
-  const [cases, setCases] = useState(6);
-  return <Stepper label="Cases" min={5} max={20} value={cases} onChange={setCases} />;
+const field = () => screen.getByLabelText('Lager');
+const tap = name => fireEvent.press(screen.getByRole('button', {name}));
+
+/** Types over the selected text, one key at a time. */
+function typeKeys(keys) {
+  fireEvent(field(), 'focus');
+  fireEvent.changeText(field(), keys.slice(0, 1));
+  for (const key of keys.slice(1)) fireEvent.changeText(field(), field().props.value + key);
 }
 
-function NameForm(): ReactElement {
+function NameForm() {
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(z.object({name: z.string().min(1, 'required')})),
     defaultValues: {name: ''},
@@ -38,58 +51,84 @@ function NameForm(): ReactElement {
 }
 
 test.each([
-  ['12,5', 1250],
-  ['19.99', 1999],
-  [',05', 5],
-  ['', null],
-])('the price "%s" is %s cents', (typed, cents) => {
-  render(<Price />);
+  ['1,250.00', 'en', 2, 125_000],
+  ['1,250.00', 'es', 2, 125_000],
+  ['1.250,00', 'es', 2, 125_000],
+  ['0.085', 'en', 3, 85],
+  ['1290', 'en', 0, 1290],
+])('%s, typed in %s with %i decimals, is saved as %i', (keys, language, decimals, cents) => {
+  showField(MoneyField, {settings: {language, decimals}});
 
-  fireEvent.changeText(screen.getByLabelText('Price'), typed);
+  typeKeys(keys);
+  tap('Save');
 
-  expect(screen.getByText(`${cents} cents`)).toBeOnTheScreen();
+  expect(save).toHaveBeenCalledWith(cents);
 });
 
-test('a half-typed price isn’t rewritten', () => {
-  render(<Price />);
+test('a half-typed price is written out only when the field is left', () => {
+  showField(MoneyField);
 
-  fireEvent.changeText(screen.getByLabelText('Price'), '12,');
+  typeKeys('12,');
+  expect(field()).toHaveDisplayValue('12,');
 
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('12,');
+  fireEvent(field(), 'blur');
+  expect(field()).toHaveDisplayValue('12.00');
 });
 
-test('a price takes no third decimal', () => {
-  render(<Price />);
+test.each([
+  ['1.005', 'Enter an amount, such as 1250.00.', MoneyField],
+  ['-5', 'Enter an amount, such as 1250.00.', MoneyField],
+  ['2,5', 'Enter a whole number, in digits only.', NumberField],
+  ['2.5', 'Enter a whole number, in digits only.', Stepper],
+  ['-3', 'Enter a whole number, in digits only.', Stepper],
+  ['0', 'Enter 1 or more.', Stepper],
+  ['', 'Enter 1 or more.', Stepper],
+  ['99', 'Enter 20 or less.', Stepper],
+])('"%s" stays as typed, says "%s" and isn’t saved', (keys, error, Control) => {
+  showField(Control, {props: {min: 1, max: 20}});
 
-  fireEvent.changeText(screen.getByLabelText('Price'), '1.005');
+  typeKeys(keys);
+  tap('Save');
+  fireEvent(field(), 'blur');
 
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('1.00');
+  expect(field().props.value).toBe(keys);
+  expect(screen.getByRole('alert')).toHaveTextContent(error);
+  expect(save).not.toHaveBeenCalled();
 });
 
-test('a stepper holds a typed number to its maximum', () => {
-  render(<Cases />);
+test('a number that starts below the minimum can be typed to its end', () => {
+  showField(Stepper, {props: {min: 5}});
 
-  fireEvent.changeText(screen.getByLabelText('Cases'), '99');
+  typeKeys('12');
+  tap('Save');
 
-  expect(screen.getByLabelText('Cases')).toHaveDisplayValue('20');
-  expect(screen.getByRole('button', {name: 'More: Cases'})).toBeDisabled();
+  expect(save).toHaveBeenCalledWith(12);
 });
 
-test('a stepper waits for the typing to end before it applies its minimum', () => {
-  render(<Cases />);
-  const input = screen.getByLabelText('Cases');
+test('a step clears a typo for good', () => {
+  showField(Stepper);
+  typeKeys('2.5');
 
-  fireEvent.changeText(input, '1');
-  expect(input).toHaveDisplayValue('1');
+  tap('More: Lager');
+  tap('Less: Lager');
+  tap('Save');
 
-  fireEvent(input, 'blur');
-  expect(input).toHaveDisplayValue('5');
+  expect(save).toHaveBeenCalledWith(2);
 });
 
 test('a schema’s code is worded beside its field', async () => {
   render(<NameForm />);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+  tap('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in.');
+});
+
+test('a screen reader says a field’s error', async () => {
+  render(<NameForm />);
+
+  tap('Save');
+  await screen.findByRole('alert');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Fill this in.');
 });

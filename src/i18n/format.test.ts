@@ -1,7 +1,9 @@
 import {createFormat} from './format';
 
-const english = createFormat({language: 'en', currency: 'USD', timeZone: 'America/New_York'});
-const spanish = createFormat({language: 'es', currency: 'EUR', timeZone: 'Europe/Madrid'});
+const dollars = {currencySymbol: '$', decimals: 2};
+const euros = {currencySymbol: '€', decimals: 2};
+const english = createFormat({language: 'en', ...dollars, timeZone: 'America/New_York'});
+const spanish = createFormat({language: 'es', ...euros, timeZone: 'Europe/Madrid'});
 
 beforeEach(() => {
   jest.useFakeTimers({now: new Date('2027-01-07T15:00:00Z')});
@@ -13,6 +15,28 @@ afterEach(() => {
 test('cents are written as money in the user’s language', () => {
   expect(english.money(1_234_550)).toBe('$12,345.50');
   expect(spanish.money(1_234_550)).toBe('12.345,50\u00a0€');
+});
+
+test.each([
+  ['en', '¥', 0, 1290, '¥1,290'],
+  ['en', 'OMR', 3, 85, 'OMR\u00a00.085'],
+  ['en', '$', 2, -1250, '-$12.50'],
+  ['es', '$', 2, -1250, '-12,50\u00a0$'],
+  ['es', '$', 0, 12_900, '12.900\u00a0$'],
+] as const)(
+  'in %s, %s with %i decimals writes %i as %s',
+  (language, currencySymbol, decimals, cents, text) => {
+    const format = createFormat({language, currencySymbol, decimals, timeZone: 'UTC'});
+
+    expect(format.money(cents)).toBe(text);
+  },
+);
+
+test('rounded money follows the currency’s decimals too', () => {
+  const yen = createFormat({language: 'en', currencySymbol: '¥', decimals: 0, timeZone: 'UTC'});
+
+  expect(yen.wholeMoney(8000)).toBe('¥8,000');
+  expect(yen.compactMoney(8000)).toBe('¥8k');
 });
 
 test('a negated zero has no sign', () => {

@@ -1,20 +1,8 @@
 import {dayOf} from '@draybook/domain';
-import {i18n, type Language} from './index';
+import {i18n} from './index';
+import {numberFormats, type NumberFormats, type NumberSettings} from './numberFormats';
 
-export type FormatSettings = {language: Language; currency: string; timeZone: string};
-
-type NumberFormats = {
-  number(value: number): string;
-  money(cents: number): string;
-  /** Rounded to whole units: "$1,184". */
-  wholeMoney(cents: number): string;
-  /** For a chart's axis: "$8k". */
-  compactMoney(cents: number): string;
-  /** 0.94 is "94%". */
-  percent(ratio: number): string;
-  currencySymbol: string;
-  decimalMark: string;
-};
+export type FormatSettings = NumberSettings & {timeZone: string};
 
 /** A `day` is `YYYY-MM-DD`. An `iso` is an instant, shown in the company's time zone. */
 type DateFormats = {
@@ -46,47 +34,6 @@ const minuteMs = 60_000;
  */
 export function createFormat(settings: FormatSettings): Format {
   return {...numberFormats(settings), ...dateFormats(settings), ...spanFormats(settings)};
-}
-
-function numberFormats({language, currency}: FormatSettings): NumberFormats {
-  function moneyFormat(minDigits: number, maxDigits: number): Intl.NumberFormat {
-    return new Intl.NumberFormat(language, {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-      minimumFractionDigits: minDigits,
-      maximumFractionDigits: maxDigits,
-    });
-  }
-
-  const plain = new Intl.NumberFormat(language);
-  const percent = new Intl.NumberFormat(language, {style: 'percent', maximumFractionDigits: 1});
-  const exact = moneyFormat(2, 2);
-  const short = moneyFormat(0, 1);
-  const whole = moneyFormat(0, 0);
-
-  function compactMoney(cents: number): string {
-    const units = cents / 100;
-    if (Math.abs(units) < 1000) return whole.format(units);
-    const roundsToMillions = Math.abs(units) >= 999_950;
-    const [scale, suffix] = roundsToMillions ? [1_000_000, 'M'] : [1000, 'k'];
-    return short.format(units / scale).replace(/\d(?=\D*$)/, lastDigit => lastDigit + suffix);
-  }
-
-  return {
-    number: value => plain.format(withoutMinusZero(value)),
-    money: cents => exact.format(withoutMinusZero(cents) / 100),
-    wholeMoney: cents => whole.format(withoutMinusZero(Math.round(cents / 100))),
-    compactMoney,
-    percent: ratio => percent.format(ratio),
-    currencySymbol: whole.format(0).replace(/[\d\s]/g, ''),
-    decimalMark: plain.format(1.5).replace(/\d/g, ''),
-  };
-}
-
-/** Negating a zero balance gives -0, which Intl writes with its sign. */
-function withoutMinusZero(value: number): number {
-  return value === 0 ? 0 : value;
 }
 
 function dateFormats({language, timeZone}: FormatSettings): DateFormats {

@@ -1,7 +1,7 @@
 import type {Profile} from '@draybook/domain';
-import {jwtDecode} from 'jwt-decode';
 import type {Device, Tokens} from '../device/Device';
 import {ApiClient} from '../services/ApiClient';
+import {profileOf} from './profileOf';
 
 export type SessionState =
   | {status: 'opening' | 'unreadable'}
@@ -72,14 +72,14 @@ export class Session {
     const api: ApiClient = new ApiClient(serverUrl, tokens, {
       onRefreshed: async (fresh): Promise<void> => {
         if (this.state.status !== 'signedIn' || !isCurrent()) return;
-        this.set({...this.state, profile: jwtDecode<Profile>(fresh.accessToken)});
+        this.set({...this.state, profile: profileOf(fresh.accessToken)});
         await this.device.tokenStore.save(fresh);
       },
       onSignedOut: (): void => {
         if (isCurrent()) void this.signOut({hasExpired: true});
       },
     });
-    const profile = jwtDecode<Profile>(tokens.accessToken);
+    const profile = profileOf(tokens.accessToken);
     const [first, second] = profile.orgs;
     const chosenOrgId = first && !second ? first.id : storedOrgId;
     this.set({status: 'signedIn', serverUrl, api, profile, chosenOrgId});

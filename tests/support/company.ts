@@ -21,8 +21,9 @@ async function wholeLedger(client, path, page = '') {
 export async function emptyCompany({
   serverUrl = process.env.TEST_SERVER_URL,
   timeZone = 'UTC',
+  currency = 'USD',
 } = {}) {
-  const logins = await post(`${serverUrl}/dev/companies?timeZone=${timeZone}`);
+  const logins = await post(`${serverUrl}/dev/companies?timeZone=${timeZone}&currency=${currency}`);
   const {orgId} = logins.manager;
   return {
     ...clientsOf(serverUrl, logins),

@@ -1,4 +1,5 @@
 import {Refused} from '../refusal';
+import type {Currency} from './currency';
 
 export const roles = ['manager', 'keeper', 'rep', 'driver'] as const;
 
@@ -15,10 +16,10 @@ export const stockRoles: readonly Role[] = ['manager', 'keeper', 'driver'];
 export type Member = {id: string; name: string; role: Role; isAdmin: boolean; active: boolean};
 
 /** One of the companies that an access token lists. */
-export type Membership = {
+export type Membership = Currency & {
   id: string;
   name: string;
-  currency: string;
+  currencySymbol: string;
   timeZone: string;
   role: Role;
 };

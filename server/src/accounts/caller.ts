@@ -1,12 +1,12 @@
-import {field, type Actor, type Role} from '@draybook/domain';
+import {field, type Actor, type Currency, type Role} from '@draybook/domain';
 import type {FastifyInstance} from 'fastify';
 import type {Database} from '../database/schema';
 import {HttpProblem} from '../http/problems';
 import type {Services} from '../services';
 import {sessionIdOf, signingKeyOf} from './accessTokens';
 
-/** The member behind an API call. */
-export type Caller = {orgId: string; userId: string; role: Role; timeZone: string};
+/** The member behind an API call, and how their company keeps time and money. */
+export type Caller = Currency & {orgId: string; userId: string; role: Role; timeZone: string};
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -31,14 +31,14 @@ async function findCaller(db: Database, sessionId: string, orgId: string): Promi
       join.onRef('members.id', '=', 'userId').on('orgId', '=', orgId).on('active', '=', true),
     )
     .leftJoin('orgs', 'orgs.id', 'members.orgId')
-    .select(['userId', 'role', 'timeZone'])
+    .select(['userId', 'role', 'timeZone', 'currency', 'decimals'])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow(signInAgain);
-  const {userId, role, timeZone} = found;
-  if (!role || !timeZone) {
+  const {userId, role, timeZone, currency, decimals} = found;
+  if (!role || !timeZone || !currency || decimals === null) {
     throw new HttpProblem(403, 'notAMember', 'You are not an active member of this company.');
   }
-  return {orgId, userId, role, timeZone};
+  return {orgId, userId, role, timeZone, currency, decimals};
 }
 
 export function requireCaller(server: FastifyInstance, {db, clock, policy}: Services): void {

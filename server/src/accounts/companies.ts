@@ -1,9 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
 import type {Database} from '../database/schema';
 import {takeTurn} from '../outbox/companyTurn';
 import type {Policy} from '../services';
 import {AccountProblem} from './AccountProblem';
+import {usualDecimalsOf} from './currencies';
 import {addMember} from './members';
 import type {User} from './users';
 
@@ -32,7 +33,7 @@ export function createCompany(
     const id = randomUUID();
     await transaction
       .insertInto('orgs')
-      .values({id, ...company})
+      .values({id, ...company, decimals: usualDecimalsOf(company.currency)})
       .execute();
     await addMember(await takeTurn(transaction, id), founder, {role: 'manager', isAdmin: true});
     return id;

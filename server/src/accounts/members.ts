@@ -6,6 +6,7 @@ import {selectRows} from '../database/selectRows';
 import {inTurn, publish, type Turn} from '../outbox/companyTurn';
 import {saveRows} from '../outbox/saveRows';
 import {AccountProblem} from './AccountProblem';
+import {symbolOf} from './currencies';
 import {findUserByEmail, type User} from './users';
 
 export function membersOf(db: Database, orgId: string): Promise<Member[]> {
@@ -13,18 +14,19 @@ export function membersOf(db: Database, orgId: string): Promise<Member[]> {
 }
 
 /** The companies in which a person is active. */
-export function membershipsOf(
+export async function membershipsOf(
   db: Database,
   userId: string,
 ): Promise<(Membership & {isAdmin: boolean})[]> {
-  return db
+  const orgs = await db
     .selectFrom('members')
     .innerJoin('orgs', 'orgs.id', 'members.orgId')
-    .select(['orgs.id', 'orgs.name', 'currency', 'timeZone', 'role', 'isAdmin'])
+    .select(['orgs.id', 'orgs.name', 'currency', 'decimals', 'timeZone', 'role', 'isAdmin'])
     .where('members.id', '=', userId)
     .where('active', '=', true)
     .orderBy('orgs.name')
     .execute();
+  return orgs.map(org => ({...org, currencySymbol: symbolOf(org.currency)}));
 }
 
 export async function addMember(

@@ -16,7 +16,14 @@ type Stored<Row> = Row & {orgId: string; version: number};
 export type SyncedTable = TableName | 'stock';
 
 type AccountTables = {
-  orgs: {id: string; name: string; currency: string; timeZone: string; version: Generated<number>};
+  orgs: {
+    id: string;
+    name: string;
+    currency: string;
+    decimals: number;
+    timeZone: string;
+    version: Generated<number>;
+  };
   users: {id: string; email: string; name: string; passwordHash: string};
   sessions: {
     id: string;

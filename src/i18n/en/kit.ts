@@ -40,6 +40,12 @@ export const kit = {
     sameWarehouse: 'Choose two different warehouses.',
     nothingCounted: 'Nothing is counted yet.',
   },
+  typos: {
+    amount: 'Enter an amount, such as {{example}}.',
+    whole: 'Enter a whole number, in digits only.',
+    atLeast: 'Enter {{min, number}} or more.',
+    atMost: 'Enter {{max, number}} or less.',
+  },
   time: {
     justNow: 'just now',
     ago: '{{duration}} ago',

@@ -42,6 +42,12 @@ export const kit: typeof english = {
     sameWarehouse: 'Elige dos almacenes distintos.',
     nothingCounted: 'Aún no hay nada contado.',
   },
+  typos: {
+    amount: 'Escribe un importe, como {{example}}.',
+    whole: 'Escribe un número entero, solo con cifras.',
+    atLeast: 'Escribe {{min, number}} o más.',
+    atMost: 'Escribe {{max, number}} o menos.',
+  },
   time: {
     justNow: 'ahora mismo',
     ago: 'hace {{duration}}',
