@@ -20,7 +20,7 @@ test('both projects start the component that index.js registers', () => {
   expect(read('android/app/src/main/java/com/draybook/app/MainActivity.kt')).toContain(
     `getMainComponentName(): String = "${name}"`,
   );
-  expect(read('ios/Draybook/AppDelegate.swift')).toContain(`withModuleName: "${name}"`);
+  expect(read('ios/Draybook/SceneDelegate.swift')).toContain(`withModuleName: "${name}"`);
 });
 
 test('both apps are com.draybook.app', () => {

@@ -1,8 +1,10 @@
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {allOf, debugPlist, read, releasePlist, xcodeProject} from './projectFiles';
 
 const podfile = read('ios/Podfile');
+const appDelegate = read('ios/Draybook/AppDelegate.swift');
+const sceneDelegate = read('ios/Draybook/SceneDelegate.swift');
 const permissionTexts = Object.fromEntries(
   Object.entries(releasePlist).filter(([key]) => key.endsWith('UsageDescription')),
 );
@@ -71,11 +73,43 @@ test("the oldest supported iOS is the barcode scanner's", () => {
   expect(new Set(allOf(/DEPLOYMENT_TARGET = (.+);/g, xcodeProject))).toEqual(new Set([floor]));
 });
 
-test('the app delegate hands the sign-in redirect to AppAuth', () => {
-  const appDelegate = read('ios/Draybook/AppDelegate.swift');
+test('the pods’ resource bundles are built for the same iOS as the app', () => {
+  const [floor] = allOf(/platform :ios, '(.+)'/g, podfile);
 
+  expect(allOf(/resource_bundle_targets.*?TARGET'\] = '(.+?)'/gs, podfile)).toEqual([floor]);
+});
+
+test('the app has one scene, whose delegate starts React Native in the scene’s window', () => {
+  expect(releasePlist.UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [
+        {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+      ],
+    },
+  });
+  expect(sceneDelegate).toMatch(/class SceneDelegate:.*UIWindow\(windowScene:.*startReactNative/s);
+});
+
+test('every Swift file is compiled', () => {
+  const files = readdirSync('ios/Draybook').filter(file => file.endsWith('.swift'));
+
+  expect(allOf(/(\w+\.swift) in Sources \*\/,/g, xcodeProject)).toEqual(files);
+});
+
+test('sign-in finds its window on the app delegate', () => {
   expect(appDelegate).toMatch(/class AppDelegate:.*RNAppAuthAuthorizationFlowManager/);
-  expect(appDelegate).toContain('resumeExternalUserAgentFlow(with: url)');
+  expect(sceneDelegate).toContain('app.window = window');
+});
+
+test('the scene hands the sign-in redirect to AppAuth', () => {
+  expect(sceneDelegate).toMatch(/openURLContexts.*resumeExternalUserAgentFlow/s);
+});
+
+test('AppAuth is a release that survives a cancelled sign-in', () => {
+  const [release] = allOf(/pod 'AppAuth'.*:tag => '(\d+\.\d+)/g, podfile);
+
+  expect(Number(release)).toBeGreaterThanOrEqual(3.1);
 });
 
 test('the Xcode project defines every object that it refers to', () => {
