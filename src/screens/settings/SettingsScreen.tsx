@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   const go = useGo();
   const {openUrl} = useDevice();
   const session = useSession();
-  const {theme, change} = useSettings();
+  const {theme, language, change} = useSettings();
   const {userId, company, http} = useWorkspace();
   const me = useRow('members', userId);
   const role = useRole();
@@ -66,7 +66,9 @@ export function SettingsScreen(): ReactElement {
             icon="account-group"
             title={t('accounts.people')}
             detail={t('accounts.peopleText')}
-            onPress={() => void openUrl(`${serverUrl}/companies/${company.id}/people`)}
+            onPress={() =>
+              void openUrl(`${serverUrl}/companies/${company.id}/people?ui_locales=${language}`)
+            }
           />
         )}
         <ListRow

@@ -42,7 +42,8 @@ export function PaymentsScreen(): ReactElement {
   const go = useGo();
   const {userId} = useWorkspace();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<Filter>(useRole() === 'manager' ? 'all' : 'mine');
+  const isManager = useRole() === 'manager';
+  const [filter, setFilter] = useState<Filter>(isManager ? 'all' : 'mine');
   const {rows, paging} = useHistory('payments', {
     where: filter === 'mine' ? {createdBy: userId} : {},
     search: {query, textOf: useCustomerText()},
@@ -53,14 +54,16 @@ export function PaymentsScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('orders.search')}}
       above={
         <>
-          <Chips<Filter>
-            value={filter}
-            onChange={setFilter}
-            options={[
-              {value: 'mine', label: t('orders.mine')},
-              {value: 'all', label: t('shell.all')},
-            ]}
-          />
+          {isManager && (
+            <Chips<Filter>
+              value={filter}
+              onChange={setFilter}
+              options={[
+                {value: 'mine', label: t('orders.mine')},
+                {value: 'all', label: t('shell.all')},
+              ]}
+            />
+          )}
           {filter === 'mine' && <OwnTakings />}
         </>
       }

@@ -38,7 +38,7 @@ export function OrdersScreen(): ReactElement {
           <Chips<Filter>
             options={[
               {value: 'mine', label: t('orders.mine')},
-              {value: 'all', label: t('shell.all')},
+              ...(role === 'rep' ? [] : [{value: 'all' as const, label: t('shell.all')}]),
               ...statuses.map(value => ({value, label: t(`orders.statuses.${value}`)})),
             ]}
             value={filter}
