@@ -1,5 +1,5 @@
-import type {AddressInfo} from 'node:net';
 import cors from '@fastify/cors';
+import type {AddressInfo} from 'node:net';
 import {APP_REDIRECT} from '../server/src/accounts/authorization';
 import {buildServer} from '../server/src/buildServer';
 import {connect} from '../server/src/database/connect';
@@ -55,6 +55,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       isSignUpOpen: true,
       allowsRedirect: uri => uri === APP_REDIRECT || LOOPBACK.test(uri),
       requestsPerMinute: 1_000_000,
+      textsPerHour: {number: 1_000_000, company: 1_000_000},
       ...options.policy,
     },
   };

@@ -1,10 +1,11 @@
-import {randomUUID} from 'node:crypto';
 import {roles, type Role} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import {issueAccessToken} from '../server/src/accounts/accessTokens';
 import {createCompany, type NewCompany} from '../server/src/accounts/companies';
 import {addMember, membershipsOf} from '../server/src/accounts/members';
+import {hashPassword} from '../server/src/accounts/passwords';
 import {openSession} from '../server/src/accounts/sessions';
-import {hashPassword, type User} from '../server/src/accounts/users';
+import type {User} from '../server/src/accounts/users';
 import {inTurn} from '../server/src/outbox/companyTurn';
 import type {Services} from '../server/src/services';
 import type {Login} from './client';

@@ -153,6 +153,22 @@ summary::after {
 .row > :first-child {
   flex: 1;
 }
+dl {
+  display: grid;
+  grid-template-columns: auto auto;
+  gap: 6px 12px;
+  padding: 12px 14px;
+  border-radius: 12px;
+  background: var(--background);
+  font-size: 13px;
+}
+dt {
+  color: var(--quiet);
+}
+dd {
+  font-weight: 700;
+  text-align: right;
+}
 .badge {
   padding: 4px 10px;
   border-radius: 8px;
@@ -175,6 +191,7 @@ summary::after {
   text-transform: uppercase;
 }
 .field input,
+.field textarea,
 .field select {
   width: 100%;
   height: 48px;
@@ -185,6 +202,11 @@ summary::after {
   color: inherit;
   font: inherit;
   font-size: 16px;
+}
+.field textarea {
+  height: auto;
+  padding-block: 12px;
+  resize: vertical;
 }
 .field select {
   padding-right: 44px;

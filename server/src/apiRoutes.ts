@@ -1,4 +1,5 @@
 import {requireCaller} from './accounts/caller';
+import {noteSyncs} from './accounts/lastSyncs';
 import {appErrorRoutes} from './appErrorRoutes';
 import {approvalRoutes} from './approvals/routes';
 import {importRoutes} from './catalogue/import/routes';
@@ -31,5 +32,6 @@ const areas: Routes[] = [
 export const apiRoutes: Routes = async (server, services) => {
   requireCaller(server, services);
   server.addHook('onRequest', mustShareFormat);
+  noteSyncs(server, services);
   for (const routes of areas) await server.register(routes, services);
 };

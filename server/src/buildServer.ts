@@ -7,6 +7,7 @@ import {aboutRoutes} from './aboutRoutes';
 import {oauthRoutes} from './accounts/oauthRoutes';
 import {apiRoutes} from './apiRoutes';
 import {mustBeOfSaneShape} from './http/bodyShape';
+import {hangUpWhenDone} from './http/closing';
 import {answerWithProblem, HttpProblem} from './http/problems';
 import {limitRate} from './http/rateLimit';
 import {pageRoutes} from './pages/routes';
@@ -19,12 +20,10 @@ export async function buildServer(
   options: Pick<FastifyServerOptions, 'logger' | 'trustProxy'> = {},
 ): Promise<FastifyInstance> {
   const server = Fastify({...options, bodyLimit: BODY_LIMIT_BYTES, requestTimeout: 5 * 60_000});
+  hangUpWhenDone(server);
   server.addHook('preValidation', async request => mustBeOfSaneShape(request.body));
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(answerWithProblem);
-  server.setNotFoundHandler(() => {
-    throw new HttpProblem(404, 'notFound', 'There is nothing at this address.');
-  });
 
   // The hosted pages set their own content policy, since a sign-in form ends in the app.
   await server.register(helmet, {contentSecurityPolicy: false});
@@ -35,6 +34,9 @@ export async function buildServer(
     zlibOptions: {level: 1},
   });
   await limitRate(server, services.policy);
+  server.setNotFoundHandler({preValidation: server.rateLimit()}, () => {
+    throw new HttpProblem(404, 'notFound', 'There is nothing at this address.');
+  });
   await server.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

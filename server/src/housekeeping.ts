@@ -9,7 +9,8 @@ const expiringTables = [
   'authorizationCodes',
   'invites',
   'passwordResets',
-  'signInAttempts',
+  'tallies',
+  'usualAddresses',
 ] as const;
 
 export async function deleteExpired(services: Services): Promise<void> {

@@ -6,22 +6,25 @@ import {smsGateway} from './deliveries/smsGateway';
 import {startHousekeeping} from './housekeeping';
 import {productionLog} from './http/log';
 import type {Services} from './services';
-import {readSettings} from './settings';
+import {gatewayIn, readSettings} from './settings';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
+  const gateway = gatewayIn(settings);
   const services: Services = {
     db: connect(settings.DATABASE_URL),
     clock: () => new Date(),
-    sendText: settings.SMS_GATEWAY_URL
-      ? smsGateway({url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN})
-      : null,
+    sendText: gateway && smsGateway(gateway),
     policy: {
       secret: settings.SECRET,
       publicUrl: new URL(settings.PUBLIC_URL).origin,
       isSignUpOpen: settings.OPEN_SIGN_UP,
       allowsRedirect: uri => uri === APP_REDIRECT,
       requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+      textsPerHour: {
+        number: settings.SMS_PER_NUMBER_PER_HOUR,
+        company: settings.SMS_PER_COMPANY_PER_HOUR,
+      },
     },
   };
   await migrate(services.db);

@@ -1,4 +1,5 @@
 import {createResetLink} from './accounts/passwordResets';
+import {newSecret} from './accounts/secrets';
 import {findUserByEmail} from './accounts/users';
 import {connect} from './database/connect';
 import {readSettings} from './settings';
@@ -11,7 +12,8 @@ async function printResetLink(email: string | undefined): Promise<void> {
   try {
     const user = await findUserByEmail(db, email.toLowerCase());
     if (!user) throw new Error(`No account has the address ${email}.`);
-    const path = await createResetLink(db, new Date(), {userId: user.id, orgId: null});
+    const reset = {userId: user.id, orgId: null, createdBy: null};
+    const path = await createResetLink(db, new Date(), reset, newSecret());
     console.log(new URL(path, settings.PUBLIC_URL).href);
   } finally {
     await db.destroy();

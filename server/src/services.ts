@@ -1,8 +1,10 @@
+import type {CountryCode} from 'libphonenumber-js';
 import type {DatabasePool} from './database/DatabasePool';
 
 export type Clock = () => Date;
 
-export type Text = {to: string; body: string};
+/** `to` is the number as it was typed, in the company's `country`. */
+export type Text = {to: string; country: CountryCode | null; body: string};
 
 /** Sends a text message. It rejects when the message didn't go out. */
 export type SendText = (text: Text) => Promise<void>;
@@ -17,6 +19,8 @@ export type Policy = {
   /** Whether sign-in may end at this address. */
   allowsRedirect(uri: string): boolean;
   requestsPerMinute: number;
+  /** What a company may send to one number, and in all. */
+  textsPerHour: {number: number; company: number};
 };
 
 /** What an entry point hands to the server. */

@@ -170,4 +170,7 @@ export const administratorRoutes = [
   'POST /companies/:orgId/people/:id/reset',
   'POST /companies/:orgId/invites',
   'POST /companies/:orgId/invites/:id/withdraw',
+  'POST /companies/:orgId/resets/:id/withdraw',
+  'GET /companies/:orgId/details',
+  'POST /companies/:orgId/details',
 ];

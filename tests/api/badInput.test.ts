@@ -1,9 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {entities, limits, roles} from '@draybook/domain';
 import fc from 'fast-check';
+import {randomUUID} from 'node:crypto';
 import {beforeAll, expect, test} from 'vitest';
 import {startBuiltServer} from '../../dev/builtServer';
 import {DEV_SECRET} from '../../dev/devServer';
+import {newBrowser} from '../support/browser';
 import {newCompany} from '../support/company';
 import {ownServer} from '../support/ownServer';
 import {startTestServer} from '../support/testServer.mjs';
@@ -135,6 +136,7 @@ test.each(['2027-02-30', '0000-01-01', '7 Jan'])('the day %s is refused', async 
 test.each([
   '/history/orders?before=yesterday',
   `/history/orders?before=2027-01-01T00:00:00%2B23:00_${randomUUID()}`,
+  `/history/orders?before=2027-01-01T00:00:00.${'1'.repeat(200)}Z_${randomUUID()}`,
   '/history/orders?search=%00',
   '/history/orders?customerId=7',
   '/stock/moves',
@@ -142,6 +144,20 @@ test.each([
   `/records/users/${randomUUID()}`,
 ])('the query %s gets a 400', async path => {
   expect((await company.manager.request('GET', path)).status).toBe(400);
+});
+
+test('a sign-in whose e-mail is an object gets a 400', async () => {
+  const {visit} = newBrowser(company.manager.serverUrl);
+  const [, _csrf] = /name="_csrf" value="([^"]+)"/.exec((await visit('/sign-in')).html);
+  const body = JSON.stringify({_csrf, email: {toString: 1}, password: 'a long password'});
+
+  const answer = await visit('/sign-in', {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    body,
+  });
+
+  expect(answer.status).toBe(400);
 });
 
 test('no payload of any shape makes the server fail', () => {

@@ -1,10 +1,14 @@
-import {hash} from 'node:crypto';
+import {roles} from '@draybook/domain';
 import {decodeJwt} from 'jose';
+import {hash} from 'node:crypto';
 import {onTestFinished} from 'vitest';
 import {startBuiltServer} from '../../dev/builtServer';
 import {Client} from '../../dev/client';
-import {companyForm, newAccount, newBrowser} from '../support/browser';
-import {ownDatabase} from '../support/ownServer';
+import {DEV_SECRET} from '../../dev/devServer';
+import {TEST_PASSWORD} from '../../dev/logins';
+import {companyForm, newAccount, newAdministrator, newBrowser} from '../support/browser';
+import {ownDatabase, ownServer} from '../support/ownServer';
+import {newTrade} from '../support/trade';
 
 /** The settings of a new installation, with an empty database. */
 export async function newInstallation() {
@@ -22,8 +26,8 @@ export async function start(settings) {
   return server;
 }
 
-/** Creates the first company from the app's sign-in page. */
-export async function foundCompany(url, account = newAccount()) {
+/** Sends a hosted form that the app opened, and returns the app's connection. */
+async function enterApp(url, page, fields) {
   const app = {client_id: 'draybook-app', redirect_uri: 'com.draybook.app:/oauth'};
   const code_verifier = crypto.randomUUID().repeat(2);
   const challenge = {
@@ -31,10 +35,7 @@ export async function foundCompany(url, account = newAccount()) {
     code_challenge_method: 'S256',
   };
   const query = new URLSearchParams({...app, ...challenge, response_type: 'code'});
-  const {location} = await newBrowser(url).submit(`/companies/new?${query}`, {
-    ...companyForm,
-    ...account,
-  });
+  const {location} = await newBrowser(url).submit(`${page}?${query}`, fields);
 
   const code = new URL(location).searchParams.get('code');
   const body = new URLSearchParams({...app, grant_type: 'authorization_code', code, code_verifier});
@@ -46,6 +47,48 @@ export async function foundCompany(url, account = newAccount()) {
     accessToken: tokens.access_token,
     refreshToken: tokens.refresh_token,
   });
+}
+
+/** Creates the first company from the app's sign-in page. */
+export function foundCompany(url, account = newAccount()) {
+  return enterApp(url, '/companies/new', {...companyForm, ...account});
+}
+
+export function signInToApp(url, account) {
+  return enterApp(url, '/oauth/authorize', account);
+}
+
+/** A link names the public address, and the test's server is on loopback. */
+export const pathIn = link => new URL(link).pathname;
+
+/** A new installation whose owner is signed in to the hosted pages. */
+export async function withOwner(settings = {}) {
+  const {url} = await start({...(await newInstallation()), ...settings});
+  const owner = await newAdministrator(url);
+  async function hires(name, role = 'keeper') {
+    const account = newAccount();
+    await newBrowser(url).submit(pathIn(await owner.invites(name, role)), account);
+    return account;
+  }
+  return {url, owner, hires};
+}
+
+/** The company of `newTrade`, whose people then talk to the built server. */
+export async function tradingInstallation(settings = {}) {
+  const installation = {...(await newInstallation()), SECRET: DEV_SECRET, ...settings};
+  const maker = await ownServer({databaseUrl: installation.DATABASE_URL});
+  const company = await newTrade({serverUrl: maker.url});
+  const {url} = await start(installation);
+  for (const role of roles) company[role].serverUrl = url;
+
+  const {email} = await maker.db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', company.manager.userId)
+    .executeTakeFirstOrThrow();
+  const owner = newBrowser(url);
+  await owner.submit('/sign-in', {email, password: TEST_PASSWORD});
+  return {...company, url, owner};
 }
 
 export async function orderLager(manager) {

@@ -1,12 +1,12 @@
 /** Just enough of a browser for the hosted pages: cookies, and a form's hidden token. */
-export function newBrowser(serverUrl = process.env.TEST_SERVER_URL) {
+export function newBrowser(serverUrl = process.env.TEST_SERVER_URL, headers = {}) {
   const cookies = new Map();
 
   async function visit(path, init = {}) {
     const cookie = [...cookies.values()].join('; ');
     const response = await fetch(new URL(path, serverUrl), {
       ...init,
-      headers: {cookie},
+      headers: {cookie, ...headers, ...init.headers},
       redirect: 'manual',
     });
     for (const line of response.headers.getSetCookie()) {
@@ -21,12 +21,13 @@ export function newBrowser(serverUrl = process.env.TEST_SERVER_URL) {
     };
   }
 
-  async function submit(path, fields = {}) {
+  /** Returns the way to send the form, which a reload or a double tap does twice. */
+  async function fillIn(path, fields = {}) {
     const _csrf = /name="_csrf" value="([^"]+)"/.exec((await visit('/sign-in')).html)[1];
-    return visit(path, {method: 'POST', body: new URLSearchParams({...fields, _csrf})});
+    return () => visit(path, {method: 'POST', body: new URLSearchParams({...fields, _csrf})});
   }
 
-  return {visit, submit};
+  return {visit, fillIn, submit: async (path, fields = {}) => (await fillIn(path, fields))()};
 }
 
 export function newAccount() {
@@ -35,6 +36,7 @@ export function newAccount() {
 
 export const companyForm = {
   company: 'Acme Drinks',
+  country: 'ES',
   currency: 'EUR',
   timeZone: 'Europe/Madrid',
   name: 'Founder',
@@ -57,9 +59,11 @@ export async function newAdministrator(
   return {
     ...browser,
     account,
+    company,
     peoplePage: location,
-    invites: async (name = 'Newcomer') =>
-      (await browser.submit(`${company}/invites`, {name, role: 'keeper'})).link,
+    pathOf,
+    invites: async (name = 'Newcomer', role = 'keeper') =>
+      (await browser.submit(`${company}/invites`, {name, role})).link,
     changes: async (person, fields) => browser.submit(await pathOf(person), fields),
     resets: async person => browser.submit(`${await pathOf(person)}/reset`),
   };

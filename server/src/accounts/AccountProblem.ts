@@ -3,9 +3,14 @@ export type AccountProblemCode =
   | 'emailHasAccount'
   | 'shortPassword'
   | 'tooManyAttempts'
+  | 'tooManyRequests'
   | 'signUpClosed'
+  | 'companyExists'
   | 'linkUsed'
+  | 'linkDead'
+  | 'linkEnded'
   | 'alreadyMember'
+  | 'deactivatedMember'
   | 'lastAdministrator'
   | 'sharedAccount'
   | 'notAdministrator'
@@ -15,5 +20,22 @@ export type AccountProblemCode =
 export class AccountProblem extends Error {
   constructor(readonly code: AccountProblemCode) {
     super(code);
+  }
+}
+
+/**
+ * For work that can be done only once. A form that is sent again, by a double tap or a reload, is
+ * refused because of its first sending, so it gets what `earlier` finds of that instead.
+ */
+export async function unlessRepeated<Result>(
+  work: () => Promise<Result>,
+  earlier: () => Promise<Result | undefined>,
+): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    const result = error instanceof AccountProblem && (await earlier());
+    if (!result) throw error;
+    return result;
   }
 }

@@ -2,6 +2,7 @@ import {field, type Actor, type Currency, type Role} from '@draybook/domain';
 import type {FastifyInstance} from 'fastify';
 import type {Database} from '../database/schema';
 import {HttpProblem} from '../http/problems';
+import {limitUnknownCallers} from '../http/rateLimit';
 import type {Services} from '../services';
 import {sessionIdOf, signingKeyOf} from './accessTokens';
 
@@ -12,6 +13,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on the routes of `apiRoutes`. */
     caller: Caller;
+    /** Set on those routes too, when the call has a good token. */
+    sessionId: string | undefined;
   }
 }
 
@@ -43,11 +46,16 @@ async function findCaller(db: Database, sessionId: string, orgId: string): Promi
 
 export function requireCaller(server: FastifyInstance, {db, clock, policy}: Services): void {
   const key = signingKeyOf(policy.secret);
+  server.decorateRequest('sessionId');
   server.decorateRequest('caller');
   server.addHook('onRequest', async (request, reply) => {
     void reply.header('cache-control', 'no-store');
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const sessionId = await sessionIdOf(token, await key, clock());
+    request.sessionId = await sessionIdOf(token, await key, clock());
+  });
+  limitUnknownCallers(server);
+  server.addHook('onRequest', async request => {
+    const {sessionId} = request;
     if (!sessionId) throw signInAgain();
     const orgId = field.id.safeParse(request.headers['x-org-id']).data;
     if (!orgId) throw new HttpProblem(400, 'invalid', "X-Org-Id must hold the company's id.");

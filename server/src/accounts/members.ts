@@ -6,6 +6,7 @@ import {selectRows} from '../database/selectRows';
 import {inTurn, publish, type Turn} from '../outbox/companyTurn';
 import {saveRows} from '../outbox/saveRows';
 import {AccountProblem} from './AccountProblem';
+import {withdrawLinksOf} from './administrators';
 import {symbolOf} from './currencies';
 import {findUserByEmail, type User} from './users';
 
@@ -42,9 +43,8 @@ export async function addMember(
   if ((await findUserByEmail(turn.db, user.email))?.id !== user.id) {
     throw new AccountProblem('emailHasAccount');
   }
-  if ((await membersOf(turn.db, turn.orgId)).some(member => member.id === user.id)) {
-    throw new AccountProblem('alreadyMember');
-  }
+  const known = (await membersOf(turn.db, turn.orgId)).find(member => member.id === user.id);
+  if (known) throw new AccountProblem(known.active ? 'alreadyMember' : 'deactivatedMember');
   await saveRows(turn, 'members', [{id: user.id, name: user.name, active: true, ...place}]);
   await publish(turn, ['members']);
 }
@@ -65,6 +65,8 @@ export function changeMember(
       throw new AccountProblem('lastAdministrator');
     }
     await saveRows(turn, 'members', [after]);
+    if (before.isAdmin && !(after.isAdmin && after.active))
+      await withdrawLinksOf(turn.db, orgId, after.id);
     await publish(turn, ['members']);
   });
 }

@@ -1,10 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import type {Database} from '../database/schema';
 import {hashOf, later, newSecret} from './secrets';
 
-/** An app's time starts again with each refresh. A browser's doesn't. */
-const LIFETIME_MS = {app: 90 * DAY_MS, browser: DAY_MS / 2};
+/** It starts again with each refresh or page. A browser's is short, since phones are shared. */
+const LIFETIME_MS = {app: 90 * DAY_MS, browser: 15 * 60_000};
 
 /** The secret is the app's refresh token or the browser's cookie. */
 export type Session = {id: string; userId: string; secret: string};
@@ -51,24 +51,33 @@ export async function rotateAppSession(
   return session && {...session, secret};
 }
 
-export function userOfBrowser(
+export function renewBrowserSession(
   db: Database,
   now: Date,
   secret: string,
 ): Promise<{id: string; name: string} | undefined> {
   return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.name'])
+    .updateTable('sessions')
+    .from('users')
+    .set({expiresAt: later(now, LIFETIME_MS.browser)})
+    .returning(['users.id', 'users.name'])
+    .whereRef('users.id', '=', 'sessions.userId')
     .where('kind', '=', 'browser')
     .where('secretHash', '=', hashOf(secret))
     .where('expiresAt', '>', now.toISOString())
     .executeTakeFirst();
 }
 
+/** Also signs the person out of every browser, since the app opens People in the phone's own. */
 export async function closeSession(db: Database, secret: string): Promise<void> {
-  await db
+  const closed = await db
     .deleteFrom('sessions')
     .where(eb => eb.or({secretHash: hashOf(secret), previousSecretHash: hashOf(secret)}))
+    .returning('userId')
+    .executeTakeFirst();
+  if (!closed) return;
+  await db
+    .deleteFrom('sessions')
+    .where(eb => eb.and({userId: closed.userId, kind: 'browser'}))
     .execute();
 }

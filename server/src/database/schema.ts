@@ -1,13 +1,7 @@
-import type {
-  Accepted,
-  LedgerEntry,
-  LocationPing,
-  Role,
-  Rows,
-  Stock,
-  TableName,
-} from '@draybook/domain';
+import type {Accepted, LedgerEntry, LocationPing, Rows, Stock, TableName} from '@draybook/domain';
 import type {Generated, Kysely} from 'kysely';
+import type {CountryCode} from 'libphonenumber-js';
+import type {AccessTables} from '../accounts/tables';
 
 /** A row of one company, stamped with the version of the write that last changed it. */
 type Stored<Row> = Row & {orgId: string; version: number};
@@ -22,6 +16,10 @@ type AccountTables = {
     currency: string;
     decimals: number;
     timeZone: string;
+    /** Null in a company that 1.0 made, until an administrator sets it. */
+    country: CountryCode | null;
+    address: Generated<string>;
+    taxNumber: Generated<string>;
     version: Generated<number>;
   };
   users: {id: string; email: string; name: string; passwordHash: string};
@@ -40,36 +38,27 @@ type AccountTables = {
     codeChallenge: string;
     expiresAt: string;
   };
-  invites: {
-    orgId: string;
-    id: string;
-    secretHash: string;
-    name: string;
-    role: Role;
-    expiresAt: string;
-  };
-  passwordResets: {secretHash: string; userId: string; orgId: string | null; expiresAt: string};
-  signInAttempts: {email: string; count: number; expiresAt: string};
 };
 
-export type Schema = AccountTables & {[Table in TableName]: Stored<Rows[Table]>} & {
-  writes: {
-    orgId: string;
-    version: number;
-    token: Generated<string>;
-    tables: SyncedTable[];
-    commandId: string | null;
-    digest: string | null;
-    answer: Accepted | null;
+export type Schema = AccountTables &
+  AccessTables & {[Table in TableName]: Stored<Rows[Table]>} & {
+    writes: {
+      orgId: string;
+      version: number;
+      token: Generated<string>;
+      tables: SyncedTable[];
+      commandId: string | null;
+      digest: string | null;
+      answer: Accepted | null;
+    };
+    deliveryCodes: {orgId: string; deliveryId: string; codeHash: string | null; nextSendAt: string};
+    locationPings: LocationPing & {orgId: string};
+    counters: {orgId: string; prefix: string; last: number};
+    photos: {orgId: string; id: string; userId: string; jpeg: Buffer};
+    productBarcodes: {orgId: string; key: string; productId: string};
+    stock: Stored<Stock> & {id: string};
+    stockMoves: LedgerEntry & {orgId: string};
   };
-  deliveryCodes: {orgId: string; deliveryId: string; codeHash: string | null; nextSendAt: string};
-  locationPings: LocationPing & {orgId: string};
-  counters: {orgId: string; prefix: string; last: number};
-  photos: {orgId: string; id: string; userId: string; jpeg: Buffer};
-  productBarcodes: {orgId: string; key: string; productId: string};
-  stock: Stored<Stock> & {id: string};
-  stockMoves: LedgerEntry & {orgId: string};
-};
 
 /** The pool, or one transaction on it. */
 export type Database = Kysely<Schema>;

@@ -4,6 +4,7 @@ import type {Database} from '../database/schema';
 import {BookReader} from '../outbox/BookReader';
 import type {Text} from '../services';
 import {readDelivery} from './readers';
+import {inSmsAlphabet, SEGMENT_LENGTH} from './smsAlphabet';
 
 export const textLanguages = ['en', 'es'] as const;
 
@@ -11,13 +12,22 @@ export type CodeRequest = {deliveryId: string; language: (typeof textLanguages)[
 
 type Wording = (code: string, company: string, order: string | null) => string;
 
-/** The code comes first, so that it shows in the notification of a locked phone. */
+/**
+ * The code comes first, so that it shows in the notification of a locked phone. The Spanish says
+ * "clave" because GSM's alphabet has no "ó".
+ */
 const wordings: Record<CodeRequest['language'], Wording> = {
   en: (code, company, order) =>
     `${code} is your code for ${company} order ${order}. Give it to the driver once you have your goods.`,
   es: (code, company, order) =>
-    `${code} es su código para el pedido ${order} de ${company}. Déselo al repartidor al recibir la mercancía.`,
+    `${code} es su clave para el pedido ${order} de ${company}. Désela al repartidor al recibirlo.`,
 };
+
+/** A company's name is cut short where it would make the text cost a second segment. */
+function inOneSegment(company: string, word: (company: string) => string): string {
+  const room = SEGMENT_LENGTH - inSmsAlphabet(word('')).length;
+  return inSmsAlphabet(word([...inSmsAlphabet(company)].slice(0, room).join('').trim()));
+}
 
 /** The text to the store. It refuses a delivery that the caller may not get signed. */
 export async function codeText(
@@ -32,11 +42,13 @@ export async function codeText(
   await read.one('customers', customerId);
   const company = await db
     .selectFrom('orgs')
-    .select('name')
+    .select(['name', 'country'])
     .where('id', '=', caller.orgId)
     .executeTakeFirstOrThrow();
+  const {number} = mustFind(read.books, 'orders', orderId);
   return {
+    country: company.country,
     to: mustFind(read.books, 'customers', customerId).phone,
-    body: wordings[language](code, company.name, mustFind(read.books, 'orders', orderId).number),
+    body: inOneSegment(company.name, name => wordings[language](code, name, number)),
   };
 }

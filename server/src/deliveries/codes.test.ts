@@ -43,7 +43,7 @@ test("the text is in the driver's language", async () => {
 
   await driver.call('POST', `/deliveries/${id}/code?language=es`);
 
-  expect(server.texts[0].body).toMatch(/^\d{6} es su código para el pedido SO-0001/);
+  expect(server.texts[0].body).toMatch(/^\d{6} es su clave para el pedido SO-0001/);
 });
 
 test('the right code signs the order, and the store then owes it', async () => {

@@ -11,6 +11,7 @@ import {readOrderInFull} from '../sales/readers';
 import type {Services} from '../services';
 import {codeText, type CodeRequest} from './codeText';
 import {readDelivery} from './readers';
+import {sendWithinCaps} from './texts';
 
 /** Keyed with the server's secret, because a plain hash of six digits is guessed in a second. */
 function hashOfCode({policy}: Services, deliveryId: string, code: string): string {
@@ -45,24 +46,22 @@ export async function sendCode(
   request: CodeRequest,
   log: FastifyBaseLogger,
 ): Promise<void> {
-  const {db, clock, sendText} = services;
+  const {db, clock} = services;
   const {deliveryId} = request;
   const code = String(randomInt(10 ** signOffCode.digits)).padStart(signOffCode.digits, '0');
   const text = await codeText(db, caller, request, code);
-  if (!sendText) throw new HttpProblem(409, 'noGateway', 'This server has no SMS gateway.');
 
   const key = {orgId: caller.orgId, deliveryId};
   await startWait(services, key);
   try {
-    await sendText(text);
+    await sendWithinCaps(services, caller.orgId, text, log);
   } catch (error) {
-    log.warn(error, 'A sign-off code was not sent');
     await db
       .updateTable('deliveryCodes')
       .set({nextSendAt: clock().toISOString()})
       .where(eb => eb.and(key))
       .execute();
-    throw new HttpProblem(502, 'textFailed', 'The SMS gateway did not take the text.');
+    throw error;
   }
 
   await inTurn(db, caller.orgId, async turn => {

@@ -12,6 +12,7 @@ import {reports} from './011-reports';
 import {keysAtCommit} from './012-keys-at-commit';
 import {notices} from './013-notices';
 import {stockFollowsGoods} from './014-stock';
+import {access} from './017-access';
 import {decimals} from './019-decimals';
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -30,5 +31,6 @@ export const migrations: Record<string, string> = {
   '012-keys-at-commit': keysAtCommit,
   '013-notices': notices,
   '014-stock': stockFollowsGoods,
+  '017-access': access,
   '019-decimals': decimals,
 };

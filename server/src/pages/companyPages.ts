@@ -1,13 +1,14 @@
 import {field} from '@draybook/domain';
 import type {FastifyReply} from 'fastify';
 import {sql} from 'kysely';
+import {getCountries} from 'libphonenumber-js';
 import {z} from 'zod';
-import {AccountProblem} from '../accounts/AccountProblem';
-import {createCompany, maySignUp} from '../accounts/companies';
-import {accountFor} from '../accounts/users';
+import {mustAllowSignUp} from '../accounts/companies';
+import {signUp} from '../accounts/signUp';
 import type {Database} from '../database/schema';
+import {addressOf} from '../http/rateLimit';
 import type {Routes} from '../http/Routes';
-import {credentials} from './formFields';
+import {country, credentials} from './formFields';
 import {show, submit} from './show';
 import {letIn} from './signInPages';
 
@@ -37,30 +38,33 @@ export const companyPages: Routes = async (server, services) => {
 
   const companyForm = credentials.extend({
     company: field.name,
+    country,
     currency: z.enum(currencies, 'required'),
     timeZone: z.string('required').refine(zone => timeZones.includes(zone), 'required'),
     name: field.name,
   });
 
   function showForm(reply: FastifyReply, errors = {}): FastifyReply {
-    return show(reply, 'newCompany', {errors, currencies, timeZones});
+    return show(reply, 'newCompany', {errors, countries: getCountries(), currencies, timeZones});
   }
 
   server.addHook('preHandler', async () => {
-    if (!(await maySignUp(db, policy))) throw new AccountProblem('signUpClosed');
     if (timeZones.length === 0) timeZones = await readTimeZones(db);
   });
 
-  server.get('/companies/new', async (_request, reply) => showForm(reply));
+  server.get('/companies/new', async (_request, reply) => {
+    await mustAllowSignUp(db, policy);
+    return showForm(reply);
+  });
 
   server.post('/companies/new', (request, reply) =>
     submit(
       reply,
       async () => {
-        const {company, currency, timeZone, ...person} = companyForm.parse(request.body);
-        const founder = await accountFor(db, clock(), person);
-        const orgId = await createCompany(db, policy, {name: company, currency, timeZone}, founder);
-        return letIn(services, reply, founder.id, `/companies/${orgId}/people`);
+        const {email, password, name, company, ...place} = companyForm.parse(request.body);
+        const attempt = {email, password, address: addressOf(request)};
+        const {orgId, userId} = await signUp(services, {...place, name: company}, attempt, name);
+        return letIn(services, reply, userId, `/companies/${orgId}/people`);
       },
       errors => showForm(reply, errors),
     ),

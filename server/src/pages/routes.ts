@@ -4,15 +4,16 @@ import formbody from '@fastify/formbody';
 import staticFiles from '@fastify/static';
 import view from '@fastify/view';
 import {Eta} from 'eta';
+import {authorizationIn} from '../accounts/authorization';
 import {folders} from '../folders';
 import type {Routes} from '../http/Routes';
+import {administratorPages} from './administratorPages';
 import {cookieOptions} from './browserSession';
 import {companyPages} from './companyPages';
+import {rememberLanguage} from './language';
 import {linkPages} from './linkPages';
-import {peoplePages} from './peoplePages';
 import {showFailure} from './show';
 import {signInPages} from './signInPages';
-import {authorizationIn} from '../accounts/authorization';
 
 /** A browser applies `form-action` to the redirect after a form too, so it must name the app. */
 function contentPolicy(redirectUri: string | undefined): string {
@@ -39,6 +40,7 @@ export const pageRoutes: Routes = async (server, services) => {
   server.addHook('onRequest', async (request, reply) => {
     const redirectUri = authorizationIn(request.query, policy)?.redirect_uri;
     void reply.header('content-security-policy', contentPolicy(redirectUri));
+    rememberLanguage(reply, policy);
   });
   server.addHook('preValidation', (request, reply, done) => {
     if (request.method === 'POST') server.csrfProtection(request, reply, done);
@@ -46,7 +48,7 @@ export const pageRoutes: Routes = async (server, services) => {
   });
   server.setErrorHandler(showFailure);
 
-  for (const pages of [signInPages, companyPages, peoplePages, linkPages]) {
+  for (const pages of [signInPages, companyPages, administratorPages, linkPages]) {
     await server.register(pages, services);
   }
 };

@@ -1,18 +1,9 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {z, ZodError} from 'zod';
+import {ZodError} from 'zod';
 import {AccountProblem} from '../accounts/AccountProblem';
 import {problemOf} from '../http/problems';
-import {en, type Words} from './words/en';
-import {es} from './words/es';
-
-const languageHint = z.object({ui_locales: z.string()});
-
-/** The app names its language. Otherwise the browser's first one counts. */
-function wordsFor(request: FastifyRequest): Words {
-  const wanted =
-    languageHint.safeParse(request.query).data?.ui_locales ?? request.headers['accept-language'];
-  return wanted?.startsWith('es') ? es : en;
-}
+import {wordsFor} from './language';
+import {signInPageFor} from './returnPage';
 
 /** Renders a view. A form that comes back keeps what was typed. */
 export function show(reply: FastifyReply, view: string, data: object = {}): FastifyReply {
@@ -28,9 +19,12 @@ export function show(reply: FastifyReply, view: string, data: object = {}): Fast
 
 const statusOf: Partial<Record<AccountProblem['code'], number>> = {
   tooManyAttempts: 429,
+  tooManyRequests: 429,
   signUpClosed: 403,
   notAdministrator: 403,
   linkUsed: 410,
+  linkDead: 410,
+  linkEnded: 410,
 };
 
 /** Runs a form's work. If its input is refused, `again` shows the form with the errors. */
@@ -61,7 +55,7 @@ export function showFailure(
     return show(reply.code(statusOf[error.code] ?? 400), 'failure', {problem: error.code});
   }
   const {statusCode} = problemOf(error);
-  if (statusCode === 401) return reply.redirect('/sign-in', 303);
+  if (statusCode === 401) return reply.redirect(signInPageFor(request), 303);
   if (statusCode === 500) request.log.error(error);
   const problem = {429: 'tooManyRequests', 500: 'serverError'}[statusCode] ?? 'stalePage';
   return show(reply.code(statusCode), 'failure', {problem});

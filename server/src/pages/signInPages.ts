@@ -2,11 +2,13 @@ import type {FastifyReply} from 'fastify';
 import {authorizationIn, grant} from '../accounts/authorization';
 import {maySignUp} from '../accounts/companies';
 import {membershipsOf} from '../accounts/members';
-import {signIn} from '../accounts/users';
+import {signIn} from '../accounts/passwords';
+import {addressOf} from '../http/rateLimit';
 import type {Routes} from '../http/Routes';
 import type {Services} from '../services';
 import {signBrowserIn, signBrowserOut, visitorOf} from './browserSession';
 import {credentials} from './formFields';
+import {pageAfterSignIn} from './returnPage';
 import {show, submit} from './show';
 
 /**
@@ -37,8 +39,9 @@ export const signInPages: Routes = async (server, services) => {
     return submit(
       reply,
       async () => {
-        const user = await signIn(db, clock(), credentials.parse(body));
-        return letIn(services, reply, user.id, '/');
+        const attempt = {...credentials.parse(body), address: addressOf(reply.request)};
+        const user = await signIn(db, clock(), attempt);
+        return letIn(services, reply, user.id, pageAfterSignIn(reply.request));
       },
       errors => showForm(reply, errors),
     );

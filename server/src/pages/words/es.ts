@@ -12,6 +12,15 @@ export const es: Words = {
   createCompany: 'Crear una empresa',
   createCompanyLead: 'Serás su primer gerente y su administrador.',
   company: 'Nombre de la empresa',
+  country: 'País',
+  countryHint: 'Los teléfonos sin + se consideran de este país.',
+  noCountry:
+    'La empresa aún no tiene país, así que los SMS pueden no llegar a un número que no empiece por +.',
+  theCompany: 'Empresa',
+  details: 'Datos de la empresa',
+  detailsLead: 'Encabezan tus albaranes, recibos y estados de cuenta.',
+  address: 'Dirección',
+  taxNumber: 'Número fiscal',
   currency: 'Moneda',
   timeZone: 'Zona horaria',
   choose: 'Elige…',
@@ -25,10 +34,22 @@ export const es: Words = {
   role: 'Función',
   makeInvite: 'Crear enlace de invitación',
   notJoined: 'Invitado',
+  openLinks: 'Enlaces sin usar',
+  passwordReset: 'Nueva contraseña',
+  madeBy: name => `Creado por ${name}`,
+  until: time => `Hasta el ${time}`,
   withdraw: 'Retirar',
   administrator: 'Administrador',
   active: 'Puede iniciar sesión',
   deactivated: 'Desactivado',
+  lastSync: 'Sincronizó',
+  noSync: 'No consta',
+  openDeliveries: 'Entregas abiertas',
+  beforeDeactivating:
+    'Antes de desmarcarlo, pídele que sincronice, entregue su efectivo y termine sus entregas. Después su teléfono no envía nada.',
+  whileDeactivated: 'Márcalo para que vuelva a entrar, con la contraseña que tenía.',
+  letBackIn: name =>
+    `${name} ya está aquí, con la cuenta desactivada. Si es la misma persona, no necesita enlace: abre su nombre abajo, marca «Puede iniciar sesión» y guarda.`,
   save: 'Guardar',
   makeReset: 'Crear enlace de nueva contraseña',
   join: company => `Únete a ${company}`,
@@ -38,6 +59,7 @@ export const es: Words = {
   choosePassword: 'Elige una nueva contraseña',
   savePassword: 'Guardar la contraseña',
   didNotWork: 'No ha funcionado',
+  alreadyDone: 'Ya está hecho',
   toStart: 'Ir a la página de inicio',
   roles: {manager: 'Gerente', keeper: 'Almacenero', rep: 'Vendedor', driver: 'Repartidor'},
   done: {
@@ -46,7 +68,8 @@ export const es: Words = {
       'Envía este enlace a la persona. Sirve una vez, durante 7 días, y solo se muestra ahora.',
     resetMade:
       'Envía este enlace a la persona. Sirve una vez, durante un día, y solo se muestra ahora.',
-    withdrawn: 'El enlace de invitación ya no sirve.',
+    withdrawn: 'El enlace ya no sirve.',
+    detailsSaved: 'Guardado. Los teléfonos muestran un nombre nuevo antes de una hora.',
     joined: 'Ya te has unido',
     passwordChanged: 'Tu contraseña ha cambiado',
   },
@@ -63,7 +86,13 @@ export const es: Words = {
     tooManyRequests: 'Demasiadas peticiones. Espera un minuto e inténtalo de nuevo.',
     signUpClosed:
       'Este servidor no admite más empresas. Pide una invitación al administrador de la tuya.',
-    linkUsed: 'Este enlace ya se usó o ha caducado. Pide otro al administrador de tu empresa.',
+    companyExists: 'Ya tienes una empresa con este nombre. Inicia sesión para abrirla.',
+    linkUsed:
+      'Este enlace ya se usó. Si fuiste tú, abre Draybook e inicia sesión. Si no, avisa al administrador de tu empresa.',
+    linkDead: 'Este enlace ya no sirve. Pide otro al administrador de tu empresa.',
+    linkEnded: 'Ese enlace ya se usó o se retiró.',
+    deactivatedMember:
+      'Esta cuenta está desactivada en la empresa, y un enlace no lo cambia. Pide a un administrador que abra tu nombre en Personas y funciones y marque «Puede iniciar sesión».',
     alreadyMember: 'Esta cuenta ya pertenece a la empresa.',
     lastAdministrator: 'La empresa necesita un administrador. Nombra antes a otra persona.',
     sharedAccount:
