@@ -1,4 +1,11 @@
-import {field, mustHaveRole, tableNames, type Dated, type TableName} from '@draybook/domain';
+import {
+  field,
+  mustHaveRole,
+  tableNames,
+  warehouseRoles,
+  type Dated,
+  type TableName,
+} from '@draybook/domain';
 import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Caller} from '../accounts/caller';
@@ -6,6 +13,7 @@ import {selectRows} from '../database/selectRows';
 import {HttpProblem} from '../http/problems';
 import type {Routes} from '../http/Routes';
 import {hiddenFrom, sharing, visibleTo} from '../sync/access';
+import {everyRow, ownRows} from '../sync/conditions';
 import type {Condition} from '../sync/Sharing';
 import {PAGE_SIZE, pageOf} from './paging';
 import {searchFor} from './search';
@@ -25,6 +33,15 @@ function queryOf(filters: string[]): z.ZodType<HistoryQuery> {
   return z.object({...Object.fromEntries(fields), search: field.note, before: place}).partial();
 }
 
+/** Of what is done at stores, a rep or driver lists their own work, or one store's. */
+function listableBy(caller: Caller, table: TableName, {customerId}: HistoryQuery): Condition {
+  const {fields} = sharing[table];
+  if (warehouseRoles.includes(caller.role) || !('customerId' in fields) || customerId)
+    return everyRow;
+  const delivered = 'driverId' in fields ? sql`driver_id = ${caller.userId}` : sql`false`;
+  return sql`(${ownRows(caller)} or ${delivered})`;
+}
+
 function conditionsOf(table: TableName, caller: Caller, query: HistoryQuery): Condition[] {
   const {search: typed, before, ...filters} = query;
   const search = sharing[table].history?.search;
@@ -33,7 +50,7 @@ function conditionsOf(table: TableName, caller: Caller, query: HistoryQuery): Co
   );
   if (typed && search) conditions.push(sql`(${search(searchFor(caller.orgId, typed))})`);
   if (before) conditions.push(sql`(created_at, id) < (${sql.join(before.split('_'))})`);
-  return [visibleTo(caller, table), ...conditions];
+  return [visibleTo(caller, table), listableBy(caller, table, query), ...conditions];
 }
 
 export const historyRoutes: Routes = async (server, {db}) => {

@@ -33,7 +33,7 @@ async function readTimeZones(db: Database): Promise<string[]> {
 }
 
 export const companyPages: Routes = async (server, services) => {
-  const {db, clock, policy} = services;
+  const {db, policy} = services;
   let timeZones: string[] = [];
 
   const companyForm = credentials.extend({

@@ -7,17 +7,33 @@ import {selectRows} from '../database/selectRows';
 import {HttpProblem} from '../http/problems';
 import type {Routes} from '../http/Routes';
 import {sharing, visibleTo} from '../sync/access';
+import {everyRow} from '../sync/conditions';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-const tablesWithPhotos: TableName[] = ['receipts', 'visits', 'deliveries'];
+/** The records that name a photo, each with the field of the person who took it. */
+const recordsWithPhotos: {table: TableName; takenBy: string}[] = [
+  {table: 'receipts', takenBy: 'createdBy'},
+  {table: 'visits', takenBy: 'userId'},
+  {table: 'deliveries', takenBy: 'driverId'},
+];
 
 const params = z.object({id: field.id});
 
-/** A photo is for those who may read a record that names it. */
-async function isOnVisibleRecord(db: Database, caller: Caller, photoId: string): Promise<boolean> {
-  for (const table of tablesWithPhotos.filter(each => sharing[each].roles.includes(caller.role))) {
-    const namesIt = sql`photo_id = ${photoId} and ${visibleTo(caller, table)}`;
+/**
+ * A photo is for those who may read a record of its taker that names it, since anyone can put any
+ * id on a record of their own. A manager also decides on deliveries that have changed drivers.
+ */
+async function isOnVisibleRecord(
+  db: Database,
+  caller: Caller,
+  photo: {id: string; userId: string},
+): Promise<boolean> {
+  for (const {table, takenBy} of recordsWithPhotos) {
+    if (!sharing[table].roles.includes(caller.role)) continue;
+    const isToDecide = table === 'deliveries' && caller.role === 'manager';
+    const ofTaker = isToDecide ? everyRow : sql`${sql.ref(takenBy)} = ${photo.userId}`;
+    const namesIt = sql`photo_id = ${photo.id} and ${ofTaker} and ${visibleTo(caller, table)}`;
     if ((await selectRows(db, caller.orgId, table, namesIt)).length > 0) return true;
   }
   return false;
@@ -60,8 +76,7 @@ export const photoRoutes: Routes = async (server, {db}) => {
         .where('id', '=', request.params.id)
         .executeTakeFirst();
       const maySee =
-        photo &&
-        (photo.userId === caller.userId || (await isOnVisibleRecord(db, caller, photo.id)));
+        photo && (photo.userId === caller.userId || (await isOnVisibleRecord(db, caller, photo)));
       if (!maySee) throw new HttpProblem(404, 'notFound', 'There is no such photo.');
       return reply.type('image/jpeg').send(photo.jpeg);
     },
