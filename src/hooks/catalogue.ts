@@ -28,8 +28,8 @@ export function usePrepareBarcodeIndex(): void {
   useEffect(() => indexing.start(), [indexing]);
 }
 
-function productText({name, barcode, caseBarcodes}: Product): string {
-  return [name, barcode, ...caseBarcodes.map(each => each.barcode)].join(' ');
+function productText({name, barcode, itemNumber, caseBarcodes}: Product): string {
+  return [name, barcode, itemNumber, ...caseBarcodes.map(each => each.barcode)].join(' ');
 }
 
 export function useProductSearch(products: readonly Product[], query: string): readonly Product[] {

@@ -8,7 +8,12 @@ export const catalogueCommands = {
     schema: productPayload,
     roles: managers,
     rule: saveProduct,
-    needs: ({id, packagingTypeId}) => [id, packagingTypeId],
+    needs: ({id, packagingTypeId, casePackagingTypeId, supplierId}) => [
+      id,
+      packagingTypeId,
+      casePackagingTypeId,
+      supplierId,
+    ],
   }),
   productBarcode: command({
     schema: productBarcodePayload,

@@ -3,21 +3,28 @@ import type {Books, Changes} from '../books';
 import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 
-const packagingTypeFields = z.object({id: field.id, name: field.name, depositCents: field.cents});
+const packagingTypeFields = z.object({
+  id: field.id,
+  name: field.name,
+  depositCents: field.cents,
+  archived: z.boolean().optional(),
+});
 const capTypeFields = z.object({id: field.id, name: field.name});
 
 export const packagingTypePayload = packagingTypeFields.partial().extend({id: field.id});
 export const capTypePayload = capTypeFields.partial().extend({id: field.id});
 
+type PackagingTypeFields = z.infer<typeof packagingTypeFields>;
 type PackagingTypePayload = z.infer<typeof packagingTypePayload>;
 type CapTypePayload = z.infer<typeof capTypePayload>;
 
-export type PackagingType = z.infer<typeof packagingTypeFields>;
+export type PackagingType = Required<PackagingTypeFields>;
 export type CapType = z.infer<typeof capTypeFields>;
 
 export function savePackagingType(payload: PackagingTypePayload, books: Books): Changes {
   const before = books.packagingTypes[payload.id];
-  return {packagingTypes: [mustBeWhole(packagingTypeFields, {...before, ...payload})]};
+  const fields = mustBeWhole(packagingTypeFields, {...before, ...payload});
+  return {packagingTypes: [{archived: false, ...fields}]};
 }
 
 export function saveCapType(payload: CapTypePayload, books: Books): Changes {
@@ -26,7 +33,7 @@ export function saveCapType(payload: CapTypePayload, books: Books): Changes {
 
 export const editablePackagingType: Editable<
   'packagingTypes',
-  PackagingType,
+  PackagingTypeFields,
   PackagingTypePayload
 > = {
   table: 'packagingTypes',

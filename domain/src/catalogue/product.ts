@@ -10,6 +10,7 @@ import {
 } from '../edits';
 import * as field from '../fields';
 import {limits} from '../limits';
+import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
 import {barcodeKey, readBarcode} from './barcodes/readBarcode';
 
@@ -18,27 +19,41 @@ export const knownUnits = ['bottle', 'can', 'keg', 'carton', 'pack', 'unit'] as 
 
 export type KnownUnit = (typeof knownUnits)[number];
 
-const barcode = field
+const barcodeOrNone = field
   .text(200)
-  .min(1, {error: 'required', abort: true})
-  .refine(text => !('error' in readBarcode(text, 'typed')), 'barcode');
+  .refine(text => !text || !('error' in readBarcode(text, 'typed')), 'barcode');
+
+const barcode = barcodeOrNone.min(1, 'required');
 
 const caseBarcode = z.object({barcode, units: field.positiveQty});
 
 export const productFields = z.object({
   id: field.id,
   name: field.name,
-  barcode,
+  barcode: barcodeOrNone,
+  /** The company's own number. A product without a barcode, such as a keg, needs one. */
+  itemNumber: field.text(50).optional(),
   unit: field.text(30).min(1, 'required'),
   priceCents: field.cents,
   costCents: field.cents.nullable().optional(),
+  casePriceCents: field.cents.nullable().optional(),
+  caseCostCents: field.cents.nullable().optional(),
+  supplierId: field.id.nullable().optional(),
   category: field.text(limits.nameLength).optional(),
   lowStockQty: field.qty.nullable().optional(),
   caseSize: field.positiveQty.nullable().optional(),
   caseBarcodes: z.array(caseBarcode).max(limits.caseBarcodes, 'tooManyLines').optional(),
   packagingTypeId: field.id.nullable().optional(),
+  casePackagingTypeId: field.id.nullable().optional(),
   capsPerUnit: field.qty.optional(),
   archived: z.boolean().optional(),
+});
+
+const wholeProduct = productFields.refine(product => product.barcode || product.itemNumber, {
+  error: 'required',
+  path: ['barcode'],
+  // A form shows this together with the faults of its other fields.
+  when: () => true,
 });
 
 /** `caseBarcodes` replaces the whole list, and `caseBarcodeEdits` changes single entries. */
@@ -64,19 +79,26 @@ export type Product = Required<ProductFields> & {
 };
 
 export const productDefaults = {
+  barcode: '',
+  itemNumber: '',
   costCents: null,
+  casePriceCents: null,
+  caseCostCents: null,
+  supplierId: null,
   category: '',
   lowStockQty: null,
   caseSize: null,
   caseBarcodes: [],
   packagingTypeId: null,
+  casePackagingTypeId: null,
   capsPerUnit: 0,
   archived: false,
 } satisfies Partial<Product>;
 
 /** Every code of a product, with the units that one scan of it stands for. */
 export function barcodesOf(product: Product): CaseBarcode[] {
-  return [{barcode: product.barcode, units: 1}, ...product.caseBarcodes];
+  const own = product.barcode ? [{barcode: product.barcode, units: 1}] : [];
+  return [...own, ...product.caseBarcodes];
 }
 
 type KeyedBarcode = CaseBarcode & {key: string};
@@ -132,6 +154,18 @@ function mustOwnItsBarcodes(product: Product, books: Books): void {
   }
 }
 
+function mustOwnItsNumber({id, itemNumber}: Product, books: Books): void {
+  const holder = Object.values(books.products).find(
+    other => other.id !== id && numberKey(other.itemNumber) === numberKey(itemNumber),
+  );
+  if (holder) {
+    throw new Refused('A product already has this item number.', {
+      code: 'numberTaken',
+      name: holder.name,
+    });
+  }
+}
+
 function withEdit<Before extends Pick<Product, 'caseBarcodes'>>(
   before: Before,
   {caseBarcodeEdits, caseBarcodes = before.caseBarcodes, ...changed}: ProductPayload,
@@ -145,7 +179,7 @@ function withEdit<Before extends Pick<Product, 'caseBarcodes'>>(
 
 export const editableProduct: Editable<'products', ProductFields, ProductPayload> = {
   table: 'products',
-  fields: productFields,
+  fields: wholeProduct,
   fieldsOf: withEdit,
   editOf: (shown, {caseBarcodes = [], ...typed}) => ({
     ...changedFields(shown, typed),
@@ -156,9 +190,12 @@ export const editableProduct: Editable<'products', ProductFields, ProductPayload
 
 export function saveProduct(payload: ProductPayload, books: Books): Changes {
   const before = books.products[payload.id];
-  const fields = mustBeWhole(productFields, withEdit(before ?? productDefaults, payload));
+  const fields = mustBeWhole(wholeProduct, withEdit(before ?? productDefaults, payload));
   const product = editedProduct(before, fields);
   if (payload.packagingTypeId) mustFind(books, 'packagingTypes', payload.packagingTypeId);
+  if (payload.casePackagingTypeId) mustFind(books, 'packagingTypes', payload.casePackagingTypeId);
+  if (payload.supplierId) mustFind(books, 'suppliers', payload.supplierId);
+  if (payload.itemNumber) mustOwnItsNumber(product, books);
   mustOwnItsBarcodes(product, books);
   return {products: [product]};
 }

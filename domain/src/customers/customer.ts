@@ -1,31 +1,46 @@
 import {z} from 'zod';
-import {managers, type Role} from '../accounts/member';
+import {managers, mustHaveRole, type Role} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
+import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
 import {newAccount} from '../sales/account';
 import {newPurchases} from '../sales/purchases';
-import {routesAfterMove} from './route';
+import {routesAfterMove, routesWithout} from './route';
 
 export const customerStatuses = ['approved', 'pending', 'rejected'] as const;
 
-const customerFields = z.object({
+export const customerFields = z.object({
   id: field.id,
   name: field.name,
+  customerNumber: field.text(50).optional(),
   contact: field.text(200),
   phone: field.phone.min(1, 'required'),
+  address: field.text(500).optional(),
+  /** Such as "Back door, before 11". */
+  driverNote: field.text(500).optional(),
   /** Null while the location is unknown. */
   lat: field.latitude.nullable(),
   lng: field.longitude.nullable(),
   routeId: field.id.nullable(),
   creditLimitCents: field.cents,
+  archived: z.boolean().optional(),
 });
+
+/** A manager's own new store needn't wait. It does nothing to a known one. */
+const approve = z.boolean().optional();
+
+/** A store that came from a file may have no phone, and can be edited without getting one. */
+const customerForm = customerFields
+  .extend({approve, phone: field.phone, hadNoPhone: z.boolean().optional()})
+  .refine(({phone, hadNoPhone}) => !!phone || hadNoPhone, {error: 'required', path: ['phone']});
 
 export const customerPayload = customerFields.partial().extend({
   id: field.id,
+  approve,
   /** For a caller that sends every field: the route that it read. If unchanged, a newer one stays. */
   routeIdShown: field.id.nullable().optional(),
   /** Whether this answers a rejection. Left out, an edit made after the rejection does. */
@@ -37,8 +52,20 @@ type CustomerFields = z.infer<typeof customerFields>;
 export type CustomerPayload = z.infer<typeof customerPayload>;
 export type CustomerStatus = (typeof customerStatuses)[number];
 
-export type Customer = CustomerFields &
+export type Customer = Required<CustomerFields> &
   Decision & {status: CustomerStatus; createdBy: string; createdAt: string};
+
+export const customerDefaults = {
+  customerNumber: '',
+  contact: '',
+  address: '',
+  driverNote: '',
+  lat: null,
+  lng: null,
+  routeId: null,
+  creditLimitCents: 0,
+  archived: false,
+} satisfies Partial<Customer>;
 
 export function mustBeApproved(books: Books, customerId: string): Customer {
   const customer = mustFind(books, 'customers', customerId);
@@ -58,11 +85,12 @@ export function mayChangeTerms({status}: Customer, role: Role): boolean {
 
 function edited(
   before: Customer,
-  {routeIdShown, resubmit, ...changed}: CustomerPayload,
+  {routeIdShown, resubmit, approve, ...changed}: CustomerPayload,
   actor: Actor,
 ): Customer {
   const after = {...before, ...changed};
   if (changed.routeId === routeIdShown) after.routeId = before.routeId;
+  if (after.archived !== before.archived) mustHaveRole(actor.role, managers);
   const changesTerms =
     after.phone !== before.phone || after.creditLimitCents !== before.creditLimitCents;
   if (changesTerms && !mayChangeTerms(before, actor.role)) {
@@ -75,29 +103,63 @@ function edited(
   return isCorrected ? {...after, ...undecided, status: 'pending'} : after;
 }
 
-function proposed(payload: CustomerPayload, actor: Actor): Customer {
+export function newCustomer(fields: CustomerFields, actor: Actor): Customer {
   const origin = {createdBy: actor.userId, createdAt: actor.at};
-  return {...mustBeWhole(customerFields, payload), ...origin, ...undecided, status: 'pending'};
+  return {...customerDefaults, ...fields, ...origin, ...undecided, status: 'pending'};
 }
 
-export const editableCustomer: Editable<'customers', CustomerFields, CustomerPayload> = {
+export function approvedAtOnce(customer: Customer, actor: Actor): Customer {
+  mustHaveRole(actor.role, managers);
+  return {...customer, status: 'approved', approverId: actor.userId, decidedAt: actor.at};
+}
+
+function proposed(payload: CustomerPayload, actor: Actor): Customer {
+  const customer = newCustomer(mustBeWhole(customerFields, payload), actor);
+  return payload.approve ? approvedAtOnce(customer, actor) : customer;
+}
+
+function mustOwnItsNumber({id, customerNumber}: Customer, books: Books): void {
+  const holder = Object.values(books.customers).find(
+    other => other.id !== id && numberKey(other.customerNumber) === numberKey(customerNumber),
+  );
+  if (holder) {
+    throw new Refused('A customer already has this number.', {
+      code: 'numberTaken',
+      name: holder.name,
+    });
+  }
+}
+
+export const editableCustomer: Editable<
+  'customers',
+  z.infer<typeof customerForm>,
+  CustomerPayload
+> = {
   table: 'customers',
-  fields: customerFields,
-  fieldsOf: (row, edit) => ({...row, ...edit}),
-  editOf: (shown, typed) => ({
+  fields: customerForm,
+  fieldsOf: (row, edit) => ({...row, ...edit, hadNoPhone: !row.phone}),
+  editOf: (shown, {approve: _approve, hadNoPhone: _hadNoPhone, ...typed}) => ({
     ...changedFields(shown, typed),
     id: shown.id,
     resubmit: shown.status === 'rejected',
   }),
 };
 
-/** A new customer waits for approval, and so does a rejected one that was corrected. */
+/**
+ * A new customer waits for approval, and so does a rejected one that was corrected. An archived one
+ * is on no route.
+ */
 export function saveCustomer(payload: CustomerPayload, books: Books, actor: Actor): Changes {
   const before = books.customers[payload.id];
   const customer = before ? edited(before, payload, actor) : proposed(payload, actor);
+  if (payload.customerNumber) mustOwnItsNumber(customer, books);
+  const isOffRoute = customer.archived || books.routes[customer.routeId ?? '']?.archived;
+  const routeId = isOffRoute ? null : customer.routeId;
   return {
-    customers: [customer],
-    routes: routesAfterMove(books, customer.id, before?.routeId ?? null, customer.routeId),
+    customers: [{...customer, routeId}],
+    routes: payload.archived
+      ? routesWithout(books, customer.id)
+      : routesAfterMove(books, customer.id, before?.routeId ?? null, routeId),
     customerAccounts: before ? [] : [newAccount(customer.id)],
     customerPurchases: before ? [] : [newPurchases(customer.id, actor)],
   };

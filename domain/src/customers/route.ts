@@ -17,6 +17,7 @@ const routeFields = z.object({
   stops: z
     .array(z.object({customerId: field.id, order: field.qty}))
     .max(limits.lines, 'tooManyLines'),
+  archived: z.boolean().optional(),
 });
 
 /** A list replaces the stored one, unless it comes with what was shown when the editing began. */
@@ -26,8 +27,10 @@ export const routePayload = routeFields.partial().extend({
   customerIdsShown: z.array(field.id).max(limits.lines).optional(),
 });
 
+type RouteFields = z.infer<typeof routeFields>;
+
 export type RoutePayload = z.infer<typeof routePayload>;
-export type Route = z.infer<typeof routeFields>;
+export type Route = Required<RouteFields>;
 
 export function weekdayOf(day: string): number {
   return new Date(day).getUTCDay() || 7;
@@ -69,8 +72,17 @@ export function routesAfterMove(
     });
 }
 
+/** Every route that stops at a customer, without that stop. */
+export function routesWithout(books: Books, customerId: string): Route[] {
+  return Object.values(books.routes)
+    .filter(route => stopsAt(route, customerId))
+    .flatMap(route => routesAfterMove(books, customerId, route.id, null));
+}
+
 function otherRouteOf(books: Books, customerId: string, leftId: string): string | null {
-  const others = Object.values(books.routes).filter(route => route.id !== leftId);
+  const others = Object.values(books.routes).filter(
+    route => route.id !== leftId && !route.archived,
+  );
   return others.find(route => stopsAt(route, customerId))?.id ?? null;
 }
 
@@ -90,7 +102,7 @@ function withEdit<Before extends Pick<Route, 'weekdays' | 'stops'>>(
   return {...after, weekdays: [...new Set(days)].sort(), stops: stopsFor(customerIds)};
 }
 
-export const editableRoute: Editable<'routes', Route, RoutePayload> = {
+export const editableRoute: Editable<'routes', RouteFields, RoutePayload> = {
   table: 'routes',
   fields: routeFields,
   fieldsOf: withEdit,
@@ -104,23 +116,27 @@ export const editableRoute: Editable<'routes', Route, RoutePayload> = {
   }),
 };
 
-/** A customer can be on several routes. Their `routeId` names one, until they are taken off it. */
+/**
+ * A customer can be on several routes. Their `routeId` names one, until they are taken off it or it
+ * is archived. An archived route keeps its stops for the day that it is restored.
+ */
 export function saveRoute(payload: RoutePayload, books: Books): Changes {
   const before = books.routes[payload.id] ?? {weekdays: [], stops: []};
-  const route = mustBeWhole(routeFields, withEdit(before, payload));
+  const route = {archived: false, ...mustBeWhole(routeFields, withEdit(before, payload))};
   if (payload.ownerId && !canOwnRoute(mustFind(books, 'members', payload.ownerId))) {
     throw new Refused('A route needs an active rep, driver or manager.', {code: 'notInTheField'});
   }
-  const stopIds = new Set(customerIdsOf(route));
-  const joining = [...stopIds]
+  const stopIds = customerIdsOf(route).filter(id => !mustFind(books, 'customers', id).archived);
+  const servedIds = new Set(route.archived ? [] : stopIds);
+  const joining = [...servedIds]
     .map(id => mustFind(books, 'customers', id))
     .filter(customer => !customer.routeId);
   const leaving = customerIdsOf(before)
-    .filter(id => !stopIds.has(id))
+    .filter(id => !servedIds.has(id))
     .map(id => mustFind(books, 'customers', id))
     .filter(customer => customer.routeId === payload.id);
   return {
-    routes: [route],
+    routes: [{...route, stops: stopsFor(stopIds)}],
     customers: [
       ...joining.map(customer => ({...customer, routeId: payload.id})),
       ...leaving.map(customer => ({

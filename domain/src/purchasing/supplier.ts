@@ -7,6 +7,7 @@ const supplierFields = z.object({
   id: field.id,
   name: field.name,
   phone: field.phone.optional(),
+  archived: z.boolean().optional(),
 });
 
 export const supplierPayload = supplierFields.partial().extend({id: field.id});
@@ -21,7 +22,7 @@ export type FillRate = {ordered: number; filled: number};
 
 export function saveSupplier(payload: SupplierPayload, books: Books): Changes {
   const fields = mustBeWhole(supplierFields, {...books.suppliers[payload.id], ...payload});
-  return {suppliers: [{phone: '', ...fields}]};
+  return {suppliers: [{phone: '', archived: false, ...fields}]};
 }
 
 export const editableSupplier: Editable<'suppliers', SupplierFields, SupplierPayload> = {

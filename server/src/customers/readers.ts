@@ -4,14 +4,19 @@ import type {Readers} from '../outbox/Readers';
 import {everyRow} from '../sync/conditions';
 
 export const customerReaders: Readers<keyof typeof customerCommands> = {
-  async customer({id, routeId}, read) {
-    const before = await read.one('customers', id);
+  async customer({id, routeId, customerNumber, archived}, read) {
+    const [before] = await Promise.all([
+      read.one('customers', id),
+      customerNumber &&
+        read.where('customers', sql`lower(customer_number) = lower(${customerNumber})`),
+      archived && read.where('routes', everyRow),
+    ]);
     await read.many('routes', [routeId, before?.routeId]);
   },
-  async route({id, ownerId, stops}, read) {
+  async route({id, ownerId, stops, archived}, read) {
     const before = await read.one('routes', id);
     // A store that is taken off this route falls back on another one that it is on.
-    if (stops) await read.where('routes', everyRow);
+    if (stops || archived) await read.where('routes', everyRow);
     await read.one('members', ownerId);
     await read.many(
       'customers',

@@ -6,7 +6,14 @@ import type {SharingOf} from '../sync/Sharing';
 
 export const customerSharing: SharingOf<'routes' | 'customers' | 'visits'> = {
   routes: {
-    fields: {id: 'plain', name: 'plain', ownerId: 'plain', weekdays: 'plain', stops: 'plain'},
+    fields: {
+      id: 'plain',
+      name: 'plain',
+      ownerId: 'plain',
+      weekdays: 'plain',
+      stops: 'plain',
+      archived: 'plain',
+    },
     roles: fieldRoles,
   },
   customers: {
@@ -14,13 +21,17 @@ export const customerSharing: SharingOf<'routes' | 'customers' | 'visits'> = {
       ...decisionFields,
       id: 'plain',
       name: 'plain',
+      customerNumber: 'plain',
       contact: 'plain',
       phone: 'plain',
+      address: 'plain',
+      driverNote: 'plain',
       lat: 'plain',
       lng: 'plain',
       routeId: 'plain',
       creditLimitCents: 'plain',
       status: 'plain',
+      archived: 'plain',
       createdBy: 'plain',
       createdAt: 'instant',
     },

@@ -23,7 +23,10 @@ function bySupplierNumberNoteOrLot(search: Search): Condition {
 export const purchasingSharing: SharingOf<
   'suppliers' | 'purchaseOrders' | 'receipts' | 'receiptReversals' | 'purchaseReturns'
 > = {
-  suppliers: {fields: {id: 'plain', name: 'plain', phone: 'plain'}, roles: warehouseRoles},
+  suppliers: {
+    fields: {id: 'plain', name: 'plain', phone: 'plain', archived: 'plain'},
+    roles: warehouseRoles,
+  },
   purchaseOrders: {
     fields: {
       ...documentFields,

@@ -186,6 +186,8 @@ export const customers = {
 
   problems: {
     customerNotApproved: '{{name}} isn’t approved yet.',
+    numberTaken: '{{name}} already has this number.',
+    archived: '{{name}} is archived. A manager can restore it.',
     managerChangesTerms:
       'Only a manager changes the phone or the credit limit of an approved customer.',
     phoneChanged: 'The store’s phone number has just changed. Check it, then approve.',

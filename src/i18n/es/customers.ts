@@ -189,6 +189,8 @@ export const customers: typeof english = {
 
   problems: {
     customerNotApproved: '{{name}} aún no está aprobado.',
+    numberTaken: '{{name}} ya tiene este número.',
+    archived: '{{name}} está en el archivo. Un gerente puede restaurarlo.',
     managerChangesTerms:
       'Solo un gerente cambia el teléfono o el límite de crédito de un cliente aprobado.',
     phoneChanged: 'El teléfono de la tienda acaba de cambiar. Revísalo antes de aprobar.',
