@@ -1,6 +1,7 @@
 export * from './accounts/currency';
 export * from './accounts/member';
 export * from './approvals';
+export * from './archiving';
 export * from './books';
 export * from './BooksEditor';
 export * from './catalogue';
@@ -14,6 +15,7 @@ export * from './edits';
 export * as field from './fields';
 export * from './limits';
 export * from './lists';
+export * from './lookAlikes';
 export * from './notices';
 export * from './position';
 export * from './purchasing';

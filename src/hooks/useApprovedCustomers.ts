@@ -1,11 +1,11 @@
 import type {Customer} from '@draybook/domain';
 import {useMemo} from 'react';
+import {useInUse} from './useInUse';
 import {useOpenVisit} from './useTodaysRoute';
-import {useByName} from './workspace';
 
 /** By name, after the store that is being visited. `alsoId` is among them whatever its status. */
 export function useApprovedCustomers(alsoId?: string | null): Customer[] {
-  const customers = useByName('customers');
+  const customers = useInUse('customers', alsoId);
   const visitedId = useOpenVisit()?.customerId;
   return useMemo(() => {
     const offered = customers.filter(({id, status}) => status === 'approved' || id === alsoId);

@@ -74,7 +74,10 @@ type Planned = Pick<Stop, 'customer' | 'routeName'>;
 /** A store that is on two of the day's routes is one stop. */
 function planOf(books: Books, userId: string, day: string): Planned[] {
   const routes = Object.values(books.routes)
-    .filter(route => route.ownerId === userId && route.weekdays.includes(weekdayOf(day)))
+    .filter(
+      route =>
+        !route.archived && route.ownerId === userId && route.weekdays.includes(weekdayOf(day)),
+    )
     .sort((a, b) => a.name.localeCompare(b.name));
   const plan = new Map<string, Planned>();
   for (const route of routes) {

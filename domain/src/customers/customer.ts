@@ -67,6 +67,11 @@ export const customerDefaults = {
   archived: false,
 } satisfies Partial<Customer>;
 
+/** Archiving outweighs the status, which the customer has again when restored. */
+export function standingOfCustomer({status, archived}: Customer): CustomerStatus | 'archived' {
+  return archived ? 'archived' : status;
+}
+
 export function mustBeApproved(books: Books, customerId: string): Customer {
   const customer = mustFind(books, 'customers', customerId);
   if (customer.status !== 'approved') {
@@ -99,7 +104,9 @@ function edited(
     });
   }
   const isCorrected =
-    before.status === 'rejected' && (resubmit ?? actor.at >= (before.decidedAt ?? ''));
+    before.status === 'rejected' &&
+    after.archived === before.archived &&
+    (resubmit ?? actor.at >= (before.decidedAt ?? ''));
   return isCorrected ? {...after, ...undecided, status: 'pending'} : after;
 }
 
@@ -167,7 +174,7 @@ export function saveCustomer(payload: CustomerPayload, books: Books, actor: Acto
 
 export const customerApproval: Approvable<Customer> = {
   roles: managers,
-  isWaiting: customer => customer.status === 'pending',
+  isWaiting: customer => standingOfCustomer(customer) === 'pending',
   approve(customer, _books, _actor, approval) {
     const {creditLimitCents = customer.creditLimitCents, phoneShown = customer.phone} = approval;
     if (phoneShown !== customer.phone) {

@@ -5,15 +5,15 @@ import {ListRow, MoneyField, Notice, RowGroup} from '../../components';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {ContactRow} from '../customers/ContactRow';
-import {coordinatesOf} from '../customers/coordinatesOf';
+import {PlaceRow} from '../customers/PlaceRow';
 import {DecisionPage} from '../shared/decisions/DecisionPage';
+import {LookAlikeNotice} from '../shared/LookAlikeNotice';
 
 export function CustomerApproval({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const {id, phone, lat, lng, routeId, creditLimitCents, status} = customer;
+  const {id, name, phone, routeId, creditLimitCents, status} = customer;
   const route = useName('routes', routeId);
-  const place = coordinatesOf(lat, lng);
   // Always sent along, so that a limit which the rep raises meanwhile is never granted unseen.
   const [grantedCents, setGrantedCents] = useState<number | null>(creditLimitCents);
   const [firstPhone] = useState(phone);
@@ -35,6 +35,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
           detail={t('approvals.phoneWas', {phone: firstPhone})}
         />
       )}
+      {isWaiting && <LookAlikeNotice table="customers" id={id} name={name} phone={phone} />}
       <MoneyField
         label={t('money.creditLimit')}
         hint={
@@ -48,12 +49,7 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
       />
       <RowGroup>
         <ContactRow customer={customer} />
-        <ListRow
-          icon={place ? 'map-marker' : 'map-marker-off'}
-          tone={place ? 'accent' : 'warning'}
-          title={place ?? t('customers.locationUnknown')}
-          detail={place && t('customers.location')}
-        />
+        <PlaceRow place={customer} />
         <ListRow
           icon="routes"
           title={route || t('customers.noRoute')}

@@ -1,7 +1,7 @@
 import type {CapType, PackagingType} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chips, ListRow, RowGroup} from '../../components';
+import {Badge, Chips, ListRow, RowGroup} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useByName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
@@ -18,6 +18,10 @@ const kinds = {
 } as const;
 
 const tables = ['packagingTypes', 'capTypes'] as const;
+
+function isArchived(type: PackagingType | CapType): boolean {
+  return 'archived' in type && type.archived;
+}
 
 export function PackagingScreen(): ReactElement {
   const {t} = useTranslation();
@@ -37,7 +41,7 @@ export function PackagingScreen(): ReactElement {
           onChange={setTable}
         />
       }
-      data={types}
+      data={types.filter(type => !isArchived(type)).concat(types.filter(isArchived))}
       renderItem={type => (
         <RowGroup>
           <ListRow
@@ -48,7 +52,11 @@ export function PackagingScreen(): ReactElement {
                 ? t('catalogue.depositOf', {amount: format.money(type.depositCents)})
                 : null
             }
-            onPress={() => go.to(form, {initial: type})}
+            tone={isArchived(type) ? 'quiet' : undefined}
+            trailing={
+              isArchived(type) ? <Badge tone="quiet" label={t('catalogue.archived')} /> : undefined
+            }
+            onPress={() => go.to(form, {initial: {id: type.id}})}
           />
         </RowGroup>
       )}

@@ -4,11 +4,13 @@ import {MoneyField, TextField, useField} from '../../components';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import type {RecordFormParams} from '../../params/recordForm';
+import {ArchivedField} from '../shared/archiving';
 import {FormPage} from '../shared/FormPage';
 
 export function PackagingTypeForm(params: RecordFormParams<'packagingType'>): ReactElement {
   const {t} = useTranslation();
   const form = useRecordForm('packagingType', params, {}, useSavedAndBack());
+  const archived = useField(form.control, 'archived');
   return (
     <FormPage
       title={t(form.isNew ? 'catalogue.newPackagingType' : 'catalogue.packagingType')}
@@ -23,6 +25,7 @@ export function PackagingTypeForm(params: RecordFormParams<'packagingType'>): Re
         hint={t('catalogue.depositHint')}
         {...useField(form.control, 'depositCents')}
       />
+      {!form.isNew && <ArchivedField {...archived} />}
     </FormPage>
   );
 }

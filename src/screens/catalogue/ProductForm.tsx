@@ -12,9 +12,9 @@ import {
 } from '../../components';
 import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
 import {useGo} from '../../hooks/useGo';
+import {useInUse} from '../../hooks/useInUse';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
-import {useByName} from '../../hooks/workspace';
 import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
@@ -22,16 +22,17 @@ import {useProductWords} from '../shared/useProductWords';
 import {BarcodeField} from './BarcodeField';
 import {CaseBarcodes} from './CaseBarcodes';
 
-const blank = {...productDefaults, name: '', barcode: '', unit: 'bottle'};
+const blank = {...productDefaults, name: '', unit: 'bottle'};
 
 export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const words = useProductWords();
-  const packagingTypes = useByName('packagingTypes');
   const form = useRecordForm('product', params, blank, useSavedAndBack());
-  const {control} = form;
+  const {control, problem} = form;
   const packaging = useField(control, 'packagingTypeId');
+  const packagingTypes = useInUse('packagingTypes', packaging.value);
+  const itemNumber = useField(control, 'itemNumber');
   const idOfNewPackaging = useChooseOnceMade(packagingTypes, packaging.onChange);
   const caps = useField(control, 'capsPerUnit');
   const units = [...new Set([...knownUnits, form.formState.defaultValues?.unit ?? blank.unit])];
@@ -41,7 +42,7 @@ export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
       <TextField label={t('shell.name')} {...useField(control, 'name')} />
       <BarcodeField
         label={t('catalogue.barcode')}
-        problem={form.problem}
+        problem={problem}
         {...useField(control, 'barcode')}
       />
       <Row even align="flex-start">
@@ -54,6 +55,16 @@ export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
       </Row>
 
       <SectionTitle title={t('shell.optional')} />
+      <TextField
+        label={t('catalogue.itemNumber')}
+        hint={t('catalogue.itemNumberHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...itemNumber}
+        error={
+          problem?.code === 'numberTaken' ? t('problems.numberTaken', problem) : itemNumber.error
+        }
+      />
       <Row even align="flex-start">
         <MoneyField label={t('catalogue.cost')} {...useField(control, 'costCents')} />
         <TextField label={t('catalogue.category')} {...useField(control, 'category')} />

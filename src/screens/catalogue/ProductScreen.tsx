@@ -26,7 +26,7 @@ function ProductPage({product}: {product: Product}): ReactElement {
   const format = useFormat();
   const mayEdit = useMay('product');
   const packaging = useName('packagingTypes', product.packagingTypeId);
-  const {archived, category, costCents, capsPerUnit} = product;
+  const {archived, itemNumber, category, costCents, capsPerUnit} = product;
 
   return (
     <Page
@@ -64,7 +64,8 @@ function ProductPage({product}: {product: Product}): ReactElement {
       </RowGroup>
       <SectionTitle title={t('shell.details')} />
       <Card>
-        <KeyValue label={t('catalogue.barcode')} value={product.barcode} />
+        {!!product.barcode && <KeyValue label={t('catalogue.barcode')} value={product.barcode} />}
+        {!!itemNumber && <KeyValue label={t('catalogue.itemNumber')} value={itemNumber} />}
         {product.caseBarcodes.map(({barcode, units}) => (
           <KeyValue key={barcode} label={t('catalogue.codeFor', {count: units})} value={barcode} />
         ))}

@@ -11,15 +11,17 @@ export function ContactRow({customer: {name, contact, phone}}: {customer: Custom
     <ListRow
       icon="account"
       tone="quiet"
-      title={phone}
+      title={phone || t('customers.noPhone')}
       detail={contact}
       trailing={
-        <IconButton
-          variant="soft"
-          icon="phone"
-          label={t('customers.callStore', {name})}
-          onPress={() => call(phone)}
-        />
+        !!phone && (
+          <IconButton
+            variant="soft"
+            icon="phone"
+            label={t('customers.callStore', {name})}
+            onPress={() => call(phone)}
+          />
+        )
       }
     />
   );

@@ -5,6 +5,7 @@ import {Button, Footer} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useOpenVisit} from '../../hooks/useTodaysRoute';
 import {useName, useRole} from '../../hooks/workspace';
+import {useArchiveAction} from '../shared/archiving';
 import {VisitButton} from './VisitButton';
 
 /** The customer's next step: a visit, or whatever stands before their approval. */
@@ -12,9 +13,22 @@ export function CustomerFooter({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const isManager = useRole() === 'manager';
+  const restore = useArchiveAction('customer', customer);
   const visitedId = useOpenVisit()?.customerId;
   const elsewhere = useName('customers', visitedId === customer.id ? null : visitedId);
 
+  if (customer.archived) {
+    return (
+      <Footer reason={t('customers.archivedText')}>
+        <Button
+          icon={restore.icon}
+          label={restore.label}
+          disabled={!isManager}
+          onPress={restore.onPress}
+        />
+      </Footer>
+    );
+  }
   if (customer.status === 'approved') {
     return (
       <Footer reason={elsewhere && t('customers.checkOutFirst', {name: elsewhere})}>

@@ -1,31 +1,35 @@
-import {mayChangeTerms} from '@draybook/domain';
+import {customerDefaults, mayChangeTerms} from '@draybook/domain';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MoneyField, TextField, useField} from '../../components';
+import {MoneyField, RowGroup, TextField, Toggle, useField} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useInUse} from '../../hooks/useInUse';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
-import {useByName, useRole, useRow} from '../../hooks/workspace';
+import {useRole, useRow} from '../../hooks/workspace';
 import type {RecordFormParams} from '../../params/recordForm';
 import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {FormPage} from '../shared/FormPage';
+import {LookAlikeNotice} from '../shared/LookAlikeNotice';
 import {NamedChoice} from '../shared/NamedChoice';
 import {LocationField} from './LocationField';
-
-const blank = {contact: '', lat: null, lng: null, routeId: null, creditLimitCents: 0};
 
 export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const role = useRole();
   const savedAndBack = useSavedAndBack();
-  const routes = useByName('routes');
   const stored = useRow('customers', (params.refused ?? params.initial)?.id);
-  const form = useRecordForm('customer', params, blank, ({id}) =>
+  const form = useRecordForm('customer', params, customerDefaults, ({id}) =>
     stored ? savedAndBack() : go.instead('Customer', {id}),
   );
-  const {control, resetField} = form;
+  const {control, resetField, problem} = form;
   const route = useField(control, 'routeId');
+  const routes = useInUse('routes', route.value);
+  const name = useField(control, 'name');
+  const phone = useField(control, 'phone');
+  const number = useField(control, 'customerNumber');
+  const approve = useField(control, 'approve');
   const isLocked = !!stored && !mayChangeTerms(stored, role);
   const isRejected = stored?.status === 'rejected';
 
@@ -41,14 +45,13 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
     <FormPage
       title={t(stored ? 'customers.editCustomer' : 'customers.newCustomer')}
       form={form}
-      saveLabel={!stored || isRejected ? t('approvals.send') : undefined}>
+      saveLabel={
+        !stored || isRejected
+          ? t(approve.value ? 'customers.saveAndApprove' : 'approvals.send')
+          : undefined
+      }>
       {isRejected && <DecisionNotice decision={stored} />}
-      <TextField
-        label={t('customers.storeName')}
-        icon="store"
-        autoCapitalize="words"
-        {...useField(control, 'name')}
-      />
+      <TextField label={t('customers.storeName')} icon="store" autoCapitalize="words" {...name} />
       <TextField
         label={t('customers.contact')}
         placeholder={t('shell.optional')}
@@ -62,10 +65,30 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
         icon="phone"
         inputMode="tel"
         disabled={isLocked}
-        {...useField(control, 'phone')}
+        {...phone}
         {...(isLocked && {value: stored.phone})}
       />
+      {!stored && (
+        <LookAlikeNotice
+          table="customers"
+          id={form.getValues('id')}
+          name={name.value}
+          phone={phone.value}
+        />
+      )}
+      <TextField
+        label={t('customers.address')}
+        placeholder={t('shell.optional')}
+        icon="map-marker"
+        autoCapitalize="words"
+        {...useField(control, 'address')}
+      />
       <LocationField control={control} />
+      <TextField
+        label={t('customers.driverNote')}
+        placeholder={t('customers.driverNoteExample')}
+        {...useField(control, 'driverNote')}
+      />
       <NamedChoice
         label={t('customers.route')}
         icon="routes"
@@ -80,6 +103,24 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
         {...useField(control, 'creditLimitCents')}
         {...(isLocked && {value: stored.creditLimitCents})}
       />
+      <TextField
+        label={t('customers.customerNumber')}
+        placeholder={t('shell.optional')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...number}
+        error={problem?.code === 'numberTaken' ? t('problems.numberTaken', problem) : number.error}
+      />
+      {!stored && role === 'manager' && (
+        <RowGroup>
+          <Toggle
+            icon="check-decagram"
+            label={t('customers.approveNow')}
+            hint={t('customers.approveNowHint')}
+            {...approve}
+          />
+        </RowGroup>
+      )}
     </FormPage>
   );
 }

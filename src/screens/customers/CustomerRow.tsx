@@ -1,4 +1,4 @@
-import {balanceOf, type Customer} from '@draybook/domain';
+import {balanceOf, standingOfCustomer, type Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
@@ -11,7 +11,8 @@ export function CustomerRow({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const {id, name, status} = customer;
+  const {id, name} = customer;
+  const status = standingOfCustomer(customer);
   const route = useName('routes', customer.routeId);
   const account = useRow('customerAccounts', id);
   const balanceCents = account ? balanceOf(account) : 0;

@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Chips, RowGroup, SectionTitle, type Action, type HeaderAction} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
-import {useMay} from '../../hooks/workspace';
+import {useMay, useRole} from '../../hooks/workspace';
+import {useArchiveAction} from '../shared/archiving';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
@@ -20,6 +21,8 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
   const go = useGo();
   // A keeper comes here from an order, and may read nothing of the customer's but orders.
   const isInTheField = useMay('visit');
+  const isManager = useRole() === 'manager';
+  const archive = useArchiveAction('customer', customer);
   const [table, setTable] = useState<StoreTable>('orders');
   const {rows, paging} = useHistory(table, {where: {customerId: customer.id}});
   const edit: HeaderAction = {
@@ -40,6 +43,7 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
           title={t('customers.customer')}
           subtitle={customer.name}
           actions={isInTheField ? [edit] : []}
+          menu={[isManager && archive]}
         />
       }
       above={

@@ -1,28 +1,31 @@
-import {stopsAt, type Customer} from '@draybook/domain';
+import {standingOfCustomer, stopsAt, type Customer} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Card, Divider, KeyValue, ListRow, Tile} from '../../components';
-import {useCall} from '../../hooks/useCall';
-import {useByName, useMay, useRow} from '../../hooks/workspace';
+import {Badge, Card, Divider, KeyValue, ListRow} from '../../components';
+import {useInUse} from '../../hooks/useInUse';
+import {useMay, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {nameOf} from '../shared/nameOf';
 import {ContactRow} from './ContactRow';
 import {CreditFigures} from './CreditFigures';
 import {PackagingOwed} from './PackagingOwed';
+import {PlaceRow} from './PlaceRow';
 import {statusTones} from './statusTones';
 import {StoreTiles} from './StoreTiles';
 
 /** Who the customer is, what they owe, and what can be done for them. */
 export function CustomerSummary({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
-  const call = useCall();
   const {money} = useFormat();
   const isInTheField = useMay('visit');
-  const {id, name, phone, status, creditLimitCents} = customer;
+  const {id, name, customerNumber, status, creditLimitCents} = customer;
+  const standing = standingOfCustomer(customer);
   const isApproved = status === 'approved';
   const account = useRow('customerAccounts', id);
-  const routes = useByName('routes').filter(route => stopsAt(route, id));
+  const routes = useInUse('routes').filter(route => stopsAt(route, id));
+  const number = customerNumber && t('customers.numbered', {number: customerNumber});
+  const hasPlace = !!customer.address || !!customer.driverNote || customer.lat !== null;
 
   return (
     <>
@@ -30,24 +33,23 @@ export function CustomerSummary({customer}: {customer: Customer}): ReactElement 
         <ListRow
           icon="store"
           title={name}
-          detail={routes.map(nameOf).join(', ')}
-          trailing={<Badge tone={statusTones[status]} label={t(`customers.statuses.${status}`)} />}
+          detail={[number, ...routes.map(nameOf)].filter(Boolean).join(' · ')}
+          trailing={
+            standing !== 'approved' && (
+              <Badge tone={statusTones[standing]} label={t(`customers.statuses.${standing}`)} />
+            )
+          }
         />
         <Divider />
         <ContactRow customer={customer} />
+        {hasPlace && <PlaceRow place={customer} />}
         {!isApproved && (
           <KeyValue label={t('customers.limitAskedFor')} value={money(creditLimitCents)} />
         )}
       </Card>
       {status === 'rejected' && <DecisionNotice decision={customer} />}
       {isApproved && <CreditFigures customerId={id} />}
-      {isInTheField && (
-        <StoreTiles customer={customer}>
-          {isApproved && (
-            <Tile icon="phone" tone="good" label={t('shell.call')} onPress={() => call(phone)} />
-          )}
-        </StoreTiles>
-      )}
+      {isInTheField && <StoreTiles customer={customer} />}
       {isApproved && account && <PackagingOwed account={account} />}
     </>
   );

@@ -1,16 +1,23 @@
-import {customerStatuses, groupBy, type Customer, type CustomerStatus} from '@draybook/domain';
+import {
+  customerStatuses,
+  groupBy,
+  standingOfCustomer,
+  type Customer,
+  type CustomerStatus,
+} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, RowGroup, useSearch} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useInUse} from '../../hooks/useInUse';
 import {useByName} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {CustomerRow} from './CustomerRow';
 import {OpenVisitNotice} from './OpenVisitNotice';
 
-function customerText({name, contact, phone}: Customer): string {
-  return [name, contact, phone.replace(/[^\d+]/g, '')].join(' ');
+function customerText({name, customerNumber, contact, address, phone}: Customer): string {
+  return [name, customerNumber, contact, address, phone.replace(/[^\d+]/g, '')].join(' ');
 }
 
 function renderCustomer(customer: Customer): ReactElement {
@@ -26,10 +33,18 @@ export function CustomersScreen(): ReactElement {
   const go = useGo();
   const customers = useByName('customers');
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<CustomerStatus | 'all'>('all');
+  const [filter, setFilter] = useState<CustomerStatus | 'all' | 'archived'>('all');
   const found = useSearch(customers, query, customerText);
-  const byStatus = useMemo(() => groupBy(found, customer => customer.status), [found]);
-  const count = customers.length;
+  const byStatus = useMemo(() => groupBy(found, standingOfCustomer), [found]);
+  const inUse = useMemo(() => found.filter(customer => !customer.archived), [found]);
+  const count = useInUse('customers').length;
+  const hasAny = customers.length > 0;
+  const hasArchived = count < customers.length || filter === 'archived';
+  const filters = [
+    'all',
+    ...customerStatuses,
+    ...(hasArchived ? (['archived'] as const) : []),
+  ] as const;
 
   return (
     <ListPage
@@ -40,16 +55,14 @@ export function CustomersScreen(): ReactElement {
         />
       }
       search={
-        count > 0
-          ? {value: query, onChange: setQuery, placeholder: t('customers.search')}
-          : undefined
+        hasAny ? {value: query, onChange: setQuery, placeholder: t('customers.search')} : undefined
       }
       above={
-        count > 0 && (
+        hasAny && (
           <>
             <Chips
               label={t('customers.status')}
-              options={(['all', ...customerStatuses] as const).map(value => ({
+              options={filters.map(value => ({
                 value,
                 label: t(`customers.filters.${value}`),
                 count: byStatus.get(value)?.length,
@@ -61,7 +74,7 @@ export function CustomersScreen(): ReactElement {
           </>
         )
       }
-      data={filter === 'all' ? found : (byStatus.get(filter) ?? [])}
+      data={filter === 'all' ? inUse : (byStatus.get(filter) ?? [])}
       renderItem={renderCustomer}
       empty={{
         icon: 'store',

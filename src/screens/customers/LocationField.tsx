@@ -3,7 +3,6 @@ import {useState, type ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, Field, ListRow, RowGroup, useField} from '../../components';
-import {coordinatesOf} from './coordinatesOf';
 import {NoLocationNotice} from './NoLocationNotice';
 import {useLocate} from './useLocate';
 
@@ -13,7 +12,7 @@ export function LocationField({control}: {control: Control<FormFields['customer'
   const lat = useField(control, 'lat');
   const lng = useField(control, 'lng');
   const [hasFailed, setFailed] = useState(false);
-  const coordinates = coordinatesOf(lat.value, lng.value);
+  const isKnown = lat.value !== null;
 
   async function capture(): Promise<void> {
     setFailed(false);
@@ -27,14 +26,14 @@ export function LocationField({control}: {control: Control<FormFields['customer'
     <Field label={t('customers.location')}>
       <RowGroup>
         <ListRow
-          title={t(coordinates ? 'customers.captured' : 'customers.unknown')}
-          detail={coordinates ?? t('customers.captureHint')}
+          title={t(isKnown ? 'customers.captured' : 'customers.unknown')}
+          detail={isKnown ? null : t('customers.captureHint')}
           trailing={
             <Button
               compact
               variant="soft"
               icon="crosshairs-gps"
-              label={t(coordinates ? 'customers.recapture' : 'customers.capture')}
+              label={t(isKnown ? 'customers.recapture' : 'customers.capture')}
               onPress={capture}
             />
           }

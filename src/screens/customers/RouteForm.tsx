@@ -6,6 +6,7 @@ import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import {useByName} from '../../hooks/workspace';
 import type {RecordFormParams} from '../../params/recordForm';
+import {ArchivedField} from '../shared/archiving';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 import {StopsEditor} from './StopsEditor';
@@ -17,6 +18,7 @@ export function RouteForm(params: RecordFormParams<'route'>): ReactElement {
   const form = useRecordForm('route', params, {weekdays: [], stops: []}, useSavedAndBack());
   const {control, isNew} = form;
   const owner = useField(control, 'ownerId');
+  const archived = useField(control, 'archived');
   const stops = useField(control, 'stops');
   const customerIds = useMemo(() => customerIdsOf({stops: stops.value}), [stops.value]);
   const hasOwnerLeft = !!owner.value && !people.some(({id}) => id === owner.value);
@@ -39,6 +41,7 @@ export function RouteForm(params: RecordFormParams<'route'>): ReactElement {
           error={hasOwnerLeft ? t('problems.notInTheField') : owner.error}
         />
         <WeekdayField {...useField(control, 'weekdays')} />
+        {!isNew && <ArchivedField {...archived} />}
       </StopsEditor>
     </FormPage>
   );

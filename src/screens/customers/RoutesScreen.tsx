@@ -5,6 +5,7 @@ import {Badge, ListRow, RowGroup, useSearch} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useByName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {useArchiveFilter} from '../shared/archiving';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {dayOnWeekday} from './weekdays';
@@ -14,6 +15,7 @@ export function RoutesScreen(): ReactElement {
   const go = useGo();
   const format = useFormat();
   const members = useTable('members');
+  const {shown, chips} = useArchiveFilter(useByName('routes'));
   const [query, setQuery] = useState('');
   const textOf = useCallback(
     ({name, ownerId}: Route) => [name, members[ownerId]?.name].join(' '),
@@ -44,7 +46,8 @@ export function RoutesScreen(): ReactElement {
     <ListPage
       header={<ListHeader title={t('customers.routes')} />}
       search={{value: query, onChange: setQuery, placeholder: t('customers.searchRoutes')}}
-      data={useSearch(useByName('routes'), query, textOf)}
+      above={chips}
+      data={useSearch(shown, query, textOf)}
       renderItem={renderRoute}
       empty={{
         icon: 'map-marker-path',

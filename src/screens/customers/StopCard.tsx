@@ -51,12 +51,14 @@ export function StopCard({stop}: {stop: Stop}): ReactElement {
       {(status === 'next' || status === 'open') && (
         <Row>
           <VisitButton customerId={id} />
-          <IconButton
-            variant="soft"
-            icon="phone"
-            label={t('customers.callStore', {name: customer.name})}
-            onPress={() => call(customer.phone)}
-          />
+          {!!customer.phone && (
+            <IconButton
+              variant="soft"
+              icon="phone"
+              label={t('customers.callStore', {name: customer.name})}
+              onPress={() => call(customer.phone)}
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -10,14 +10,15 @@ import {
   SectionTitle,
   Text,
 } from '../../components';
-import {useByName, useTable} from '../../hooks/workspace';
+import {useInUse} from '../../hooks/useInUse';
+import {useTable} from '../../hooks/workspace';
 import {PlannedStop} from './PlannedStop';
 
 type AddProps = {takenIds: string[]; onPick(customerId: string): void; onClose(): void};
 
 function AddStopSheet({takenIds, ...sheet}: AddProps): ReactElement {
   const {t} = useTranslation();
-  const customers = useByName('customers');
+  const customers = useInUse('customers');
   const routes = useTable('routes');
   const options = useMemo(() => {
     const taken = new Set(takenIds);

@@ -8,7 +8,7 @@ import {isOfferedTo, storeActions, workTables} from './storeActions';
 type Props = {
   customer: Customer;
   /** The screen's own tile, which completes the second row. */
-  children: ReactElement | false;
+  children?: ReactElement;
 };
 
 export function StoreTiles({customer, children}: Props): ReactElement {

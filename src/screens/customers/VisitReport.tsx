@@ -7,7 +7,7 @@ import {useName, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
-import {coordinatesOf} from './coordinatesOf';
+import {PlaceRow} from './PlaceRow';
 import {VisitWork} from './VisitWork';
 
 /** A visit that has ended, or someone else's. */
@@ -20,7 +20,6 @@ export function VisitReport({visit}: {visit: Visit}): ReactElement {
   const store = customer?.name ?? '';
   const metres = customer ? metresFromStore(visit, customer) : null;
   const visitor = useName('members', visit.userId);
-  const coordinates = coordinatesOf(visit.checkInLat, visit.checkInLng);
 
   return (
     <Page header={<ScreenHeader title={t('customers.visit')} subtitle={store} />}>
@@ -31,6 +30,9 @@ export function VisitReport({visit}: {visit: Visit}): ReactElement {
           detail={t('customers.visitedBy', {name: visitor})}
           onPress={() => go.to('Customer', {id: customerId})}
         />
+        <PlaceRow
+          place={{name: t('customers.checkIn'), lat: visit.checkInLat, lng: visit.checkInLng}}
+        />
       </RowGroup>
       <Card>
         <KeyValue label={t('customers.checkIn')} value={format.dateTime(checkInAt)} />
@@ -38,11 +40,6 @@ export function VisitReport({visit}: {visit: Visit}): ReactElement {
           label={t('customers.checkOut')}
           value={checkOutAt ? format.dateTime(checkOutAt) : t('customers.stillThere')}
           tone={checkOutAt ? undefined : 'accent'}
-        />
-        <KeyValue
-          label={t('customers.location')}
-          value={coordinates ?? t('customers.unknown')}
-          tone={coordinates ? undefined : 'warning'}
         />
         {metres !== null && (
           <KeyValue label={t('customers.distance')} value={t('customers.metres', {metres})} />

@@ -1,4 +1,4 @@
-import type {Customer} from '@draybook/domain';
+import {standingOfCustomer, type Customer} from '@draybook/domain';
 import type {IconName} from '../../components';
 import type {Go} from '../../hooks/useGo';
 
@@ -47,6 +47,6 @@ export const storeActions: Record<StoreTable, StoreAction> = {
   },
 };
 
-export function isOfferedTo({status}: Customer, table: StoreTable): boolean {
-  return status === 'approved' || !storeActions[table].needsApproval;
+export function isOfferedTo(customer: Customer, table: StoreTable): boolean {
+  return standingOfCustomer(customer) === 'approved' || !storeActions[table].needsApproval;
 }

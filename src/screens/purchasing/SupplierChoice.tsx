@@ -2,7 +2,7 @@ import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
 import {useGo} from '../../hooks/useGo';
-import {useByName} from '../../hooks/workspace';
+import {useInUse} from '../../hooks/useInUse';
 import {NamedChoice} from '../shared/NamedChoice';
 
 export function SupplierChoice(
@@ -10,7 +10,7 @@ export function SupplierChoice(
 ): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const suppliers = useByName('suppliers');
+  const suppliers = useInUse('suppliers', field.value);
   const idOfNew = useChooseOnceMade(suppliers, field.onChange);
   return (
     <NamedChoice

@@ -5,26 +5,33 @@ import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
+import {LookAlikeNotice} from '../shared/LookAlikeNotice';
 
 export function SupplierForm(params: RecordFormParams<'supplier'>): ReactElement {
   const {t} = useTranslation();
   const form = useRecordForm('supplier', params, {}, useSavedAndBack());
+  const name = useField(form.control, 'name');
+  const phone = useField(form.control, 'phone');
   return (
     <FormPage
       title={t(form.isNew ? 'purchasing.newSupplier' : 'purchasing.editSupplier')}
       form={form}>
-      <TextField
-        label={t('shell.name')}
-        autoCapitalize="words"
-        {...useField(form.control, 'name')}
-      />
+      <TextField label={t('shell.name')} autoCapitalize="words" {...name} />
       <TextField
         label={t('shell.phone')}
         placeholder={t('shell.optional')}
         icon="phone"
         inputMode="tel"
-        {...useField(form.control, 'phone')}
+        {...phone}
       />
+      {form.isNew && (
+        <LookAlikeNotice
+          table="suppliers"
+          id={form.getValues('id')}
+          name={name.value}
+          phone={phone.value}
+        />
+      )}
     </FormPage>
   );
 }

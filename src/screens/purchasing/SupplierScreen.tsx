@@ -9,6 +9,7 @@ import {useHistory} from '../../hooks/useHistory';
 import {useAppSelector, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {onlineApi} from '../../services/onlineApi';
+import {useArchiveAction} from '../shared/archiving';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
@@ -45,6 +46,7 @@ function SupplierPage({supplier}: {supplier: Supplier}): ReactElement {
   const go = useGo();
   const call = useCall();
   const format = useFormat();
+  const archive = useArchiveAction('supplier', supplier);
   const today = useToday();
   const {id: supplierId, name, phone} = supplier;
   const [table, setTable] = useState<(typeof tables)[number]>('purchaseOrders');
@@ -59,6 +61,8 @@ function SupplierPage({supplier}: {supplier: Supplier}): ReactElement {
       header={
         <ScreenHeader
           title={t('purchasing.supplier')}
+          subtitle={supplier.archived ? t('catalogue.archived') : undefined}
+          menu={[archive]}
           actions={[
             {
               icon: 'pencil',

@@ -5,6 +5,7 @@ import {Badge, ListRow, RowGroup, useSearch} from '../../components';
 import {selectAwaitedOrders} from '../../features/purchasing';
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useByName} from '../../hooks/workspace';
+import {useArchiveFilter} from '../shared/archiving';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {nameOf} from '../shared/nameOf';
@@ -13,6 +14,7 @@ export function SuppliersScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const awaited = useAppSelector(selectAwaitedOrders);
+  const {shown, chips} = useArchiveFilter(useByName('suppliers'));
   const [query, setQuery] = useState('');
 
   function renderSupplier({id, name, phone}: Supplier): ReactElement {
@@ -38,7 +40,8 @@ export function SuppliersScreen(): ReactElement {
     <ListPage
       header={<ListHeader title={t('purchasing.suppliers')} />}
       search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
-      data={useSearch(useByName('suppliers'), query, nameOf)}
+      above={chips}
+      data={useSearch(shown, query, nameOf)}
       renderItem={renderSupplier}
       empty={{
         icon: 'factory',

@@ -14,7 +14,8 @@ export function useOrderNote(order: PurchaseOrder): () => Promise<void> {
   const warehouse = useName('warehouses', order.warehouseId);
 
   function textOf({productId, qtyOrdered, costCents}: PurchaseOrderLine): string {
-    const goods = `${format.number(qtyOrdered)} × ${products[productId]?.name} (${products[productId]?.barcode})`;
+    const {name, barcode, itemNumber} = products[productId] ?? {};
+    const goods = `${format.number(qtyOrdered)} × ${name} (${barcode || itemNumber})`;
     return costCents === null
       ? goods
       : `${goods}, ${t('catalogue.each', {price: format.money(costCents)})}`;

@@ -1,9 +1,9 @@
 import {useFixedWarehouses} from '../../hooks/useFixedWarehouses';
-import {useByName} from '../../hooks/workspace';
+import {useInUse} from '../../hooks/useInUse';
 
 /** What a purchasing form starts with: the main warehouse, and the supplier if there is just one. */
 export function useUsualParties(): {supplierId?: string; warehouseId?: string} {
-  const suppliers = useByName('suppliers');
+  const suppliers = useInUse('suppliers');
   return {
     supplierId: suppliers.length === 1 ? suppliers[0]?.id : undefined,
     warehouseId: useFixedWarehouses()[0]?.id,
