@@ -14,6 +14,7 @@ import {notices} from './013-notices';
 import {stockFollowsGoods} from './014-stock';
 import {access} from './017-access';
 import {decimals} from './019-decimals';
+import {movingIn} from './020-moving-in';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrations: Record<string, string> = {
   '014-stock': stockFollowsGoods,
   '017-access': access,
   '019-decimals': decimals,
+  '020-moving-in': movingIn,
 };
