@@ -1,7 +1,7 @@
 import {limits} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Button, Card, Column, Row, Stepper, Text} from '../../components';
+import {AlertText, Badge, Button, Card, Column, Row, Stepper, Text} from '../../components';
 import {space} from '../../theme';
 
 export type LineLook = {
@@ -46,9 +46,9 @@ export function LineCard({
       </Row>
       {children}
       {!!error && (
-        <Text role="alert" variant="detail" tone="bad">
+        <AlertText variant="detail" tone="bad">
           {error}
-        </Text>
+        </AlertText>
       )}
       {isShort && (
         <Row>

@@ -1,7 +1,7 @@
 import {limits, type TypeCount} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, ListRow, RowGroup, SectionTitle, Stepper, Text} from '../../components';
+import {AlertText, Column, ListRow, RowGroup, SectionTitle, Stepper} from '../../components';
 import {useRow} from '../../hooks/workspace';
 import {space} from '../../theme';
 import {useTypeName} from './useTypeName';
@@ -36,9 +36,9 @@ export function EmptiesSteppers({vanId, lines, onChange}: Props): ReactElement |
           }
         />
         {qty > held && (
-          <Text role="alert" variant="detail" tone="bad">
+          <AlertText variant="detail" tone="bad">
             {t('problems.emptiesShort', {name, held})}
-          </Text>
+          </AlertText>
         )}
       </Column>
     );

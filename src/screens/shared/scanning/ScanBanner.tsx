@@ -1,16 +1,23 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text, Touchable, type Action} from '../../../components';
+import {Text, Touchable, useAnnouncement, type Action} from '../../../components';
 import {fonts, radius, size, space, useTheme} from '../../../theme';
 
-export type Banner = {tone: 'good' | 'warning' | 'bad'; text: string; action?: Action};
+export type Banner = {
+  tone: 'good' | 'warning' | 'bad';
+  text: string;
+  /** What a screen reader says, when the text alone would be the same for the next scan. */
+  spoken?: string;
+  action?: Action;
+};
 
 /** What the last scan did. It lies on the camera picture. */
-export function ScanBanner({tone, text, action}: Banner): ReactElement {
+export function ScanBanner({tone, text, spoken = text, action}: Banner): ReactElement {
   const {colors} = useTheme();
+  useAnnouncement(spoken);
   return (
     <View style={[styles.banner, {backgroundColor: colors[`${tone}Fill`]}]}>
-      <Text tone="onFill" aria-live="polite" numberOfLines={2} style={styles.text}>
+      <Text tone="onFill" numberOfLines={2} style={styles.text}>
         {text}
       </Text>
       {action && (
