@@ -8,7 +8,7 @@ import {DeviceContext} from './context/DeviceContext';
 import {SessionContext} from './context/SessionContext';
 import {SettingsProvider} from './context/SettingsProvider';
 import type {Device} from './device/Device';
-import {CrashGuard} from './navigation/CrashGuard';
+import {CrashGuard, OuterCrashGuard} from './navigation/CrashGuard';
 import {Navigator} from './navigation/Navigator';
 import {SignedIn} from './screens/accounts/SignedIn';
 import {closeWorkspaceOnLeaving} from './sync/liveWorkspace';
@@ -36,13 +36,15 @@ export function App({device, serverUrl, navigationRef}: Props): ReactElement {
           <SessionContext value={session}>
             <SettingsProvider>
               <StatusBar barStyle="light-content" />
-              <SignedIn>
-                <DatePickerContext value={device.DatePicker}>
-                  <CrashGuard>
-                    <Navigator ref={navigationRef} />
-                  </CrashGuard>
-                </DatePickerContext>
-              </SignedIn>
+              <OuterCrashGuard>
+                <SignedIn>
+                  <DatePickerContext value={device.DatePicker}>
+                    <CrashGuard>
+                      <Navigator ref={navigationRef} />
+                    </CrashGuard>
+                  </DatePickerContext>
+                </SignedIn>
+              </OuterCrashGuard>
               <Toasts />
             </SettingsProvider>
           </SessionContext>

@@ -32,3 +32,8 @@ export function CrashGuard({children}: {children: ReactNode}): ReactElement {
     </ErrorBoundary>
   );
 }
+
+/** Catches a fault in signing in or in opening a company, when there is nowhere to report it yet. */
+export function OuterCrashGuard({children}: {children: ReactNode}): ReactElement {
+  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+}

@@ -12,10 +12,21 @@ export function profileOf(accessToken: string): Profile {
     name,
     orgs: orgs.map(org => ({
       ...org,
+      timeZone: knownZoneOf(org.timeZone),
       decimals: org.decimals ?? 2,
       currencySymbol: org.currencySymbol ?? phonesSymbolOf(org.currency),
     })),
   };
+}
+
+/** An older phone lacks newer zones, such as Europe/Kyiv. Its own is where the person works. */
+function knownZoneOf(timeZone: string): string {
+  try {
+    new Intl.DateTimeFormat('en', {timeZone});
+    return timeZone;
+  } catch {
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  }
 }
 
 function phonesSymbolOf(currency: string): string {
