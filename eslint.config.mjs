@@ -31,6 +31,7 @@ const nativeOnly = {
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     '@react-native-documents/picker',
+    '@sayem314/react-native-keep-awake',
     'react-native-app-auth',
     'react-native-geolocation-service',
     'react-native-haptic-feedback',

@@ -7,6 +7,8 @@ const packagesForBabel = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@dr.pogodin',
+  '@sayem314',
   '@reduxjs',
   'react-redux',
   'immer',

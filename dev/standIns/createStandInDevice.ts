@@ -1,6 +1,7 @@
 import type {Buzz, Device} from '../../src/device/Device';
 import {createCamera, type CameraControls} from './camera';
 import {DatePicker} from './DatePicker';
+import {createDisplay, type DisplayControls} from './display';
 import {createFiles, type FileControls} from './files';
 import {createLocation, type LocationControls} from './location';
 import {createNetwork, type NetworkControls} from './network';
@@ -19,6 +20,7 @@ export type StandInControls = {
   signIn: SignInControls;
   permissions: PermissionControls;
   camera: CameraControls;
+  display: DisplayControls;
   photos: PhotoControls;
   location: LocationControls;
   tracking: TrackingControls;
@@ -39,6 +41,7 @@ export function createStandInDevice({entries = new Map(), ...parts}: HandedIn = 
   const signIn = createSignIn();
   const permissions = createPermissions();
   const camera = createCamera();
+  const display = createDisplay();
   const photos = createPhotos();
   const location = createLocation(permissions.controls);
   const tracking = createTracking(location.controls);
@@ -63,6 +66,7 @@ export function createStandInDevice({entries = new Map(), ...parts}: HandedIn = 
       ...signIn.parts,
       ...permissions.parts,
       ...camera.parts,
+      ...display.parts,
       ...photos.parts,
       ...location.parts,
       ...tracking.parts,
@@ -75,6 +79,7 @@ export function createStandInDevice({entries = new Map(), ...parts}: HandedIn = 
       signIn: signIn.controls,
       permissions: permissions.controls,
       camera: camera.controls,
+      display: display.controls,
       photos: photos.controls,
       location: location.controls,
       tracking: tracking.controls,

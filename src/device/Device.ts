@@ -12,6 +12,8 @@ export type Device = {
   permissions: Permissions;
   Scanner: ComponentType<ScannerProps>;
   buzz(kind: Buzz): void;
+  /** Keeps the screen on. Returns the way to let it sleep again. */
+  keepAwake(): () => void;
   PhotoCamera: ComponentType<PhotoCameraProps>;
   photos: Photos;
   /** One fix, or null when none comes in time. It doesn't ask for access. */
@@ -92,7 +94,11 @@ export type TrackingOptions = {
   everyMs: number;
   /** The words of the notice that Android shows while the app follows the phone. */
   notice: {title: string; body: string};
+  /** Whether Android may ask the user to turn the phone's location on. */
+  mayAsk: boolean;
   onPosition(position: Position): void;
+  /** The tracking has ended, because the phone's location is turned off. */
+  onLocationOff(): void;
 };
 
 /** Position fixes that go on while the app is in the background. */

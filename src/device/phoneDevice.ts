@@ -3,6 +3,7 @@ import {buzz} from './buzz';
 import {DateDialog} from './DateDialog';
 import {DateSheet} from './DateSheet';
 import type {Device} from './Device';
+import {keepAwake} from './keepAwake';
 import {locate} from './locate';
 import {network} from './network';
 import {permissions} from './permissions';
@@ -24,6 +25,7 @@ export const phoneDevice: Device = {
   permissions,
   Scanner,
   buzz,
+  keepAwake,
   PhotoCamera,
   photos,
   locate,

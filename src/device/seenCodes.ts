@@ -1,5 +1,7 @@
+import {Dimensions, Platform} from 'react-native';
 import type {Barcode, TargetBarcodeFormat} from 'react-native-vision-camera-barcode-scanner';
 import type {SeenCode} from './Device';
+import {isInSight, type Size} from './sight';
 
 export const SCANNED_FORMATS = [
   'ean-8',
@@ -13,13 +15,28 @@ export const SCANNED_FORMATS = [
   'qr-code',
 ] satisfies TargetBarcodeFormat[];
 
-/** The readable codes in one frame. The raw value keeps the separators of a GS1 label. */
-export function seenCodes(barcodes: Pick<Barcode, 'format' | 'rawValue'>[]): SeenCode[] {
+/** A frame's readable codes that the panel shows. The raw value keeps a GS1 label's separators. */
+export function seenCodes(barcodes: Barcode[], sensor: Size, panel: Size): SeenCode[] {
   return barcodes.flatMap(barcode => {
     const format = SCANNED_FORMATS.find(scanned => scanned === barcode.format);
-    if (!format || !barcode.rawValue) {
-      return [];
-    }
+    if (!format || !barcode.rawValue || !isShown(barcode, sensor, panel)) return [];
     return {text: barcode.rawValue, symbology: format === 'qr-code' ? 'qr' : format};
   });
+}
+
+/**
+ * The sensor lies on its side in an upright phone. Android measures a code's box in the picture
+ * turned upright, and iOS in the sensor's own.
+ */
+function isShown({boundingBox: box}: Barcode, sensor: Size, panel: Size): boolean {
+  const middle = {x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2};
+  const screen = Dimensions.get('screen');
+  if (screen.width > screen.height) return isInSight(middle, sensor, panel);
+  return Platform.OS === 'android'
+    ? isInSight(middle, turned(sensor), panel)
+    : isInSight(middle, sensor, turned(panel));
+}
+
+function turned({width, height}: Size): Size {
+  return {width: height, height: width};
 }

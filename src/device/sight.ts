@@ -3,7 +3,7 @@ export type Point = {x: number; y: number};
 
 /**
  * Whether a point of the camera's frame is on screen. The picture covers its panel, so a wide
- * panel shows only a band across the middle. All three are upright, as the user sees them.
+ * panel shows only a band across the middle. All three must lie the same way up.
  */
 export function isInSight(point: Point, frame: Size, panel: Size): boolean {
   const scale = Math.max(panel.width / frame.width, panel.height / frame.height);

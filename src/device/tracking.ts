@@ -24,7 +24,7 @@ function inTurn(step: () => Promise<void>): Promise<void> {
 async function start(options: TrackingOptions): Promise<void> {
   // Android ends an app that starts a location service without access.
   if ((await permissions.check('location')) !== 'granted') {
-    return;
+    throw new Error('The app has no access to the location.');
   }
   if (Platform.OS === 'android') {
     await startForegroundService(options.notice);
@@ -41,7 +41,7 @@ async function stop(): Promise<void> {
 }
 
 /** Reports the first fix of each period. iOS has no interval, and sends fixes as it gets them. */
-function watch({everyMs, onPosition}: TrackingOptions): number {
+function watch({everyMs, mayAsk, onPosition, onLocationOff}: TrackingOptions): number {
   const startedAt = Date.now();
   let reportedPeriod: number | null = null;
 
@@ -53,12 +53,18 @@ function watch({everyMs, onPosition}: TrackingOptions): number {
         onPosition({lat: coords.latitude, lng: coords.longitude});
       }
     },
-    undefined,
+    () => {
+      // iOS keeps trying after an error. Android may never have started, and doesn't say.
+      if (Platform.OS !== 'android') return;
+      void tracking.stop();
+      onLocationOff();
+    },
     {
       accuracy: {android: 'high', ios: 'hundredMeters'},
       interval: everyMs / FIXES_PER_PERIOD,
       // A parked van reports too.
       distanceFilter: 0,
+      showLocationDialog: mayAsk,
       forceRequestLocation: true,
       showsBackgroundLocationIndicator: true,
     },
