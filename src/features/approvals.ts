@@ -18,7 +18,7 @@ export type WaitingItem<Kind extends ApprovalKind = ApprovalKind> = {
 /** Who asked for the decision, and when. A delivery asks with its photo, long after it was made. */
 export function sendingOf(row: Rows[ApprovalKind]): Sending {
   return 'photoAt' in row
-    ? {senderId: row.driverId, sentAt: row.photoAt ?? row.createdAt}
+    ? {senderId: row.photoBy ?? row.driverId, sentAt: row.photoAt ?? row.createdAt}
     : {senderId: row.createdBy, sentAt: row.createdAt};
 }
 

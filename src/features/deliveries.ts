@@ -1,4 +1,11 @@
-import {isActive, newestFirst, type Books, type Delivery, type Order} from '@draybook/domain';
+import {
+  DAY_MS,
+  isActive,
+  newestFirst,
+  type Books,
+  type Delivery,
+  type Order,
+} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectBooks} from './books';
 import type {State} from './store';
@@ -18,6 +25,29 @@ export const selectOpenDeliveries = createSelector(
 /** Of those, the ones that the driver is on the way with. */
 export const selectActiveDeliveries = createSelector([selectOpenDeliveries], open =>
   open.filter(isActive),
+);
+
+/** What others cancelled while this driver had it, until the next unload or for two days. */
+export const selectCancelledOnTheRoad = createSelector(
+  [
+    selectDeliveries,
+    (state: State): Books['vanLoads'] => selectBooks(state).vanLoads,
+    (state: State): string | null => state.copy.syncedAt,
+    (_state: State, driverId: string): string => driverId,
+  ],
+  (deliveries, loads, syncedAt, driverId) => {
+    const unloadedAt = Object.values(loads)
+      .filter(load => load.direction === 'unload' && load.status === 'approved')
+      .map(load => Date.parse(load.createdAt));
+    const since = Math.max(Date.parse(syncedAt ?? '') - 2 * DAY_MS, ...unloadedAt);
+    return Object.values(deliveries).filter(
+      ({status, cameBack}) =>
+        status === 'cancelled' &&
+        !!cameBack &&
+        cameBack.userId !== driverId &&
+        Date.parse(cameBack.at) > since,
+    );
+  },
 );
 
 /** In the order in which they need the warehouse. */

@@ -4,7 +4,7 @@ import {openPhone} from '../support/phone';
 import {newTrade} from '../support/trade';
 
 test('an order made offline waits in the outbox, which empties on reconnecting', async () => {
-  const {rep, store, lager, stockOf} = await newTrade({inStock: 10});
+  const {rep, store, lager, forSaleOf} = await newTrade({inStock: 10});
   const phone = await openPhone(rep);
   await phone.goOffline();
   await startOrder(phone, store, 4);
@@ -18,5 +18,5 @@ test('an order made offline waits in the outbox, which empties on reconnecting',
   await phone.goOnline();
 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
-  expect(await stockOf(lager)).toBe(6);
+  expect(await forSaleOf(lager)).toBe(6);
 });

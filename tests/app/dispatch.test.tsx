@@ -25,16 +25,31 @@ test('an order that is picked by scanning goes to its driver', async () => {
   expect((await driver.record('deliveries', id)).status).toBe('assigned');
 });
 
-test("an order can't leave short", async () => {
+test('an order leaves short once the keeper has seen what is lacking', async () => {
   const {trade, keeper} = await newTrade();
-  await trade.orders(30);
+  const id = await trade.orders(30);
   const phone = await openAtDispatch(keeper, 'To pick 1');
-
   await phone.scan(barcodes.lagerCase);
   await phone.tap('Assign');
-
   await phone.sees('6 short');
-  expect(screen.queryByText('Send it out')).toBeNull();
+
+  for (const control of ['Send it short', 'Send it out']) await phone.tap(control);
+
+  await phone.sees('On the road 1');
+  await phone.hasSentAll();
+  expect((await keeper.record('orders', id)).lines).toMatchObject([{qty: 24}]);
+});
+
+test('an order shows as short when a count finds less than is reserved', async () => {
+  const {trade, keeper, warehouse, lager} = await newTrade();
+  await trade.orders(40);
+  const lines = [{productId: lager, qtyCounted: 36}];
+  await keeper.send('stockCount', {warehouseId: warehouse, reason: 'Routine count', lines});
+  const phone = await openPhone(keeper);
+
+  await phone.open('Dispatch');
+
+  expect(await screen.findByText(/^Lager: 4 short/)).toBeVisible();
 });
 
 test('the keeper is warned when unsigned orders take a store over its limit', async () => {

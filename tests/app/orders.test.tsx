@@ -50,7 +50,7 @@ test('a draft is in the list after a restart, until it is discarded', async () =
 });
 
 test('a rep who was beaten to the last 10 units fixes the order, and the visit behind it never waits', async () => {
-  const {trade, dock, hire, rep, store, lager, stockOf} = await newTrade({inStock: 10});
+  const {trade, dock, hire, rep, store, lager, forSaleOf} = await newTrade({inStock: 10});
   const phone = await openPhone(rep);
   await phone.goOffline();
   await startOrder(phone, store, 10);
@@ -72,7 +72,7 @@ test('a rep who was beaten to the last 10 units fixes the order, and the visit b
   await phone.tap('Submit order');
 
   await phone.hasSentAll();
-  expect(await stockOf(lager)).toBe(0);
+  expect(await forSaleOf(lager)).toBe(0);
 });
 
 test('an order that the server refused for credit can be fixed by paying now', async () => {
@@ -162,7 +162,7 @@ test('"paid now" takes no money for an order that the phone refuses', async () =
 });
 
 test('cancelling an order brings its stock back', async () => {
-  const {trade, rep, lager, stockOf} = await newTrade({inStock: 10});
+  const {trade, rep, lager, forSaleOf} = await newTrade({inStock: 10});
   const id = await trade.orders(4);
   const phone = await openPhone(rep);
   await phone.open('Order', {id});
@@ -174,7 +174,7 @@ test('cancelling an order brings its stock back', async () => {
 
   await phone.sees('Cancelled');
   await phone.hasSentAll();
-  expect(await stockOf(lager)).toBe(10);
+  expect(await forSaleOf(lager)).toBe(10);
 });
 
 test('a keeper can open an order and share it', async () => {

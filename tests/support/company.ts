@@ -1,4 +1,4 @@
-import {stockOf} from '@draybook/domain';
+import {forSaleOf, stockOf} from '@draybook/domain';
 import {Client, clientsOf} from '../../dev/client';
 
 export const barcodes = {
@@ -58,6 +58,7 @@ export async function newCompany(options = {}) {
     }),
     stockOf: async (productId, warehouseId = warehouse) =>
       stockOf((await manager.books()).stock, warehouseId, productId),
+    forSaleOf: async productId => forSaleOf((await manager.books()).stock, warehouse, productId),
     ledgerOf: productId => wholeLedger(manager, `/stock/moves?productId=${productId}`),
   };
 }

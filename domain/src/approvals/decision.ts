@@ -28,6 +28,8 @@ export const approvalSchema = z.object({
   creditLimitCents: field.cents.optional(),
   /** For a customer: the number that the manager saw. Sign-off codes will go to no other. */
   phoneShown: field.phone.optional(),
+  /** For a sign-off: the photo that the manager saw. */
+  photoId: field.id.optional(),
   /** For a van load: what was scanned. Left out, the counts match the request. */
   lines: z
     .array(z.object({productId: field.id, qty: field.qty}))

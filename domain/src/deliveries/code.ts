@@ -1,6 +1,7 @@
 import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import {Refused} from '../refusal';
+import {type ReturnLine} from '../returnLines';
 import {mustBeOwnOpenDelivery} from './delivery';
 import {signOff} from './signOff';
 
@@ -15,11 +16,15 @@ export const signOffCode = {
 export type Verification =
   {result: 'ok' | 'locked' | 'expired'} | {result: 'wrong'; attemptsLeft: number};
 
-/** A new code voids the old one and brings new tries. */
-export function recordCodeSent(deliveryId: string, books: Books, actor: Actor): Changes {
+/** A new code voids the old one and brings new tries. It signs for what its text named. */
+export function recordCodeSent(
+  {deliveryId, notTaken}: {deliveryId: string; notTaken: ReturnLine[]},
+  books: Books,
+  actor: Actor,
+): Changes {
   const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);
   const codeExpiresAt = new Date(Date.parse(actor.at) + signOffCode.lifetimeMs).toISOString();
-  const code = {codeSentAt: actor.at, codeExpiresAt, attempts: 0, failureReason: null};
+  const code = {codeSentAt: actor.at, codeExpiresAt, attempts: 0, notTaken, failureReason: null};
   return {deliveries: [{...delivery, ...code, status: 'code_sent'}]};
 }
 

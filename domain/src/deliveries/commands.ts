@@ -1,6 +1,7 @@
 import {drivers, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
-import {deliveryFailurePayload, dispatchOrder, dispatchPayload, reportFailure} from './delivery';
+import {deliveryFailurePayload, reportFailure} from './delivery';
+import {dispatchOrder, dispatchPayload} from './dispatch';
 import {deliveryPhotoPayload, signOffByPhoto} from './signOff';
 
 export const deliveryCommands = {

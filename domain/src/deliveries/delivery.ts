@@ -4,17 +4,9 @@ import {mustFind, type Books, type Changes} from '../books';
 import {newDated, type Actor, type Dated} from '../documents';
 import * as field from '../fields';
 import {Refused} from '../refusal';
+import {type ReturnLine} from '../returnLines';
 import {mustBeUnderWay, type Order} from '../sales/order';
-import {purchasesAfter} from '../sales/purchases';
-import {mustBeDriver, type Warehouse} from '../stock/warehouse';
-
-export const dispatchPayload = z.object({
-  id: field.id,
-  orderId: field.id,
-  driverId: field.id,
-  /** To take over a delivery that is on the road: the driver who has it. */
-  fromDriverId: field.id.optional(),
-});
+import {vanOf, type Warehouse} from '../stock/warehouse';
 
 export const deliveryFailurePayload = z.object({
   id: field.id,
@@ -30,13 +22,20 @@ export type Delivery = Dated &
     orderId: string;
     customerId: string;
     driverId: string;
+    /** Who had it before, the first one first. */
+    formerDriverIds: string[];
     status: DeliveryStatus;
     codeSentAt: string | null;
     codeExpiresAt: string | null;
     attempts: number;
     photoId: string | null;
     photoAt: string | null;
+    photoBy: string | null;
+    /** What the store leaves with the driver, as the last code or photo has it. */
+    notTaken: ReturnLine[];
     signedAt: string | null;
+    /** Where a cancellation put its goods, when, and who recorded that. */
+    cameBack: {warehouseId: string; at: string; userId: string} | null;
     /** Why the driver couldn't deliver. The warehouse then reassigns or cancels. */
     failureReason: string | null;
   };
@@ -48,13 +47,17 @@ export function newDelivery({id, customerId}: Order, driverId: string, actor: Ac
     orderId: id,
     customerId,
     driverId,
+    formerDriverIds: [],
     status: 'assigned',
     codeSentAt: null,
     codeExpiresAt: null,
     attempts: 0,
     photoId: null,
     photoAt: null,
+    photoBy: null,
+    notTaken: [],
     signedAt: null,
+    cameBack: null,
     failureReason: null,
   };
 }
@@ -80,6 +83,16 @@ export function openDeliveriesOn(
   );
 }
 
+/** Where goods are that left and that the store didn't take: on the van, if the driver has one. */
+export function wayBackOf(
+  order: Order,
+  driverId: string,
+  books: Pick<Books, 'warehouses'>,
+): string {
+  if (order.mode === 'van') return order.warehouseId;
+  return vanOf(books.warehouses, driverId)?.id ?? order.warehouseId;
+}
+
 export function mustNotAwaitDecision(delivery: Delivery): void {
   if (delivery.status === 'photo_pending') {
     throw new Refused('A sign-off by photo waits for a decision.', {code: 'photoAwaitsDecision'});
@@ -98,32 +111,6 @@ export function mustBeOwnOpenDelivery(
   mustBeUnderWay(mustFind(books, 'orders', delivery.orderId));
   mustNotAwaitDecision(delivery);
   return delivery;
-}
-
-/**
- * Gives a picked order to a driver, or a delivery to another one. Of two keepers who pick the
- * same order, the second is refused, or its goods would leave twice.
- */
-export function dispatchOrder(
-  {orderId, driverId, fromDriverId}: z.infer<typeof dispatchPayload>,
-  books: Books,
-  actor: Actor,
-): Changes {
-  const order = mustFind(books, 'orders', orderId);
-  mustBeUnderWay(order);
-  if (order.mode === 'van')
-    throw new Refused('A van sale stays with its driver.', {code: 'vanSaleStays'});
-  mustBeDriver(books, driverId);
-  const earlier = books.deliveries[orderId];
-  if (earlier) mustNotAwaitDecision(earlier);
-  if (earlier && isActive(earlier) && earlier.driverId !== fromDriverId) {
-    throw new Refused('The order is already on the road.', {code: 'alreadyDispatched'});
-  }
-  return {
-    orders: [{...order, status: 'delivering', driverId}],
-    deliveries: [newDelivery(order, driverId, actor)],
-    customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
-  };
 }
 
 /** It voids a code that was sent. The driver may still try again, until the warehouse acts. */

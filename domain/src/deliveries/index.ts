@@ -1,4 +1,6 @@
 export * from './code';
 export * from './commands';
 export * from './delivery';
+export * from './dispatch';
 export * from './ping';
+export * from './takenOff';

@@ -1,3 +1,11 @@
 export type DeliveryRefusal = {
-  code: 'photoAwaitsDecision' | 'vanSaleStays' | 'alreadyDispatched' | 'otherDriver' | 'noCodeSent';
+  code:
+    | 'photoAwaitsDecision'
+    | 'vanSaleStays'
+    | 'alreadyDispatched'
+    | 'otherDriver'
+    | 'noCodeSent'
+    | 'beyondOrder'
+    | 'nothingLeft'
+    | 'photoChanged';
 };

@@ -1,16 +1,17 @@
 import {z} from 'zod';
 import {mustBeOwn, warehouseRoles} from '../accounts/member';
 import {mustFind, type Books, type Changes} from '../books';
-import {mustNotAwaitDecision} from '../deliveries/delivery';
+import {mustNotAwaitDecision, wayBackOf} from '../deliveries/delivery';
 import type {Actor} from '../documents';
 import * as field from '../fields';
-import {movesInto} from '../stock/moves';
+import {noticeAbout} from '../notices/notice';
+import {movesInto, offShelves} from '../stock/moves';
 import {bookOrder} from './bookOrder';
 import {mustBeUnderWay} from './order';
 
 export const orderCancelPayload = z.object({id: field.id, orderId: field.id, reason: field.reason});
 
-/** The goods go back to where they came from, and money paid ahead covers other invoices. */
+/** Goods that have left are on the driver's van. Money paid ahead covers other invoices. */
 export function cancelOrder(
   {orderId, reason}: z.infer<typeof orderCancelPayload>,
   books: Books,
@@ -22,13 +23,20 @@ export function cancelOrder(
   const delivery = books.deliveries[orderId];
   if (delivery) mustNotAwaitDecision(delivery);
 
-  const ended = {status: 'cancelled', finishedAt: actor.at} as const;
+  const {at, userId} = actor;
+  const ended = {status: 'cancelled', finishedAt: at} as const;
+  const booked = bookOrder({...order, ...ended, cancelReason: reason}, books, at);
+  if (!order.driverId) return {...booked, reservations: offShelves(order.warehouseId, order.lines)};
+
+  // A cancellation that was made offline can be older than the dispatch.
+  const backAt = delivery && delivery.createdAt > at ? delivery.createdAt : at;
+  const cameBack = {warehouseId: wayBackOf(order, order.driverId, books), at: backAt, userId};
+  const matter = {kind: 'vanSaleCancelled', amountCents: order.totalCents} as const;
+  const cause = {kind: 'orderCancel', documentId: orderId, at: backAt} as const;
   return {
-    ...bookOrder({...order, ...ended, cancelReason: reason}, books, actor.at),
-    deliveries: delivery ? [{...delivery, ...ended}] : [],
-    stockMoves: movesInto(order.warehouseId, order.lines, {
-      kind: 'orderCancel',
-      documentId: orderId,
-    }),
+    ...booked,
+    deliveries: delivery ? [{...delivery, ...ended, cameBack}] : [],
+    notices: order.mode === 'van' ? [noticeAbout('orders', order, matter, actor)] : [],
+    stockMoves: movesInto(cameBack.warehouseId, order.lines, cause),
   };
 }

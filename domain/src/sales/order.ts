@@ -3,6 +3,8 @@ import type {Document} from '../documents';
 import * as field from '../fields';
 import {sumOf} from '../lists';
 import {Refused} from '../refusal';
+import {type ReturnReason} from '../returnLines';
+import {handedOverMark} from '../stock/handedOver';
 
 export const orderPayload = z.object({
   id: field.id,
@@ -21,6 +23,8 @@ export const orderPayload = z.object({
   ),
   /** "Paid now": the payment that goes ahead. Naming it keeps the order behind it in an outbox. */
   paymentId: field.id.optional(),
+  /** Only a van sale can be. */
+  handedOver: handedOverMark,
 });
 
 export type OrderPayload = z.infer<typeof orderPayload>;
@@ -31,10 +35,15 @@ export type OrderStatus = 'submitted' | 'delivering' | 'signed' | 'cancelled';
 
 export type OrderTotals = {totalCents: number; depositTotalCents: number};
 
+/** Ordered goods that were picked short, or that the store didn't take. */
+export type TakenOff = {productId: string; qty: number; reason: ReturnReason | 'short'};
+
 export type Order = Document &
-  Omit<OrderPayload, 'lines' | 'paymentId'> &
+  Omit<OrderPayload, 'lines' | 'paymentId' | 'handedOver'> &
   OrderTotals & {
+    /** What the store is charged for. */
     lines: OrderLine[];
+    takenOff: TakenOff[];
     status: OrderStatus;
     driverId: string | null;
     signedAt: string | null;

@@ -5,9 +5,11 @@ import {mustBeApproved} from '../customers/customer';
 import {newDelivery} from '../deliveries/delivery';
 import {newDocument, type Actor} from '../documents';
 import {limits} from '../limits';
+import {noticeAbout} from '../notices/notice';
 import {Refused} from '../refusal';
-import {movesOutOf} from '../stock/moves';
-import {mustBeFixedWarehouse, mustBeOwnVan} from '../stock/warehouse';
+import {checkUnlessHandedOver} from '../stock/handedOver';
+import {movesOutOf, onShelves} from '../stock/moves';
+import {mustBeFixedWarehouse, mustBeOwnVan, mustHaveDriven} from '../stock/warehouse';
 import {bookOrder} from './bookOrder';
 import {mustHaveCredit} from './credit';
 import {totalsOf, type Order, type OrderPayload} from './order';
@@ -15,7 +17,7 @@ import {soldLine} from './prices';
 import {purchasesAfter} from './purchases';
 
 function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, actor: Actor): void {
-  if (mode === 'van') return mustBeOwnVan(books, warehouseId, actor.userId);
+  if (mode === 'van') return mustHaveDriven(books, warehouseId, actor.userId);
   mustHaveRole(actor.role, ['manager', 'rep']);
   mustBeFixedWarehouse(books, warehouseId);
 }
@@ -26,15 +28,19 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   mustBeApproved(books, customerId);
   mustSellFromThere(payload, books, actor);
 
-  for (const {productId} of payload.lines) mustBeOrderable(books, productId);
   const lines = payload.lines.map(line => soldLine(line, books));
   const totals = totalsOf(lines);
   if (Math.max(totals.totalCents, totals.depositTotalCents) > limits.cents) {
     throw new Refused('The total is too large for one order.', {code: 'totalTooLarge'});
   }
-  mustHaveCredit(books, customerId, totals.totalCents);
-
   const isFromVan = mode === 'van';
+  const handedOver = isFromVan && payload.handedOver;
+  const matters = checkUnlessHandedOver({handedOver}, [
+    (): unknown => isFromVan && mustBeOwnVan(books, warehouseId, actor.userId),
+    ...lines.map(line => (): unknown => mustBeOrderable(books, line.productId)),
+    (): unknown => mustHaveCredit(books, customerId, totals.totalCents),
+  ]);
+
   const order: Order = {
     ...newDocument(id, actor),
     ...totals,
@@ -42,6 +48,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     warehouseId,
     mode,
     lines,
+    takenOff: [],
     status: isFromVan ? 'delivering' : 'submitted',
     driverId: isFromVan ? actor.userId : null,
     signedAt: null,
@@ -52,6 +59,9 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     ...bookOrder(order, books, actor.at),
     deliveries: isFromVan ? [newDelivery(order, actor.userId, actor)] : [],
     customerPurchases: purchasesAfter(books, customerId, actor, {lastOrder}),
-    stockMoves: movesOutOf(warehouseId, lines, {kind: 'order', documentId: id}),
+    notices: matters.map(matter => noticeAbout('orders', order, matter, actor)),
+    ...(isFromVan
+      ? {stockMoves: movesOutOf(warehouseId, lines, {kind: 'order', documentId: id})}
+      : {reservations: onShelves(warehouseId, lines)}),
   };
 }

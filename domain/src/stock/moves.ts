@@ -16,6 +16,7 @@ export const moveDocuments = {
   orderRestored: 'orders',
   orderUnpicked: 'orders',
   notTaken: 'orders',
+  pickedTwice: 'orders',
   salesReturn: 'salesReturns',
   salesReturnVoid: 'salesReturns',
   vanLoad: 'vanLoads',

@@ -3,6 +3,7 @@ import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {openDeliveriesOn} from '../deliveries/delivery';
 import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
+import {limits} from '../limits';
 import {byProduct} from '../lists';
 import {loadsHoldingUp} from '../vans/vanLoad';
 import type {CountMark} from './ledger';
@@ -18,6 +19,8 @@ const countedLine = z.object({
   countedAt: field.instant.optional(),
   /** What the phone showed then. The server goes by its ledger instead. */
   qtyShown: field.wholeNumber(0, 1_000_000_000).optional(),
+  /** On a van: the deliveries whose goods weren't counted. Left out, those that are open. */
+  deliveriesApart: z.array(field.id).max(limits.lines).optional(),
 });
 
 export const stockCountPayload = z.object({
@@ -29,8 +32,6 @@ export const stockCountPayload = z.object({
     .min(1, 'noLines')
     .max(MOST_COUNTED_LINES, 'tooManyLines')
     .refine(field.namesEachOnce('productId'), 'repeatedProduct'),
-  /** For a van: the deliveries whose goods weren't counted. Left out, those that are open. */
-  deliveriesApart: z.array(field.id).max(MOST_COUNTED_LINES).optional(),
 });
 
 export type StockCountPayload = z.infer<typeof stockCountPayload>;
@@ -69,14 +70,15 @@ export function postStockCount(payload: StockCountPayload, books: Books, actor: 
   const {id, warehouseId, reason} = payload;
   mustBeNew(books, 'stockCounts', id);
   const place = mustReach(books, warehouseId, actor);
-  const deliveriesApart =
-    payload.deliveriesApart ?? openDeliveriesOn(books, place).map(delivery => delivery.id);
+  const open = openDeliveriesOn(books, place).map(delivery => delivery.id);
   const loadHoldingUp = loadsHoldingUp(books, warehouseId);
 
-  const lines = payload.lines.map(({productId, qtyCounted, qtyShown, countedAt = actor.at}) => {
+  const lines = payload.lines.map(line => {
+    const {productId, qtyCounted, qtyShown, countedAt = actor.at, deliveriesApart = open} = line;
     mustFind(books, 'products', productId);
     const at = new Date(Math.min(Date.parse(countedAt), Date.parse(actor.at))).toISOString();
-    return {productId, qty: qtyCounted, qtyShown, at, isHeldUp: !!loadHoldingUp(productId, at)};
+    const isHeldUp = !!loadHoldingUp(productId, at);
+    return {productId, qty: qtyCounted, qtyShown, at, deliveriesApart, isHeldUp};
   });
   const count: StockCount = {
     ...newDocument(id, actor),
@@ -91,7 +93,7 @@ export function postStockCount(payload: StockCountPayload, books: Books, actor: 
     })),
     finishedAt: actor.at,
   };
-  const cause = {warehouseId, kind: 'stockCount', documentId: id, deliveriesApart} as const;
+  const cause = {warehouseId, kind: 'stockCount', documentId: id} as const;
   return {
     stockCounts: [count],
     shelfCounts: lines.filter(line => !line.isHeldUp).map(line => ({...line, ...cause})),

@@ -19,7 +19,7 @@ export const warehousePayload = warehouseFields.partial().extend({id: field.id})
 type WarehouseFields = z.infer<typeof warehouseFields>;
 
 export type WarehousePayload = z.infer<typeof warehousePayload>;
-export type Warehouse = Required<WarehouseFields>;
+export type Warehouse = Required<WarehouseFields> & {formerDriverIds: string[]};
 
 export function vanOf(warehouses: Tables['warehouses'], driverId: string): Warehouse | undefined {
   return Object.values(warehouses).find(warehouse => warehouse.driverId === driverId);
@@ -35,6 +35,12 @@ export function mustBeOwnVan(books: Books, warehouseId: string, userId: string):
   if (mustFind(books, 'warehouses', warehouseId).driverId !== userId) {
     throw new Refused('This is not your van.', {code: 'notOwnVan'});
   }
+}
+
+/** For what a driver did on the road, perhaps before hearing that the van is no longer theirs. */
+export function mustHaveDriven(books: Books, vanId: string, userId: string): void {
+  if (!mustFind(books, 'warehouses', vanId).formerDriverIds.includes(userId))
+    mustBeOwnVan(books, vanId, userId);
 }
 
 /** A driver reaches only their own van. The other roles reach every warehouse. */
@@ -56,9 +62,15 @@ export function saveWarehouse(payload: WarehousePayload, books: Books): Changes 
   if (before && before.type !== fields.type) {
     throw new Refused('A warehouse keeps its type.', {code: 'warehouseTypeIsSet'});
   }
-  if (fields.type === 'fixed') return {warehouses: [{...fields, driverId: null}]};
+  if (fields.type === 'fixed')
+    return {warehouses: [{...fields, driverId: null, formerDriverIds: []}]};
 
-  const van = {driverId: null, ...fields};
+  const driverId = fields.driverId ?? null;
+  const drivenBy = [
+    ...(before?.formerDriverIds ?? []),
+    ...(before?.driverId ? [before.driverId] : []),
+  ];
+  const van = {...fields, driverId, formerDriverIds: drivenBy.filter(id => id !== driverId)};
   if (van.driverId && van.driverId !== before?.driverId) {
     mustBeDriver(books, van.driverId);
     const other = vanOf(books.warehouses, van.driverId);

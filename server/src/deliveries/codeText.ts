@@ -1,4 +1,10 @@
-import {mustBeOwnOpenDelivery, mustFind} from '@draybook/domain';
+import {
+  fromCents,
+  mustBeOwnOpenDelivery,
+  mustFind,
+  orderWithLess,
+  type ReturnLine,
+} from '@draybook/domain';
 import type {Caller} from '../accounts/caller';
 import type {Database} from '../database/schema';
 import {BookReader} from '../outbox/BookReader';
@@ -8,7 +14,11 @@ import {inSmsAlphabet, SEGMENT_LENGTH} from './smsAlphabet';
 
 export const textLanguages = ['en', 'es'] as const;
 
-export type CodeRequest = {deliveryId: string; language: (typeof textLanguages)[number]};
+export type CodeRequest = {
+  deliveryId: string;
+  language: (typeof textLanguages)[number];
+  notTaken: ReturnLine[];
+};
 
 type Wording = (code: string, company: string, order: string | null) => string;
 
@@ -33,7 +43,7 @@ function inOneSegment(company: string, word: (company: string) => string): strin
 export async function codeText(
   db: Database,
   caller: Caller,
-  {deliveryId, language}: CodeRequest,
+  {deliveryId, language, notTaken}: CodeRequest,
   code: string,
 ): Promise<Text> {
   const read = new BookReader(db, caller.orgId);
@@ -45,10 +55,13 @@ export async function codeText(
     .select(['name', 'country'])
     .where('id', '=', caller.orgId)
     .executeTakeFirstOrThrow();
-  const {number} = mustFind(read.books, 'orders', orderId);
+  const {number, totalCents} = orderWithLess(mustFind(read.books, 'orders', orderId), notTaken);
+  // The currency's code, since most of their signs would cost a second segment.
+  const {currency, decimals} = caller;
+  const total = `Total: ${fromCents(totalCents, decimals).toFixed(decimals)} ${currency}`;
   return {
     country: company.country,
     to: mustFind(read.books, 'customers', customerId).phone,
-    body: inOneSegment(company.name, name => wordings[language](code, name, number)),
+    body: inOneSegment(company.name, name => `${wordings[language](code, name, number)} ${total}`),
   };
 }

@@ -67,7 +67,7 @@ export async function sendCode(
   await inTurn(db, caller.orgId, async turn => {
     const [read, actor] = [new BookReader(turn.db, turn.orgId), actorOf(caller, clock())];
     await readDelivery({deliveryId}, read);
-    await saveChanges(turn, read.books, recordCodeSent(deliveryId, read.books, actor), actor);
+    await saveChanges(turn, read.books, recordCodeSent(request, read.books, actor), actor);
     const codeHash = hashOfCode(services, deliveryId, code);
     await turn.db
       .updateTable('deliveryCodes')

@@ -16,7 +16,7 @@ test("a dispatched order reaches its driver's phone, and no other driver's", asy
   expect((await other.books()).deliveries).toEqual({});
 });
 
-test('dispatch moves no stock, since the goods left with the order', async () => {
+test('dispatch takes the whole order off the shelf', async () => {
   const {stockOf, lager} = await onTheRoad();
 
   expect(await stockOf(lager)).toBe(990);
@@ -76,14 +76,14 @@ test('a failed delivery starts afresh with its next driver', async () => {
   });
 });
 
-test('cancelling a failed delivery puts its goods back', async () => {
-  const {keeper, driver, orderId, deliveryId, stockOf, lager} = await onTheRoad();
+test('cancelling a failed delivery leaves its goods on the van', async () => {
+  const {keeper, driver, orderId, deliveryId, stockOf, lager, van} = await onTheRoad();
   await driver.send('deliveryFailure', {deliveryId, reason: 'Closed'});
 
   await keeper.send('orderCancel', {orderId, reason: 'Closed for good'});
 
   expect((await driver.record('deliveries', deliveryId)).status).toBe('cancelled');
-  expect(await stockOf(lager)).toBe(1_000);
+  expect([await stockOf(lager), await stockOf(lager, van)]).toEqual([990, 10]);
 });
 
 test('only its own driver reports a delivery as failed', async () => {

@@ -1,7 +1,8 @@
-import type {deliveryCommands} from '@draybook/domain';
+import {sumOf, type deliveryCommands, type Goods} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
+import {readOrderInFull} from '../sales/readers';
 
 export async function readDelivery(
   {deliveryId}: {deliveryId: string},
@@ -17,12 +18,20 @@ export async function readDeliveriesOn(read: BookReader, vanId: string): Promise
   await read.where('deliveries', sql`finished_at is null and driver_id = (${driver})`);
 }
 
+const unitsIn = (goods: Goods): number => sumOf(goods, line => line.qty);
+
 export const deliveryReaders: Readers<keyof typeof deliveryCommands> = {
-  async dispatch({orderId, driverId}, read) {
-    const order = await read.one('orders', orderId);
-    await read.one('deliveries', orderId);
-    await read.one('members', driverId);
-    await read.one('customerPurchases', order?.customerId);
+  async dispatch({orderId, driverId, lines}, read) {
+    const [order] = await Promise.all([
+      read.one('orders', orderId),
+      read.one('deliveries', orderId),
+      read.one('members', driverId),
+      read.where('warehouses', sql`driver_id = ${driverId}`),
+    ]);
+    const isShort = order && lines && unitsIn(lines) < unitsIn(order.lines);
+    await (isShort
+      ? readOrderInFull(read, orderId)
+      : read.one('customerPurchases', order?.customerId));
   },
   deliveryFailure: readDelivery,
   deliveryPhoto: readDelivery,

@@ -1,4 +1,4 @@
-import {drivers, field, managers, mustHaveRole, signOffCode} from '@draybook/domain';
+import {drivers, field, managers, mustHaveRole, notTakenLines, signOffCode} from '@draybook/domain';
 import {z} from 'zod';
 import type {Routes} from '../http/Routes';
 import {sendCode, verifyCode} from './codes';
@@ -15,11 +15,17 @@ export const deliveryRoutes: Routes = async (server, services) => {
         summary: "Text a sign-off code to the customer's phone",
         params,
         querystring: z.object({language: z.enum(textLanguages).default('en')}),
+        body: z.object({notTaken: notTakenLines.optional()}).nullish(),
       },
     },
-    async ({caller, params: {id}, query: {language}, log}) => {
+    async ({caller, params: {id}, query: {language}, body, log}) => {
       mustHaveRole(caller.role, drivers);
-      await sendCode(services, caller, {deliveryId: id, language}, log);
+      await sendCode(
+        services,
+        caller,
+        {deliveryId: id, language, notTaken: body?.notTaken ?? []},
+        log,
+      );
       return {id};
     },
   );

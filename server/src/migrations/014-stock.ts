@@ -29,9 +29,73 @@ create table count_marks (
   primary key (org_id, warehouse_id, product_id, happened_at, id)
 );
 
-update stock set moved_at = (
-  select max(happened_at) from stock_moves as move
-  where (move.org_id, move.warehouse_id, move.product_id)
-    = (stock.org_id, stock.warehouse_id, stock.product_id)
+alter table orders add taken_off jsonb not null default '[]';
+
+alter table deliveries
+  add former_driver_ids jsonb not null default '[]',
+  add photo_by uuid,
+  add not_taken jsonb not null default '[]',
+  add came_back jsonb;
+
+alter table warehouses add former_driver_ids jsonb not null default '[]';
+update warehouses as van set former_driver_ids = (
+  select coalesce(jsonb_agg(distinct user_id), '[]') from (
+    select user_id from stock_moves
+    where (org_id, warehouse_id) = (van.org_id, van.id) and kind = 'order'
+    union select created_by from van_loads as load
+    join members on (members.org_id, members.id) = (load.org_id, created_by) and role = 'driver'
+    where (load.org_id, van_id) = (van.org_id, van.id)
+  ) as drivers where user_id is distinct from van.driver_id
+) where type = 'van';
+
+-- 1.0 took an order's goods out when it was placed. They stayed on the shelf until it was picked or
+-- cancelled, and a count that is still on a phone saw them there. These rows say so.
+insert into stock_moves (org_id, warehouse_id, product_id, qty, kind,
+  document_id, document_number, user_id, happened_at)
+select orders.org_id, warehouse_id, "productId", sign * qty, kind,
+  orders.id, number, orders.created_by, at
+from orders
+left join deliveries on (deliveries.org_id, deliveries.id) = (orders.org_id, orders.id)
+cross join lateral (select coalesce(deliveries.created_at, orders.finished_at) as until) as shelved
+cross join jsonb_to_recordset(lines) as line("productId" uuid, qty bigint)
+cross join lateral (values (1, 'orderUnpicked', orders.created_at), (-1, 'order', until))
+  as move(sign, kind, at)
+where mode = 'normal' and at is not null
+  and (until is null or until > now() - interval '14 days')
+order by orders.created_at, orders.id, sign desc;
+
+update stock set qty = stock.qty + unpicked.qty, reserved = unpicked.qty
+from (
+  select org_id, warehouse_id, "productId" as product_id, sum(qty) as qty
+  from orders, jsonb_to_recordset(lines) as line("productId" uuid, qty bigint)
+  where status = 'submitted' group by 1, 2, 3
+) as unpicked
+where (stock.org_id, stock.warehouse_id, stock.product_id)
+  = (unpicked.org_id, unpicked.warehouse_id, unpicked.product_id);
+
+-- Two kinds of 1.0's counts may not be what was there, and so can't swallow a late move. A driver's
+-- figure included their refused sales. And an open order's goods may have been picked offline.
+insert into count_marks (org_id, warehouse_id, product_id, happened_at, qty, kind,
+  document_id, document_number, user_id)
+select counts.org_id, warehouse_id, "productId", created_at, "qtyCounted" - "qtyShown",
+  'stockCount', counts.id, number, created_by
+from stock_counts as counts
+join members on (members.org_id, members.id) = (counts.org_id, created_by) and role <> 'driver'
+cross join jsonb_to_recordset(lines) as line("productId" uuid, "qtyCounted" bigint, "qtyShown" bigint)
+where not exists (
+  select from orders, jsonb_to_recordset(orders.lines) as ordered("productId" uuid)
+  where (orders.org_id, orders.warehouse_id, ordered."productId")
+    = (counts.org_id, counts.warehouse_id, line."productId")
+    and orders.status = 'submitted' and orders.created_at < counts.created_at
 );
+
+update stock set
+  counted_at = (
+    select max(happened_at) from count_marks
+    where (org_id, warehouse_id, product_id) = (stock.org_id, stock.warehouse_id, stock.product_id)
+  ),
+  moved_at = (
+    select max(happened_at) from stock_moves
+    where (org_id, warehouse_id, product_id) = (stock.org_id, stock.warehouse_id, stock.product_id)
+  );
 `;

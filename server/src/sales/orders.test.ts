@@ -15,11 +15,11 @@ test('an order totals its goods and its deposit apart', async () => {
 });
 
 test('stock leaves when the order is accepted', async () => {
-  const {trade, lager, stockOf} = await newTrade({inStock: 10});
+  const {trade, lager, forSaleOf} = await newTrade({inStock: 10});
 
   await trade.orders(4);
 
-  expect(await stockOf(lager)).toBe(6);
+  expect(await forSaleOf(lager)).toBe(6);
 });
 
 test('an order for 12 of 10 is refused with a shortfall of 2', async () => {
@@ -39,12 +39,12 @@ test('of two orders at once for the last 10 units, one goes through', async () =
 });
 
 test('an order that is sent twice takes its stock once', async () => {
-  const {trade, lager, stockOf} = await newTrade({inStock: 10});
+  const {trade, lager, forSaleOf} = await newTrade({inStock: 10});
   const id = await trade.orders(4);
 
   await trade.orders(4, {id});
 
-  expect(await stockOf(lager)).toBe(6);
+  expect(await forSaleOf(lager)).toBe(6);
 });
 
 test('an order stands beside the balance until it is signed', async () => {
@@ -125,13 +125,13 @@ test('a plain order can’t be drawn from a van', async () => {
 });
 
 test('a cancelled order gives its stock back, once', async () => {
-  const {trade, rep, lager, stockOf} = await newTrade({inStock: 10});
+  const {trade, rep, lager, forSaleOf} = await newTrade({inStock: 10});
   const cancellation = {orderId: await trade.orders(4), reason: 'Closed'};
 
   await rep.send('orderCancel', cancellation);
   const again = await rep.attempt('orderCancel', cancellation);
 
-  expect([again.body.code, await stockOf(lager)]).toEqual(['orderCancelled', 10]);
+  expect([again.body.code, await forSaleOf(lager)]).toEqual(['orderCancelled', 10]);
 });
 
 test('cancelling an order cancels its delivery', async () => {

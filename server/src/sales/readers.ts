@@ -13,7 +13,8 @@ export async function readAccount(read: BookReader, customerId: string | undefin
 /** Everything that signing or cancelling an order touches. */
 export async function readOrderInFull(read: BookReader, orderId: string): Promise<void> {
   const order = await read.one('orders', orderId);
-  await read.one('deliveries', orderId);
+  const delivery = await read.one('deliveries', orderId);
+  await read.where('warehouses', sql`driver_id = any(${[order?.driverId, delivery?.photoBy]})`);
   await read.one('customerPurchases', order?.customerId);
   await readAccount(read, order?.customerId);
 }

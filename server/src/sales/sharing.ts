@@ -46,6 +46,7 @@ export const salesSharing: SharingOf<
       driverId: 'plain',
       signedAt: 'instant',
       cancelReason: 'plain',
+      takenOff: 'plain',
       lines: 'plain',
     },
     roles,

@@ -1,11 +1,4 @@
-import {
-  differenceOf,
-  inTransitOf,
-  lostInTransit,
-  stockOf,
-  sumOf,
-  totalForSaleOf,
-} from '@draybook/domain';
+import {differenceOf, inTransitOf, lostInTransit, stockOf, sumOf} from '@draybook/domain';
 import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
 import {expect, test, vi} from 'vitest';
@@ -63,6 +56,8 @@ const movements = {
   unload: (company, step) => movesVan(company, 'unload', step),
   order: async ({rep, trade, orders}, {qty}) =>
     orders.push(await tries(rep, 'order', trade.orderPayload(qty))),
+  dispatch: ({keeper, driver, orders}, {pick}) =>
+    tries(keeper, 'dispatch', {orderId: oneOf(orders, pick), driverId: driver.userId}),
   sellFromVan: async ({driver, trade, van, orders}, {qty}) =>
     orders.push(
       await tries(driver, 'order', trade.orderPayload(qty, {mode: 'van', warehouseId: van})),
@@ -98,11 +93,11 @@ async function accountsOf({manager, lager}) {
       unitsOn(await rowsOf('purchaseReturns')),
     inTransit: inTransitOf(transfers)[lager] ?? 0,
     atCustomers:
-      unitsOn((await rowsOf('orders')).filter(order => order.status !== 'cancelled')) -
+      unitsOn((await rowsOf('orders')).filter(order => order.status === 'delivering')) -
       unitsOn(await rowsOf('salesReturns')),
     lost:
       sumOf(transfers, lostInTransit) +
-      sumOf(missing, ({lines: [line]}) => line.qtyRequested - line.qtyScanned) -
+      sumOf(missing, ({lines: [line]}) => line.qtyMissing ?? line.qtyRequested - line.qtyScanned) -
       sumOf(await rowsOf('stockCounts'), count => differenceOf(count.lines[0])),
   };
 }
@@ -123,7 +118,8 @@ function afterAnyMovements(check) {
 test('after any movements, goods are neither made nor lost', () =>
   afterAnyMovements(async company => {
     const {bought, inTransit, atCustomers, lost} = await accountsOf(company);
-    const inStock = totalForSaleOf((await company.manager.books()).stock, company.lager);
+    const {stock} = await company.manager.books();
+    const inStock = sumOf(company.places, id => stockOf(stock, id, company.lager));
 
     expect(inStock + inTransit + atCustomers + lost).toBe(bought);
   }));

@@ -30,7 +30,16 @@ export const stockFields: Fields<Stock> = {
 };
 
 export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'> = {
-  warehouses: {fields: {id: 'plain', name: 'plain', type: 'plain', driverId: 'plain'}, roles},
+  warehouses: {
+    fields: {
+      id: 'plain',
+      name: 'plain',
+      type: 'plain',
+      driverId: 'plain',
+      formerDriverIds: 'plain',
+    },
+    roles,
+  },
   transfers: {
     fields: {
       ...documentFields,

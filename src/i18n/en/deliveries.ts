@@ -32,6 +32,22 @@ export const deliveries = {
   openCustomer: 'See the customer',
   signed: 'Delivery signed',
   cancelled: 'The order is cancelled',
+  cancelledFor: 'The order for {{store}} is cancelled',
+  cameBack: 'Don’t deliver it. Its goods now belong to {{place}}.',
+  cancelOnTheRoad:
+    'This order is on the road with {{name}}, who sees the cancellation at their next sync. Its goods stay on the van until an unload. Money paid for it stays on the customer’s account.',
+  shortOnShelf:
+    '{{product}}: {{count, number}} short, {{qty, number}} here for {{reserved, number}} ordered',
+  less: {
+    open: 'The store takes less',
+    title: 'What the store takes',
+    brought: '{{count, number}} brought',
+    nothing: 'If the store takes nothing, close this and tap “Couldn’t deliver”.',
+    notCharged: 'Ordered, and not charged',
+    short: '{{product}}: {{count, number}} picked short',
+    notTaken: '{{product}}: {{count, number}} not taken · {{reason}}',
+    leftShort: 'Left short',
+  },
   toCollect: 'To collect',
   code: {
     byCode: 'By code',
@@ -60,6 +76,11 @@ export const deliveries = {
     confirm: 'Send photo',
     waiting: 'The photo awaits a manager',
     waitingText: 'The delivery is signed once they approve it.',
+    wasCancelled: 'This order was cancelled meanwhile',
+    wasCancelledText:
+      '“{{reason}}”. Approving undoes the cancellation, and the store owes the order.',
+    wasReassigned: 'This order was given to {{name}} meanwhile',
+    wasReassignedText: 'Approving signs it, and takes it off that driver’s list.',
     rejectedBy: '{{name}} rejected the photo',
   },
   failure: {
@@ -68,7 +89,8 @@ export const deliveries = {
     confirm: 'Tell the warehouse',
     next: {
       driver: 'Not delivered. You can try again until the warehouse decides.',
-      normal: 'Not delivered. Send it out again, or cancel it once the goods are back.',
+      normal:
+        'Not delivered. Send it out again, or cancel it. Its goods then come back by an unload.',
       van: 'Not delivered. Cancelling puts the goods back into the van’s stock.',
     },
   },
@@ -124,9 +146,10 @@ export const deliveries = {
     ordered_one: '{{count, number}} ordered',
     ordered_other: '{{count, number}} ordered',
     tick: 'This line is all picked',
-    short: 'An order can’t leave short',
+    short: 'Not everything is picked',
     shortText:
-      'Find the rest. If it isn’t there, cancel the order, correct the stock with a count, and have the rep order what there is.',
+      'It can leave as it is. The store pays only for what is picked, and the rep sees that.',
+    sendShort: 'Send it short',
     over: 'Too much is picked',
     overText: 'Put the extra back on the shelf, and correct the line.',
     goOn: 'Keep picking',
@@ -144,6 +167,9 @@ export const deliveries = {
     alreadyDispatched:
       'Someone else has already sent this order out. See that it doesn’t leave twice.',
     otherDriver: 'Another driver has this delivery now.',
+    beyondOrder: 'That is more than the order holds.',
+    nothingLeft: 'Nothing would be left of the order. Cancel it instead.',
+    photoChanged: 'The driver has sent another photo. Look at it, and then decide.',
     noCodeSent: 'Send a code first.',
     codeTooSoon: 'The last code went out less than a minute ago. Wait a moment and try again.',
     noGateway: 'Your company’s server isn’t set up to send texts. Sign off by photo instead.',

@@ -84,6 +84,7 @@ export const stock = {
     orderCancel: 'Cancelled sale',
     orderRestored: 'Delivered after all',
     orderUnpicked: 'Not picked yet',
+    pickedTwice: 'Picked twice',
     notTaken: 'Not taken',
     salesReturn: 'Return',
     salesReturnVoid: 'Void return',

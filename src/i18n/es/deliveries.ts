@@ -33,6 +33,22 @@ export const deliveries: typeof english = {
   openCustomer: 'Ver el cliente',
   signed: 'Entrega firmada',
   cancelled: 'El pedido está cancelado',
+  cancelledFor: 'El pedido de {{store}} está cancelado',
+  cameBack: 'No lo entregues. Su mercancía cuenta ahora en {{place}}.',
+  cancelOnTheRoad:
+    'Este pedido está en reparto con {{name}}, que verá la cancelación al sincronizar. La mercancía sigue en la furgoneta hasta una descarga. Lo ya pagado queda en la cuenta del cliente.',
+  shortOnShelf:
+    '{{product}}: {{count, number}} de menos, hay {{qty, number}} y se piden {{reserved, number}}',
+  less: {
+    open: 'La tienda acepta menos',
+    title: 'Lo que acepta la tienda',
+    brought: 'Traes {{count, number}}',
+    nothing: 'Si la tienda no acepta nada, cierra y toca «No pude entregar».',
+    notCharged: 'Pedido, pero no se cobra',
+    short: '{{product}}: {{count, number}} sin preparar',
+    notTaken: '{{product}}: {{count, number}} sin aceptar · {{reason}}',
+    leftShort: 'Incompleto',
+  },
   toCollect: 'Por cobrar',
   code: {
     byCode: 'Con código',
@@ -61,6 +77,11 @@ export const deliveries: typeof english = {
     confirm: 'Enviar foto',
     waiting: 'Un gerente debe revisar la foto',
     waitingText: 'La entrega queda firmada cuando la apruebe.',
+    wasCancelled: 'Este pedido se canceló entretanto',
+    wasCancelledText:
+      '«{{reason}}». Al aprobar se deshace la cancelación y la tienda debe el pedido.',
+    wasReassigned: 'Este pedido se asignó a {{name}} entretanto',
+    wasReassignedText: 'Al aprobar queda firmado y sale de su lista.',
     rejectedBy: '{{name}} rechazó la foto',
   },
   failure: {
@@ -69,7 +90,7 @@ export const deliveries: typeof english = {
     confirm: 'Avisar al almacén',
     next: {
       driver: 'Sin entregar. Puedes volver a intentarlo hasta que el almacén decida.',
-      normal: 'Sin entregar. Envíalo de nuevo o cancélalo cuando vuelva la mercancía.',
+      normal: 'Sin entregar. Envíalo de nuevo o cancélalo. La mercancía volverá con una descarga.',
       van: 'Sin entregar. Al cancelar, la mercancía vuelve a contar en la furgoneta.',
     },
   },
@@ -125,9 +146,9 @@ export const deliveries: typeof english = {
     ordered_one: '{{count, number}} en el pedido',
     ordered_other: '{{count, number}} en el pedido',
     tick: 'Esta línea está completa',
-    short: 'No puede salir incompleto',
-    shortText:
-      'Busca lo que falta. Si no está, cancela el pedido, corrige las existencias con un recuento y avisa al vendedor para que pida lo que hay.',
+    short: 'No está todo preparado',
+    shortText: 'Puede salir así. La tienda paga solo lo preparado y el vendedor lo verá.',
+    sendShort: 'Enviar así',
     over: 'Has preparado de más',
     overText: 'Devuelve lo que sobra a su sitio y corrige la línea.',
     goOn: 'Seguir',
@@ -144,6 +165,9 @@ export const deliveries: typeof english = {
     vanSaleStays: 'Una venta de furgoneta se queda con su repartidor.',
     alreadyDispatched: 'Otra persona ya dio salida a este pedido. Cuida de que no salga dos veces.',
     otherDriver: 'Ahora otro repartidor tiene esta entrega.',
+    beyondOrder: 'Es más de lo que lleva el pedido.',
+    nothingLeft: 'No quedaría nada del pedido. Es mejor cancelarlo.',
+    photoChanged: 'El repartidor ha enviado otra foto. Mírala antes de decidir.',
     noCodeSent: 'Envía antes un código.',
     codeTooSoon:
       'El último código salió hace menos de un minuto. Espera un poco y vuelve a probar.',

@@ -88,6 +88,7 @@ export const stock: typeof english = {
     orderCancel: 'Venta cancelada',
     orderRestored: 'Entregado al final',
     orderUnpicked: 'Aún sin preparar',
+    pickedTwice: 'Preparado dos veces',
     notTaken: 'No aceptado',
     salesReturn: 'Devolución',
     salesReturnVoid: 'Devolución anulada',

@@ -9,6 +9,7 @@ import {useAppSelector, useMyVan, useWorkspace} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {useCustomerText} from '../shared/useCustomerText';
+import {CancelledOnTheRoad} from './CancelledOnTheRoad';
 import {DayFigures} from './DayFigures';
 import {DeliveryRow} from './DeliveryRow';
 import {LocationAccess} from './location/LocationAccess';
@@ -52,6 +53,7 @@ export function DeliveriesScreen(): ReactElement {
             onChange={setFilter}
           />
           {showsOpen && <DayFigures />}
+          {showsOpen && <CancelledOnTheRoad />}
           {open.some(isActive) && <LocationAccess />}
         </>
       }

@@ -10,6 +10,7 @@ export function DeliveryNotice({delivery, order}: DeliveryProps): ReactElement |
   const isDriver = useRole() === 'driver';
   const {status, failureReason, rejectReason} = delivery;
   const approver = useName('members', delivery.approverId);
+  const place = useName('warehouses', delivery.cameBack?.warehouseId);
 
   if (status === 'signed') return null;
   if (status === 'cancelled') {
@@ -18,7 +19,9 @@ export function DeliveryNotice({delivery, order}: DeliveryProps): ReactElement |
         tone="quiet"
         icon="cancel"
         title={t('deliveries.cancelled')}
-        detail={order.cancelReason}
+        detail={[order.cancelReason, place && t('deliveries.cameBack', {place})]
+          .filter(Boolean)
+          .join('\n')}
       />
     );
   }

@@ -1,4 +1,4 @@
-import {isActive, vanOf, type Order} from '@draybook/domain';
+import {isActive, vanOf, type DispatchPayload, type Order} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
@@ -9,10 +9,15 @@ import {useSend, type SendOptions} from '../../hooks/useSend';
 import {useName, useTable} from '../../hooks/workspace';
 import {StoreBalance} from './StoreBalance';
 
-type Props = Pick<SendOptions, 'draft'> & {order: Order; onClose(): void};
+type Props = Pick<SendOptions, 'draft'> & {
+  order: Order;
+  /** What leaves the warehouse now. A delivery that is on the road has none. */
+  picked?: DispatchPayload['lines'];
+  onClose(): void;
+};
 
 /** Gives the order to a driver, and then leaves the screen. */
-export function DriverSheet({order, draft, onClose}: Props): ReactElement {
+export function DriverSheet({order, picked, draft, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const send = useSend();
@@ -37,6 +42,7 @@ export function DriverSheet({order, draft, onClose}: Props): ReactElement {
       orderId: order.id,
       driverId,
       fromDriverId: order.driverId ?? undefined,
+      ...(picked && {lines: picked, handedOver: true}),
     };
     if (!(await send('dispatch', payload, {draft}))) return;
     onClose();

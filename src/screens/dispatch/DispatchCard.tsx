@@ -1,10 +1,10 @@
-import {balanceOf, unsignedOf} from '@draybook/domain';
+import {balanceOf, levelOf, unsignedOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Row, Text} from '../../components';
 import type {Outgoing} from '../../features/deliveries';
 import {useGo} from '../../hooks/useGo';
-import {useName, useRow} from '../../hooks/workspace';
+import {useName, useRow, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {OutgoingRow} from '../deliveries/OutgoingRow';
 
@@ -15,6 +15,11 @@ export function DispatchCard({id, order, delivery}: Outgoing): ReactElement {
   const account = useRow('customerAccounts', order.customerId);
   const driver = useName('members', delivery?.driverId);
   const warehouse = useName('warehouses', order.warehouseId);
+  const stock = useTable('stock');
+  const products = useTable('products');
+  const short = (delivery ? [] : order.lines)
+    .map(({productId}) => ({productId, ...levelOf(stock, order.warehouseId, productId)}))
+    .filter(level => level.qty < level.reserved);
 
   return (
     <Card onPress={() => (delivery ? go.to('Delivery', {id}) : go.to('Picking', {orderId: id}))}>
@@ -24,6 +29,16 @@ export function DispatchCard({id, order, delivery}: Outgoing): ReactElement {
           {delivery.failureReason}
         </Text>
       )}
+      {short.map(({productId, qty, reserved}) => (
+        <Text key={productId} variant="detailStrong" tone="bad">
+          {t('deliveries.shortOnShelf', {
+            product: products[productId]?.name,
+            count: reserved - qty,
+            qty,
+            reserved,
+          })}
+        </Text>
+      ))}
       {!delivery && account && (
         <Text variant="detail" tone="text">
           {t(balanceOf(account) < 0 ? 'deliveries.credit.ahead' : 'deliveries.credit.owes', {

@@ -6,23 +6,36 @@ import {ComparedRow} from '../shared/counting/ComparedRow';
 
 export type Mismatch = {productId: string; qty: number; qtyExpected: number};
 
-type Props = {lines: Mismatch[]; onCancelOrder(): void; onClose(): void};
+type Props = {
+  lines: Mismatch[];
+  /** Null while nothing is picked. */
+  onSendShort: (() => void) | null;
+  onCancelOrder(): void;
+  onClose(): void;
+};
 
-/** An order leaves only as it was ordered, since the store signs for all of it. */
-export function MismatchSheet({lines, onCancelOrder, onClose}: Props): ReactElement {
+/** An order may leave short, but not with more than was ordered. */
+export function MismatchSheet({lines, onSendShort, onCancelOrder, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const products = useTable('products');
-  const fault = lines.some(line => line.qty < line.qtyExpected) ? 'short' : 'over';
+  const fault = lines.some(line => line.qty > line.qtyExpected) ? 'over' : 'short';
   return (
     <Sheet
       title={t(`deliveries.picking.${fault}`)}
       onClose={onClose}
       footer={
         <ButtonRow>
+          <Button
+            variant={fault === 'short' ? 'soft' : 'primary'}
+            label={t('deliveries.picking.goOn')}
+            onPress={onClose}
+          />
           {fault === 'short' && (
-            <Button variant="soft" label={t('deliveries.cancelOrder')} onPress={onCancelOrder} />
+            <Button
+              label={t(onSendShort ? 'deliveries.picking.sendShort' : 'deliveries.cancelOrder')}
+              onPress={onSendShort ?? onCancelOrder}
+            />
           )}
-          <Button label={t('deliveries.picking.goOn')} onPress={onClose} />
         </ButtonRow>
       }>
       <Text tone="quiet">{t(`deliveries.picking.${fault}Text`)}</Text>

@@ -29,11 +29,9 @@ function PickingPage({order}: {order: Order}): ReactElement {
     [order.lines],
   );
 
-  function mismatches(): Mismatch[] {
-    return expected
-      .map(line => ({...line, qty: lineOf(draft.get(), line.productId).qty}))
-      .filter(line => line.qty !== line.qtyExpected);
-  }
+  const picked = (): Mismatch[] =>
+    expected.map(line => ({...line, qty: lineOf(draft.get(), line.productId).qty}));
+  const mismatches = (): Mismatch[] => picked().filter(line => line.qty !== line.qtyExpected);
 
   return (
     <Page
@@ -78,10 +76,13 @@ function PickingPage({order}: {order: Order}): ReactElement {
           <PickLineSheet draft={draft} line={line} onClose={closeLine} />
         )}
       />
-      {sheet === 'driver' && <DriverSheet order={order} draft={draft} onClose={close} />}
+      {sheet === 'driver' && (
+        <DriverSheet order={order} picked={picked()} draft={draft} onClose={close} />
+      )}
       {sheet === 'mismatch' && (
         <MismatchSheet
           lines={mismatches()}
+          onSendShort={picked().some(line => line.qty > 0) ? (): void => setSheet('driver') : null}
           onCancelOrder={() => setSheet('cancel')}
           onClose={close}
         />

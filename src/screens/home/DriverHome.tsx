@@ -4,6 +4,7 @@ import {Row, RowGroup, SectionTitle} from '../../components';
 import {selectActiveDeliveries} from '../../features/deliveries';
 import {useAppSelector, useWorkspace} from '../../hooks/workspace';
 import {OpenVisitNotice} from '../customers/OpenVisitNotice';
+import {CancelledOnTheRoad} from '../deliveries/CancelledOnTheRoad';
 import {DeliveryRow} from '../deliveries/DeliveryRow';
 import {VanStat} from '../vans/VanStat';
 import {CashStat} from './CashStat';
@@ -23,6 +24,7 @@ export function DriverHome(): ReactElement {
         <CashStat />
       </Row>
       <UnsentNotice />
+      <CancelledOnTheRoad />
       <OpenVisitNotice />
       {deliveries.length > 0 && (
         <SectionTitle title={t('home.toDeliver', {count: deliveries.length})} />

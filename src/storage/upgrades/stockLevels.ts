@@ -1,14 +1,36 @@
+import {qtyByProduct} from '@draybook/domain';
 import type {Step, Stored} from './Step';
 
-function levelsOf(held: Stored): Stored {
-  const unknown = {reserved: 0, damaged: 0, countedAt: null, movedAt: null};
-  return Object.fromEntries(Object.entries(held).map(([id, qty]) => [id, {...unknown, qty}]));
+type Order = {warehouseId: string; status: string; lines: {productId: string; qty: number}[]};
+type Table = Record<string, Stored>;
+
+function eachOf(rows: Table = {}, rewrite: (row: Stored, id: string) => Stored): Table {
+  return Object.fromEntries(Object.entries(rows).map(([id, row]) => [id, rewrite(row, id)]));
 }
 
-/** Format 1 kept one figure for each shelf. */
+function levelsOf(forSale: Stored, unpicked: Order[]): Stored {
+  const promised = qtyByProduct(unpicked.flatMap(order => order.lines));
+  const levels = Object.entries(forSale).map(([productId, qty]) => {
+    const reserved = promised.get(productId) ?? 0;
+    const level = {qty: Number(qty) + reserved, reserved, damaged: 0};
+    return [productId, {...level, countedAt: null, movedAt: null}];
+  });
+  return Object.fromEntries(levels);
+}
+
+/** Format 1 kept one figure for each shelf, from which an order took its goods at once. */
 export const stockLevels: Step = {
-  books: ({stock = {}, ...tables}) => ({
-    ...tables,
-    stock: Object.fromEntries(Object.entries(stock).map(([id, held]) => [id, levelsOf(held)])),
-  }),
+  books(books) {
+    const orders = Object.values(books.orders ?? {}) as Order[];
+    const unpickedIn = (id: string): Order[] =>
+      orders.filter(order => order.status === 'submitted' && order.warehouseId === id);
+    const onTheRoad = {formerDriverIds: [], notTaken: [], photoBy: null, cameBack: null};
+    return {
+      ...books,
+      stock: eachOf(books.stock, (held, id) => levelsOf(held, unpickedIn(id))),
+      warehouses: eachOf(books.warehouses, row => ({...row, formerDriverIds: []})),
+      orders: eachOf(books.orders, row => ({...row, takenOff: []})),
+      deliveries: eachOf(books.deliveries, row => ({...row, ...onTheRoad})),
+    };
+  },
 };

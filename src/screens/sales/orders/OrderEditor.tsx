@@ -1,4 +1,4 @@
-import {stockOf, type Product} from '@draybook/domain';
+import {forSaleOf, type Product} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ConfirmSheet, Footer, Page} from '../../../components';
@@ -23,14 +23,15 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
   const stock = useTable('stock');
   const products = useByName('products');
   const offered = useMemo(
-    () => products.filter(({id, archived}) => !archived && (!isVan || stockOf(stock, from.id, id))),
+    () =>
+      products.filter(({id, archived}) => !archived && (!isVan || forSaleOf(stock, from.id, id))),
     [products, stock, isVan, from.id],
   );
   const [isDiscarding, setDiscarding] = useState(false);
   const hasLines = draft.lines.length > 0;
 
   function capOf(product: Product): {qty: number; text: string} {
-    const count = stockOf(stock, from.id, product.id);
+    const count = forSaleOf(stock, from.id, product.id);
     return {qty: count, text: t(isVan ? 'orders.onVan' : 'stock.inStock', {count})};
   }
 

@@ -10,7 +10,8 @@ export function OrderRow({order, isAtStore}: RowPlace & {order: Order}): ReactEl
   const {t} = useTranslation();
   const go = useGo();
   const {id, status, totalCents} = order;
-  const tone = orderTones[status];
+  const leftShort = status === 'delivering' && order.takenOff.length > 0;
+  const tone = leftShort ? 'warning' : orderTones[status];
   return (
     <DocumentRow
       document={order}
@@ -18,7 +19,13 @@ export function OrderRow({order, isAtStore}: RowPlace & {order: Order}): ReactEl
       isAtStore={isAtStore}
       icon={order.mode === 'van' ? 'truck' : 'receipt-text'}
       tone={tone}
-      trailing={<Amount cents={totalCents} tone={tone} label={t(`orders.statuses.${status}`)} />}
+      trailing={
+        <Amount
+          cents={totalCents}
+          tone={tone}
+          label={t(leftShort ? 'deliveries.less.leftShort' : `orders.statuses.${status}`)}
+        />
+      }
       onPress={() => go.to('Order', {id})}
     />
   );

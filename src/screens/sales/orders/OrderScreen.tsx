@@ -12,6 +12,7 @@ import {OrderHead} from './OrderHead';
 import {OrderPayments} from './OrderPayments';
 import {OrderProgress} from './OrderProgress';
 import {SoldLineRow} from './SoldLineRow';
+import {TakenOffNotice} from './TakenOffNotice';
 import {TotalsCard} from './TotalsCard';
 import {useOrderShare} from './useOrderShare';
 import {useOrderSteps} from './useOrderSteps';
@@ -57,6 +58,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
         renderItem={line => <SoldLineRow line={line} />}
         footer={
           <>
+            <TakenOffNotice order={order} />
             <TotalsCard totals={order}>
               {order.status !== 'cancelled' && <DueLine order={order} />}
             </TotalsCard>

@@ -1,10 +1,11 @@
 import {
+  beforeHandOver,
   BooksEditor,
   checkCredit,
   commands,
   dueOn,
+  forSaleOf,
   mustFind,
-  stockOf,
   totalsOf,
   tryCommand,
   withUnsigned,
@@ -64,11 +65,12 @@ export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumst
       mode: from.type === 'van' ? 'van' : 'normal',
       lines,
       paymentId: payment || isPaid ? paymentId : undefined,
+      ...(from.type === 'van' && {handedOver: true}),
     },
     overCents: checkCredit(books, customerId, onCreditCents).overCents,
     hasBadLines: lines.some(
       ({productId, qty}) =>
-        books.products[productId]?.archived || qty > stockOf(books.stock, from.id, productId),
+        books.products[productId]?.archived || qty > forSaleOf(books.stock, from.id, productId),
     ),
   };
 }
@@ -83,5 +85,5 @@ export function problemAfterPaying(
   if (!commands.order.schema.safeParse(order).success) return {code: 'invalid'};
   const paid = new BooksEditor(books);
   paid.applyChanges(tryCommand({entity: 'payment', payload: payment, actor}, books).changes);
-  return tryCommand({entity: 'order', payload: order, actor}, paid.books).refusal;
+  return tryCommand({entity: 'order', payload: beforeHandOver(order), actor}, paid.books).refusal;
 }

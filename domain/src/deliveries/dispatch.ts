@@ -1,0 +1,120 @@
+import {z} from 'zod';
+import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
+import * as field from '../fields';
+import {qtyByProduct} from '../lists';
+import {noticeAbout} from '../notices/notice';
+import {Refused} from '../refusal';
+import {bookOrder} from '../sales/bookOrder';
+import {mustBeUnderWay, type Order} from '../sales/order';
+import {purchasesAfter} from '../sales/purchases';
+import {checkUnlessHandedOver, handedOverMark} from '../stock/handedOver';
+import {movesInto, movesOutOf, offShelves, type Goods} from '../stock/moves';
+import {mustBeDriver} from '../stock/warehouse';
+import {isActive, mustNotAwaitDecision, newDelivery, wayBackOf, type Delivery} from './delivery';
+import {orderWithLess} from './takenOff';
+
+export const dispatchPayload = z.object({
+  id: field.id,
+  orderId: field.id,
+  driverId: field.id,
+  /** To take over a delivery that is on the road: the driver who has it. */
+  fromDriverId: field.id.optional(),
+  /** What was picked. Left out, it is the whole order. */
+  lines: field.linePerProduct(z.object({productId: field.id, qty: field.qty})).optional(),
+  handedOver: handedOverMark,
+});
+
+export type DispatchPayload = z.infer<typeof dispatchPayload>;
+
+function pickedOf({lines}: DispatchPayload, order: Order): Goods {
+  const ordered = qtyByProduct([...order.lines, ...order.takenOff]);
+  if (!lines) return [...ordered].map(([productId, qty]) => ({productId, qty}));
+  if (lines.some(({productId, qty}) => qty > (ordered.get(productId) ?? 0)))
+    throw new Refused('That is more than the order holds.', {code: 'beyondOrder'});
+  return lines;
+}
+
+/** Moves what was picked, and frees the rest. */
+function sendOut(payload: DispatchPayload, order: Order, books: Books, actor: Actor): Changes {
+  const {driverId, handedOver} = payload;
+  const picked = qtyByProduct(pickedOf(payload, order));
+  const short = order.lines
+    .map(({productId, qty}) => ({productId, qty: qty - (picked.get(productId) ?? 0)}))
+    .filter(line => line.qty > 0)
+    .map(line => ({...line, reason: 'short'}) as const);
+  const leaving: Order = {...orderWithLess(order, short), status: 'delivering', driverId};
+  const cause = {kind: 'order', documentId: order.id, handedOver} as const;
+  return {
+    ...(short.length > 0 ? bookOrder(leaving, books, actor.at) : {orders: [leaving]}),
+    deliveries: [newDelivery(order, driverId, actor)],
+    customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
+    reservations: offShelves(order.warehouseId, order.lines),
+    stockMoves: movesOutOf(order.warehouseId, leaving.lines, cause),
+  };
+}
+
+function refuseAsDispatched(): never {
+  throw new Refused('The order is already on the road.', {code: 'alreadyDispatched'});
+}
+
+/** The goods have left the warehouse already, so nothing moves. */
+function reassign(payload: DispatchPayload, order: Order, books: Books, actor: Actor): Changes {
+  const {driverId, fromDriverId} = payload;
+  mustBeUnderWay(order);
+  const earlier = mustFind(books, 'deliveries', order.id);
+  mustNotAwaitDecision(earlier);
+  if (isActive(earlier) && earlier.driverId !== fromDriverId) refuseAsDispatched();
+  const formerDriverIds = [...earlier.formerDriverIds, earlier.driverId];
+  return {
+    orders: [{...order, driverId}],
+    deliveries: [{...newDelivery(order, driverId, actor), formerDriverIds}],
+    customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
+  };
+}
+
+/** Goods left for an order that was cancelled or sent out meanwhile. They are on the van. */
+function putOnVan(payload: DispatchPayload, order: Order, books: Books, actor: Actor): Changes {
+  const {driverId} = payload;
+  const {at, userId} = actor;
+  const picked = pickedOf(payload, order);
+  const warehouseId = wayBackOf(order, driverId, books);
+  const out = {kind: 'order', documentId: order.id, handedOver: true} as const;
+  const left = movesOutOf(order.warehouseId, picked, out);
+  if (books.deliveries[order.id])
+    return {
+      stockMoves: [...left, ...movesInto(warehouseId, picked, {...out, kind: 'pickedTwice'})],
+    };
+
+  const ended = {status: 'cancelled', finishedAt: at, cameBack: {warehouseId, at, userId}} as const;
+  return {
+    orders: [{...order, driverId}],
+    deliveries: [{...newDelivery(order, driverId, actor), ...ended}],
+    stockMoves: [...left, ...movesInto(warehouseId, picked, {...out, kind: 'orderCancel'})],
+  };
+}
+
+/** A driver takes an order from the warehouse once, however many people record that. */
+function isAnotherPick(payload: DispatchPayload, earlier: Delivery | undefined): boolean {
+  const firstDriverId = earlier?.formerDriverIds[0] ?? earlier?.driverId;
+  return !!payload.handedOver && !payload.fromDriverId && payload.driverId !== firstDriverId;
+}
+
+/** Gives a picked order to a driver, or a delivery to another one. */
+export function dispatchOrder(payload: DispatchPayload, books: Books, actor: Actor): Changes {
+  const order = mustFind(books, 'orders', payload.orderId);
+  if (order.mode === 'van')
+    throw new Refused('A van sale stays with its driver.', {code: 'vanSaleStays'});
+  const driver = mustFind(books, 'members', payload.driverId);
+  const checks = [(): void => mustBeDriver(books, driver.id)];
+
+  let handle = order.status === 'submitted' ? sendOut : reassign;
+  if (order.status !== 'submitted' && isAnotherPick(payload, books.deliveries[order.id])) {
+    handle = putOnVan;
+    checks.push(() => (order.finishedAt ? mustBeUnderWay(order) : refuseAsDispatched()));
+  }
+  const notices = checkUnlessHandedOver(payload, checks).map(matter =>
+    noticeAbout('orders', order, matter, actor),
+  );
+  return {...handle(payload, order, books, actor), notices};
+}
