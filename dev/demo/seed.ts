@@ -14,9 +14,22 @@ export async function seedDemoOnce(server: DevServer, clock: DemoClock): Promise
   const {services} = server;
   if (await findUserByEmail(services.db, demoPerson('manager').email)) return;
 
-  const place = {currency: 'USD', timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone};
+  const place = {
+    country: 'US' as const,
+    currency: 'USD',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
   await found(services, {name: 'Fresh Start Drinks', ...place}, demoPerson('newcomer'));
-  const logins = await foundWithStaff(services, {name: 'Northgate Drinks', ...place}, demoPerson);
+  const logins = await foundWithStaff(
+    services,
+    {
+      name: 'Northgate Drinks',
+      address: '14 Cooperage Lane\nWashington, DC 20002',
+      taxNumber: '00-1234567',
+      ...place,
+    },
+    demoPerson,
+  );
 
   const demo = new Demo(server, clock, logins, place.timeZone);
   for (const seed of [seedCatalogue, seedPurchasing, seedCustomers, seedPastMonth, seedToday])

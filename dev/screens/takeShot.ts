@@ -5,7 +5,7 @@ import type {Shot} from './Shot';
 export type Picture = {name: string; png: Buffer; problems: string[]};
 
 /** Chromium logs a refusal as an error, but it is an ordinary answer that some shots are about. */
-const refusal = /^Failed to load resource.* 40[09] /;
+const refusal = /^Failed to load resource.* (400|409|410) /;
 
 /** A shot that fails still gives a picture, of where it stopped. */
 export async function takeShot(browser: Browser, stage: Stage, shot: Shot): Promise<Picture> {

@@ -4,6 +4,7 @@ import {appOn} from './app';
 async function createCompany(page) {
   await page.getByRole('link', {name: 'Create a company'}).click();
   await page.getByLabel('Company name').fill('Acme Drinks');
+  await page.getByLabel('Country').selectOption('ES');
   await page.getByLabel('Currency').selectOption('EUR');
   await page.getByLabel('Time zone').selectOption('Europe/Madrid');
   await page.getByLabel('Your name').fill('Founder');

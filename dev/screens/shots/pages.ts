@@ -17,6 +17,11 @@ async function invite(phone: Phone): Promise<void> {
   await phone.page.locator('main button').last().click();
 }
 
+async function followInvite(phone: Phone): Promise<void> {
+  await invite(phone);
+  await phone.page.goto(await phone.page.innerText('#link'));
+}
+
 /** The hosted pages. */
 export const shots: Shot[] = [
   {name: 'sign-in', role: null, open: phone => signIn(phone, 'wrong')},
@@ -26,17 +31,44 @@ export const shots: Shot[] = [
     open: ({page, serverUrl}) => page.goto(`${serverUrl}/companies/new`),
   },
   {name: 'companies', role: null, open: phone => signIn(phone)},
+  {name: 'people', role: null, open: invite},
   {
-    name: 'people',
+    name: 'person',
     role: null,
-    open: phone => invite(phone).then(() => phone.page.click('summary')),
+    async open(phone): Promise<void> {
+      await signIn(phone);
+      await phone.page.click('main a');
+      await phone.page.getByText(demoPerson('driver').email).click();
+      await phone.page.locator('details[open]').scrollIntoViewIfNeeded();
+    },
   },
   {
-    name: 'invite',
+    name: 'open-links',
     role: null,
     async open(phone): Promise<void> {
       await invite(phone);
-      await phone.page.goto(await phone.page.innerText('#link'));
+      await phone.page.click('summary');
+      await phone.page.click('details[open] button.soft');
+      await phone.page.locator('form[action*="/resets/"]').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'details',
+    role: null,
+    open: phone => signIn(phone).then(() => phone.page.click('a[href$="/details"]')),
+  },
+  {name: 'invite', role: null, open: followInvite},
+  {
+    name: 'link-used',
+    role: null,
+    async open(phone): Promise<void> {
+      const {page} = phone;
+      await followInvite(phone);
+      await page.fill('#email', `driver-${Date.now()}@example.com`);
+      await page.fill('#password', TEST_PASSWORD);
+      await page.click('main button');
+      await page.waitForSelector('output');
+      await page.goto(page.url());
     },
   },
 ];

@@ -9,7 +9,14 @@ import {usualDecimalsOf} from './currencies';
 import {addMember} from './members';
 import type {User} from './users';
 
-export type NewCompany = {name: string; country?: CountryCode; currency: string; timeZone: string};
+export type NewCompany = {
+  name: string;
+  country?: CountryCode;
+  address?: string;
+  taxNumber?: string;
+  currency: string;
+  timeZone: string;
+};
 
 type SignUpPolicy = Pick<Policy, 'isSignUpOpen'>;
 

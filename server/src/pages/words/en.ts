@@ -10,7 +10,7 @@ export const en = {
   createCompanyLead: 'You will be its first manager and its administrator.',
   company: 'Company name',
   country: 'Country',
-  countryHint: 'Phone numbers without a + are taken to be from here.',
+  countryHint: 'For phone numbers typed without a +.',
   noCountry:
     "The company has no country yet, so texts may not reach a number that doesn't start with +.",
   theCompany: 'Company',
