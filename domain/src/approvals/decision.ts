@@ -22,6 +22,16 @@ export type ApprovalKind = (typeof approvalKinds)[number];
 /** Without `kind`, the server finds the record by its id alone. */
 const kind = z.enum(approvalKinds).optional();
 
+const checkedQty = z.object({
+  qty: field.qty,
+  /** For an unload: where everything else is that the van should hold. */
+  rest: z.enum(unloadRests).optional(),
+  /** When only some of that rest is missing: how many are still on the van. */
+  qtyLeft: field.qty.optional(),
+});
+
+const checkedGoods = z.array(checkedQty.extend({productId: field.id})).max(limits.lines);
+
 export const approvalSchema = z.object({
   kind,
   /** For a customer: the limit that the manager grants. */
@@ -31,20 +41,19 @@ export const approvalSchema = z.object({
   /** For a sign-off: the photo that the manager saw. */
   photoId: field.id.optional(),
   /** For a van load: what was scanned. Left out, the counts match the request. */
-  lines: z
-    .array(z.object({productId: field.id, qty: field.qty}))
-    .max(limits.lines)
-    .optional(),
+  lines: checkedGoods.optional(),
+  damaged: checkedGoods.optional(),
   empties: z
-    .array(z.object({typeId: field.id, qty: field.qty}))
+    .array(checkedQty.extend({typeId: field.id}))
     .max(limits.lines)
     .optional(),
-  /** For an unload that was scanned short: where the rest is. */
+  /** For the lines of an unload that don't say: where the goods are that are short of the request. */
   rest: z.enum(unloadRests).optional(),
 });
 
 export const rejectionSchema = z.object({kind, reason: field.reason});
 
+export type CheckedQty = z.infer<typeof checkedQty>;
 export type Approval = z.infer<typeof approvalSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
 

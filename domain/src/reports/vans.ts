@@ -5,7 +5,11 @@ export const vanMoveKinds = [
   'vanLoad',
   'order',
   'orderCancel',
+  'orderRestored',
+  'notTaken',
+  'pickedTwice',
   'salesReturn',
+  'salesReturnVoid',
   'vanUnload',
   'vanLoss',
   'stockCount',
@@ -51,6 +55,8 @@ export type VanDay = VanFigures & {
   unitsOff: number;
   stayed: number;
   missing: number;
+  /** Packaging and caps that an unload found missing. */
+  emptiesMissing: number;
   /** The few products that are furthest off, those with missing goods first. */
   worst: VanDifference[];
 };
@@ -64,7 +70,9 @@ export type VanTotals = {
   unitsOff: number;
   stayed: number;
   missing: number;
+  emptiesMissing: number;
   first: VanDay | null;
+  /** What went missing on each day. */
   days: DayValue[];
 };
 

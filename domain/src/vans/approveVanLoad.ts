@@ -1,94 +1,92 @@
 import {warehouseRoles} from '../accounts/member';
 import type {Approvable, Approval} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
+import {openDeliveriesOn} from '../deliveries/delivery';
 import type {Actor} from '../documents';
-import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
-import {movesInto, movesOutOf, type StockMove} from '../stock/moves';
-import {plus} from '../tally';
+import {movesInto, movesOutOf, ofDamaged, type ShelfCount, type StockMove} from '../stock/moves';
+import {levelOf, stockOf} from '../stock/stock';
+import {checkedLines, type Checked} from './checkedLines';
 import {heldOnVan, takenOffVan} from './holdings';
 import {sourceOf, targetOf, type VanLoad} from './vanLoad';
 
-type Scanned = {qtyRequested: number; qtyScanned: number};
+type CheckedGoods = (Checked & {productId: string})[];
 
-function shortOf(line: Scanned): number {
-  return Math.max(0, line.qtyRequested - line.qtyScanned);
-}
-
-/** A product that was scanned and not requested gets a line with 0 requested. */
-function scannedLines(
-  load: VanLoad,
-  {lines}: Approval,
-  books: Books,
-): (Scanned & {productId: string})[] {
-  if (!lines) return load.lines.map(line => ({...line, qtyScanned: line.qtyRequested}));
-  const requested = byProduct(load.lines);
-  const scanned = qtyByProduct(lines.filter(line => line.qty > 0));
-  return [...new Set([...requested.keys(), ...scanned.keys()])].map(productId => {
-    if (!requested.has(productId)) mustFind(books, 'products', productId);
-    return {
-      productId,
-      qtyRequested: requested.get(productId)?.qtyRequested ?? 0,
-      qtyScanned: scanned.get(productId) ?? 0,
-    };
-  });
-}
-
-function countedEmpties(load: VanLoad, {empties}: Approval): (Scanned & {typeId: string})[] {
-  const counted = empties && plus({}, empties);
-  return load.empties.map(line => ({
-    ...line,
-    qtyScanned: counted ? (counted[line.typeId] ?? 0) : line.qtyRequested,
-  }));
-}
-
-export function vanLoadMovesOf(
-  load: VanLoad,
-  lines: (Scanned & {productId: string})[],
-): StockMove[] {
+function movesOf(load: VanLoad, lines: CheckedGoods): StockMove[] {
   const isLoad = load.direction === 'load';
   const cause = {kind: isLoad ? 'vanLoad' : 'vanUnload', documentId: load.id} as const;
   const moved = lines.map(({productId, qtyScanned}) => ({productId, qty: qtyScanned}));
-  const missing = load.rest === 'missing' ? lines.map(line => ({...line, qty: shortOf(line)})) : [];
-  return [
-    ...movesOutOf(sourceOf(load), moved, cause),
-    ...movesInto(targetOf(load), moved, cause),
-    ...movesOutOf(load.vanId, missing, {kind: 'vanLoss', documentId: load.id}),
-  ];
+  return [...movesOutOf(sourceOf(load), moved, cause), ...movesInto(targetOf(load), moved, cause)];
 }
 
-/** What was scanned moves, whatever was requested. */
-function approve(requested: VanLoad, books: Books, actor: Actor, approval: Approval): Changes {
-  const lines = scannedLines(requested, approval, books);
-  const empties = countedEmpties(requested, approval);
+/** A line with missing goods says what is left on the van, as a count does. */
+function countsOf(
+  {id, vanId}: VanLoad,
+  lines: CheckedGoods,
+  books: Books,
+  at: string,
+): ShelfCount[] {
+  const open = openDeliveriesOn(books, mustFind(books, 'warehouses', vanId));
+  const deliveriesApart = open.map(delivery => delivery.id);
+  const count = {warehouseId: vanId, kind: 'vanLoss', documentId: id, at, deliveriesApart} as const;
+  return lines
+    .filter(line => line.qtyMissing > 0)
+    .map(({productId, qtyScanned, qtyMissing}) => ({
+      ...count,
+      productId,
+      qty: stockOf(books.stock, vanId, productId) - qtyScanned - qtyMissing,
+    }));
+}
+
+function restOf(lines: Checked[]): VanLoad['rest'] {
+  if (lines.some(line => line.qtyMissing > 0)) return 'missing';
+  return lines.some(line => line.qtyScanned < line.qtyRequested) ? 'onVan' : null;
+}
+
+function approveUnload(load: VanLoad, books: Books, at: string, approval: Approval): Changes {
+  const {vanId} = load;
+  const {rest} = approval;
+  const held = heldOnVan(books, vanId);
+  const lines = checkedLines('productId', load.lines, approval.lines, {
+    heldOf: id => stockOf(books.stock, vanId, id),
+    rest,
+  });
+  const damaged = checkedLines('productId', load.damaged, approval.damaged, {
+    heldOf: id => levelOf(books.stock, vanId, id).damaged,
+    rest,
+  });
+  const empties = checkedLines('typeId', load.empties, approval.empties, {
+    heldOf: id => held[id] ?? 0,
+    rest,
+  });
   // Another unload, or a rejected recovery, may have taken them off since the request.
-  const held = heldOnVan(books, requested.vanId);
   if (empties.some(line => line.qtyScanned > (held[line.typeId] ?? 0)))
     throw new Refused('The van holds fewer empties than were counted.', {code: 'emptiesGone'});
 
-  const isShortUnload = requested.direction === 'unload' && [...lines, ...empties].some(shortOf);
-  const rest = isShortUnload ? approval.rest : null;
-  if (rest === undefined) {
-    throw new Refused('Say whether the rest is on the van or missing.', {code: 'restUnexplained'});
-  }
-
-  const load: VanLoad = {
-    ...requested,
-    lines,
-    empties,
-    rest,
-    status: 'approved',
-    finishedAt: actor.at,
-  };
-  const gone = empties.map(line => ({
-    ...line,
-    qty: line.qtyScanned + (rest === 'missing' ? shortOf(line) : 0),
-  }));
+  const gone = empties.map(line => ({...line, qty: line.qtyScanned + line.qtyMissing}));
+  const lostDamaged = damaged.map(line => ({...line, qty: line.qtyMissing}));
   return {
-    vanLoads: [load],
-    vanHoldings: gone.length > 0 ? [takenOffVan(books, load.vanId, gone)] : [],
-    stockMoves: vanLoadMovesOf(load, lines),
+    vanLoads: [
+      {...load, lines, damaged, empties, rest: restOf([...lines, ...damaged, ...empties])},
+    ],
+    vanHoldings: gone.length > 0 ? [takenOffVan(books, vanId, gone)] : [],
+    stockMoves: [
+      ...movesOf(load, lines),
+      ...ofDamaged(movesOf(load, damaged)),
+      ...ofDamaged(movesOutOf(vanId, lostDamaged, {kind: 'vanLoss', documentId: load.id})),
+    ],
+    shelfCounts: countsOf(load, lines, books, at),
   };
+}
+
+/** What was scanned moves, whatever was requested. */
+function approve(requested: VanLoad, books: Books, {at}: Actor, approval: Approval): Changes {
+  for (const {productId} of approval.lines ?? []) mustFind(books, 'products', productId);
+  const load: VanLoad = {...requested, status: 'approved', finishedAt: at};
+  if (load.direction === 'unload') return approveUnload(load, books, at, approval);
+
+  const lines = checkedLines('productId', load.lines, approval.lines, null);
+  return {vanLoads: [{...load, lines}], stockMoves: movesOf(load, lines)};
 }
 
 export const vanLoadApproval: Approvable<VanLoad> = {

@@ -1,4 +1,3 @@
-export {vanLoadMovesOf} from './approveVanLoad';
 export * from './commands';
 export * from './holdings';
 export * from './vanLoad';

@@ -11,6 +11,11 @@ import {heldOnVan} from './holdings';
 
 export const vanDirections = ['load', 'unload'] as const;
 
+const requestedGoods = z
+  .array(z.object({productId: field.id, qtyRequested: field.positiveQty}))
+  .max(limits.lines, 'tooManyLines')
+  .refine(field.namesEachOnce('productId'), 'repeatedProduct');
+
 export const vanLoadPayload = z
   .object({
     id: field.id,
@@ -18,31 +23,37 @@ export const vanLoadPayload = z
     /** The fixed warehouse at the other end. */
     warehouseId: field.id,
     direction: z.enum(vanDirections),
-    lines: z
-      .array(z.object({productId: field.id, qtyRequested: field.positiveQty}))
-      .max(limits.lines, 'tooManyLines')
-      .refine(field.namesEachOnce('productId'), 'repeatedProduct'),
+    lines: requestedGoods,
+    /** Damaged goods. Only an unload has them. */
+    damaged: requestedGoods.optional(),
     /** Recovered packaging and caps. Only an unload has them. */
     empties: z
       .array(z.object({typeId: field.id, qtyRequested: field.positiveQty}))
       .max(limits.lines, 'tooManyLines')
       .refine(field.namesEachOnce('typeId'), 'invalid'),
   })
-  .refine(load => load.direction === 'unload' || load.empties.length === 0, {
-    error: 'invalid',
-    path: ['empties'],
-  })
-  .refine(load => load.lines.length + load.empties.length > 0, {error: 'noLines', path: ['lines']});
+  .refine(
+    load => load.direction === 'unload' || (load.empties.length === 0 && !load.damaged?.length),
+    {
+      error: 'invalid',
+      path: ['empties'],
+    },
+  )
+  .refine(load => load.lines.length + load.empties.length + (load.damaged?.length ?? 0) > 0, {
+    error: 'noLines',
+    path: ['lines'],
+  });
 
 export type VanLoadPayload = z.infer<typeof vanLoadPayload>;
 
 /** `qtyScanned` is null until the load is approved. */
-type Compared = {qtyRequested: number; qtyScanned: number | null};
+type Compared = {qtyRequested: number; qtyScanned: number | null; qtyMissing?: number};
 
 export type VanLoad = Document &
-  Omit<VanLoadPayload, 'lines' | 'empties'> &
+  Omit<VanLoadPayload, 'lines' | 'damaged' | 'empties'> &
   Decision & {
     lines: (Compared & {productId: string})[];
+    damaged: (Compared & {productId: string})[];
     empties: (Compared & {typeId: string})[];
     status: 'pending' | 'approved' | 'rejected';
     rest: NonNullable<Approval['rest']> | null;
@@ -91,7 +102,8 @@ export function requestVanLoad(payload: VanLoadPayload, books: Books, actor: Act
   if (mustReach(books, payload.vanId, actor).type !== 'van')
     throw new Refused('This needs a van.', {code: 'needsVan'});
   mustBeFixedWarehouse(books, payload.warehouseId);
-  for (const line of payload.lines) mustFind(books, 'products', line.productId);
+  const {damaged = []} = payload;
+  for (const line of [...payload.lines, ...damaged]) mustFind(books, 'products', line.productId);
   mustHoldEmpties(payload, books);
 
   const load: VanLoad = {
@@ -99,6 +111,7 @@ export function requestVanLoad(payload: VanLoadPayload, books: Books, actor: Act
     ...payload,
     ...undecided,
     lines: payload.lines.map(line => ({...line, qtyScanned: null})),
+    damaged: damaged.map(line => ({...line, qtyScanned: null})),
     empties: payload.empties.map(line => ({...line, qtyScanned: null})),
     status: 'pending',
     rest: null,

@@ -10,6 +10,7 @@ import {
   type Rows,
 } from '@draybook/domain';
 import {actorOf, type Caller} from '../accounts/caller';
+import {readDeliveriesOn} from '../deliveries/readers';
 import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
@@ -29,8 +30,13 @@ const readers: {[Kind in ApprovalKind]: Reader<Rows[Kind]>} = {
     await read.one('vanHoldings', vanId);
   },
   async vanLoads({vanId}, read, {lines = []}) {
-    await read.one('vanHoldings', vanId);
-    await read.many('products', productIdsOf(lines));
+    await Promise.all([
+      read.one('vanHoldings', vanId),
+      read.one('warehouses', vanId),
+      read.many('products', productIdsOf(lines)),
+      read.stockIn(vanId),
+      readDeliveriesOn(read, vanId),
+    ]);
   },
   deliveries: ({orderId}, read) => readOrderInFull(read, orderId),
 };

@@ -98,4 +98,36 @@ update stock set
     select max(happened_at) from stock_moves
     where (org_id, warehouse_id, product_id) = (stock.org_id, stock.warehouse_id, stock.product_id)
   );
+
+alter table van_loads
+  add damaged jsonb not null default '[]',
+  drop constraint van_loads_status_check,
+  add check (status in ('pending', 'approved', 'rejected', 'withdrawn'));
+create index on van_loads (org_id, created_at) where rest = 'missing';
+
+create function with_missing(lines jsonb) returns jsonb language sql as $$
+  select coalesce(jsonb_agg(line || jsonb_build_object('qtyMissing',
+    greatest(0, (line ->> 'qtyRequested')::bigint - (line ->> 'qtyScanned')::bigint))), '[]')
+  from jsonb_array_elements(lines) as line
+$$;
+update van_loads set lines = with_missing(lines), empties = with_missing(empties)
+where rest = 'missing';
+drop function with_missing;
+
+-- What a driver finds in a count of their own never covers what somebody else found missing.
+alter table van_days rename missing to lost;
+alter table van_days add lost_by_own_count bigint not null default 0;
+update van_days as kept set lost = kept.lost - own.lost, lost_by_own_count = own.lost
+from (
+  select move.org_id, day, van_id, product_id, sum(-qty) as lost
+  from van_moves as move
+  join stock_counts as counts on (counts.org_id, counts.id) = (move.org_id, document_id)
+  join members on (members.org_id, members.id) = (move.org_id, created_by) and role = 'driver'
+  group by 1, 2, 3, 4
+) as own
+where (kept.org_id, kept.day, kept.van_id, kept.product_id)
+  = (own.org_id, own.day, own.van_id, own.product_id);
+alter table van_days add missing bigint not null generated always as (
+  lost + case when lost > 0 then greatest(lost_by_own_count, 0) else lost_by_own_count end
+) stored;
 `;

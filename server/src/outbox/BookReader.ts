@@ -2,6 +2,7 @@ import {tableNames, type Books, type Rows, type TableName} from '@draybook/domai
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/schema';
 import {selectRows} from '../database/selectRows';
+import {readLevels} from '../stock/readLevels';
 import {LoadedRows} from './LoadedRows';
 
 type MaybeId = string | null | undefined;
@@ -39,6 +40,12 @@ export class BookReader {
 
   async one<Table extends TableName>(table: Table, id: MaybeId): Promise<Rows[Table] | undefined> {
     return id ? (await this.byIds(table, [id], sql`id = ${id}`))[0] : undefined;
+  }
+
+  /** For a rule that goes by what a van holds. Whether there is enough is checked after any rule. */
+  async stockIn(warehouseId: string): Promise<void> {
+    const levels = await readLevels(this.db, this.orgId, sql`warehouse_id = ${warehouseId}`);
+    this.loaded.stock.add(warehouseId, levels[warehouseId] ?? {});
   }
 
   private async byIds<Table extends TableName>(

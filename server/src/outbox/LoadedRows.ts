@@ -27,6 +27,10 @@ export class LoadedRows {
     for (const row of found) this.rows[row.id] = row;
   }
 
+  add(id: string, row: unknown): void {
+    this.rows[id] = row;
+  }
+
   addListed(found: readonly Row[]): void {
     this.isListed = true;
     for (const row of found) this.rows[row.id] = row;

@@ -150,3 +150,64 @@ test('a day at a glance counts the vans flagged the day before', async () => {
 
   expect((await report('glance?day=2026-03-09')).vans).toMatchObject({flaggedVans: 1, missing: 6});
 });
+
+test('of a load that stays overnight, only what is missing makes the headline', async () => {
+  const {trade, on, unloads, report} = await loadedVan('08T19:00');
+  on('09T09:00');
+  await trade.sellsFromVan(30);
+  await unloads(20, 18, 'missing');
+
+  expect((await report('vans?from=2026-03-08&to=2026-03-09')).totals).toMatchObject({
+    missing: 2,
+    stayed: 50,
+    days: [
+      {day: '2026-03-09', value: 2},
+      {day: '2026-03-08', value: 0},
+    ],
+  });
+});
+
+test('a driver’s own count does not hide what a keeper found missing', async () => {
+  const {driver, van, lager, on, unloads, days} = await loadedVan();
+  await unloads(50, 48, 'missing');
+  on('08T20:00');
+  const lines = [{productId: lager, qtyCounted: 2}];
+  await driver.send('stockCount', {warehouseId: van, reason: 'Found them', lines});
+
+  expect(await days()).toMatchObject([{standing: 'flagged', missing: 2}]);
+});
+
+test('a late sale that explains an unload’s loss balances that unload’s day', async () => {
+  const {trade, driver, van, on, unloads, days} = await loadedVan();
+  on('08T19:00');
+  await unloads(50, 48, 'missing');
+  on('09T08:00');
+  const sale = trade.orderPayload(2, {mode: 'van', warehouseId: van, handedOver: true});
+  await driver.send('order', sale, {createdAt: '2026-03-08T12:00:00-04:00'});
+
+  expect(await days()).toMatchObject([{day: '2026-03-08', standing: 'balanced'}]);
+});
+
+test('missing empties flag their day', async () => {
+  const {trade, driver, store, van, crate, on, days} = await loadedVan();
+  const counts = [{typeId: crate, qty: 24}];
+  await driver.send('recovery', {customerId: store, kind: 'packaging', counts, vanId: van});
+  on('09T07:00');
+  const empties = [{typeId: crate, qtyRequested: 20}];
+  const id = await trade.requestsLoad(0, {direction: 'unload', lines: [], empties});
+  await trade.approves(id, {empties: [{typeId: crate, qty: 20, rest: 'missing'}]});
+
+  expect((await days())[0]).toMatchObject({
+    day: '2026-03-09',
+    standing: 'flagged',
+    emptiesMissing: 4,
+  });
+});
+
+test('a warehouse’s order that is cancelled on the road counts as returned', async () => {
+  const {trade, keeper, days} = await loadedVan();
+  const orderId = await trade.dispatches(await trade.orders(10));
+  await keeper.send('orderCancel', {orderId, reason: 'Closed'});
+
+  expect(await days()).toMatchObject([{sold: 0, returned: 10}]);
+});

@@ -8,8 +8,9 @@ import {
   type VansReport,
 } from '@draybook/domain';
 import {sql} from 'kysely';
+import {everyRow} from '../sync/conditions';
 import type {Condition} from '../sync/Sharing';
-import {onDays, rowsOf, startOf, type Scope} from './scope';
+import {during, localDayOf, onDays, rowsOf, startOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
 const WORST_LISTED = 3;
@@ -18,20 +19,28 @@ const WORST_LISTED = 3;
 const isOff = sql`(difference <> 0 or missing > 0)`;
 const worstFirst = sql`greatest(missing, 0) desc, abs(difference) desc, product_id`;
 
-function readVanDays(scope: Scope, wanted: Condition): Promise<VanDay[]> {
+function readVanDays(scope: Scope, ofVans: Condition): Promise<VanDay[]> {
+  const emptiesDay = localDayOf(scope, 'created_at');
   const vanDays = sql<VanDay>`
-    with sums as (
+    with figures as (
+      select day, van_id, loaded, sold, returned, unloaded, difference, missing, 0 as empties_missing
+      from van_days where ${onDays(scope)} and ${ofVans}
+      union all
+      select ${emptiesDay}, van_id, 0, 0, 0, 0, 0, 0, "qtyMissing"
+      from van_loads, jsonb_to_recordset(empties) as line("qtyMissing" bigint)
+      where ${during(scope, 'created_at')} and ${ofVans} and rest = 'missing'
+    ), sums as (
       select day, van_id, sum(loaded) as loaded, sum(sold) as sold,
         sum(returned) as returned, sum(unloaded) as unloaded,
         count(*) filter (where ${isOff}) as products_off,
         sum(greatest(abs(difference), missing)) as units_off,
         sum(greatest(difference - missing, 0)) as stayed,
-        sum(greatest(missing, 0)) as missing
-      from van_days where ${wanted} group by day, van_id
+        sum(greatest(missing, 0)) as missing, sum(empties_missing) as empties_missing
+      from figures group by day, van_id
     ), judged as (
       select sums.*, case
+        when missing + empties_missing > 0 then 'flagged'
         when products_off = 0 then 'balanced'
-        when missing > 0 then 'flagged'
         when latest.status = 'pending' then 'unloading'
         when day = ${scope.today} and latest.direction is distinct from 'unload' then 'out'
         else 'flagged'
@@ -54,19 +63,20 @@ function readVanDays(scope: Scope, wanted: Condition): Promise<VanDay[]> {
       ) as line
     ) end as worst
     from judged
-    order by array_position(${vanStandings}::text[], standing), missing > 0 desc, day desc, van_id`;
+    order by array_position(${vanStandings}::text[], standing),
+      missing + empties_missing > 0 desc, day desc, van_id`;
   return rowsOf(scope, vanDays);
 }
 
 export async function readVans(scope: Scope): Promise<VansReport> {
-  const rows = await readVanDays(scope, onDays(scope));
+  const rows = await readVanDays(scope, everyRow);
   const flagged = rows.filter(row => row.standing === 'flagged');
   const days = [...groupBy(flagged, row => row.day)].map(([day, vans]) => ({
     day,
-    value: sumOf(vans, van => van.unitsOff),
+    value: sumOf(vans, van => van.missing),
   }));
   const totals = {
-    ...sumsOf(flagged, ['unitsOff', 'stayed', 'missing']),
+    ...sumsOf(flagged, ['unitsOff', 'stayed', 'missing', 'emptiesMissing']),
     vanDays: rows.length,
     open: rows.filter(row => row.standing === 'out' || row.standing === 'unloading').length,
     flaggedVans: new Set(flagged.map(row => row.vanId)).size,
@@ -88,6 +98,6 @@ export async function readVanDay(scope: Scope, vanId: string): Promise<VanDayRep
       from van_moves where ${wanted} group by product_id
     ) as moved using (product_id)
     where ${wanted} order by ${worstFirst}`;
-  const [totals = null] = await readVanDays(scope, wanted);
+  const [totals = null] = await readVanDays(scope, sql`van_id = ${vanId}`);
   return {totals, rows: await rowsOf(scope, lines)};
 }

@@ -15,6 +15,7 @@ export const vanSharing: SharingOf<'vanHoldings' | 'vanLoads'> = {
       warehouseId: 'plain',
       direction: 'plain',
       lines: 'plain',
+      damaged: 'plain',
       empties: 'plain',
       status: 'plain',
       rest: 'plain',

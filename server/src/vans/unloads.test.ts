@@ -89,3 +89,41 @@ test('two unloads cannot both take the same empties off', async () => {
 
   expect((await trade.approves(second)).body.code).toBe('emptiesGone');
 });
+
+test('asking to unload less does not hide what is missing', async () => {
+  const {trade, lager, unloads, levels} = await fullVan();
+
+  await trade.approves(await unloads(48), {lines: [{productId: lager, qty: 48, rest: 'missing'}]});
+
+  expect(await levels()).toEqual([48, 0]);
+});
+
+test('some of a rest can stay while the others are missing', async () => {
+  const {trade, lager, unloads, levels} = await fullVan();
+  const lines = [{productId: lager, qty: 38, rest: 'missing', qtyLeft: 10}];
+
+  await trade.approves(await unloads(40), {lines});
+
+  expect(await levels()).toEqual([38, 10]);
+});
+
+test('a sale after the request is not missing', async () => {
+  const {trade, keeper, lager, unloads} = await fullVan();
+  const id = await unloads(50);
+  await trade.sellsFromVan(5);
+
+  await trade.approves(id, {lines: [{productId: lager, qty: 43}], rest: 'missing'});
+
+  expect((await keeper.record('vanLoads', id)).lines).toMatchObject([{qtyMissing: 2}]);
+});
+
+test('each line has its own answer', async () => {
+  const {trade, lager, crate, unloads, levels, cratesHeld} = await fullVan();
+
+  await trade.approves(await unloads(50), {
+    lines: [{productId: lager, qty: 44, rest: 'onVan'}],
+    empties: [{typeId: crate, qty: 20, rest: 'missing'}],
+  });
+
+  expect([await levels(), await cratesHeld()]).toEqual([[44, 6], 0]);
+});

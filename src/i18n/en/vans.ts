@@ -81,6 +81,12 @@ export const vans = {
     missing: 'The rest is missing',
     missingText: 'It leaves the van’s stock as a loss',
   },
+  report: {
+    carriedOver: 'Carried over',
+    missingEmpties: 'Missing empties and caps',
+    emptiesMissing_one: '{{count, number}} empty missing',
+    emptiesMissing_other: '{{count, number}} empties missing',
+  },
   problems: {
     needsVan: 'Choose a van.',
     restUnexplained: 'Say whether the rest is still on the van or missing.',

@@ -84,6 +84,12 @@ export const vans: typeof english = {
     missing: 'Falta el resto',
     missingText: 'Sale de su stock como pérdida',
   },
+  report: {
+    carriedOver: 'Remanente',
+    missingEmpties: 'Envases y tapones que faltan',
+    emptiesMissing_one: 'Falta {{count, number}} envase',
+    emptiesMissing_other: 'Faltan {{count, number}} envases',
+  },
   problems: {
     needsVan: 'Elige una furgoneta.',
     restUnexplained: 'Indica si el resto sigue en la furgoneta o falta.',

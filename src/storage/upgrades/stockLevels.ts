@@ -29,6 +29,7 @@ export const stockLevels: Step = {
       ...books,
       stock: eachOf(books.stock, (held, id) => levelsOf(held, unpickedIn(id))),
       warehouses: eachOf(books.warehouses, row => ({...row, formerDriverIds: []})),
+      vanLoads: eachOf(books.vanLoads, row => ({...row, damaged: []})),
       orders: eachOf(books.orders, row => ({...row, takenOff: []})),
       deliveries: eachOf(books.deliveries, row => ({...row, ...onTheRoad})),
     };

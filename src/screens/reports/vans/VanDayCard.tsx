@@ -16,7 +16,7 @@ export function VanDayCard({vanDay}: {vanDay: VanDay}): ReactElement {
   const words = useVanWords();
   const periodText = usePeriodText();
   const productOf = useNames('products', 'productId');
-  const {vanId, day, standing, worst, productsOff} = vanDay;
+  const {vanId, day, standing, worst, productsOff, missing, emptiesMissing} = vanDay;
   const status = words.status(vanDay);
   return (
     <Card onPress={() => go.to('VanDayReport', {vanId, day})}>
@@ -35,7 +35,7 @@ export function VanDayCard({vanDay}: {vanDay: VanDay}): ReactElement {
             {worst.map(line => (
               <Row key={line.productId} gap={space.xs} justify="space-between" wrap>
                 <Text variant="detailStrong">{productOf(line)}</Text>
-                <Text variant="detailStrong" tone={status.tone}>
+                <Text variant="detailStrong" tone={line.missing > 0 ? 'bad' : 'quiet'}>
                   {words.causes(line, standing)}
                 </Text>
               </Row>
@@ -47,6 +47,11 @@ export function VanDayCard({vanDay}: {vanDay: VanDay}): ReactElement {
             )}
           </Column>
         </>
+      )}
+      {missing > 0 && emptiesMissing > 0 && (
+        <Text variant="detailStrong" tone="bad">
+          {t('vans.report.emptiesMissing', {count: emptiesMissing})}
+        </Text>
       )}
     </Card>
   );

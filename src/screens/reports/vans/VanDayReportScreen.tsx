@@ -23,7 +23,7 @@ const figures = [...vanFigures, 'difference', 'stayed', 'missing'] as const;
 function Verdict({vanDay}: {vanDay: VanDay}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const {standing, unitsOff, stayed, missing} = vanDay;
+  const {standing, unitsOff, stayed, missing, emptiesMissing} = vanDay;
   if (standing !== 'flagged') {
     return (
       <Notice
@@ -34,13 +34,26 @@ function Verdict({vanDay}: {vanDay: VanDay}): ReactElement {
     );
   }
   return (
-    <Figures
-      figures={[
-        {label: t('reports.vans.figures.difference'), value: format.number(unitsOff)},
-        {label: t('reports.vans.figures.stayed'), value: format.number(stayed), tone: 'accent'},
-        {label: t('reports.vans.figures.missing'), value: format.number(missing), tone: 'bad'},
-      ]}
-    />
+    <>
+      <Figures
+        figures={[
+          {
+            label: t('reports.vans.figures.missing'),
+            value: format.number(missing),
+            tone: missing > 0 ? 'bad' : 'good',
+          },
+          {label: t('vans.report.carriedOver'), value: format.number(stayed), tone: 'quiet'},
+          {
+            label: t('reports.vans.figures.difference'),
+            value: format.number(unitsOff),
+            tone: 'quiet',
+          },
+        ]}
+      />
+      {emptiesMissing > 0 && (
+        <Notice tone="bad" title={t('vans.report.emptiesMissing', {count: emptiesMissing})} />
+      )}
+    </>
   );
 }
 
@@ -52,15 +65,16 @@ function VanLineCard({line, dayStanding, onPress}: LineProps): ReactElement {
   const product = useRow('products', line.productId);
   const standing = line.isOff ? dayStanding : 'balanced';
   const isFlagged = standing === 'flagged';
+  const tone = isFlagged && line.missing <= 0 ? 'quiet' : standingTones[standing];
   const offBy = t('reports.vans.offBy', {units: line.difference || line.missing});
   return (
-    <Card tone={isFlagged ? 'bad' : undefined} onPress={onPress}>
+    <Card tone={tone === 'bad' ? tone : undefined} onPress={onPress}>
       <ListRow
         icon={iconOf(product)}
-        tone={standingTones[standing]}
+        tone={tone}
         title={product?.name ?? ''}
         detail={words.causes(line, standing) || t('reports.vans.standings.balanced')}
-        trailing={isFlagged && <Badge tone="bad" label={offBy} />}
+        trailing={isFlagged && <Badge tone={tone} label={offBy} />}
       />
       <VanSum figures={line} />
     </Card>

@@ -1,4 +1,4 @@
-import {vanFigures} from '@draybook/domain';
+import {vanFigures, type VanDay} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue} from '../../../components';
@@ -15,6 +15,10 @@ import {VanDayCard} from './VanDayCard';
 
 const figures = [...vanFigures, 'unitsOff', 'stayed', 'missing', 'productsOff'] as const;
 
+function isCarriedOver({standing, missing, emptiesMissing}: VanDay): boolean {
+  return standing === 'flagged' && missing + emptiesMissing === 0;
+}
+
 export function VansReportScreen({period: initial}: StartingPeriod): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
@@ -29,25 +33,36 @@ export function VansReportScreen({period: initial}: StartingPeriod): ReactElemen
       filter={<PeriodChips {...filter} />}
       summary={({answer: {totals}, period}) => (
         <ChartCard
-          label={t('reports.vans.figures.unitsOff')}
-          figure={format.number(totals.unitsOff)}
+          label={t('reports.vans.figures.missing')}
+          figure={format.number(totals.missing)}
           badge={
             totals.flaggedVans > 0
-              ? {label: t('reports.vans.flaggedVans', {count: totals.flaggedVans}), tone: 'bad'}
+              ? {
+                  label: t('reports.vans.flaggedVans', {count: totals.flaggedVans}),
+                  tone: totals.missing + totals.emptiesMissing > 0 ? 'bad' : 'quiet',
+                }
               : {label: t('reports.vans.nothingFlagged'), tone: 'good'}
           }
           measure="count"
           bars={barsOf(period, totals.days).map(bar => ({...bar, tone: 'bad'}))}>
-          <KeyValue label={t('reports.vans.figures.stayed')} value={format.number(totals.stayed)} />
+          {totals.emptiesMissing > 0 && (
+            <KeyValue
+              label={t('vans.report.missingEmpties')}
+              value={format.number(totals.emptiesMissing)}
+              tone="bad"
+            />
+          )}
           <KeyValue
-            label={t('reports.vans.figures.missing')}
-            value={format.number(totals.missing)}
-            tone={totals.missing > 0 ? 'bad' : undefined}
+            label={t('vans.report.carriedOver')}
+            value={format.number(totals.stayed)}
+            tone="quiet"
           />
         </ChartCard>
       )}
       keyExtractor={row => row.vanId + row.day}
-      sectionOf={row => t(`reports.vans.standings.${row.standing}`)}
+      sectionOf={row =>
+        t(isCarriedOver(row) ? 'vans.report.carriedOver' : `reports.vans.standings.${row.standing}`)
+      }
       renderItem={row => <VanDayCard vanDay={row} />}
       textOf={vanOf}
       tableOf={({rows}) => [
@@ -57,6 +72,7 @@ export function VansReportScreen({period: initial}: StartingPeriod): ReactElemen
           t('reports.columns.status'),
           ...figures.map(figure => t(`reports.vans.figures.${figure}`)),
           t('reports.columns.largestDifferences'),
+          t('vans.report.missingEmpties'),
         ],
         ...rows.map(row => [
           row.day,
@@ -64,6 +80,7 @@ export function VansReportScreen({period: initial}: StartingPeriod): ReactElemen
           t(`reports.vans.standings.${row.standing}`),
           ...figures.map(figure => row[figure]),
           row.worst.map(line => `${productOf(line)}: ${line.difference}`).join('; '),
+          row.emptiesMissing,
         ]),
       ]}
       empty={{icon: 'truck', title: t('reports.vans.none'), text: t('reports.vans.noneText')}}

@@ -12,8 +12,8 @@ export const standingTones: Record<VanStanding, Tone> = {
 type Status = {label: string; tone: Tone};
 
 type VanWords = {
-  /** "6 missing", "Off by 5" or "Still out". */
-  status(day: Pick<VanDay, 'standing' | 'missing' | 'unitsOff'>): Status;
+  /** "6 missing", "Carried over" or "Still out". */
+  status(day: Pick<VanDay, 'standing' | 'missing' | 'emptiesMissing'>): Status;
   /** Where a product's difference went: "2 missing · 3 stayed on the van". */
   causes(line: VanDifference, standing: VanStanding): string;
 };
@@ -21,11 +21,13 @@ type VanWords = {
 export function useVanWords(): VanWords {
   const {t} = useTranslation();
   return {
-    status({standing, missing, unitsOff}) {
+    status({standing, missing, emptiesMissing}) {
       const tone = standingTones[standing];
       if (standing !== 'flagged') return {tone, label: t(`reports.vans.standings.${standing}`)};
       if (missing > 0) return {tone, label: t('reports.vans.missing', {count: missing})};
-      return {tone, label: t('reports.vans.offBy', {units: unitsOff})};
+      if (emptiesMissing > 0)
+        return {tone, label: t('vans.report.emptiesMissing', {count: emptiesMissing})};
+      return {tone: 'quiet', label: t('vans.report.carriedOver')};
     },
     causes({missing, stayed}, standing) {
       const isOpen = standing === 'out' || standing === 'unloading';
