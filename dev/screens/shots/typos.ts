@@ -1,0 +1,29 @@
+import {rowNamed} from '../rowNamed';
+import type {Shot} from '../Shot';
+
+const lager = 'Harbour Lager 330 ml';
+
+export const shots: Shot[] = [
+  {
+    name: 'quantity',
+    role: 'rep',
+    async open(phone) {
+      const store = await rowNamed(phone, 'customers', 'Ferry Inn');
+      await phone.go('OrderForm', {customerId: store.id});
+      await phone.tap(phone.t('catalogue.addProduct'));
+      await phone.fill(phone.t('catalogue.search'), lager);
+      await phone.tap(lager);
+      await phone.fill(lager, '2.5');
+      await phone.tap(phone.t('orders.submit'));
+    },
+  },
+  {
+    name: 'amount',
+    role: 'rep',
+    async open(phone) {
+      const store = await rowNamed(phone, 'customers', 'Ferry Inn');
+      await phone.go('PaymentForm', {initial: {customerId: store.id}});
+      await phone.fill(phone.t('money.amount'), '1.250.00');
+    },
+  },
+];
