@@ -1,6 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {createStandInDevice} from '../../dev/standIns';
 import {ApiClient} from '../../src/services/ApiClient';
 import {openWorkspace} from '../../src/sync/openWorkspace';
+import {Tracker} from '../../src/sync/Tracker';
 import {atTheDoor} from '../support/signOff';
 
 async function onTheRoad(access = 'granted', answer = access) {
@@ -112,4 +114,28 @@ test("blocked access offers the phone's settings, and holds up no work", async (
 
   await phone.sees('Ask for the 6-digit code');
   expect(phone.permissions.timesSettingsOpened).toBe(1);
+});
+
+test('a driver whose location is switched off is told, and turns it on from there', async () => {
+  const {phone, trackingIs} = await onTheRoad();
+  await trackingIs(true);
+
+  phone.tracking.turnLocationOff('agrees');
+  await phone.tap('Location is turned off');
+
+  await trackingIs(true);
+  expect(screen.queryByText('Location is turned off')).toBeNull();
+});
+
+test('a driver who declines to turn location on isn’t asked again on returning to the app', async () => {
+  const {device, controls} = createStandInDevice();
+  controls.permissions.set('backgroundLocation', 'granted');
+  controls.tracking.turnLocationOff('declines');
+  const tracker = new Tracker(device, () => {});
+  tracker.setNeeded(true);
+  await waitFor(() => expect(tracker.isLocationOff).toBe(true));
+
+  await tracker.startIfAllowed();
+
+  expect(controls.tracking.timesAsked).toBe(1);
 });

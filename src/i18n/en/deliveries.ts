@@ -112,6 +112,8 @@ export const deliveries = {
     notNow: 'Not now',
     notice: 'Delivery under way',
     noticeText: 'Your location is shared until your last delivery ends.',
+    off: 'Location is turned off',
+    offText: 'The office can’t see where you are. Tap to turn it on.',
     ofDriver: 'Driver’s location',
     noPing: 'The phone has sent none for this delivery',
     lastSeen: 'Last seen {{ago}}',

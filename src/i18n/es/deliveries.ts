@@ -112,6 +112,8 @@ export const deliveries: typeof english = {
     notNow: 'Ahora no',
     notice: 'Reparto en curso',
     noticeText: 'Tu ubicación se comparte hasta que termines la última entrega.',
+    off: 'La ubicación está desactivada',
+    offText: 'La oficina no ve dónde estás. Toca para activarla.',
     ofDriver: 'Ubicación del repartidor',
     noPing: 'Su teléfono no la ha enviado en esta entrega',
     lastSeen: 'Visto {{ago}}',

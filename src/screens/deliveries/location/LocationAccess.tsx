@@ -1,5 +1,5 @@
 import {pings} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {useState, useSyncExternalStore, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, ListRow, Notice, RowGroup, Sheet, Text} from '../../../components';
 import {usePermission} from '../../../hooks/usePermission';
@@ -20,6 +20,19 @@ export function LocationAccess(): ReactElement | null {
   const {status, allow} = usePermission('backgroundLocation', {explainsFirst: true});
   const [isExplaining, setExplaining] = useState(false);
   const close = (): void => setExplaining(false);
+  const isLocationOff = useSyncExternalStore(tracker.subscribe, () => tracker.isLocationOff);
+
+  if (isLocationOff) {
+    return (
+      <Notice
+        tone="warning"
+        icon="map-marker-off"
+        title={t('deliveries.location.off')}
+        detail={t('deliveries.location.offText')}
+        onPress={() => tracker.askAgain()}
+      />
+    );
+  }
   if (status === null || status === 'granted') return null;
 
   return (
