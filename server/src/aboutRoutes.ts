@@ -6,9 +6,12 @@ import type {Routes} from './http/Routes';
 export const aboutRoutes: Routes = async (server, {db}) => {
   server.get(
     '/health',
-    {schema: {summary: 'Whether the server is ready', security: []}},
+    {schema: {summary: 'Whether the server is ready, and its database takes writes', security: []}},
     async () => {
-      await sql`select 1`.execute(db);
+      // A write of no row, which a read-only database refuses all the same.
+      await db.pipelined('read committed', transaction =>
+        sql`update orgs set version = version where false`.execute(transaction),
+      );
       return {service: 'draybook', status: 'ready', format: FORMAT};
     },
   );

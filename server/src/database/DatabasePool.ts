@@ -6,7 +6,11 @@ import {
   type PostgresPool,
 } from 'kysely';
 import type pg from 'pg';
+import {isReadOnly} from './readOnly';
 import type {Database, Schema} from './schema';
+
+type Isolation = 'read committed' | 'repeatable read';
+type Work<Result> = (transaction: Database) => Promise<Result>;
 
 const plugins = [new CamelCasePlugin({maintainNestedObjectKeys: true})];
 
@@ -38,10 +42,25 @@ export class DatabasePool extends Kysely<Schema> {
   }
 
   /** A transaction of prepared statements. Those started together go out in one round trip. */
-  async pipelined<Result>(
-    isolation: 'read committed' | 'repeatable read',
-    work: (transaction: Database) => Promise<Result>,
-  ): Promise<Result> {
+  async pipelined<Result>(isolation: Isolation, work: Work<Result>): Promise<Result> {
+    try {
+      return await this.transact(isolation, work);
+    } catch (error) {
+      if (!isReadOnly(error)) throw error;
+      // A connection stays read-only after the database has stopped being so, as after a failover.
+      await this.closeIdleConnections();
+      return this.transact(isolation, work);
+    }
+  }
+
+  private async closeIdleConnections(): Promise<void> {
+    const closings = Array.from({length: this.pool.idleCount}, async () =>
+      (await this.pool.connect()).release(true),
+    );
+    await Promise.all(closings);
+  }
+
+  private async transact<Result>(isolation: Isolation, work: Work<Result>): Promise<Result> {
     const client = await this.pool.connect();
     let isOpen = true;
     const transaction = preparing(async query => {

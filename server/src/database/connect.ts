@@ -3,6 +3,8 @@ import {DatabasePool} from './DatabasePool';
 
 const {builtins} = pg.types;
 
+const LONGEST_PAUSE_MS = 5_000;
+
 /** Rows come back in the shapes that `domain` and the wire use. */
 function wireTypes(): pg.CustomTypesConfig {
   const types = new pg.TypeOverrides();
@@ -20,6 +22,8 @@ export function connect(databaseUrl: string): DatabasePool {
     connectionTimeoutMillis: 10_000,
     // A connection keeps its prepared statements, so a quiet minute shouldn't close it.
     idleTimeoutMillis: 5 * 60_000,
+    // A server that freezes in mid-write holds its company's turn, until PostgreSQL ends the session.
+    idle_in_transaction_session_timeout: LONGEST_PAUSE_MS,
     pipeline: true,
     types: wireTypes(),
   });

@@ -1,5 +1,6 @@
 import {Refused} from '@draybook/domain';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {takesNoWrites} from '../database/readOnly';
 
 /** An answer other than success, outside the business rules. */
 export class HttpProblem extends Error {
@@ -37,6 +38,8 @@ export function problemOf(error: FastifyError | Refused | HttpProblem): HttpProb
     const code = error.statusCode === 413 ? 'tooLarge' : 'invalid';
     return new HttpProblem(error.statusCode, code, error.message);
   }
+  if (takesNoWrites(error))
+    return new HttpProblem(503, 'readOnly', 'The database takes no writes now. Try again later.');
   return new HttpProblem(500, 'serverError', 'The server failed. It is safe to try again.');
 }
 
@@ -46,6 +49,6 @@ export function answerWithProblem(
   reply: FastifyReply,
 ): FastifyReply {
   const {statusCode, code, message, details} = problemOf(error);
-  if (statusCode === 500) request.log.error(error);
+  if (statusCode === 500 || statusCode === 503) request.log.error(error);
   return reply.code(statusCode).send({code, message, ...details});
 }
