@@ -29,13 +29,17 @@ function within({orgId}: Caller, {from, upTo, after}: Span): Condition {
   return sql`org_id = ${orgId} and ${start} and version <= ${upTo}`;
 }
 
+export function keptIn(caller: Caller, table: SyncedTable, recentSince: string): Condition {
+  return table === 'stock' ? everyRow : keptBy(caller, table, recentSince);
+}
+
 export async function changedRows(
   db: Database,
   caller: Caller,
   table: SyncedTable,
   span: Span,
 ): Promise<ChangedRows> {
-  const isKept = table === 'stock' ? everyRow : keptBy(caller, table, span.recentSince);
+  const isKept = keptIn(caller, table, span.recentSince);
   const row =
     table === 'stock'
       ? wireRow(stockFields)
