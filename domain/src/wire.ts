@@ -11,7 +11,7 @@ export type Submission<Name extends Entity = Entity> = {
   entity: Name;
   payload: Payloads[Name];
   createdAt: string;
-  /** The phone's clock as it sends, so that the server can correct `createdAt` by it. */
+  /** The sender's clock as it sends, so that the server can correct the item's times by it. */
   sentAt?: string;
 };
 
@@ -39,10 +39,17 @@ export const submissionSchema = z.discriminatedUnion('entity', [
 /** The answer of `POST /outbox`: the item's id, and the number of the document that it made. */
 export type Accepted = {id: string; number: string | null};
 
+export const MOST_HANDSHAKE_IDS = 20_000;
+
+/** The answer of `POST /handshake`: the server's time, and the items that it has never applied. */
+export type Handshake = {now: string; unknownIds: string[]};
+
 /** The answer of `GET /sync`. */
 export type SyncPage = {
   cursor: string;
   hasMore: boolean;
+  /** The server's time, by which the phone dates its work. */
+  now: string;
   /** The pull starts from nothing, so the phone replaces its copy. */
   reset: boolean;
   changes: RowLists & {stock: Stock[]};

@@ -121,6 +121,7 @@ export const accessTable = [
   record(['payments', field], 'payment'),
   {route: 'GET /sync', roles: everyone},
   {route: 'GET /clock', roles: everyone},
+  {route: 'POST /handshake', roles: everyone, request: () => json({itemIds: [randomUUID()]})},
   {
     route: 'POST /app-errors',
     roles: everyone,

@@ -1,3 +1,4 @@
 export * from './commands';
+export * from './earlierRole';
 export * from './matters';
 export * from './notice';

@@ -4,6 +4,7 @@ import type {DatabasePool} from '../database/DatabasePool';
 import type {Database} from '../database/schema';
 import {selectRows} from '../database/selectRows';
 import {inTurn, publish, type Turn} from '../outbox/companyTurn';
+import {keepEarlierRole} from '../outbox/earlierRoles';
 import {saveRows} from '../outbox/saveRows';
 import {AccountProblem} from './AccountProblem';
 import {withdrawLinksOf} from './administrators';
@@ -53,6 +54,7 @@ export function changeMember(
   db: DatabasePool,
   orgId: string,
   change: Pick<Member, 'id'> & Partial<Member>,
+  now = new Date(),
 ): Promise<void> {
   return inTurn(db, orgId, async turn => {
     const members = await membersOf(turn.db, orgId);
@@ -64,6 +66,7 @@ export function changeMember(
     if (!everyone.some(member => member.isAdmin && member.active)) {
       throw new AccountProblem('lastAdministrator');
     }
+    if (after.role !== before.role) await keepEarlierRole(turn, before, now);
     await saveRows(turn, 'members', [after]);
     if (before.isAdmin && !(after.isAdmin && after.active))
       await withdrawLinksOf(turn.db, orgId, after.id);

@@ -1,4 +1,12 @@
-import type {Accepted, LedgerEntry, LocationPing, Rows, Stock, TableName} from '@draybook/domain';
+import type {
+  Accepted,
+  LedgerEntry,
+  LocationPing,
+  Role,
+  Rows,
+  Stock,
+  TableName,
+} from '@draybook/domain';
 import type {Generated, Kysely} from 'kysely';
 import type {CountryCode} from 'libphonenumber-js';
 import type {AccessTables} from '../accounts/tables';
@@ -49,8 +57,10 @@ export type Schema = AccountTables &
       tables: SyncedTable[];
       commandId: string | null;
       digest: string | null;
+      subject: string | null;
       answer: Accepted | null;
     };
+    earlierRoles: {orgId: string; userId: string; version: number; role: Role; heldUntil: string};
     deliveryCodes: {orgId: string; deliveryId: string; codeHash: string | null; nextSendAt: string};
     locationPings: LocationPing & {orgId: string};
     counters: {orgId: string; prefix: string; last: number};

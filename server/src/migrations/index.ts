@@ -13,6 +13,7 @@ import {keysAtCommit} from './012-keys-at-commit';
 import {notices} from './013-notices';
 import {stockFollowsGoods} from './014-stock';
 import {access} from './017-access';
+import {syncAcrossChanges} from './018-sync';
 import {decimals} from './019-decimals';
 import {movingIn} from './020-moving-in';
 
@@ -33,6 +34,7 @@ export const migrations: Record<string, string> = {
   '013-notices': notices,
   '014-stock': stockFollowsGoods,
   '017-access': access,
+  '018-sync': syncAcrossChanges,
   '019-decimals': decimals,
   '020-moving-in': movingIn,
 };

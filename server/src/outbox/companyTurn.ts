@@ -43,7 +43,12 @@ export function inTurn<Result>(
   );
 }
 
-export type AnsweredCommand = {commandId: string; digest: string; answer: Accepted};
+export type AnsweredCommand = {
+  commandId: string;
+  digest: string;
+  subject: string;
+  answer: Accepted;
+};
 
 /** Ends a turn that changed synced rows: phones pull only the tables that a write lists. */
 export async function publish(

@@ -34,7 +34,7 @@ export async function saveChanges(
   before: Tables,
   decided: Changes,
   actor: Actor,
-  item?: {id: string; digest: string},
+  item?: {id: string; digest: string; subject: string},
 ): Promise<string | null> {
   const [numbers, readings] = await Promise.all([
     numberDocuments(turn, decided),
@@ -47,6 +47,7 @@ export async function saveChanges(
   const command = item && {
     commandId: item.id,
     digest: item.digest,
+    subject: item.subject,
     answer: {id: item.id, number: numbers.given},
   };
 
