@@ -22,7 +22,13 @@ export const connectionSlice = createSlice({
   },
 });
 
-const needSomeone: Problem['code'][] = ['appTooOld', 'serverTooOld', 'notSaved', 'unexpected'];
+const needSomeone: Problem['code'][] = [
+  'appTooOld',
+  'serverTooOld',
+  'readOnly',
+  'notSaved',
+  'unexpected',
+];
 
 /** What keeps this phone from syncing, if better signal won't help. */
 export function selectSyncBlock({connection}: {connection: Connection}): Problem | null {

@@ -1,4 +1,4 @@
-import {commands, type Entity} from '@draybook/domain';
+import {commands, recordUndoneBy, type Entity} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import type {OutboxItem} from './outboxSlice';
 import type {State} from './store';
@@ -32,6 +32,16 @@ export const selectRefused = createSelector([selectItems], items =>
 /** Refused items, and those that wait for them. */
 export const selectSetAside = createSelector([selectItems], items =>
   withDependents(items, item => item.lastError !== null),
+);
+
+/** Refused items whose record was then cancelled on this phone, with nothing else built on it. */
+export const selectUndone = createSelector([selectItems, selectRefused], (items, refused) =>
+  refused.filter(({id, creates}) => {
+    const followers = withDependents(items, item => item.id === id).filter(
+      item => item.id !== id && item.payload.id !== creates,
+    );
+    return followers.length > 0 && followers.every(item => recordUndoneBy(item) === creates);
+  }),
 );
 
 /** The items that count as done on this phone, and aren't in its copy yet. */

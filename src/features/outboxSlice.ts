@@ -7,7 +7,7 @@ export type OutboxItem<Name extends Entity = Entity> = {
   id: string;
   entity: Name;
   payload: Payloads[Name];
-  /** Who made it, and when by this phone's clock. */
+  /** Who made it, and when by the server's clock. */
   actor: Actor;
   /** Its place in the queue. The clock can't give that, since it may be set back. */
   position: number;
@@ -17,20 +17,25 @@ export type OutboxItem<Name extends Entity = Entity> = {
   attempts: number;
   /** Why it is set aside. */
   lastError: Problem | null;
+  /** The server had it once, and lost it when a backup was restored. */
+  wasLost?: true;
 };
 
 type OutboxState = {
   items: OutboxItem[];
   /** Items that the server has accepted. They stay until a pull brings their effect. */
   sentIds: string[];
+  /** Items refused since the last pull, for a reason that the copy may not show yet. */
+  justRefusedIds: string[];
 };
 
-const initialState: OutboxState = {items: [], sentIds: []};
+const initialState: OutboxState = {items: [], sentIds: [], justRefusedIds: []};
 
 function without(state: OutboxState, ids: string[]): OutboxState {
   if (ids.length === 0) return state;
   const gone = new Set(ids);
   return {
+    ...state,
     items: state.items.filter(item => !gone.has(item.id)),
     sentIds: state.sentIds.filter(id => !gone.has(id)),
   };
@@ -56,11 +61,17 @@ export const outboxSlice = createSlice({
         state.sentIds.push(id);
       },
     },
+    refused(state, {payload: id}: PayloadAction<string>) {
+      state.justRefusedIds.push(id);
+    },
     doubted(state) {
       state.sentIds = [];
     },
   },
   extraReducers(builder) {
-    builder.addCase(pulled, (state, {payload}) => without(state, payload.sentIds));
+    builder.addCase(pulled, (state, {payload}) => ({
+      ...without(state, payload.sentIds),
+      justRefusedIds: [],
+    }));
   },
 });

@@ -9,7 +9,10 @@ export const unreadableSlice = createSlice({
   name: 'unreadable',
   initialState,
   reducers: {
-    found: (all, {payload}: PayloadAction<Unreadable>) => [...all, payload],
+    found: (all, {payload}: PayloadAction<Unreadable>) => [
+      ...all.filter(each => each.id !== payload.id),
+      payload,
+    ],
     discarded: (all, {payload: id}: PayloadAction<string>) => all.filter(each => each.id !== id),
   },
 });

@@ -9,7 +9,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {useDebounce} from 'use-debounce';
 import {useSearch} from '../components';
-import {onlineApi} from '../services/onlineApi';
+import {onlineApi, readsFrom} from '../services/onlineApi';
 import {useTable} from './workspace';
 
 type DatedTable = {[Table in TableName]: Rows[Table] extends Dated ? Table : never}[TableName];
@@ -31,7 +31,7 @@ const {useHistoryInfiniteQuery} = onlineApi.injectEndpoints({
         url: `/history/${table}`,
         params: {...params, before},
       }),
-      providesTags: ['OwnWork'],
+      providesTags: (_pages, _error, {table}) => readsFrom(table),
     }),
   }),
 });
@@ -40,7 +40,9 @@ const {useHistoryInfiniteQuery} = onlineApi.injectEndpoints({
 export type Paging = {isLoading: boolean; hasFailed: boolean; loadMore(): void; retry(): unknown};
 
 type PagedQuery = {
+  currentData?: unknown;
   isFetching: boolean;
+  isFetchingNextPage: boolean;
   isError: boolean;
   hasNextPage: boolean;
   fetchNextPage(): unknown;
@@ -49,7 +51,8 @@ type PagedQuery = {
 
 export function pagingOf(query: PagedQuery): Paging {
   return {
-    isLoading: query.isFetching,
+    // Rows that are being brought up to date stay in sight, with no spinner.
+    isLoading: query.isFetchingNextPage || (query.isFetching && !query.currentData),
     hasFailed: query.isError,
     loadMore: () => void (query.hasNextPage && query.fetchNextPage()),
     retry: () => query.refetch(),

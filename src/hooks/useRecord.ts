@@ -6,7 +6,7 @@ import {onlineApi} from '../services/onlineApi';
 import type {Problem} from '../services/problems';
 import {useRow, useWorkspace} from './workspace';
 
-const {useRecordQuery} = onlineApi.injectEndpoints({
+export const {useRecordQuery, useLazyRecordQuery} = onlineApi.injectEndpoints({
   endpoints: build => ({
     record: build.query<Rows[TableName], {table: TableName; id: string}>({
       query: ({table, id}) => ({url: `/records/${table}/${id}`}),

@@ -6,7 +6,7 @@ export type Problem =
   | Refusal
   | {code: 'tooLarge' | 'tooManyRequests' | 'serverError' | 'signedOut' | 'notAMember'}
   | {code: 'codeTooSoon' | 'noGateway' | 'textFailed'}
-  | {code: 'appTooOld' | 'serverTooOld'}
+  | {code: 'appTooOld' | 'serverTooOld' | 'readOnly'}
   | {code: 'unreachable' | 'notSaved' | 'unexpected'};
 
 /** A problem that is thrown. Unlike most errors, it is no bug. */
@@ -37,6 +37,7 @@ const temporary: Problem['code'][] = [
   'notAMember',
   'appTooOld',
   'serverTooOld',
+  'readOnly',
   'notSaved',
   'unexpected',
 ];

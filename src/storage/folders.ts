@@ -1,6 +1,8 @@
 /** How the keys of a workspace start, apart from those of the copy. */
 export const folders = {
   outbox: 'outbox/',
+  /** Items that the server has accepted, in case it loses them. */
+  sent: 'sent/',
   drafts: 'draft/',
   photos: 'photo/',
   pings: 'ping/',

@@ -31,7 +31,7 @@ const photoShape = z.object({
   lastError,
 });
 
-function itemOf([stored]: Pieces): OutboxItem {
+export function itemOf([stored]: Pieces): OutboxItem {
   const item = itemShape.parse(stored);
   return {...item, payload: commands[item.entity].schema.parse(item.payload)} as OutboxItem;
 }

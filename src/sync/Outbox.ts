@@ -2,6 +2,7 @@ import {
   beforeHandOver,
   commands,
   isEditable,
+  redatedPayload,
   tableNames,
   tryCommand,
   type Actor,
@@ -75,7 +76,9 @@ export class Outbox {
       creates: isCreatedBy(changes, payload.id, books) ? payload.id : null,
     };
     const followers = fixed ? this.withItsDependents(fixed).slice(1) : [];
-    await this.save(this.atTheBack(item, followers), fixed ? [fixed] : [], draftKey);
+    const draftKeys = draftKey ? [folders.drafts + draftKey] : [];
+    await this.save(this.atTheBack(item, followers), fixed ? [fixed] : [], draftKeys);
+    if (draftKey) this.store.dispatch(draftsSlice.actions.cleared(draftKey));
   }
 
   /** Goes to the back, behind whatever the user did to clear its way. */
@@ -87,6 +90,11 @@ export class Outbox {
     return this.save([], this.withItsDependents(item));
   }
 
+  /** Someone else has done the same, so what follows the item still goes. */
+  dropAsDone(item: OutboxItem): Promise<void> {
+    return this.save([], [item]);
+  }
+
   mark(
     item: OutboxItem,
     outcome: Partial<Pick<OutboxItem, 'attempts' | 'lastError'>>,
@@ -94,9 +102,28 @@ export class Outbox {
     return this.save([{...item, ...outcome}]);
   }
 
-  /** Takes items off the disk once their effect is in the saved copy. */
-  forget(ids: string[]): Promise<void> {
-    return this.disk.write(Object.fromEntries(ids.map(id => [folders.outbox + id, []])));
+  /** They go in front, since what waits was made after them. `keys` leave in the same write. */
+  putBackLost(lost: OutboxItem[], keys: string[]): Promise<void> {
+    const start = Math.min(this.items()[0]?.position ?? 0, 0) - lost.length;
+    const items = lost.map((item, index): OutboxItem => ({
+      ...item,
+      position: start + index,
+      attempts: 0,
+      wasLost: true,
+    }));
+    return this.save(items, [], keys);
+  }
+
+  async redate(correct: (at: string) => string): Promise<void> {
+    const misdated = this.items().filter(({actor}) => correct(actor.at) !== actor.at);
+    if (misdated.length === 0) return;
+    await this.save(
+      misdated.map(item => ({
+        ...item,
+        payload: redatedPayload(item, correct),
+        actor: {...item.actor, at: correct(item.actor.at)},
+      })),
+    );
   }
 
   async discardUnreadable({id}: Unreadable): Promise<void> {
@@ -123,15 +150,15 @@ export class Outbox {
   private async save(
     stored: OutboxItem[],
     removed: OutboxItem[] = [],
-    draftKey?: string,
+    removedKeys: string[] = [],
   ): Promise<void> {
-    const entries: Record<string, Pieces> = draftKey ? {[folders.drafts + draftKey]: []} : {};
+    const entries: Record<string, Pieces> = {};
+    for (const key of removedKeys) entries[key] = [];
     for (const item of removed) entries[folders.outbox + item.id] = [];
     for (const item of stored) entries[folders.outbox + item.id] = [item];
     await this.disk.write(entries);
 
     this.store.dispatch(outboxSlice.actions.stored(stored));
     this.store.dispatch(outboxSlice.actions.discarded(removed.map(item => item.id)));
-    if (draftKey) this.store.dispatch(draftsSlice.actions.cleared(draftKey));
   }
 }

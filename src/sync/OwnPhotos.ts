@@ -1,4 +1,3 @@
-import {DAY_MS} from '@draybook/domain';
 import {type AxiosInstance} from 'axios';
 import type {Photos} from '../device/Device';
 import {photosSlice, type OwnPhoto} from '../features/photosSlice';
@@ -6,13 +5,14 @@ import type {AppStore} from '../features/store';
 import {Failure, isTemporary, problemOf, type Problem} from '../services/problems';
 import type {Disk} from '../storage/Disk';
 import {folders} from '../storage/folders';
+import {KEEP_SENT_MS} from '../storage/SentItems';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** An uploaded photo stays this long, so that it also shows without signal. */
-const KEEP_MS = 3 * DAY_MS;
-
-/** The photos taken on this phone. They upload beside the outbox and never hold it up. */
+/**
+ * The photos taken on this phone. They upload beside the outbox and never hold it up, and then stay
+ * as long as sent items do.
+ */
 export class OwnPhotos {
   private isUploading = false;
 
@@ -33,6 +33,11 @@ export class OwnPhotos {
     await this.files.remove(id);
   }
 
+  async uploadAllAgain(): Promise<void> {
+    for (const photo of Object.values(this.store.getState().photos))
+      await this.save({...photo, isUploaded: false});
+  }
+
   /** Stops at the first temporary failure. The next sync tries again. */
   async uploadWaiting(): Promise<void> {
     if (this.isUploading) return;
@@ -40,7 +45,7 @@ export class OwnPhotos {
     try {
       for (const photo of Object.values(this.store.getState().photos)) {
         if (!photo.isUploaded) await this.upload(photo);
-        else if (Date.now() - Date.parse(photo.takenAt) > KEEP_MS) await this.remove(photo.id);
+        else if (Date.now() - Date.parse(photo.takenAt) > KEEP_SENT_MS) await this.remove(photo.id);
       }
     } finally {
       this.isUploading = false;

@@ -51,9 +51,11 @@ export class Pings {
     this.isSending = true;
     try {
       for (const [id, ping] of this.waiting) {
-        await submit(this.http, ping).catch((error: unknown) => {
-          if (isTemporary(problemOf(error))) throw error;
-        });
+        await submit(this.http, {...ping, sentAt: new Date().toISOString()}).catch(
+          (error: unknown) => {
+            if (isTemporary(problemOf(error))) throw error;
+          },
+        );
         this.waiting.delete(id);
         await this.disk.write({[folders.pings + id]: []});
       }

@@ -56,6 +56,11 @@ export class SyncLoop {
     if (this.hasNetwork && this.failures === 0) void this.now();
   }
 
+  /** The running round has got something through, so a failure after this starts the backoff anew. */
+  noteProgress(): void {
+    this.failures = 0;
+  }
+
   private async run(): Promise<boolean> {
     if (this.isClosed) return false;
     clearTimeout(this.timer);

@@ -6,6 +6,7 @@ import type {Device} from '../device/Device';
 import {selectRuleErrors} from '../features/books';
 import {connectionSlice} from '../features/connectionSlice';
 import {aged, copyReducer, type Copy} from '../features/copySlice';
+import {selectItems} from '../features/outboxSelectors';
 import {createStore, type AppStore} from '../features/store';
 import type {ApiClient} from '../services/ApiClient';
 import {ErrorLog} from '../services/ErrorLog';
@@ -14,11 +15,13 @@ import {COPY_KEY, CopyStorage} from '../storage/CopyStorage';
 import {Disk} from '../storage/Disk';
 import {Drafts} from '../storage/Drafts';
 import {loadUnsentWork} from '../storage/loadUnsentWork';
+import {SentItems} from '../storage/SentItems';
 import {upgrade} from '../storage/upgrade';
 import {closeLiveWorkspace, goLive} from './liveWorkspace';
 import {Outbox} from './Outbox';
 import {OwnPhotos} from './OwnPhotos';
 import {Pings} from './Pings';
+import {ServerClock} from './ServerClock';
 import {SyncLoop} from './SyncLoop';
 import {syncRound} from './syncRound';
 import {Tracker} from './Tracker';
@@ -37,6 +40,7 @@ export type Workspace = {
   errors: ErrorLog;
   sync: SyncLoop;
   tracker: Tracker;
+  clock: ServerClock;
   /** This person, at this moment. */
   actor(): Actor;
   /** Call it when the workspace's screens appear, and what it returns when they go. */
@@ -75,16 +79,32 @@ export async function openWorkspace(
   const cache = new Cache(store, disk);
   await Promise.all([loadUnsentWork(disk, store), pings.load(), cache.load()]);
   const outbox = new Outbox(store, disk);
+  const sent = new SentItems(disk);
   const drafts = new Drafts(store, disk);
   const photos = new OwnPhotos(store, disk, device.photos, http);
+  const clock = await ServerClock.open(
+    disk,
+    selectItems(store.getState()).map(item => item.actor.at),
+  );
 
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () => resolve(started));
   });
-  store.dispatch(aged({recentSince: recentSince(new Date())}));
+  store.dispatch(aged({recentSince: recentSince(clock.now())}));
 
   const saveCopy = (): Promise<void> => persistor.flush().then(() => copyStorage.saved);
-  const exchange = syncRound({store, http, outbox, errors, saveCopy});
+  const onProgress = (): void => sync.noteProgress();
+  const exchange = syncRound({
+    store,
+    http,
+    outbox,
+    sent,
+    photos,
+    clock,
+    errors,
+    saveCopy,
+    onProgress,
+  });
 
   async function round(): Promise<void> {
     for (const error of selectRuleErrors(store.getState())) errors.report('syncing', error);
@@ -112,10 +132,11 @@ export async function openWorkspace(
     errors,
     sync,
     tracker,
+    clock,
     actor: () => ({
       userId,
       role: store.getState().copy.books.members[userId]?.role ?? company.role,
-      at: new Date().toISOString(),
+      at: clock.now().toISOString(),
       recordedAt: null,
       timeZone: company.timeZone,
     }),

@@ -1,34 +1,43 @@
 import {sumOf, type SyncPage} from '@draybook/domain';
-import type {AxiosInstance} from 'axios';
 import {connectionSlice} from '../features/connectionSlice';
 import {pulled} from '../features/copySlice';
-import {outboxSlice} from '../features/outboxSlice';
-import type {AppStore} from '../features/store';
-import {Failure} from '../services/problems';
-
-async function readPages(store: AppStore, http: AxiosInstance): Promise<SyncPage[]> {
-  let pages: SyncPage[] = [];
-  let rowsPulled = 0;
-  do {
-    const since = pages.at(-1)?.cursor ?? store.getState().copy.cursor;
-    const {data: page} = await http.get<SyncPage>('/sync', {params: {since}});
-    if (!page.cursor) throw new Failure({code: 'unreachable'});
-    pages = page.reset ? [page] : [...pages, page];
-    rowsPulled += sumOf(Object.values(page.changes), rows => rows.length);
-    store.dispatch(connectionSlice.actions.changed({rowsPulled}));
-  } while (pages.at(-1)?.hasMore);
-  return pages;
-}
+import type {OutboxItem} from '../features/outboxSlice';
+import {handshake} from './handshake';
+import {refreshAnswers} from './refreshAnswers';
+import type {RoundParts} from './RoundParts';
+import {settingClock} from './settingClock';
 
 /**
- * Brings the copy up to date in one step, so a screen never sees half a document. Returns the
- * ids of the outbox items that left the store with that step.
+ * Makes the function that brings the copy up to date in one step, so a screen never sees half a
+ * document. That returns the outbox items that left the store with the step.
  */
-export async function pull(store: AppStore, http: AxiosInstance): Promise<string[]> {
-  const pages = await readPages(store, http);
-  // A restored backup may have lost what the server had accepted. Sending it again is harmless.
-  if (pages[0]?.reset) store.dispatch(outboxSlice.actions.doubted());
-  const {sentIds} = store.getState().outbox;
-  store.dispatch(pulled({pages, sentIds, at: new Date().toISOString()}));
-  return sentIds;
+export function puller(parts: RoundParts): () => Promise<OutboxItem[]> {
+  const {store, http, sent, onProgress} = parts;
+  // They outlast a pull that breaks off, and the next one goes on from there.
+  let pages: SyncPage[] = [];
+
+  async function readPage(): Promise<void> {
+    const since = pages.at(-1)?.cursor ?? store.getState().copy.cursor;
+    const page = await settingClock(parts, () => http.get<SyncPage>('/sync', {params: {since}}));
+    pages = page.reset ? [page] : [...pages, page];
+    const lists = pages.flatMap(({changes}) => Object.values<unknown[]>(changes));
+    store.dispatch(
+      connectionSlice.actions.changed({rowsPulled: sumOf(lists, rows => rows.length)}),
+    );
+    if (page.hasMore) onProgress();
+  }
+
+  return async () => {
+    await readPage();
+    // The line has just worked, so a page that is dropped gets a second try at once.
+    while (pages.at(-1)?.hasMore) await readPage().catch(readPage);
+    if (pages[0]?.reset && sent.ids().length > 0) await handshake(parts);
+
+    const {items, sentIds} = store.getState().outbox;
+    const accepted = new Set(sentIds);
+    const whole = pages.splice(0);
+    store.dispatch(pulled({pages: whole, sentIds, at: new Date().toISOString()}));
+    refreshAnswers(store, whole, sentIds.length > 0);
+    return items.filter(item => accepted.has(item.id));
+  };
 }

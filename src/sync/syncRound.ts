@@ -1,41 +1,31 @@
-import type {AxiosInstance} from 'axios';
 import {connectionSlice} from '../features/connectionSlice';
-import {selectUnsent} from '../features/outboxSelectors';
-import type {AppStore} from '../features/store';
-import type {ErrorLog} from '../services/ErrorLog';
-import {onlineApi} from '../services/onlineApi';
+import {selectUnderWay, selectUnsent} from '../features/outboxSelectors';
+import type {OutboxItem} from '../features/outboxSlice';
+import {handshake} from './handshake';
 import {mustShareFormat} from './mustShareFormat';
-import type {Outbox} from './Outbox';
-import {pull} from './pull';
+import {puller} from './pull';
 import {push} from './push';
-
-type Parts = {
-  store: AppStore;
-  http: AxiosInstance;
-  outbox: Outbox;
-  errors: ErrorLog;
-  /** Rejects when the copy isn't on disk. */
-  saveCopy(): Promise<void>;
-};
+import type {RoundParts} from './RoundParts';
 
 /** Makes the function that runs one round. It rejects when the round didn't get through. */
-export function syncRound({store, http, outbox, errors, saveCopy}: Parts): () => Promise<void> {
+export function syncRound(parts: RoundParts): () => Promise<void> {
+  const {store, http, sent, clock, errors, saveCopy} = parts;
+  const pull = puller(parts);
   // The server may have been changed while it didn't answer.
   let knowsServer = false;
-  // These have left the store. They stay on disk until the copy that holds their effect is there.
-  let doneIds: string[] = [];
+  // These have left the store. They stay in the outbox on disk until the copy with their effect is saved.
+  let done: OutboxItem[] = [];
 
   // Pushing comes first, so a pull never holds the effect of an item that still looks unsent.
   async function exchange(): Promise<void> {
     if (!knowsServer) await mustShareFormat(http);
     do {
-      await push(store, http, outbox);
-      const pulledIds = await pull(store, http);
-      if (pulledIds.length > 0) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
-      doneIds = [...doneIds, ...pulledIds];
+      if (selectUnderWay(store.getState()).length > 0) await handshake(parts);
+      await push(parts);
+      done = [...done, ...(await pull())];
       await saveCopy();
-      await outbox.forget(doneIds);
-      doneIds = [];
+      await sent.keep(done, clock.now());
+      done = [];
     } while (selectUnsent(store.getState()).length > 0);
   }
 

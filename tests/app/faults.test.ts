@@ -44,8 +44,8 @@ test('an item that is repeated after a restart is applied once', async () => {
   expect(await stockOf(lager)).toBe(10);
 });
 
-test.each([0, 1, 2])(
-  'killed after %i of the two writes of a sync, the app shows the receipt once',
+test.each([0, 1, 2, 3, 4])(
+  'killed after %i of the four writes of a sync, the app shows the receipt once',
   async writes => {
     const {phone, receive10, stockOnPhone} = await atTheDock();
     await receive10();
@@ -69,7 +69,7 @@ test('a failed read of the copy leaves the stored copy as it was', async () => {
   const {phone, receive10, stockOnPhone} = await atTheDock();
   await receive10();
   phone.line.isCut = true;
-  await phone.restart({reads: 6});
+  await phone.restart({reads: 7});
   await phone.sync();
 
   await phone.restart();
@@ -151,6 +151,17 @@ test('an item that the server fails on three times is set aside, and the next on
 
   expect(phone.setAside().map(item => item.payload.id)).toEqual([bad]);
   expect(await stockOf(lager)).toBe(10);
+});
+
+test('while the database is read-only, items wait and none is set aside', async () => {
+  const {phone, receive10, lager, stockOf} = await atTheDock();
+  await receive10();
+  const readOnly = {path: '/outbox', fault: {status: 503, body: '{"code":"readOnly"}'}};
+  phone.line.faults.push(...Array(5).fill(readOnly));
+
+  for (let tries = 0; tries < 6; tries++) await phone.sync();
+
+  expect([await stockOf(lager), phone.items()]).toEqual([10, []]);
 });
 
 test('a refused order holds back its receipt, and nothing else', async () => {

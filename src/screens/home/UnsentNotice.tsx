@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
 import {selectSyncBlock} from '../../features/connectionSlice';
 import {selectRefused, selectUnreadable, selectUnsent} from '../../features/outboxSelectors';
+import {selectProblemsNow} from '../../features/problemsNow';
 import {useGo} from '../../hooks/useGo';
 import {useProblemText} from '../../hooks/useProblemText';
 import {useAppSelector, useIsOnline} from '../../hooks/workspace';
@@ -19,7 +20,9 @@ export function UnsentNotice(): ReactElement | null {
   const count = useAppSelector(state => selectUnsent(state).length);
   const unreadable = useAppSelector(selectUnreadable);
   const isBlocked = useAppSelector(state => selectSyncBlock(state) !== null);
-  const [first] = refused;
+  const problems = useAppSelector(selectProblemsNow);
+  const first = refused.find(item => problems.has(item.id));
+  const problem = first && problems.get(first.id);
   const open = (): void => go.toList('Outbox');
 
   if (isBlocked) return <SyncBlockNotice />;
@@ -33,13 +36,24 @@ export function UnsentNotice(): ReactElement | null {
       />
     );
   }
-  if (first?.lastError) {
+  if (problem) {
     return (
       <Notice
         tone="bad"
         icon="cloud-alert"
-        title={t('sync.itemsNeedFixing', {count: refused.length + unreadable.length})}
-        detail={`${t(itemWordings[first.entity].title)}: ${textOf(first.lastError).title}`}
+        title={t('sync.itemsNeedFixing', {count: problems.size + unreadable.length})}
+        detail={`${t(itemWordings[first.entity].title)}: ${textOf(problem).title}`}
+        onPress={open}
+      />
+    );
+  }
+  if (refused.length > 0) {
+    return (
+      <Notice
+        tone="good"
+        icon="cloud-upload"
+        title={t('sync.readyToSend', {count: refused.length})}
+        detail={t('sync.sendAgain')}
         onPress={open}
       />
     );

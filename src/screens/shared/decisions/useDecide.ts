@@ -1,4 +1,5 @@
-import type {Approval, ApprovalKind, Rejection} from '@draybook/domain';
+import {approvables, type Approval, type ApprovalKind, type Rejection} from '@draybook/domain';
+import {useOutcome} from '../../../hooks/useOutcome';
 import {useShowProblem} from '../../../hooks/useSend';
 import {useWorkspace} from '../../../hooks/workspace';
 import {onlineApi} from '../../../services/onlineApi';
@@ -24,8 +25,9 @@ type Decide = {
   reject(reason: string): Promise<boolean>;
 };
 
-export function useDecide(kind: ApprovalKind, id: string): Decide {
-  const {sync} = useWorkspace();
+export function useDecide<Kind extends ApprovalKind>(kind: Kind, id: string): Decide {
+  const {sync, userId} = useWorkspace();
+  const outcomeOf = useOutcome(kind, id);
   const toast = useShowProblem();
   const [post] = useDecideMutation();
 
@@ -36,10 +38,15 @@ export function useDecide(kind: ApprovalKind, id: string): Decide {
       return false;
     }
     const {error} = await post({id, ...verdict});
-    // Also after a refusal, which may come from a decision or from stock that this phone missed.
-    await sync.now();
-    if (error) onProblem(error as Problem);
-    return !error;
+    const {problem} = await outcomeOf(
+      error,
+      row =>
+        !approvables[kind].isWaiting(row) &&
+        row.approverId === userId &&
+        verdict.verb === (row.rejectReason ? 'reject' : 'approve'),
+    );
+    if (problem) onProblem(problem);
+    return !problem;
   }
 
   return {

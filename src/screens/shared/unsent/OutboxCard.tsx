@@ -14,6 +14,7 @@ import {
 import {selectBooks} from '../../../features/books';
 import {selectSetAside} from '../../../features/outboxSelectors';
 import type {OutboxItem} from '../../../features/outboxSlice';
+import {selectProblemsNow} from '../../../features/problemsNow';
 import {useGo} from '../../../hooks/useGo';
 import {useProblemText} from '../../../hooks/useProblemText';
 import {useShowProblem} from '../../../hooks/useSend';
@@ -21,7 +22,6 @@ import {useAppSelector, useMay, useWorkspace} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import type {WayOut} from './ItemWording';
 import {itemWordings} from './itemWordings';
-import {useProblemNow} from './useProblemNow';
 
 type Props<Name extends Entity> = {
   item: OutboxItem<Name>;
@@ -63,10 +63,10 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const {icon, title, subjectOf, centsOf, fix, waysOut} = itemWordings[item.entity];
   const subject = useAppSelector(state => subjectOf(payload, selectBooks(state)));
   const isHeld = useAppSelector(state => !lastError && selectSetAside(state).includes(item));
-  const problem = useProblemNow(item);
+  const problem = useAppSelector(state => selectProblemsNow(state).get(item.id));
   const maySend = useMay(item.entity);
   const mayChange = !isFinal(item);
-  const mayDiscard = !outbox.withItsDependents(item).some(isFinal);
+  const mayDiscard = item.wasLost || !outbox.withItsDependents(item).some(isFinal);
   const notSaved = (): void => toast({code: 'notSaved'});
 
   async function discard(): Promise<void> {
@@ -94,10 +94,11 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
       {isHeld && <Text variant="detail">{t('sync.heldText')}</Text>}
       {lastError && (
         <>
+          {item.wasLost && <Text variant="detail">{t('sync.wasLost')}</Text>}
           {problem ? (
             <Notice tone="bad" {...textOf(problem)} />
           ) : (
-            <Notice tone="good" title={t('sync.wayIsClear')} />
+            <Notice tone="good" title={t('sync.wayIsClear', {context: lastError.code})} />
           )}
           {problem && !mayChange && <WaysOut ways={waysOut?.(payload, problem, go) ?? []} />}
           {fix && mayChange && maySend && (

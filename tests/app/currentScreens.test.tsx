@@ -1,0 +1,65 @@
+import {screen} from '@testing-library/react-native';
+import {openHeadlessPhone} from '../support/headlessPhone';
+import {openPhone} from '../support/phone';
+import {updatedInACellar} from '../support/release';
+import {newTrade} from '../support/trade';
+
+/** A sync that the user didn't ask for. */
+async function reconnects(phone) {
+  await phone.goOffline();
+  await phone.goOnline();
+}
+
+test("a manager's open list shows others' work after any sync", async () => {
+  const {manager, trade} = await newTrade();
+  await trade.collects(1_100);
+  const phone = await openPhone(manager);
+  await phone.open('Main', {screen: 'Tabs', params: {screen: 'Payments'}});
+  await phone.sees('$11.00');
+
+  await trade.collects(4_200);
+  await reconnects(phone);
+
+  expect(await screen.findByText('$42.00')).toBeVisible();
+});
+
+test('Movements loads by itself once the signal is back', async () => {
+  const {keeper, lager} = await newTrade();
+  const phone = await openPhone(keeper);
+  await phone.goOffline();
+  await phone.open('Movements', {productId: lager});
+  await phone.sees('Older records need a connection');
+
+  await phone.goOnline();
+
+  expect(await screen.findByText(/GR-0001/)).toBeVisible();
+});
+
+test('an approval whose reply is lost shows as approved', async () => {
+  const {manager, trade} = await newTrade();
+  await trade.appliesForIou(15_000);
+  const phone = await openPhone(manager);
+  for (const control of ['Approvals', 'Corner Pantry']) await phone.tap(control);
+  phone.line.faults.push({path: '/approvals', fault: 'loseReply'});
+
+  await phone.tap('Approve');
+
+  await phone.sees('Nothing to approve');
+  expect(screen.queryByText(/Connection needed/)).toBeNull();
+});
+
+test('Home stops blaming the credit limit once the store has paid', async () => {
+  const {rep, trade} = await newTrade({creditLimitCents: 10_000});
+  const before = await openHeadlessPhone(rep);
+  await before.saves('order', trade.orderPayload(40));
+  await trade.delivers(40);
+  await before.sync();
+  const phone = await openPhone(rep, updatedInACellar(Object.fromEntries(before.entries)));
+  await phone.sees(/over the credit limit/);
+
+  await trade.collects(8_000);
+  await phone.goOnline();
+
+  await phone.sees('1 item can go now');
+  expect(screen.queryByText(/over the credit limit/)).toBeNull();
+});
