@@ -13,7 +13,7 @@ import {selectRows} from '../database/selectRows';
 import {HttpProblem} from '../http/problems';
 import type {Routes} from '../http/Routes';
 import {hiddenFrom, sharing, visibleTo} from '../sync/access';
-import {everyRow, ownRows} from '../sync/conditions';
+import {everyRow} from '../sync/conditions';
 import type {Condition} from '../sync/Sharing';
 import {PAGE_SIZE, pageOf} from './paging';
 import {searchFor} from './search';
@@ -33,13 +33,15 @@ function queryOf(filters: string[]): z.ZodType<HistoryQuery> {
   return z.object({...Object.fromEntries(fields), search: field.note, before: place}).partial();
 }
 
+const workerFields = ['createdBy', 'driverId', 'handledBy'];
+
 /** Of what is done at stores, a rep or driver lists their own work, or one store's. */
 function listableBy(caller: Caller, table: TableName, {customerId}: HistoryQuery): Condition {
   const {fields} = sharing[table];
   if (warehouseRoles.includes(caller.role) || !('customerId' in fields) || customerId)
     return everyRow;
-  const delivered = 'driverId' in fields ? sql`driver_id = ${caller.userId}` : sql`false`;
-  return sql`(${ownRows(caller)} or ${delivered})`;
+  const workers = workerFields.filter(name => name in fields).map(name => sql.ref(name));
+  return sql`${caller.userId} in (${sql.join(workers)})`;
 }
 
 function conditionsOf(table: TableName, caller: Caller, query: HistoryQuery): Condition[] {
