@@ -77,6 +77,7 @@ input {
 }
 
 button,
+select,
 input[type='search'] {
   padding: 7px 10px;
   border: 1px solid #cbd5e1;
@@ -90,6 +91,7 @@ button:enabled:hover {
   cursor: pointer;
 }
 
+select,
 input[type='search'],
 .wide {
   flex: 1;

@@ -109,6 +109,11 @@ const driverSteps: Record<string, Shot['open']> = {
     await withoutLocation(phone);
     await phone.tap(phone.t('deliveries.location.share'));
   },
+  async 'location-off'(phone) {
+    await openTask(phone);
+    await phone.page.evaluate(() => window.standIns.tracking.turnLocationOff('declines'));
+    await phone.tap(phone.t('deliveries.location.off'));
+  },
   task: openTask,
   async 'code-offline'(phone) {
     await openTask(phone);
