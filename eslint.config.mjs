@@ -56,6 +56,7 @@ const appFolders = [
   'screens/dispatch',
   'screens/deliveries',
   'screens/customers',
+  'screens/cash',
   'screens/sales',
   'screens/vans',
   'screens/purchasing',

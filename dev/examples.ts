@@ -1,7 +1,9 @@
 import {
+  balanceOf,
   openVisitOf,
   stockOf,
   stopsFor,
+  unsignedOf,
   vanOf,
   type Entity,
   type OrderPayload,
@@ -161,6 +163,20 @@ export const examples: Examples = {
   }),
   payment: ({customerId}) => ({customerId, amountCents: 100, method: 'cash', orderIds: []}),
   paymentVoid: async scene => ({paymentId: await sendExample('payment', scene), reason}),
+  async refund(scene) {
+    const {manager, customerId} = scene;
+    const account = await manager.record('customerAccounts', customerId);
+    const amountCents = Math.max(0, balanceOf(account) + unsignedOf(account)) + 100;
+    await manager.send('payment', {customerId, amountCents, method: 'transfer', orderIds: []});
+    return {customerId, amountCents: 100, method: 'cash', reason, handedOver: true};
+  },
+  refundVoid: async scene => ({refundId: await sendExample('refund', scene), reason}),
+  adjustment: ({customerId, typeId}) => ({
+    customerId,
+    amountCents: 100,
+    reason,
+    packaging: [{typeId, qty: 1}],
+  }),
   iou: ({customerId}) => ({customerId, amountCents: 100, dueDate: '2099-01-01', reason}),
   iouSettle: async scene => ({iouId: await approved('iou', scene)}),
   salesReturn: ({customerId, vanId, lines}) => ({
@@ -174,6 +190,25 @@ export const examples: Examples = {
     counts: [{typeId, qty: 1}],
     vanId: null,
   }),
+  salesReturnVoid: async scene => ({
+    salesReturnId: await sendExample('salesReturn', scene),
+    reason,
+  }),
+  recoveryVoid: async scene => ({recoveryId: await approved('recovery', scene), reason}),
+
+  cashHandIn: ({driver}) => ({holderId: driver.userId, amountCents: 100}),
+  cashHandInVoid: async scene => ({cashHandInId: await sendExample('cashHandIn', scene), reason}),
+  async cashWriteOff(scene) {
+    const holderId = scene.rep.userId;
+    await scene.rep.send('payment', {
+      customerId: scene.customerId,
+      amountCents: 100_000,
+      method: 'cash',
+      orderIds: [],
+    });
+    await scene.manager.send('cashHandIn', {holderId, amountCents: 0});
+    return {holderId, amountCents: 100, reason};
+  },
 
   dispatch: async scene => ({
     orderId: await sendExample('order', scene),

@@ -1,4 +1,6 @@
 import type {Member} from './accounts/member';
+import type {CashBag} from './cash/bag';
+import type {CashHandIn} from './cash/handIn';
 import type {CapType, PackagingType} from './catalogue/packaging';
 import type {Product} from './catalogue/product';
 import type {Customer} from './customers/customer';
@@ -14,11 +16,13 @@ import type {ReceiptReversal} from './purchasing/receiptReversal';
 import type {Supplier} from './purchasing/supplier';
 import {Refused} from './refusal';
 import type {CustomerAccount} from './sales/account';
+import type {Adjustment} from './sales/adjustment';
 import type {Iou} from './sales/iou';
 import type {Order} from './sales/order';
 import type {Payment} from './sales/payment';
 import type {CustomerPurchases} from './sales/purchases';
 import type {Recovery} from './sales/recovery';
+import type {Refund} from './sales/refund';
 import type {SalesReturn} from './sales/salesReturn';
 import type {ShelfCount, ShelfQty, StockMove} from './stock/moves';
 import type {StockLevels} from './stock/stock';
@@ -52,6 +56,10 @@ export type Rows = {
   payments: Payment;
   salesReturns: SalesReturn;
   recoveries: Recovery;
+  refunds: Refund;
+  adjustments: Adjustment;
+  cashBags: CashBag;
+  cashHandIns: CashHandIn;
   deliveries: Delivery;
   vanHoldings: VanHolding;
   vanLoads: VanLoad;
@@ -109,6 +117,10 @@ function emptyTables(): Tables {
     payments: {},
     salesReturns: {},
     recoveries: {},
+    refunds: {},
+    adjustments: {},
+    cashBags: {},
+    cashHandIns: {},
     deliveries: {},
     vanHoldings: {},
     vanLoads: {},

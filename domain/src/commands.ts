@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 import type {Role} from './accounts/member';
+import {cashCommands} from './cash/commands';
 import {catalogueCommands} from './catalogue/commands';
 import type {Command} from './command';
 import {customerCommands} from './customers/commands';
@@ -16,6 +17,7 @@ const everyArea = {
   ...stockCommands,
   ...customerCommands,
   ...salesCommands,
+  ...cashCommands,
   ...deliveryCommands,
   ...vanCommands,
   ...noticeCommands,

@@ -14,6 +14,13 @@ export function dayOf(instant: string | Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+/** An instant within the first hour of a day in a time zone. */
+export function firstHourOf(day: string, timeZone: string): string {
+  const instant = new Date(Date.parse(day) - DAY_MS);
+  while (dayOf(instant, timeZone) < day) instant.setUTCHours(instant.getUTCHours() + 1);
+  return instant.toISOString();
+}
+
 export function addDays(day: string, days: number): string {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,4 +1,5 @@
 import type {ApprovalRefusal} from './approvals/refusals';
+import type {CashRefusal} from './cash/refusals';
 import type {CatalogueRefusal} from './catalogue/refusals';
 import type {CustomerRefusal} from './customers/refusals';
 import type {DeliveryRefusal} from './deliveries/refusals';
@@ -16,6 +17,7 @@ export type Refusal =
   | StockRefusal
   | CustomerRefusal
   | SalesRefusal
+  | CashRefusal
   | DeliveryRefusal
   | VanRefusal
   | ApprovalRefusal;

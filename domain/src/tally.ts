@@ -9,11 +9,12 @@ export function plus(tally: Tally, counts: readonly TypeCount[]): Tally {
   return Object.fromEntries(Object.entries(sums).filter(([, qty]) => qty !== 0));
 }
 
+export function negated(counts: readonly TypeCount[]): TypeCount[] {
+  return counts.map(({typeId, qty}) => ({typeId, qty: -qty}));
+}
+
 export function minus(tally: Tally, counts: readonly TypeCount[]): Tally {
-  return plus(
-    tally,
-    counts.map(count => ({...count, qty: -count.qty})),
-  );
+  return plus(tally, negated(counts));
 }
 
 /** The packaging that these goods come in. */

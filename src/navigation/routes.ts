@@ -1,5 +1,6 @@
 import type {ListName, ScreenParams} from '../params';
 import {approvalLists, approvalScreens} from '../screens/approvals/routes';
+import {cashLists, cashScreens} from '../screens/cash/routes';
 import {catalogueLists, catalogueScreens} from '../screens/catalogue/routes';
 import {countLists, countScreens} from '../screens/counts/routes';
 import {customerLists, customerScreens} from '../screens/customers/routes';
@@ -38,6 +39,7 @@ export const lists: Record<ListName, ListEntry> = {
   ...countLists,
   ...dispatchLists,
   ...vanLoadLists,
+  ...cashLists,
   ...outboxLists,
   ...settingsLists,
 };
@@ -48,6 +50,7 @@ export const screens: ScreensOf<ScreenParams> = {
   ...customerScreens,
   ...orderScreens,
   ...moneyScreens,
+  ...cashScreens,
   ...returnScreens,
   ...deliveryScreens,
   ...vanScreens,

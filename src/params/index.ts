@@ -1,4 +1,5 @@
 import type {ApprovalList, ApprovalParams} from './approvals';
+import type {CashList, CashParams} from './cash';
 import type {CatalogueList, CatalogueParams} from './catalogue';
 import type {CustomerList, CustomerParams} from './customers';
 import type {DeliveryList, DeliveryParams, DispatchList, DispatchParams} from './deliveries';
@@ -35,6 +36,7 @@ export type ListName =
   | PurchasingList
   | ReportList
   | MoneyList
+  | CashList
   | OrderList
   | ReturnList
   | StockList
@@ -51,6 +53,7 @@ export type ScreenParams = ApprovalParams &
   PurchasingParams &
   ReportParams &
   MoneyParams &
+  CashParams &
   OrderParams &
   ReturnParams &
   StockParams &

@@ -1,8 +1,10 @@
 import type {
+  AdjustmentPayload,
   IouPayload,
   OrderPayload,
   PaymentPayload,
   RecoveryPayload,
+  RefundPayload,
   SalesReturnPayload,
 } from '@draybook/domain';
 
@@ -17,6 +19,10 @@ export type MoneyList = 'Payments' | 'Ious';
 export type MoneyParams = {
   Payment: {id: string};
   PaymentForm: {initial?: Partial<PaymentPayload>};
+  Refund: {id: string};
+  RefundForm: {initial?: Partial<RefundPayload>};
+  Adjustment: {id: string};
+  AdjustmentForm: {initial?: Partial<AdjustmentPayload>};
   Iou: {id: string};
   IouForm: {initial?: Partial<IouPayload>};
 };

@@ -27,14 +27,17 @@ export const commandRoles = byRoles([
   [field, 'customer visit visitCheckOut order payment iou salesReturn recovery locationPing'],
   [driver, 'deliveryFailure deliveryPhoto'],
   [everyone, 'orderCancel'],
+  [field, 'refund'],
+  [warehouse, 'cashHandIn'],
+  [manager, 'refundVoid salesReturnVoid recoveryVoid adjustment cashHandInVoid cashWriteOff'],
   [manager, 'noticesSeen'],
 ]);
 
 export const historyRoles = byRoles([
   [warehouse, 'purchaseOrders receipts receiptReversals purchaseReturns transfers'],
   [goods, 'stockCounts deliveries vanLoads'],
-  [field, 'visits payments salesReturns recoveries'],
-  [everyone, 'orders ious'],
+  [field, 'visits payments salesReturns recoveries refunds adjustments'],
+  [everyone, 'orders ious cashHandIns'],
   [manager, 'notices'],
 ]);
 

@@ -87,6 +87,27 @@ test('a manager voids a payment with a reason', async () => {
   expect(await trade.balance()).toBe(2_000);
 });
 
+test.each([
+  [0, 'settled'],
+  [10_000, 'approved'],
+])(
+  'with a limit of %d, paying an order as the form suggests leaves its IOU %s',
+  async (creditLimitCents, status) => {
+    const {trade, rep, store} = await newTrade({creditLimitCents});
+    const iouId = await trade.appliesForIou(4_000);
+    await trade.approves(iouId);
+    await trade.delivers(20);
+    const phone = await openPhone(rep);
+    await phone.open('PaymentForm', {initial: {customerId: store}});
+
+    await phone.tap('SO-0001 · $40.00');
+    await phone.tap('Confirm payment');
+
+    await phone.sees('PAY-0001 posted');
+    expect(await rep.record('ious', iouId)).toMatchObject({status});
+  },
+);
+
 test('the sender of a rejected IOU sees the reason', async () => {
   const {trade, rep} = await newTrade();
   await trade.rejects(await trade.appliesForIou(15_000), 'They paid late twice');

@@ -26,6 +26,32 @@ test('a return says which units get no credit before it is posted', async () => 
   expect(screen.getByText('$20.00 credit')).toBeVisible();
 });
 
+test('a return starts at no quantity, and asks for one', async () => {
+  const {rep, store} = await afterASale();
+  const phone = await openPhone(rep);
+  await phone.open('SalesReturnForm', {initial: {customerId: store}});
+
+  for (const control of ['Add a product', 'Lager', 'Post return']) await phone.tap(control);
+
+  expect(await screen.findByText('Enter how many come back.')).toBeVisible();
+});
+
+test('one product comes back for two reasons', async () => {
+  const {rep, store} = await afterASale();
+  const phone = await openPhone(rep);
+  await enterReturn(phone, store, 10);
+
+  await phone.tap('Another reason');
+  await phone.type('Lager, Broken', '4');
+  await phone.tap('Post return');
+
+  await phone.sees(/ posted$/);
+  expect((await rep.call('GET', '/history/salesReturns')).rows[0].lines).toMatchObject([
+    {qty: 10, reason: 'unsold'},
+    {qty: 4, reason: 'broken'},
+  ]);
+});
+
 test('a phone that has neither the purchases nor signal leaves the credit to the server', async () => {
   const {hire, store} = await afterASale();
   const phone = await openPhone(await hire('rep'));

@@ -36,10 +36,10 @@ async function voidPayment(phone: Phone): Promise<void> {
   await phone.go('Payments');
   await phone.tap('PAY-');
   await phone.tap(phone.t('shell.moreActions'));
-  await phone.tap(phone.t('money.voidPayment'));
+  await phone.tap(phone.t('corrections.paymentVoid.title'));
   await phone.fill(phone.t('kit.reason'), 'Entered twice');
   await phone.offline();
-  await phone.tap(phone.t('money.confirmVoid'));
+  await phone.tap(phone.t('corrections.paymentVoid.confirm'));
 }
 
 export const shots: Shot[] = [

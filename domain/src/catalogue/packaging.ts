@@ -1,7 +1,9 @@
 import {z} from 'zod';
 import type {Books, Changes} from '../books';
+import type {Actor} from '../documents';
 import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
+import {endOfGrace, historyAfter, type Replaced} from '../replaced';
 
 const packagingTypeFields = z.object({
   id: field.id,
@@ -18,13 +20,27 @@ type PackagingTypeFields = z.infer<typeof packagingTypeFields>;
 type PackagingTypePayload = z.infer<typeof packagingTypePayload>;
 type CapTypePayload = z.infer<typeof capTypePayload>;
 
-export type PackagingType = Required<PackagingTypeFields>;
+export type PackagingType = Required<PackagingTypeFields> & {
+  /** An order taken offline may still carry one of these. */
+  replacedDeposits: Replaced<number>[];
+};
 export type CapType = z.infer<typeof capTypeFields>;
 
-export function savePackagingType(payload: PackagingTypePayload, books: Books): Changes {
+export function savePackagingType(
+  payload: PackagingTypePayload,
+  books: Books,
+  actor: Actor,
+): Changes {
   const before = books.packagingTypes[payload.id];
   const fields = mustBeWhole(packagingTypeFields, {...before, ...payload});
-  return {packagingTypes: [{archived: false, ...fields}]};
+  const replacedDeposits = before
+    ? historyAfter(before.replacedDeposits, {
+        from: before.depositCents,
+        to: fields.depositCents,
+        until: endOfGrace(actor.at),
+      })
+    : [];
+  return {packagingTypes: [{archived: false, ...fields, replacedDeposits}]};
 }
 
 export function saveCapType(payload: CapTypePayload, books: Books): Changes {

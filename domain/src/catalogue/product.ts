@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
 import {
   changedFields,
   listEdit,
@@ -12,6 +13,7 @@ import * as field from '../fields';
 import {limits} from '../limits';
 import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
+import {endOfGrace, historyAfter, type Replaced} from '../replaced';
 import {barcodeKey, readBarcode} from './barcodes/readBarcode';
 
 /** The units that the app has words for. A product from the API or a file may name another. */
@@ -74,8 +76,10 @@ export type ProductPayload = z.infer<typeof productPayload>;
 export type ProductBarcodePayload = z.infer<typeof productBarcodePayload>;
 
 export type Product = Required<ProductFields> & {
-  /** An order taken offline may still carry one of these. */
   pastPricesCents: number[];
+  /** An order taken offline may still carry one of these. */
+  replacedPrices: Replaced<number>[];
+  replacedPackaging: Replaced<string | null>[];
 };
 
 export const productDefaults = {
@@ -130,10 +134,32 @@ export function mustBeOrderable(books: Books, productId: string): Product {
 }
 
 /** The row that these fields make of a new or a known product. */
-export function editedProduct(before: Product | undefined, fields: ProductFields): Product {
-  const prices = before ? [...before.pastPricesCents, before.priceCents] : [];
-  const pastPricesCents = prices.filter(price => price !== fields.priceCents);
-  return {...productDefaults, ...before, ...fields, pastPricesCents};
+export function editedProduct(
+  before: Product | undefined,
+  fields: ProductFields,
+  at: string,
+): Product {
+  const product = {...productDefaults, ...before, ...fields};
+  if (!before) return {...product, pastPricesCents: [], replacedPrices: [], replacedPackaging: []};
+
+  const until = endOfGrace(at);
+  const replacedPrices = historyAfter(before.replacedPrices, {
+    from: before.priceCents,
+    to: product.priceCents,
+    until,
+  });
+  const replacedPackaging = historyAfter(before.replacedPackaging, {
+    from: before.packagingTypeId,
+    to: product.packagingTypeId,
+    // Having had no packaging is no deposit that an order could go on using.
+    until: before.packagingTypeId ? until : at,
+  });
+  return {
+    ...product,
+    pastPricesCents: replacedPrices.map(price => price.value),
+    replacedPrices,
+    replacedPackaging,
+  };
 }
 
 function mustOwnItsBarcodes(product: Product, books: Books): void {
@@ -188,10 +214,10 @@ export const editableProduct: Editable<'products', ProductFields, ProductPayload
   }),
 };
 
-export function saveProduct(payload: ProductPayload, books: Books): Changes {
+export function saveProduct(payload: ProductPayload, books: Books, actor: Actor): Changes {
   const before = books.products[payload.id];
   const fields = mustBeWhole(wholeProduct, withEdit(before ?? productDefaults, payload));
-  const product = editedProduct(before, fields);
+  const product = editedProduct(before, fields, actor.at);
   if (payload.packagingTypeId) mustFind(books, 'packagingTypes', payload.packagingTypeId);
   if (payload.casePackagingTypeId) mustFind(books, 'packagingTypes', payload.casePackagingTypeId);
   if (payload.supplierId) mustFind(books, 'suppliers', payload.supplierId);

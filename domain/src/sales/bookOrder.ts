@@ -1,35 +1,34 @@
-import {mustFind, type Books, type Changes} from '../books';
-import {packagingOf, plus} from '../tally';
-import {settle, withoutUnsigned, withUnsigned} from './account';
+import type {Books, Changes} from '../books';
+import {packagingOf} from '../tally';
+import {orderEntry, postToAccount} from './account';
 import type {Order} from './order';
 import {purchasesAfter} from './purchases';
+import {boughtAfter} from './returnCredit';
 
 type Booked = Pick<Changes, 'orders' | 'customerAccounts' | 'payments' | 'customerPurchases'>;
 
+/** Money may have waited for an earlier total, and the reports of those days must stay as they are. */
+function withReplacedTotals(order: Order, before: Order | undefined, at: string): Order {
+  const replacedTotals = before?.replacedTotals ?? [];
+  if (!before || before.totalCents === order.totalCents) return {...order, replacedTotals};
+  return {...order, replacedTotals: [...replacedTotals, {value: before.totalCents, until: at}]};
+}
+
 /** Saves an order that is new, or whose lines or status have changed, and brings its account along. */
 export function bookOrder(order: Order, books: Books, at: string): Booked {
-  const {id: orderId, customerId, number, totalCents, signedAt, driverId} = order;
-  const before = mustFind(books, 'customerAccounts', customerId);
-  const account = withoutUnsigned(before, orderId);
-  if (!order.finishedAt) {
-    const waiting = withUnsigned({...before, unsigned: account.unsigned}, orderId, totalCents);
-    return {orders: [order], customerAccounts: [waiting]};
-  }
-  if (!signedAt) return {orders: [order], ...settle(account, books.payments, at)};
-
-  const invoices = [...account.invoices, {orderId, number, signedAt, dueCents: totalCents}];
-  const packaging = plus(account.packaging, packagingOf(order.lines));
-  const bought = books.customerPurchases[customerId]?.products ?? {};
-  const products = Object.fromEntries(
-    order.lines.map(({productId, qty, priceCents, packagingTypeId}) => [
-      productId,
-      {qty: (bought[productId]?.qty ?? 0) + qty, priceCents, packagingTypeId},
-    ]),
-  );
-  const driver = {userId: driverId ?? order.createdBy, role: 'driver'} as const;
-  return {
-    orders: [order],
-    ...settle({...account, invoices, packaging}, books.payments, signedAt),
-    customerPurchases: purchasesAfter(books, customerId, driver, {products}),
+  const {id, customerId, lines, signedAt, driverId, createdBy} = order;
+  const before = books.orders[id];
+  const booked = {
+    orders: [withReplacedTotals(order, before, at)],
+    ...postToAccount(books, customerId, {
+      entry: orderEntry(order, at),
+      packaging: signedAt ? packagingOf(lines) : [],
+      needsRecount: before?.status === 'cancelled',
+    }),
   };
+  if (!signedAt) return booked;
+
+  const products = boughtAfter(lines, books.customerPurchases[customerId]?.products ?? {});
+  const driver = {userId: driverId ?? createdBy, role: 'driver'} as const;
+  return {...booked, customerPurchases: purchasesAfter(books, customerId, driver, {products})};
 }

@@ -1,13 +1,15 @@
 import {fieldRoles, managers, roles} from '../accounts/member';
 import {command} from '../command';
 import {productIdsOf} from '../lists';
+import {adjustmentPayload, postAdjustment} from './adjustment';
 import {cancelOrder, orderCancelPayload} from './cancelOrder';
 import {applyForIou, iouPayload, iouSettlePayload, settleIou} from './iou';
 import {orderPayload} from './order';
 import {paymentPayload, paymentVoidPayload, takePayment, voidPayment} from './payment';
 import {placeOrder} from './placeOrder';
-import {recordRecovery, recoveryPayload} from './recovery';
-import {salesReturnPayload, takeReturn} from './salesReturn';
+import {recordRecovery, recoveryPayload, recoveryVoidPayload, voidRecovery} from './recovery';
+import {giveRefund, refundPayload, refundVoidPayload, voidRefund} from './refund';
+import {salesReturnPayload, salesReturnVoidPayload, takeReturn, voidReturn} from './salesReturn';
 
 export const salesCommands = {
   order: command({
@@ -40,6 +42,24 @@ export const salesCommands = {
     rule: voidPayment,
     needs: ({paymentId}) => [paymentId],
   }),
+  refund: command({
+    schema: refundPayload,
+    roles: fieldRoles,
+    rule: giveRefund,
+    needs: ({customerId}) => [customerId],
+  }),
+  refundVoid: command({
+    schema: refundVoidPayload,
+    roles: managers,
+    rule: voidRefund,
+    needs: ({refundId}) => [refundId],
+  }),
+  adjustment: command({
+    schema: adjustmentPayload,
+    roles: managers,
+    rule: postAdjustment,
+    needs: ({customerId, packaging = []}) => [customerId, ...packaging.map(count => count.typeId)],
+  }),
   iou: command({
     schema: iouPayload,
     roles: fieldRoles,
@@ -58,6 +78,12 @@ export const salesCommands = {
     rule: takeReturn,
     needs: ({customerId, warehouseId, lines}) => [customerId, warehouseId, ...productIdsOf(lines)],
   }),
+  salesReturnVoid: command({
+    schema: salesReturnVoidPayload,
+    roles: managers,
+    rule: voidReturn,
+    needs: ({salesReturnId}) => [salesReturnId],
+  }),
   recovery: command({
     schema: recoveryPayload,
     roles: fieldRoles,
@@ -67,5 +93,11 @@ export const salesCommands = {
       vanId,
       ...counts.map(count => count.typeId),
     ],
+  }),
+  recoveryVoid: command({
+    schema: recoveryVoidPayload,
+    roles: managers,
+    rule: voidRecovery,
+    needs: ({recoveryId}) => [recoveryId],
   }),
 };

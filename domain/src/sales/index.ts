@@ -1,4 +1,5 @@
 export * from './account';
+export * from './adjustment';
 export * from './commands';
 export * from './credit';
 export * from './iou';
@@ -6,4 +7,7 @@ export * from './order';
 export * from './payment';
 export * from './purchases';
 export * from './recovery';
+export * from './refund';
+export * from './returnCredit';
 export * from './salesReturn';
+export * from './soldLines';

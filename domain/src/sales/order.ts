@@ -3,8 +3,10 @@ import type {Document} from '../documents';
 import * as field from '../fields';
 import {sumOf} from '../lists';
 import {Refused} from '../refusal';
+import type {Replaced} from '../replaced';
 import {type ReturnReason} from '../returnLines';
 import {handedOverMark} from '../stock/handedOver';
+import {worthOf} from './soldLines';
 
 export const orderPayload = z.object({
   id: field.id,
@@ -48,11 +50,13 @@ export type Order = Document &
     driverId: string | null;
     signedAt: string | null;
     cancelReason: string | null;
+    /** What it came to before goods were taken off it. `bookOrder` keeps this. */
+    replacedTotals?: Replaced<number>[];
   };
 
 export function totalsOf(lines: OrderPayload['lines']): OrderTotals {
   return {
-    totalCents: sumOf(lines, line => line.qty * line.priceCents),
+    totalCents: sumOf(lines, line => worthOf(line)),
     depositTotalCents: sumOf(lines, line => line.qty * (line.depositCents ?? 0)),
   };
 }

@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
-import {newDocument, type Actor, type Document} from '../documents';
+import {bagsAfter, cashOfPayment, undone} from '../cash/bag';
+import {type Actor} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
-import {groupBy, sumOf} from '../lists';
 import {Refused} from '../refusal';
-import {settle, type Cover, type Invoice, type Unapplied} from './account';
+import {newVoidable, originalOf, voided, type Voidable} from '../voiding';
+import {oppositeOf, paymentEntry, postEntry, postToAccount, type Cover} from './account';
 import {iouAfterPaying, wasGranted} from './iou';
 
 export const paymentMethods = ['cash', 'transfer'] as const;
@@ -20,6 +21,8 @@ export const paymentPayload = z.object({
   /** "Paid now": the order that follows this payment, or isn't signed yet. */
   forOrderId: field.id.nullable().optional(),
   iouId: field.id.nullable().optional(),
+  /** "Enter it again": the void payment whose time and cash holder it keeps. */
+  replacesId: field.id.optional(),
 });
 
 export const paymentVoidPayload = z.object({
@@ -31,61 +34,47 @@ export const paymentVoidPayload = z.object({
 export type PaymentMethod = (typeof paymentMethods)[number];
 export type PaymentPayload = z.infer<typeof paymentPayload>;
 
-export type Payment = Document &
-  Required<PaymentPayload> & {
+export type Payment = Voidable &
+  Required<Omit<PaymentPayload, 'replacesId'>> & {
     covers: Cover[];
-    voidedAt: string | null;
-    voidedBy: string | null;
-    voidReason: string | null;
+    /** Who took the money. */
+    handledBy: string;
+    /** It dates from when cash was handed in on paper, so it is in nobody's bag. */
+    isOnPaper: boolean;
   };
 
 /** The money has changed hands, so an invoice or an IOU that was paid meanwhile refuses nothing. */
 export function takePayment(payload: PaymentPayload, books: Books, actor: Actor): Changes {
-  const {id, customerId, amountCents, orderIds, forOrderId = null} = payload;
+  const {id, customerId, amountCents, method, orderIds, forOrderId = null} = payload;
   mustBeNew(books, 'payments', id);
   const account = mustFind(books, 'customerAccounts', customerId);
+  const original = originalOf('payments', payload, books, actor);
   const named = books.ious[payload.iouId ?? ''];
   const iou = named?.customerId === customerId && wasGranted(named) ? named : null;
 
   const payment: Payment = {
-    ...newDocument(id, actor),
-    ...payload,
+    ...newVoidable(id, actor, original),
+    customerId,
+    amountCents,
+    method,
+    orderIds,
     forOrderId,
     iouId: iou?.id ?? null,
     covers: [],
-    voidedAt: null,
-    voidedBy: null,
-    voidReason: null,
-    finishedAt: actor.at,
+    handledBy: original?.handledBy ?? actor.userId,
+    isOnPaper: original?.isOnPaper ?? false,
   };
-  const awaitedId =
-    forOrderId ?? account.unsigned.find(order => orderIds.includes(order.orderId))?.orderId;
-  const money: Unapplied = {
-    documentId: id,
-    cents: amountCents,
-    at: actor.at,
-    orderIds: forOrderId ? [forOrderId, ...orderIds] : orderIds,
-    forOrderId: awaitedId && !books.orders[awaitedId]?.finishedAt ? awaitedId : null,
-  };
-  const earlier = account.unapplied.map(({documentId}) => [documentId, books.payments[documentId]]);
-  const {customerAccounts, payments} = settle(
-    {...account, unapplied: [...account.unapplied, money]},
-    {...Object.fromEntries(earlier), [id]: payment},
-    actor.at,
+  const entry = paymentEntry(payment, books.orders[forOrderId ?? '']);
+  const covers = postEntry(account, entry).covers.flatMap(each =>
+    each.documentId === id ? each.cover : [],
   );
+  const {customerAccounts, payments} = postToAccount(books, customerId, {entry});
   return {
     customerAccounts,
-    payments: payments.some(each => each.id === id) ? payments : [...payments, payment],
+    payments: [...payments, ...(original ? [original] : []), {...payment, covers}],
     ious: iou ? [iouAfterPaying(iou, amountCents, actor.at)] : [],
+    cashBags: bagsAfter(books, cashOfPayment(payment)),
   };
-}
-
-function dueAgain(invoices: Invoice[], covers: Cover[]): Invoice[] {
-  const all = [...invoices, ...covers.map(({cents, ...order}) => ({...order, dueCents: cents}))];
-  return [...groupBy(all, invoice => invoice.orderId).values()].map(parts => ({
-    ...parts[0],
-    dueCents: sumOf(parts, part => part.dueCents),
-  }));
 }
 
 export function voidPayment(
@@ -95,25 +84,12 @@ export function voidPayment(
 ): Changes {
   const payment = mustFind(books, 'payments', paymentId);
   if (payment.voidedAt) throw new Refused('The payment is void.', {code: 'paymentVoided'});
-  const account = mustFind(books, 'customerAccounts', payment.customerId);
   const iou = books.ious[payment.iouId ?? ''];
-
-  const invoices = dueAgain(account.invoices, payment.covers);
-  const unapplied = account.unapplied.filter(money => money.documentId !== paymentId);
-  const {customerAccounts, payments} = settle(
-    {...account, invoices, unapplied},
-    books.payments,
-    actor.at,
-  );
-  const voided = {
-    voidedAt: actor.at,
-    voidedBy: actor.userId,
-    voidReason: reason,
-    finishedAt: actor.at,
-  };
+  const entry = oppositeOf(paymentEntry(payment, undefined));
   return {
-    customerAccounts,
-    payments: [...payments, {...payment, ...voided}],
+    ...postToAccount(books, payment.customerId, {entry, needsRecount: true}),
+    payments: [voided(payment, reason, actor)],
     ious: iou ? [iouAfterPaying(iou, -payment.amountCents, actor.at)] : [],
+    cashBags: bagsAfter(books, undone(cashOfPayment(payment))),
   };
 }

@@ -13,7 +13,7 @@ import {mustBeFixedWarehouse, mustBeOwnVan, mustHaveDriven} from '../stock/wareh
 import {bookOrder} from './bookOrder';
 import {mustHaveCredit} from './credit';
 import {totalsOf, type Order, type OrderPayload} from './order';
-import {soldLine} from './prices';
+import {mustHaveGoodPrices, oldPriceNotices, soldLine} from './prices';
 import {purchasesAfter} from './purchases';
 
 function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, actor: Actor): void {
@@ -38,6 +38,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   const matters = checkUnlessHandedOver({handedOver}, [
     (): unknown => isFromVan && mustBeOwnVan(books, warehouseId, actor.userId),
     ...lines.map(line => (): unknown => mustBeOrderable(books, line.productId)),
+    (): unknown => mustHaveGoodPrices(lines, books, actor.at),
     (): unknown => mustHaveCredit(books, customerId, totals.totalCents),
   ]);
 
@@ -59,7 +60,10 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     ...bookOrder(order, books, actor.at),
     deliveries: isFromVan ? [newDelivery(order, actor.userId, actor)] : [],
     customerPurchases: purchasesAfter(books, customerId, actor, {lastOrder}),
-    notices: matters.map(matter => noticeAbout('orders', order, matter, actor)),
+    notices: [
+      ...matters.map(matter => noticeAbout('orders', order, matter, actor)),
+      ...oldPriceNotices(order, books, actor),
+    ],
     ...(isFromVan
       ? {stockMoves: movesOutOf(warehouseId, lines, {kind: 'order', documentId: id})}
       : {reservations: onShelves(warehouseId, lines)}),

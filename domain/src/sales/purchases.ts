@@ -1,5 +1,6 @@
 import type {Role} from '../accounts/member';
 import type {Books} from '../books';
+import type {Bought} from './returnCredit';
 
 type Seller = {userId: string; role: Role};
 
@@ -9,8 +10,7 @@ type Seller = {userId: string; role: Role};
  */
 export type CustomerPurchases = {
   id: string;
-  /** By product: units signed for and not returned, and how they were last sold. */
-  products: Record<string, {qty: number; priceCents: number; packagingTypeId: string | null}>;
+  products: Bought;
   lastOrder: {at: string; lines: {productId: string; qty: number}[]} | null;
   /** In each role, the person who last sold or delivered here. */
   sellers: Partial<Record<Role, string>>;

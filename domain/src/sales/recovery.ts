@@ -1,13 +1,17 @@
 import {z} from 'zod';
-import {managers} from '../accounts/member';
+import {managers, mustBeOwn} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
-import {newDocument, type Actor, type Document} from '../documents';
+import {type Actor} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
+import {Refused} from '../refusal';
 import {mustBeOwnVan} from '../stock/warehouse';
-import {minus, plus} from '../tally';
+import {minus, negated, plus, type Tally, type TypeCount} from '../tally';
 import {putOnVan, takenOffVan} from '../vans/holdings';
+import {newVoidable, originalOf, replacedBy, voided, type Voidable} from '../voiding';
+import type {CustomerAccount} from './account';
+import {emptiesLeftOf} from './emptiesLeft';
 
 export const recoveryKinds = ['packaging', 'cap'] as const;
 
@@ -16,7 +20,7 @@ export type RecoveryKind = (typeof recoveryKinds)[number];
 /** The table that lists the types of each kind. */
 export const recoveryTypeTables = {packaging: 'packagingTypes', cap: 'capTypes'} as const;
 
-export const recoveryStatuses = ['recorded', 'confirmed', 'rejected'] as const;
+export const recoveryStatuses = ['recorded', 'confirmed', 'rejected', 'voided'] as const;
 
 export const recoveryPayload = z.object({
   id: field.id,
@@ -29,23 +33,84 @@ export const recoveryPayload = z.object({
     .refine(field.namesEachOnce('typeId'), 'invalid'),
   /** The van that now holds them. */
   vanId: field.id.nullable(),
+  /** The void or rejected recovery that this one counts again, and whose time it keeps. */
+  replacesId: field.id.optional(),
+});
+
+export const recoveryVoidPayload = z.object({
+  id: field.id,
+  recoveryId: field.id,
+  reason: field.reason,
 });
 
 export type RecoveryPayload = z.infer<typeof recoveryPayload>;
 
-export type Recovery = Document &
-  RecoveryPayload &
-  Decision & {status: (typeof recoveryStatuses)[number]};
+export type Recovery = Voidable &
+  Omit<RecoveryPayload, 'replacesId'> &
+  Decision & {
+    status: (typeof recoveryStatuses)[number];
+    /** The pieces that had already left the van when it was rejected or voided. */
+    unloaded: Tally;
+  };
+
+/** Whoever recorded a rejected recovery may count it again. A void one takes a manager. */
+function firstCountOf(payload: RecoveryPayload, books: Books, actor: Actor): Recovery | undefined {
+  const first = books.recoveries[payload.replacesId ?? ''];
+  if (first?.status !== 'rejected') return originalOf('recoveries', payload, books, actor);
+  if (actor.role !== 'manager') mustBeOwn(first.createdBy, actor.userId);
+  return replacedBy(first, payload.id);
+}
 
 export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Actor): Changes {
-  const {id, vanId, counts} = payload;
+  const {id, customerId, kind, vanId, counts} = payload;
   mustBeNew(books, 'recoveries', id);
-  mustFind(books, 'customers', payload.customerId);
-  for (const {typeId} of counts) mustFind(books, recoveryTypeTables[payload.kind], typeId);
-  if (vanId) mustBeOwnVan(books, vanId, actor.userId);
+  mustFind(books, 'customers', customerId);
+  for (const {typeId} of counts) mustFind(books, recoveryTypeTables[kind], typeId);
+  const original = firstCountOf(payload, books, actor);
+  const isOnFirstVan = original?.vanId === vanId;
+  if (vanId && !isOnFirstVan) mustBeOwnVan(books, vanId, actor.userId);
+
+  const recovery: Recovery = {
+    ...newVoidable(id, actor, original),
+    ...undecided,
+    customerId,
+    kind,
+    counts,
+    vanId,
+    status: 'recorded',
+    unloaded: {},
+    finishedAt: null,
+  };
+  const unloaded = isOnFirstVan ? original.unloaded : {};
+  const onVan = counts.map(({typeId, qty}) => ({
+    typeId,
+    qty: Math.max(0, qty - (unloaded[typeId] ?? 0)),
+  }));
   return {
-    recoveries: [{...newDocument(id, actor), ...payload, ...undecided, status: 'recorded'}],
-    vanHoldings: vanId ? [putOnVan(books, vanId, counts)] : [],
+    recoveries: original ? [original, recovery] : [recovery],
+    vanHoldings: vanId ? [putOnVan(books, vanId, onVan)] : [],
+  };
+}
+
+function accountAfter(
+  {customerId, kind}: Recovery,
+  counts: TypeCount[],
+  books: Books,
+): CustomerAccount {
+  const account = mustFind(books, 'customerAccounts', customerId);
+  return kind === 'cap'
+    ? {...account, caps: plus(account.caps, counts)}
+    : {...account, packaging: minus(account.packaging, counts)};
+}
+
+/** Saves a recovery that no longer counts, and takes what is left of it off its van. */
+function withdrawn(recovery: Recovery, books: Books): Changes {
+  const {vanId, counts} = recovery;
+  if (!vanId) return {recoveries: [recovery]};
+  const left = emptiesLeftOf(recovery, vanId, books);
+  return {
+    recoveries: [{...recovery, unloaded: minus(plus({}, counts), left)}],
+    vanHoldings: [takenOffVan(books, vanId, left)],
   };
 }
 
@@ -53,19 +118,24 @@ export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Ac
 export const recoveryApproval: Approvable<Recovery> = {
   roles: managers,
   isWaiting: recovery => recovery.status === 'recorded',
-  approve(recovery, books, {at}) {
-    const account = mustFind(books, 'customerAccounts', recovery.customerId);
-    const change =
-      recovery.kind === 'cap'
-        ? {caps: plus(account.caps, recovery.counts)}
-        : {packaging: minus(account.packaging, recovery.counts)};
-    return {
-      recoveries: [{...recovery, status: 'confirmed', finishedAt: at}],
-      customerAccounts: [{...account, ...change}],
-    };
-  },
-  reject: (recovery, books, {at}) => ({
-    recoveries: [{...recovery, status: 'rejected', finishedAt: at}],
-    vanHoldings: recovery.vanId ? [takenOffVan(books, recovery.vanId, recovery.counts)] : [],
+  approve: (recovery, books, {at}) => ({
+    recoveries: [{...recovery, status: 'confirmed', finishedAt: at}],
+    customerAccounts: [accountAfter(recovery, recovery.counts, books)],
   }),
+  reject: (recovery, books, {at}) =>
+    withdrawn({...recovery, status: 'rejected', finishedAt: at}, books),
 };
+
+export function voidRecovery(
+  {recoveryId, reason}: z.infer<typeof recoveryVoidPayload>,
+  books: Books,
+  actor: Actor,
+): Changes {
+  const recovery = voided(mustFind(books, 'recoveries', recoveryId), reason, actor);
+  if (recovery.status !== 'confirmed')
+    throw new Refused('Only a confirmed recovery can be voided.', {code: 'notConfirmed'});
+  return {
+    ...withdrawn({...recovery, status: 'voided'}, books),
+    customerAccounts: [accountAfter(recovery, negated(recovery.counts), books)],
+  };
+}

@@ -2,6 +2,8 @@ import type {CreditCheck} from './credit';
 
 export type SalesRefusal =
   | ({code: 'overCredit'} & CreditCheck)
-  | {code: 'unknownPrice'; name: string}
+  | {code: 'unknownPrice' | 'priceExpired'; name: string}
+  | {code: 'refundTooLarge'; refundableCents: number}
+  | {code: 'alreadyVoided' | 'notVoided' | 'alreadyReplaced' | 'notConfirmed' | 'dayInFuture'}
   | {code: 'totalTooLarge' | 'orderSigned' | 'orderCancelled'}
   | {code: 'paymentVoided' | 'iouNotOpen' | 'dueDatePassed'};

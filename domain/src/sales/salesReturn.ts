@@ -1,86 +1,118 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
-import {newDocument, type Actor, type Document} from '../documents';
+import {type Actor} from '../documents';
 import * as field from '../fields';
-import {sumOf} from '../lists';
-import {returnLines, type ReturnLine} from '../returnLines';
-import {movesInto} from '../stock/moves';
+import {noticeAbout, type ManagerNotice} from '../notices/notice';
+import {returnLines} from '../returnLines';
+import {movesBackInto, movesBackOutOf} from '../stock/moves';
 import {mustReach} from '../stock/warehouse';
-import {minus, packagingOf} from '../tally';
-import {settle} from './account';
-import {purchasesAfter, type CustomerPurchases} from './purchases';
+import {negated} from '../tally';
+import {newVoidable, originalOf, voided, type Voidable} from '../voiding';
+import {oppositeOf, postToAccount, returnEntry} from './account';
+import {purchasesAfter} from './purchases';
+import {
+  boughtAfter,
+  creditedPackagingOf,
+  creditReturn,
+  uncreditedOf,
+  type Bought,
+  type CreditedLine,
+} from './returnCredit';
 
 export const salesReturnPayload = z.object({
   id: field.id,
   customerId: field.id,
   warehouseId: field.id,
   lines: returnLines,
+  /** "Enter it again": the void return whose time it keeps. */
+  replacesId: field.id.optional(),
+});
+
+export const salesReturnVoidPayload = z.object({
+  id: field.id,
+  salesReturnId: field.id,
+  reason: field.reason,
 });
 
 export type SalesReturnPayload = z.infer<typeof salesReturnPayload>;
 
-export type CreditedLine = ReturnLine & {
-  qtyCredited: number;
-  priceCents: number;
-  packagingTypeId: string | null;
-};
-
-export type SalesReturn = Document &
-  Omit<SalesReturnPayload, 'lines'> & {
+export type SalesReturn = Voidable &
+  Pick<SalesReturnPayload, 'customerId' | 'warehouseId'> & {
     kind: 'sales' | 'van';
     lines: CreditedLine[];
     creditCents: number;
   };
 
-type Bought = CustomerPurchases['products'];
-
-const neverBought = {qty: 0, priceCents: 0, packagingTypeId: null};
-
-/** Credits units at the price last paid, up to what was bought and not yet returned. */
-export function creditReturn(
-  returned: ReturnLine[],
-  bought: Bought,
-): {lines: CreditedLine[]; creditCents: number; left: Bought} {
-  const left: Bought = {};
-  const lines = returned.map(line => {
-    const {qty, ...sale} = left[line.productId] ?? bought[line.productId] ?? neverBought;
-    const qtyCredited = Math.min(line.qty, qty);
-    if (qtyCredited > 0) left[line.productId] = {...sale, qty: qty - qtyCredited};
-    return {...line, ...sale, qtyCredited};
-  });
-  return {lines, left, creditCents: sumOf(lines, line => line.qtyCredited * line.priceCents)};
+/** A phone that doesn't keep these purchases credits nothing, until the server has worked it out. */
+function boughtBy(customerId: string, books: Books): Bought {
+  return books.customerPurchases[customerId]?.products ?? {};
 }
 
-/** Units that go back into stock with no credit. */
-export function uncreditedOf(line: CreditedLine): number {
-  return line.qty - line.qtyCredited;
+/** Tells the managers of goods that came into stock though the store never signed for them. */
+export function neverBoughtNotices(taken: SalesReturn, actor: Actor): ManagerNotice[] {
+  const lines = taken.lines
+    .map(line => ({productId: line.productId, qty: uncreditedOf(line)}))
+    .filter(line => line.qty > 0);
+  return lines.length > 0
+    ? [noticeAbout('salesReturns', taken, {kind: 'neverBought', lines}, actor)]
+    : [];
 }
 
 export function takeReturn(payload: SalesReturnPayload, books: Books, actor: Actor): Changes {
   const {id, customerId, warehouseId} = payload;
   mustBeNew(books, 'salesReturns', id);
-  const account = mustFind(books, 'customerAccounts', customerId);
+  const original = originalOf('salesReturns', payload, books, actor);
   const kind = mustReach(books, warehouseId, actor).type === 'van' ? 'van' : 'sales';
   for (const line of payload.lines) mustFind(books, 'products', line.productId);
 
-  // A phone that doesn't keep these purchases credits nothing, until the server has worked it out.
-  const bought = books.customerPurchases[customerId]?.products ?? {};
-  const {lines, creditCents, left} = creditReturn(payload.lines, bought);
-  const credit = {documentId: id, cents: creditCents, at: actor.at, orderIds: [], forOrderId: null};
-  const packaging = minus(
-    account.packaging,
-    packagingOf(lines.map(line => ({...line, qty: line.qtyCredited}))),
-  );
+  const {left, ...credit} = creditReturn(payload.lines, boughtBy(customerId, books));
+  const taken: SalesReturn = {
+    ...newVoidable(id, actor, original),
+    ...credit,
+    customerId,
+    warehouseId,
+    kind,
+  };
   return {
-    salesReturns: [
-      {...newDocument(id, actor), ...payload, kind, lines, creditCents, finishedAt: actor.at},
-    ],
-    ...settle(
-      {...account, packaging, unapplied: [...account.unapplied, credit]},
-      books.payments,
-      actor.at,
-    ),
+    salesReturns: original ? [original, taken] : [taken],
+    ...postToAccount(books, customerId, {
+      entry: returnEntry(taken),
+      packaging: negated(creditedPackagingOf(taken)),
+    }),
     customerPurchases: purchasesAfter(books, customerId, actor, {products: left}),
-    stockMoves: movesInto(warehouseId, lines, {kind: 'salesReturn', documentId: id}),
+    stockMoves: movesBackInto(warehouseId, taken.lines, {
+      kind: 'salesReturn',
+      documentId: id,
+      at: original?.createdAt,
+    }),
+    notices: neverBoughtNotices(taken, actor),
+  };
+}
+
+/** The goods leave stock and the store owes for them again, as if they had never come back. */
+export function voidReturn(
+  {salesReturnId, reason}: z.infer<typeof salesReturnVoidPayload>,
+  books: Books,
+  actor: Actor,
+): Changes {
+  const taken = mustFind(books, 'salesReturns', salesReturnId);
+  const {id, customerId, warehouseId, lines, createdAt} = taken;
+  const credited = lines.flatMap(({productId, credits}) =>
+    credits.map(credit => ({...credit, productId})),
+  );
+  const products = boughtAfter(credited.reverse(), boughtBy(customerId, books));
+  return {
+    salesReturns: [voided(taken, reason, actor)],
+    ...postToAccount(books, customerId, {
+      entry: oppositeOf(returnEntry(taken)),
+      packaging: creditedPackagingOf(taken),
+      needsRecount: true,
+    }),
+    customerPurchases: purchasesAfter(books, customerId, actor, {products}),
+    stockMoves: movesBackOutOf(warehouseId, lines, {
+      kind: 'salesReturnVoid',
+      documentId: id,
+      at: createdAt,
+    }),
   };
 }

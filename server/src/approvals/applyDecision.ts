@@ -15,7 +15,7 @@ import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
 import {saveChanges} from '../outbox/saveChanges';
-import {readOrderInFull} from '../sales/readers';
+import {readOrderInFull, readRecoveryInFull} from '../sales/readers';
 import type {Services} from '../services';
 
 type Reader<Row> = (row: Row, read: BookReader, approval: Approval) => Promise<void>;
@@ -25,10 +25,7 @@ async function readNothing(): Promise<void> {}
 const readers: {[Kind in ApprovalKind]: Reader<Rows[Kind]>} = {
   customers: readNothing,
   ious: readNothing,
-  async recoveries({customerId, vanId}, read) {
-    await read.one('customerAccounts', customerId);
-    await read.one('vanHoldings', vanId);
-  },
+  recoveries: (recovery, read) => readRecoveryInFull(read, recovery),
   async vanLoads({vanId}, read, {lines = []}) {
     await Promise.all([
       read.one('vanHoldings', vanId),

@@ -11,6 +11,8 @@ export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTyp
       unit: 'plain',
       priceCents: 'plain',
       pastPricesCents: 'plain',
+      replacedPrices: 'plain',
+      replacedPackaging: 'plain',
       costCents: 'plain',
       casePriceCents: 'plain',
       caseCostCents: 'plain',
@@ -28,7 +30,13 @@ export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTyp
     hidden: ({role}) => (warehouseRoles.includes(role) ? [] : ['costCents', 'caseCostCents']),
   },
   packagingTypes: {
-    fields: {id: 'plain', name: 'plain', depositCents: 'plain', archived: 'plain'},
+    fields: {
+      id: 'plain',
+      name: 'plain',
+      depositCents: 'plain',
+      replacedDeposits: 'plain',
+      archived: 'plain',
+    },
     roles,
   },
   capTypes: {fields: {id: 'plain', name: 'plain'}, roles},

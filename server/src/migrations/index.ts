@@ -12,6 +12,7 @@ import {reports} from './011-reports';
 import {keysAtCommit} from './012-keys-at-commit';
 import {notices} from './013-notices';
 import {stockFollowsGoods} from './014-stock';
+import {money} from './016-money';
 import {access} from './017-access';
 import {syncAcrossChanges} from './018-sync';
 import {decimals} from './019-decimals';
@@ -33,6 +34,7 @@ export const migrations: Record<string, string> = {
   '012-keys-at-commit': keysAtCommit,
   '013-notices': notices,
   '014-stock': stockFollowsGoods,
+  '016-money': money,
   '017-access': access,
   '018-sync': syncAcrossChanges,
   '019-decimals': decimals,

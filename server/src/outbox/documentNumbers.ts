@@ -13,6 +13,9 @@ export const prefixes: Record<DocumentTable, string> = {
   payments: 'PAY',
   salesReturns: 'SR',
   recoveries: 'RC',
+  refunds: 'RF',
+  adjustments: 'ADJ',
+  cashHandIns: 'CH',
   vanLoads: 'VL',
 };
 

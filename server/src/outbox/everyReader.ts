@@ -1,4 +1,5 @@
 import type {Entity} from '@draybook/domain';
+import {cashReaders} from '../cash/readers';
 import {catalogueReaders} from '../catalogue/readers';
 import {customerReaders} from '../customers/readers';
 import {deliveryReaders} from '../deliveries/readers';
@@ -15,6 +16,7 @@ export const everyReader: Readers<Entity> = {
   ...stockReaders,
   ...customerReaders,
   ...salesReaders,
+  ...cashReaders,
   ...deliveryReaders,
   ...vanReaders,
   ...noticeReaders,

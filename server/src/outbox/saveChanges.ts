@@ -3,6 +3,8 @@ import {registerBarcodes} from '../catalogue/barcodes';
 import type {SyncedTable} from '../database/schema';
 import {addToDays} from '../reports/addToDays';
 import {addToVanDays} from '../reports/addToVanDays';
+import {saveLastDays} from '../sales/accountDays';
+import {recountAccounts} from '../sales/recountAccounts';
 import {moveStock} from '../stock/moveStock';
 import {readStock} from '../stock/readStock';
 import {publish, type Turn} from './companyTurn';
@@ -40,7 +42,8 @@ export async function saveChanges(
     numberDocuments(turn, decided),
     readStock(turn, decided, actor),
   ]);
-  const changes = postStock(decided, readings.levels, readings.ledger, actor);
+  const recounted = await recountAccounts(turn, decided, actor);
+  const changes = postStock(recounted.changes, readings.levels, readings.ledger, actor);
   const {products, stock} = changes;
   const tables = tableNames.filter(table => changes[table]?.length);
   const written: SyncedTable[] = stock.length > 0 ? [...tables, 'stock'] : tables;
@@ -56,7 +59,8 @@ export async function saveChanges(
     ...tables.map(table => saveRows(turn, table, changes[table] ?? [])),
     products && registerBarcodes(turn, products),
     stock.length > 0 && moveStock(turn, changes, numbers.byId),
-    addToDays(turn, before, changes, actor.timeZone),
+    addToDays(turn, {before, recounted: recounted.storedReturns}, changes, actor.timeZone),
+    saveLastDays(turn, changes.customerAccounts ?? [], actor.timeZone),
     addToVanDays(turn, changes, numbers.byId, actor),
     publish(turn, written, command),
   ]);

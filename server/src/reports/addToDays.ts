@@ -1,4 +1,15 @@
-import {dayOf, packagingOf, type Changes, type Order, type Tables} from '@draybook/domain';
+import {
+  creditedPackagingOf,
+  creditOf,
+  dayOf,
+  packagingOf,
+  stands,
+  worthOf,
+  type Changes,
+  type Order,
+  type SalesReturn,
+  type Tables,
+} from '@draybook/domain';
 import {sql} from 'kysely';
 import {isDeepStrictEqual} from 'node:util';
 import type {Turn} from '../outbox/companyTurn';
@@ -21,25 +32,34 @@ function isSigned(order: Order): order is Order & {signedAt: string} {
 }
 
 function additionsOf(changes: Changes, timeZone: string): Additions {
-  const {orders = [], salesReturns = [], recoveries = []} = changes;
+  const {orders = [], salesReturns = [], recoveries = [], adjustments = []} = changes;
   const add: Additions = {customer_days: [], product_days: [], packaging_days: []};
 
   for (const {signedAt, customerId, totalCents, lines} of orders.filter(isSigned)) {
     const day = dayOf(signedAt, timeZone);
     add.customer_days.push({day, customer_id: customerId, orders: 1, sold_cents: totalCents});
-    for (const {productId, qty, priceCents} of lines)
-      add.product_days.push({day, product_id: productId, qty, net_cents: qty * priceCents});
+    for (const line of lines)
+      add.product_days.push({
+        day,
+        product_id: line.productId,
+        qty: line.qty,
+        net_cents: worthOf(line),
+      });
     for (const {typeId, qty} of packagingOf(lines))
       add.packaging_days.push({day, customer_id: customerId, type_id: typeId, went_out: qty});
   }
 
-  for (const {createdAt, customerId, creditCents, lines} of salesReturns) {
+  for (const {createdAt, customerId, creditCents, lines} of salesReturns.filter(stands)) {
     const day = dayOf(createdAt, timeZone);
-    const credited = lines.map(line => ({...line, qty: line.qtyCredited}));
     add.customer_days.push({day, customer_id: customerId, returned_cents: creditCents});
-    for (const {productId, qty, priceCents} of credited)
-      add.product_days.push({day, product_id: productId, qty: -qty, net_cents: -qty * priceCents});
-    for (const {typeId, qty} of packagingOf(credited))
+    for (const line of lines)
+      add.product_days.push({
+        day,
+        product_id: line.productId,
+        qty: -line.qtyCredited,
+        net_cents: -creditOf(line),
+      });
+    for (const {typeId, qty} of creditedPackagingOf({lines}))
       add.packaging_days.push({day, customer_id: customerId, type_id: typeId, came_back: qty});
   }
 
@@ -48,6 +68,13 @@ function additionsOf(changes: Changes, timeZone: string): Additions {
     const day = dayOf(createdAt, timeZone);
     for (const {typeId, qty} of counts)
       add.packaging_days.push({day, customer_id: customerId, type_id: typeId, came_back: qty});
+  }
+
+  for (const {day, customerId, packaging} of adjustments) {
+    for (const {typeId, qty} of packaging) {
+      const moved = qty > 0 ? {went_out: qty} : {came_back: -qty};
+      add.packaging_days.push({day, customer_id: customerId, type_id: typeId, ...moved});
+    }
   }
   return add;
 }
@@ -69,6 +96,18 @@ async function addTo(
     on conflict (org_id, ${keys}) do update
     set ${sql.join(sums.map(each => sql`${each} = kept.${each} + excluded.${each}`))}
   `.execute(db);
+  if (takenBack.length === 0) return;
+
+  // A void document leaves no row of zeros in a report.
+  await sql`
+    delete from ${sql.table(table)}
+    where org_id = ${orgId} and ${sql.join(
+      sums.map(each => sql`${each} = 0`),
+      sql` and `,
+    )} and (${keys}) in (
+      select ${keys} from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(takenBack)})
+    )
+  `.execute(db);
 }
 
 function asStored<Row extends {id: string}>(stored: Record<string, Row>, rows: Row[] = []): Row[] {
@@ -76,19 +115,24 @@ function asStored<Row extends {id: string}>(stored: Record<string, Row>, rows: R
 }
 
 /**
- * Adds signed orders, returns and confirmed recoveries to the sums of their days. What each added
- * as it was stored before is taken back, so a document can be saved any number of times.
+ * Adds signed orders, returns, confirmed recoveries and adjustments to the sums of their days. What
+ * each added as it was stored before is taken back, so a document can be saved any number of times.
+ * `recounted` has the stored returns that a recount has read beyond `before`.
  */
 export async function addToDays(
   turn: Turn,
-  before: Tables,
+  {before, recounted}: {before: Tables; recounted: SalesReturn[]},
   changes: Changes,
   timeZone: string,
 ): Promise<void> {
+  const returns = new Map(recounted.map(taken => [taken.id, taken]));
   const replaced = {
     orders: asStored(before.orders, changes.orders),
-    salesReturns: asStored(before.salesReturns, changes.salesReturns),
+    salesReturns: changes.salesReturns?.flatMap(
+      ({id}) => returns.get(id) ?? before.salesReturns[id] ?? [],
+    ),
     recoveries: asStored(before.recoveries, changes.recoveries),
+    adjustments: asStored(before.adjustments, changes.adjustments),
   };
   const [added, takenBack] = [additionsOf(changes, timeZone), additionsOf(replaced, timeZone)];
   for (const table of Object.keys(dayTables) as DayTable[]) {

@@ -1,63 +1,36 @@
 import {
+  addDays,
   debtAges,
-  sumOf,
-  type CustomerDebt,
+  debtOf,
+  firstHourOf,
+  settle,
+  type OpenItems,
   type OverdueIou,
   type OverdueIousReport,
   type ReceivablesReport,
 } from '@draybook/domain';
 import {sql} from 'kysely';
-import {closingDayOf, endOf, localDayOf, rowsOf, type Scope} from './scope';
+import {closingDayOf, endOf, rowsOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
-type Aged = Omit<CustomerDebt, 'creditCents'>;
-
-/**
- * Unpaid orders beyond the balance are met by credit. A balance beyond them was covered by a later
- * return, which keeps no list of its orders but always starts with the oldest.
- */
-function reconciled(debt: Aged): CustomerDebt {
-  const rest = debt.balanceCents - sumOf(debtAges, age => debt[age]);
-  if (rest <= 0) return {...debt, creditCents: Math.abs(rest)};
-  const oldest = debtAges.findLast(age => debt[age] > 0) ?? 'upTo7';
-  return {...debt, [oldest]: debt[oldest] + rest, creditCents: 0};
-}
-
-/** The accounts as they are now, with everything after the period undone. */
+/** Each store as the last day with an entry, up to the end of the period, left it. */
 export async function readReceivables(scope: Scope): Promise<ReceivablesReport> {
-  const {orgId, to} = scope;
-  const debts = sql<Aged>`
-    with later_payments as (
-      select customer_id, amount_cents, covers from payments
-      where org_id = ${orgId} and created_at >= ${endOf(scope)} and voided_at is null
-    ), entries (id, balance_cents, signed_at, due_cents) as (
-      select id, "dueCents", "signedAt", "dueCents"
-      from customer_accounts,
-        jsonb_to_recordset(invoices) as invoice("signedAt" timestamptz, "dueCents" bigint)
-      where org_id = ${orgId}
-      union all
-      select id, -cents, null, 0
-      from customer_accounts, jsonb_to_recordset(unapplied) as credit(cents bigint)
-      where org_id = ${orgId}
-      union all
-      select customer_id, returned_cents - sold_cents, null, 0
-      from customer_days where org_id = ${orgId} and day > ${to}
-      union all
-      select customer_id, amount_cents, null, 0 from later_payments
-      union all
-      select customer_id, 0, "signedAt", cents
-      from later_payments, jsonb_to_recordset(covers) as cover("signedAt" timestamptz, cents bigint)
-    ), aged as materialized (
-      select *, ${closingDayOf(scope)}::date - ${localDayOf(scope, 'signed_at')} as age from entries
-    )
-    select id, sum(balance_cents) as balance_cents,
-      coalesce(sum(due_cents) filter (where age between 0 and 7), 0) as up_to7,
-      coalesce(sum(due_cents) filter (where age between 8 and 30), 0) as up_to30,
-      coalesce(sum(due_cents) filter (where age between 31 and 60), 0) as up_to60,
-      coalesce(sum(due_cents) filter (where age > 60), 0) as over60
-    from aged group by id having sum(balance_cents) <> 0
-    order by 2 desc, id`;
-  const rows = (await rowsOf(scope, debts)).map(reconciled);
+  const {orgId, timeZone} = scope;
+  const day = closingDayOf(scope);
+  const accounts = sql<OpenItems & {id: string}>`
+    select id, latest.* from customers, lateral (
+      select invoices, unapplied, unsigned from account_days
+      where org_id = ${orgId} and customer_id = customers.id and day <= ${day}
+      order by day desc limit 1
+    ) as latest
+    where org_id = ${orgId} and (invoices <> '[]' or unapplied <> '[]') order by id`;
+
+  // By then, "paid now" may have given up waiting for an order that never came.
+  const closedAt = firstHourOf(addDays(day, 1), timeZone);
+  const rows = (await rowsOf(scope, accounts))
+    .map(({id, ...items}) => ({id, ...debtOf(settle(items, closedAt), day, timeZone)}))
+    .filter(debt => debt.balanceCents !== 0 || debt.creditCents > 0)
+    .sort((a, b) => b.balanceCents - a.balanceCents);
   return {totals: sumsOf(rows, [...debtAges, 'creditCents', 'balanceCents']), rows};
 }
 
@@ -65,14 +38,15 @@ export async function readReceivables(scope: Scope): Promise<ReceivablesReport> 
 export async function readOverdueIous(scope: Scope): Promise<OverdueIousReport> {
   const end = endOf(scope);
   const overdue = sql<OverdueIou>`
-    select id, number, customer_id, due_date, amount_cents - (
-      select coalesce(sum(amount_cents), 0) from payments
+    select id, number, customer_id, due_date, amount_cents - paid.cents as unpaid_cents
+    from ious, lateral (
+      select coalesce(sum(amount_cents), 0) as cents from payments
       where (org_id, customer_id, iou_id) = (ious.org_id, ious.customer_id, ious.id)
-        and created_at >= ious.created_at and created_at < ${end} and voided_at is null
-    ) as unpaid_cents
-    from ious
+        and created_at < ${end} and voided_at is null
+    ) as paid
     where org_id = ${scope.orgId} and status in ('approved', 'settled') and decided_at < ${end}
-      and (finished_at is null or finished_at >= ${end}) and due_date < ${closingDayOf(scope)}
+      and due_date < ${closingDayOf(scope)} and paid.cents < amount_cents
+      and (settled_by is null or finished_at >= ${end})
     order by due_date, number`;
   const rows = await rowsOf(scope, overdue);
   return {totals: {...sumsOf(rows, ['unpaidCents']), ious: rows.length}, rows};

@@ -66,7 +66,7 @@ export async function readSalesDocuments(scope: Scope): Promise<{rows: SalesDocu
     from orders where ${during(scope, 'finished_at')} and status = 'signed'
     union all
     select 'salesReturn', id, number, customer_id, created_at, -credit_cents
-    from sales_returns where ${during(scope, 'created_at')}
+    from sales_returns where ${during(scope, 'created_at')} and voided_at is null
     order by at desc, number desc`;
   return {rows: await rowsOf(scope, documents)};
 }

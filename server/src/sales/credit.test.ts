@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {newTrade} from '../../../tests/support/trade';
 
@@ -30,6 +31,25 @@ test('an order over the limit is refused with its figures', async () => {
     limitCents: 100_000,
     overCents: 10_000,
   });
+});
+
+test('an order that isn’t signed yet uses credit', async () => {
+  const {trade} = await newTrade({creditLimitCents: 10_000});
+  await trade.orders(40);
+
+  expect((await trade.triesToOrder(40)).body).toMatchObject({
+    unsignedCents: 8_000,
+    overCents: 6_000,
+  });
+});
+
+test('"paid now" is spent once', async () => {
+  const {trade} = await newTrade({creditLimitCents: 0});
+  const id = randomUUID();
+  await trade.collects(5_000, {forOrderId: id});
+  await trade.orders(25, {id});
+
+  expect((await trade.triesToOrder(25)).body).toMatchObject({code: 'overCredit', overCents: 5_000});
 });
 
 test('a payment makes room under the limit', async () => {

@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {unpaidOrdersOf} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {newTrade} from '../../../tests/support/trade';
 
@@ -61,6 +61,17 @@ test('only as much waits as the unsigned order costs', async () => {
   await trade.collects(1_500, {forOrderId: await trade.orders(5)});
 
   expect(await dues()).toEqual({[older]: 1_500, [newer]: 2_000});
+});
+
+test('two payments for one unsigned order wait with no more than it costs', async () => {
+  const {trade} = await newTrade();
+  await trade.delivers(50);
+  const orderIds = [await trade.orders(50)];
+
+  await trade.collects(6_000, {orderIds});
+  await trade.collects(14_000, {orderIds});
+
+  expect((await trade.account()).invoices).toEqual([]);
 });
 
 test('a payment that ticks two unsigned orders leaves nothing due on either', async () => {

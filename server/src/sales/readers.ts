@@ -1,4 +1,4 @@
-import {productIdsOf, type salesCommands} from '@draybook/domain';
+import {productIdsOf, type Recovery, type salesCommands} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
@@ -19,6 +19,19 @@ export async function readOrderInFull(read: BookReader, orderId: string): Promis
   await readAccount(read, order?.customerId);
 }
 
+/** Everything that deciding on a recovery, or voiding it, touches. */
+export async function readRecoveryInFull(
+  read: BookReader,
+  {customerId, vanId, createdAt}: Recovery,
+): Promise<void> {
+  await Promise.all([
+    read.one('customerAccounts', customerId),
+    read.one('vanHoldings', vanId),
+    vanId && read.where('recoveries', sql`van_id = ${vanId} and created_at > ${createdAt}`),
+    vanId && read.where('vanLoads', sql`van_id = ${vanId} and finished_at > ${createdAt}`),
+  ]);
+}
+
 export const salesReaders: Readers<keyof typeof salesCommands> = {
   async order({id, customerId, warehouseId, lines}, read) {
     await Promise.all([
@@ -33,34 +46,67 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
     ]);
   },
   orderCancel: ({orderId}, read) => readOrderInFull(read, orderId),
-  async payment({id, customerId, orderIds, forOrderId, iouId}, read) {
+  async payment({id, customerId, forOrderId, iouId, replacesId}, read, actor) {
+    const original = await read.one('payments', replacesId);
     await Promise.all([
       read.one('payments', id),
-      read.many('orders', [forOrderId, ...orderIds]),
+      read.one('orders', forOrderId),
       read.one('ious', iouId),
+      read.one('cashBags', original?.handledBy ?? actor.userId),
       readAccount(read, customerId),
     ]);
   },
   async paymentVoid({paymentId}, read) {
     const payment = await read.one('payments', paymentId);
-    await read.one('ious', payment?.iouId);
-    await readAccount(read, payment?.customerId);
+    await Promise.all([
+      read.one('ious', payment?.iouId),
+      read.one('cashBags', payment?.handledBy),
+      readAccount(read, payment?.customerId),
+    ]);
   },
+  async refund({id, customerId, replacesId}, read, actor) {
+    const original = await read.one('refunds', replacesId);
+    await Promise.all([
+      read.one('refunds', id),
+      read.one('cashBags', original?.handledBy ?? actor.userId),
+      readAccount(read, customerId),
+    ]);
+  },
+  async refundVoid({refundId}, read) {
+    const refund = await read.one('refunds', refundId);
+    await Promise.all([
+      read.one('cashBags', refund?.handledBy),
+      readAccount(read, refund?.customerId),
+    ]);
+  },
+  adjustment: ({id, customerId}, read) =>
+    Promise.all([
+      read.one('adjustments', id),
+      read.where('packagingTypes', everyRow),
+      readAccount(read, customerId),
+    ]),
   async iou({id, customerId}, read) {
     await read.one('ious', id);
     await read.one('customers', customerId);
   },
   iouSettle: ({iouId}, read) => read.one('ious', iouId),
-  async salesReturn({id, customerId, warehouseId, lines}, read) {
-    await read.one('salesReturns', id);
-    await read.one('payments', id);
-    await read.one('warehouses', warehouseId);
-    await read.many('products', productIdsOf(lines));
-    await read.one('customerPurchases', customerId);
-    await readAccount(read, customerId);
+  salesReturn: ({id, customerId, warehouseId, lines, replacesId}, read) =>
+    Promise.all([
+      read.many('salesReturns', [id, replacesId]),
+      read.one('warehouses', warehouseId),
+      read.many('products', productIdsOf(lines)),
+      read.one('customerPurchases', customerId),
+      readAccount(read, customerId),
+    ]),
+  async salesReturnVoid({salesReturnId}, read) {
+    const taken = await read.one('salesReturns', salesReturnId);
+    await Promise.all([
+      read.one('customerPurchases', taken?.customerId),
+      readAccount(read, taken?.customerId),
+    ]);
   },
-  async recovery({id, customerId, vanId, kind, counts}, read) {
-    await read.one('recoveries', id);
+  async recovery({id, customerId, vanId, kind, counts, replacesId}, read) {
+    await read.many('recoveries', [id, replacesId]);
     await read.one('customers', customerId);
     await read.many(
       kind === 'cap' ? 'capTypes' : 'packagingTypes',
@@ -68,5 +114,9 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
     );
     await read.one('warehouses', vanId);
     await read.one('vanHoldings', vanId);
+  },
+  async recoveryVoid({recoveryId}, read) {
+    const recovery = await read.one('recoveries', recoveryId);
+    if (recovery) await readRecoveryInFull(read, recovery);
   },
 };

@@ -1,5 +1,6 @@
 import {heldOnVan} from '@draybook/domain';
 import {expect, test} from 'vitest';
+import {moment} from '../../../tests/support/moment';
 import {newTrade} from '../../../tests/support/trade';
 
 async function newRound() {
@@ -18,6 +19,11 @@ async function newRound() {
     recovers: qty => rep.send('recovery', crates(qty)),
     recoversOntoVan: qty => driver.send('recovery', crates(qty, {vanId: van})),
     cratesAtStore: async () => (await trade.account()).packaging[crate] ?? 0,
+    async unloads(qtyRequested) {
+      const unload = {direction: 'unload', lines: [], empties: [{typeId: crate, qtyRequested}]};
+      await trade.approves(await trade.requestsLoad(0, unload));
+      await moment();
+    },
     cratesOnVan: async () => heldOnVan(await driver.books(), van)[crate] ?? 0,
   };
 }
@@ -113,6 +119,50 @@ test('a rejection after the unload takes the van no lower than empty', async () 
   await trade.rejects(recovery);
 
   expect(await cratesOnVan()).toBe(0);
+});
+
+test('rejecting empties that were unloaded leaves later ones on the van', async () => {
+  const {trade, recoversOntoVan, unloads, cratesOnVan} = await newRound();
+  const first = await recoversOntoVan(20);
+  await unloads(20);
+  await recoversOntoVan(30);
+
+  await trade.rejects(first);
+
+  expect(await cratesOnVan()).toBe(30);
+});
+
+test('empties that were unloaded don’t come back on the van when they are counted again', async () => {
+  const {trade, driver, van, crates, recoversOntoVan, unloads, cratesOnVan} = await newRound();
+  const replacesId = await recoversOntoVan(200);
+  await unloads(20);
+  await trade.rejects(replacesId);
+
+  await driver.send('recovery', crates(20, {vanId: van, replacesId}));
+
+  expect(await cratesOnVan()).toBe(0);
+});
+
+test('voiding a confirmed recovery gives its empties back to the store', async () => {
+  const {trade, manager, recoversOntoVan, cratesAtStore, cratesOnVan} = await newRound();
+  await trade.delivers(30);
+  const recoveryId = await recoversOntoVan(24);
+  await trade.approves(recoveryId);
+
+  await manager.send('recoveryVoid', {recoveryId, reason: 'Another store’s'});
+
+  expect([await cratesAtStore(), await cratesOnVan()]).toEqual([30, 0]);
+});
+
+test('a recovery that waits for a decision is not voided', async () => {
+  const {manager, recovers} = await newRound();
+
+  const answer = await manager.attempt('recoveryVoid', {
+    recoveryId: await recovers(24),
+    reason: 'No',
+  });
+
+  expect(answer.body.code).toBe('notConfirmed');
 });
 
 test('only its driver puts empties on a van', async () => {

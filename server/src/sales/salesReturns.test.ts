@@ -44,14 +44,16 @@ test('the credit of a store that owes nothing goes to its next order', async () 
   expect((await trade.account()).invoices).toMatchObject([{orderId: next, dueCents: 200}]);
 });
 
-test('a return is credited at the price last paid, not at the first or at today’s', async () => {
-  const {manager, trade, takesBack, lager} = await afterBuying(10);
-  const product = await manager.record('products', lager);
-  await manager.send('product', {...product, priceCents: 250});
+test.each([
+  [101, 20_250],
+  [4, 850],
+])('%d units are credited at what they were charged, newest first', async (qty, creditCents) => {
+  const {manager, trade, takesBack, lager} = await afterBuying(100);
+  await manager.send('product', {id: lager, priceCents: 250});
   await trade.delivers(1, {lines: [{productId: lager, qty: 1, priceCents: 250}]});
-  await manager.send('product', {...product, priceCents: 900});
+  await manager.send('product', {id: lager, priceCents: 900});
 
-  expect(await takesBack(4)).toMatchObject({creditCents: 1_000});
+  expect(await takesBack(qty)).toMatchObject({creditCents});
 });
 
 test('units beyond what was bought go into stock with no credit', async () => {

@@ -1,6 +1,7 @@
 import {fieldRoles, roles, warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {decisionFields, documentFields} from '../database/fields';
+import type {Caller} from '../accounts/caller';
+import {decisionFields, documentFields, voidableFields} from '../database/fields';
 import {byCustomer, byNumber} from '../history/search';
 import {openOrOwnRows, ownRows} from '../sync/conditions';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
@@ -9,12 +10,18 @@ function search(typed: Search): Condition {
   return sql`${byNumber(typed)} or ${byCustomer(typed)}`;
 }
 
+function ownOrHandledRows(caller: Caller): Condition {
+  return sql`${ownRows(caller)} or handled_by = ${caller.userId}`;
+}
+
 export const salesSharing: SharingOf<
   | 'customerAccounts'
   | 'customerPurchases'
   | 'orders'
   | 'ious'
   | 'payments'
+  | 'refunds'
+  | 'adjustments'
   | 'salesReturns'
   | 'recoveries'
 > = {
@@ -26,6 +33,8 @@ export const salesSharing: SharingOf<
       unsigned: 'plain',
       packaging: 'plain',
       caps: 'plain',
+      lastEntryAt: 'instant',
+      needsRecount: 'plain',
     },
     roles,
   },
@@ -46,6 +55,7 @@ export const salesSharing: SharingOf<
       driverId: 'plain',
       signedAt: 'instant',
       cancelReason: 'plain',
+      replacedTotals: 'plain',
       takenOff: 'plain',
       lines: 'plain',
     },
@@ -75,7 +85,7 @@ export const salesSharing: SharingOf<
   },
   payments: {
     fields: {
-      ...documentFields,
+      ...voidableFields,
       customerId: 'plain',
       amountCents: 'plain',
       method: 'plain',
@@ -83,17 +93,43 @@ export const salesSharing: SharingOf<
       forOrderId: 'plain',
       iouId: 'plain',
       covers: 'plain',
-      voidedAt: 'instant',
-      voidedBy: 'plain',
-      voidReason: 'plain',
+      handledBy: 'plain',
+      isOnPaper: 'plain',
+    },
+    roles: fieldRoles,
+    kept: ownOrHandledRows,
+    history: {filters: ['customerId', 'createdBy', 'handledBy'], search},
+  },
+  refunds: {
+    fields: {
+      ...voidableFields,
+      customerId: 'plain',
+      amountCents: 'plain',
+      method: 'plain',
+      reason: 'plain',
+      handledBy: 'plain',
+    },
+    roles: fieldRoles,
+    kept: ownOrHandledRows,
+    history: {filters: ['customerId', 'handledBy'], search},
+  },
+  adjustments: {
+    fields: {
+      ...documentFields,
+      customerId: 'plain',
+      amountCents: 'plain',
+      packaging: 'plain',
+      reason: 'plain',
+      day: 'plain',
+      bookedAt: 'instant',
     },
     roles: fieldRoles,
     kept: ownRows,
-    history: {filters: ['customerId', 'createdBy'], search},
+    history: {filters: ['customerId'], search},
   },
   salesReturns: {
     fields: {
-      ...documentFields,
+      ...voidableFields,
       kind: 'plain',
       customerId: 'plain',
       warehouseId: 'plain',
@@ -106,13 +142,14 @@ export const salesSharing: SharingOf<
   },
   recoveries: {
     fields: {
-      ...documentFields,
+      ...voidableFields,
       ...decisionFields,
       customerId: 'plain',
       kind: 'plain',
       counts: 'plain',
       vanId: 'plain',
       status: 'plain',
+      unloaded: 'plain',
     },
     roles: fieldRoles,
     kept: caller => (caller.role === 'manager' ? openOrOwnRows(caller) : ownRows(caller)),

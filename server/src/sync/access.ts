@@ -1,6 +1,7 @@
 import {roles, type Rows, type TableName} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Caller} from '../accounts/caller';
+import {cashSharing} from '../cash/sharing';
 import {catalogueSharing} from '../catalogue/sharing';
 import {customerSharing} from '../customers/sharing';
 import {deliverySharing} from '../deliveries/sharing';
@@ -22,6 +23,7 @@ export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
   ...purchasingSharing,
   ...customerSharing,
   ...salesSharing,
+  ...cashSharing,
   ...deliverySharing,
   ...vanSharing,
   ...noticeSharing,

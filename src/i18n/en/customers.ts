@@ -100,6 +100,8 @@ export const customers = {
       none: 'No payments yet',
       create: 'Take a payment',
     },
+    refunds: {tab: 'Refunds', none: 'No refunds yet', create: 'Give a refund'},
+    adjustments: {tab: 'Adjustments', none: 'No adjustments yet', create: 'Adjust the account'},
     ious: {
       tile: 'IOU',
       tab: 'IOUs',

@@ -1,7 +1,6 @@
 export const money = {
   payment: 'Payment',
   payments: 'Payments',
-  voiding: 'Voided payment',
   takePayment: 'Take payment',
   noPayments: 'No payments here yet',
   noPaymentsText: 'Take cash or note a transfer at the store, and show the receipt at once.',
@@ -11,6 +10,7 @@ export const money = {
   balance: 'Balance',
   paidAhead: 'Paid ahead',
   unsigned: 'Unsigned orders',
+  unsignedOf: 'unsigned {{amount}}',
   creditLimit: 'Credit limit',
   openIous: 'Open IOUs',
   owesAfter: 'Owes afterwards',
@@ -37,10 +37,6 @@ export const money = {
   leftOver: 'Left on the account',
   leftOverText: 'Covers the next signed order',
   void: 'Void',
-  voidPayment: 'Void this payment',
-  voidText: 'The invoices that it covered are due again. This can’t be undone.',
-  confirmVoid: 'Void the payment',
-  voidedBy: 'Voided by {{name}}',
   finalClearWay:
     'Goods or money have changed hands, so this is final. Sort out the problem, then send it again.',
   finalAskManager:
@@ -76,6 +72,7 @@ export const money = {
   },
   problems: {
     paymentVoided: 'This payment is already void.',
+    priceExpired: 'The price or deposit of {{name}} has changed. Add it again at today’s.',
     iouNotOpen: 'This IOU is no longer open.',
     dueDatePassed: 'The due date has passed. Pick a later one.',
   },

@@ -8,6 +8,9 @@ export const returns = {
   goesInto: 'Goes back into',
   noVan: 'You have no van to take it into. A manager can give you one.',
   postReturn: 'Post return',
+  anotherReason: 'Another reason',
+  andAlso: 'And also',
+  howMany: 'Enter how many come back.',
   takenBy: 'Taken by',
   credit: 'Credit',
   creditOf: '{{amount}} credit',
@@ -55,5 +58,6 @@ export const returns = {
     recorded: 'Recorded',
     confirmed: 'Confirmed',
     rejected: 'Rejected',
+    voided: 'Void',
   },
 };

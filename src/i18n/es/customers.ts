@@ -103,6 +103,8 @@ export const customers: typeof english = {
       none: 'Aún no hay cobros',
       create: 'Registrar un cobro',
     },
+    refunds: {tab: 'Reembolsos', none: 'Aún no hay reembolsos', create: 'Reembolsar'},
+    adjustments: {tab: 'Ajustes', none: 'Aún no hay ajustes', create: 'Ajustar la cuenta'},
     ious: {
       tile: 'Pagaré',
       tab: 'Pagarés',

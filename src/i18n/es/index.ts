@@ -1,7 +1,9 @@
 import type {en} from '../en';
 import {accounts} from './accounts';
 import {approvals} from './approvals';
+import {cash} from './cash';
 import {catalogue} from './catalogue';
+import {corrections} from './corrections';
 import {counting} from './counting';
 import {customers} from './customers';
 import {deliveries} from './deliveries';
@@ -39,6 +41,8 @@ export const es: typeof en = {
   customers,
   orders,
   money,
+  corrections,
+  cash,
   returns,
   deliveries,
   vans,
@@ -54,6 +58,8 @@ export const es: typeof en = {
     ...customers.problems,
     ...orders.problems,
     ...money.problems,
+    ...corrections.problems,
+    ...cash.problems,
     ...deliveries.problems,
     ...vans.problems,
     ...approvals.problems,

@@ -3,7 +3,6 @@ import type {money as english} from '../en/money';
 export const money: typeof english = {
   payment: 'Cobro',
   payments: 'Cobros',
-  voiding: 'Cobro anulado',
   takePayment: 'Cobrar',
   noPayments: 'Aún no hay cobros aquí',
   noPaymentsText: 'Cobra en efectivo o anota una transferencia, y muestra el recibo al momento.',
@@ -13,6 +12,7 @@ export const money: typeof english = {
   balance: 'Saldo',
   paidAhead: 'Saldo a su favor',
   unsigned: 'Pedidos sin firmar',
+  unsignedOf: 'sin firmar {{amount}}',
   creditLimit: 'Límite de crédito',
   openIous: 'Pagarés abiertos',
   owesAfter: 'Quedará a deber',
@@ -39,10 +39,6 @@ export const money: typeof english = {
   leftOver: 'Queda a cuenta',
   leftOverText: 'Cubre el próximo pedido firmado',
   void: 'Anulado',
-  voidPayment: 'Anular este cobro',
-  voidText: 'Las facturas que cubría vuelven a deberse. No se puede deshacer.',
-  confirmVoid: 'Anular el cobro',
-  voidedBy: 'Anulado por {{name}}',
   finalClearWay:
     'Ya se entregó mercancía o dinero, así que es definitivo. Resuelve el problema y reenvíalo.',
   finalAskManager:
@@ -78,6 +74,7 @@ export const money: typeof english = {
   },
   problems: {
     paymentVoided: 'Este cobro ya está anulado.',
+    priceExpired: 'El precio o el depósito de {{name}} cambió. Añádelo de nuevo con el actual.',
     iouNotOpen: 'Este pagaré ya no está abierto.',
     dueDatePassed: 'La fecha de vencimiento ya pasó. Elige otra posterior.',
   },

@@ -9,6 +9,9 @@ export const returns: typeof english = {
   goesInto: 'Vuelve a',
   noVan: 'No tienes furgoneta donde cargarla. Un gerente puede asignarte una.',
   postReturn: 'Registrar',
+  anotherReason: 'Otro motivo',
+  andAlso: 'Y además',
+  howMany: 'Indica cuántas unidades vuelven.',
   takenBy: 'Recibida por',
   credit: 'Abono',
   creditOf: 'Abono de {{amount}}',
@@ -56,5 +59,6 @@ export const returns: typeof english = {
     recorded: 'Registrada',
     confirmed: 'Confirmada',
     rejected: 'Rechazada',
+    voided: 'Anulada',
   },
 };

@@ -15,6 +15,9 @@ const screens = {
   payments: 'Payment',
   salesReturns: 'SalesReturn',
   recoveries: 'Recovery',
+  refunds: 'Refund',
+  adjustments: 'Adjustment',
+  cashHandIns: 'CashHandIn',
   deliveries: 'Delivery',
   vanLoads: 'VanLoad',
 } as const satisfies Record<NoticeTable, keyof ScreenParams>;

@@ -5,6 +5,7 @@ import {Chips, RowGroup, SectionTitle, type Action, type HeaderAction} from '../
 import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
 import {useMay, useRole} from '../../hooks/workspace';
+import {useAccountActions} from '../sales/corrections/useAccountActions';
 import {useArchiveAction} from '../shared/archiving';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -14,7 +15,16 @@ import {CustomerSummary} from './CustomerSummary';
 import {isOfferedTo, storeActions, type StoreTable} from './storeActions';
 import {StoreRecordRow} from './StoreRecordRow';
 
-const tables: StoreTable[] = ['orders', 'visits', 'payments', 'salesReturns', 'ious', 'recoveries'];
+const tables: StoreTable[] = [
+  'orders',
+  'visits',
+  'payments',
+  'salesReturns',
+  'ious',
+  'recoveries',
+  'refunds',
+  'adjustments',
+];
 
 function CustomerPage({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
@@ -24,6 +34,8 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
   const isManager = useRole() === 'manager';
   const archive = useArchiveAction('customer', customer);
   const [table, setTable] = useState<StoreTable>('orders');
+  const accountActions = useAccountActions(customer.id);
+  const mayCreate = table === 'adjustments' ? isManager : isInTheField;
   const {rows, paging} = useHistory(table, {where: {customerId: customer.id}});
   const edit: HeaderAction = {
     icon: 'pencil',
@@ -43,7 +55,7 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
           title={t('customers.customer')}
           subtitle={customer.name}
           actions={isInTheField ? [edit] : []}
-          menu={[isManager && archive]}
+          menu={[...accountActions, isManager && archive]}
         />
       }
       above={
@@ -71,7 +83,7 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
         icon: storeActions[table].icon,
         title: t(`customers.records.${table}.none`),
         text: t('customers.noRecordsText'),
-        action: isInTheField && isOfferedTo(customer, table) ? createFirst : undefined,
+        action: mayCreate && isOfferedTo(customer, table) ? createFirst : undefined,
       }}
       footer={isInTheField && <CustomerFooter customer={customer} />}
     />

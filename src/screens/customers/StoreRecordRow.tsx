@@ -1,5 +1,7 @@
 import type {Rows} from '@draybook/domain';
 import type {ReactElement} from 'react';
+import {AdjustmentRow} from '../sales/corrections/AdjustmentRow';
+import {RefundRow} from '../sales/corrections/RefundRow';
 import {IouRow} from '../sales/money/IouRow';
 import {PaymentRow} from '../sales/money/PaymentRow';
 import {OrderRow} from '../sales/orders/OrderRow';
@@ -14,6 +16,8 @@ const renderers: {[Table in StoreTable]: (row: Rows[Table]) => ReactElement} = {
   ious: iou => <IouRow isAtStore iou={iou} />,
   salesReturns: salesReturn => <SalesReturnRow isAtStore salesReturn={salesReturn} />,
   recoveries: recovery => <RecoveryRow isAtStore recovery={recovery} />,
+  refunds: refund => <RefundRow isAtStore refund={refund} />,
+  adjustments: adjustment => <AdjustmentRow adjustment={adjustment} />,
   visits: visit => <VisitRow isAtStore visit={visit} />,
 };
 

@@ -6,7 +6,7 @@ import type {Go} from '../../hooks/useGo';
 export const workTables = ['orders', 'payments', 'ious', 'salesReturns', 'recoveries'] as const;
 
 export type WorkTable = (typeof workTables)[number];
-export type StoreTable = WorkTable | 'visits';
+export type StoreTable = WorkTable | 'visits' | 'refunds' | 'adjustments';
 
 type StoreAction = {
   icon: IconName;
@@ -39,6 +39,16 @@ export const storeActions: Record<StoreTable, StoreAction> = {
     icon: 'recycle',
     needsApproval: false,
     start: (customerId, go) => go.to('RecoveryForm', {initial: {customerId}}),
+  },
+  refunds: {
+    icon: 'cash-refund',
+    needsApproval: false,
+    start: (customerId, go) => go.to('RefundForm', {initial: {customerId}}),
+  },
+  adjustments: {
+    icon: 'plus-minus-variant',
+    needsApproval: false,
+    start: (customerId, go) => go.to('AdjustmentForm', {initial: {customerId}}),
   },
   visits: {
     icon: 'map-marker-check',

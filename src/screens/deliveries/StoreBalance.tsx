@@ -5,12 +5,11 @@ import {useCredit} from '../../hooks/useCredit';
 import {useFormat} from '../../i18n/FormatContext';
 import {AccountCard} from '../sales/money/AccountCard';
 
-/** The credit check leaves unsigned orders out, so this is the last look before the goods go. */
+/** A limit can be lowered after the order was taken, so this is a last look before the goods go. */
 export function StoreBalance({customerId}: {customerId: string}): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const credit = useCredit(customerId);
-  const overCents = credit ? credit.overCents + credit.unsignedCents : 0;
+  const overCents = useCredit(customerId)?.overCents ?? 0;
   return (
     <>
       <AccountCard customerId={customerId} />

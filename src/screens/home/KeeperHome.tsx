@@ -3,6 +3,7 @@ import {Row} from '../../components';
 import {ApprovalsStat} from '../approvals/ApprovalsStat';
 import {UnlistedCounts} from '../purchasing/UnlistedCounts';
 import {ArrivalsStat} from './ArrivalsStat';
+import {HeldCash} from './HeldCash';
 import {NextAtDock} from './NextAtDock';
 import {UnsentNotice} from './UnsentNotice';
 import {WarehouseTiles} from './WarehouseTiles';
@@ -18,6 +19,7 @@ export function KeeperHome(): ReactElement {
       <UnlistedCounts />
       <WarehouseTiles />
       <NextAtDock />
+      <HeldCash />
     </>
   );
 }

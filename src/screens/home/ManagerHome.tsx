@@ -6,6 +6,7 @@ import {TodayStats} from '../reports/TodayStats';
 import {ArrivalsStat} from './ArrivalsStat';
 import {DispatchStat} from './DispatchStat';
 import {FirstSteps} from './FirstSteps';
+import {HeldCash} from './HeldCash';
 import {NextAtDock} from './NextAtDock';
 import {StoreTiles} from './StoreTiles';
 import {UnsentNotice} from './UnsentNotice';
@@ -24,6 +25,7 @@ export function ManagerHome(): ReactElement {
         <ArrivalsStat />
         <DispatchStat />
       </Row>
+      <HeldCash />
       <StoreTiles />
       <WarehouseTiles />
       <NextAtDock />

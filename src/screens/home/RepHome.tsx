@@ -5,6 +5,7 @@ import {useTodaysRoute} from '../../hooks/useTodaysRoute';
 import {OpenVisitNotice} from '../customers/OpenVisitNotice';
 import {RouteTotals} from '../customers/RouteTotals';
 import {StopCard} from '../customers/StopCard';
+import {HeldCash} from './HeldCash';
 import {StoreTiles} from './StoreTiles';
 import {UnsentNotice} from './UnsentNotice';
 
@@ -15,6 +16,7 @@ export function RepHome(): ReactElement {
   return (
     <>
       <RouteTotals totals={totals} />
+      <HeldCash />
       <UnsentNotice />
       <OpenVisitNotice />
       {next && (

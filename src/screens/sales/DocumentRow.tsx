@@ -17,22 +17,24 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'title' | 'detail'> &
     kind: string;
     /** In place of the day that it was made. */
     when?: string;
+    /** A further line, such as who voided it and why. */
+    note?: string;
   };
 
 /** A customer's order, payment or the like, in a list. */
-export function DocumentRow({document, kind, when, isAtStore, ...row}: Props): ReactElement {
+export function DocumentRow({document, kind, when, note, isAtStore, ...row}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const {number, customerId, createdAt} = document;
   const store = useName('customers', customerId);
   const day = when ?? format.day(format.dayOf(createdAt));
 
-  if (!number) {
-    return <ListRow {...row} title={isAtStore ? kind : store} detail={t('sync.waitingToSend')} />;
-  }
-  return isAtStore ? (
-    <ListRow {...row} title={number} detail={`${kind} · ${day}`} />
-  ) : (
-    <ListRow {...row} title={store} detail={`${number} · ${day}`} />
+  const posted = number ? `${isAtStore ? kind : number} · ${day}` : t('sync.waitingToSend');
+  return (
+    <ListRow
+      {...row}
+      title={isAtStore ? (number ?? kind) : store}
+      detail={note ? `${posted}\n${note}` : posted}
+    />
   );
 }

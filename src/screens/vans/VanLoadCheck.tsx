@@ -11,6 +11,7 @@ import {ComparedLines} from '../shared/counting/ComparedLines';
 import {DecisionFooter} from '../shared/decisions/DecisionFooter';
 import {StraysNotice} from '../shared/StraysNotice';
 import {EmptiesSteppers} from './EmptiesSteppers';
+import {useCashOffer} from './useCashOffer';
 import {useLoadCount} from './useLoadCount';
 import {VanLoadFrame} from './VanLoadFrame';
 
@@ -18,6 +19,7 @@ import {VanLoadFrame} from './VanLoadFrame';
 export function VanLoadCheck({load}: {load: VanLoad}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const leaveDecided = useCashOffer(load);
   const textOf = useProblemText();
   const stock = useTable('stock');
   const held = useRow('vanHoldings', load.vanId)?.counts;
@@ -63,9 +65,9 @@ export function VanLoadCheck({load}: {load: VanLoad}): ReactElement {
           id={load.id}
           approval={{lines, empties, rest}}
           obstacle={obstacle()}
-          onDecided={() => {
+          onDecided={isApproved => {
             draft.discard();
-            go.back();
+            leaveDecided(isApproved);
           }}
         />
       }>

@@ -1,9 +1,10 @@
 import {editsOfChangedFields} from './editsOfChangedFields';
+import {moneyFields} from './moneyFields';
 import {movingInFields} from './movingInFields';
 import type {Step} from './Step';
 import {stockLevels} from './stockLevels';
 
 /** By format, the steps that lead to it from the one before, in order. Released ones stay. */
 export const stepsTo: Record<number, Step[]> = {
-  2: [editsOfChangedFields, stockLevels, movingInFields],
+  2: [editsOfChangedFields, stockLevels, movingInFields, moneyFields],
 };

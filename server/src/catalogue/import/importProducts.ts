@@ -91,8 +91,11 @@ export async function importProducts(
   return inTurn(db, caller.orgId, async turn => {
     const read = new BookReader(turn.db, turn.orgId);
     const plan = planImport(list, await read.where('products', everyRow));
-    const products = changing(plan).map(({before, payload}) => editedProduct(before, payload));
-    await saveChanges(turn, read.books, {products}, actorOf(caller, clock()));
+    const actor = actorOf(caller, clock());
+    const products = changing(plan).map(({before, payload}) =>
+      editedProduct(before, payload, actor.at),
+    );
+    await saveChanges(turn, read.books, {products}, actor);
     return countsOf(plan);
   });
 }

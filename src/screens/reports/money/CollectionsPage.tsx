@@ -1,4 +1,4 @@
-import type {Collected} from '@draybook/domain';
+import type {CashAccounted, Collected} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, KeyValue, ListRow} from '../../../components';
@@ -12,7 +12,7 @@ import {useReport} from '../frame/useReport';
 import {amountOf} from '../frame/useShareCsv';
 import type {MoneyViewProps} from './MoneyView';
 
-function ByMethod({collected}: {collected: Collected}): ReactElement {
+function Takings({collected}: {collected: Collected & CashAccounted}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   return (
@@ -23,6 +23,19 @@ function ByMethod({collected}: {collected: Collected}): ReactElement {
         tone="good"
       />
       <KeyValue label={t('reports.kinds.transfer')} value={format.money(collected.transferCents)} />
+      <Divider />
+      {collected.refundedCents !== 0 && (
+        <KeyValue label={t('cash.refunded')} value={format.money(collected.refundedCents)} />
+      )}
+      <KeyValue label={t('cash.handedIn')} value={format.money(collected.handedInCents)} />
+      {collected.writtenOffCents !== 0 && (
+        <KeyValue label={t('cash.writtenOff')} value={format.money(collected.writtenOffCents)} />
+      )}
+      <KeyValue
+        label={t('cash.stillHeld')}
+        value={format.money(collected.heldCents)}
+        tone={collected.heldCents === 0 ? undefined : 'warning'}
+      />
     </>
   );
 }
@@ -50,7 +63,7 @@ export function CollectionsPage({period, filter}: MoneyViewProps): ReactElement 
           }}
           bars={barsOf(shownPeriod, totals.days)}
           measure="cents">
-          <ByMethod collected={totals} />
+          <Takings collected={totals} />
         </ChartCard>
       )}
       keyExtractor={person => person.id}
@@ -63,7 +76,7 @@ export function CollectionsPage({period, filter}: MoneyViewProps): ReactElement 
             trailing={format.money(person.totalCents)}
           />
           <Divider />
-          <ByMethod collected={person} />
+          <Takings collected={person} />
         </Card>
       )}
       textOf={nameOf}
@@ -74,11 +87,21 @@ export function CollectionsPage({period, filter}: MoneyViewProps): ReactElement 
           t('reports.kinds.cash'),
           t('reports.kinds.transfer'),
           t('reports.columns.total'),
+          t('cash.refunded'),
+          t('cash.handedIn'),
+          t('cash.writtenOff'),
+          t('cash.stillHeld'),
         ],
         ...rows.map(person => [
           nameOf(person),
           person.payments,
           ...[person.cashCents, person.transferCents, person.totalCents].map(amountOf),
+          ...[
+            person.refundedCents,
+            person.handedInCents,
+            person.writtenOffCents,
+            person.heldCents,
+          ].map(amountOf),
         ]),
       ]}
       empty={{

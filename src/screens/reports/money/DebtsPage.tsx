@@ -66,9 +66,12 @@ function DebtCard({debt, name}: {debt: CustomerDebt; name: string}): ReactElemen
       />
       {oldest && (
         <ProgressBar
-          total={debt.balanceCents}
+          total={debt.balanceCents + debt.creditCents}
           segments={debtAges.map(age => ({value: debt[age], tone: tones[age]}))}
         />
+      )}
+      {oldest && debt.creditCents > 0 && (
+        <KeyValue label={t('reports.debts.credit')} value={format.money(-debt.creditCents)} />
       )}
     </Card>
   );

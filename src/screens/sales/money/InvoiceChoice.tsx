@@ -2,27 +2,27 @@ import type {UnpaidOrder} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Checkbox, Notice, RowGroup, SectionTitle, Text} from '../../../components';
-import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
+import {useInvoiceWords} from './useInvoiceWords';
 
 type Props = {unpaid: UnpaidOrder[]; value: string[]; onChange(orderIds: string[]): void};
 
 export function InvoiceChoice({unpaid, value, onChange}: Props): ReactElement {
   const {t} = useTranslation();
+  const wordsOf = useInvoiceWords();
   const format = useFormat();
-  const orders = useTable('orders');
   if (unpaid.length === 0) {
     return <Notice tone="quiet" title={t('money.noInvoices')} detail={t('money.noInvoicesText')} />;
   }
 
-  function checkboxOf({orderId, number, signedAt, dueCents}: UnpaidOrder): ReactElement {
-    const name = number ?? orders[orderId]?.number ?? t('orders.order');
-    const day = signedAt && format.day(format.dayOf(signedAt));
+  function checkboxOf(order: UnpaidOrder): ReactElement {
+    const {orderId, dueCents} = order;
+    const {label, detail} = wordsOf(order);
     return (
       <Checkbox
         key={orderId}
-        label={`${name} · ${format.money(dueCents)}`}
-        hint={day ? t('money.signedOn', {day}) : t('money.notSigned')}
+        label={`${label} · ${format.money(dueCents)}`}
+        hint={detail}
         value={value.includes(orderId)}
         onChange={isOn => onChange(isOn ? [...value, orderId] : value.filter(id => id !== orderId))}
       />

@@ -1,24 +1,30 @@
-import {balanceOf, sumOf, unpaidOrdersOf, type PaymentPayload} from '@draybook/domain';
+import {sumOf, unpaidOrdersOf, usualIouOf, type PaymentPayload} from '@draybook/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, useField} from '../../../components';
+import {selectBooks} from '../../../features/books';
 import {useCommandForm} from '../../../hooks/useCommandForm';
 import {useGo} from '../../../hooks/useGo';
-import {useRow} from '../../../hooks/workspace';
-import {useFormat} from '../../../i18n/FormatContext';
+import {useRow, useToday, useWorkspace} from '../../../hooks/workspace';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
 import {AccountCard} from './AccountCard';
 import {InvoiceChoice} from './InvoiceChoice';
 import {IouChoice} from './IouChoice';
 import {MethodChoice} from './MethodChoice';
+import {useBalanceAfter} from './useBalanceAfter';
 
 export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): ReactElement {
   const {t} = useTranslation();
-  const {money} = useFormat();
   const go = useGo();
-  const form = useCommandForm('payment', {method: 'cash', orderIds: [], ...initial}, ({id}) =>
-    go.instead('Payment', {id}),
+  const {store} = useWorkspace();
+  const today = useToday();
+  const usualIouIdOf = (customerId = ''): string | null =>
+    usualIouOf(selectBooks(store.getState()), customerId, today)?.id ?? null;
+  const form = useCommandForm(
+    'payment',
+    {method: 'cash', orderIds: [], iouId: usualIouIdOf(initial?.customerId), ...initial},
+    ({id}) => go.instead('Payment', {id}),
   );
   const customer = useField(form.control, 'customerId');
   const amount = useField(form.control, 'amountCents');
@@ -26,7 +32,6 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
   const iou = useField(form.control, 'iouId');
   const account = useRow('customerAccounts', customer.value);
   const unpaid = account ? unpaidOrdersOf(account) : [];
-  const afterCents = (account ? balanceOf(account) : 0) - (amount.value ?? 0);
   const awaitedId = account?.unsigned.find(({orderId}) => ticked.value.includes(orderId))?.orderId;
 
   // The payment may reach the server before a ticked order does, and then has to wait for it.
@@ -49,7 +54,7 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
     if (customerId === customer.value) return;
     customer.onChange(customerId);
     tick([]);
-    iou.onChange(null);
+    iou.onChange(usualIouIdOf(customerId));
   }
 
   return (
@@ -57,19 +62,14 @@ export function PaymentForm({initial}: {initial?: Partial<PaymentPayload>}): Rea
       title={t('money.takePayment')}
       form={form}
       saveLabel={t('money.confirmPayment')}
-      summary={
-        account && {
-          label: t(afterCents < 0 ? 'money.aheadAfter' : 'money.owesAfter'),
-          figure: money(Math.abs(afterCents)),
-        }
-      }>
+      summary={useBalanceAfter(customer.value, -(amount.value ?? 0))}>
       <CustomerChoice {...customer} onChange={chooseCustomer} />
       <MoneyField label={t('money.amount')} {...amount} />
       <MethodChoice {...useField(form.control, 'method')} />
       {account && (
         <>
-          <InvoiceChoice unpaid={unpaid} value={ticked.value} onChange={tick} />
           <IouChoice customerId={account.id} {...iou} />
+          <InvoiceChoice unpaid={unpaid} value={ticked.value} onChange={tick} />
           <AccountCard customerId={account.id} />
         </>
       )}

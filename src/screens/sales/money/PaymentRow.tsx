@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
+import {useWhoAndWhy} from '../corrections/useWhoAndWhy';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {Amount} from './Amount';
 
@@ -29,6 +30,7 @@ export function PaymentRow({
       document={payment}
       kind={isPart ? t('money.partOf', {amount: money(amountCents)}) : t('money.payment')}
       isAtStore={isAtStore}
+      note={useWhoAndWhy(payment.voidedBy, payment.voidReason)}
       icon={method === 'cash' ? 'cash' : 'bank'}
       tone={tone}
       trailing={<Amount cents={partCents} tone={tone} label={label} />}

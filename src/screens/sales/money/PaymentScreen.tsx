@@ -1,7 +1,6 @@
-import type {Payment} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {stands, type Payment} from '@draybook/domain';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
 import {
   Button,
   Card,
@@ -10,34 +9,36 @@ import {
   KeyValue,
   ListRow,
   Page,
-  ReasonSheet,
-  ResultHead,
   RowGroup,
   SectionTitle,
   Text,
 } from '../../../components';
 import {useGo} from '../../../hooks/useGo';
-import {useSend} from '../../../hooks/useSend';
-import {useMay, useName} from '../../../hooks/workspace';
+import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
+import {useAccountActions} from '../corrections/useAccountActions';
+import {useVoiding} from '../corrections/useVoiding';
+import {VoidHead} from '../corrections/VoidHead';
 import {usePaymentSlip} from './usePaymentSlip';
 
 function PaymentPage({payment}: {payment: Payment}): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
   const go = useGo();
-  const send = useSend();
   const {facts, parts, share} = usePaymentSlip(payment);
   const customer = useName('customers', payment.customerId);
-  const voider = useName('members', payment.voidedBy);
-  const mayVoid = useMay('paymentVoid') && !payment.voidedAt;
-  const [isVoiding, setVoiding] = useState(false);
+  const voiding = useVoiding('paymentVoid', payment, {paymentId: payment.id});
+  const accountActions = useAccountActions(payment.customerId, payment.number);
 
-  async function makeVoid(reason: string): Promise<void> {
-    if (await send('paymentVoid', {id: newId(), paymentId: payment.id, reason})) setVoiding(false);
+  function enterAgain(): void {
+    const {id, customerId, amountCents, method, forOrderId, iouId} = payment;
+    const orderIds = forOrderId ? [forOrderId, ...payment.orderIds] : payment.orderIds;
+    go.instead('PaymentForm', {
+      initial: {customerId, amountCents, method, orderIds, iouId, replacesId: id},
+    });
   }
 
   return (
@@ -46,14 +47,7 @@ function PaymentPage({payment}: {payment: Payment}): ReactElement {
         <ScreenHeader
           title={t('money.receipt')}
           subtitle={[payment.number, customer].filter(Boolean).join(' · ')}
-          menu={[
-            mayVoid && {
-              icon: 'cash-remove',
-              danger: true,
-              label: t('money.voidPayment'),
-              onPress: () => setVoiding(true),
-            },
-          ]}
+          menu={[...accountActions, voiding.action]}
         />
       }
       footer={
@@ -62,16 +56,12 @@ function PaymentPage({payment}: {payment: Payment}): ReactElement {
           <Button label={t('kit.done')} onPress={go.back} />
         </Footer>
       }>
-      {payment.voidReason ? (
-        <ResultHead
-          icon="cash-remove"
-          tone="bad"
-          title={t('money.voidedBy', {name: voider})}
-          detail={payment.voidReason}
-        />
-      ) : (
-        <PostedHead document={payment} place={customer} />
-      )}
+      {stands(payment) && <PostedHead document={payment} place={customer} />}
+      <VoidHead
+        document={payment}
+        onEnterAgain={enterAgain}
+        onOpen={id => go.instead('Payment', {id})}
+      />
       <Card>
         <Text variant="display" align="center" tone={payment.voidedAt ? 'quiet' : 'text'}>
           {money(payment.amountCents)}
@@ -83,27 +73,18 @@ function PaymentPage({payment}: {payment: Payment}): ReactElement {
       </Card>
       {parts.length > 0 && <SectionTitle title={t('money.covers')} />}
       <RowGroup>
-        {parts.map(({orderId, label, detail, value}) => (
+        {parts.map(({label, detail, value, open}, index) => (
           <ListRow
-            key={orderId ?? label}
-            icon={orderId ? 'receipt-text' : 'wallet'}
+            key={index}
+            icon={open ? 'receipt-text' : 'wallet'}
             title={label}
             detail={detail}
             trailing={value}
-            onPress={orderId ? (): void => go.to('Order', {id: orderId}) : undefined}
+            onPress={open}
           />
         ))}
       </RowGroup>
-      {isVoiding && (
-        <ReasonSheet
-          danger
-          title={t('money.voidPayment')}
-          text={t('money.voidText')}
-          confirmLabel={t('money.confirmVoid')}
-          onConfirm={makeVoid}
-          onClose={() => setVoiding(false)}
-        />
-      )}
+      {voiding.sheet}
     </Page>
   );
 }

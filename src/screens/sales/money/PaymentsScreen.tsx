@@ -14,14 +14,13 @@ import {useTodayOrEarlier} from './useTodayOrEarlier';
 
 type Filter = 'mine' | 'all';
 
-/** What this person has to hand in tonight. */
 function OwnTakings(): ReactElement | null {
   const {t} = useTranslation();
   const {money, dayOf} = useFormat();
   const {userId} = useWorkspace();
   const today = useToday();
   const taken = Object.values(useTable('payments')).filter(
-    each => each.createdBy === userId && !each.voidedAt && dayOf(each.createdAt) === today,
+    each => each.handledBy === userId && !each.voidedAt && dayOf(each.createdAt) === today,
   );
   if (taken.length === 0) return null;
 
@@ -45,7 +44,7 @@ export function PaymentsScreen(): ReactElement {
   const isManager = useRole() === 'manager';
   const [filter, setFilter] = useState<Filter>(isManager ? 'all' : 'mine');
   const {rows, paging} = useHistory('payments', {
-    where: filter === 'mine' ? {createdBy: userId} : {},
+    where: filter === 'mine' ? {handledBy: userId} : {},
     search: {query, textOf: useCustomerText()},
   });
   return (

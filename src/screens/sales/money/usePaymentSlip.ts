@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useShareNote} from '../../../hooks/useShareNote';
 import {useName, useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
+import {useInvoiceWords} from './useInvoiceWords';
 
 type Entry = {label: string; value: string};
 
 /** One use of the money: an invoice, or the rest. */
-type Part = Entry & {detail: string; orderId?: string};
+type Part = Entry & {detail: string; open?(): void};
 
 /** A receipt's words, the same on the screen and in the shared text. */
 type SlipWords = {facts: Entry[]; parts: Part[]; share(): Promise<void>};
@@ -16,7 +17,8 @@ const asLine = ({label, value}: Entry): string => `${label}: ${value}`;
 
 export function usePaymentSlip(payment: Payment): SlipWords {
   const {t} = useTranslation();
-  const {money, day, dayOf} = useFormat();
+  const {money} = useFormat();
+  const wordsOf = useInvoiceWords();
   const shareNote = useShareNote();
   const {customerId, amountCents, orderIds, forOrderId, voidedAt} = payment;
   const customer = useName('customers', customerId);
@@ -25,7 +27,7 @@ export function usePaymentSlip(payment: Payment): SlipWords {
 
   const facts: Entry[] = [
     {label: t('money.method'), value: t(`money.methods.${payment.method}`)},
-    {label: t('money.receivedBy'), value: useName('members', payment.createdBy)},
+    {label: t('money.receivedBy'), value: useName('members', payment.handledBy)},
   ];
   if (iou?.number) facts.push({label: t('money.iou'), value: iou.number});
   if (account) {
@@ -34,12 +36,7 @@ export function usePaymentSlip(payment: Payment): SlipWords {
   }
 
   function partsOf({covers}: Payment): Part[] {
-    const covered = covers.map(({orderId, number, signedAt, cents}) => ({
-      orderId,
-      label: number ?? t('orders.order'),
-      detail: t('money.signedOn', {day: day(dayOf(signedAt))}),
-      value: money(cents),
-    }));
+    const covered = covers.map(cover => ({...wordsOf(cover), value: money(cover.cents)}));
     const restCents = amountCents - sumOf(covers, cover => cover.cents);
     if (restCents === 0) return covered;
     const waits = account?.unsigned.some(({orderId}) =>

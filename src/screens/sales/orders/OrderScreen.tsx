@@ -6,6 +6,7 @@ import {useSyncNow} from '../../../hooks/useSyncNow';
 import {useMay, useRole, useWorkspace} from '../../../hooks/workspace';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
+import {useAccountActions} from '../corrections/useAccountActions';
 import {CancelOrderSheet} from './CancelOrderSheet';
 import {DueLine} from './DueLine';
 import {OrderHead} from './OrderHead';
@@ -21,6 +22,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
   const share = useOrderShare(order);
   const {next, others} = useOrderSteps(order);
+  const accountActions = useAccountActions(order.customerId, order.number);
   const seesPayments = useMay('payment');
   const isOwn = order.createdBy === useWorkspace().userId;
   const mayCancel = (warehouseRoles.includes(useRole()) || isOwn) && !order.finishedAt;
@@ -35,6 +37,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
           subtitle={order.number ?? t('sync.waitingToSend')}
           menu={[
             ...others,
+            ...(order.finishedAt ? accountActions : []),
             mayCancel && {
               icon: 'cancel',
               danger: true,

@@ -45,7 +45,7 @@ export function pricedLines(
   return lines.flatMap(line => {
     const product = products[line.productId];
     if (!product) return [];
-    const depositCents = packagingTypes[product.packagingTypeId ?? '']?.depositCents ?? 0;
+    const depositCents = packagingTypes[product.packagingTypeId ?? '']?.depositCents;
     return [{priceCents: product.priceCents, depositCents, ...line}];
   });
 }

@@ -3,12 +3,11 @@ import {
   BooksEditor,
   checkCredit,
   commands,
-  dueOn,
+  dueOnNewOrder,
   forSaleOf,
   mustFind,
   totalsOf,
   tryCommand,
-  withUnsigned,
   type Actor,
   type Books,
   type OrderPayload,
@@ -41,7 +40,7 @@ export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumst
   const lines = pricedLines(draft.lines, books);
   const totals = totalsOf(lines);
   const account = mustFind(books, 'customerAccounts', customerId);
-  const dueCents = dueOn(withUnsigned(account, id, totals.totalCents), id);
+  const dueCents = dueOnNewOrder(account, id, totals.totalCents, new Date().toISOString());
   const payment =
     paidNow && !isPaid && dueCents > 0
       ? {

@@ -9,13 +9,17 @@ export function useCreditText(customerId: string): string | null {
   const credit = useCredit(customerId);
   if (!credit) return null;
 
-  const {balanceCents, limitCents, iouCents} = credit;
+  const {balanceCents, unsignedCents, limitCents, iouCents} = credit;
   if (balanceCents === 0 && limitCents + iouCents === 0) return t('orders.hasNoCredit');
   const standing = t(balanceCents < 0 ? 'orders.aheadAndLimit' : 'orders.owesAndLimit', {
     balance: money(Math.abs(balanceCents)),
     limit: money(limitCents),
   });
-  return iouCents > 0
-    ? `${standing} · ${t('orders.plusIous', {amount: money(iouCents)})}`
-    : standing;
+  return [
+    standing,
+    iouCents > 0 && t('orders.plusIous', {amount: money(iouCents)}),
+    unsignedCents > 0 && t('money.unsignedOf', {amount: money(unsignedCents)}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

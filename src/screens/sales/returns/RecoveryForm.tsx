@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FieldError, RowGroup, Stepper, Text, useField} from '../../../components';
 import {useCommandForm} from '../../../hooks/useCommandForm';
 import {useGo} from '../../../hooks/useGo';
-import {useMyVan} from '../../../hooks/workspace';
+import {useMyVan, useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
@@ -17,7 +17,8 @@ export function RecoveryForm({initial}: {initial?: Partial<RecoveryPayload>}): R
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const van = useMyVan();
+  const [ownVan, firstVan] = [useMyVan(), useRow('warehouses', initial?.vanId)];
+  const van = initial?.replacesId ? firstVan : ownVan;
   const vanId = van?.id ?? null;
   const form = useCommandForm(
     'recovery',

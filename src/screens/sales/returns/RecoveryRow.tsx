@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, Column, Text} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {space} from '../../../theme';
+import {useWhoAndWhy} from '../corrections/useWhoAndWhy';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {recoveryIcons, recoveryTones} from './recoveryLooks';
 
@@ -16,6 +17,7 @@ export function RecoveryRow({recovery, isAtStore}: RowPlace & {recovery: Recover
       document={recovery}
       kind={t('returns.recovery')}
       isAtStore={isAtStore}
+      note={useWhoAndWhy(recovery.voidedBy, recovery.voidReason)}
       icon={recoveryIcons[kind]}
       tone={recoveryTones[status]}
       trailing={

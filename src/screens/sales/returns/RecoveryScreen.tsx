@@ -3,10 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, KeyValue, ListRow, RowGroup, SectionTitle, Text} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
-import {useName} from '../../../hooks/workspace';
+import {useName, useRole, useWorkspace} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {DecisionPage} from '../../shared/decisions/DecisionPage';
 import {WithRecord} from '../../shared/WithRecord';
+import {useVoiding} from '../corrections/useVoiding';
+import {VoidHead} from '../corrections/VoidHead';
 import {EmptiesRow} from './EmptiesRow';
 import {recoveryTones} from './recoveryLooks';
 import {useEmpties} from './useEmpties';
@@ -15,11 +17,18 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const {number, customerId, kind, counts, status, vanId} = recovery;
+  const {id, number, customerId, kind, counts, status, vanId} = recovery;
   const van = useName('warehouses', vanId);
   const {lines, qty, depositCents} = useEmpties(recovery);
   const counted = lines.filter(line => line.qty > 0);
   const isWaiting = status === 'recorded';
+  const voiding = useVoiding('recoveryVoid', recovery, {recoveryId: id});
+  const {userId} = useWorkspace();
+  const mayCountAgain = useRole() === 'manager' || recovery.createdBy === userId;
+
+  function enterAgain(): void {
+    go.instead('RecoveryForm', {initial: {customerId, kind, counts, vanId, replacesId: id}});
+  }
 
   return (
     <DecisionPage
@@ -30,12 +39,17 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
       subtitle={number ?? t('sync.waitingToSend')}
       status={<Badge tone={recoveryTones[status]} label={t(`returns.statuses.${status}`)} />}
       approveLabel={t('shell.confirm')}
+      menu={[status === 'confirmed' && voiding.action]}
       nextStep={
-        status === 'rejected' && {
-          label: t('returns.countAgain'),
-          onPress: () => go.instead('RecoveryForm', {initial: {customerId, kind, counts}}),
-        }
+        status === 'rejected' &&
+        !recovery.replacedById &&
+        mayCountAgain && {label: t('returns.countAgain'), onPress: enterAgain}
       }>
+      <VoidHead
+        document={recovery}
+        onEnterAgain={enterAgain}
+        onOpen={next => go.instead('Recovery', {id: next})}
+      />
       <SectionTitle title={t(`catalogue.${recoveryTypeTables[kind]}.title`)} />
       <RowGroup>
         {counted.map(line =>
@@ -63,6 +77,7 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
           {t('returns.countsOnceConfirmed')}
         </Text>
       )}
+      {voiding.sheet}
     </DecisionPage>
   );
 }

@@ -1,15 +1,16 @@
 import {
-  byProduct,
   creditReturn,
+  groupBy,
   sumOf,
   uncreditedOf,
+  type CreditedLine,
   type Product,
   type ReturnLine,
   type SalesReturnPayload,
 } from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Notice, Row, Text, useField, type FooterSummary} from '../../../components';
+import {Badge, Notice, Row, useField, type FooterSummary} from '../../../components';
 import {useCommandForm} from '../../../hooks/useCommandForm';
 import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
 import {useGo} from '../../../hooks/useGo';
@@ -20,16 +21,18 @@ import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
 import type {LineLook} from '../../shared/LineCard';
 import {LineEditor} from '../../shared/LineEditor';
-import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
 import {useProductWords} from '../../shared/useProductWords';
 import {ReturnPlaceChoice} from './ReturnPlaceChoice';
+import {ReturnReasons} from './ReturnReasons';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
+import {useCreditsText} from './useCreditsText';
 
 export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload>}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const words = useProductWords();
+  const creditsText = useCreditsText();
   const van = useMyVan();
   const [usual] = useFixedWarehouses();
   const warehouseId = useRole() === 'driver' ? van?.id : (initial?.warehouseId ?? usual?.id);
@@ -37,13 +40,15 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
   const form = useCommandForm('salesReturn', {lines: [], ...initial, warehouseId}, ({id}) =>
     go.instead('SalesReturn', {id}),
   );
+  const {isSubmitted} = form.formState;
   const customer = useField(form.control, 'customerId');
   const lines = useField(form.control, 'lines');
 
   const purchases = useRecord('customerPurchases', customer.value);
   const bought = purchases.row?.products;
   const credit = bought && creditReturn(lines.value, bought);
-  const credited = byProduct(credit?.lines ?? []);
+  const credited = groupBy(credit?.lines ?? [], line => line.productId);
+  const perProduct = groupBy(lines.value, line => line.productId);
   const uncredited = sumOf(credit?.lines ?? [], uncreditedOf);
 
   const products = useByName('products');
@@ -58,25 +63,38 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
     return count ? t('returns.creditFor', {count}) : t('returns.nothingToCredit');
   }
 
-  function lookOf(
-    line: ReturnLine,
-    product: Product,
-    change: (fields: Partial<ReturnLine>) => void,
-  ): LineLook {
-    const sale = credited.get(product.id);
+  /** The editor has a card for each product's first line, and the card holds the others. */
+  function setFirstLines(firsts: ReturnLine[]): void {
+    lines.onChange(
+      firsts.flatMap(first => [first, ...(perProduct.get(first.productId)?.slice(1) ?? [])]),
+    );
+  }
+
+  function replace(line: ReturnLine, by?: ReturnLine): void {
+    lines.onChange(lines.value.flatMap(each => (each === line ? (by ?? []) : each)));
+  }
+
+  function lookOf(first: ReturnLine, product: Product): LineLook {
+    const own = perProduct.get(product.id) ?? [first];
+    const sales: CreditedLine[] = credited.get(product.id) ?? [];
+    const count = sumOf(sales, uncreditedOf);
+    const lacksQty = isSubmitted && own.some(line => line.qty === 0);
     return {
-      detail: sale?.qtyCredited
-        ? `${format.number(sale.qtyCredited)} × ${format.money(sale.priceCents)}`
-        : words.cases(line.qty, product),
+      detail: creditsText(sales.flatMap(sale => sale.credits)) || boughtText(product),
+      error: lacksQty ? t('returns.howMany') : undefined,
       children: (
         <>
-          {sale && uncreditedOf(sale) > 0 && (
+          {count > 0 && (
             <Row wrap>
-              <Badge tone="warning" label={t('returns.noCredit', {count: uncreditedOf(sale)})} />
-              <Text variant="detail">{boughtText(product)}</Text>
+              <Badge tone="warning" label={t('returns.noCredit', {count})} />
             </Row>
           )}
-          <ReturnReasonSelect value={line.reason} onChange={reason => change({reason})} />
+          <ReturnReasons
+            name={product.name}
+            lines={own}
+            onReplace={replace}
+            onAdd={line => lines.onChange([...lines.value, line])}
+          />
         </>
       ),
     };
@@ -101,7 +119,9 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
       saveLabel={t('returns.postReturn')}
       summary={summary()}>
       <LineEditor
-        {...lines}
+        value={[...perProduct.values()].map(([first]) => first)}
+        onChange={setFirstLines}
+        error={lines.error}
         qtyKey="qty"
         newLine={({id}, qty) => ({productId: id, qty, reason: lines.value[0]?.reason ?? 'unsold'})}
         products={boughtFirst}

@@ -3,7 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
+import {useWhoAndWhy} from '../corrections/useWhoAndWhy';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
+import {Amount} from '../money/Amount';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
 export function SalesReturnRow({
@@ -13,14 +15,23 @@ export function SalesReturnRow({
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const {id, creditCents} = salesReturn;
+  const {id, creditCents, voidedBy, voidReason} = salesReturn;
+  const credit = useIsCreditKnown(salesReturn) ? format.money(creditCents) : undefined;
   return (
     <DocumentRow
       document={salesReturn}
       kind={t('customers.records.salesReturns.tile')}
       isAtStore={isAtStore}
       icon="keyboard-return"
-      trailing={useIsCreditKnown(salesReturn) ? format.money(creditCents) : undefined}
+      tone={voidedBy ? 'quiet' : undefined}
+      note={useWhoAndWhy(voidedBy, voidReason)}
+      trailing={
+        voidedBy ? (
+          <Amount cents={creditCents} tone="quiet" label={t('returns.statuses.voided')} />
+        ) : (
+          credit
+        )
+      }
       onPress={() => go.to('SalesReturn', {id})}
     />
   );

@@ -1,4 +1,10 @@
-import {uncreditedOf, type CreditedLine, type SalesReturn} from '@draybook/domain';
+import {
+  creditOf,
+  stands,
+  uncreditedOf,
+  type CreditedLine,
+  type SalesReturn,
+} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Footer, KeyValue, ListRow, Page, RowGroup} from '../../../components';
@@ -9,7 +15,11 @@ import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
+import {useAccountActions} from '../corrections/useAccountActions';
+import {useVoiding} from '../corrections/useVoiding';
+import {VoidHead} from '../corrections/VoidHead';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
+import {useCreditsText} from './useCreditsText';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
 type LineWords = {title: string; detail: string; trailing?: string};
@@ -18,11 +28,15 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
+  const creditsText = useCreditsText();
   const shareNote = useShareNote();
   const products = useTable('products');
   const customer = useName('customers', taken.customerId);
+  const place = useName('warehouses', taken.warehouseId);
   const takenBy = useName('members', taken.createdBy);
   const isCreditKnown = useIsCreditKnown(taken);
+  const voiding = useVoiding('salesReturnVoid', taken, {salesReturnId: taken.id});
+  const menu = [...useAccountActions(taken.customerId, taken.number), voiding.action];
   const credit = isCreditKnown
     ? t('returns.creditOf', {amount: format.money(taken.creditCents)})
     : t('returns.creditToFollow');
@@ -33,13 +47,13 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
     if (!isCreditKnown) return {title, detail: reason};
     const details = [
       reason,
-      line.qtyCredited > 0 && t('catalogue.each', {price: format.money(line.priceCents)}),
+      creditsText(line.credits),
       uncreditedOf(line) > 0 && t('returns.noCredit', {count: uncreditedOf(line)}),
     ];
     return {
       title,
       detail: details.filter(Boolean).join(' · '),
-      trailing: format.money(line.qtyCredited * line.priceCents),
+      trailing: format.money(creditOf(line)),
     };
   }
 
@@ -47,25 +61,41 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
 
   function share(): Promise<void> {
     return shareNote(t('returns.return'), taken, [
+      [!stands(taken) && `${t('returns.statuses.voided')}: ${taken.voidReason}`],
       [`${t('customers.customer')}: ${customer}`, `${t('returns.takenBy')}: ${takenBy}`],
       lines.map(({title, detail}) => `${title} (${detail})`),
       [credit],
     ]);
   }
 
+  function enterAgain(): void {
+    const {id, customerId, warehouseId} = taken;
+    const returned = taken.lines.map(({productId, qty, reason}) => ({productId, qty, reason}));
+    go.instead('SalesReturnForm', {
+      initial: {customerId, warehouseId, lines: returned, replacesId: id},
+    });
+  }
+
   return (
     <Page
-      header={<ScreenHeader title={t('returns.return')} subtitle={customer} />}
+      header={<ScreenHeader title={t('returns.return')} subtitle={customer} menu={menu} />}
       footer={
         <Footer>
           <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
           <Button label={t('kit.done')} onPress={go.back} />
         </Footer>
       }>
-      <PostedHead
+      {stands(taken) && (
+        <PostedHead
+          document={taken}
+          place={place}
+          badge={{label: credit, tone: isCreditKnown ? 'good' : 'quiet'}}
+        />
+      )}
+      <VoidHead
         document={taken}
-        place={useName('warehouses', taken.warehouseId)}
-        badge={{label: credit, tone: isCreditKnown ? 'good' : 'quiet'}}
+        onEnterAgain={enterAgain}
+        onOpen={id => go.instead('SalesReturn', {id})}
       />
       {!isCreditKnown && <UnknownCreditNotice />}
       <RowGroup>
@@ -78,11 +108,12 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
           <KeyValue
             label={t('returns.credit')}
             value={format.money(taken.creditCents)}
-            tone="good"
+            tone={stands(taken) ? 'good' : 'quiet'}
           />
         )}
         <KeyValue label={t('returns.takenBy')} value={takenBy} />
       </Card>
+      {voiding.sheet}
     </Page>
   );
 }

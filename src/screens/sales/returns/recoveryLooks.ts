@@ -11,4 +11,5 @@ export const recoveryTones: Record<Recovery['status'], Tone> = {
   recorded: 'warning',
   confirmed: 'good',
   rejected: 'bad',
+  voided: 'quiet',
 };

@@ -17,7 +17,7 @@ type Props = {
   obstacle?: string | null;
   /** Shows why approving failed in its place on the screen. Without it, a toast does. */
   onProblem?(problem: Problem): void;
-  onDecided(): void;
+  onDecided(isApproved: boolean): void;
 };
 
 export function DecisionFooter({
@@ -36,19 +36,19 @@ export function DecisionFooter({
   const [isRejecting, setRejecting] = useState(false);
   const hindrance = isOnline ? obstacle : t('approvals.connectionNeeded');
 
-  function finish(outcome: string): void {
+  function finish(isApproved: boolean): void {
     setRejecting(false);
-    showDone(outcome);
+    showDone(isApproved ? t('approvals.approved', {context: kind}) : t('approvals.rejected'));
     // On a slow line the approver may have moved on, and going back would close another screen.
-    if (navigation.isFocused()) onDecided();
+    if (navigation.isFocused()) onDecided(isApproved);
   }
 
   async function approve(): Promise<void> {
-    if (await decide.approve(approval, onProblem)) finish(t('approvals.approved', {context: kind}));
+    if (await decide.approve(approval, onProblem)) finish(true);
   }
 
   async function reject(reason: string): Promise<void> {
-    if (await decide.reject(reason)) finish(t('approvals.rejected'));
+    if (await decide.reject(reason)) finish(false);
   }
 
   return (

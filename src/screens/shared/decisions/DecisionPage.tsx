@@ -11,6 +11,7 @@ import {
   Row,
   Text,
   type Action,
+  type MenuAction,
 } from '../../../components';
 import {sendingOf} from '../../../features/approvals';
 import {useGo} from '../../../hooks/useGo';
@@ -34,6 +35,7 @@ type Props<Kind extends ApprovalKind> = Pick<
   status?: ReactNode;
   /** What the sender can do after the decision. */
   nextStep?: Action | false;
+  menu?: (MenuAction | false)[];
   children: ReactNode;
 };
 
@@ -46,6 +48,7 @@ export function DecisionPage<Kind extends ApprovalKind>({
   subtitle,
   status,
   nextStep,
+  menu,
   children,
   ...deciding
 }: Props<Kind>): ReactElement {
@@ -59,7 +62,7 @@ export function DecisionPage<Kind extends ApprovalKind>({
   return (
     <Page
       {...useSyncNow()}
-      header={<ScreenHeader title={title} subtitle={subtitle} />}
+      header={<ScreenHeader title={title} subtitle={subtitle} menu={menu} />}
       footer={
         mayDecide ? (
           <DecisionFooter kind={kind} id={row.id} onDecided={go.back} {...deciding} />

@@ -1,4 +1,5 @@
 import type {Entity} from '@draybook/domain';
+import {cashItems} from './cashItems';
 import {catalogueItems} from './catalogueItems';
 import {customerItems} from './customerItems';
 import {deliveryItems} from './deliveryItems';
@@ -18,6 +19,7 @@ export const itemWordings: ItemWordings<Entity> = {
   ...customerItems,
   ...orderItems,
   ...moneyItems,
+  ...cashItems,
   ...returnItems,
   ...deliveryItems,
   ...vanItems,

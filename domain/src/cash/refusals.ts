@@ -1,0 +1,1 @@
+export type CashRefusal = {code: 'ownCash'} | {code: 'writeOffTooLarge'; shortCents: number};
