@@ -1,11 +1,12 @@
 import type {Warehouse} from '@draybook/domain';
 import {useMemo} from 'react';
 import {selectBooks} from '../features/books';
-import {useByName, useWorkspace} from './workspace';
+import {useWarehouses} from './useWarehouses';
+import {useWorkspace} from './workspace';
 
 /** The one with the most kinds of goods comes first, which makes it a form's default. */
 export function useFixedWarehouses(): Warehouse[] {
-  const warehouses = useByName('warehouses');
+  const warehouses = useWarehouses();
   const {store} = useWorkspace();
   return useMemo(() => {
     const {stock} = selectBooks(store.getState());

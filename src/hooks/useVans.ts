@@ -1,6 +1,6 @@
 import type {Warehouse} from '@draybook/domain';
-import {useByName} from './workspace';
+import {useWarehouses} from './useWarehouses';
 
 export function useVans(): Warehouse[] {
-  return useByName('warehouses').filter(warehouse => warehouse.type === 'van');
+  return useWarehouses().filter(warehouse => warehouse.type === 'van');
 }

@@ -4,6 +4,7 @@ import type {Actor} from '../documents';
 import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 import {Refused} from '../refusal';
+import type {StockLevels} from './stock';
 
 export const warehouseTypes = ['fixed', 'van'] as const;
 
@@ -12,6 +13,7 @@ const warehouseFields = z.object({
   name: field.name,
   type: z.enum(warehouseTypes),
   driverId: field.id.nullable().optional(),
+  archived: z.boolean().optional(),
 });
 
 export const warehousePayload = warehouseFields.partial().extend({id: field.id});
@@ -56,16 +58,35 @@ export function mustBeDriver(books: Books, memberId: string): void {
   }
 }
 
+function holdsGoods(stock: StockLevels, warehouseId: string): boolean {
+  return Object.values(stock[warehouseId] ?? {}).some(
+    ({qty, reserved, damaged}) => qty + reserved + damaged > 0,
+  );
+}
+
+/** Goods that reach an archived warehouse, as late work may bring them, put it in sight again. */
+export function isInUse({id, archived}: Warehouse, stock: StockLevels): boolean {
+  return !archived || holdsGoods(stock, id);
+}
+
+function mustBeEmpty(books: Books, warehouseId: string): void {
+  const empties = Object.values(books.vanHoldings[warehouseId]?.counts ?? {});
+  if (holdsGoods(books.stock, warehouseId) || empties.some(qty => qty > 0)) {
+    throw new Refused('Only an empty warehouse can be archived.', {code: 'warehouseNotEmpty'});
+  }
+}
+
 export function saveWarehouse(payload: WarehousePayload, books: Books): Changes {
   const before = books.warehouses[payload.id];
-  const fields = mustBeWhole(warehouseFields, {...before, ...payload});
+  const fields = {archived: false, ...mustBeWhole(warehouseFields, {...before, ...payload})};
+  if (payload.archived) mustBeEmpty(books, payload.id);
   if (before && before.type !== fields.type) {
     throw new Refused('A warehouse keeps its type.', {code: 'warehouseTypeIsSet'});
   }
   if (fields.type === 'fixed')
     return {warehouses: [{...fields, driverId: null, formerDriverIds: []}]};
 
-  const driverId = fields.driverId ?? null;
+  const driverId = fields.archived ? null : (fields.driverId ?? null);
   const drivenBy = [
     ...(before?.formerDriverIds ?? []),
     ...(before?.driverId ? [before.driverId] : []),

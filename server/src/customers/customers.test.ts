@@ -91,3 +91,29 @@ test('a customer stays approved when a rep changes its contact', async () => {
     contact: 'The cook',
   });
 });
+
+test('a manager can have their own new store approved at once', async () => {
+  const {manager} = await withStores();
+
+  const id = await manager.send('customer', {...deli, approve: true});
+
+  expect(await manager.record('customers', id)).toMatchObject({
+    status: 'approved',
+    approverId: manager.userId,
+  });
+});
+
+test('a rep cannot approve their own new store', async () => {
+  const {rep} = await withStores();
+
+  expect((await rep.attempt('customer', {...deli, approve: true})).status).toBe(403);
+});
+
+test('a customer number belongs to one store, in any letter case', async () => {
+  const {rep} = await withStores();
+  await rep.send('customer', {...deli, customerNumber: 'C-17'});
+
+  const {body} = await rep.attempt('customer', {...deli, name: 'Other', customerNumber: 'c-17'});
+
+  expect(body).toMatchObject({code: 'numberTaken', name: 'Bridge Deli'});
+});

@@ -4,7 +4,8 @@ import {readDeliveriesOn} from '../deliveries/readers';
 import type {Readers} from '../outbox/Readers';
 
 export const stockReaders: Readers<keyof typeof stockCommands> = {
-  async warehouse({id, driverId}, read) {
+  async warehouse({id, driverId, archived}, read) {
+    if (archived) await Promise.all([read.stockIn(id), read.one('vanHoldings', id)]);
     await read.one('warehouses', id);
     await read.where('warehouses', sql`driver_id = ${driverId ?? null}`);
     await read.one('members', driverId);

@@ -97,6 +97,7 @@ export const stock = {
     stockReserved: 'These goods were promised to other orders.',
     damagedShort: 'There aren’t that many damaged goods.',
     needsFixedWarehouse: 'Choose a fixed warehouse, not a van.',
+    warehouseNotEmpty: 'It still holds goods or empties. Move them out, then archive it.',
     warehouseTypeIsSet: 'A warehouse can’t change its type. Add a new one.',
     notADriver: 'This person isn’t an active driver. Choose another.',
     driverHasVan: 'This driver already has {{name}}.',

@@ -101,6 +101,7 @@ export const stock: typeof english = {
     stockReserved: 'Esta mercancía estaba reservada para otros pedidos.',
     damagedShort: 'No hay tanta mercancía dañada.',
     needsFixedWarehouse: 'Elige un almacén fijo, no una furgoneta.',
+    warehouseNotEmpty: 'Aún tiene mercancía o envases. Sácalos antes de archivarlo.',
     warehouseTypeIsSet: 'Un almacén no puede cambiar de tipo. Añade otro.',
     notADriver: 'Esta persona no es un repartidor activo. Elige a otra.',
     driverHasVan: 'Este repartidor ya tiene {{name}}.',

@@ -2,7 +2,8 @@ import {stockOf, totalForSaleOf, type Product} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, RowGroup, SectionTitle} from '../../components';
-import {useByName, useTable} from '../../hooks/workspace';
+import {useWarehouses} from '../../hooks/useWarehouses';
+import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {warehouseIcons} from '../shared/goods/warehouseIcons';
 import {iconOf, useProductWords} from '../shared/useProductWords';
@@ -16,7 +17,7 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
   const format = useFormat();
   const words = useProductWords();
   const stock = useTable('stock');
-  const warehouses = useByName('warehouses');
+  const warehouses = useWarehouses();
   return (
     <>
       <Card onPress={onPress}>

@@ -5,6 +5,7 @@ import {ListRow, RowGroup, useSearch} from '../../components';
 import {useDrivers} from '../../hooks/useDrivers';
 import {useGo} from '../../hooks/useGo';
 import {useByName} from '../../hooks/workspace';
+import {useArchiveFilter} from '../shared/archiving';
 import {warehouseIcons} from '../shared/goods/warehouseIcons';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
@@ -32,12 +33,14 @@ function WarehouseRow({warehouse}: {warehouse: Warehouse}): ReactElement {
 export function WarehousesScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const {shown, chips} = useArchiveFilter(useByName('warehouses'));
   const [query, setQuery] = useState('');
   return (
     <ListPage
       header={<ListHeader title={t('stock.warehouses')} />}
       search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
-      data={useSearch(useByName('warehouses'), query, nameOf)}
+      above={chips}
+      data={useSearch(shown, query, nameOf)}
       renderItem={warehouse => <WarehouseRow warehouse={warehouse} />}
       empty={{icon: 'warehouse', title: t('stock.noWarehouses'), text: t('stock.noWarehousesText')}}
       create={{label: t('stock.newWarehouse'), onPress: () => go.to('WarehouseForm', {})}}
