@@ -5,7 +5,7 @@ import {isAxiosError} from 'axios';
 export type Problem =
   | Refusal
   | {code: 'tooLarge' | 'tooManyRequests' | 'serverError' | 'signedOut' | 'notAMember'}
-  | {code: 'codeTooSoon' | 'noGateway' | 'textFailed'}
+  | {code: 'codeTooSoon' | 'noGateway' | 'noPhone' | 'textFailed' | 'tooManyTexts'}
   | {code: 'appTooOld' | 'serverTooOld' | 'readOnly'}
   | {code: 'unreachable' | 'notSaved' | 'unexpected'};
 

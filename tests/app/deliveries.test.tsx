@@ -47,13 +47,16 @@ test('a van sale that is still in the outbox is sent before its code', async () 
   expect(await trade.code()).toMatch(/^\d{6}$/);
 });
 
-test('a server without a gateway says so, and the photo is offered', async () => {
+test.each([
+  ['noGateway', /isn’t set up to send texts/],
+  ['tooManyTexts', /^Too many codes/],
+])('a code refused with %s says so, and the photo is offered', async (code, words) => {
   const {phone} = await atTheDoor();
-  phone.line.faults.push({path: '/deliveries', fault: {status: 409, body: '{"code":"noGateway"}'}});
+  phone.line.faults.push({path: '/deliveries', fault: {status: 409, body: JSON.stringify({code})}});
 
   await phone.tap('Send code');
 
-  await phone.sees(/isn’t set up to send texts/);
+  await phone.sees(words);
   await phone.tap('Sign off by photo');
   await phone.sees('Take the photo');
 });

@@ -175,6 +175,8 @@ export const deliveries = {
     noCodeSent: 'Send a code first.',
     codeTooSoon: 'The last code went out less than a minute ago. Wait a moment and try again.',
     noGateway: 'Your company’s server isn’t set up to send texts. Sign off by photo instead.',
+    noPhone: 'This store has no phone number. A manager can add one. Sign off by photo for now.',
+    tooManyTexts: 'Too many codes have been texted this hour. Sign off by photo instead.',
     textFailed: 'The text didn’t go out. Try again, or sign off by photo.',
   },
 };

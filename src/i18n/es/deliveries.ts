@@ -174,6 +174,8 @@ export const deliveries: typeof english = {
     codeTooSoon:
       'El último código salió hace menos de un minuto. Espera un poco y vuelve a probar.',
     noGateway: 'El servidor de tu empresa no está configurado para enviar SMS. Firma con foto.',
+    noPhone: 'Esta tienda no tiene teléfono. Un gerente puede añadirlo. Por ahora, firma con foto.',
+    tooManyTexts: 'Se han enviado demasiados códigos en esta hora. Firma con foto.',
     textFailed: 'El SMS no ha salido. Vuelve a probar o firma con foto.',
   },
 };
