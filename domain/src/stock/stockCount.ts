@@ -76,7 +76,9 @@ export function postStockCount(payload: StockCountPayload, books: Books, actor: 
   const lines = payload.lines.map(line => {
     const {productId, qtyCounted, qtyShown, countedAt = actor.at, deliveriesApart = open} = line;
     mustFind(books, 'products', productId);
-    const at = new Date(Math.min(Date.parse(countedAt), Date.parse(actor.at))).toISOString();
+    // A refused count keeps its date, so a line that was counted again can be later than that.
+    const latest = actor.recordedAt ?? countedAt;
+    const at = new Date(Math.min(Date.parse(countedAt), Date.parse(latest))).toISOString();
     const isHeldUp = !!loadHoldingUp(productId, at);
     return {productId, qty: qtyCounted, qtyShown, at, deliveriesApart, isHeldUp};
   });
