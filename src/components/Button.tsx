@@ -19,6 +19,8 @@ type Props = Action & {
   grow?: boolean;
   /** A fuller name for screen readers, where several buttons share a label. */
   accessibleName?: string;
+  /** See `Touchable`. */
+  leadsOn?: boolean;
 };
 
 const inks = {primary: 'onFill', soft: 'accent', danger: 'onFill', plain: 'accent'} as const;
@@ -33,6 +35,7 @@ export function Button({
   compact = false,
   grow = false,
   accessibleName = label,
+  leadsOn,
 }: Props): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
@@ -45,6 +48,7 @@ export function Button({
     <Touchable
       label={accessibleName}
       onPress={press}
+      leadsOn={leadsOn}
       disabled={disabled}
       aria-busy={isBusy}
       style={[

@@ -5,6 +5,7 @@ import Animated, {useReducedMotion, type CSSAnimationProperties} from 'react-nat
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, space} from '../theme';
 import {IconButton} from './IconButton';
+import {useCountAsOpenSheet} from './openSheets';
 import {Row} from './Row';
 import {useSheetTurn} from './sheetTurn';
 import {Text} from './Text';
@@ -45,6 +46,7 @@ export function SheetFrame({
   const isKeyboardOpen = useKeyboardOpen();
   const isStill = useReducedMotion();
   const hasTurn = useSheetTurn();
+  useCountAsOpenSheet();
   if (!hasTurn) return null;
 
   return (

@@ -9,7 +9,11 @@ import {useDevice} from './DeviceContext';
 
 export const themes = ['system', 'light', 'dark'] as const;
 
-const settingsSchema = z.object({language: z.enum(languages), theme: z.enum(themes)});
+const settingsSchema = z.object({
+  language: z.enum(languages),
+  theme: z.enum(themes),
+  scanWith: z.enum(['camera', 'keyboard']).default('camera'),
+});
 
 type Settings = z.infer<typeof settingsSchema>;
 
@@ -24,11 +28,11 @@ async function readSettings(storage: Storage): Promise<Settings> {
     return settingsSchema.parse(JSON.parse((await storage.getItem('settings')) ?? ''));
   } catch {
     const isSpanish = new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es');
-    return {language: isSpanish ? 'es' : 'en', theme: 'system'};
+    return {language: isSpanish ? 'es' : 'en', theme: 'system', scanWith: 'camera'};
   }
 }
 
-/** The language and the theme. They belong to the phone, whoever is signed in. */
+/** The language, the theme and the way of scanning. They belong to the phone, whoever is signed in. */
 export function SettingsProvider({children}: {children: ReactNode}): ReactElement | null {
   const {storage} = useDevice();
   const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

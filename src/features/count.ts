@@ -1,20 +1,10 @@
-import {
-  byProduct,
-  limits,
-  qtyOfScan,
-  sumOf,
-  type KnownScan,
-  type Lot,
-  type Pack,
-} from '@draybook/domain';
+import {byProduct, sumOf, takenOf} from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
 import {asOnePage, inPages, valueIn, withoutValue, withValue, type Page} from '../utils/pages';
 import type {Count, CountedLine} from './draftShapes';
 
 /** Counting goods by scanning, as a draft holds it. Arrivals, transfers and loads all count so. */
-
-const UNDO_DEPTH = 100;
 
 export type {Count, CountedLine};
 export type Stray = Count['strays'][number];
@@ -28,6 +18,7 @@ type Expected = readonly Omit<ComparedLine, 'qty'>[];
 export const uncounted: CountedLine = {
   qty: 0,
   lots: [],
+  pallets: [],
   qtyRefused: 0,
   refusedReason: null,
   confirmedExcess: 0,
@@ -92,7 +83,7 @@ export function withLine<Draft extends Count>(
 ): Draft {
   const before = lineOf(count, productId);
   const after = {...before, ...change};
-  if (after.qty !== before.qty) after.confirmedExcess = 0;
+  if (takenOf(after) !== takenOf(before)) after.confirmedExcess = 0;
   return {...count, pages: withValue(count.pages, productId, after)};
 }
 
@@ -106,69 +97,18 @@ export function withTyped<Draft extends Count>(
   return withLine({...count, scans}, productId, change);
 }
 
-/** Sets each line to what is expected, less what was refused. */
+/** Sets each line to what is expected. */
 export function withEverything<Draft extends Count>(count: Draft, expected: Expected): Draft {
   const lines = {...asOnePage(count.pages)};
   for (const {productId, qtyExpected} of expected.filter(line => line.qtyExpected > 0)) {
     const before = lines[productId] ?? uncounted;
-    const qty = Math.max(0, qtyExpected - before.qtyRefused);
-    lines[productId] = {...before, qty, qtyExpected, confirmedExcess: 0};
+    lines[productId] = {...before, qty: qtyExpected, qtyExpected, confirmedExcess: 0};
   }
   return {...count, pages: inPages(lines), scans: []};
 }
 
-function isSameLot(a: Lot, b: Lot | null): boolean {
-  return a.lot === b?.lot && a.bestBefore === b.bestBefore;
-}
-
-export function fitsOnLine(count: Count, scan: KnownScan): boolean {
-  return lineOf(count, scan.productId).qty + qtyOfScan(scan) <= limits.qty;
-}
-
-export function withScan<Draft extends Count>(
-  count: Draft,
-  scan: KnownScan,
-  qtyExpected: number,
-): Draft {
-  const {productId, lot, bestBefore} = scan;
-  const before = lineOf(count, productId);
-  const isNewLot = (lot || bestBefore) && !before.lots.some(each => isSameLot(each, scan));
-  const counted = {productId, qty: qtyOfScan(scan), addedLot: isNewLot ? {lot, bestBefore} : null};
-  return withLine({...count, scans: [...count.scans.slice(1 - UNDO_DEPTH), counted]}, productId, {
-    qty: before.qty + counted.qty,
-    lots: counted.addedLot ? [...before.lots, counted.addedLot] : before.lots,
-    qtyExpected,
-  });
-}
-
-export function withoutLastScan<Draft extends Count>(count: Draft): Draft {
-  const last = count.scans.at(-1);
-  if (!last) return count;
-  const before = lineOf(count, last.productId);
-  const after = withLine({...count, scans: count.scans.slice(0, -1)}, last.productId, {
-    qty: before.qty - last.qty,
-    lots: before.lots.filter(lot => !isSameLot(lot, last.addedLot)),
-  });
-  const isLineEmpty = before.qty === last.qty && before.qtyRefused === 0;
-  return isLineEmpty ? {...after, pages: withoutValue(after.pages, last.productId)} : after;
-}
-
-export function withoutStray<Draft extends Count>(count: Draft, key: string): Draft {
-  return {...count, strays: count.strays.filter(stray => stray.key !== key)};
-}
-
-/** Counts every waiting scan of a code as this pack, and remembers the code for later scans. */
-export function withStrayCounted<Draft extends Count>(
-  count: Draft,
-  key: string,
-  pack: Pack,
-  qtyExpected: number,
-): Draft {
-  const matched = {...withoutStray(count, key), matches: [...count.matches, {key, ...pack}]};
-  return count.strays
-    .filter(stray => stray.key === key)
-    .reduce<Draft>(
-      (sum, stray) => withScan(sum, {...stray, ...pack, kind: 'known'}, qtyExpected),
-      matched,
-    );
+/** Makes a product uncounted again, which isn't the same as counting none of it. */
+export function withoutLine<Draft extends Count>(count: Draft, productId: string): Draft {
+  const scans = count.scans.filter(scan => scan.productId !== productId);
+  return {...count, scans, pages: withoutValue(count.pages, productId)};
 }

@@ -7,8 +7,11 @@ const id = z.string();
 const lot = z.object({lot: z.string(), bestBefore: z.string().nullable()});
 
 const countedLine = z.object({
+  /** All that was counted, with what is refused of it. So it is for each lot. */
   qty: z.number(),
-  lots: z.array(lot),
+  lots: z.array(lot.extend({qty: z.number().nullable(), qtyRefused: z.number()})),
+  /** The SSCCs of the pallets that were scanned. */
+  pallets: z.array(z.string()),
   qtyRefused: z.number(),
   refusedReason: z.enum(refusedReasons).nullable(),
   /** The excess that the user accepted. Any change of the count clears it. */
@@ -18,7 +21,12 @@ const countedLine = z.object({
 });
 
 const pack = z.object({key: z.string(), productId: id, units: z.number()});
-const unknownScan = lot.extend({kind: z.literal('unknown'), key: z.string(), packs: z.number()});
+const label = lot.extend({id, sscc: z.string().nullable()});
+const unknownScan = label.extend({
+  kind: z.literal('unknown'),
+  key: z.string(),
+  packs: z.number().nullable(),
+});
 const knownScan = unknownScan.extend({...pack.shape, kind: z.literal('known')});
 
 const count = z.object({
@@ -27,7 +35,7 @@ const count = z.object({
   /** The counted lines, by product. */
   pages: z.array(z.record(id, countedLine).readonly()).readonly(),
   /** The latest scans, oldest first, to undo. */
-  scans: z.array(z.object({productId: id, qty: z.number(), addedLot: lot.nullable()})),
+  scans: z.array(label.extend({productId: id, qty: z.number()})),
   /** Scans that weren't counted, and wait for the user to say what they are. */
   strays: z.array(z.union([knownScan, unknownScan])),
   /** Unknown codes that the user has matched to a product, for this count. */
@@ -58,10 +66,22 @@ export const uncountedChoices = ['unchanged', 'none'] as const;
 export const countShapes = {
   arrival: count.extend({
     /** Null while a refused receipt is being fixed, since the outbox leads back to that count. */
-    truck: z.object({purchaseOrderId: id.nullable(), supplierId: id, warehouseId: id}).nullable(),
+    truck: z
+      .object({
+        purchaseOrderId: id.nullable(),
+        supplierId: id,
+        warehouseId: id,
+        replacesId: id.optional(),
+      })
+      .nullable(),
     deliveryNote: z.string(),
     photoId: id.nullable(),
-    closeShort: z.boolean(),
+    /** The shortage that the user chose to close the order with. */
+    confirmedShort: z.array(z.object({productId: id, qty: z.number()})),
+    /** Goods with an unknown code that went back on the truck. */
+    turnedAway: z.array(z.object({code: z.string(), qty: z.number()})),
+    /** The earlier receipt that the user said is another delivery. */
+    confirmedRepeatOf: id.nullable(),
   }),
   stockCount: count.extend({reason: z.string(), uncounted: z.enum(uncountedChoices)}),
   transferReceipt: count.extend({lossReason: z.string()}),

@@ -6,6 +6,8 @@ export type Truck = {
   purchaseOrderId: string | null;
   supplierId: string;
   warehouseId: string;
+  /** The reversed receipt that is being entered again. */
+  replacesId?: string;
   /** The refused receipt that is being fixed. */
   refused?: ReceiptPayload;
 };

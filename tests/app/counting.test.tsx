@@ -117,8 +117,8 @@ test('pallet labels add all their cases, and the line keeps every lot', async ()
 
   await phone.sees('GR-0001 posted');
   expect(Object.values((await keeper.books()).receipts)[0].lines[0].lots).toEqual([
-    {lot: 'L1', bestBefore: '2030-09-30'},
-    {lot: 'L2', bestBefore: '2030-10-31'},
+    {lot: 'L1', bestBefore: '2030-09-30', qty: 240},
+    {lot: 'L2', bestBefore: '2030-10-31', qty: 240},
   ]);
 });
 

@@ -8,3 +8,4 @@ export * from './identify';
 export * from './packaging';
 export * from './product';
 export * from './productImport';
+export * from './ScanReader';

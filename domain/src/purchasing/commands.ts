@@ -54,7 +54,8 @@ export const purchasingCommands = {
     schema: receiptPayload,
     roles: warehouseRoles,
     rule: postReceipt,
-    needs: ({purchaseOrderId, supplierId, warehouseId, lines}) => [
+    needs: ({purchaseOrderId, supplierId, warehouseId, replacesId, lines}) => [
+      replacesId,
       purchaseOrderId,
       supplierId,
       warehouseId,

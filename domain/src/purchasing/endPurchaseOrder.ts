@@ -3,7 +3,7 @@ import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import * as field from '../fields';
 import {Refused} from '../refusal';
-import {mustNotBeEnded, restated} from './purchaseOrder';
+import {mustNotBeEnded, reopened, restated} from './purchaseOrder';
 
 export const purchaseOrderStepPayload = z.object({id: field.id, purchaseOrderId: field.id});
 
@@ -32,5 +32,5 @@ export function closePurchaseOrder(payload: Step, books: Books, actor: Actor): C
 
 export function reopenPurchaseOrder(payload: Step, books: Books, actor: Actor): Changes {
   const order = mustFind(books, 'purchaseOrders', payload.purchaseOrderId);
-  return {purchaseOrders: [restated({...order, closedAt: null, cancelledAt: null}, actor.at)]};
+  return {purchaseOrders: [restated(reopened(order), actor.at)]};
 }

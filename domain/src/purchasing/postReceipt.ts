@@ -13,26 +13,30 @@ import {
   type PurchaseOrderLine,
 } from './purchaseOrder';
 import {
+  coversShortage,
   excessOf,
   type ArrivingLine,
   type Receipt,
   type ReceiptLine,
   type ReceiptPayload,
 } from './receipt';
+import {receiptRepeatedBy} from './repeatedDelivery';
 
 type Parties = Pick<Receipt, 'supplierId' | 'warehouseId'>;
 
 /** An order line beside what arrived for it. */
 type Match = {ordered: PurchaseOrderLine; arrived: ReceiptLine; confirmedExcess: number};
 
-function partiesWithoutOrder(payload: ReceiptPayload, books: Books): Parties {
-  const {supplierId = '', warehouseId = ''} = payload;
-  mustFind(books, 'suppliers', supplierId);
-  mustBeFixedWarehouse(books, warehouseId);
+/** The goods are where the keeper counted them, even if the order has been moved since. */
+function partiesOf(payload: ReceiptPayload, order: PurchaseOrder | null, books: Books): Parties {
+  const supplierId = order?.supplierId ?? mustFind(books, 'suppliers', payload.supplierId ?? '').id;
+  const warehouseId = payload.warehouseId ?? order?.warehouseId ?? '';
+  if (warehouseId !== order?.warehouseId) mustBeFixedWarehouse(books, warehouseId);
   return {supplierId, warehouseId};
 }
 
 function matchOf(ordered: PurchaseOrderLine, arriving: ArrivingLine[]): Match {
+  const pallets = arriving.flatMap(line => line.pallets ?? []);
   const arrived = {
     productId: ordered.productId,
     qty: sumOf(arriving, line => line.qty),
@@ -41,6 +45,7 @@ function matchOf(ordered: PurchaseOrderLine, arriving: ArrivingLine[]): Match {
     refusedReason: arriving.find(line => line.qtyRefused)?.refusedReason ?? null,
     qtyReturned: 0,
     lots: arriving.flatMap(line => line.lots ?? []),
+    ...(pallets.length > 0 && {pallets}),
   };
   return {ordered, arrived, confirmedExcess: sumOf(arriving, line => line.confirmedExcess ?? 0)};
 }
@@ -86,37 +91,71 @@ function orderAfter(
     qtyReceived: ordered.qtyReceived + arrived.qty,
     qtyRefused: ordered.qtyRefused + arrived.qtyRefused,
   }));
-  const closes = payload.closeShort && lines.some(line => dueOf(line) > 0);
-  return restated({...order, lines, closedAt: closes ? at : null}, at);
+  const {id, closeShort, confirmedShort} = payload;
+  const arrivedLines = matches.map(match => match.arrived);
+  const closes =
+    closeShort &&
+    lines.some(line => dueOf(line) > 0) &&
+    (!confirmedShort || coversShortage(confirmedShort, arrivedLines));
+  return restated({...order, lines, ...(closes && {closedAt: at, closingReceiptId: id})}, at);
+}
+
+function mustBeFreeToEnterAgain(books: Books, id: string): Receipt {
+  const original = mustFind(books, 'receipts', id);
+  if (!original.reversalId)
+    throw new Refused('Only a reversed receipt can be entered again.', {
+      code: 'receiptNotReversed',
+    });
+  if (original.replacementId)
+    throw new Refused('The receipt has been entered again already.', {code: 'receiptEnteredAgain'});
+  return original;
+}
+
+function mustNotRepeat(receipt: Receipt, books: Books): void {
+  const earlier = receiptRepeatedBy(receipt, Object.values(books.receipts));
+  if (earlier) {
+    throw new Refused('The delivery note or a pallet is on an earlier receipt.', {
+      code: 'receiptRepeated',
+      receiptId: earlier.id,
+      number: earlier.number,
+    });
+  }
 }
 
 export function postReceipt(payload: ReceiptPayload, books: Books, actor: Actor): Changes {
   mustBeNew(books, 'receipts', payload.id);
+  const original = payload.replacesId ? mustBeFreeToEnterAgain(books, payload.replacesId) : null;
   const order = payload.purchaseOrderId
     ? mustFind(books, 'purchaseOrders', payload.purchaseOrderId)
     : null;
   if (order) mustNotBeEnded(order);
-  const {supplierId, warehouseId} = order ?? partiesWithoutOrder(payload, books);
-
   const matches = matchLines(order?.lines ?? [], payload.lines, books);
-  mustHaveExcessConfirmed(matches);
 
   const receipt: Receipt = {
     ...newDocument(payload.id, actor),
+    ...partiesOf(payload, order, books),
+    createdAt: original?.createdAt ?? actor.at,
     finishedAt: actor.at,
     purchaseOrderId: order?.id ?? null,
-    supplierId,
-    warehouseId,
     lines: matches
       .map(match => match.arrived)
       .filter(line => line.qty + line.qtyRefused + line.qtyDue > 0),
+    turnedAway: payload.turnedAway ?? [],
     deliveryNote: payload.deliveryNote ?? '',
     photoId: payload.photoId ?? null,
     reversalId: null,
+    replacementId: null,
   };
+  if (!payload.confirmedRepeat) mustNotRepeat(receipt, books);
+  mustHaveExcessConfirmed(matches);
+
   return {
-    receipts: [receipt],
+    receipts: original ? [{...original, replacementId: receipt.id}, receipt] : [receipt],
     purchaseOrders: order ? [orderAfter(order, matches, payload, actor.at)] : [],
-    stockMoves: movesInto(warehouseId, receipt.lines, {kind: 'receipt', documentId: receipt.id}),
+    stockMoves: movesInto(receipt.warehouseId, receipt.lines, {
+      kind: 'receipt',
+      documentId: receipt.id,
+      at: receipt.createdAt,
+    }),
   };
 }

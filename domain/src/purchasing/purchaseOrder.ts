@@ -22,6 +22,8 @@ export type PurchaseOrder = Document & {
   lines: PurchaseOrderLine[];
   status: PurchaseOrderStatus;
   closedAt: string | null;
+  /** The receipt that closed it short, if it wasn't closed by hand. */
+  closingReceiptId: string | null;
   cancelledAt: string | null;
 };
 
@@ -66,6 +68,10 @@ export function restated(order: PurchaseOrder, at: string): PurchaseOrder {
   const status = statusOf(order.lines);
   const isFinished = status === 'received' || isEnded(order);
   return {...order, status, finishedAt: isFinished ? at : null};
+}
+
+export function reopened(order: PurchaseOrder): PurchaseOrder {
+  return {...order, closedAt: null, closingReceiptId: null, cancelledAt: null};
 }
 
 /** Closed short or cancelled. */

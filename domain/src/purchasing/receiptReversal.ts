@@ -5,7 +5,7 @@ import * as field from '../fields';
 import {byProduct} from '../lists';
 import {Refused} from '../refusal';
 import {movesOutOf} from '../stock/moves';
-import {hasHistory, restated, type PurchaseOrder} from './purchaseOrder';
+import {hasHistory, reopened, restated, type PurchaseOrder} from './purchaseOrder';
 import type {Receipt} from './receipt';
 
 export const receiptReversalPayload = z.object({
@@ -30,7 +30,8 @@ function orderWithout(receipt: Receipt, order: PurchaseOrder, at: string): Purch
     qtyRefused: line.qtyRefused - (arrived.get(line.productId)?.qtyRefused ?? 0),
   }));
   const stillMatter = lines.filter(line => line.qtyOrdered > 0 || hasHistory(line));
-  return restated({...order, lines: stillMatter}, at);
+  const after = {...order, lines: stillMatter};
+  return restated(order.closingReceiptId === receipt.id ? reopened(after) : after, at);
 }
 
 /** Takes a wrong receipt's goods out of stock and makes them due again. */
@@ -55,6 +56,7 @@ export function reverseReceipt(
     stockMoves: movesOutOf(receipt.warehouseId, receipt.lines, {
       kind: 'receiptReversal',
       documentId: payload.id,
+      at: receipt.createdAt,
     }),
   };
 }

@@ -2,6 +2,7 @@ export type PurchasingRefusal =
   | {code: 'overReceipt'; lines: {productId: string; qty: number; due: number; excess: number}[]}
   | {code: 'belowReceived'; lines: {productId: string; qtyReceived: number}[]}
   | {code: 'beyondReceipt'; lines: {productId: string; requested: number; returnable: number}[]}
+  | {code: 'receiptRepeated'; receiptId: string; number: string | null}
   | {
       code:
         | 'purchaseOrderClosed'
@@ -9,6 +10,8 @@ export type PurchasingRefusal =
         | 'purchaseOrderStarted'
         | 'nothingDue'
         | 'receiptReversed'
+        | 'receiptNotReversed'
+        | 'receiptEnteredAgain'
         | 'receiptHasReturns'
         | 'receiptOfOtherSupplier';
     };

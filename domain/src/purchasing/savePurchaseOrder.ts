@@ -65,6 +65,7 @@ function newOrder(fields: PurchaseOrderFields, actor: Actor): PurchaseOrder {
     lines: [],
     status: 'open',
     closedAt: null,
+    closingReceiptId: null,
     cancelledAt: null,
   };
 }

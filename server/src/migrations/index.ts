@@ -12,6 +12,7 @@ import {reports} from './011-reports';
 import {keysAtCommit} from './012-keys-at-commit';
 import {notices} from './013-notices';
 import {stockFollowsGoods} from './014-stock';
+import {dock} from './015-dock';
 import {money} from './016-money';
 import {access} from './017-access';
 import {syncAcrossChanges} from './018-sync';
@@ -34,6 +35,7 @@ export const migrations: Record<string, string> = {
   '012-keys-at-commit': keysAtCommit,
   '013-notices': notices,
   '014-stock': stockFollowsGoods,
+  '015-dock': dock,
   '016-money': money,
   '017-access': access,
   '018-sync': syncAcrossChanges,

@@ -4,7 +4,9 @@ import {
   productIdsOf,
   type PurchaseOrder,
   type purchasingCommands,
+  type ReceiptPayload,
 } from '@draybook/domain';
+import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
 
@@ -30,6 +32,21 @@ async function readReceiptAndItsOrder(read: BookReader, receiptId: string | null
   await read.one('purchaseOrders', receipt?.purchaseOrderId);
 }
 
+/** The supplier's receipts with the same note and, if it names pallets, all those of its order. */
+async function readReceiptsItMayRepeat(read: BookReader, payload: ReceiptPayload): Promise<void> {
+  const {purchaseOrderId, supplierId, deliveryNote, lines} = payload;
+  const supplier = purchaseOrderId
+    ? sql`(select supplier_id from purchase_orders where org_id = ${read.orgId} and id = ${purchaseOrderId})`
+    : supplierId;
+  const withSameNote = deliveryNote
+    ? sql`supplier_id = ${supplier} and lower(delivery_note) = lower(${deliveryNote})`
+    : sql`false`;
+  const ofSameOrder = lines.some(line => line.pallets?.length)
+    ? sql`purchase_order_id = ${purchaseOrderId ?? null}`
+    : sql`false`;
+  await read.where('receipts', sql`(${withSameNote} or ${ofSameOrder})`);
+}
+
 export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   supplier: (payload, read) => read.one('suppliers', payload.id),
   async purchaseOrder(payload, read) {
@@ -48,6 +65,8 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
     const [order] = await Promise.all([
       read.one('purchaseOrders', payload.purchaseOrderId),
       read.one('receipts', payload.id),
+      read.one('receipts', payload.replacesId),
+      readReceiptsItMayRepeat(read, payload),
       read.one('suppliers', payload.supplierId),
       read.one('warehouses', payload.warehouseId),
     ]);

@@ -30,6 +30,9 @@ export const scanning = {
     date: 'The label has an impossible date. Scan the case itself.',
     'unknown-ai': 'The label has an unknown field. Scan the case itself.',
     malformed: 'The label is misprinted. Scan the case itself.',
-    'no-product': 'That code names no product. Scan the label’s other code.',
+    'no-product': 'Part of a label. Scan its other barcodes.',
+    'same-label': 'Like the last pallet. Scan its number (00) too.',
+    'two-labels': 'Two labels are in view. Move closer to one.',
+    'run-on': 'The label’s count can’t be made out. Enter the cases.',
   },
 };

@@ -32,6 +32,9 @@ export const scanning: typeof english = {
     date: 'La etiqueta tiene una fecha imposible. Escanea la caja.',
     'unknown-ai': 'La etiqueta tiene un campo desconocido. Escanea la caja.',
     malformed: 'La etiqueta está mal impresa. Escanea la caja.',
-    'no-product': 'Ese código no indica producto. Escanea el otro de la etiqueta.',
+    'no-product': 'Es parte de una etiqueta. Escanea sus otros códigos.',
+    'same-label': 'Igual que el último palé. Escanea también su número (00).',
+    'two-labels': 'Se ven dos etiquetas. Acércate a una.',
+    'run-on': 'No se distingue la cantidad. Indica las cajas.',
   },
 };

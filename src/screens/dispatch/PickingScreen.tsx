@@ -2,7 +2,7 @@ import type {Order} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from '../../components';
-import {blankCount, lineOf, withEverything} from '../../features/count';
+import {blankCount, lineOf} from '../../features/count';
 import {useDraft} from '../../hooks/useDraft';
 import {useGo} from '../../hooks/useGo';
 import {useName} from '../../hooks/workspace';
@@ -12,6 +12,7 @@ import {CancelOrderSheet} from '../sales/orders/CancelOrderSheet';
 import {CountFooter} from '../shared/counting/CountFooter';
 import {CountingView} from '../shared/counting/CountingView';
 import {StartOverSheet} from '../shared/counting/StartOverSheet';
+import {useFill} from '../shared/counting/useFill';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {MismatchSheet, type Mismatch} from './MismatchSheet';
@@ -28,6 +29,7 @@ function PickingPage({order}: {order: Order}): ReactElement {
     () => order.lines.map(({productId, qty}) => ({productId, qtyExpected: qty})),
     [order.lines],
   );
+  const fill = useFill(draft, expected);
 
   const picked = (): Mismatch[] =>
     expected.map(line => ({...line, qty: lineOf(draft.get(), line.productId).qty}));
@@ -44,7 +46,7 @@ function PickingPage({order}: {order: Order}): ReactElement {
             {
               icon: 'check-all',
               label: t('deliveries.picking.everything'),
-              onPress: () => draft.update(count => withEverything(count, expected)),
+              onPress: fill.start,
             },
             {icon: 'restart', label: t('counting.startOver'), onPress: () => setSheet('startOver')},
             {
@@ -71,11 +73,11 @@ function PickingPage({order}: {order: Order}): ReactElement {
         draft={draft}
         expected={expected}
         unlisted="refuse"
-        isPaused={sheet !== null}
         renderSheet={(line, closeLine) => (
           <PickLineSheet draft={draft} line={line} onClose={closeLine} />
         )}
       />
+      {fill.sheet}
       {sheet === 'driver' && (
         <DriverSheet order={order} picked={picked()} draft={draft} onClose={close} />
       )}

@@ -1,17 +1,21 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDraftValue} from '../../hooks/useDraft';
 import {useGo} from '../../hooks/useGo';
 import {useName} from '../../hooks/workspace';
 import type {Truck} from '../../params/purchasing';
 import {CountingPage} from '../shared/counting/CountingPage';
 import {ArrivalLineSheet} from './ArrivalLineSheet';
 import {useArrival} from './useArrival';
+import {useDock} from './useDock';
 
 export function ArrivalCountScreen(truck: Truck): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const {draft, order, expected, name, supplier} = useArrival(truck);
-  const warehouse = useName('warehouses', (order ?? truck).warehouseId);
+  const {draft, order, expected, name, supplier, warehouseId} = useArrival(truck);
+  const dock = useDock({...truck, warehouseId}, draft);
+  const hasTurnedAway = useDraftValue(draft, count => count.turnedAway.length > 0);
+  const warehouse = useName('warehouses', warehouseId);
 
   return (
     <CountingPage
@@ -20,6 +24,8 @@ export function ArrivalCountScreen(truck: Truck): ReactElement {
       draft={draft}
       expected={expected}
       unlisted={order ? 'ask' : 'add'}
+      dock={dock}
+      mayBeEmpty={hasTurnedAway}
       fillLabel={order && t('purchasing.everythingArrived')}
       next={{label: t('counting.review'), onPress: () => go.to('ArrivalReview', truck)}}
       menuAction={

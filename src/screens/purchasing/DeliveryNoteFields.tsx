@@ -1,33 +1,20 @@
-import {DELIVERY_NOTE_LENGTH, usedDeliveryNote, type Receipt} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {DELIVERY_NOTE_LENGTH} from '@draybook/domain';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, Notice, Row, TextField} from '../../components';
+import {Column, Row, TextField} from '../../components';
 import {useDraftValue, type Draft} from '../../hooks/useDraft';
-import {useHistory} from '../../hooks/useHistory';
-import {useFormat} from '../../i18n/FormatContext';
 import {Photo} from '../shared/photos/Photo';
 import {PhotoButton} from '../shared/photos/PhotoButton';
 import type {ArrivalDraft} from './arrivalDraft';
 
-const noteOf = (receipt: Receipt): string => receipt.deliveryNote;
-
-export function DeliveryNoteFields({
-  draft,
-  supplierId,
-}: {
+type Props = {
   draft: Draft<ArrivalDraft>;
-  supplierId: string;
-}): ReactElement {
+  /** Stands under the note's number. */ children: ReactNode;
+};
+
+export function DeliveryNoteFields({draft, children}: Props): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {id, deliveryNote, photoId} = useDraftValue(draft, value => value);
-  const {rows} = useHistory('receipts', {
-    where: {supplierId},
-    search: {query: deliveryNote, textOf: noteOf},
-  });
-  const earlier = rows.find(
-    receipt => receipt.id !== id && usedDeliveryNote(receipt, deliveryNote),
-  );
+  const {deliveryNote, photoId} = useDraftValue(draft, value => value);
 
   return (
     <>
@@ -49,15 +36,7 @@ export function DeliveryNoteFields({
           onChange={taken => draft.update(value => ({...value, photoId: taken}))}
         />
       </Row>
-      {earlier && (
-        <Notice
-          tone="warning"
-          title={t('purchasing.noteUsed', {
-            number: earlier.number ?? t('purchasing.unsentReceipt'),
-          })}
-          detail={t('purchasing.noteUsedText', {when: format.dateTime(earlier.createdAt)})}
-        />
-      )}
+      {children}
       {photoId && <Photo id={photoId} label={t('purchasing.notePhoto')} />}
     </>
   );

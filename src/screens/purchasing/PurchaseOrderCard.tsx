@@ -13,7 +13,7 @@ import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useName, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
-import {arrivalKeyOf} from './arrivalDraft';
+import {selectIsBeingCounted} from './arrivalDraft';
 import {standingTones} from './standingTones';
 import {truckOf} from './truck';
 
@@ -29,7 +29,7 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
   const format = useFormat();
   const words = useProductWords();
   const unit = sharedUnitOf(order.lines, useTable('products'));
-  const isBeingCounted = useAppSelector(state => arrivalKeyOf(truckOf(order)) in state.drafts);
+  const isBeingCounted = useAppSelector(state => selectIsBeingCounted(state, truckOf(order)));
   const daysLate = daysBetween(order.expectedOn, useToday());
   const standing = standingOf(order);
   const isLate = standing === 'open' && daysLate > 0;

@@ -16,6 +16,7 @@ import {NoteFooter} from './NoteFooter';
 import {ReceiptHead} from './ReceiptHead';
 import {ReceivedLines} from './ReceivedLines';
 import {ShortLines} from './ShortLines';
+import {TurnedAwayCodes} from './TurnedAwayCodes';
 import {useReceiptNote} from './useReceiptNote';
 
 function ReceiptPage({
@@ -76,8 +77,14 @@ function ReceiptPage({
       footer={<NoteFooter onShare={shareNote} />}>
       {problem && <Notice tone="bad" {...textOf(problem)} />}
       <ReceiptHead receipt={receipt} order={order} />
-      <ReceivedLines receipt={receipt} showsStock={isJustPosted && !reversalId} />
+      {/* The server's stock comes with the number, and may hold a colleague's receipt too. */}
+      <ReceivedLines
+        key={receipt.number}
+        receipt={receipt}
+        showsStock={isJustPosted && !reversalId}
+      />
       <ShortLines lines={lines} />
+      <TurnedAwayCodes codes={receipt.turnedAway} />
       <Card>
         <KeyValue label={t('purchasing.receivedBy')} value={keeper} />
         {!!receipt.deliveryNote && (

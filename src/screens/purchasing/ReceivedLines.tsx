@@ -1,6 +1,6 @@
 import {
   excessOf,
-  shortageOf,
+  missingOf,
   stockOf,
   sumOf,
   type Receipt,
@@ -13,7 +13,7 @@ import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import type {Tone} from '../../theme';
 import {useProductWords} from '../shared/useProductWords';
-import {useLotText} from './useLotText';
+import {useLotsOfLine} from './useLotText';
 
 type Props = {receipt: Receipt; showsStock: boolean};
 
@@ -22,7 +22,7 @@ export function ReceivedLines({receipt, showsStock}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
-  const lotText = useLotText();
+  const lots = useLotsOfLine();
   const products = useTable('products');
   const [stockWhenOpened] = useState(useTable('stock'));
 
@@ -31,17 +31,18 @@ export function ReceivedLines({receipt, showsStock}: Props): ReactElement {
     return {label, value: format.number(total), tone: total === 0 || reversalId ? 'quiet' : tone};
   }
 
-  function detailOf({productId, qty, lots}: ReceiptLine): string {
+  function detailOf(line: ReceiptLine): string {
+    const {productId, qty} = line;
     const product = products[productId];
     const after = stockOf(stockWhenOpened, warehouseId, productId);
     if (showsStock) return t('purchasing.stockChange', {before: after - qty, after});
-    return [product && words.cases(qty, product), ...lots.map(lotText)].join(' · ');
+    return [product && words.cases(qty, product), ...lots.received(line)].join(' · ');
   }
 
   const received = figureOf(t('purchasing.received'), line => line.qty, 'good');
   const over = figureOf(t('purchasing.over'), excessOf, 'warning');
   const refused = figureOf(t('purchasing.refused'), line => line.qtyRefused, 'bad');
-  const short = figureOf(t('purchasing.short'), shortageOf);
+  const short = figureOf(t('purchasing.short'), missingOf);
   return (
     <>
       <Figures figures={purchaseOrderId ? [received, over, refused, short] : [received, refused]} />

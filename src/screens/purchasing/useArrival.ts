@@ -1,7 +1,7 @@
 import {dueOf, type PurchaseOrder} from '@draybook/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDraft, type Draft} from '../../hooks/useDraft';
+import {useDraft, useDraftValue, type Draft} from '../../hooks/useDraft';
 import {useRecord} from '../../hooks/useRecord';
 import {useName} from '../../hooks/workspace';
 import type {Truck} from '../../params/purchasing';
@@ -15,6 +15,8 @@ type Arrival = {
   /** The order's number, or words for having none. */
   name: string;
   supplier: string;
+  /** Where the count began. The order may have been moved since. */
+  warehouseId: string;
 };
 
 /** What is still due comes first, since a second delivery rarely touches the rest. */
@@ -32,7 +34,8 @@ function expectedLinesOf(order: PurchaseOrder | undefined): ExpectedLine[] {
 
 export function useArrival(truck: Truck): Arrival {
   const {t} = useTranslation();
-  const draft = useDraft(arrivalKeyOf(truck), () => firstDraftOf(truck));
+  const reversed = useRecord('receipts', (truck.refused ?? truck).replacesId).row;
+  const draft = useDraft(arrivalKeyOf(truck), () => firstDraftOf(truck, reversed));
   const order = useRecord('purchaseOrders', truck.purchaseOrderId).row;
   const expected = useMemo(() => expectedLinesOf(order), [order]);
   const name =
@@ -42,6 +45,7 @@ export function useArrival(truck: Truck): Arrival {
     order,
     expected,
     name,
+    warehouseId: useDraftValue(draft, count => (count.truck ?? truck).warehouseId),
     supplier: useName('suppliers', (order ?? truck).supplierId),
   };
 }

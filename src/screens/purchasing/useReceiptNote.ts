@@ -1,6 +1,6 @@
 import {
   excessOf,
-  shortageOf,
+  missingOf,
   type PurchaseOrder,
   type Receipt,
   type ReceiptLine,
@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useLotText} from './useLotText';
+import {useLotsOfLine} from './useLotText';
 
 /** Shares the goods-received note: what came, and how it differs from what was due. */
 export function useReceiptNote(
@@ -18,31 +18,38 @@ export function useReceiptNote(
 ): () => Promise<void> {
   const {t} = useTranslation();
   const format = useFormat();
-  const lotText = useLotText();
+  const lots = useLotsOfLine();
   const shareNote = useShareNote();
   const products = useTable('products');
   const supplier = useName('suppliers', receipt.supplierId);
   const warehouse = useName('warehouses', receipt.warehouseId);
   const keeper = useName('members', receipt.createdBy);
 
-  function received({productId, qty, lots}: ReceiptLine): string {
-    const goods = `${format.number(qty)} × ${products[productId]?.name}`;
-    return lots.length > 0 ? `${goods} (${lots.map(lotText).join('; ')})` : goods;
+  function received(line: ReceiptLine): string {
+    const goods = `${format.number(line.qty)} × ${products[line.productId]?.name}`;
+    const ofLots = lots.received(line).join('; ');
+    return ofLots ? `${goods} (${ofLots})` : goods;
   }
 
   function differences(line: ReceiptLine): string[] {
     const {productId, qtyRefused, refusedReason} = line;
+    const why = refusedReason && [t(`purchasing.reasons.${refusedReason}`), ...lots.refused(line)];
     const found = [
       receipt.purchaseOrderId && excessOf(line) > 0 && t('counting.over', {count: excessOf(line)}),
-      shortageOf(line) > 0 && t('counting.short', {count: shortageOf(line)}),
-      refusedReason &&
-        `${t('counting.refused', {count: qtyRefused})} (${t(`purchasing.reasons.${refusedReason}`)})`,
+      missingOf(line) > 0 && t('counting.short', {count: missingOf(line)}),
+      why && `${t('counting.refused', {count: qtyRefused})} (${why.join('; ')})`,
     ].filter(Boolean);
     return found.length > 0 ? [`${products[productId]?.name}: ${found.join(', ')}`] : [];
   }
 
   return () => {
-    const different = receipt.lines.flatMap(differences);
+    const different = [
+      ...receipt.lines.flatMap(differences),
+      ...receipt.turnedAway.map(
+        ({code, qty}) =>
+          `${t('purchasing.unknownCode', {code})}: ${t('counting.refused', {count: qty})}`,
+      ),
+    ];
     return shareNote(t('purchasing.receivedNote'), receipt, [
       [
         `${t('purchasing.supplier')}: ${supplier}`,

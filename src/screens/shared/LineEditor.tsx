@@ -1,15 +1,14 @@
-import {caseSizeOf, limits, qtyOfScan, type Product, type Scan} from '@draybook/domain';
+import {caseSizeOf, limits, type Product} from '@draybook/domain';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, FieldError, IconButton, List, Row, Text} from '../../components';
 import {FieldButton} from '../../components/FieldButton';
-import {useDevice} from '../../context/DeviceContext';
 import {useTable} from '../../hooks/workspace';
 import {LineCard, type LineLook} from './LineCard';
 import {ProductSheet} from './ProductSheet';
-import {ScanBanner, type Banner} from './scanning/ScanBanner';
+import {ScanBanner} from './scanning/ScanBanner';
 import {ScanPanel} from './scanning/ScanPanel';
-import {useMissText} from './scanning/useMissText';
+import {useLineScans} from './scanning/useLineScans';
 
 type Props<Line, QtyKey> = {
   value: Line[];
@@ -35,12 +34,10 @@ export function LineEditor<
 >(props: Props<Line, QtyKey>): ReactElement {
   const {value, qtyKey, products} = props;
   const {t} = useTranslation();
-  const {buzz} = useDevice();
-  const missText = useMissText();
   const catalogue = useTable('products');
   const [isScanning, setScanning] = useState(false);
   const [isSearching, setSearching] = useState(false);
-  const [banner, setBanner] = useState<Banner | null>(null);
+  const {onScan, banner} = useLineScans({add, whyNot, has: productId => !!lineOf(productId)});
   // Two scans can come before the next render.
   const latest = useRef(value);
   latest.current = value;
@@ -56,26 +53,25 @@ export function LineEditor<
     );
   }
 
+  function lineOf(productId: string): Line | undefined {
+    return latest.current.find(line => line.productId === productId);
+  }
+
+  function remove(productId: string): void {
+    setLines(latest.current.filter(line => line.productId !== productId));
+  }
+
   function add(product: Product, qty: number): void {
-    const line = latest.current.find(each => each.productId === product.id);
+    const line = lineOf(product.id);
     const total = Math.min(limits.qty, (line?.[qtyKey] ?? 0) + qty);
-    if (line) change(product.id, {[qtyKey]: total});
+    if (total <= 0) remove(product.id);
+    else if (line) change(product.id, {[qtyKey]: total});
     else setLines([props.newLine(product, total), ...latest.current]);
   }
 
-  function whyNot(product: Product): string {
+  function whyNot(product: Product): string | undefined {
+    if (products.includes(product)) return undefined;
     return props.notOfferedText?.(product) ?? t('catalogue.notOffered', {name: product.name});
-  }
-
-  function onScan(scan: Scan): void {
-    const product = scan.kind === 'known' ? catalogue[scan.productId] : undefined;
-    if (scan.kind !== 'known' || !product || !products.includes(product)) {
-      buzz('unknown');
-      return setBanner({tone: 'bad', text: product ? whyNot(product) : missText(scan)});
-    }
-    buzz('counted');
-    setBanner({tone: 'good', text: `+${qtyOfScan(scan)} · ${product.name}`});
-    add(product, qtyOfScan(scan));
   }
 
   function renderLine(line: Line): ReactElement | null {
@@ -87,7 +83,7 @@ export function LineEditor<
         name={product.name}
         qty={line[qtyKey]}
         onQty={qty => change(product.id, {[qtyKey]: qty})}
-        onRemove={() => setLines(latest.current.filter(each => each.productId !== product.id))}
+        onRemove={() => remove(product.id)}
         {...props.lookOf(line, product, fields => change(product.id, fields))}
       />
     );
@@ -125,11 +121,7 @@ export function LineEditor<
 
   return (
     <>
-      {isScanning && (
-        <ScanPanel onScan={onScan} isPaused={isSearching}>
-          {banner && <ScanBanner {...banner} />}
-        </ScanPanel>
-      )}
+      {isScanning && <ScanPanel onScan={onScan}>{banner && <ScanBanner {...banner} />}</ScanPanel>}
       <List
         data={value}
         keyExtractor={line => line.productId}

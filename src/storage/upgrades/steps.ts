@@ -1,10 +1,19 @@
+import {countsWithLotsAndPallets} from './countsWithLotsAndPallets';
 import {editsOfChangedFields} from './editsOfChangedFields';
 import {moneyFields} from './moneyFields';
 import {movingInFields} from './movingInFields';
+import {receiptsThatCloseOrders} from './receiptsThatCloseOrders';
 import type {Step} from './Step';
 import {stockLevels} from './stockLevels';
 
 /** By format, the steps that lead to it from the one before, in order. Released ones stay. */
 export const stepsTo: Record<number, Step[]> = {
-  2: [editsOfChangedFields, stockLevels, movingInFields, moneyFields],
+  2: [
+    editsOfChangedFields,
+    stockLevels,
+    movingInFields,
+    moneyFields,
+    receiptsThatCloseOrders,
+    countsWithLotsAndPallets,
+  ],
 };

@@ -5,6 +5,8 @@ export type Label = {
   sscc?: string;
   /** How many of the item the pallet or carton holds. */
   count?: number;
+  /** It names a pallet's contents (02), and leaves their count to another barcode. */
+  lacksCount?: true;
   lot?: string;
   bestBefore?: string;
   expiry?: string;

@@ -44,5 +44,6 @@ export function labelOf(elements: Element[] | BadLabel): Label | BadLabel {
     if (identifier === '17') label.expiry = dayOfDigits(value);
     if (identifier === '37' || (identifier === '30' && !values.has('37'))) label.count = +value;
   }
+  if (values.has('02') && !label.count) label.lacksCount = true;
   return label;
 }

@@ -16,6 +16,10 @@ const EAN_8 = ']E4';
 /** Cameras drop the GS1 marker, so a label is also known by the whole key that it opens with. */
 const OPENS_WITH_KEY = /^(0[12]\d{14}|00\d{18})/;
 
+export function withoutAimPrefix(scanned: string): string {
+  return scanned.trim().replace(AIM_PREFIX, '');
+}
+
 function readGtin(digits: string): Reading {
   return hasRightCheckDigit(digits) ? {gtin: digits.padStart(14, '0')} : {error: 'check-digit'};
 }
@@ -31,9 +35,8 @@ function isUpcE(digits: string, symbology: Symbology): boolean {
 /** Reads EAN, UPC, ITF-14, GS1 element strings and GS1 Digital Link. It never throws. */
 export function readBarcode(scanned: string, symbology: Symbology): Reading {
   if (scanned.length > MAX_LENGTH) return {error: 'malformed'};
-  const trimmed = scanned.trim();
-  const prefix = AIM_PREFIX.exec(trimmed)?.[0] ?? '';
-  const text = trimmed.slice(prefix.length);
+  const prefix = AIM_PREFIX.exec(scanned.trim())?.[0] ?? '';
+  const text = withoutAimPrefix(scanned);
 
   if (!text) return {error: 'empty'};
   if (GS1_PREFIXES.includes(prefix)) return labelOf(elementsOfString(text));
@@ -47,7 +50,7 @@ export function readBarcode(scanned: string, symbology: Symbology): Reading {
 }
 
 /** What a reading is looked up by: its 14-digit GTIN, or an in-house code as it is. */
-export function keyOfReading(reading: Reading): string | undefined {
+function keyOfReading(reading: Reading): string | undefined {
   if ('error' in reading) return undefined;
   return 'plain' in reading ? reading.plain : reading.gtin;
 }

@@ -10,3 +10,5 @@ export type Symbology =
   | 'data-matrix'
   | 'qr'
   | 'typed';
+
+export type Code = {text: string; symbology: Symbology};

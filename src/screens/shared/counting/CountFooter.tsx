@@ -26,7 +26,7 @@ export function CountFooter<Value extends Count>({
   const units = useDraftValue(draft, unitsCounted);
   const done = useDraftValue(draft, linesCounted);
 
-  if (done === 0 && fillLabel) {
+  if (done === 0 && fillLabel && !mayBeEmpty) {
     return (
       <Footer>
         <Button
@@ -44,7 +44,7 @@ export function CountFooter<Value extends Count>({
       : t('counting.startHint');
   return (
     <Footer summary={{title: t('counting.counted', {count: units}), detail}}>
-      <Button {...next} disabled={done === 0 && !mayBeEmpty} />
+      <Button {...next} leadsOn disabled={done === 0 && !mayBeEmpty} />
     </Footer>
   );
 }

@@ -1,8 +1,9 @@
+import {takenOf} from '@draybook/domain';
 import type {TFunction} from 'i18next';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, ProgressBar, Row, Text} from '../../../components';
-import {isCounted, lineOf, type Count} from '../../../features/count';
+import {isCounted, lineOf, type Count, type CountedLine} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -18,14 +19,22 @@ type Props = {
   onPress(line: ExpectedLine): void;
 };
 
-function badgeOf(qty: number, qtyExpected: number, t: TFunction): {label: string; tone: Tone} {
-  if (qty > qtyExpected)
-    return {label: t('counting.over', {count: qty - qtyExpected}), tone: 'warning'};
-  if (qty === qtyExpected) return {label: t('counting.complete'), tone: 'good'};
-  return {
-    label: t('counting.toGo', {count: qtyExpected - qty}),
-    tone: qty > 0 ? 'accent' : 'quiet',
-  };
+function badgeOf(
+  line: CountedLine,
+  qtyExpected: number,
+  t: TFunction,
+): {label: string; tone: Tone} {
+  const taken = takenOf(line);
+  if (taken > qtyExpected)
+    return {label: t('counting.over', {count: taken - qtyExpected}), tone: 'warning'};
+  if (line.qty < qtyExpected) {
+    const label = t('counting.toGo', {count: qtyExpected - line.qty});
+    return {label, tone: line.qty > 0 ? 'accent' : 'quiet'};
+  }
+  if (taken < qtyExpected)
+    return {label: t('purchasing.dueCount', {count: qtyExpected - taken}), tone: 'bad'};
+  if (taken === 0 && line.qty > 0) return {label: t('counting.turnedAway'), tone: 'bad'};
+  return {label: t('counting.complete'), tone: 'good'};
 }
 
 /** It reads its own line of the draft, so a scan renders no other card. */
@@ -41,14 +50,16 @@ export const CountLineCard = memo(function CountLineCard({
   const format = useFormat();
   const words = useProductWords();
   const product = useRow('products', productId);
-  const {qty, qtyRefused} = useDraftValue(draft, count => lineOf(count, productId));
+  const counted = useDraftValue(draft, count => lineOf(count, productId));
   const hasCount = useDraftValue(draft, count => isCounted(count, productId));
   const isLast = useDraftValue(draft, count => count.scans.at(-1)?.productId === productId);
   if (!product) return null;
 
+  const {qty} = counted;
+  const taken = takenOf(counted);
   const details = [
     hasCount ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
-    qtyRefused > 0 && t('counting.refused', {count: qtyRefused}),
+    qty > taken && t('counting.refused', {count: qty - taken}),
     qtyEarlier > 0 && t('counting.earlier', {count: qtyEarlier}),
     line.note,
   ];
@@ -71,12 +82,16 @@ export const CountLineCard = memo(function CountLineCard({
               total={qtyEarlier + qtyExpected}
               segments={[
                 {value: qtyEarlier, tone: 'quiet'},
-                {value: Math.min(qty, qtyExpected), tone: qty < qtyExpected ? 'accent' : 'good'},
-                {value: Math.max(0, qty - qtyExpected), tone: 'warning'},
+                {
+                  value: Math.min(taken, qtyExpected),
+                  tone: taken < qtyExpected ? 'accent' : 'good',
+                },
+                {value: Math.max(0, taken - qtyExpected), tone: 'warning'},
+                {value: qty - taken, tone: 'bad'},
               ]}
             />
           </Column>
-          <Badge {...badgeOf(qty, qtyExpected, t)} />
+          <Badge {...badgeOf(counted, qtyExpected, t)} />
         </Row>
       )}
     </Card>

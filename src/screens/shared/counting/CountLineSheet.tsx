@@ -1,7 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ListRow, Sheet} from '../../../components';
-import {isCounted, lineOf, withTyped, type Count} from '../../../features/count';
+import {isCounted, lineOf, withoutLine, withTyped, type Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useRow} from '../../../hooks/workspace';
 import {iconOf} from '../useProductWords';
@@ -24,6 +24,7 @@ export function CountLineSheet<Value extends Count>(props: Props<Value>): ReactE
   const {t} = useTranslation();
   const product = useRow('products', productId);
   const qty = useDraftValue(draft, count => lineOf(count, productId).qty);
+  const [wasCounted] = useState(() => isCounted(draft.get(), productId));
   if (!product) return null;
 
   function type(typed: number): void {
@@ -36,8 +37,19 @@ export function CountLineSheet<Value extends Count>(props: Props<Value>): ReactE
     onClose();
   }
 
+  function takeOut(): void {
+    draft.update(count => withoutLine(count, productId));
+    onClose();
+  }
+
+  /** Only Save says that there are none. A line that is back at 0 is left uncounted. */
+  function close(): void {
+    if (!wasCounted && qty === 0 && isCounted(draft.get(), productId)) takeOut();
+    else onClose();
+  }
+
   return (
-    <Sheet onClose={onClose} footer={<Button label={t('counting.saveLine')} onPress={save} />}>
+    <Sheet onClose={close} footer={<Button label={t('counting.saveLine')} onPress={save} />}>
       <ListRow
         icon={iconOf(product)}
         title={product.name}
@@ -45,6 +57,15 @@ export function CountLineSheet<Value extends Count>(props: Props<Value>): ReactE
       />
       <CasesAndLoose product={product} value={qty} onChange={type} />
       {children}
+      {wasCounted && (
+        <Button
+          compact
+          variant="plain"
+          icon="close"
+          label={t('counting.takeOut')}
+          onPress={takeOut}
+        />
+      )}
     </Sheet>
   );
 }

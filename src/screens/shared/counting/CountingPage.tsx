@@ -1,14 +1,15 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page, type Action, type MenuAction} from '../../../components';
-import {withEverything, type Count} from '../../../features/count';
+import {type Count} from '../../../features/count';
 import type {Draft} from '../../../hooks/useDraft';
 import {useIsOnline} from '../../../hooks/workspace';
 import {ScreenHeader} from '../ScreenHeader';
 import {CountFooter} from './CountFooter';
 import {CountingView} from './CountingView';
-import type {ExpectedLine, Unlisted} from './ExpectedLine';
+import type {Dock, ExpectedLine, Unlisted} from './ExpectedLine';
 import {StartOverSheet} from './StartOverSheet';
+import {useFill} from './useFill';
 
 type Props<Value> = {
   title: string;
@@ -20,15 +21,19 @@ type Props<Value> = {
   mayBeEmpty?: boolean;
   next: Action;
   menuAction?: MenuAction;
+  dock?: Dock;
+  /** Stands above the scanner. */
+  notice?: ReactNode;
   renderSheet?(line: ExpectedLine, close: () => void): ReactElement;
 };
 
 /** A whole counting screen: its header and menu, a `CountingView` and a `CountFooter`. */
 export function CountingPage<Value extends Count>(props: Props<Value>): ReactElement {
-  const {title, subtitle, unlisted, menuAction, renderSheet, ...footer} = props;
+  const {title, subtitle, unlisted, menuAction, dock, notice, renderSheet, ...footer} = props;
   const {draft, expected, fillLabel} = footer;
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const fill = useFill(draft, expected);
   const [isStartingOver, setStartingOver] = useState(false);
 
   const header = (
@@ -40,7 +45,7 @@ export function CountingPage<Value extends Count>(props: Props<Value>): ReactEle
         fillLabel !== undefined && {
           icon: 'check-all',
           label: fillLabel,
-          onPress: () => draft.update(count => withEverything(count, expected)),
+          onPress: fill.start,
         },
         menuAction ?? false,
         {
@@ -54,13 +59,15 @@ export function CountingPage<Value extends Count>(props: Props<Value>): ReactEle
   );
   return (
     <Page scroll={false} header={header} footer={<CountFooter {...footer} />}>
+      {notice}
       <CountingView
         draft={draft}
         expected={expected}
         unlisted={unlisted}
-        isPaused={isStartingOver}
+        dock={dock}
         renderSheet={renderSheet}
       />
+      {fill.sheet}
       {isStartingOver && <StartOverSheet draft={draft} onClose={() => setStartingOver(false)} />}
     </Page>
   );

@@ -9,19 +9,17 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Button, Column, EmptyState, List, type ListHandle} from '../../../components';
+import {Button, EmptyState, List, type ListHandle} from '../../../components';
 import type {Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useTable} from '../../../hooks/workspace';
-import {space} from '../../../theme';
 import {sortedByName} from '../../../utils/sortedByName';
 import {ProductSheet} from '../ProductSheet';
 import {ScanBanner} from '../scanning/ScanBanner';
 import {ScanPanel} from '../scanning/ScanPanel';
 import {CountLineCard} from './CountLineCard';
 import {CountLineSheet} from './CountLineSheet';
-import type {ExpectedLine, Unlisted} from './ExpectedLine';
+import type {Dock, ExpectedLine, Unlisted} from './ExpectedLine';
 import {LastScan} from './LastScan';
 import {Strays} from './Strays';
 import {useCountLines} from './useCountLines';
@@ -32,30 +30,29 @@ type Props<Value> = {
   /** Keep its identity stable, so that a scan renders only its own line. */
   expected: readonly ExpectedLine[];
   unlisted: Unlisted;
-  /** Stops the camera while a sheet of the screen's own covers it. */
-  isPaused?: boolean;
+  dock?: Dock;
   /** A fuller sheet for a line than the one with cases and loose units. */
   renderSheet?(line: ExpectedLine, close: () => void): ReactNode;
 };
 
-/** Nobody scrolls to the end of a longer list, so its search button stays in sight. */
+/** Nobody scrolls to the end of a longer list, so its search button is beside the scanner. */
 const LONG_LIST = 20;
 
 const productOf = (line: ExpectedLine): string => line.productId;
 
 /** Scanning against expected quantities. It fills a `<Page scroll={false}>`. */
 export function CountingView<Value extends Count>(props: Props<Value>): ReactElement {
-  const {draft, expected, unlisted, isPaused, renderSheet} = props;
+  const {draft, expected, unlisted, dock, renderSheet} = props;
   const {t} = useTranslation();
-  const {count, miss, forgetMiss, expectedOf} = useCountScans(draft, expected, unlisted);
+  const scans = useCountScans(draft, expected, unlisted, dock);
   const products = useTable('products');
   const list = useRef<ListHandle>(null);
   const [openLine, setOpenLine] = useState<ExpectedLine | null>(null);
-  const [sheet, setSheet] = useState<'search' | 'match' | null>(null);
+  const [isSearching, setSearching] = useState(false);
 
   const listed = useMemo(() => byProduct(expected), [expected]);
   const lines = useCountLines(draft, expected);
-  const hasScans = useDraftValue(draft, ({scans}) => scans.length > 0);
+  const hasScans = useDraftValue(draft, count => count.scans.length > 0);
 
   // A product that is new to the list has no row to scroll to until this render.
   const lineCount = useRef(lines.length);
@@ -65,7 +62,7 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   }, [lines.length]);
 
   function onScan(scan: Scan): void {
-    const productId = count(scan);
+    const productId = scans.count(scan);
     list.current?.scrollToIndex(lines.findIndex(line => line.productId === productId));
   }
 
@@ -84,38 +81,39 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
   const closeLine = (): void => setOpenLine(null);
   const all = (): Product[] => sortedByName(products);
   const onList = (): Product[] => all().filter(product => listed.has(product.id));
+  const listedFirst = (): Product[] => [...onList(), ...all().filter(({id}) => !listed.has(id))];
   const isLong = lines.length > LONG_LIST;
-  const findButton = (
-    <Button
-      compact={isLong}
-      variant="soft"
-      icon="magnify"
-      label={t('counting.findProduct')}
-      onPress={() => setSheet('search')}
-    />
-  );
+  const find = {
+    icon: 'magnify',
+    label: t('counting.findProduct'),
+    onPress: (): void => setSearching(true),
+  } as const;
 
   return (
     <>
-      <ScanPanel onScan={onScan} isPaused={isPaused || !!openLine || !!sheet}>
-        {miss ? (
+      <ScanPanel onScan={onScan} action={isLong ? find : undefined}>
+        {scans.miss ? (
           <ScanBanner
-            tone="bad"
-            text={miss}
-            action={{label: t('counting.ok'), onPress: forgetMiss}}
+            {...scans.miss}
+            action={{label: t('counting.ok'), onPress: scans.forgetMiss}}
           />
         ) : (
-          hasScans && <LastScan draft={draft} warnsOver={unlisted !== 'add'} />
+          hasScans && (
+            <LastScan
+              draft={draft}
+              warnsOver={unlisted !== 'add'}
+              dock={dock}
+              onUndo={scans.undo}
+            />
+          )
         )}
       </ScanPanel>
       <Strays
         draft={draft}
+        scans={scans}
         mayAdd={unlisted !== 'refuse'}
-        candidates={unlisted === 'add' ? all : onList}
-        expectedOf={expectedOf}
-        isMatching={sheet === 'match'}
-        onMatching={isMatching => setSheet(isMatching ? 'match' : null)}
-        onSettled={forgetMiss}
+        candidates={listedFirst}
+        dock={dock}
       />
       <List
         ref={list}
@@ -129,15 +127,14 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
             text={t('counting.emptyText')}
           />
         }
-        footer={!isLong && findButton}
+        footer={!isLong && <Button variant="soft" {...find} />}
       />
-      {isLong && <Column style={styles.pinned}>{findButton}</Column>}
-      {sheet === 'search' && (
+      {isSearching && (
         <ProductSheet
           title={t('counting.findProduct')}
           products={unlisted === 'refuse' ? onList() : all()}
           onPick={open}
-          onClose={() => setSheet(null)}
+          onClose={() => setSearching(false)}
         />
       )}
       {openLine &&
@@ -147,7 +144,3 @@ export function CountingView<Value extends Count>(props: Props<Value>): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pinned: {paddingHorizontal: space.page, paddingVertical: space.sm},
-});

@@ -1,29 +1,36 @@
+import {takenOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {lineOf, withoutLastScan, type Count} from '../../../features/count';
+import {lineOf, type Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useRow} from '../../../hooks/workspace';
 import {ScanBanner} from '../scanning/ScanBanner';
 import {useProductWords} from '../useProductWords';
+import type {Dock} from './ExpectedLine';
 
-type Props<Value> = {draft: Draft<Value>; warnsOver: boolean};
+type Props = {
+  draft: Pick<Draft<Count>, 'select'>;
+  warnsOver: boolean;
+  dock?: Dock;
+  onUndo(scanId: string): void;
+};
 
-export function LastScan<Value extends Count>({
-  draft,
-  warnsOver,
-}: Props<Value>): ReactElement | null {
+export function LastScan({draft, warnsOver, dock, onUndo}: Props): ReactElement | null {
   const {t} = useTranslation();
   const words = useProductWords();
   const scan = useDraftValue(draft, count => count.scans.at(-1));
   const line = useDraftValue(draft, count => lineOf(count, scan?.productId ?? ''));
   const product = useRow('products', scan?.productId);
-
   if (!scan || !product) return null;
+
+  const dateWarning = dock?.dateWarningOf(scan.bestBefore);
+  const goods = scan.qty > 1 ? `${product.name} (${words.cases(scan.qty, product)})` : product.name;
+  const lot = scan.lot && t('purchasing.lotNamed', {lot: scan.lot});
   return (
     <ScanBanner
-      tone={warnsOver && line.qty > line.qtyExpected ? 'warning' : 'good'}
-      text={`+${scan.qty} · ${product.name}${scan.qty > 1 ? ` (${words.cases(scan.qty, product)})` : ''}`}
-      action={{label: t('counting.undo'), onPress: () => draft.update(withoutLastScan)}}
+      tone={dateWarning || (warnsOver && takenOf(line) > line.qtyExpected) ? 'warning' : 'good'}
+      text={[`+${scan.qty}`, dateWarning, goods, lot].filter(Boolean).join(' · ')}
+      action={{label: t('counting.undo'), onPress: () => onUndo(scan.id)}}
     />
   );
 }

@@ -39,9 +39,12 @@ export function MatchSheet({barcode, products, onMatch, onClose}: Props): ReactE
 
   return (
     <Sheet
-      title={t('counting.whatIs', {barcode})}
+      title={t('counting.whatIs')}
       onClose={onClose}
       footer={<Button label={t('counting.countIt')} onPress={match} />}>
+      <Text variant="strong" numberOfLines={3}>
+        {barcode}
+      </Text>
       <NamedChoice
         label={t('catalogue.product')}
         rows={products}

@@ -1,15 +1,22 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {IconButton} from '../../../components';
 import {Input} from '../../../components/Input';
 import {InputBox} from '../../../components/InputBox';
 
-type Props = {autoFocus: boolean; onEnter(text: string): void};
+type Props = {wantsFocus: boolean; onEnter(text: string): void};
 
 /** Takes a typed code. It keeps the focus, so a wedge scanner can send code after code. */
-export function CodeEntry({autoFocus, onEnter}: Props): ReactElement {
+export function CodeEntry({wantsFocus, onEnter}: Props): ReactElement {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
+  const input = useRef<TextInput>(null);
+
+  // A sheet or another screen takes the focus, and a handheld would then scan into nothing.
+  useEffect(() => {
+    if (wantsFocus) input.current?.focus();
+  }, [wantsFocus]);
 
   function enter(text: string): void {
     setTyped('');
@@ -27,6 +34,7 @@ export function CodeEntry({autoFocus, onEnter}: Props): ReactElement {
         />
       }>
       <Input
+        ref={input}
         aria-label={t('scanning.typeCode')}
         placeholder={t('scanning.typeCode')}
         value={typed}
@@ -34,7 +42,7 @@ export function CodeEntry({autoFocus, onEnter}: Props): ReactElement {
         // A wedge sends Enter before React has seen its last digits, so the event's text counts.
         onSubmitEditing={event => enter(event.nativeEvent.text)}
         blurOnSubmit={false}
-        autoFocus={autoFocus}
+        autoFocus={wantsFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"

@@ -2,8 +2,10 @@ import type {Scan} from '@draybook/domain';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Column, IconButton, Row, Text} from '../../../components';
+import {Column, IconButton, Row, Text, type IconName} from '../../../components';
+import {useOpenSheets} from '../../../components/openSheets';
 import {useDevice} from '../../../context/DeviceContext';
+import {useSettings} from '../../../context/SettingsProvider';
 import {usePermission} from '../../../hooks/usePermission';
 import {makeStyles, radius, size, space} from '../../../theme';
 import {CodeEntry} from './CodeEntry';
@@ -12,25 +14,35 @@ import {useScanReader} from './useScanReader';
 
 type Props = {
   onScan(scan: Scan): void;
-  /** Stops the camera, as while a sheet covers it. */
-  isPaused?: boolean;
-  tall?: boolean;
+  isInSheet?: boolean;
+  /** A button of the screen's own, beside the camera. */
+  action?: {icon: IconName; label: string; onPress(): void};
   /** A `ScanBanner`. Without one, the panel says what to do. */
   children?: ReactNode;
 };
 
 /** The one scanner: the camera with its torch or, by choice or without a camera, typing. */
-export function ScanPanel({onScan, isPaused = false, tall = false, children}: Props): ReactElement {
+export function ScanPanel({onScan, isInSheet = false, action, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {Scanner} = useDevice();
   const camera = usePermission('camera');
-  const isInView = useIsInView();
-  const {onFrame, onTyped} = useScanReader(onScan);
-  const [mode, setMode] = useState<'camera' | 'keyboard' | 'cameraFailed'>('camera');
+  const {scanWith, change} = useSettings();
+  const isCovered = useOpenSheets() > (isInSheet ? 1 : 0);
+  const isActive = useIsInView() && !isCovered;
+  const [hasFailed, setFailed] = useState(false);
   const [isTorchOn, setTorchOn] = useState(false);
   const isDenied = camera.status === 'denied' || camera.status === 'blocked';
+  const mode = hasFailed ? 'cameraFailed' : scanWith;
   const state = isDenied ? 'cameraDenied' : mode;
+  const {onFrame, onTyped} = useScanReader(onScan, isActive && state === 'camera');
+  const ownButton = action && <IconButton variant="veil" {...action} />;
+
+  function turnToCamera(): Promise<void> {
+    setFailed(false);
+    if (isDenied) void camera.allow();
+    return change({scanWith: 'camera'});
+  }
 
   const message = children || (
     <View style={styles.hint}>
@@ -44,14 +56,15 @@ export function ScanPanel({onScan, isPaused = false, tall = false, children}: Pr
     return (
       <View style={styles.panel}>
         <Row>
+          {ownButton}
           <Column grow>
-            <CodeEntry autoFocus={mode === 'keyboard'} onEnter={onTyped} />
+            <CodeEntry wantsFocus={isActive && scanWith === 'keyboard'} onEnter={onTyped} />
           </Column>
           <IconButton
             variant="veil"
             icon="camera"
             label={t(isDenied ? 'scanning.allowCamera' : 'scanning.useCamera')}
-            onPress={isDenied ? camera.allow : (): void => setMode('camera')}
+            onPress={turnToCamera}
           />
         </Row>
         {message}
@@ -64,15 +77,16 @@ export function ScanPanel({onScan, isPaused = false, tall = false, children}: Pr
       {camera.status === 'granted' && (
         <View style={StyleSheet.absoluteFill}>
           <Scanner
-            isActive={isInView && !isPaused}
+            isActive={isActive}
             isTorchOn={isTorchOn}
             onCodes={onFrame}
-            onError={() => setMode('cameraFailed')}
+            onError={() => setFailed(true)}
           />
         </View>
       )}
-      <Row style={styles.sight}>
-        <View style={[styles.frame, tall && styles.tallFrame]} />
+      <Row style={!action && styles.centred}>
+        {ownButton}
+        <View style={[styles.frame, isInSheet && styles.tallFrame]} />
         <Column gap={space.sm}>
           <IconButton
             variant="veil"
@@ -84,7 +98,7 @@ export function ScanPanel({onScan, isPaused = false, tall = false, children}: Pr
             variant="veil"
             icon="keyboard-outline"
             label={t('scanning.useKeyboard')}
-            onPress={() => setMode('keyboard')}
+            onPress={() => change({scanWith: 'keyboard'})}
           />
         </Column>
       </Row>
@@ -95,7 +109,7 @@ export function ScanPanel({onScan, isPaused = false, tall = false, children}: Pr
 
 const useStyles = makeStyles(({colors}) => ({
   panel: {gap: space.gap, padding: space.gap, overflow: 'hidden', backgroundColor: colors.camera},
-  sight: {paddingLeft: size.touch + space.gap},
+  centred: {paddingLeft: size.touch + space.gap},
   frame: {
     flex: 1,
     height: 92,

@@ -29,7 +29,7 @@ export function ScanSheet({title, onScan, onClose}: Props): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.rounded}>
-        <ScanPanel tall onScan={take}>
+        <ScanPanel isInSheet onScan={take}>
           {!!miss && <ScanBanner tone="bad" text={miss} />}
         </ScanPanel>
       </View>

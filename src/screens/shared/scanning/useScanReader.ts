@@ -1,33 +1,27 @@
-import {createScanGate, identify, type Scan, type Symbology} from '@draybook/domain';
-import {useState} from 'react';
+import {ScanReader, type Scan} from '@draybook/domain';
+import {useEffect, useState} from 'react';
+import {v4 as newId} from 'uuid';
 import type {SeenCode} from '../../../device/Device';
 import {selectBarcodeIndex, usePrepareBarcodeIndex} from '../../../hooks/catalogue';
 import {useWorkspace} from '../../../hooks/workspace';
 
-type ScanReader = {onFrame(codes: SeenCode[]): void; onTyped(text: string): void};
+type Reading = {onFrame(codes: SeenCode[]): void; onTyped(text: string): void};
 
-/** Turns camera frames and typed codes into scans, each reported once. */
-export function useScanReader(onScan: (scan: Scan) => void): ScanReader {
+/** Turns camera frames and typed codes into scans. */
+export function useScanReader(onScan: (scan: Scan) => void, isCameraOn: boolean): Reading {
   const {store} = useWorkspace();
-  const [isNew] = useState(createScanGate);
+  const [reader] = useState(
+    () => new ScanReader(() => selectBarcodeIndex(store.getState()), newId),
+  );
   usePrepareBarcodeIndex();
 
-  function read(text: string, symbology: Symbology): Scan {
-    return identify(text, symbology, selectBarcodeIndex(store.getState()));
-  }
+  useEffect(() => {
+    if (isCameraOn) reader.cameraStarted(Date.now());
+    else reader.cameraStopped(Date.now());
+  }, [reader, isCameraOn]);
 
-  // A case often shows its GTIN twice, and a pallet has a second code that names no product. So
-  // the gate goes by the GTIN, and the longest code comes first since it holds the lot.
-  function onFrame(codes: SeenCode[]): void {
-    const scans = [...codes]
-      .sort((a, b) => b.text.length - a.text.length)
-      .map(code => read(code.text, code.symbology));
-    const hasReadable = scans.some(scan => scan.kind !== 'unreadable');
-    for (const scan of scans) {
-      const isFirstSight = isNew(scan.kind === 'unreadable' ? scan.error : scan.key, Date.now());
-      if (isFirstSight && (scan.kind !== 'unreadable' || !hasReadable)) onScan(scan);
-    }
-  }
-
-  return {onFrame, onTyped: text => onScan(read(text, 'typed'))};
+  return {
+    onFrame: codes => reader.frame(codes, Date.now()).forEach(onScan),
+    onTyped: text => onScan(reader.typed(text, Date.now())),
+  };
 }

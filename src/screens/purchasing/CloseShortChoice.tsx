@@ -1,0 +1,35 @@
+import {coversShortage, shortageOf, shortagesOf, sumOf} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RadioGroup} from '../../components';
+import {useDraftValue, type Draft} from '../../hooks/useDraft';
+import type {ArrivalDraft, ReviewLine} from './arrivalDraft';
+
+type Props = {draft: Draft<ArrivalDraft>; lines: ReviewLine[]};
+
+/** Closing holds only for the shortage that was in sight when it was chosen. */
+export function CloseShortChoice({draft, lines}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const closes = useDraftValue(draft, count => coversShortage(count.confirmedShort, lines));
+  const stillDue = sumOf(lines, shortageOf);
+  if (stillDue === 0) return null;
+  return (
+    <RadioGroup
+      options={[
+        {
+          value: 'keep',
+          title: t('purchasing.keepOpen'),
+          detail: t('purchasing.stillToCome', {count: stillDue}),
+        },
+        {value: 'close', title: t('purchasing.closeShort'), detail: t('purchasing.closeShortText')},
+      ]}
+      value={closes ? 'close' : 'keep'}
+      onChange={choice =>
+        draft.update(before => ({
+          ...before,
+          confirmedShort: choice === 'close' ? shortagesOf(lines) : [],
+        }))
+      }
+    />
+  );
+}

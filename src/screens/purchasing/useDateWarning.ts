@@ -1,0 +1,20 @@
+import {daysBetween, defaultReceivingSettings, freshnessOf} from '@draybook/domain';
+import {useTranslation} from 'react-i18next';
+import {useToday} from '../../hooks/workspace';
+
+/** Words for a date that has passed, or leaves less shelf life than the company asks for. */
+export function useDateWarning(): (bestBefore: string | null) => string | null {
+  const {t} = useTranslation();
+  const today = useToday();
+  const settings = defaultReceivingSettings;
+  return bestBefore => {
+    if (!bestBefore) return null;
+    const daysLeft = daysBetween(today, bestBefore);
+    const warnings = {
+      fresh: null,
+      shortDated: t('purchasing.daysLeft', {count: daysLeft}),
+      expired: t('purchasing.pastItsDate'),
+    };
+    return warnings[freshnessOf(daysLeft, settings)];
+  };
+}
