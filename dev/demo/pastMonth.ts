@@ -1,6 +1,7 @@
 import {balanceOf, stockOf, weekdayOf} from '@draybook/domain';
 import {cashStores, routes} from './customers';
 import type {Demo} from './Demo';
+import {handIn} from './money';
 import {dispatch, getSigned, requestLoad, sellFromVan, takeOrder, vanRange, visit} from './selling';
 
 /** These two order now and then, and don't pay. */
@@ -42,6 +43,7 @@ async function workRoute(demo: Demo, daysAgo: number, stores: string[]): Promise
     await getSigned(demo, orderId);
   }
   if (daysAgo % 6 === 2 && stores[0]) await takeBack(demo, stores[0]);
+  await handIn(demo, 'rep');
 }
 
 async function workVan(demo: Demo, daysAgo: number, missing: number): Promise<void> {
@@ -85,7 +87,9 @@ export async function seedPastMonth(demo: Demo): Promise<void> {
       slowPayers.includes(store) ? daysAgo % 3 === 0 : (daysAgo + index) % 5 !== 0,
     );
     await workRoute(demo, daysAgo, buying);
-    // Yesterday's van came back six bottles short.
-    if (daysAgo % 3 === 1) await workVan(demo, daysAgo, daysAgo === 1 ? 6 : 0);
+    if (daysAgo % 3 !== 1) continue;
+    // Yesterday's van came back six bottles and $16.60 short.
+    await workVan(demo, daysAgo, daysAgo === 1 ? 6 : 0);
+    await handIn(demo, 'driver', daysAgo === 1 ? 1_660 : 0);
   }
 }

@@ -4,6 +4,7 @@ import {found, foundWithStaff} from '../logins';
 import {seedCatalogue} from './catalogue';
 import {seedCustomers} from './customers';
 import {Demo, type DemoClock} from './Demo';
+import {seedCorrections} from './money';
 import {seedPastMonth} from './pastMonth';
 import {demoPerson} from './people';
 import {seedPurchasing} from './purchasing';
@@ -32,6 +33,13 @@ export async function seedDemoOnce(server: DevServer, clock: DemoClock): Promise
   );
 
   const demo = new Demo(server, clock, logins, place.timeZone);
-  for (const seed of [seedCatalogue, seedPurchasing, seedCustomers, seedPastMonth, seedToday])
+  for (const seed of [
+    seedCatalogue,
+    seedPurchasing,
+    seedCustomers,
+    seedPastMonth,
+    seedCorrections,
+    seedToday,
+  ])
     await seed(demo);
 }

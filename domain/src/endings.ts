@@ -21,6 +21,10 @@ const endings: {[Name in Entity]?: Ending<Payloads[Name]>} = {
   orderCancel: {doneWhen: ['orderCancelled'], undoes: ({orderId}) => orderId},
   deliveryFailure: {doneWhen: ['orderCancelled']},
   paymentVoid: {doneWhen: ['paymentVoided'], undoes: ({paymentId}) => paymentId},
+  refundVoid: {doneWhen: ['alreadyVoided'], undoes: ({refundId}) => refundId},
+  salesReturnVoid: {doneWhen: ['alreadyVoided'], undoes: ({salesReturnId}) => salesReturnId},
+  recoveryVoid: {doneWhen: ['alreadyVoided'], undoes: ({recoveryId}) => recoveryId},
+  cashHandInVoid: {doneWhen: ['alreadyVoided'], undoes: ({cashHandInId}) => cashHandInId},
   iouSettle: {doneWhen: ['iouNotOpen']},
 };
 
