@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, List, type ListHandle} from '../../../components';
 import type {Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
+import {useStayAwake} from '../../../hooks/useStayAwake';
 import {useTable} from '../../../hooks/workspace';
 import {sortedByName} from '../../../utils/sortedByName';
 import {ProductSheet} from '../ProductSheet';
@@ -44,6 +45,7 @@ const productOf = (line: ExpectedLine): string => line.productId;
 export function CountingView<Value extends Count>(props: Props<Value>): ReactElement {
   const {draft, expected, unlisted, dock, renderSheet} = props;
   const {t} = useTranslation();
+  useStayAwake();
   const scans = useCountScans(draft, expected, unlisted, dock);
   const products = useTable('products');
   const list = useRef<ListHandle>(null);

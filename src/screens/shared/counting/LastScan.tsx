@@ -26,10 +26,12 @@ export function LastScan({draft, warnsOver, dock, onUndo}: Props): ReactElement 
   const dateWarning = dock?.dateWarningOf(scan.bestBefore);
   const goods = scan.qty > 1 ? `${product.name} (${words.cases(scan.qty, product)})` : product.name;
   const lot = scan.lot && t('purchasing.lotNamed', {lot: scan.lot});
+  const text = [`+${scan.qty}`, dateWarning, goods, lot].filter(Boolean).join(' · ');
   return (
     <ScanBanner
       tone={dateWarning || (warnsOver && takenOf(line) > line.qtyExpected) ? 'warning' : 'good'}
-      text={[`+${scan.qty}`, dateWarning, goods, lot].filter(Boolean).join(' · ')}
+      text={text}
+      spoken={`${text}. ${t('counting.counted', {count: line.qty})}`}
       action={{label: t('counting.undo'), onPress: () => onUndo(scan.id)}}
     />
   );
