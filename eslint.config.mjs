@@ -64,6 +64,7 @@ const appFolders = [
   'screens/counts',
   'screens/stock',
   'screens/catalogue',
+  'screens/imports',
   'screens/shared',
   'hooks',
   'params',

@@ -5,7 +5,7 @@ const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
 
 // The domain is TypeScript source, so it goes into the bundle. Other packages load from node_modules.
 await build({
-  entryPoints: ['src/main.ts', 'src/resetLink.ts'],
+  entryPoints: ['src/main.ts', 'src/resetLink.ts', 'src/readUploads.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

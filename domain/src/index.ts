@@ -15,6 +15,7 @@ export * from './editables';
 export * from './edits';
 export * from './endings';
 export * as field from './fields';
+export * from './imports';
 export * from './limits';
 export * from './lists';
 export * from './lookAlikes';

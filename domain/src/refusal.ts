@@ -3,6 +3,7 @@ import type {CashRefusal} from './cash/refusals';
 import type {CatalogueRefusal} from './catalogue/refusals';
 import type {CustomerRefusal} from './customers/refusals';
 import type {DeliveryRefusal} from './deliveries/refusals';
+import type {ImportRefusal} from './imports/refusals';
 import type {PurchasingRefusal} from './purchasing/refusals';
 import type {SalesRefusal} from './sales/refusals';
 import type {StockRefusal} from './stock/refusals';
@@ -13,6 +14,7 @@ export type Refusal =
   | {code: 'notFound' | 'alreadyPosted' | 'forbidden'}
   | {code: 'invalid'; fields?: {path: string; problem: string}[]}
   | CatalogueRefusal
+  | ImportRefusal
   | PurchasingRefusal
   | StockRefusal
   | CustomerRefusal

@@ -7,6 +7,7 @@ import {customerLists, customerScreens} from '../screens/customers/routes';
 import {deliveryLists, deliveryScreens} from '../screens/deliveries/routes';
 import {dispatchLists, dispatchScreens} from '../screens/dispatch/routes';
 import {homeLists} from '../screens/home/routes';
+import {importScreens} from '../screens/imports/routes';
 import {outboxLists} from '../screens/outbox/routes';
 import {purchasingLists, purchasingScreens} from '../screens/purchasing/routes';
 import {reportLists, reportScreens} from '../screens/reports/routes';
@@ -46,6 +47,7 @@ export const lists: Record<ListName, ListEntry> = {
 
 export const screens: ScreensOf<ScreenParams> = {
   ...catalogueScreens,
+  ...importScreens,
   ...purchasingScreens,
   ...customerScreens,
   ...orderScreens,

@@ -5,7 +5,6 @@ export type CatalogueList = 'Scan' | 'Products' | 'Packaging';
 export type CatalogueParams = {
   Product: {id: string};
   ProductForm: RecordFormParams<'product'>;
-  ProductImport: object;
   PackagingTypeForm: RecordFormParams<'packagingType'>;
   CapTypeForm: RecordFormParams<'capType'>;
 };

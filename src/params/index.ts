@@ -3,6 +3,7 @@ import type {CashList, CashParams} from './cash';
 import type {CatalogueList, CatalogueParams} from './catalogue';
 import type {CustomerList, CustomerParams} from './customers';
 import type {DeliveryList, DeliveryParams, DispatchList, DispatchParams} from './deliveries';
+import type {ImportParams} from './imports';
 import type {PurchasingList, PurchasingParams} from './purchasing';
 import type {ReportList, ReportParams} from './reports';
 import type {
@@ -50,6 +51,7 @@ export type ScreenParams = ApprovalParams &
   CustomerParams &
   DeliveryParams &
   DispatchParams &
+  ImportParams &
   PurchasingParams &
   ReportParams &
   MoneyParams &

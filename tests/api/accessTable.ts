@@ -54,7 +54,11 @@ const jpeg = {body: Buffer.from([0xff, 0xd8, 0xff]), headers: {'content-type': '
 
 function priceList() {
   const body = new FormData();
-  body.append('file', new Blob(['name,barcode,price\nCider,884912129741,2.10']), 'prices.csv');
+  body.append(
+    'file',
+    new Blob(['name,barcode,price,qty\nCider,884912129741,2.10,6']),
+    'prices.csv',
+  );
   return {body};
 }
 
@@ -151,6 +155,10 @@ export const accessTable = [
   {route: 'GET /deliveries/:id/last-seen', roles: manager, request: onDelivery},
   {route: 'POST /imports/products/preview', roles: manager, request: priceList},
   {route: 'POST /imports/products', roles: manager, request: priceList},
+  {route: 'POST /imports/customers/preview', roles: manager, request: priceList},
+  {route: 'POST /imports/customers', roles: manager, request: priceList},
+  {route: 'POST /imports/stock/preview', roles: manager, request: priceList},
+  {route: 'POST /imports/stock', roles: manager, request: priceList},
 ].map(row => ({name: row.route, request: () => ({}), othersGet: 403, ...row}));
 
 /** These go by a password or a one-time secret, or tell nothing. */

@@ -117,7 +117,7 @@ test('importing again after a lost answer adds nothing twice', async () => {
 
 test('offline, the import says that it needs a connection', async () => {
   const phone = await openPhone((await emptyCompany()).manager);
-  await phone.open('ProductImport');
+  await phone.open('Import', {kind: 'products'});
 
   await phone.goOffline();
 

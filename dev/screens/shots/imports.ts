@@ -20,7 +20,7 @@ const priceList = [
 ].join('\n');
 
 async function choose(phone: Phone, answer: (dialog: FileChooser) => Promise<void>): Promise<void> {
-  await phone.go('ProductImport');
+  await phone.go('Import', {kind: 'products'});
   await Promise.all([
     phone.page.waitForEvent('filechooser').then(answer),
     phone.tap(phone.t('imports.chooseFile')),
@@ -53,8 +53,12 @@ async function review(phone: Phone, then?: string): Promise<void> {
 
 export const shots: Shot[] = [
   {name: 'invitation', role: 'newcomer', open: phone => phone.go('Products')},
-  {name: 'file', role: 'manager', open: phone => phone.go('ProductImport')},
-  {name: 'offline', role: 'manager', open: phone => phone.go('ProductImport').then(phone.offline)},
+  {name: 'file', role: 'manager', open: phone => phone.go('Import', {kind: 'products'})},
+  {
+    name: 'offline',
+    role: 'manager',
+    open: phone => phone.go('Import', {kind: 'products'}).then(phone.offline),
+  },
   {name: 'too-large', role: 'manager', open: pickTooLarge},
   {name: 'columns', role: 'manager', open: phone => pick(phone)},
   {

@@ -93,14 +93,5 @@ export const catalogue = {
     barcodeTaken: '{{name}} already has this barcode.',
     productArchived: '{{name}} is archived, so it can’t be ordered.',
     tooManyBarcodes: 'This product has no room for another barcode.',
-    fileTooLarge: 'This file is over {{megabytes, number}} MB. Split it into smaller ones.',
-    tooManyRows: 'This file has more than {{rows, number}} rows. Split it into smaller ones.',
-    sheetTooLarge: 'This file has too many cells. Copy the columns that you need to a new one.',
-    unreadableFile:
-      'This file is damaged, has a password or is in another format. Save it again as XLSX or CSV UTF-8.',
-    strayQuote:
-      'A quotation mark in row {{row}} is out of place. Remove it and save the file again.',
-    emptyFile: 'This file has no products. Choose another one.',
-    noHeader: 'Add a row above the products that names each column.',
   },
 };

@@ -34,7 +34,15 @@ export const home = {
     },
     products: {
       title: 'Add a product',
-      text: 'Scan its barcode and give it a price',
+      text: 'Scan one, or import your price list',
+    },
+    customers: {
+      title: 'Add your stores',
+      text: 'Type one in, or import them with their debts',
+    },
+    stock: {
+      title: 'Set your opening stock',
+      text: 'Count it, or import a stock list',
     },
     suppliers: {
       title: 'Add a supplier',

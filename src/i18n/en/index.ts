@@ -52,6 +52,7 @@ export const en = {
   problems: {
     ...sync.problems,
     ...catalogue.problems,
+    ...imports.problems,
     ...stock.problems,
     ...purchasing.problems,
     ...transfers.problems,

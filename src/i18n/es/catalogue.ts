@@ -95,14 +95,5 @@ export const catalogue: typeof english = {
     barcodeTaken: '{{name}} ya tiene este código.',
     productArchived: '{{name}} está archivado y no se puede pedir.',
     tooManyBarcodes: 'Este producto no admite más códigos.',
-    fileTooLarge: 'El archivo supera los {{megabytes, number}} MB. Divídelo en varios.',
-    tooManyRows: 'El archivo tiene más de {{rows, number}} filas. Divídelo en varios.',
-    sheetTooLarge: 'El archivo tiene demasiadas celdas. Copia en otro las columnas que necesites.',
-    unreadableFile:
-      'El archivo está dañado, tiene contraseña o es de otro formato. Vuelve a guardarlo como XLSX o CSV UTF-8.',
-    strayQuote:
-      'Hay unas comillas fuera de lugar en la fila {{row}}. Quítalas y vuelve a guardar el archivo.',
-    emptyFile: 'El archivo no tiene productos. Elige otro.',
-    noHeader: 'Añade encima de los productos una fila con el nombre de cada columna.',
   },
 };

@@ -36,7 +36,15 @@ export const home: typeof english = {
     },
     products: {
       title: 'Añade un producto',
-      text: 'Escanea su código y ponle precio',
+      text: 'Escanea uno o importa tu lista de precios',
+    },
+    customers: {
+      title: 'Añade tus tiendas',
+      text: 'Escribe una o impórtalas con sus deudas',
+    },
+    stock: {
+      title: 'Registra tus existencias',
+      text: 'Cuéntalas o importa un inventario',
     },
     suppliers: {
       title: 'Añade un proveedor',

@@ -8,10 +8,11 @@ import {useProductSearch} from '../../hooks/catalogue';
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useByName, useMay} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {ImportInvitation} from '../imports/ImportInvitation';
+import {useImportAction} from '../imports/useImportAction';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {iconOf, useProductWords} from '../shared/useProductWords';
-import {ImportInvitation} from './import/ImportInvitation';
 import {StockBadge} from './StockBadge';
 
 // Categories are trimmed, so neither of these can be the name of one.
@@ -48,6 +49,7 @@ export function ProductsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const mayEdit = useMay('product');
+  const importing = useImportAction('products');
   const products = useByName('products');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ALL);
@@ -68,15 +70,10 @@ export function ProductsScreen(): ReactElement {
     ...categories.map(category => ({value: category, label: category})),
     ...(hasArchived ? [{value: ARCHIVED, label: t('catalogue.archived')}] : []),
   ];
-  const importing = {
-    icon: 'file-upload-outline',
-    label: t('imports.title'),
-    onPress: (): void => go.to('ProductImport', {}),
-  } as const;
 
   function aboveTheList(): ReactNode {
     if (options.length > 1) return <Chips options={options} value={filter} onChange={setFilter} />;
-    return mayEdit && products.length === 0 && <ImportInvitation />;
+    return mayEdit && products.length === 0 && <ImportInvitation kind="products" />;
   }
 
   return (
@@ -85,7 +82,7 @@ export function ProductsScreen(): ReactElement {
         <ListHeader
           title={t('catalogue.products')}
           detail={t('catalogue.productCount', {count: active.length})}
-          actions={mayEdit ? [importing] : []}
+          actions={importing}
         />
       }
       search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}

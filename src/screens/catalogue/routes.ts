@@ -2,7 +2,6 @@ import {managers, roles} from '@draybook/domain';
 import type {CatalogueList, CatalogueParams} from '../../params/catalogue';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {CapTypeForm} from './CapTypeForm';
-import {ImportScreen} from './import/ImportScreen';
 import {PackagingScreen} from './PackagingScreen';
 import {PackagingTypeForm} from './PackagingTypeForm';
 import {ProductForm} from './ProductForm';
@@ -37,7 +36,6 @@ export const catalogueLists: Record<CatalogueList, ListEntry> = {
 export const catalogueScreens: ScreensOf<CatalogueParams> = {
   Product: ProductScreen,
   ProductForm,
-  ProductImport: ImportScreen,
   PackagingTypeForm,
   CapTypeForm,
 };

@@ -11,6 +11,8 @@ import {Chips, RowGroup, useSearch} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useInUse} from '../../hooks/useInUse';
 import {useByName} from '../../hooks/workspace';
+import {ImportInvitation} from '../imports/ImportInvitation';
+import {useImportAction} from '../imports/useImportAction';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {CustomerRow} from './CustomerRow';
@@ -31,6 +33,7 @@ function renderCustomer(customer: Customer): ReactElement {
 export function CustomersScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const importing = useImportAction('customers');
   const customers = useByName('customers');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CustomerStatus | 'all' | 'archived'>('all');
@@ -52,13 +55,14 @@ export function CustomersScreen(): ReactElement {
         <ListHeader
           title={t('customers.customers')}
           detail={count > 0 ? t('customers.customerCount', {count}) : undefined}
+          actions={importing}
         />
       }
       search={
         hasAny ? {value: query, onChange: setQuery, placeholder: t('customers.search')} : undefined
       }
       above={
-        hasAny && (
+        hasAny ? (
           <>
             <Chips
               label={t('customers.status')}
@@ -72,6 +76,8 @@ export function CustomersScreen(): ReactElement {
             />
             <OpenVisitNotice />
           </>
+        ) : (
+          importing.length > 0 && <ImportInvitation kind="customers" />
         )
       }
       data={filter === 'all' ? inUse : (byStatus.get(filter) ?? [])}

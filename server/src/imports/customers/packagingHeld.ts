@@ -1,0 +1,47 @@
+import {limits, nameKey, type CellFault, type PackagingType, type Tally} from '@draybook/domain';
+import {entriesOf, type ListEntry} from '../cells/plainCells';
+import type {Cell} from '../files/sheet';
+import {NamedRows} from '../NamedRows';
+
+/** "12", or "12 crates". */
+const FIGURE_FIRST = /^(-?\d+)(?:[.,]00?)?(?: ?[x×])?(?: (.+))?$/;
+
+/**
+ * Reads cells such as "Crate: 12; Keg: 2". A figure alone counts the type that its column is named
+ * after, or else the company's only one.
+ */
+export function packagingReader(
+  known: Record<string, PackagingType>,
+  column = '',
+): (cell: Cell) => Tally | CellFault {
+  const types = new NamedRows(known, nameKey);
+  const all = Object.values(known);
+  const inColumnName = all.filter(type => nameKey(column).includes(nameKey(type.name)));
+  const usual = [inColumnName, all].find(each => each.length === 1)?.[0];
+
+  function typeNamed(name: string): PackagingType | undefined {
+    if (!name) return usual;
+    return (
+      types.find(name) ??
+      types.find(name.replace(/s$/i, '')) ??
+      types.find(name.replace(/es$/i, ''))
+    );
+  }
+
+  function withFigure(entry: ListEntry): ListEntry {
+    const [, qty, text = ''] = FIGURE_FIRST.exec(entry.text) ?? [];
+    return entry.qty === undefined && qty ? {text, qty: Number(qty)} : entry;
+  }
+
+  return cell => {
+    const held: Tally = {};
+    for (const {text, qty} of entriesOf(cell).map(withFigure)) {
+      if (qty === undefined || Math.abs(qty) > limits.qty) return {reason: 'notPackaging'};
+      const type = typeNamed(text);
+      if (type) held[type.id] = (held[type.id] ?? 0) + qty;
+      else if (qty !== 0)
+        return {reason: text || all.length === 0 ? 'unknownPackaging' : 'notPackaging'};
+    }
+    return held;
+  };
+}

@@ -1,0 +1,30 @@
+import readWorkbook from 'read-excel-file/universal';
+import {unreadableFile} from './fileProblems';
+import {isFilled, type Cell, type Sheet} from './sheet';
+
+const ZIP_START = Buffer.from('PK\x03\x04');
+
+function cellOf(value: unknown): Cell {
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  return typeof value === 'number' ? value : String(value ?? '');
+}
+
+export function isZip(bytes: Buffer): boolean {
+  return bytes.subarray(0, ZIP_START.length).equals(ZIP_START);
+}
+
+/** The library has no limits of its own. Those of the process that it runs in hold it. */
+export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+  const sheets = await readWorkbook(bytes).catch(() => {
+    throw unreadableFile();
+  });
+  return sheets
+    .map(({sheet, data}) => ({
+      name: sheet,
+      rows: data.flatMap((values, index) => {
+        const cells = values.map(cellOf);
+        return cells.some(isFilled) ? [{number: index + 1, cells}] : [];
+      }),
+    }))
+    .filter(({rows}) => rows.length > 0);
+}

@@ -1,0 +1,3 @@
+import type {ImportKind} from '@draybook/domain';
+
+export type ImportParams = {Import: {kind: ImportKind}};
