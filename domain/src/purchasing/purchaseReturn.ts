@@ -5,13 +5,21 @@ import * as field from '../fields';
 import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
 import {returnLines} from '../returnLines';
-import {movesOutOf} from '../stock/moves';
+import {handedOverMark} from '../stock/handedOver';
+import {movesBackOutOf, movesOutOf, ofDamaged, type Cause, type StockMove} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
 import {mustNotBeEnded, restated, type PurchaseOrder} from './purchaseOrder';
 import {returnableOf, type Receipt} from './receipt';
 import {mustNotBeReversed} from './receiptReversal';
 
 export const returnSettlements = ['credit', 'replace'] as const;
+
+const sentBackLine = returnLines.element
+  .extend({
+    /** How many are damaged goods. Left out, broken ones are, as far as there are any. */
+    qtyDamaged: field.qty.optional(),
+  })
+  .refine(({qty, qtyDamaged = 0}) => qtyDamaged <= qty, {error: 'tooLarge', path: ['qtyDamaged']});
 
 export const purchaseReturnPayload = z.object({
   id: field.id,
@@ -20,11 +28,13 @@ export const purchaseReturnPayload = z.object({
   receiptId: field.id.nullable(),
   /** `replace` makes the goods due again on the order of the receipt. */
   settlement: z.enum(returnSettlements),
-  lines: returnLines,
+  lines: field.lines(sentBackLine),
+  handedOver: handedOverMark,
 });
 
 export type PurchaseReturnPayload = z.infer<typeof purchaseReturnPayload>;
-export type PurchaseReturn = Document & PurchaseReturnPayload & {purchaseOrderId: string | null};
+export type PurchaseReturn = Document &
+  Omit<PurchaseReturnPayload, 'handedOver'> & {purchaseOrderId: string | null};
 
 function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
   mustNotBeReversed(receipt);
@@ -67,8 +77,18 @@ function orderAfter(sentBack: PurchaseReturn, order: PurchaseOrder): PurchaseOrd
   return restated({...order, lines}, sentBack.createdAt);
 }
 
+function movesOf({warehouseId, lines}: PurchaseReturn, cause: Cause): StockMove[] {
+  return lines.flatMap(({qtyDamaged, ...line}) => {
+    if (qtyDamaged === undefined) return movesBackOutOf(warehouseId, [line], cause);
+    return [
+      ...movesOutOf(warehouseId, [{...line, qty: line.qty - qtyDamaged}], cause),
+      ...ofDamaged(movesOutOf(warehouseId, [{...line, qty: qtyDamaged}], cause)),
+    ];
+  });
+}
+
 export function postPurchaseReturn(
-  payload: PurchaseReturnPayload,
+  {handedOver, ...payload}: PurchaseReturnPayload,
   books: Books,
   actor: Actor,
 ): Changes {
@@ -90,9 +110,6 @@ export function postPurchaseReturn(
     purchaseReturns: [sentBack],
     receipts: receipt ? [receiptAfter(sentBack, receipt)] : [],
     purchaseOrders: order ? [orderAfter(sentBack, order)] : [],
-    stockMoves: movesOutOf(payload.warehouseId, payload.lines, {
-      kind: 'purchaseReturn',
-      documentId: payload.id,
-    }),
+    stockMoves: movesOf(sentBack, {handedOver, kind: 'purchaseReturn', documentId: payload.id}),
   };
 }

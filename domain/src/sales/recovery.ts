@@ -6,7 +6,7 @@ import {type Actor} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
-import {mustBeOwnVan} from '../stock/warehouse';
+import {mustHaveDriven} from '../stock/warehouse';
 import {minus, negated, plus, type Tally, type TypeCount} from '../tally';
 import {putOnVan, takenOffVan} from '../vans/holdings';
 import {newVoidable, originalOf, replacedBy, voided, type Voidable} from '../voiding';
@@ -68,7 +68,7 @@ export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Ac
   for (const {typeId} of counts) mustFind(books, recoveryTypeTables[kind], typeId);
   const original = firstCountOf(payload, books, actor);
   const isOnFirstVan = original?.vanId === vanId;
-  if (vanId && !isOnFirstVan) mustBeOwnVan(books, vanId, actor.userId);
+  if (vanId && !isOnFirstVan) mustHaveDriven(books, vanId, actor.userId);
 
   const recovery: Recovery = {
     ...newVoidable(id, actor, original),

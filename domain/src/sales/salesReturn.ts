@@ -5,7 +5,7 @@ import * as field from '../fields';
 import {noticeAbout, type ManagerNotice} from '../notices/notice';
 import {returnLines} from '../returnLines';
 import {movesBackInto, movesBackOutOf} from '../stock/moves';
-import {mustReach} from '../stock/warehouse';
+import {mustHaveDriven} from '../stock/warehouse';
 import {negated} from '../tally';
 import {newVoidable, originalOf, voided, type Voidable} from '../voiding';
 import {oppositeOf, postToAccount, returnEntry} from './account';
@@ -62,7 +62,8 @@ export function takeReturn(payload: SalesReturnPayload, books: Books, actor: Act
   const {id, customerId, warehouseId} = payload;
   mustBeNew(books, 'salesReturns', id);
   const original = originalOf('salesReturns', payload, books, actor);
-  const kind = mustReach(books, warehouseId, actor).type === 'van' ? 'van' : 'sales';
+  if (actor.role === 'driver') mustHaveDriven(books, warehouseId, actor.userId);
+  const kind = mustFind(books, 'warehouses', warehouseId).type === 'van' ? 'van' : 'sales';
   for (const line of payload.lines) mustFind(books, 'products', line.productId);
 
   const {left, ...credit} = creditReturn(payload.lines, boughtBy(customerId, books));

@@ -67,3 +67,13 @@ test('a cancelled van sale is told to the managers', async () => {
 
   expect(await matters()).toEqual([{kind: 'vanSaleCancelled', amountCents: 2_000}]);
 });
+
+test('goods taken back onto a van count, though the van was reassigned meanwhile', async () => {
+  const {manager, driver, store, van, lager, stockOf} = await newTrade();
+  await manager.send('warehouse', {id: van, driverId: null});
+  const lines = [{productId: lager, qty: 4, reason: 'unsold'}];
+
+  await driver.send('salesReturn', {customerId: store, warehouseId: van, lines});
+
+  expect(await stockOf(lager, van)).toBe(4);
+});

@@ -1,18 +1,24 @@
 import {
   byProduct,
+  forSaleOf,
+  isDamage,
   isEnded,
+  levelOf,
+  purchaseReturnPayload,
   returnableOf,
   returnSettlements,
-  stockOf,
   type PurchaseReturnPayload,
+  type ReturnLine,
+  type ReturnReason,
 } from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Segmented, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {useSavingForm} from '../../hooks/useCommandForm';
 import {useGo} from '../../hooks/useGo';
 import {useHeldProducts} from '../../hooks/useHeldProducts';
 import {useRecord} from '../../hooks/useRecord';
+import {useSend} from '../../hooks/useSend';
 import {useByName, useTable} from '../../hooks/workspace';
 import {FormPage} from '../shared/FormPage';
 import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
@@ -31,6 +37,7 @@ export function PurchaseReturnForm({
 }): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const send = useSend();
   const words = useProductWords();
   const stock = useTable('stock');
   const products = useByName('products');
@@ -42,25 +49,33 @@ export function PurchaseReturnForm({
     [products, brought],
   );
 
-  const form = useCommandForm(
-    'purchaseReturn',
-    {
-      ...useUsualParties(),
-      receiptId: null,
-      settlement: 'credit',
-      lines: [],
-      ...initial,
+  /** Broken goods are taken from the damaged ones first. */
+  function damagedFor(line: Omit<ReturnLine, 'qty'>, warehouseId: string): number {
+    return isDamage(line) ? levelOf(stock, warehouseId, line.productId).damaged : 0;
+  }
+
+  const form = useSavingForm<PurchaseReturnPayload>({
+    schema: purchaseReturnPayload,
+    initial: {...useUsualParties(), receiptId: null, settlement: 'credit', lines: [], ...initial},
+    send(typed, onProblem) {
+      const sorted = typed.lines.map(line => ({
+        ...line,
+        qtyDamaged: Math.min(line.qty, damagedFor(line, typed.warehouseId)),
+      }));
+      return send('purchaseReturn', {...typed, lines: sorted, handedOver: true}, {onProblem});
     },
-    ({id}) => go.instead('PurchaseReturn', {id}),
-  );
+    onSaved: ({id}) => go.instead('PurchaseReturn', {id}),
+  });
   const lines = useField(form.control, 'lines');
   const warehouse = useField(form.control, 'warehouseId');
   const settlement = useField(form.control, 'settlement');
   const refillsOrder = !!order && settlement.value === 'replace';
   const held = useHeldProducts(stock[warehouse.value]);
 
-  function capOf(productId: string): NonNullable<LineLook['cap']> {
-    const inStock = stockOf(stock, warehouse.value, productId);
+  function capOf(productId: string, reason: ReturnReason = 'broken'): NonNullable<LineLook['cap']> {
+    const inStock =
+      forSaleOf(stock, warehouse.value, productId) +
+      damagedFor({productId, reason}, warehouse.value);
     const line = brought?.get(productId);
     if (!line || inStock < returnableOf(line))
       return {qty: inStock, text: t('stock.inStock', {count: inStock})};
@@ -89,7 +104,7 @@ export function PurchaseReturnForm({
         }
         lookOf={(line, product, change) => ({
           detail: words.cases(line.qty, product),
-          cap: capOf(product.id),
+          cap: capOf(product.id, line.reason),
           children: (
             <ReturnReasonSelect value={line.reason} onChange={reason => change({reason})} />
           ),

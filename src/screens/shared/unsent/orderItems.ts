@@ -1,5 +1,4 @@
 import {totalsOf} from '@draybook/domain';
-import {creditWays} from './creditWays';
 import {customerOf} from './customerOf';
 import type {ItemWordings} from './ItemWording';
 
@@ -11,8 +10,7 @@ export const orderItems: ItemWordings<'order' | 'orderCancel'> = {
     centsOf: order => totalsOf(order.lines).totalCents,
     fix: (refused, go) => go.to('OrderForm', {customerId: refused.customerId, refused}),
     isFinal: order => order.mode === 'van',
-    waysOut({customerId, warehouseId}, problem, go) {
-      if (problem.code === 'overCredit') return creditWays(customerId, problem.overCents, go);
+    waysOut({warehouseId}, problem, go) {
       if (problem.code !== 'stockShort') return [];
       const onPress = (): void => go.to('StockCounting', {warehouseId});
       return [{label: 'orders.countVan', hint: 'orders.countVanHint', onPress}];
