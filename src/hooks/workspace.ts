@@ -59,10 +59,10 @@ export function useIsOnline(): boolean {
   return useAppSelector(state => state.connection.isOnline);
 }
 
-/** Today in the company's time zone. */
+/** Today in the company's time zone, by the clock that dates work. */
 export function useToday(): string {
-  const {timeZone} = useWorkspace().company;
-  return useClock(now => dayOf(now, timeZone));
+  const {company, clock} = useWorkspace();
+  return useClock(() => dayOf(clock.now(), company.timeZone));
 }
 
 /** A driver's van. Everyone else has none. */

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {openHeadlessPhone} from '../support/headlessPhone';
 import {openPhone} from '../support/phone';
 import {updatedInACellar} from '../support/release';
+import {atTheDoor, enterCode} from '../support/signOff';
 import {newTrade} from '../support/trade';
 
 /** A sync that the user didn't ask for. */
@@ -45,6 +46,19 @@ test('an approval whose reply is lost shows as approved', async () => {
   await phone.tap('Approve');
 
   await phone.sees('Nothing to approve');
+  expect(screen.queryByText(/Connection needed/)).toBeNull();
+});
+
+test('a sign-off goes through without a complaint when both its replies are lost', async () => {
+  const {phone, trade, id} = await atTheDoor();
+  for (const step of ['code', 'verify'])
+    phone.line.faults.push({path: `/deliveries/${id}/${step}`, fault: 'loseReply'});
+
+  await phone.tap('Send code');
+  await phone.sees(/Ask for the 6-digit code/);
+  await enterCode(phone, await trade.code());
+
+  await phone.sees('Delivery signed');
   expect(screen.queryByText(/Connection needed/)).toBeNull();
 });
 

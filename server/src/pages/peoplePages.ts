@@ -112,7 +112,9 @@ export const peoplePages: Routes = async (server, services) => {
   );
 
   server.post('/companies/:orgId/people/:id', onRow, ({params: {orgId, id}, body}, reply) =>
-    change(reply, orgId, 'saved', () => changeMember(db, orgId, {id, ...memberForm.parse(body)})),
+    change(reply, orgId, 'saved', () =>
+      changeMember(db, orgId, {id, ...memberForm.parse(body)}, clock()),
+    ),
   );
 
   server.post('/companies/:orgId/invites/:id/withdraw', onRow, ({params: {orgId, id}}, reply) =>

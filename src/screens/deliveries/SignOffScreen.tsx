@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {Button, Card, Column, Footer, Page, showDone, showProblem, Text} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useOutcome} from '../../hooks/useOutcome';
 import {useShowProblem} from '../../hooks/useSend';
-import {useIsOnline, useRow, useWorkspace} from '../../hooks/workspace';
+import {useIsOnline, useRow} from '../../hooks/workspace';
 import {useVerifyCodeMutation} from '../../services/deliveryApi';
-import type {Problem} from '../../services/problems';
 import {space} from '../../theme';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {OutgoingRow} from './OutgoingRow';
@@ -24,7 +24,7 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
   const go = useGo();
   const toast = useShowProblem();
   const isOnline = useIsOnline();
-  const {sync} = useWorkspace();
+  const outcomeOf = useOutcome('deliveries', id);
   const store = useRow('customers', delivery.customerId);
   const {expiresInMs, resendInMs = 0} = useCodeCountdowns(delivery) ?? {};
   const [verify] = useVerifyCodeMutation();
@@ -44,15 +44,18 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
 
   async function confirm(): Promise<void> {
     const {data, error} = await verify({id, code});
-    if (error) toast(error as Problem);
     if (data?.result === 'expired') showProblem(t('deliveries.code.expired'));
     // On a small phone, the keyboard covers the notice under the boxes.
     if (data?.result === 'wrong' && Keyboard.isVisible()) {
       showProblem(t('deliveries.code.wrong', {count: data.attemptsLeft}));
     }
+    const {problem, isSynced} = await outcomeOf(
+      error,
+      row => row.status === 'signed' || row.attempts !== attempts,
+    );
+    if (problem) toast(problem);
     // The screen follows the delivery's row, and the signal may go before that arrives.
-    const hasRow = await sync.now();
-    if (!hasRow && data?.result === 'ok') showDone(t('deliveries.signed'));
+    if (!isSynced && data?.result === 'ok') showDone(t('deliveries.signed'));
   }
 
   return (

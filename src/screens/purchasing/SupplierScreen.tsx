@@ -8,7 +8,7 @@ import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
 import {useAppSelector, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {onlineApi} from '../../services/onlineApi';
+import {onlineApi, readsFrom} from '../../services/onlineApi';
 import {useArchiveAction} from '../shared/archiving';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -21,7 +21,7 @@ const {useFillRateQuery} = onlineApi.injectEndpoints({
   endpoints: build => ({
     fillRate: build.query<FillRate, string>({
       query: supplierId => ({url: `/suppliers/${supplierId}/fill-rate`}),
-      providesTags: ['OwnWork'],
+      providesTags: readsFrom('purchaseOrders'),
     }),
   }),
 });

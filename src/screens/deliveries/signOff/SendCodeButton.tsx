@@ -2,8 +2,9 @@ import {useState, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ConfirmSheet} from '../../../components';
 import {useSettings} from '../../../context/SettingsProvider';
+import {useOutcome} from '../../../hooks/useOutcome';
 import {useProblemText} from '../../../hooks/useProblemText';
-import {useWorkspace} from '../../../hooks/workspace';
+import {useRow, useWorkspace} from '../../../hooks/workspace';
 import {useSendCodeMutation} from '../../../services/deliveryApi';
 import type {Problem} from '../../../services/problems';
 import {PhotoSignOffSheet} from './PhotoSignOffSheet';
@@ -15,6 +16,8 @@ export function SendCodeButton({deliveryId, onSent, ...button}: Props): ReactEle
   const {t} = useTranslation();
   const textOf = useProblemText();
   const {sync} = useWorkspace();
+  const sentBefore = useRow('deliveries', deliveryId)?.codeSentAt;
+  const outcomeOf = useOutcome('deliveries', deliveryId);
   const {language} = useSettings();
   const [sendCode] = useSendCodeMutation();
   const [problem, setProblem] = useState<Problem | null>(null);
@@ -24,8 +27,12 @@ export function SendCodeButton({deliveryId, onSent, ...button}: Props): ReactEle
     // A van sale may still be in the outbox, and the server can't text about what it doesn't know.
     if (!(await sync.now())) return setProblem({code: 'unreachable'});
     const {error} = await sendCode({id: deliveryId, language});
-    if (error) return setProblem(error as Problem);
-    if (await sync.now()) onSent();
+    const outcome = await outcomeOf(
+      error,
+      row => row.status === 'code_sent' && row.codeSentAt !== sentBefore,
+    );
+    setProblem(outcome.problem);
+    if (!outcome.problem && outcome.isSynced) onSent();
   }
 
   return (
