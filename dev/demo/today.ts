@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {balanceOf, weekdayOf} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import {samplePhotoBase64} from '../standIns/samplePhoto';
 import {proposeStore, routes} from './customers';
 import type {Demo} from './Demo';
@@ -112,6 +112,20 @@ async function sendOutDeliveries(demo: Demo): Promise<void> {
   });
 }
 
+/** Leaves the manager two notices: a sale over the store's limit, and its cancellation. */
+async function sellTooMuchAndTakeItBack(demo: Demo): Promise<void> {
+  const {driver} = demo.staff;
+  const orderId = await driver.send('order', {
+    customerId: demo.idOf('Mill Street Liquor'),
+    warehouseId: demo.idOf('Van 1'),
+    mode: 'van',
+    lines: vanRange.map(drink => casesOf(demo, drink, 2)),
+    handedOver: true,
+  });
+  demo.wait(5);
+  await driver.send('orderCancel', {orderId, reason: 'The owner changed his mind'});
+}
+
 /** Work in every state, so that each role has something to do. */
 export async function seedToday(demo: Demo): Promise<void> {
   await strainCredit(demo);
@@ -119,6 +133,7 @@ export async function seedToday(demo: Demo): Promise<void> {
   await demo.approve(await requestLoad(demo, 8));
   await startTheRoute(demo);
   await sellFromVan(demo, 'Beach Hut Snacks', 0);
+  await sellTooMuchAndTakeItBack(demo);
   await sendOutDeliveries(demo);
 
   await proposeStore(demo, 'Bridge Deli', 18, 'Old Town');

@@ -11,6 +11,10 @@ const steps: Record<string, Shot['open']> = {
   iou: phone => openItem(phone, 'Mill Street Liquor'),
   recovery: phone => openItem(phone, 'Beach Hut Snacks'),
   photo: phone => openItem(phone, 'Lock Lane Market'),
+  async notices(phone) {
+    await phone.go('Approvals');
+    await phone.tap(phone.t('approvals.kinds.notices'));
+  },
   async reject(phone) {
     await openItem(phone, 'Bridge Deli');
     await phone.tap(phone.t('approvals.reject'));
