@@ -120,6 +120,7 @@ export const examples: Examples = {
     transferId: await sendExample('transfer', scene),
     lines: scene.lines,
   }),
+  transferCancel: async scene => ({transferId: await sendExample('transfer', scene), reason}),
   stockCount: ({vanId, lines}) => ({
     warehouseId: vanId,
     reason,

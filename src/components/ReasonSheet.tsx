@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlertText} from './AlertText';
 import {Button} from './Button';
@@ -17,6 +17,8 @@ type Props = {
   /** The sheet stays open with its text, so close it once the work has succeeded. */
   onConfirm(reason: string): unknown;
   onClose(): void;
+  /** Further fields, below the reason. */
+  children?: ReactNode;
 };
 
 export function ReasonSheet({
@@ -26,6 +28,7 @@ export function ReasonSheet({
   danger = false,
   onConfirm,
   onClose,
+  children,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
@@ -68,6 +71,7 @@ export function ReasonSheet({
         maxLength={LONGEST_REASON}
         multiline
       />
+      {children}
     </Sheet>
   );
 }

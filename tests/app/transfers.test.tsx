@@ -20,6 +20,32 @@ async function draftOneCase(phone) {
   await phone.tap('Lager');
 }
 
+test('a transfer is cancelled from its own screen', async () => {
+  const {keeper, sends, lager, stockOf} = await twoWarehouses();
+  const id = await sends(24);
+  const phone = await openPhone(keeper);
+  await phone.open('Transfer', {id});
+
+  await phone.tap('Cancel transfer');
+  await phone.type('Reason', 'The wrong depot');
+  await phone.tap('Cancel transfer');
+
+  await phone.sees('Cancelled by Test keeper');
+  await phone.hasSentAll();
+  expect(await stockOf(lager)).toBe(30);
+});
+
+test('an empty depot shows what is on its way there', async () => {
+  const {keeper, sends} = await twoWarehouses();
+  await sends(24);
+  const phone = await openPhone(keeper);
+
+  await phone.open('Stock');
+  await phone.tap('East depot');
+
+  expect(await screen.findByText(/24 on the way/)).toBeVisible();
+});
+
 test('a draft transfer is still there after a restart', async () => {
   const phone = await openPhone((await twoWarehouses()).keeper);
   await draftOneCase(phone);

@@ -63,6 +63,10 @@ const steps: Record<string, Shot['open']> = {
   },
   'transfer-form': draftTransfer,
   transfer: openTransfer,
+  async 'transfer-cancel'(phone) {
+    await openTransfer(phone);
+    await phone.tap(phone.t('transfers.cancel'));
+  },
   async 'transfer-count'(phone) {
     await openTransfer(phone);
     await phone.tap(phone.t('transfers.receive'));

@@ -1,6 +1,7 @@
 import {managers, stockRoles, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
 import {productIdsOf} from '../lists';
+import {cancelTransfer, transferCancelPayload} from './cancelTransfer';
 import {postStockCount, stockCountPayload} from './stockCount';
 import {receiveTransfer, sendTransfer, transferPayload, transferReceiptPayload} from './transfer';
 import {saveWarehouse, warehousePayload} from './warehouse';
@@ -22,6 +23,12 @@ export const stockCommands = {
     schema: transferReceiptPayload,
     roles: warehouseRoles,
     rule: receiveTransfer,
+    needs: ({transferId}) => [transferId],
+  }),
+  transferCancel: command({
+    schema: transferCancelPayload,
+    roles: warehouseRoles,
+    rule: cancelTransfer,
     needs: ({transferId}) => [transferId],
   }),
   stockCount: command({

@@ -10,6 +10,7 @@ export const moveDocuments = {
   purchaseReturn: 'purchaseReturns',
   transferOut: 'transfers',
   transferIn: 'transfers',
+  transferCancel: 'transfers',
   stockCount: 'stockCounts',
   order: 'orders',
   orderCancel: 'orders',
@@ -66,6 +67,14 @@ export type LedgerEntry = ShelfQty & {
   documentNumber: string | null;
   userId: string;
   happenedAt: string;
+};
+
+/** A row of `GET /stock/moves`. */
+export type Movement = LedgerEntry & {
+  /** The sellable goods once this row was posted, in the warehouse asked for or else in all. */
+  balance: number;
+  /** The store's or the supplier's name. */
+  party: string | null;
 };
 
 export function onShelves(warehouseId: string, goods: Goods): ShelfQty[] {

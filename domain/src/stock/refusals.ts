@@ -10,6 +10,6 @@ export type StockRefusal =
         | 'notADriver'
         | 'notOwnVan';
     }
-  | {code: 'transferReceived' | 'lossNeedsReason'}
+  | {code: 'transferReceived' | 'transferCancelled' | 'lossNeedsReason'}
   | {code: 'moreThanSent'; lines: {productId: string; qty: number; sent: number}[]}
   | {code: 'driverHasVan'; name: string};

@@ -4,6 +4,7 @@ import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {qtyByProduct, sumOf} from '../lists';
+import {noticeAbout} from '../notices/notice';
 import {Refused} from '../refusal';
 import {handedOverMark} from './handedOver';
 import {movesInto, movesOutOf} from './moves';
@@ -34,7 +35,9 @@ export type TransferReceiptPayload = z.infer<typeof transferReceiptPayload>;
 export type Transfer = Document &
   Omit<TransferPayload, 'lines' | 'handedOver'> & {
     lines: {productId: string; qty: number; qtyReceived: number | null}[];
-    status: 'sent' | 'received';
+    status: 'sent' | 'received' | 'cancelled';
+    /** `backAt` is since when the goods count as being where they were sent from. */
+    cancellation: {by: string; at: string; reason: string; backAt: string} | null;
     receivedBy: string | null;
     lossReason: string | null;
   };
@@ -65,6 +68,7 @@ export function sendTransfer(payload: TransferPayload, books: Books, actor: Acto
         toId,
         lines,
         status: 'sent',
+        cancellation: null,
         receivedBy: null,
         lossReason: null,
       },
@@ -82,14 +86,36 @@ function mustNotExceed(transfer: Transfer, arrived: Map<string, number>): void {
     throw new Refused('That is more than was sent.', {code: 'moreThanSent', lines});
 }
 
+export function mustNotBeReceived({status}: Transfer): void {
+  if (status === 'received')
+    throw new Refused('The transfer is already received.', {code: 'transferReceived'});
+}
+
+/** The goods have arrived, so a cancellation was wrong, and is undone as of its own time. */
+function overCancellation(
+  {id, fromId, toId, lines, cancellation}: Transfer,
+  actor: Actor,
+): Pick<Changes, 'stockMoves' | 'notices'> {
+  if (!cancellation) return {};
+  const matter = {kind: 'overridden', refusal: {code: 'transferCancelled'}} as const;
+  return {
+    stockMoves: movesOutOf(fromId, lines, {
+      kind: 'transferOut',
+      documentId: id,
+      at: cancellation.backAt,
+      handedOver: true,
+    }),
+    notices: [noticeAbout('transfers', {id, warehouseId: toId}, matter, actor)],
+  };
+}
+
 export function receiveTransfer(
   payload: TransferReceiptPayload,
   books: Books,
   actor: Actor,
 ): Changes {
   const transfer = mustFind(books, 'transfers', payload.transferId);
-  if (transfer.status === 'received')
-    throw new Refused('The transfer is already received.', {code: 'transferReceived'});
+  mustNotBeReceived(transfer);
   const arrived = qtyByProduct(payload.lines);
   mustNotExceed(transfer, arrived);
 
@@ -101,6 +127,7 @@ export function receiveTransfer(
     ? (payload.lossReason ?? '')
     : null;
   if (lossReason === '') throw new Refused('A loss needs a reason.', {code: 'lossNeedsReason'});
+  const {stockMoves = [], notices} = overCancellation(transfer, actor);
   return {
     transfers: [
       {
@@ -112,9 +139,10 @@ export function receiveTransfer(
         finishedAt: actor.at,
       },
     ],
-    stockMoves: movesInto(transfer.toId, payload.lines, {
-      kind: 'transferIn',
-      documentId: transfer.id,
-    }),
+    stockMoves: [
+      ...stockMoves,
+      ...movesInto(transfer.toId, payload.lines, {kind: 'transferIn', documentId: transfer.id}),
+    ],
+    notices,
   };
 }

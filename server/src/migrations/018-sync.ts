@@ -11,4 +11,9 @@ create table earlier_roles (
   primary key (org_id, user_id, version),
   foreign key (org_id, user_id) references members initially deferred
 );
+
+alter table transfers
+  add cancellation jsonb,
+  drop constraint transfers_status_check,
+  add check (status in ('sent', 'received', 'cancelled'));
 `;

@@ -15,6 +15,7 @@ export const stockReaders: Readers<keyof typeof stockCommands> = {
     await read.many('warehouses', [fromId, toId]);
     await read.many('products', productIdsOf(lines));
   },
+  transferCancel: ({transferId}, read) => read.one('transfers', transferId),
   transferReceipt: ({transferId}, read) => read.one('transfers', transferId),
   async stockCount({id, warehouseId, lines}, read, {at}) {
     const moments = lines.map(line => Date.parse(line.countedAt ?? at));

@@ -50,6 +50,7 @@ export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'>
       status: 'plain',
       receivedBy: 'plain',
       lossReason: 'plain',
+      cancellation: 'plain',
     },
     roles: warehouseRoles,
     history: {filters: ['status'], search: transfersLike},

@@ -16,6 +16,12 @@ export const transfers = {
   review: 'Review transfer',
   sentBy: 'Sent by {{name}}',
   receivedBy: 'Received by {{name}}',
+  cancel: 'Cancel transfer',
+  cancelQuestion: 'Cancel this transfer?',
+  cancelText: 'Its goods go back into the stock of {{name}}.',
+  cameBack: 'The goods left and came back',
+  cameBackHint: 'Leave this off if they never left.',
+  cancelledBy: 'Cancelled by {{name}}',
   notReceived: 'Not received yet',
   notReceivedText: 'Until then the goods are in neither warehouse.',
   coming: '{{count, number}} on the way',
@@ -40,6 +46,7 @@ export const transfers = {
   statuses: {
     sent: 'In transit',
     received: 'Received',
+    cancelled: 'Cancelled',
   },
   none: {
     all: 'No transfers yet',
@@ -49,6 +56,7 @@ export const transfers = {
   problems: {
     notOwnVan: 'This isn’t your van.',
     transferReceived: 'This transfer is already received.',
+    transferCancelled: 'This transfer had been cancelled.',
     lossNeedsReason: 'Say why less arrived than was sent.',
     moreThanSent: 'That is more than was sent.',
   },

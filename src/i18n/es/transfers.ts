@@ -18,6 +18,12 @@ export const transfers: typeof english = {
   review: 'Revisar traspaso',
   sentBy: 'Enviado por {{name}}',
   receivedBy: 'Recibido por {{name}}',
+  cancel: 'Cancelar traspaso',
+  cancelQuestion: '¿Cancelar este traspaso?',
+  cancelText: 'Su mercancía vuelve a las existencias de {{name}}.',
+  cameBack: 'La mercancía salió y ha vuelto',
+  cameBackHint: 'No lo marques si nunca salió.',
+  cancelledBy: 'Cancelado por {{name}}',
   notReceived: 'Aún sin recibir',
   notReceivedText: 'Hasta entonces la mercancía no está en ningún almacén.',
   coming: '{{count, number}} en camino',
@@ -42,6 +48,7 @@ export const transfers: typeof english = {
   statuses: {
     sent: 'En tránsito',
     received: 'Recibido',
+    cancelled: 'Cancelado',
   },
   none: {
     all: 'Aún no hay traspasos',
@@ -51,6 +58,7 @@ export const transfers: typeof english = {
   problems: {
     notOwnVan: 'Esta no es tu furgoneta.',
     transferReceived: 'Este traspaso ya está recibido.',
+    transferCancelled: 'Este traspaso se había cancelado.',
     lossNeedsReason: 'Indica por qué llegó menos de lo enviado.',
     moreThanSent: 'Es más de lo que se envió.',
   },

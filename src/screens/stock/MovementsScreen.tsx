@@ -1,20 +1,18 @@
-import type {HistoryPage, LedgerEntry} from '@draybook/domain';
+import type {HistoryPage, Movement} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Chips, ListRow} from '../../components';
+import {Chips} from '../../components';
 import {historyPaging, pagingOf} from '../../hooks/useHistory';
 import {useByName, useName} from '../../hooks/workspace';
-import {useFormat} from '../../i18n/FormatContext';
-import {onlineApi} from '../../services/onlineApi';
-import {SignedQty} from '../shared/goods/SignedQty';
+import {onlineApi, readsFrom} from '../../services/onlineApi';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
-import {useOpenDocument} from './useOpenDocument';
+import {MoveCard} from './MoveCard';
 
 const {useMovesInfiniteQuery} = onlineApi.injectEndpoints({
   endpoints: build => ({
     moves: build.infiniteQuery<
-      HistoryPage<LedgerEntry>,
+      HistoryPage<Movement>,
       {productId: string; warehouseId?: string},
       string | null
     >({
@@ -23,30 +21,10 @@ const {useMovesInfiniteQuery} = onlineApi.injectEndpoints({
         url: '/stock/moves',
         params: {...queryArg, before},
       }),
-      providesTags: ['OwnWork'],
+      providesTags: readsFrom('stock'),
     }),
   }),
 });
-
-function MoveCard({move}: {move: LedgerEntry}): ReactElement {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const place = useName('warehouses', move.warehouseId);
-  const person = useName('members', move.userId);
-  const where = [move.documentNumber, place].filter(Boolean).join(' · ');
-  const isIn = move.qty > 0;
-  return (
-    <Card onPress={useOpenDocument(move)}>
-      <ListRow
-        icon={isIn ? 'tray-arrow-down' : 'tray-arrow-up'}
-        tone={isIn ? 'good' : 'warning'}
-        title={t(`stock.moveKinds.${move.kind}`)}
-        detail={`${where}\n${format.dateTime(move.happenedAt)} · ${person}`}
-        trailing={<SignedQty qty={move.qty} />}
-      />
-    </Card>
-  );
-}
 
 export function MovementsScreen({productId}: {productId: string}): ReactElement {
   const {t} = useTranslation();

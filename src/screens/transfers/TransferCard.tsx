@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useName} from '../../hooks/workspace';
 import {GoodsCard} from '../shared/goods/GoodsCard';
 
-const tones = {sent: 'accent', received: 'good'} as const;
+const tones = {sent: 'accent', received: 'good', cancelled: 'quiet'} as const;
 
 type Props = {transfer: Transfer; onPress?(): void};
 

@@ -1,34 +1,24 @@
 import {lostInTransit, type Transfer} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Card,
-  Footer,
-  Notice,
-  Page,
-  SectionTitle,
-  Timeline,
-  type TimelineEvent,
-} from '../../components';
+import {Button, Footer, Notice, Page, SectionTitle} from '../../components';
 import {selectUnsent} from '../../features/outboxSelectors';
 import {useGo} from '../../hooks/useGo';
-import {useAppSelector, useName} from '../../hooks/workspace';
-import {useFormat} from '../../i18n/FormatContext';
+import {useAppSelector} from '../../hooks/workspace';
 import {ComparedLines} from '../shared/counting/ComparedLines';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
+import {CancelTransferSheet} from './CancelTransferSheet';
 import {TransferCard} from './TransferCard';
+import {TransferHistory} from './TransferHistory';
 
 type PageProps = {transfer: Transfer; isJustSent: boolean};
 
 function TransferPage({transfer, isJustSent}: PageProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const format = useFormat();
-  const {id: transferId, finishedAt, lossReason} = transfer;
-  const sender = useName('members', transfer.createdBy);
-  const receiver = useName('members', transfer.receivedBy);
+  const {id: transferId, lossReason} = transfer;
+  const [isCancelling, setCancelling] = useState(false);
   // "Receive" would lie where the sender's thumb has just pressed "Send".
   const offersReceiving = transfer.status === 'sent' && !isJustSent;
   const isUnsent = useAppSelector(state =>
@@ -36,27 +26,6 @@ function TransferPage({transfer, isJustSent}: PageProps): ReactElement {
       ({payload}) => ('transferId' in payload ? payload.transferId : payload.id) === transferId,
     ),
   );
-
-  const events: TimelineEvent[] = [
-    {
-      icon: 'tray-arrow-up',
-      title: t('transfers.sentBy', {name: sender}),
-      detail: format.dateTime(transfer.createdAt),
-    },
-    finishedAt
-      ? {
-          icon: 'check',
-          tone: 'good',
-          title: t('transfers.receivedBy', {name: receiver}),
-          detail: format.dateTime(finishedAt),
-        }
-      : {
-          icon: 'truck-fast',
-          tone: 'quiet',
-          title: t('transfers.notReceived'),
-          detail: t('transfers.notReceivedText'),
-        },
-  ];
 
   return (
     <Page
@@ -95,9 +64,13 @@ function TransferPage({transfer, isJustSent}: PageProps): ReactElement {
         }))}
       />
       <SectionTitle title={t('shell.history')} />
-      <Card>
-        <Timeline events={events} />
-      </Card>
+      <TransferHistory transfer={transfer} />
+      {transfer.status === 'sent' && (
+        <Button variant="plain" label={t('transfers.cancel')} onPress={() => setCancelling(true)} />
+      )}
+      {isCancelling && (
+        <CancelTransferSheet transfer={transfer} onClose={() => setCancelling(false)} />
+      )}
     </Page>
   );
 }

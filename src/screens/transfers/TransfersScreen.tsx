@@ -14,7 +14,7 @@ import {ListPage} from '../shared/ListPage';
 import {TransferCard} from './TransferCard';
 import {useTransferDraft} from './useTransferDraft';
 
-type Filter = Transfer['status'] | 'all';
+type Filter = 'all' | 'sent' | 'received';
 
 const placesOf = ({fromId, toId}: Transfer): string[] => [fromId, toId];
 

@@ -5,11 +5,13 @@ import {movingInFields} from './movingInFields';
 import {receiptsThatCloseOrders} from './receiptsThatCloseOrders';
 import type {Step} from './Step';
 import {stockLevels} from './stockLevels';
+import {transfersThatCanBeCancelled} from './transfersThatCanBeCancelled';
 
 /** By format, the steps that lead to it from the one before, in order. Released ones stay. */
 export const stepsTo: Record<number, Step[]> = {
   2: [
     editsOfChangedFields,
+    transfersThatCanBeCancelled,
     stockLevels,
     movingInFields,
     moneyFields,

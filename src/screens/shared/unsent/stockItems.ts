@@ -21,6 +21,11 @@ export const stockItems: ItemWordings<keyof typeof stockCommands> = {
     subjectOf: ({transferId}, books) => books.transfers[transferId]?.number,
     fix: (refused, go) => go.to('TransferCount', {transferId: refused.transferId, refused}),
   },
+  transferCancel: {
+    icon: 'cancel',
+    title: 'stock.moveKinds.transferCancel',
+    subjectOf: ({transferId}, books) => books.transfers[transferId]?.number,
+  },
   stockCount: {
     icon: 'clipboard-list',
     title: 'stock.counts.count',
