@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Figures, MoneyField, Notice, TextField, useField} from '../../components';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useGo} from '../../hooks/useGo';
-import {useByName, useRole, useWorkspace} from '../../hooks/workspace';
+import {useByName, useRole, useRow, useWorkspace} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
@@ -25,7 +25,11 @@ export function CashHandInForm({initial}: {initial?: Partial<CashHandInPayload>}
     ({id, active}) => (active || holding.includes(id)) && mayCountCashOf(id, me),
   );
   const {heldCents} = useBag(holder.value);
-  const shortCents = heldCents - (counted.value ?? 0);
+  // A hand-in that is entered again is held against the bag as it was then.
+  const original = useRow('cashHandIns', initial?.replacesId);
+  const expectedCents =
+    original && original.holderId === holder.value ? original.expectedCents : heldCents;
+  const shortCents = expectedCents - (counted.value ?? 0);
   const {label, tone} = useDifference()(shortCents);
   const advice = t(shortCents > 0 ? 'cash.shortText' : 'cash.overText');
 
@@ -39,7 +43,9 @@ export function CashHandInForm({initial}: {initial?: Partial<CashHandInPayload>}
         {...holder}
       />
       {!!holder.value && (
-        <Figures figures={[{label: t('cash.expected'), value: money(heldCents), tone: 'accent'}]} />
+        <Figures
+          figures={[{label: t('cash.expected'), value: money(expectedCents), tone: 'accent'}]}
+        />
       )}
       <MoneyField label={t('cash.counted')} {...counted} />
       {!!holder.value && typeof counted.value === 'number' && (

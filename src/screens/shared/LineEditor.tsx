@@ -16,6 +16,8 @@ type Props<Line, QtyKey> = {
   error?: string;
   /** The field of a line that the stepper sets. */
   qtyKey: QtyKey;
+  /** A product picked from the search starts at no quantity, rather than at one case. */
+  startsEmpty?: boolean;
   newLine(product: Product, qty: number): Line;
   /** The products that may be added, and the second line of each in the search. */
   products: readonly Product[];
@@ -133,7 +135,7 @@ export function LineEditor<
         <ProductSheet
           products={products}
           detailOf={props.productDetailOf}
-          onPick={product => add(product, caseSizeOf(product) ?? 1)}
+          onPick={product => add(product, props.startsEmpty ? 0 : (caseSizeOf(product) ?? 1))}
           onClose={() => setSearching(false)}
         />
       )}

@@ -40,7 +40,9 @@ test('a return is credited against the lines that 1.0 sold, each at its price', 
     lines,
   });
 
-  expect((await rep.record('salesReturns', id)).lines[0].credits).toMatchObject([]);
+  expect((await rep.record('salesReturns', id)).lines[0].credits).toMatchObject([
+    {qty: 96, priceCents: 200},
+  ]);
 });
 
 test('voiding a return of 1.0 takes back the credit that it got then', async () => {

@@ -1,10 +1,11 @@
 import {dayOf} from '../../days';
+import type {ReturnLine} from '../../returnLines';
 import {stands} from '../../voiding';
 import type {Adjustment} from '../adjustment';
 import type {Order} from '../order';
 import type {Payment} from '../payment';
 import type {Refund} from '../refund';
-import {boughtAfter, creditReturn, type Bought} from '../returnCredit';
+import {boughtAfter, creditReturn, uncreditedOf, type Bought} from '../returnCredit';
 import type {SalesReturn} from '../salesReturn';
 import {newAccount, type CustomerAccount, type OpenItems} from './account';
 import {
@@ -94,6 +95,8 @@ export function recountGoods(
 
   const bought: Bought = {};
   const recredited: SalesReturn[] = [];
+  // Release 1.0 also credited units that were signed for after their return.
+  let credited: ReturnLine[] = [];
   for (const event of events) {
     if ('order' in event) {
       Object.assign(bought, boughtAfter(event.order.lines, bought));
@@ -102,9 +105,11 @@ export function recountGoods(
       recredited.push({...event.taken, ...credit});
       Object.assign(bought, left);
     } else {
-      const credited = event.taken.lines.map(line => ({...line, qty: line.qtyCredited}));
-      Object.assign(bought, creditReturn(credited, bought).left);
+      credited.push(...event.taken.lines.map(line => ({...line, qty: line.qtyCredited})));
     }
+    const {lines, left} = creditReturn(credited, bought);
+    Object.assign(bought, left);
+    credited = lines.map(line => ({...line, qty: uncreditedOf(line)})).filter(line => line.qty > 0);
   }
   return {bought, recredited};
 }

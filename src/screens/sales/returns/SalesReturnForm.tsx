@@ -119,6 +119,7 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
       saveLabel={t('returns.postReturn')}
       summary={summary()}>
       <LineEditor
+        startsEmpty
         value={[...perProduct.values()].map(([first]) => first)}
         onChange={setFirstLines}
         error={lines.error}
