@@ -106,6 +106,13 @@ export const examples: Examples = {
     lines: scene.lines,
   }),
   receiptReversal: async scene => ({receiptId: await sendExample('receipt', scene), reason}),
+  receiptCorrection: async scene => ({
+    receiptId: await sendExample('receipt', scene),
+    productId: scene.lines[0]!.productId,
+    qty: 0,
+    reason,
+  }),
+  receivingSettings: () => ({shelfLifeDays: 30}),
   purchaseReturn: async scene => ({
     supplierId: scene.supplierId,
     warehouseId: scene.warehouseId,

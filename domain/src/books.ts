@@ -12,7 +12,9 @@ import type {ManagerNotice} from './notices/notice';
 import type {PurchaseOrder} from './purchasing/purchaseOrder';
 import type {PurchaseReturn} from './purchasing/purchaseReturn';
 import type {Receipt} from './purchasing/receipt';
+import type {ReceiptCorrection} from './purchasing/receiptCorrection';
 import type {ReceiptReversal} from './purchasing/receiptReversal';
+import type {ReceivingSettings} from './purchasing/receivingSettings';
 import type {Supplier} from './purchasing/supplier';
 import {Refused} from './refusal';
 import type {CustomerAccount} from './sales/account';
@@ -43,6 +45,8 @@ export type Rows = {
   purchaseOrders: PurchaseOrder;
   receipts: Receipt;
   receiptReversals: ReceiptReversal;
+  receiptCorrections: ReceiptCorrection;
+  receivingSettings: ReceivingSettings;
   purchaseReturns: PurchaseReturn;
   transfers: Transfer;
   stockCounts: StockCount;
@@ -104,6 +108,8 @@ function emptyTables(): Tables {
     purchaseOrders: {},
     receipts: {},
     receiptReversals: {},
+    receiptCorrections: {},
+    receivingSettings: {},
     purchaseReturns: {},
     transfers: {},
     stockCounts: {},

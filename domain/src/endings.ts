@@ -18,6 +18,7 @@ const endings: {[Name in Entity]?: Ending<Payloads[Name]>} = {
   purchaseOrderClose: {doneWhen: ['purchaseOrderClosed', 'purchaseOrderCancelled', 'nothingDue']},
   receiptReversal: {doneWhen: ['receiptReversed'], undoes: ({receiptId}) => receiptId},
   transferCancel: {doneWhen: ['transferCancelled'], undoes: ({transferId}) => transferId},
+  receiptCorrection: {doneWhen: ['nothingToCorrect']},
   visitCheckOut: {doneWhen: ['visitEnded']},
   orderCancel: {doneWhen: ['orderCancelled'], undoes: ({orderId}) => orderId},
   deliveryFailure: {doneWhen: ['orderCancelled']},

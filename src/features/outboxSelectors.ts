@@ -8,15 +8,28 @@ function needsOf<Name extends Entity>({entity, payload}: OutboxItem<Name>): unkn
   return commands[entity].needs(payload);
 }
 
-/** These items, and every later one that needs a record which one of them makes. */
+function orderOf({entity, payload}: OutboxItem, entities: Entity[]): unknown {
+  return entities.includes(entity) && 'purchaseOrderId' in payload && payload.purchaseOrderId;
+}
+
+/**
+ * These items, and every later one that needs a record which one of them makes. An order's end
+ * also waits for its receipts, which it would otherwise shut out.
+ */
 export function withDependents(
   items: OutboxItem[],
   isRoot: (item: OutboxItem) => boolean,
 ): OutboxItem[] {
   const missing = new Set<unknown>();
+  const stillReceiving = new Set<unknown>();
   return items.filter(item => {
-    const belongs = isRoot(item) || (missing.size > 0 && needsOf(item).some(id => missing.has(id)));
+    const belongs =
+      isRoot(item) ||
+      (missing.size > 0 && needsOf(item).some(id => missing.has(id))) ||
+      stillReceiving.has(orderOf(item, ['purchaseOrderClose', 'purchaseOrderCancel']));
+    const receivedOrder = orderOf(item, ['receipt']);
     if (belongs && item.creates) missing.add(item.creates);
+    if (belongs && receivedOrder) stillReceiving.add(receivedOrder);
     return belongs;
   });
 }

@@ -1,4 +1,10 @@
-import {isAwaited, newestFirst, type PurchaseOrder} from '@draybook/domain';
+import {
+  isAwaited,
+  newestFirst,
+  receivingSettingsOf,
+  type PurchaseOrder,
+  type ReceivingSettings,
+} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectBooks} from './books';
 import type {State} from './store';
@@ -11,3 +17,7 @@ export const selectAwaitedOrders = createSelector(
       .filter(isAwaited)
       .sort((a, b) => a.expectedOn.localeCompare(b.expectedOn) || newestFirst(b, a)),
 );
+
+export function selectReceivingSettings(state: State): ReceivingSettings {
+  return receivingSettingsOf(selectBooks(state));
+}

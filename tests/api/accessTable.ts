@@ -14,10 +14,7 @@ const byRoles = groups =>
   groups.flatMap(([roles, names]) => names.split(' ').map(name => [name, roles]));
 
 export const commandRoles = byRoles([
-  [
-    manager,
-    'product productBarcode packagingType capType warehouse purchaseOrderReopen route paymentVoid iouSettle',
-  ],
+  [manager, 'product productBarcode packagingType capType warehouse route paymentVoid iouSettle'],
   [
     warehouse,
     'supplier purchaseOrder purchaseOrderCancel purchaseOrderClose receipt receiptReversal purchaseReturn',
@@ -31,10 +28,15 @@ export const commandRoles = byRoles([
   [warehouse, 'cashHandIn'],
   [manager, 'refundVoid salesReturnVoid recoveryVoid adjustment cashHandInVoid cashWriteOff'],
   [manager, 'noticesSeen'],
+  [warehouse, 'purchaseOrderReopen receiptCorrection'],
+  [manager, 'receivingSettings'],
 ]);
 
 export const historyRoles = byRoles([
-  [warehouse, 'purchaseOrders receipts receiptReversals purchaseReturns transfers'],
+  [
+    warehouse,
+    'purchaseOrders receipts receiptReversals receiptCorrections purchaseReturns transfers',
+  ],
   [goods, 'stockCounts deliveries vanLoads'],
   [field, 'visits payments salesReturns recoveries refunds adjustments'],
   [everyone, 'orders ious cashHandIns'],

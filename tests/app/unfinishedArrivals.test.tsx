@@ -11,10 +11,10 @@ async function countCaseWithNoOrder() {
   return phone;
 }
 
-async function countCaseOfOrderClosedMeanwhile(role) {
+async function countCaseOfOrderClosedMeanwhile() {
   const company = await newDock();
   const order = await company.dock.orders({[company.lager]: 48});
-  const phone = await openPhone(company[role]);
+  const phone = await openPhone(company.keeper);
   await phone.tap('Harbour Brewing');
   await phone.scan(barcodes.lagerCase);
   await company.dock.closes(order);
@@ -32,15 +32,15 @@ test('Home leads back to the count of a delivery with no order', async () => {
 });
 
 test('Home leads back to a count whose order was closed meanwhile', async () => {
-  const phone = await countCaseOfOrderClosedMeanwhile('keeper');
+  const phone = await countCaseOfOrderClosedMeanwhile();
 
   await phone.tap('Harbour Brewing · PO-0001');
 
   expect(await screen.findByText('24 counted')).toBeVisible();
 });
 
-test('a manager reopens a closed order from the review of its count', async () => {
-  const phone = await countCaseOfOrderClosedMeanwhile('manager');
+test('a keeper reopens a closed order from the review of its count', async () => {
+  const phone = await countCaseOfOrderClosedMeanwhile();
   await phone.tap('Harbour Brewing · PO-0001');
   await phone.tap('Review');
 

@@ -31,7 +31,16 @@ async function postBeerOffline(phone: Phone): Promise<void> {
 
 async function scanUnknown(phone: Phone): Promise<void> {
   await countBeer(phone);
-  await phone.scan(demoBarcodes()[2]!.text);
+  await scanDemo(phone, 'nobody knows');
+}
+
+function scanDemo(phone: Phone, words: string): Promise<void> {
+  return phone.scan(demoBarcodes().find(({label}) => label.includes(words))!.text);
+}
+
+async function countTwoLots(phone: Phone): Promise<void> {
+  await countBeer(phone);
+  await scanDemo(phone, 'a week left');
 }
 
 async function wineReceipt(phone: Phone): Promise<Receipt> {
@@ -44,6 +53,29 @@ const steps: Record<string, Shot['open']> = {
   async 'count-line'(phone) {
     await countBeer(phone);
     await phone.tap('Harbour Lager 330 ml');
+  },
+  'count-short-dated': countTwoLots,
+  async 'count-lots'(phone) {
+    await countTwoLots(phone);
+    await phone.tap('Harbour Lager 330 ml');
+  },
+  async 'count-cases'(phone) {
+    await countBeer(phone);
+    await scanDemo(phone, '1 of 3');
+  },
+  async 'review-short-dated'(phone) {
+    await countTwoLots(phone);
+    await scanDemo(phone, 'nobody knows');
+    await phone.tap(phone.t('counting.turnAway'));
+    await phone.tap(phone.t('counting.review'));
+  },
+  async correction(phone) {
+    const {id, lines} = await wineReceipt(phone);
+    const wine = (await phone.rows('products')).find(each => each.id === lines[0]?.productId);
+    await phone.go('Receipt', {id});
+    await phone.tap(phone.t('shell.moreActions'));
+    await phone.tap(phone.t('purchasing.correctLine'));
+    await phone.tap(wine!.name);
   },
   'count-unknown': scanUnknown,
   async 'count-match'(phone) {
@@ -84,5 +116,13 @@ const steps: Record<string, Shot['open']> = {
 
 export const shots: Shot[] = [
   ...Object.entries(steps).map(([name, open]): Shot => ({name, role: 'keeper', open})),
+  {
+    name: 'shelf-life',
+    role: 'manager',
+    async open(phone) {
+      await phone.go('Settings');
+      await phone.tap(phone.t('purchasing.shelfLife'));
+    },
+  },
   {name: 'arrivals-empty', role: 'newcomer', open: phone => phone.go('Arrivals')},
 ];

@@ -10,7 +10,9 @@ import {
 import {postReceipt} from './postReceipt';
 import {postPurchaseReturn, purchaseReturnPayload} from './purchaseReturn';
 import {receiptPayload} from './receipt';
+import {correctReceipt, receiptCorrectionPayload} from './receiptCorrection';
 import {receiptReversalPayload, reverseReceipt} from './receiptReversal';
+import {receivingSettingsPayload, saveReceivingSettings} from './receivingSettings';
 import {linesNamedIn, purchaseOrderPayload, savePurchaseOrder} from './savePurchaseOrder';
 import {saveSupplier, supplierPayload} from './supplier';
 
@@ -46,7 +48,7 @@ export const purchasingCommands = {
   }),
   purchaseOrderReopen: command({
     schema: purchaseOrderStepPayload,
-    roles: managers,
+    roles: warehouseRoles,
     rule: reopenPurchaseOrder,
     needs: ({purchaseOrderId}) => [purchaseOrderId],
   }),
@@ -67,6 +69,18 @@ export const purchasingCommands = {
     roles: warehouseRoles,
     rule: reverseReceipt,
     needs: ({receiptId}) => [receiptId],
+  }),
+  receiptCorrection: command({
+    schema: receiptCorrectionPayload,
+    roles: warehouseRoles,
+    rule: correctReceipt,
+    needs: ({receiptId}) => [receiptId],
+  }),
+  receivingSettings: command({
+    schema: receivingSettingsPayload,
+    roles: managers,
+    rule: saveReceivingSettings,
+    needs: () => [],
   }),
   purchaseReturn: command({
     schema: purchaseReturnPayload,

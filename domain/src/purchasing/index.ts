@@ -3,6 +3,7 @@ export * from './countedGoods';
 export * from './purchaseOrder';
 export * from './purchaseReturn';
 export * from './receipt';
+export * from './receiptCorrection';
 export * from './receiptReversal';
 export * from './receivingSettings';
 export * from './repeatedDelivery';

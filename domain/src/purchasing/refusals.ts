@@ -2,6 +2,7 @@ export type PurchasingRefusal =
   | {code: 'overReceipt'; lines: {productId: string; qty: number; due: number; excess: number}[]}
   | {code: 'belowReceived'; lines: {productId: string; qtyReceived: number}[]}
   | {code: 'beyondReceipt'; lines: {productId: string; requested: number; returnable: number}[]}
+  | {code: 'belowReturned'; qtyReturned: number}
   | {code: 'receiptRepeated'; receiptId: string; number: string | null}
   | {
       code:
@@ -9,6 +10,7 @@ export type PurchasingRefusal =
         | 'purchaseOrderCancelled'
         | 'purchaseOrderStarted'
         | 'nothingDue'
+        | 'nothingToCorrect'
         | 'receiptReversed'
         | 'receiptNotReversed'
         | 'receiptEnteredAgain'

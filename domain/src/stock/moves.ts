@@ -6,7 +6,7 @@ import type {Shelf} from './stock';
 export const moveDocuments = {
   receipt: 'receipts',
   receiptReversal: 'receiptReversals',
-  receiptCorrection: 'receiptReversals',
+  receiptCorrection: 'receiptCorrections',
   purchaseReturn: 'purchaseReturns',
   transferOut: 'transfers',
   transferIn: 'transfers',

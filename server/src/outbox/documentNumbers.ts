@@ -5,6 +5,7 @@ export const prefixes: Record<DocumentTable, string> = {
   purchaseOrders: 'PO',
   receipts: 'GR',
   receiptReversals: 'RV',
+  receiptCorrections: 'GC',
   purchaseReturns: 'PR',
   transfers: 'TR',
   stockCounts: 'SC',

@@ -139,12 +139,12 @@ test('an order with goods cannot be cancelled', async () => {
   expect(answer.body.code).toBe('purchaseOrderStarted');
 });
 
-test('an order that a manager reopens takes goods again', async () => {
-  const {dock, manager, lager} = await newDock();
+test('an order that a keeper reopens takes goods again', async () => {
+  const {dock, keeper, lager} = await newDock();
   const purchaseOrderId = await dock.orders({[lager]: 10});
   await dock.closes(purchaseOrderId);
 
-  await manager.send('purchaseOrderReopen', {purchaseOrderId});
+  await keeper.send('purchaseOrderReopen', {purchaseOrderId});
 
   expect((await dock.triesToReceive(purchaseOrderId, lager, 10)).status).toBe(200);
 });

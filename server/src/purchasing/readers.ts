@@ -76,6 +76,12 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
     await read.one('receiptReversals', payload.id);
     await readReceiptAndItsOrder(read, payload.receiptId);
   },
+  receiptCorrection: (payload, read) =>
+    Promise.all([
+      read.one('receiptCorrections', payload.id),
+      readReceiptAndItsOrder(read, payload.receiptId),
+    ]),
+  receivingSettings: () => Promise.resolve(),
   async purchaseReturn(payload, read) {
     await read.one('purchaseReturns', payload.id);
     await read.one('suppliers', payload.supplierId);

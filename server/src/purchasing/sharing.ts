@@ -21,7 +21,13 @@ function bySupplierNumberNoteOrLot(search: Search): Condition {
 }
 
 export const purchasingSharing: SharingOf<
-  'suppliers' | 'purchaseOrders' | 'receipts' | 'receiptReversals' | 'purchaseReturns'
+  | 'suppliers'
+  | 'purchaseOrders'
+  | 'receipts'
+  | 'receiptReversals'
+  | 'receiptCorrections'
+  | 'purchaseReturns'
+  | 'receivingSettings'
 > = {
   suppliers: {
     fields: {id: 'plain', name: 'plain', phone: 'plain', archived: 'plain'},
@@ -64,6 +70,19 @@ export const purchasingSharing: SharingOf<
     roles: warehouseRoles,
     history: {filters: ['receiptId']},
   },
+  receiptCorrections: {
+    fields: {
+      ...documentFields,
+      receiptId: 'plain',
+      productId: 'plain',
+      qtyBefore: 'plain',
+      qty: 'plain',
+      reason: 'plain',
+    },
+    roles: warehouseRoles,
+    history: {filters: ['receiptId']},
+  },
+  receivingSettings: {fields: {id: 'plain', shelfLifeDays: 'plain'}, roles: warehouseRoles},
   purchaseReturns: {
     fields: {
       ...documentFields,
@@ -75,6 +94,9 @@ export const purchasingSharing: SharingOf<
       lines: 'plain',
     },
     roles: warehouseRoles,
-    history: {filters: ['supplierId', 'purchaseOrderId'], search: bySupplierNumberOrProduct},
+    history: {
+      filters: ['supplierId', 'purchaseOrderId', 'receiptId'],
+      search: bySupplierNumberOrProduct,
+    },
   },
 };

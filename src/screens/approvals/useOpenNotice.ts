@@ -1,6 +1,6 @@
 import type {ManagerNotice, NoticeTable} from '@draybook/domain';
 import {useGo} from '../../hooks/useGo';
-import {useRecord} from '../../hooks/useRecord';
+import {useShownRecordId} from '../../hooks/useShownRecordId';
 import type {ScreenParams} from '../../params';
 
 const screens = {
@@ -8,6 +8,7 @@ const screens = {
   purchaseReturns: 'PurchaseReturn',
   purchaseOrders: 'PurchaseOrder',
   receiptReversals: 'Receipt',
+  receiptCorrections: 'Receipt',
   transfers: 'Transfer',
   stockCounts: 'StockCount',
   orders: 'Order',
@@ -28,9 +29,6 @@ export function useOpenNotice({
   documentId,
 }: ManagerNotice): (() => void) | undefined {
   const go = useGo();
-  // A reversal has no screen of its own. It shows on the receipt that it reverses.
-  const isReversal = documentTable === 'receiptReversals';
-  const reversal = useRecord('receiptReversals', isReversal ? documentId : null);
-  const id = isReversal ? reversal.row?.receiptId : documentId;
+  const id = useShownRecordId(documentTable, documentId);
   return id ? (): void => go.to(screens[documentTable], {id}) : undefined;
 }

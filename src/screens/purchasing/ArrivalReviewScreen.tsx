@@ -1,4 +1,4 @@
-import {coversShortage, isEnded, standingOf, sumOf} from '@draybook/domain';
+import {coversShortage, isEnded, shortagesOf, standingOf, sumOf} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page} from '../../components';
@@ -66,13 +66,14 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
   }
 
   async function post(): Promise<void> {
-    const {id, photoId, turnedAway, confirmedShort} = count;
+    const {id, photoId, turnedAway} = count;
+    const confirmedShort = coversShortage(count.confirmedShort, lines) ? shortagesOf(lines) : [];
     const receipt = {
       ...delivery,
       warehouseId,
       photoId,
       turnedAway,
-      closeShort: confirmedShort.length > 0 && coversShortage(confirmedShort, lines),
+      closeShort: confirmedShort.length > 0,
       confirmedShort,
       confirmedRepeat: !!repeated,
       replacesId: (truck.refused ?? truck).replacesId,

@@ -11,8 +11,8 @@ import {ListPage} from '../shared/ListPage';
 import {ScanSheet} from '../shared/scanning/ScanSheet';
 import {useMissText} from '../shared/scanning/useMissText';
 import {PurchaseOrderCard} from './PurchaseOrderCard';
-import {truckOf} from './truck';
 import {UnlistedCounts} from './UnlistedCounts';
+import {useOpenCount} from './useOpenCount';
 import {usePurchaseText} from './usePurchaseText';
 
 type Filter = 'awaited' | 'partial' | 'received' | 'all';
@@ -22,6 +22,7 @@ const isPartial = (order: PurchaseOrder): boolean => order.status === 'partial';
 export function ArrivalsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const openCount = useOpenCount();
   const today = useToday();
   const missText = useMissText();
   const textOf = usePurchaseText();
@@ -56,7 +57,7 @@ export function ArrivalsScreen(): ReactElement {
     if (!first) return t('purchasing.noOrderExpects', {name});
     setFilter('awaited');
     if (second) setQuery(name);
-    else go.to('ArrivalCount', truckOf(first));
+    else openCount(first);
     return undefined;
   }
 

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, ButtonRow, Notice} from '../../components';
 import {useSend} from '../../hooks/useSend';
-import {useMay} from '../../hooks/workspace';
 
 type Props = {order: PurchaseOrder; onDrop(): void};
 
@@ -12,12 +11,11 @@ type Props = {order: PurchaseOrder; onDrop(): void};
 export function EndedOrderNotice({order, onDrop}: Props): ReactElement {
   const {t} = useTranslation();
   const send = useSend();
-  const mayReopen = useMay('purchaseOrderReopen');
   return (
     <Notice
       tone="bad"
       title={t(`purchasing.orderIs.${standingOf(order)}`)}
-      detail={t(mayReopen ? 'purchasing.endedMayReopenText' : 'purchasing.endedText')}>
+      detail={t('purchasing.endedText')}>
       <ButtonRow>
         <Button
           compact
@@ -25,13 +23,11 @@ export function EndedOrderNotice({order, onDrop}: Props): ReactElement {
           label={t('purchasing.receiveWithoutOrder')}
           onPress={onDrop}
         />
-        {mayReopen && (
-          <Button
-            compact
-            label={t('purchasing.reopenOrder')}
-            onPress={() => send('purchaseOrderReopen', {id: newId(), purchaseOrderId: order.id})}
-          />
-        )}
+        <Button
+          compact
+          label={t('purchasing.reopenOrder')}
+          onPress={() => send('purchaseOrderReopen', {id: newId(), purchaseOrderId: order.id})}
+        />
       </ButtonRow>
     </Notice>
   );

@@ -7,7 +7,7 @@ import {
   type CountedGoods,
   type CountedLot,
 } from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, DateField, NumberField, Row, Stepper, TextField} from '../../components';
 import {useDateWarning} from './useDateWarning';
@@ -22,6 +22,7 @@ export function LotFields({line, onChange}: Props): ReactElement {
   const warningOf = useDateWarning();
   const lots = line.lots.length > 0 ? line.lots : [noLot];
   const shown = reconciled({...line, lots});
+  const [hasTypedShare, setTypedShare] = useState(false);
   const mayAdd =
     lots.length < limits.lotsPerLine && lots.every(each => each.lot || each.bestBefore);
 
@@ -59,7 +60,10 @@ export function LotFields({line, onChange}: Props): ReactElement {
           <NumberField
             label={t('purchasing.unitsOfLot')}
             value={lot.qty}
-            onChange={qty => change(index, {qty})}
+            onChange={qty => {
+              setTypedShare(true);
+              change(index, {qty});
+            }}
           />
           <Stepper
             label={t('purchasing.refusedOfLot')}
@@ -76,7 +80,7 @@ export function LotFields({line, onChange}: Props): ReactElement {
     lots.length === 1 && shown.lots.every(lot => mostOfLot(shown, lot) === line.qty);
   return (
     <>
-      {shown.lots.map(isOneWholeLot ? renderMarkings : renderLot)}
+      {shown.lots.map(isOneWholeLot && !hasTypedShare ? renderMarkings : renderLot)}
       {mayAdd && (
         <Button
           compact

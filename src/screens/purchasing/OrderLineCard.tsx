@@ -19,6 +19,7 @@ export function OrderLineCard({line, isAwaited}: Props): ReactElement {
 
   function badge(): ReactElement {
     const count = dueOf(line);
+    if (line.qtyOrdered === 0) return <Badge tone="quiet" label={t('purchasing.lineNotOrdered')} />;
     if (count === 0) return <Badge tone="good" label={t('counting.complete')} />;
     if (isAwaited) return <Badge tone="accent" label={t('purchasing.dueCount', {count})} />;
     return <Badge tone="warning" label={t('counting.short', {count})} />;

@@ -8,7 +8,7 @@ import {
 } from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Card, ListRow, ProgressBar, Row, Text} from '../../components';
+import {Badge, Card, ListRow, Notice, ProgressBar, Row, Text} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useName, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
@@ -16,6 +16,8 @@ import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
 import {selectIsBeingCounted} from './arrivalDraft';
 import {standingTones} from './standingTones';
 import {truckOf} from './truck';
+import {useOpenCount} from './useOpenCount';
+import {useRefusedWork} from './useRefusedWork';
 
 type Props = {
   order: PurchaseOrder;
@@ -30,6 +32,8 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
   const words = useProductWords();
   const unit = sharedUnitOf(order.lines, useTable('products'));
   const isBeingCounted = useAppSelector(state => selectIsBeingCounted(state, truckOf(order)));
+  const openCount = useOpenCount();
+  const needsFixing = useRefusedWork(order.id).length > 0;
   const daysLate = daysBetween(order.expectedOn, useToday());
   const standing = standingOf(order);
   const isLate = standing === 'open' && daysLate > 0;
@@ -42,8 +46,7 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
       : t('purchasing.dueOn', {day: format.day(order.expectedOn)});
 
   function open(): void {
-    if (opens === 'count' && (isAwaited(order) || isBeingCounted))
-      go.to('ArrivalCount', truckOf(order));
+    if (opens === 'count' && (isAwaited(order) || isBeingCounted)) openCount(order);
     else go.to('PurchaseOrder', {id: order.id});
   }
 
@@ -65,6 +68,7 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
           />
         }
       />
+      {needsFixing && opens && <Notice tone="bad" title={t('purchasing.workRefused')} />}
       <ProgressBar total={ordered} segments={[{value: filled, tone}]} />
       <Row justify="space-between" wrap gap={0}>
         <Text variant="detail">

@@ -15,14 +15,16 @@ import {
 import {useGo} from '../../hooks/useGo';
 import {useSend} from '../../hooks/useSend';
 import {useSyncNow} from '../../hooks/useSyncNow';
-import {useMay, useName} from '../../hooks/workspace';
+import {useName} from '../../hooks/workspace';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {OrderLineCard} from './OrderLineCard';
 import {OrderTimeline} from './OrderTimeline';
 import {PurchaseOrderCard} from './PurchaseOrderCard';
+import {RefusedWork} from './RefusedWork';
 import {truckOf} from './truck';
 import {useOrderNote} from './useOrderNote';
+import {useRefusedWork} from './useRefusedWork';
 
 const endings = {
   cancel: {
@@ -42,7 +44,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
   const go = useGo();
   const send = useSend();
   const shareOrder = useOrderNote(order);
-  const mayReopen = useMay('purchaseOrderReopen');
+  const hasRefusedReceipt = useRefusedWork(order.id).some(item => item.entity === 'receipt');
   const warehouse = useName('warehouses', order.warehouseId);
   const [isEnding, setEnding] = useState(false);
   const ending = order.status === 'open' ? endings.cancel : endings.close;
@@ -75,7 +77,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
         />
       }
       footer={
-        <Footer reason={isEnded(order) && !mayReopen ? t('purchasing.managerReopens') : null}>
+        <Footer reason={hasRefusedReceipt ? t('purchasing.fixReceiptFirst') : null}>
           <Button
             variant="soft"
             icon="share-variant"
@@ -86,10 +88,11 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
             <Button
               icon="barcode-scan"
               label={t('purchasing.receive')}
+              disabled={hasRefusedReceipt}
               onPress={() => go.to('ArrivalCount', truckOf(order))}
             />
           )}
-          {isEnded(order) && mayReopen && (
+          {isEnded(order) && (
             <Button
               label={t('purchasing.reopenOrder')}
               onPress={() => send('purchaseOrderReopen', {id: newId(), purchaseOrderId: order.id})}
@@ -101,6 +104,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
         {...useSyncNow()}
         header={
           <Column>
+            <RefusedWork recordId={order.id} />
             <PurchaseOrderCard order={order} />
             {!!order.note && (
               <Notice

@@ -11,9 +11,9 @@ import {
   type ReturnLine,
   type ReturnReason,
 } from '@draybook/domain';
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Segmented, useField} from '../../components';
+import {Segmented, showProblem, useField} from '../../components';
 import {useSavingForm} from '../../hooks/useCommandForm';
 import {useGo} from '../../hooks/useGo';
 import {useHeldProducts} from '../../hooks/useHeldProducts';
@@ -27,6 +27,7 @@ import type {LineLook} from '../shared/LineCard';
 import {LineEditor} from '../shared/LineEditor';
 import {ReturnReasonSelect} from '../shared/ReturnReasonSelect';
 import {useProductWords} from '../shared/useProductWords';
+import {ReceiptChoice} from './ReceiptChoice';
 import {SupplierChoice} from './SupplierChoice';
 import {useUsualParties} from './useUsualParties';
 
@@ -41,7 +42,9 @@ export function PurchaseReturnForm({
   const words = useProductWords();
   const stock = useTable('stock');
   const products = useByName('products');
-  const receipt = useRecord('receipts', initial?.receiptId).row;
+  // Undefined until the user has named the receipt, or said that it isn't listed.
+  const [receiptId, setReceiptId] = useState(initial?.receiptId);
+  const receipt = useRecord('receipts', receiptId).row;
   const order = useRecord('purchaseOrders', receipt?.purchaseOrderId).row;
   const brought = useMemo(() => receipt && byProduct(receipt.lines), [receipt]);
   const onReceipt = useMemo(
@@ -57,19 +60,30 @@ export function PurchaseReturnForm({
   const form = useSavingForm<PurchaseReturnPayload>({
     schema: purchaseReturnPayload,
     initial: {...useUsualParties(), receiptId: null, settlement: 'credit', lines: [], ...initial},
-    send(typed, onProblem) {
+    async send(typed, onProblem) {
+      if (typed.settlement === 'replace' && receiptId === undefined) {
+        showProblem(t('purchasing.chooseReceipt'));
+        return false;
+      }
       const sorted = typed.lines.map(line => ({
         ...line,
         qtyDamaged: Math.min(line.qty, damagedFor(line, typed.warehouseId)),
       }));
-      return send('purchaseReturn', {...typed, lines: sorted, handedOver: true}, {onProblem});
+      return send(
+        'purchaseReturn',
+        {...typed, receiptId: receiptId ?? null, lines: sorted, handedOver: true},
+        {onProblem},
+      );
     },
     onSaved: ({id}) => go.instead('PurchaseReturn', {id}),
   });
   const lines = useField(form.control, 'lines');
   const warehouse = useField(form.control, 'warehouseId');
   const settlement = useField(form.control, 'settlement');
-  const refillsOrder = !!order && settlement.value === 'replace';
+  const supplier = useField(form.control, 'supplierId');
+  const isReplaced = settlement.value === 'replace';
+  const lacksReceipt = isReplaced && receiptId === undefined;
+  const outcome = t(order ? 'purchasing.dueAgain' : 'purchasing.nothingDueAgain');
   const held = useHeldProducts(stock[warehouse.value]);
 
   function capOf(productId: string, reason: ReturnReason = 'broken'): NonNullable<LineLook['cap']> {
@@ -111,7 +125,7 @@ export function PurchaseReturnForm({
         })}
         above={
           <>
-            <SupplierChoice disabled={!!receipt} {...useField(form.control, 'supplierId')} />
+            <SupplierChoice disabled={!!receipt} {...supplier} />
             <FixedWarehouseChoice label={t('stock.warehouse')} {...warehouse} />
             <Segmented
               label={t('purchasing.settlement')}
@@ -119,10 +133,20 @@ export function PurchaseReturnForm({
                 value,
                 label: t(`purchasing.settlements.${value}`),
               }))}
-              hint={refillsOrder ? t('purchasing.dueAgain') : undefined}
+              hint={isReplaced && !lacksReceipt ? outcome : undefined}
               {...settlement}
-              error={refillsOrder && isEnded(order) ? t('purchasing.endedNoReplacement') : null}
+              error={
+                isReplaced && order && isEnded(order) ? t('purchasing.endedNoReplacement') : null
+              }
             />
+            {!initial?.receiptId && (isReplaced || receipt) && (
+              <ReceiptChoice
+                supplierId={supplier.value}
+                value={receiptId}
+                error={lacksReceipt && form.formState.isSubmitted ? 'required' : null}
+                onChange={setReceiptId}
+              />
+            )}
           </>
         }
       />

@@ -1,8 +1,8 @@
-import {returnableOf, type Receipt} from '@draybook/domain';
+import {isEnded, returnableOf, type Receipt} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {Card, KeyValue, Notice, Page, ReasonSheet} from '../../components';
+import {Button, Card, KeyValue, Notice, Page, ReasonSheet} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useProblemText} from '../../hooks/useProblemText';
 import {useRecord} from '../../hooks/useRecord';
@@ -12,9 +12,12 @@ import type {Problem} from '../../services/problems';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
+import {CorrectionSheet} from './CorrectionSheet';
 import {NoteFooter} from './NoteFooter';
 import {ReceiptHead} from './ReceiptHead';
+import {ReceiptSequel} from './ReceiptSequel';
 import {ReceivedLines} from './ReceivedLines';
+import {RefusedWork} from './RefusedWork';
 import {ShortLines} from './ShortLines';
 import {TurnedAwayCodes} from './TurnedAwayCodes';
 import {useReceiptNote} from './useReceiptNote';
@@ -30,19 +33,23 @@ function ReceiptPage({
   const go = useGo();
   const send = useSend();
   const textOf = useProblemText();
-  const {id: receiptId, supplierId, warehouseId, lines, reversalId} = receipt;
-  const order = useRecord('purchaseOrders', receipt.purchaseOrderId).row;
+  const {id: receiptId, purchaseOrderId, supplierId, warehouseId, lines, reversalId} = receipt;
+  const order = useRecord('purchaseOrders', purchaseOrderId).row;
   const supplier = useName('suppliers', supplierId);
   const keeper = useName('members', receipt.createdBy);
   const shareNote = useReceiptNote(receipt, order);
-  const [isReversing, setReversing] = useState(false);
+  const [sheet, setSheet] = useState<'correct' | 'reverse' | null>(null);
   const [problem, setProblem] = useState<Problem | null>(null);
 
   async function reverse(reason: string): Promise<void> {
     setProblem(null);
     await send('receiptReversal', {id: newId(), receiptId, reason}, {onProblem: setProblem});
-    setReversing(false);
+    setSheet(null);
   }
+
+  // Stock before and after makes sense only for a receipt that nothing has followed.
+  const isUntouched = receipt.finishedAt === receipt.createdAt;
+  const becomesDue = order && (!isEnded(order) || order.closingReceiptId === receiptId);
 
   return (
     <Page
@@ -65,26 +72,49 @@ function ReceiptPage({
                   go.to('PurchaseReturnForm', {initial: {receiptId, supplierId, warehouseId}}),
               },
             !reversalId &&
+              lines.length > 0 && {
+                icon: 'pencil',
+                label: t('purchasing.correctLine'),
+                onPress: () => setSheet('correct'),
+              },
+            !reversalId &&
               lines.every(line => line.qtyReturned === 0) && {
                 icon: 'undo-variant',
                 danger: true,
                 label: t('purchasing.reverseReceipt'),
-                onPress: () => setReversing(true),
+                onPress: () => setSheet('reverse'),
               },
           ]}
         />
       }
       footer={<NoteFooter onShare={shareNote} />}>
       {problem && <Notice tone="bad" {...textOf(problem)} />}
+      <RefusedWork recordId={receiptId} />
       <ReceiptHead receipt={receipt} order={order} />
+      {reversalId && !receipt.replacementId && (
+        <Button
+          variant="soft"
+          icon="restore"
+          label={t('purchasing.enterAgain')}
+          onPress={() =>
+            go.instead('ArrivalCount', {
+              purchaseOrderId,
+              supplierId,
+              warehouseId,
+              replacesId: receiptId,
+            })
+          }
+        />
+      )}
       {/* The server's stock comes with the number, and may hold a colleague's receipt too. */}
       <ReceivedLines
         key={receipt.number}
         receipt={receipt}
-        showsStock={isJustPosted && !reversalId}
+        showsStock={isJustPosted && isUntouched}
       />
       <ShortLines lines={lines} />
       <TurnedAwayCodes codes={receipt.turnedAway} />
+      <ReceiptSequel receipt={receipt} />
       <Card>
         <KeyValue label={t('purchasing.receivedBy')} value={keeper} />
         {!!receipt.deliveryNote && (
@@ -92,14 +122,17 @@ function ReceiptPage({
         )}
       </Card>
       {receipt.photoId && <Photo id={receipt.photoId} label={t('purchasing.notePhoto')} />}
-      {isReversing && (
+      {sheet === 'correct' && (
+        <CorrectionSheet receipt={receipt} order={order} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'reverse' && (
         <ReasonSheet
           danger
           title={t('purchasing.reverseReceipt')}
-          text={t(order ? 'purchasing.reverseText' : 'purchasing.reverseNoOrderText')}
+          text={t(becomesDue ? 'purchasing.reverseText' : 'purchasing.reverseNoOrderText')}
           confirmLabel={t('purchasing.reverse')}
           onConfirm={reverse}
-          onClose={() => setReversing(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </Page>

@@ -23,11 +23,11 @@ function CountNotice({truck}: {truck: Truck}): ReactElement {
   );
 }
 
-/** Leads back to the counts that no awaited order does: they have none, or it ended meanwhile. */
+/** Leads back to the counts that no awaited order does: they have none, it has ended, or they enter a receipt again. */
 export function UnlistedCounts(): ReactElement {
   const awaited = useAppSelector(selectAwaitedOrders);
   const trucks = useAppSelector(selectTrucksInHand, shallowEqual).filter(
-    truck => !awaited.some(order => order.id === truck.purchaseOrderId),
+    truck => truck.replacesId || !awaited.some(order => order.id === truck.purchaseOrderId),
   );
   return (
     <>

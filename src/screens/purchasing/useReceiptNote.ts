@@ -6,6 +6,7 @@ import {
   type ReceiptLine,
 } from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
+import {useHistory} from '../../hooks/useHistory';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
@@ -24,6 +25,7 @@ export function useReceiptNote(
   const supplier = useName('suppliers', receipt.supplierId);
   const warehouse = useName('warehouses', receipt.warehouseId);
   const keeper = useName('members', receipt.createdBy);
+  const corrections = useHistory('receiptCorrections', {where: {receiptId: receipt.id}}).rows;
 
   function received(line: ReceiptLine): string {
     const goods = `${format.number(line.qty)} × ${products[line.productId]?.name}`;
@@ -59,6 +61,9 @@ export function useReceiptNote(
         `${t('stock.warehouse')}: ${warehouse}`,
         `${t('purchasing.receivedBy')}: ${keeper}`,
         !!receipt.reversalId && t('purchasing.reversed'),
+        ...corrections.map(({productId, qtyBefore, qty}) =>
+          t('purchasing.correctedFrom', {product: products[productId]?.name, qtyBefore, qty}),
+        ),
       ],
       [t('purchasing.received'), ...receipt.lines.filter(line => line.qty > 0).map(received)],
       different.length > 0

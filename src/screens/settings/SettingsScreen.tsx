@@ -1,3 +1,4 @@
+import {may} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -17,6 +18,7 @@ import {useAppSelector, useRole, useRow, useWorkspace} from '../../hooks/workspa
 import {CompanySheet} from '../accounts/CompanySheet';
 import {LanguageChoice} from '../shared/LanguageChoice';
 import {ListHeader} from '../shared/ListHeader';
+import {ShelfLifeRow} from './ShelfLifeRow';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -52,6 +54,15 @@ export function SettingsScreen(): ReactElement {
         />
         <ListRow icon="server" title={t('accounts.server')} detail={serverUrl} />
       </RowGroup>
+
+      {may(role, 'receivingSettings') && (
+        <>
+          <SectionTitle title={t('purchasing.arrivals')} />
+          <RowGroup>
+            <ShelfLifeRow />
+          </RowGroup>
+        </>
+      )}
 
       <SectionTitle title={t('accounts.account')} />
       <RowGroup>

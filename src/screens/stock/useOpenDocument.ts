@@ -1,11 +1,12 @@
 import {fieldRoles, moveDocuments, warehouseRoles, type LedgerEntry} from '@draybook/domain';
 import {useGo} from '../../hooks/useGo';
-import {useRecord} from '../../hooks/useRecord';
+import {useShownRecordId} from '../../hooks/useShownRecordId';
 import {useMyVan, useRole, useWorkspace} from '../../hooks/workspace';
 
 const screens = {
   receipts: 'Receipt',
   receiptReversals: 'Receipt',
+  receiptCorrections: 'Receipt',
   purchaseReturns: 'PurchaseReturn',
   transfers: 'Transfer',
   stockCounts: 'StockCount',
@@ -31,11 +32,7 @@ export function useOpenDocument(move: LedgerEntry): (() => void) | undefined {
     VanLoad: keepsStock || move.warehouseId === van?.id,
   };
 
-  // A reversal has no screen of its own. It shows on the receipt that it reverses.
   const table = moveDocuments[move.kind];
-  const isReversal = table === 'receiptReversals';
-  const reversal = useRecord('receiptReversals', isReversal && keepsStock ? move.documentId : null);
-  const id = isReversal ? reversal.row?.receiptId : move.documentId;
-  const screen = screens[table];
-  return id && mayOpen[screen] ? (): void => go.to(screen, {id}) : undefined;
+  const id = useShownRecordId(table, mayOpen[screens[table]] ? move.documentId : null);
+  return id ? (): void => go.to(screens[table], {id}) : undefined;
 }

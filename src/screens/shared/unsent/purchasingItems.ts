@@ -39,6 +39,12 @@ export const purchasingItems: ItemWordings<keyof typeof purchasingCommands> = {
     title: 'purchasing.reversal',
     subjectOf: ({receiptId}, books) => books.receipts[receiptId]?.number,
   },
+  receiptCorrection: {
+    icon: 'pencil',
+    title: 'purchasing.correction',
+    subjectOf: ({receiptId}, books) => books.receipts[receiptId]?.number,
+  },
+  receivingSettings: {icon: 'calendar-alert', title: 'purchasing.shelfLife', subjectOf: () => null},
   purchaseReturn: {
     icon: 'keyboard-return',
     title: 'purchasing.return',

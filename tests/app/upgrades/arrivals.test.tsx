@@ -1,0 +1,36 @@
+import {screen} from '@testing-library/react-native';
+import {tapEach} from '../../support/arrival';
+import {openPhone} from '../../support/phone';
+import {updatedInACellar, upgradedFrom} from '../../support/release';
+
+async function openCountFrom10(isWanted) {
+  const {keeper, storage, ids} = await upgradedFrom('1.0');
+  const {truck} = Object.entries(storage.keeper)
+    .filter(([key]) => /\/draft\/arrival\/[^#]+$/.test(key))
+    .map(([, text]) => JSON.parse(String(text)))
+    .find(draft => isWanted(draft, ids));
+  const phone = await openPhone(keeper, updatedInACellar(storage.keeper));
+  await phone.open('ArrivalCount', truck);
+  return phone;
+}
+
+test('a 1.0 count of 6 with 2 refused still puts 6 into stock', async () => {
+  const phone = await openCountFrom10(draft => draft.strays.length > 0);
+  await phone.sees('8 counted');
+
+  await phone.tap('Review');
+
+  expect(await screen.findByLabelText(/^Post 6 /)).toBeEnabled();
+});
+
+test('a lot that 1.0 counted is posted with no quantity', async () => {
+  const phone = await openCountFrom10(
+    ({truck}, ids) => truck.purchaseOrderId === ids.orderBeingCounted,
+  );
+
+  await tapEach(phone, 'Review', /^Post 24/);
+
+  await phone.sees('Saved on this phone');
+  const lots = phone.outbox().flatMap(({payload}) => payload.lines?.[0]?.lots ?? []);
+  expect(lots).toContainEqual({lot: 'L4', bestBefore: expect.any(String)});
+});
