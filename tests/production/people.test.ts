@@ -30,6 +30,14 @@ test('People shows when each person last synced', async () => {
   expect(await factsOf(company, 'Test rep')).toMatchObject({'Last sync': 'None on record'});
 });
 
+test('People shows the cash that a person holds', async () => {
+  const company = await tradingInstallation();
+
+  await company.trade.collects(40_000);
+
+  expect(await factsOf(company, 'Test rep')).toMatchObject({'Cash held': '$400.00'});
+});
+
 test("People counts a driver's open deliveries", async () => {
   const company = await tradingInstallation();
   const {trade, manager} = company;

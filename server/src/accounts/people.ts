@@ -6,6 +6,7 @@ import type {Database} from '../database/schema';
 type Person = Pick<Member, 'id' | 'name' | 'role' | 'isAdmin' | 'active'> & {
   email: string;
   lastSyncAt: string | null;
+  cashCents: number | null;
   openDeliveries: number | null;
 };
 
@@ -23,6 +24,12 @@ export function peopleOf(db: Database, orgId: string): Promise<Person[]> {
         .where('lastSyncs.orgId', '=', orgId)
         .whereRef('userId', '=', 'members.id')
         .as('lastSyncAt'),
+      eb
+        .selectFrom('cashBags')
+        .select('heldCents')
+        .where('cashBags.orgId', '=', orgId)
+        .whereRef('cashBags.id', '=', 'members.id')
+        .as('cashCents'),
       eb
         .selectFrom('deliveries')
         .select(eb.fn.countAll<number>().as('count'))

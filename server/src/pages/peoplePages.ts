@@ -2,6 +2,7 @@ import {field, roles} from '@draybook/domain';
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
 import {companyOf} from '../accounts/companies';
+import {moneyWriter} from '../accounts/currencies';
 import {createInvite, withdrawInvite} from '../accounts/invites';
 import {changeMember, membersOf} from '../accounts/members';
 import {createResetLink, withdrawReset} from '../accounts/passwordResets';
@@ -52,6 +53,7 @@ export const peoplePages: Routes = async (server, services) => {
       resets,
       roles,
       times,
+      money: moneyWriter(company, language),
       address,
       ...news,
     });

@@ -41,6 +41,7 @@ export const en = {
   deactivated: 'Deactivated',
   lastSync: 'Last sync',
   noSync: 'None on record',
+  cash: 'Cash held',
   openDeliveries: 'Open deliveries',
   beforeDeactivating:
     'Before you untick this, have them sync, hand in their cash and finish their deliveries. Their phone sends nothing afterwards.',

@@ -44,6 +44,7 @@ export const es: Words = {
   deactivated: 'Desactivado',
   lastSync: 'Sincronizó',
   noSync: 'No consta',
+  cash: 'Efectivo en mano',
   openDeliveries: 'Entregas abiertas',
   beforeDeactivating:
     'Antes de desmarcarlo, pídele que sincronice, entregue su efectivo y termine sus entregas. Después su teléfono no envía nada.',
