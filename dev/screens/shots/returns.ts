@@ -44,6 +44,19 @@ async function rejectOwnRecovery(phone: Phone): Promise<void> {
 export const shots: Shot[] = [
   {name: 'returns', role: 'rep', open: phone => phone.go('SalesReturns')},
   {name: 'return-form', role: 'rep', open: fillReturn},
+  {
+    name: 'return-two-reasons',
+    role: 'rep',
+    async open(phone) {
+      const [purchases] = await phone.rows('customerPurchases');
+      const productId = (await phone.rows('products'))[0]?.id;
+      const lines = [
+        {productId, qty: 10, reason: 'unsold'},
+        {productId, qty: 4, reason: 'broken'},
+      ];
+      await phone.go('SalesReturnForm', {initial: {customerId: purchases?.id, lines}});
+    },
+  },
   {name: 'return-form-van', role: 'driver', open: phone => phone.go('SalesReturnForm')},
   {name: 'return-form-unknown', role: 'manager', open: fillReturnUnknown},
   {

@@ -79,10 +79,13 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
       readAccount(read, refund?.customerId),
     ]);
   },
-  adjustment: ({id, customerId}, read) =>
+  adjustment: ({id, customerId, packaging = []}, read) =>
     Promise.all([
       read.one('adjustments', id),
-      read.where('packagingTypes', everyRow),
+      read.many(
+        'packagingTypes',
+        packaging.map(count => count.typeId),
+      ),
       readAccount(read, customerId),
     ]),
   async iou({id, customerId}, read) {

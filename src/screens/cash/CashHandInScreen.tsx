@@ -43,7 +43,13 @@ function HandInPage({handIn}: {handIn: CashHandIn}): ReactElement {
 
   return (
     <Page
-      header={<ScreenHeader title={title} subtitle={holder} menu={[voiding.action]} />}
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={[handIn.number, holder].filter(Boolean).join(' · ')}
+          menu={[voiding.action]}
+        />
+      }
       footer={
         <Footer>
           <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />

@@ -37,7 +37,11 @@ function RefundPage({refund}: {refund: Refund}): ReactElement {
   return (
     <Page
       header={
-        <ScreenHeader title={t('corrections.refund')} subtitle={customer} menu={[voiding.action]} />
+        <ScreenHeader
+          title={t('corrections.refund')}
+          subtitle={[refund.number, customer].filter(Boolean).join(' · ')}
+          menu={[voiding.action]}
+        />
       }
       footer={
         <Footer>

@@ -78,7 +78,13 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
 
   return (
     <Page
-      header={<ScreenHeader title={t('returns.return')} subtitle={customer} menu={menu} />}
+      header={
+        <ScreenHeader
+          title={t('returns.return')}
+          subtitle={[taken.number, customer].filter(Boolean).join(' · ')}
+          menu={menu}
+        />
+      }
       footer={
         <Footer>
           <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
