@@ -124,3 +124,31 @@ test('offline, the import says that it needs a connection', async () => {
   await phone.sees(/Connection needed/);
   expect(screen.getByRole('button', {name: 'Choose a file'})).toBeDisabled();
 });
+
+test('first steps lead to importing stores, and an answer brings in their debts', async () => {
+  const phone = await openPhone((await emptyCompany()).manager);
+  phone.files.offer('stores.csv', 'Store,Balance,Date\nHarbour Bar,120,03/04/2020');
+  await phone.tap('Import stores');
+  await phone.tap('Choose a file');
+  await phone.tap('Review');
+
+  await phone.tap('3 April');
+  await phone.sees('Opening balances');
+  await phone.tap('Import 1 store');
+
+  await phone.sees(/owes \$120.00/);
+});
+
+test('first steps lead to importing the opening stock', async () => {
+  const {manager, lager, stockOf} = await newCompany();
+  const phone = await openPhone(manager);
+  phone.files.offer('stock.csv', 'Product,Cases\nLager,5');
+
+  await phone.tap('Import stock');
+  await phone.tap('Choose a file');
+  await phone.tap('Review');
+  await phone.tap('Set stock of 1 product');
+
+  await phone.sees('Stock set for 1 product');
+  expect(await stockOf(lager)).toBe(120);
+});

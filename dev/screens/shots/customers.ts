@@ -38,6 +38,10 @@ const asRep: Record<string, Shot['open']> = {
     await phone.go('CustomerForm');
     await phone.tap(phone.t('customers.capture'));
   },
+  async 'customer-duplicate'(phone) {
+    await phone.go('CustomerForm');
+    await phone.fill(phone.t('customers.storeName'), 'The corner pantry');
+  },
   'customer-edit': async phone =>
     phone.go('CustomerForm', {initial: await rowNamed(phone, 'customers', 'Corner Pantry')}),
   'visit-ended': openLastVisit,

@@ -1,4 +1,4 @@
-import {importLimits} from '@draybook/domain';
+import {importLimits, type ImportKind} from '@draybook/domain';
 import type {FileChooser} from '@playwright/test';
 import {drinks, withCheckDigit} from '../../demo/drinks';
 import type {Phone, Shot} from '../Shot';
@@ -19,8 +19,20 @@ const priceList = [
   `Alder Still 5 l;${withCheckDigit('952200000003')};on request;Water;2`,
 ].join('\n');
 
-async function choose(phone: Phone, answer: (dialog: FileChooser) => Promise<void>): Promise<void> {
-  await phone.go('Import', {kind: 'products'});
+const stores = [
+  'Customer no;Store;Phone;Address;Route;Balance;Balance date',
+  'C-101;Quayside Wines;202 555 0181;4 Quay Road;Harbour;1240.50;03/04/2020',
+  'C-102;The Lamplighter;202 555 0182;18 Mill Street;Harbour;86.00;05/04/2020',
+].join('\n');
+
+const stock = ['Product;Cases', ...drinks.map(({name}) => `${name};12`)].join('\n');
+
+async function choose(
+  phone: Phone,
+  answer: (dialog: FileChooser) => Promise<void>,
+  kind: ImportKind = 'products',
+): Promise<void> {
+  await phone.go('Import', {kind});
   await Promise.all([
     phone.page.waitForEvent('filechooser').then(answer),
     phone.tap(phone.t('imports.chooseFile')),
@@ -51,7 +63,22 @@ async function review(phone: Phone, then?: string): Promise<void> {
   if (then) await phone.tap(then);
 }
 
+async function reviewOf(phone: Phone, kind: ImportKind, content: string): Promise<void> {
+  const file = {name: `${kind}.csv`, mimeType: 'text/csv', buffer: Buffer.from(content)};
+  await choose(phone, dialog => dialog.setFiles(file), kind);
+  await phone.page.getByText(phone.t('imports.changeFile'), {exact: true}).waitFor();
+  await phone.tap(phone.t('imports.review'));
+}
+
 export const shots: Shot[] = [
+  {name: 'stock-file', role: 'manager', open: phone => phone.go('Import', {kind: 'stock'})},
+  {name: 'stock', role: 'manager', open: phone => reviewOf(phone, 'stock', stock)},
+  {name: 'question', role: 'manager', open: phone => reviewOf(phone, 'customers', stores)},
+  {
+    name: 'stores',
+    role: 'manager',
+    open: phone => reviewOf(phone, 'customers', stores.replace('05/', '25/')),
+  },
   {name: 'invitation', role: 'newcomer', open: phone => phone.go('Products')},
   {name: 'file', role: 'manager', open: phone => phone.go('Import', {kind: 'products'})},
   {

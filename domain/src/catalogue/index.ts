@@ -7,5 +7,4 @@ export * from './commands';
 export * from './identify';
 export * from './packaging';
 export * from './product';
-export * from './productImport';
 export * from './ScanReader';

@@ -1,4 +1,4 @@
-import type {ProductFromFile} from '../catalogue/productImport';
+import type {ProductFields} from '../catalogue/product';
 import type {Customer} from '../customers/customer';
 import type {ColumnMapping, ImportField, ImportQuestion} from './choices';
 
@@ -60,7 +60,7 @@ export type RowProblem = CellFault & {
 /** `changed` lists what an update changes. */
 type Imported = {id: string; name: string; outcome: ImportOutcome; changed?: ImportField[]};
 
-export type ImportedProduct = Imported & ProductFromFile;
+export type ImportedProduct = Imported & ProductFields & {oldPriceCents?: number};
 
 /** `openingCents` is what this import adds to the store's balance. */
 export type ImportedCustomer = Imported & Customer & {openingCents: number};

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {managers} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
+import {mustNotBeArchived} from '../archiving';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {mustBeApproved} from '../customers/customer';
 import {dayOf} from '../days';
@@ -40,7 +41,7 @@ export function wasGranted({status}: Iou): boolean {
 
 export function applyForIou(payload: IouPayload, books: Books, actor: Actor): Changes {
   mustBeNew(books, 'ious', payload.id);
-  mustBeApproved(books, payload.customerId);
+  mustNotBeArchived(mustBeApproved(books, payload.customerId));
   if (payload.dueDate < dayOf(actor.at, actor.timeZone)) {
     throw new Refused('The due date has passed.', {code: 'dueDatePassed'});
   }

@@ -1,4 +1,5 @@
 import {mustHaveRole} from '../accounts/member';
+import {mustNotBeArchived} from '../archiving';
 import {mustBeNew, type Books, type Changes} from '../books';
 import {mustBeOrderable} from '../catalogue/product';
 import {mustBeApproved} from '../customers/customer';
@@ -25,7 +26,7 @@ function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, acto
 export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): Changes {
   const {id, customerId, warehouseId, mode} = payload;
   mustBeNew(books, 'orders', id);
-  mustBeApproved(books, customerId);
+  const customer = mustBeApproved(books, customerId);
   mustSellFromThere(payload, books, actor);
 
   const lines = payload.lines.map(line => soldLine(line, books));
@@ -37,6 +38,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   const handedOver = isFromVan && payload.handedOver;
   const matters = checkUnlessHandedOver({handedOver}, [
     (): unknown => isFromVan && mustBeOwnVan(books, warehouseId, actor.userId),
+    (): unknown => mustNotBeArchived(customer),
     ...lines.map(line => (): unknown => mustBeOrderable(books, line.productId)),
     (): unknown => mustHaveGoodPrices(lines, books, actor.at),
     (): unknown => mustHaveCredit(books, customerId, totals.totalCents),

@@ -8,7 +8,7 @@ type Answer<Body> = {status: number; body: Body};
 
 async function post<Body>(person: Person, path: string, content: Content): Promise<Answer<Body>> {
   const body = new FormData();
-  body.append('file', new Blob([content]), 'prices');
+  body.append('file', new Blob([Buffer.from(content)]), 'prices');
   const response = await fetch(person.serverUrl + path, {
     method: 'POST',
     headers: person.headers,

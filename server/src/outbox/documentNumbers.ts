@@ -27,17 +27,21 @@ export function documentNumber(prefix: string, count: number): string {
 }
 
 /** Numbers have no gaps, because a refused command rolls its counter back. */
-export async function nextNumber({db, orgId}: Turn, table: DocumentTable): Promise<string> {
+export async function nextNumbers(
+  {db, orgId}: Turn,
+  table: DocumentTable,
+  length: number,
+): Promise<string[]> {
   const prefix = prefixes[table];
   const {last} = await db
     .insertInto('counters')
-    .values({orgId, prefix, last: 1})
+    .values({orgId, prefix, last: length})
     .onConflict(conflict =>
       conflict
         .columns(['orgId', 'prefix'])
-        .doUpdateSet(eb => ({last: eb('counters.last', '+', 1)})),
+        .doUpdateSet(eb => ({last: eb('counters.last', '+', length)})),
     )
     .returning('last')
     .executeTakeFirstOrThrow();
-  return documentNumber(prefix, last);
+  return Array.from({length}, (_, place) => documentNumber(prefix, last - length + place + 1));
 }

@@ -1,4 +1,11 @@
-import {postStock, tableNames, type Actor, type Changes, type Tables} from '@draybook/domain';
+import {
+  postStock,
+  tableNames,
+  type Actor,
+  type Changes,
+  type Document,
+  type Tables,
+} from '@draybook/domain';
 import {registerBarcodes} from '../catalogue/barcodes';
 import type {SyncedTable} from '../database/schema';
 import {addToDays} from '../reports/addToDays';
@@ -8,7 +15,7 @@ import {recountAccounts} from '../sales/recountAccounts';
 import {moveStock} from '../stock/moveStock';
 import {readStock} from '../stock/readStock';
 import {publish, type Turn} from './companyTurn';
-import {documentTables, nextNumber} from './documentNumbers';
+import {documentTables, nextNumbers} from './documentNumbers';
 import {saveRows} from './saveRows';
 
 /** Gives each new document its number. Returns the last one given, and every document's by id. */
@@ -19,10 +26,11 @@ async function numberDocuments(
   let given: string | null = null;
   const byId = new Map<string, string>();
   for (const table of documentTables) {
-    for (const row of changes[table] ?? []) {
-      if (row.number === null) given = row.number = await nextNumber(turn, table);
-      byId.set(row.id, row.number);
-    }
+    const rows: Document[] = changes[table] ?? [];
+    const fresh = rows.filter(row => row.number === null);
+    const numbers = fresh.length > 0 ? await nextNumbers(turn, table, fresh.length) : [];
+    for (const [place, row] of fresh.entries()) given = row.number = numbers[place] ?? null;
+    for (const {id, number} of rows) if (number) byId.set(id, number);
   }
   return {given, byId};
 }

@@ -33,8 +33,16 @@ function withoutRepeats(rows: StoreLine[]): StoreMatch[] {
  * two has no phone. Two different numbers are always two stores.
  */
 export function matchStores(lines: StoreLine[], stores: Customer[]): StoreMatch[] {
-  const rows = withoutRepeats(lines);
   const byNumber = new NumberIndex(stores, store => store.customerNumber);
+  const numbered = ({line, fields}: StoreLine): Customer[] =>
+    [byNumber.find(fields.customerNumber ?? '', line, 'customerNumber') ?? []].flat();
+  for (const row of lines) {
+    const [store] = numbered(row);
+    if (store)
+      row.fields.customerNumber = fullerOf(store.customerNumber, row.fields.customerNumber ?? '');
+  }
+
+  const rows = withoutRepeats(lines);
   const byNameAndPhone = groupBy(stores, nameAndPhone);
   const byName = groupBy(stores, store => nameKey(store.name));
   const taken = new Set<Customer>();
@@ -47,12 +55,6 @@ export function matchStores(lines: StoreLine[], stores: Customer[]): StoreMatch[
       row.before = candidatesFor(row)?.find(store => !taken.has(store) && fits(row, store));
       if (row.before) taken.add(row.before);
     }
-  }
-
-  function numbered({line, fields}: StoreLine): Customer[] | undefined {
-    const store = byNumber.find(fields.customerNumber ?? '', line, 'customerNumber');
-    if (store) fields.customerNumber = fullerOf(store.customerNumber, fields.customerNumber ?? '');
-    return store && [store];
   }
 
   const lacksNumber = ({fields}: StoreLine, store: Customer): boolean =>

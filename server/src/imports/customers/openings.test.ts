@@ -118,3 +118,12 @@ test('a payment that came before the import covers the opening balance', async (
     {number: 'ADJ-0001', cents: 2000},
   ]);
 });
+
+test('a column of kegs is not taken for crates', async () => {
+  const {manager} = await emptyCompany();
+  await manager.send('packagingType', {name: 'Crate', depositCents: 300});
+
+  const {body} = await preview(manager, lines('Name,Kegs', 'Bar,2'));
+
+  expect(body.warnings).toMatchObject([{field: 'packagingHeld'}]);
+});

@@ -6,9 +6,18 @@ import {NamedRows} from '../NamedRows';
 /** "12", or "12 crates". */
 const FIGURE_FIRST = /^(-?\d+)(?:[.,]00?)?(?: ?[x×])?(?: (.+))?$/;
 
+const ANY_PACKAGING = /packaging|empties|envases|retornables/i;
+
+function singularsOf(name: string): string[] {
+  return nameKey(name)
+    .split(' ')
+    .map(word => word.replace(/e?s?$/, ''))
+    .filter(word => word.length > 2);
+}
+
 /**
  * Reads cells such as "Crate: 12; Keg: 2". A figure alone counts the type that its column is named
- * after, or else the company's only one.
+ * after, or the company's only one in a column such as "Empties".
  */
 export function packagingReader(
   known: Record<string, PackagingType>,
@@ -16,8 +25,9 @@ export function packagingReader(
 ): (cell: Cell) => Tally | CellFault {
   const types = new NamedRows(known, nameKey);
   const all = Object.values(known);
-  const inColumnName = all.filter(type => nameKey(column).includes(nameKey(type.name)));
-  const usual = [inColumnName, all].find(each => each.length === 1)?.[0];
+  const words = singularsOf(column);
+  const named = all.filter(type => singularsOf(type.name).some(word => words.includes(word)));
+  const usual = [named, ANY_PACKAGING.test(column) ? all : []].find(each => each.length === 1)?.[0];
 
   function typeNamed(name: string): PackagingType | undefined {
     if (!name) return usual;

@@ -28,8 +28,12 @@ export function useEmpties({
   const account = useRow('customerAccounts', customerId);
   const onAccount = kind === 'cap' ? account?.caps : account?.packaging;
   const counted = plus({}, counts);
+  // Archived packaging still comes back from the stores that hold it.
+  const offered = types.filter(
+    type => !('archived' in type && type.archived) || onAccount?.[type.id] || counted[type.id],
+  );
   return {
-    lines: types.map(({id, name}) => ({
+    lines: offered.map(({id, name}) => ({
       typeId: id,
       name,
       qty: counted[id] ?? 0,

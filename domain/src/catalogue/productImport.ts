@@ -1,3 +1,0 @@
-import type {ProductFields} from './product';
-
-export type ProductFromFile = ProductFields & {oldPriceCents?: number};
