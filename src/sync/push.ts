@@ -28,7 +28,8 @@ async function pushOne(
     onProgress();
   } catch (error) {
     const problem = problemOf(error);
-    if (isAlreadyDone(entity, problem.code)) return outbox.dropAsDone(item);
+    // After a restore, the record may instead be back in an earlier state, so the user has to look.
+    if (!item.wasLost && isAlreadyDone(entity, problem.code)) return outbox.dropAsDone(item);
     if (problem.code === 'serverError') {
       await http.get('/health');
       const attempts = item.attempts + 1;

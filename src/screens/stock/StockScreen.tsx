@@ -37,9 +37,12 @@ export function StockScreen(): ReactElement {
   const [chosenId, setChosenId] = useState<string>();
   const placeId = (places.find(place => place.id === chosenId) ?? places[0])?.id ?? '';
   const levels = placeId === IN_TRANSIT ? asLevels(inTransit) : stock[placeId];
-  const coming = inTransitOf(Object.values(transfers).filter(({toId}) => toId === placeId));
+  const coming = useMemo(
+    () => inTransitOf(Object.values(transfers).filter(({toId}) => toId === placeId)),
+    [transfers, placeId],
+  );
   const isVan = vans.some(van => van.id === placeId);
-  const held = useHeldProducts(levels);
+  const held = useHeldProducts(levels, coming);
 
   return (
     <ListPage
