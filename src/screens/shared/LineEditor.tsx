@@ -66,7 +66,7 @@ export function LineEditor<
   function add(product: Product, qty: number): void {
     const line = lineOf(product.id);
     const total = Math.min(limits.qty, (line?.[qtyKey] ?? 0) + qty);
-    if (total <= 0) remove(product.id);
+    if (qty < 0 && total <= 0) remove(product.id);
     else if (line) change(product.id, {[qtyKey]: total});
     else setLines([props.newLine(product, total), ...latest.current]);
   }
