@@ -1,4 +1,4 @@
-import {paymentMethods, refusedReasons, unloadRests} from '@draybook/domain';
+import {paymentMethods, refusedReasons, returnReasons, unloadRests} from '@draybook/domain';
 import {z} from 'zod';
 
 /** What each kind of draft holds. A change here needs a step in `storage/upgrades/`. */
@@ -61,6 +61,14 @@ const order = z.object({
   paymentId: id,
 });
 
+/** When a line of a stock count was first and last touched, and what was expected at first. */
+const moment = z.object({
+  from: z.string(),
+  at: z.string(),
+  qtyAtFirst: z.number(),
+  deliveriesApart: z.array(id).optional(),
+});
+
 export const uncountedChoices = ['unchanged', 'none'] as const;
 
 export const countShapes = {
@@ -83,13 +91,21 @@ export const countShapes = {
     /** The earlier receipt that the user said is another delivery. */
     confirmedRepeatOf: id.nullable(),
   }),
-  stockCount: count.extend({reason: z.string(), uncounted: z.enum(uncountedChoices)}),
+  stockCount: count.extend({
+    pages: z
+      .array(z.record(id, countedLine.extend({moment: moment.optional()})).readonly())
+      .readonly(),
+    reason: z.string(),
+    uncounted: z.enum(uncountedChoices),
+  }),
   transferReceipt: count.extend({lossReason: z.string()}),
   picking: count,
   vanLoad: count.extend({
     /** Only the counts that the approver has changed. */
     empties: z.record(id, z.number()),
-    rest: z.enum(unloadRests).optional(),
+    damaged: z.record(id, z.number()),
+    /** For each line of an unload, where the goods are that didn't come off. */
+    rests: z.record(z.string(), z.object({rest: z.enum(unloadRests), qtyLeft: z.number()})),
   }),
 };
 
@@ -103,6 +119,12 @@ export const draftShapes = {
   }),
   order,
   orderFix: order,
+  /** Null until the driver changes what the store takes. */
+  notTaken: z.object({
+    lines: z
+      .array(z.object({productId: id, qty: z.number(), reason: z.enum(returnReasons)}))
+      .nullable(),
+  }),
   visit: z.object({note: z.string(), photoId: id.nullable()}),
 };
 

@@ -1,16 +1,19 @@
-import type {LastSeen, Verification} from '@draybook/domain';
+import {type LastSeen, type ReturnLine, type Verification} from '@draybook/domain';
 import type {Language} from '../i18n';
 import {onlineApi} from './onlineApi';
 
 export const {useSendCodeMutation, useVerifyCodeMutation, useClockQuery, useLastSeenQuery} =
   onlineApi.injectEndpoints({
     endpoints: build => ({
-      sendCode: build.mutation<{id: string}, {id: string; language: Language}>({
-        query: ({id, ...params}) => ({
+      sendCode: build.mutation<
+        {id: string},
+        {id: string; language: Language; notTaken: ReturnLine[]}
+      >({
+        query: ({id, notTaken, ...params}) => ({
           method: 'POST',
           url: `/deliveries/${id}/code`,
           params,
-          data: {},
+          data: {notTaken},
         }),
       }),
       verifyCode: build.mutation<Verification, {id: string; code: string}>({

@@ -20,9 +20,9 @@ async function post(phone) {
   await phone.sees(/SC-\d+ posted/);
 }
 
-test('a count changes only what was counted, and keeps a sale that synced meanwhile', async () => {
+test('a count changes only what was counted, and keeps a delivery made since', async () => {
   const {phone, trade, lager, stout, stockOf} = await countedOneCase();
-  await trade.orders(10);
+  await trade.delivers(10);
   await phone.goOnline();
   await phone.sees('/ 20');
 
@@ -43,16 +43,39 @@ test('uncounted products go to 0 when the keeper says there are none', async () 
   expect(await stockOf(stout)).toBe(0);
 });
 
-test('a count that the server refuses is kept, and can be held against the stock now', async () => {
+test('a count that the server refuses is kept, and holds once its line is checked', async () => {
   const {phone, trade, lager, stockOf} = await countedOneCase();
   for (const name of ['Review', 'Routine count', 'Post the count']) await phone.tap(name);
-  await trade.orders(28);
+  await trade.delivers(28);
   await phone.goOnline();
 
-  for (const name of ['Fix', 'Review', 'Compare with the stock now']) await phone.tap(name);
+  for (const name of ['Fix', 'Review', 'That is right']) await phone.tap(name);
   await post(phone);
 
   expect(await stockOf(lager)).toBe(24);
+});
+
+test('a line whose goods moved between its scans has to be checked', async () => {
+  const {phone, trade} = await countedOneCase();
+  await trade.delivers(10);
+  await phone.goOnline();
+  await phone.sees('/ 20');
+  await phone.scan(barcodes.lagerCase);
+
+  await phone.tap('Review');
+
+  await phone.sees('Check Lager');
+  expect(screen.getByLabelText('Post the count')).toBeDisabled();
+});
+
+test('a count says why it leaves out a product on a pending load', async () => {
+  const {trade, keeper, warehouse} = await newTrade();
+  await trade.requestsLoad(24);
+  const phone = await openPhone(keeper);
+
+  await phone.open('StockCounting', {warehouseId: warehouse});
+
+  expect(await screen.findByText(/on a van load that waits for approval/)).toBeVisible();
 });
 
 test('counting an empty van lets a sale through that was refused for stock', async () => {
@@ -60,12 +83,10 @@ test('counting an empty van lets a sale through that was refused for stock', asy
   await trade.loadsVan(24);
   const phone = await openPhone(driver);
   await phone.goOffline();
-  await phone.open('OrderForm', {customerId: store});
-  await phone.tap('Add a product');
-  await phone.tap('Lager');
-  await phone.tap('Confirm sale');
   const lines = [{productId: lager, qtyShown: 24, qtyCounted: 20}];
   await keeper.send('stockCount', {warehouseId: van, reason: 'Miscounted', lines});
+  await phone.open('OrderForm', {customerId: store});
+  for (const control of ['Add a product', 'Lager', 'Confirm sale']) await phone.tap(control);
   await phone.goOnline();
   await phone.sees('There isn’t enough stock.');
 

@@ -68,3 +68,49 @@ test('a driver without a van is told who can fix that', async () => {
 
   expect(await screen.findByText(/Ask a manager/)).toBeVisible();
 });
+
+test('a keeper sees what the van should hold, whatever the driver asked to unload', async () => {
+  const {trade, keeper, lager, van, stockOf} = await newTrade({inStock: 48});
+  await trade.loadsVan(48);
+  const id = await trade.requestsLoad(46, {direction: 'unload'});
+  const phone = await openPhone(keeper);
+  await phone.open('VanLoad', {id});
+
+  await phone.tap('Counts match');
+  await phone.sees('Where are the other 2?');
+  await phone.tap('The rest is missing');
+  await phone.tap('Approve');
+
+  await phone.sees('Approved');
+  expect([await stockOf(lager), await stockOf(lager, van)]).toEqual([46, 0]);
+});
+
+test('an unload goes to where the van was loaded', async () => {
+  const {trade, manager, driver, lager} = await newTrade();
+  const warehouseId = await manager.send('warehouse', {name: 'West depot', type: 'fixed'});
+  const lines = [{productId: lager, qtyCounted: 30}];
+  await manager.send('stockCount', {warehouseId, reason: 'Opening stock', lines});
+  await trade.approves(await trade.requestsLoad(30, {warehouseId}));
+  const phone = await openPhone(driver);
+
+  await phone.open('VanLoadForm', {initial: {direction: 'unload'}});
+
+  expect(await screen.findByText('West depot')).toBeVisible();
+});
+
+test('a rejected load is corrected and sent again', async () => {
+  const {trade, driver} = await newTrade();
+  const id = await trade.requestsLoad(50);
+  await trade.rejects(id, 'Too much for one day');
+  const phone = await openPhone(driver);
+  await phone.open('VanLoad', {id});
+
+  await phone.tap('Correct and send again');
+  await phone.type('Lager', '24');
+  await phone.tap('Submit');
+
+  await phone.sees(/VL-0002/);
+  expect((await driver.call('GET', '/history/vanLoads?status=pending')).rows).toMatchObject([
+    {lines: [{qtyRequested: 24}]},
+  ]);
+});

@@ -34,7 +34,7 @@ export function stockOf(levels: StockLevels, warehouseId: string, productId: str
   return levelOf(levels, warehouseId, productId).qty;
 }
 
-export function forSaleIn({qty, reserved}: Level = nothing): number {
+export function forSaleIn({qty, reserved}: Pick<Level, 'qty' | 'reserved'> = nothing): number {
   return Math.max(0, qty - reserved);
 }
 

@@ -1,8 +1,9 @@
 import type {Delivery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RowGroup, SectionTitle, Text} from '../../components';
+import {Notice, RowGroup, SectionTitle, Text} from '../../components';
 import {useRecord} from '../../hooks/useRecord';
+import {useName} from '../../hooks/workspace';
 import {Goods} from '../deliveries/Goods';
 import {OrderRow} from '../sales/orders/OrderRow';
 import {DecisionPage} from '../shared/decisions/DecisionPage';
@@ -10,16 +11,34 @@ import {Photo} from '../shared/photos/Photo';
 
 export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
   const {t} = useTranslation();
-  const {orderId, customerId, photoId, status} = delivery;
+  const {orderId, customerId, driverId, photoId, photoBy, status} = delivery;
   const order = useRecord('orders', orderId).row;
+  const driver = useName('members', driverId);
 
   return (
     <DecisionPage
       kind="deliveries"
       row={delivery}
+      approval={{photoId: photoId ?? undefined}}
       customerId={customerId}
       title={t('deliveries.photoSignOff')}
       subtitle={order?.number ?? undefined}>
+      {status === 'photo_pending' && order?.status === 'cancelled' && (
+        <Notice
+          tone="warning"
+          icon="cancel"
+          title={t('deliveries.photo.wasCancelled')}
+          detail={t('deliveries.photo.wasCancelledText', {reason: order.cancelReason})}
+        />
+      )}
+      {status === 'photo_pending' && photoBy && photoBy !== driverId && (
+        <Notice
+          tone="warning"
+          icon="account-switch"
+          title={t('deliveries.photo.wasReassigned', {name: driver})}
+          detail={t('deliveries.photo.wasReassignedText')}
+        />
+      )}
       {photoId && <Photo id={photoId} label={t('photos.photo')} />}
       {status === 'photo_pending' && (
         <Text variant="detail" align="center">
@@ -32,7 +51,7 @@ export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
           <RowGroup>
             <OrderRow isAtStore order={order} />
           </RowGroup>
-          <Goods order={order} />
+          <Goods order={order} delivery={delivery} />
         </>
       )}
     </DecisionPage>

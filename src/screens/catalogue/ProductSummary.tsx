@@ -1,10 +1,11 @@
-import {stockOf, totalForSaleOf, type Product} from '@draybook/domain';
+import {levelOf, totalForSaleOf, type Product} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, RowGroup, SectionTitle} from '../../components';
 import {useWarehouses} from '../../hooks/useWarehouses';
 import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {useLevelText} from '../shared/goods/useLevelText';
 import {warehouseIcons} from '../shared/goods/warehouseIcons';
 import {iconOf, useProductWords} from '../shared/useProductWords';
 import {StockBadge} from './StockBadge';
@@ -16,6 +17,7 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
+  const textOf = useLevelText();
   const stock = useTable('stock');
   const warehouses = useWarehouses();
   return (
@@ -37,15 +39,15 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
       {warehouses.length > 0 && <SectionTitle title={t('stock.stock')} />}
       <RowGroup>
         {warehouses.map(({id, name, type}) => {
-          const qty = stockOf(stock, id, product.id);
+          const level = levelOf(stock, id, product.id);
           return (
             <ListRow
               key={id}
               icon={warehouseIcons[type]}
-              tone={qty > 0 ? 'good' : 'quiet'}
+              tone={level.qty > 0 ? 'good' : 'quiet'}
               title={name}
-              detail={words.cases(qty, product)}
-              trailing={format.number(qty)}
+              detail={textOf(level, product)}
+              trailing={format.number(level.qty)}
             />
           );
         })}

@@ -13,10 +13,18 @@ const productOf = (line: StockCountLine): string => line.productId;
 function DifferenceRow({line}: {line: StockCountLine}): ReactElement {
   const {t} = useTranslation();
   const difference = differenceOf(line);
+  const name = useName('products', line.productId);
+  if (line.leftOut) {
+    return (
+      <RowGroup>
+        <ListRow title={name} detail={t(`stock.counts.leftOut.${line.leftOut}`)} />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup>
       <ListRow
-        title={useName('products', line.productId)}
+        title={name}
         detail={
           difference === 0
             ? t('counting.counted', {count: line.qtyCounted})
@@ -30,17 +38,20 @@ function DifferenceRow({line}: {line: StockCountLine}): ReactElement {
   );
 }
 
+const weightOf = (line: StockCountLine): number =>
+  line.leftOut ? Number.MAX_SAFE_INTEGER : Math.abs(differenceOf(line));
+
 /** A count's totals and its lines, the largest difference first. It fills a `<Page scroll={false}>`. */
 export function Differences({lines, aboveFigures, belowFigures}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const sorted = useMemo(
-    () => [...lines].sort((a, b) => Math.abs(differenceOf(b)) - Math.abs(differenceOf(a))),
-    [lines],
-  );
+  const sorted = useMemo(() => [...lines].sort((a, b) => weightOf(b) - weightOf(a)), [lines]);
   const sectionOf = useMemo(() => {
     const [differing, matching] = [t('stock.counts.differences'), t('stock.counts.matching')];
-    return (line: StockCountLine): string => (differenceOf(line) === 0 ? matching : differing);
+    return (line: StockCountLine): string => {
+      if (line.leftOut) return t('stock.counts.leftOut.title');
+      return differenceOf(line) === 0 ? matching : differing;
+    };
   }, [t]);
   const over = sumOf(lines, line => Math.max(0, differenceOf(line)));
   const short = sumOf(lines, line => Math.max(0, -differenceOf(line)));

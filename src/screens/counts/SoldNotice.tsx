@@ -4,7 +4,7 @@ import {KeyValue, Notice} from '../../components';
 import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
-/** Says that a van's count includes the goods of its set-aside sales. */
+/** Says that a van's count allows for the goods of its set-aside sales. */
 export function SoldNotice({sold}: {sold: Map<string, number>}): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();

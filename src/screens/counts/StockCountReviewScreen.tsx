@@ -1,8 +1,7 @@
-import {differenceOf, MOST_COUNTED_LINES, stockOf} from '@draybook/domain';
+import {levelOf, MOST_COUNTED_LINES, type StockCountLine} from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Footer, Notice, Page, RadioGroup} from '../../components';
-import {withLine} from '../../features/count';
+import {Button, Footer, Page, RadioGroup} from '../../components';
 import {uncountedChoices} from '../../features/draftShapes';
 import {useDraftValue} from '../../hooks/useDraft';
 import {useGo} from '../../hooks/useGo';
@@ -11,13 +10,17 @@ import {useSetAsideSales} from '../../hooks/useSetAsideSales';
 import {useName, useTable, useWorkspace} from '../../hooks/workspace';
 import type {StockCountParams} from '../../params/stock';
 import {asOnePage} from '../../utils/pages';
+import {DeliveriesApart} from '../shared/goods/DeliveriesApart';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {StraysNotice} from '../shared/StraysNotice';
 import {CountReasonField} from './CountReasonField';
 import {Differences} from './Differences';
+import {LineToCheck} from './LineToCheck';
 import {SoldNotice} from './SoldNotice';
-import {postedLinesOf, type StockCountDraft} from './stockCountDraft';
-import {useStockCount} from './useStockCount';
+import {linesOf, needsChecking, type StockCountDraft} from './stockCountDraft';
+import {useLoadHoldingUp, useStockCount} from './useStockCount';
+
+const CHECKED_AT_ONCE = 5;
 
 export function StockCountReviewScreen(params: StockCountParams): ReactElement {
   const {warehouseId} = params;
@@ -27,40 +30,52 @@ export function StockCountReviewScreen(params: StockCountParams): ReactElement {
   const toast = useShowProblem();
   const {outbox, sync} = useWorkspace();
   const stock = useTable('stock');
-  const products = useTable('products');
   const {sales, sold} = useSetAsideSales(warehouseId);
   const {draft, expected} = useStockCount(params);
   const {id, reason, uncounted, strays, pages} = useDraftValue(draft, whole => whole);
 
-  const lines = useMemo(
-    () => postedLinesOf({pages, uncounted}, expected, sold),
-    [pages, uncounted, expected, sold],
+  const loadHoldingUp = useLoadHoldingUp(warehouseId);
+
+  const counted = useMemo(
+    () => linesOf({pages, uncounted}, expected),
+    [pages, uncounted, expected],
   );
-  const counted = asOnePage(pages);
-  const left = expected.filter(line => line.qtyExpected > 0 && !(line.productId in counted)).length;
-  // So much has gone out since these were counted that their difference would take stock below 0.
-  const outdated = lines.filter(
-    line => stockOf(stock, warehouseId, line.productId) + differenceOf(line) < 0,
+  const lines = useMemo(
+    () =>
+      counted.map(({productId, qty, qtyExpected, moment}): StockCountLine => ({
+        productId,
+        qtyCounted: qty,
+        qtyShown: Math.max(0, qtyExpected),
+        leftOut: loadHoldingUp(productId, moment?.at) && 'onPendingLoad',
+      })),
+    [counted, loadHoldingUp],
+  );
+  const scanned = asOnePage(pages);
+  const left = expected.filter(line => line.qtyExpected > 0 && !(line.productId in scanned)).length;
+  const toCheck = counted.filter(line =>
+    needsChecking(line, levelOf(stock, warehouseId, line.productId)),
   );
 
   function change(fields: Partial<StockCountDraft>): void {
     draft.update(before => ({...before, ...fields}));
   }
 
-  function withStockNow(count: StockCountDraft, {productId}: {productId: string}): StockCountDraft {
-    const qtyExpected = stockOf(stock, warehouseId, productId) - (sold.get(productId) ?? 0);
-    return withLine(count, productId, {qtyExpected});
-  }
-
   function obstacle(): string | null {
     if (lines.length === 0) return t('kit.errors.nothingCounted');
     if (lines.length > MOST_COUNTED_LINES) return t('kit.errors.tooManyLines');
-    if (outdated.length > 0) return t('stock.counts.settleOutdated');
+    if (toCheck.length > 0) return t('stock.counts.checkFirst');
     return reason.trim() ? null : t('stock.counts.giveReason');
   }
 
   async function post(): Promise<void> {
-    if (!(await send('stockCount', {id, warehouseId, reason, lines}, {draft}))) return;
+    const posted = counted.map(({productId, qty, qtyExpected, moment}) => ({
+      productId,
+      qtyCounted: qty,
+      qtyShown: Math.max(0, qtyExpected + (sold.get(productId) ?? 0)),
+      countedAt: moment?.at,
+      deliveriesApart: moment?.deliveriesApart,
+    }));
+    if (!(await send('stockCount', {id, warehouseId, reason, lines: posted}, {draft}))) return;
     go.instead('StockCount', {id}, 2);
     for (const sale of sales.filter(({lastError}) => lastError?.code === 'stockShort'))
       await outbox.sendAgain(sale).then(
@@ -73,19 +88,10 @@ export function StockCountReviewScreen(params: StockCountParams): ReactElement {
     <>
       <StraysNotice strays={strays} onPress={go.back} />
       <SoldNotice sold={sold} />
-      {outdated.length > 0 && (
-        <Notice
-          tone="bad"
-          title={t('stock.counts.outdated')}
-          detail={outdated.map(line => products[line.productId]?.name).join('\n')}>
-          <Button
-            compact
-            variant="soft"
-            label={t('stock.counts.compareWithNow')}
-            onPress={() => draft.update(count => outdated.reduce(withStockNow, count))}
-          />
-        </Notice>
-      )}
+      <DeliveriesApart placeId={warehouseId} />
+      {toCheck.slice(0, CHECKED_AT_ONCE).map(line => (
+        <LineToCheck key={line.productId} draft={draft} line={line} />
+      ))}
       <CountReasonField value={reason} onChange={typed => change({reason: typed})} />
       {left > 0 && (
         <RadioGroup

@@ -4,6 +4,7 @@ import {useGo} from '../../hooks/useGo';
 import {useName} from '../../hooks/workspace';
 import type {StockCountParams} from '../../params/stock';
 import {CountingPage} from '../shared/counting/CountingPage';
+import {DeliveriesApart} from '../shared/goods/DeliveriesApart';
 import {useStockCount} from './useStockCount';
 
 export function StockCountingScreen(params: StockCountParams): ReactElement {
@@ -16,6 +17,7 @@ export function StockCountingScreen(params: StockCountParams): ReactElement {
       subtitle={useName('warehouses', params.warehouseId)}
       unlisted="add"
       mayBeEmpty
+      notice={<DeliveriesApart isBrief placeId={params.warehouseId} />}
       next={{label: t('counting.review'), onPress: () => go.to('StockCountReview', params)}}
     />
   );

@@ -26,6 +26,7 @@ import {Goods} from './Goods';
 import {LastSeenRow} from './location/LastSeenRow';
 import {LocationAccess} from './location/LocationAccess';
 import {OutgoingRow} from './OutgoingRow';
+import {NotTakenSheet} from './signOff/NotTakenSheet';
 import {WarehouseFooter} from './WarehouseFooter';
 import {WithDelivery, type DeliveryProps} from './WithDelivery';
 
@@ -41,6 +42,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
   const store = useRow('customers', delivery.customerId);
   const driver = useName('members', delivery.driverId);
   const [isReportingFailure, setReportingFailure] = useState(false);
+  const [isTakingLess, setTakingLess] = useState(false);
   const photoId = delivery.rejectReason ? null : delivery.photoId;
 
   async function reportFailure(reason: string): Promise<void> {
@@ -49,7 +51,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
   }
 
   function footer(): ReactElement {
-    if (isDriver && status !== 'cancelled') return <DriverFooter {...props} />;
+    if (isDriver && order.status !== 'cancelled') return <DriverFooter {...props} />;
     if (isToHandOver(delivery)) return <WarehouseFooter order={order} />;
     return (
       <Footer>
@@ -103,7 +105,15 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
         {role === 'manager' && <LastSeenRow deliveryId={id} />}
       </RowGroup>
       {isDriver && isActive(delivery) && <LocationAccess />}
-      <Goods order={order} />
+      <Goods {...props} />
+      {isDriver && isToHandOver(delivery) && (
+        <Button
+          variant="soft"
+          icon="package-variant-minus"
+          label={t('deliveries.less.open')}
+          onPress={() => setTakingLess(true)}
+        />
+      )}
       {photoId && (
         <>
           <SectionTitle title={t('deliveries.photoSignOff')} />
@@ -118,6 +128,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
           onPress={() => setReportingFailure(true)}
         />
       )}
+      {isTakingLess && <NotTakenSheet order={order} onClose={() => setTakingLess(false)} />}
       {isReportingFailure && (
         <ReasonSheet
           title={t('deliveries.failure.report')}

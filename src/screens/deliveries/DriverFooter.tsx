@@ -5,9 +5,10 @@ import {Button, Footer} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useIsOnline} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useDueOn} from '../sales/orders/useDueOn';
 import {PhotoSignOffSheet} from './signOff/PhotoSignOffSheet';
 import {SendCodeButton} from './signOff/SendCodeButton';
+import {useNotTaken} from './signOff/useNotTaken';
+import {useToCollect} from './useAsTaken';
 import type {DeliveryProps} from './WithDelivery';
 
 function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactElement {
@@ -15,6 +16,7 @@ function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactEle
   const go = useGo();
   const isOnline = useIsOnline();
   const [isTakingPhoto, setTakingPhoto] = useState(false);
+  const {isChanged} = useNotTaken(id);
   const codeVariant = isOnline ? 'primary' : 'soft';
   const enterCode = (): void => go.to('SignOff', {id});
 
@@ -27,7 +29,7 @@ function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactEle
           label={t('deliveries.photo.byPhoto')}
           onPress={() => setTakingPhoto(true)}
         />
-        {status === 'code_sent' ? (
+        {status === 'code_sent' && !isChanged ? (
           <Button variant={codeVariant} label={t('deliveries.code.enter')} onPress={enterCode} />
         ) : (
           <SendCodeButton
@@ -43,12 +45,12 @@ function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactEle
   );
 }
 
-function PaymentFooter({order}: Pick<DeliveryProps, 'order'>): ReactElement {
+function PaymentFooter({delivery, order}: DeliveryProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const {id, customerId} = order;
-  const amountCents = useDueOn(order);
+  const amountCents = useToCollect(order, delivery);
 
   if (amountCents === 0) {
     return (
@@ -73,6 +75,6 @@ export function DriverFooter({delivery, order}: DeliveryProps): ReactElement {
   return isToHandOver(delivery) ? (
     <SignOffFooter delivery={delivery} />
   ) : (
-    <PaymentFooter order={order} />
+    <PaymentFooter delivery={delivery} order={order} />
   );
 }

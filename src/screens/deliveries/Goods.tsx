@@ -1,18 +1,21 @@
-import type {Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue, ListRow, RowGroup, SectionTitle} from '../../components';
 import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {DueLine} from '../sales/orders/DueLine';
+import {TakenOffNotice} from '../sales/orders/TakenOffNotice';
 import {iconOf, useProductWords} from '../shared/useProductWords';
+import {useAsTaken} from './useAsTaken';
+import {type DeliveryProps} from './WithDelivery';
 
 /** An order's lines as they are carried: in cases. */
-export function Goods({order}: {order: Order}): ReactElement {
+export function Goods({order: brought, delivery}: DeliveryProps): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
   const products = useTable('products');
+  const order = useAsTaken(brought, delivery);
   return (
     <>
       <SectionTitle title={t('orders.goods')} />
@@ -32,8 +35,9 @@ export function Goods({order}: {order: Order}): ReactElement {
           );
         })}
         <KeyValue label={t('orders.total')} value={format.money(order.totalCents)} />
-        {order.status !== 'cancelled' && <DueLine order={order} />}
+        {order === brought && order.status !== 'cancelled' && <DueLine order={order} />}
       </RowGroup>
+      <TakenOffNotice order={order} />
     </>
   );
 }

@@ -8,8 +8,7 @@ import {useTypeName} from './useTypeName';
 
 type Props = {
   vanId: string;
-  /** Without a detail, a line says how many the van holds. */
-  lines: (TypeCount & {detail?: string})[];
+  lines: TypeCount[];
   onChange(typeId: string, qty: number): void;
 };
 
@@ -18,13 +17,13 @@ export function EmptiesSteppers({vanId, lines, onChange}: Props): ReactElement |
   const nameOf = useTypeName();
   const counts = useRow('vanHoldings', vanId)?.counts;
 
-  function renderLine({typeId, qty, detail}: Props['lines'][number]): ReactElement {
+  function renderLine({typeId, qty}: TypeCount): ReactElement {
     const [name, held] = [nameOf(typeId), counts?.[typeId] ?? 0];
     return (
       <Column key={typeId} gap={space.xs}>
         <ListRow
           title={name}
-          detail={detail ?? t('vans.held', {count: held})}
+          detail={t('vans.held', {count: held})}
           trailing={
             <Stepper
               compact

@@ -1,13 +1,14 @@
-import {sourceOf, sumOf, type VanLoadPayload} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {sourceOf, sumOf, type VanLoad, type VanLoadPayload} from '@draybook/domain';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Page, useField} from '../../components';
-import {useCommandForm} from '../../hooks/useCommandForm';
+import {Button, Notice, Page, SectionTitle, useField} from '../../components';
+import {useCommandForm, type CommandForm} from '../../hooks/useCommandForm';
 import {useFixedWarehouses} from '../../hooks/useFixedWarehouses';
 import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
 import {useVans} from '../../hooks/useVans';
 import {useMyVan, useName, useRow} from '../../hooks/workspace';
+import {ComparedLines} from '../shared/counting/ComparedLines';
 import {FormPage} from '../shared/FormPage';
 import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
 import {StockLineEditor} from '../shared/goods/StockLineEditor';
@@ -33,6 +34,19 @@ function useFirstValues({initial}: Props): Partial<VanLoadPayload> {
   return {warehouseId, ...cargo, ...initial, direction, vanId};
 }
 
+/** An unload goes to where the van was last loaded, until the user chooses otherwise. */
+function useWhereLoaded(
+  {getFieldState, resetField}: CommandForm<'vanLoad'>,
+  loads: VanLoad[],
+): void {
+  const last = loads.find(load => load.direction === 'load' && load.status === 'approved');
+  const defaultValue = last?.warehouseId;
+  useEffect(() => {
+    if (defaultValue && !getFieldState('warehouseId').isDirty)
+      resetField('warehouseId', {defaultValue});
+  }, [defaultValue, getFieldState, resetField]);
+}
+
 function RequestForm(props: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -46,11 +60,12 @@ function RequestForm(props: Props): ReactElement {
   const warehouse = useField(form.control, 'warehouseId');
   const lines = useField(form.control, 'lines');
   const empties = useField(form.control, 'empties');
+  const damaged = useField(form.control, 'damaged');
   const vanId = van.value;
 
-  const earlier = useHistory('vanLoads', {where: {vanId}, onlyThisPhone: !vanId}).rows.filter(
-    load => load.direction === direction,
-  );
+  const {rows} = useHistory('vanLoads', {where: {vanId}, onlyThisPhone: !vanId});
+  const earlier = rows.filter(load => load.direction === direction);
+  useWhereLoaded(form, direction === 'unload' && !props.initial?.warehouseId ? rows : []);
   const waiting = earlier.find(load => load.status === 'pending');
   const last = earlier.find(load => load.status === 'approved');
   const goods = lines.value.map(({productId, qtyRequested}) => ({productId, qty: qtyRequested}));
@@ -65,6 +80,7 @@ function RequestForm(props: Props): ReactElement {
     if (direction === 'load' || id === vanId) return;
     const cargo = wholeCargoOf(id);
     lines.onChange(cargo.lines);
+    damaged.onChange(cargo.damaged);
     empties.onChange(cargo.empties);
   }
 
@@ -110,6 +126,18 @@ function RequestForm(props: Props): ReactElement {
                 label={t('vans.repeatLast')}
                 onPress={() => lines.onChange(last.lines.filter(line => line.qtyRequested > 0))}
               />
+            )}
+            {!!damaged.value?.length && (
+              <>
+                <SectionTitle title={t('stock.damage.title')} />
+                <ComparedLines
+                  lines={damaged.value.map(line => ({
+                    ...line,
+                    qty: null,
+                    qtyExpected: line.qtyRequested,
+                  }))}
+                />
+              </>
             )}
             <EmptiesSteppers
               vanId={vanId}

@@ -22,6 +22,7 @@ import {useHistory} from '../../hooks/useHistory';
 import {useSyncNow} from '../../hooks/useSyncNow';
 import {useMyVan} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {DeliveriesApart} from '../shared/goods/DeliveriesApart';
 import {HeldProductCard} from '../shared/goods/HeldProductCard';
 import {ListHeader} from '../shared/ListHeader';
 import {directionIcons} from './directionIcons';
@@ -87,6 +88,7 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
 
   const below = (
     <>
+      <DeliveriesApart placeId={van.id} />
       {totals.empties + totals.caps > 0 && <SectionTitle title={t('vans.emptiesAndCaps')} />}
       <RowGroup>
         {[...packaging, ...caps].map(({typeId, name, qty}) => (

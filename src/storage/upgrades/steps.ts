@@ -5,6 +5,7 @@ import {movingInFields} from './movingInFields';
 import {receiptsThatCloseOrders} from './receiptsThatCloseOrders';
 import type {Step} from './Step';
 import {stockLevels} from './stockLevels';
+import {stockWork} from './stockWork';
 import {transfersThatCanBeCancelled} from './transfersThatCanBeCancelled';
 
 /** By format, the steps that lead to it from the one before, in order. Released ones stay. */
@@ -12,6 +13,7 @@ export const stepsTo: Record<number, Step[]> = {
   2: [
     editsOfChangedFields,
     transfersThatCanBeCancelled,
+    stockWork,
     stockLevels,
     movingInFields,
     moneyFields,

@@ -8,6 +8,7 @@ import {useRow, useWorkspace} from '../../../hooks/workspace';
 import {useSendCodeMutation} from '../../../services/deliveryApi';
 import type {Problem} from '../../../services/problems';
 import {PhotoSignOffSheet} from './PhotoSignOffSheet';
+import {useNotTaken} from './useNotTaken';
 
 type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & {deliveryId: string; onSent(): void};
 
@@ -20,19 +21,22 @@ export function SendCodeButton({deliveryId, onSent, ...button}: Props): ReactEle
   const outcomeOf = useOutcome('deliveries', deliveryId);
   const {language} = useSettings();
   const [sendCode] = useSendCodeMutation();
+  const {draft, notTaken} = useNotTaken(deliveryId);
   const [problem, setProblem] = useState<Problem | null>(null);
   const [isTakingPhoto, setTakingPhoto] = useState(false);
 
   async function send(): Promise<void> {
     // A van sale may still be in the outbox, and the server can't text about what it doesn't know.
     if (!(await sync.now())) return setProblem({code: 'unreachable'});
-    const {error} = await sendCode({id: deliveryId, language});
+    const {error} = await sendCode({id: deliveryId, language, notTaken});
     const outcome = await outcomeOf(
       error,
       row => row.status === 'code_sent' && row.codeSentAt !== sentBefore,
     );
     setProblem(outcome.problem);
-    if (!outcome.problem && outcome.isSynced) onSent();
+    if (outcome.problem || !outcome.isSynced) return;
+    draft.discard();
+    onSent();
   }
 
   return (

@@ -1,0 +1,75 @@
+import {orderWithLess, sumOf, type Order, type OrderLine, type ReturnLine} from '@draybook/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Card, Column, KeyValue, ListRow, Sheet, Stepper, Text} from '../../../components';
+import {useTable} from '../../../hooks/workspace';
+import {useFormat} from '../../../i18n/FormatContext';
+import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
+import {useNotTaken} from './useNotTaken';
+
+export function NotTakenSheet({order, onClose}: {order: Order; onClose(): void}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const products = useTable('products');
+  const {draft, notTaken} = useNotTaken(order.id);
+  const takesAny = sumOf(notTaken, line => line.qty) < sumOf(order.lines, line => line.qty);
+
+  function change(line: ReturnLine): void {
+    const others = notTaken.filter(each => each.productId !== line.productId);
+    draft.update(() => ({lines: line.qty > 0 ? [...others, line] : others}));
+  }
+
+  function close(): void {
+    if (!takesAny) draft.discard();
+    onClose();
+  }
+
+  function renderLine({productId, qty}: OrderLine): ReactElement {
+    const name = products[productId]?.name ?? '';
+    const none: ReturnLine = {productId, qty: 0, reason: 'unsold'};
+    const left = notTaken.find(line => line.productId === productId) ?? none;
+    return (
+      <Card key={productId}>
+        <ListRow
+          title={name}
+          detail={t('deliveries.less.brought', {count: qty})}
+          trailing={
+            <Stepper
+              compact
+              label={name}
+              value={qty - left.qty}
+              max={qty}
+              onChange={taken => change({...left, qty: qty - taken})}
+            />
+          }
+        />
+        {left.qty > 0 && (
+          <ReturnReasonSelect value={left.reason} onChange={reason => change({...left, reason})} />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('deliveries.less.title')}
+      onClose={close}
+      footer={
+        <Column>
+          {takesAny ? (
+            <KeyValue
+              label={t('orders.total')}
+              value={format.money(orderWithLess(order, notTaken).totalCents)}
+            />
+          ) : (
+            <Text role="alert" variant="detail" tone="bad">
+              {t('deliveries.less.nothing')}
+            </Text>
+          )}
+          <Button label={t('kit.done')} disabled={!takesAny} onPress={close} />
+        </Column>
+      }>
+      {order.lines.map(renderLine)}
+    </Sheet>
+  );
+}

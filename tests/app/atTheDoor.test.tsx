@@ -1,0 +1,62 @@
+import {screen} from '@testing-library/react-native';
+import {openPhone} from '../support/phone';
+import {atTheDoor} from '../support/signOff';
+
+async function takes6Of10(phone) {
+  await phone.tap('The store takes less');
+  await phone.type('Lager', '6');
+  await phone.tap('Done');
+}
+
+async function signOffByPhoto(phone) {
+  for (const control of ['By photo', 'Take the photo', 'Send photo']) await phone.tap(control);
+}
+
+test('with no signal, a store signs by photo for only what it takes', async () => {
+  const {phone, trade, id} = await atTheDoor();
+  await phone.goOffline();
+
+  await takes6Of10(phone);
+  await signOffByPhoto(phone);
+  await phone.sees('To collect');
+  await phone.goOnline();
+  await phone.hasSentAll();
+  await trade.approves(id);
+
+  expect(await trade.balance()).toBe(1_200);
+});
+
+test('taking less after a code was sent needs a new code', async () => {
+  const {phone, trade, id} = await atTheDoor();
+  await phone.goOffline();
+  await trade.sendsCode(id);
+  await phone.goOnline();
+  await phone.sees('Enter the code');
+
+  await takes6Of10(phone);
+
+  expect(await screen.findByText('Send code')).toBeVisible();
+});
+
+test('a driver is told of an order that was cancelled on the road', async () => {
+  const {phone, keeper, id} = await atTheDoor();
+  await keeper.send('orderCancel', {orderId: id, reason: 'The store rang'});
+
+  await phone.restart();
+
+  expect(await screen.findByText('The order for Corner Pantry is cancelled')).toBeVisible();
+});
+
+test('a manager is told that a photo’s order was cancelled meanwhile', async () => {
+  const {phone, manager, keeper, id} = await atTheDoor();
+  await phone.goOffline();
+  await signOffByPhoto(phone);
+  await keeper.send('orderCancel', {orderId: id, reason: 'The store rang'});
+  await phone.goOnline();
+  await phone.hasSentAll();
+  screen.unmount();
+
+  await (await openPhone(manager)).open('Approval', {kind: 'deliveries', id});
+
+  expect(await screen.findByText('This order was cancelled meanwhile')).toBeVisible();
+});
