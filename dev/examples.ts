@@ -1,7 +1,7 @@
 import {
   balanceOf,
+  forSaleOf,
   openVisitOf,
-  stockOf,
   stopsFor,
   unsignedOf,
   vanOf,
@@ -29,7 +29,7 @@ export async function sceneOf(staff: Record<Role, Client>): Promise<Scene> {
   const fixed = Object.values(books.warehouses).filter(each => each.type === 'fixed');
   const warehouseId = fixed.find(each => each.name === 'Main warehouse')!.id;
   const inStock = Object.values(books.products).filter(
-    ({id}) => stockOf(books.stock, warehouseId, id) > 0,
+    ({id}) => forSaleOf(books.stock, warehouseId, id) > 0,
   );
   return {
     ...staff,
@@ -128,6 +128,7 @@ export const examples: Examples = {
     lines: scene.lines,
   }),
   transferCancel: async scene => ({transferId: await sendExample('transfer', scene), reason}),
+  damageNote: ({warehouseId, lines}) => ({warehouseId, action: 'markDamaged', reason, lines}),
   stockCount: ({vanId, lines}) => ({
     warehouseId: vanId,
     reason,
@@ -227,6 +228,7 @@ export const examples: Examples = {
     deliveryId: await deliveryOnTheRoad(scene),
     photoId: randomUUID(),
   }),
+  vanLoadWithdrawal: async scene => ({vanLoadId: await sendExample('vanLoad', scene)}),
   vanLoad: ({vanId, warehouseId, lines}) => ({
     vanId,
     warehouseId,

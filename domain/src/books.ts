@@ -26,6 +26,7 @@ import type {CustomerPurchases} from './sales/purchases';
 import type {Recovery} from './sales/recovery';
 import type {Refund} from './sales/refund';
 import type {SalesReturn} from './sales/salesReturn';
+import type {DamageNote} from './stock/damageNote';
 import type {ShelfCount, ShelfQty, StockMove} from './stock/moves';
 import type {StockLevels} from './stock/stock';
 import type {StockCount} from './stock/stockCount';
@@ -50,6 +51,7 @@ export type Rows = {
   purchaseReturns: PurchaseReturn;
   transfers: Transfer;
   stockCounts: StockCount;
+  damageNotes: DamageNote;
   routes: Route;
   customers: Customer;
   visits: Visit;
@@ -113,6 +115,7 @@ function emptyTables(): Tables {
     purchaseReturns: {},
     transfers: {},
     stockCounts: {},
+    damageNotes: {},
     routes: {},
     customers: {},
     visits: {},

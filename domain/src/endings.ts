@@ -21,6 +21,7 @@ const endings: {[Name in Entity]?: Ending<Payloads[Name]>} = {
   receiptCorrection: {doneWhen: ['nothingToCorrect']},
   visitCheckOut: {doneWhen: ['visitEnded']},
   orderCancel: {doneWhen: ['orderCancelled'], undoes: ({orderId}) => orderId},
+  vanLoadWithdrawal: {doneWhen: [], undoes: ({vanLoadId}) => vanLoadId},
   deliveryFailure: {doneWhen: ['orderCancelled']},
   paymentVoid: {doneWhen: ['paymentVoided'], undoes: ({paymentId}) => paymentId},
   refundVoid: {doneWhen: ['alreadyVoided'], undoes: ({refundId}) => refundId},

@@ -1,9 +1,16 @@
-import type {StockCountPayload, TransferPayload, TransferReceiptPayload} from '@draybook/domain';
+import type {
+  DamageNotePayload,
+  StockCountPayload,
+  TransferPayload,
+  TransferReceiptPayload,
+} from '@draybook/domain';
 import type {RecordFormParams} from './recordForm';
 
 export type StockList = 'Stock' | 'Warehouses';
 
 export type StockParams = {
+  DamageNote: {id: string};
+  DamageNoteForm: {initial?: Partial<DamageNotePayload>};
   Movements: {productId: string};
   WarehouseForm: RecordFormParams<'warehouse'>;
 };

@@ -2,6 +2,7 @@ import {managers, stockRoles, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
 import {productIdsOf} from '../lists';
 import {cancelTransfer, transferCancelPayload} from './cancelTransfer';
+import {damageNotePayload, postDamageNote} from './damageNote';
 import {postStockCount, stockCountPayload} from './stockCount';
 import {receiveTransfer, sendTransfer, transferPayload, transferReceiptPayload} from './transfer';
 import {saveWarehouse, warehousePayload} from './warehouse';
@@ -30,6 +31,12 @@ export const stockCommands = {
     roles: warehouseRoles,
     rule: cancelTransfer,
     needs: ({transferId}) => [transferId],
+  }),
+  damageNote: command({
+    schema: damageNotePayload,
+    roles: warehouseRoles,
+    rule: postDamageNote,
+    needs: ({warehouseId, lines}) => [warehouseId, ...productIdsOf(lines)],
   }),
   stockCount: command({
     schema: stockCountPayload,

@@ -1,4 +1,5 @@
 export * from './commands';
+export * from './damageNote';
 export * from './handedOver';
 export * from './ledger';
 export * from './moves';

@@ -55,7 +55,7 @@ export type VanLoad = Document &
     lines: (Compared & {productId: string})[];
     damaged: (Compared & {productId: string})[];
     empties: (Compared & {typeId: string})[];
-    status: 'pending' | 'approved' | 'rejected';
+    status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
     rest: NonNullable<Approval['rest']> | null;
   };
 

@@ -29,6 +29,15 @@ create table count_marks (
   primary key (org_id, warehouse_id, product_id, happened_at, id)
 );
 
+create table damage_notes (
+  like document_template including all,
+  warehouse_id uuid not null,
+  action text not null check (action in ('markDamaged', 'markGood', 'writeOff')),
+  reason text not null,
+  lines jsonb not null,
+  foreign key (org_id, warehouse_id) references warehouses initially deferred
+);
+
 alter table orders add taken_off jsonb not null default '[]';
 
 alter table deliveries

@@ -9,6 +9,7 @@ export const prefixes: Record<DocumentTable, string> = {
   purchaseReturns: 'PR',
   transfers: 'TR',
   stockCounts: 'SC',
+  damageNotes: 'DG',
   orders: 'SO',
   ious: 'IOU',
   payments: 'PAY',

@@ -17,6 +17,12 @@ export const stockReaders: Readers<keyof typeof stockCommands> = {
   },
   transferCancel: ({transferId}, read) => read.one('transfers', transferId),
   transferReceipt: ({transferId}, read) => read.one('transfers', transferId),
+  damageNote: ({id, warehouseId, lines}, read) =>
+    Promise.all([
+      read.one('damageNotes', id),
+      read.one('warehouses', warehouseId),
+      read.many('products', productIdsOf(lines)),
+    ]),
   async stockCount({id, warehouseId, lines}, read, {at}) {
     const moments = lines.map(line => Date.parse(line.countedAt ?? at));
     const since = new Date(Math.min(Date.parse(at), ...moments));

@@ -29,7 +29,7 @@ export const stockFields: Fields<Stock> = {
   movedAt: 'instant',
 };
 
-export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'> = {
+export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts' | 'damageNotes'> = {
   warehouses: {
     fields: {
       id: 'plain',
@@ -54,6 +54,18 @@ export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts'>
     },
     roles: warehouseRoles,
     history: {filters: ['status'], search: transfersLike},
+  },
+  damageNotes: {
+    fields: {
+      ...documentFields,
+      warehouseId: 'plain',
+      action: 'plain',
+      reason: 'plain',
+      lines: 'plain',
+    },
+    roles: warehouseRoles,
+    kept: ownRows,
+    history: {filters: ['warehouseId'], search: countsLike},
   },
   stockCounts: {
     fields: {...documentFields, warehouseId: 'plain', reason: 'plain', lines: 'plain'},

@@ -125,3 +125,27 @@ test('a decided load stays on the phone of its approver', async () => {
 
   expect((await keeper.books()).vanLoads[id].status).toBe('approved');
 });
+
+test('a withdrawn load cannot be approved', async () => {
+  const {trade, driver} = await newTrade();
+  const vanLoadId = await trade.requestsLoad(50);
+
+  await driver.send('vanLoadWithdrawal', {vanLoadId});
+
+  expect((await trade.approves(vanLoadId)).body.code).toBe('notWaiting');
+});
+
+test('an approved load cannot be withdrawn', async () => {
+  const {trade, driver} = await newTrade();
+  const vanLoadId = await trade.requestsLoad(50);
+  await trade.approves(vanLoadId);
+
+  expect((await driver.attempt('vanLoadWithdrawal', {vanLoadId})).body.code).toBe('alreadyDecided');
+});
+
+test("a driver cannot withdraw another van's load", async () => {
+  const {trade, hire} = await newTrade();
+  const [vanLoadId, other] = [await trade.requestsLoad(50), await hire('driver')];
+
+  expect((await other.attempt('vanLoadWithdrawal', {vanLoadId})).body.code).toBe('notOwnVan');
+});

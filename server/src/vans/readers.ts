@@ -11,4 +11,8 @@ export const vanReaders: Readers<keyof typeof vanCommands> = {
     await read.many('capTypes', typeIds);
     await read.one('vanHoldings', vanId);
   },
+  async vanLoadWithdrawal({vanLoadId}, read) {
+    const load = await read.one('vanLoads', vanLoadId);
+    await Promise.all([read.one('warehouses', load?.vanId), read.one('members', load?.approverId)]);
+  },
 };

@@ -51,6 +51,10 @@ export const vans = {
   stillOnVan: 'Still on the van',
   othersStay: 'Everything else stays',
   cameOff: {lines: 'What came off', damaged: 'Damaged goods', empties: 'Empties and caps'},
+  withdraw: 'Withdraw the request',
+  withdrawText: 'No stock moves. You can correct it and send it again.',
+  confirmWithdraw: 'Withdraw',
+  withdrawal: 'Withdrawn request',
   correct: 'Correct and send again',
   directions: {
     load: 'Load',
@@ -76,6 +80,7 @@ export const vans = {
     pending: 'Pending',
     approved: 'Approved',
     rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
   },
   none: {
     all: 'No van loads yet',

@@ -54,6 +54,10 @@ export const vans: typeof english = {
   stillOnVan: 'Siguen a bordo',
   othersStay: 'Lo demás sigue a bordo',
   cameOff: {lines: 'Lo que ha bajado', damaged: 'Mercancía dañada', empties: 'Envases y tapones'},
+  withdraw: 'Retirar la solicitud',
+  withdrawText: 'El stock no cambia. Puedes corregirla y reenviarla.',
+  confirmWithdraw: 'Retirar',
+  withdrawal: 'Solicitud retirada',
   correct: 'Corregir y reenviar',
   directions: {
     load: 'Carga',
@@ -79,6 +83,7 @@ export const vans: typeof english = {
     pending: 'Pendiente',
     approved: 'Aprobada',
     rejected: 'Rechazada',
+    withdrawn: 'Retirada',
   },
   none: {
     all: 'Aún no hay cargas',

@@ -11,6 +11,7 @@ const screens = {
   receiptCorrections: 'Receipt',
   transfers: 'Transfer',
   stockCounts: 'StockCount',
+  damageNotes: 'DamageNote',
   orders: 'Order',
   ious: 'Iou',
   payments: 'Payment',

@@ -1,6 +1,8 @@
 import {managers, roles} from '@draybook/domain';
 import type {StockList, StockParams} from '../../params/stock';
 import type {ListEntry, ScreensOf} from '../shared/Area';
+import {DamageNoteForm} from './DamageNoteForm';
+import {DamageNoteScreen} from './DamageNoteScreen';
 import {MovementsScreen} from './MovementsScreen';
 import {StockScreen} from './StockScreen';
 import {WarehouseForm} from './WarehouseForm';
@@ -25,6 +27,8 @@ export const stockLists: Record<StockList, ListEntry> = {
 };
 
 export const stockScreens: ScreensOf<StockParams> = {
+  DamageNote: DamageNoteScreen,
+  DamageNoteForm,
   Movements: MovementsScreen,
   WarehouseForm,
 };

@@ -6,7 +6,7 @@ import {useGo} from '../../hooks/useGo';
 import {GoodsCard} from '../shared/goods/GoodsCard';
 import {directionIcons} from './directionIcons';
 
-const tones = {pending: 'warning', approved: 'good', rejected: 'bad'} as const;
+const tones = {pending: 'warning', approved: 'good', rejected: 'bad', withdrawn: 'quiet'} as const;
 
 type Props = {
   load: VanLoad;

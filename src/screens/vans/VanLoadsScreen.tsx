@@ -12,7 +12,7 @@ import {directionIcons} from './directionIcons';
 import {useLacksVan} from './useLacksVan';
 import {VanLoadCard} from './VanLoadCard';
 
-type Filter = VanLoad['status'] | 'all';
+type Filter = Exclude<VanLoad['status'], 'withdrawn'> | 'all';
 
 const placesOf = (load: VanLoad): string[] => [load.vanId];
 

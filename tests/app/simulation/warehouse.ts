@@ -57,6 +57,23 @@ export const warehouse = {
       return `${keeper.name} sends ${inWords(lines)} (${reason}) back from ${place.name}`;
     },
 
+    async sortOutDamage(world, dice) {
+      const [keeper, place] = [dice.oneOf(world.keepers), dice.oneOf(world.warehouses)];
+      const product = dice.oneOf(world.products);
+      const [action, from, to] = dice.oneOf([
+        ['markDamaged', product.name, damaged(product)],
+        ['markGood', damaged(product), product.name],
+        ['writeOff', damaged(product), null],
+      ]);
+      const qty = dice.upTo(Math.min(6, world.bottles.at(place.name, from)));
+      const lines = [{productId: product.id, qty}];
+      const note = {warehouseId: place.id, action, reason: 'A pallet fell', lines};
+      if (qty === 0 || !(await keeper.records('damageNote', note))) return null;
+      world.bottles.take(place.name, from, qty);
+      if (to) world.bottles.add(place.name, to, qty);
+      return `${keeper.name} turns ${qty} ${from} at ${place.name} into ${to ?? 'waste'}`;
+    },
+
     async sendTransfer(world, dice) {
       const [keeper, from] = [dice.oneOf(world.keepers), dice.oneOf(world.warehouses)];
       const to = world.warehouses.find(place => place !== from);

@@ -26,6 +26,12 @@ export const stockItems: ItemWordings<keyof typeof stockCommands> = {
     title: 'stock.moveKinds.transferCancel',
     subjectOf: ({transferId}, books) => books.transfers[transferId]?.number,
   },
+  damageNote: {
+    icon: 'glass-fragile',
+    title: 'stock.damage.title',
+    subjectOf: ({warehouseId}, books) => books.warehouses[warehouseId]?.name,
+    fix: (initial, go) => go.to('DamageNoteForm', {initial}),
+  },
   stockCount: {
     icon: 'clipboard-list',
     title: 'stock.counts.count',
