@@ -11,6 +11,7 @@ import {useMay, useTable} from '../../hooks/workspace';
 import {HeldProductCard} from '../shared/goods/HeldProductCard';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
+import {DamagedNotice} from './DamagedNotice';
 
 const IN_TRANSIT = 'inTransit';
 
@@ -42,6 +43,12 @@ export function StockScreen(): ReactElement {
     [transfers, placeId],
   );
   const isVan = vans.some(van => van.id === placeId);
+  const keepsIt = mayReceive && !isVan && placeId !== IN_TRANSIT;
+  const markDamaged = {
+    icon: 'glass-fragile',
+    label: t('stock.damage.title'),
+    onPress: (): void => go.to('DamageNoteForm', {initial: {warehouseId: placeId}}),
+  } as const;
   const held = useHeldProducts(levels, coming);
 
   return (
@@ -50,21 +57,25 @@ export function StockScreen(): ReactElement {
         <ListHeader
           title={t('stock.stock')}
           detail={t('catalogue.productCount', {count: held.length})}
+          actions={keepsIt && held.length > 0 ? [markDamaged] : []}
         />
       }
       search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}
       above={
-        <Chips
-          options={places.map(({id, name}) => ({value: id, label: name}))}
-          value={placeId}
-          onChange={setChosenId}
-        />
+        <>
+          <Chips
+            options={places.map(({id, name}) => ({value: id, label: name}))}
+            value={placeId}
+            onChange={setChosenId}
+          />
+          {keepsIt && <DamagedNotice warehouseId={placeId} />}
+        </>
       }
       data={useProductSearch(held, query)}
       renderItem={product => (
         <HeldProductCard
           product={product}
-          qty={levels?.[product.id]?.qty}
+          level={levels?.[product.id]}
           qtyComing={coming[product.id]}
         />
       )}

@@ -118,7 +118,7 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
         {...useSyncNow()}
         data={useProductSearch(held, query)}
         keyExtractor={product => product.id}
-        renderItem={product => <HeldProductCard product={product} qty={goods[product.id]?.qty} />}
+        renderItem={product => <HeldProductCard product={product} level={goods[product.id]} />}
         header={above}
         footer={below}
         empty={

@@ -1,25 +1,25 @@
 import type {Product} from '@draybook/domain';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {iconOf, useProductWords} from '../useProductWords';
+import {iconOf} from '../useProductWords';
+import {useLevelText, type Held} from './useLevelText';
 
-type Props = {product: Product; qty: number | undefined; qtyComing?: number};
+type Props = {product: Product; level: Partial<Held> | undefined; qtyComing?: number};
 
-export function HeldProductCard({product, qty = 0, qtyComing = 0}: Props): ReactElement {
-  const {t} = useTranslation();
+export function HeldProductCard({product, level, qtyComing}: Props): ReactElement {
   const go = useGo();
   const format = useFormat();
-  const cases = useProductWords().cases(qty, product);
+  const textOf = useLevelText();
+  const held = {qty: 0, reserved: 0, damaged: 0, ...level};
   return (
     <Card onPress={() => go.to('Product', {id: product.id})}>
       <ListRow
         icon={iconOf(product)}
         title={product.name}
-        detail={qtyComing > 0 ? `${cases} · ${t('transfers.coming', {count: qtyComing})}` : cases}
-        trailing={format.number(qty)}
+        detail={textOf(held, product, qtyComing)}
+        trailing={format.number(held.qty)}
       />
     </Card>
   );
