@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {samplePhotoBase64} from '../standIns/samplePhoto';
 import {proposeStore, routes} from './customers';
 import type {Demo} from './Demo';
+import {breakSome, upsetTwoOrders} from './mishaps';
 import {collect} from './pastMonth';
 import {
   casesOf,
@@ -30,7 +31,6 @@ async function moveStockEast(demo: Demo): Promise<void> {
     reason: 'Weekly count',
     lines: lines.map(({productId, qty}, index) => ({
       productId,
-      qtyShown: qty,
       qtyCounted: qty - (index % 2),
     })),
   });
@@ -135,6 +135,8 @@ export async function seedToday(demo: Demo): Promise<void> {
   await sellFromVan(demo, 'Beach Hut Snacks', 0);
   await sellTooMuchAndTakeItBack(demo);
   await sendOutDeliveries(demo);
+  await upsetTwoOrders(demo);
+  await breakSome(demo);
 
   await proposeStore(demo, 'Bridge Deli', 18, 'Old Town');
   demo.wait(20);

@@ -115,6 +115,11 @@ const driverSteps: Record<string, Shot['open']> = {
     await phone.tap(phone.t('deliveries.location.off'));
   },
   task: openTask,
+  async 'takes-less'(phone) {
+    await openTask(phone);
+    await phone.tap(phone.t('deliveries.less.open'));
+    await phone.fill('Harbour Lager 330 ml', '18');
+  },
   async 'code-offline'(phone) {
     await openTask(phone);
     await phone.offline();

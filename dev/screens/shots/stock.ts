@@ -51,9 +51,25 @@ async function countDepot(phone: Phone): Promise<void> {
   await scanCases(phone, cola, 4);
 }
 
+async function openDamaged(phone: Phone): Promise<void> {
+  await phone.go('Stock');
+  await phone.tap(phone.t('stock.damage.waitingText'));
+}
+
 const steps: Record<string, Shot['open']> = {
   stock: phone => phone.go('Stock'),
   'stock-coming': phone => phone.go('Stock').then(() => phone.tap('East depot')),
+  damaged: openDamaged,
+  async 'damage-note'(phone) {
+    await phone.go('DamageNote', {id: (await phone.rows('damageNotes'))[0]?.id});
+  },
+  async 'van-count-review'(phone) {
+    await phone.go('StockCounting', {
+      warehouseId: (await rowNamed(phone, 'warehouses', 'Van 1')).id,
+    });
+    await scanCases(phone, cola, 4);
+    await phone.tap(phone.t('counting.review'));
+  },
   movements: async phone =>
     phone.go('Movements', {productId: (await rowNamed(phone, 'products', lager)).id}),
   async transfers(phone) {

@@ -81,5 +81,15 @@ export const shots: Shot[] = [
       await phone.tap(phone.t('vans.rests.missing'));
     },
   },
+  {
+    name: 'withdrawn',
+    role: 'driver',
+    async open(phone) {
+      await phone.offline();
+      await openPending(phone);
+      await phone.tap(phone.t('vans.withdraw'));
+      await phone.tap(phone.t('vans.confirmWithdraw'));
+    },
+  },
   {name: 'loads-empty', role: 'newcomer', open: phone => phone.go('VanLoads')},
 ];
