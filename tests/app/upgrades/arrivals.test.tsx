@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {tapEach} from '../../support/arrival';
+import {openHeadlessPhone} from '../../support/headlessPhone';
 import {openPhone} from '../../support/phone';
 import {updatedInACellar, upgradedFrom} from '../../support/release';
 
@@ -33,4 +34,15 @@ test('a lot that 1.0 counted is posted with no quantity', async () => {
   await phone.sees('Saved on this phone');
   const lots = phone.outbox().flatMap(({payload}) => payload.lines?.[0]?.lots ?? []);
   expect(lots).toContainEqual({lot: 'L4', bestBefore: expect.any(String)});
+});
+
+test('reversing the receipt that closed an order in 1.0 opens the order again', async () => {
+  const {keeper, storage} = await upgradedFrom('1.0');
+  const phone = await openHeadlessPhone(keeper, storage.keeper);
+  const orders = Object.values(phone.state().copy.books.purchaseOrders);
+  const [closed] = orders.filter(order => order.closingReceiptId);
+
+  await keeper.send('receiptReversal', {receiptId: closed.closingReceiptId, reason: 'Wrong truck'});
+
+  expect(await keeper.record('purchaseOrders', closed.id)).toMatchObject({closedAt: null});
 });
