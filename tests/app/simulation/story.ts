@@ -3,6 +3,7 @@ import {counting, countNow} from './counting';
 import {deliveries} from './deliveries';
 import {diceOf} from './dice';
 import {openDistributor} from './distributor';
+import {money} from './money';
 import {dealWithRefusals, phones} from './phones';
 import {vans} from './vans';
 import {warehouse} from './warehouse';
@@ -15,7 +16,7 @@ import {warehouse} from './warehouse';
  * - `windUp(world)`, which finishes its open work. It runs in each of the last rounds of syncing;
  * - `compare(world, managersBooks)`, which returns `{books, truth}`. The two have to be equal.
  */
-const parts = [phones, warehouse, counting, deliveries, vans];
+const parts = [phones, warehouse, counting, deliveries, vans, money];
 
 const acts = parts.flatMap(part =>
   Object.entries(part.acts).flatMap(([name, act]) => Array(part.weights?.[name] ?? 1).fill(act)),
