@@ -49,7 +49,9 @@ export const selectSetAside = createSelector([selectItems], items =>
 
 /** Refused items whose record was then cancelled on this phone, with nothing else built on it. */
 export const selectUndone = createSelector([selectItems, selectRefused], (items, refused) =>
-  refused.filter(({id, creates}) => {
+  refused.filter(({id, creates, lastError}) => {
+    // The server has that record, so its cancellation still has to go.
+    if (lastError?.code === 'alreadyPosted') return false;
     const followers = withDependents(items, item => item.id === id).filter(
       item => item.id !== id && item.payload.id !== creates,
     );

@@ -2,7 +2,7 @@ import type {Movement} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, ListRow, Text} from '../../components';
+import {Card, Divider, ListRow, Text} from '../../components';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {SignedQty} from '../shared/goods/SignedQty';
@@ -19,8 +19,6 @@ export function MoveCard({move}: {move: Movement}): ReactElement {
     move.party,
     damaged !== 0 &&
       t(damaged > 0 ? 'stock.damagedIn' : 'stock.damagedOut', {count: Math.abs(damaged)}),
-    [move.documentNumber, place].filter(Boolean).join(' · '),
-    `${format.dateTime(move.happenedAt)} · ${person}`,
   ];
   return (
     <Card onPress={useOpenDocument(move)}>
@@ -36,6 +34,11 @@ export function MoveCard({move}: {move: Movement}): ReactElement {
           </View>
         }
       />
+      <Divider />
+      <View>
+        <Text variant="detail">{[move.documentNumber, place].filter(Boolean).join(' · ')}</Text>
+        <Text variant="detail">{`${format.dateTime(move.happenedAt)} · ${person}`}</Text>
+      </View>
     </Card>
   );
 }

@@ -13,5 +13,5 @@ test('a transfer that 1.0 sent is cancelled offline, and its goods return', asyn
   await phone.saves('transferCancel', {transferId: sent.id, reason: 'The wrong depot'});
   await phone.sync();
 
-  expect(await atSource()).toBe(72 + 18);
+  expect(await atSource()).toBe(72 + sent.lines[0].qty);
 });
