@@ -101,9 +101,10 @@ test(
   () => {
     const mixes = fc.array(step, {minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN});
     const holds = fc.asyncProperty(mixes, async steps => {
-      const {people, saved, lager, ledgerOf, stockOf} = await play(steps);
+      const {people, saved, manager, lager, ledgerOf, stockOf} = await play(steps);
       const ledger = await ledgerOf(lager);
-      const applied = ledger.slice(0, -1).map(entry => entry.documentId);
+      const moved = ledger.slice(0, -1).map(entry => entry.documentId);
+      const applied = [...moved, ...Object.keys((await manager.books()).orders)];
       const refused = people.flatMap(({phone}) => phone.setAside().map(item => item.payload.id));
 
       expect([...applied, ...refused].sort()).toEqual(saved.sort());
