@@ -19,7 +19,7 @@ export const commandRoles = byRoles([
     warehouse,
     'supplier purchaseOrder purchaseOrderCancel purchaseOrderClose receipt receiptReversal purchaseReturn',
   ],
-  [warehouse, 'transfer transferReceipt dispatch'],
+  [warehouse, 'transfer transferReceipt transferCancel dispatch'],
   [goods, 'stockCount vanLoad vanLoadWithdrawal'],
   [warehouse, 'damageNote'],
   [field, 'customer visit visitCheckOut order payment iou salesReturn recovery locationPing'],

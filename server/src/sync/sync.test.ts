@@ -14,7 +14,12 @@ async function cursorOf(client) {
 
 async function withManySuppliers(count) {
   const [{db}, company] = [await ownServer(), await newDock()];
-  const suppliers = Array.from({length: count}, () => ({id: randomUUID(), name: 'S', phone: ''}));
+  const suppliers = Array.from({length: count}, () => ({
+    id: randomUUID(),
+    name: 'S',
+    phone: '',
+    archived: false,
+  }));
   await inTurn(db, company.orgId, async turn => {
     await saveRows(turn, 'suppliers', suppliers);
     await publish(turn, ['suppliers']);
