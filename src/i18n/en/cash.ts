@@ -1,7 +1,7 @@
 export const cash = {
   cash: 'Cash',
   handIns: 'Cash hand-ins',
-  youHold: 'Cash you hold',
+  youHold: 'Your cash',
   toHandIn: 'Cash to hand in',
   seeAll: 'See all cash',
   seePayments: 'See payments',
