@@ -89,6 +89,7 @@ export const imports = {
     qty: 'Units',
     cases: 'Cases, on top of the units',
   },
+  answerFirst: 'Answer the question at the top first.',
   questions: {
     decimalMark: 'How does this file write its figures?',
     dateOrder: 'Which day is 03/04 in this file?',

@@ -95,6 +95,7 @@ export const imports: typeof english = {
     qty: 'Unidades',
     cases: 'Cajas, además de las unidades',
   },
+  answerFirst: 'Responde antes a la pregunta de arriba.',
   questions: {
     decimalMark: '¿Cómo escribe las cifras este archivo?',
     dateOrder: '¿Qué día es el 03/04 en este archivo?',

@@ -18,6 +18,7 @@ import {useSyncNow} from '../../hooks/useSyncNow';
 import {useName, useRole, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {ContactRow} from '../customers/ContactRow';
+import {PlaceRow} from '../customers/PlaceRow';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {DeliveryNotice} from './DeliveryNotice';
@@ -99,6 +100,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
       <RowGroup>
         <OutgoingRow {...props} />
         {store && <ContactRow customer={store} />}
+        {store && <PlaceRow place={store} />}
         {!isDriver && (
           <ListRow icon="truck" tone="quiet" title={driver} detail={t('accounts.roles.driver')} />
         )}

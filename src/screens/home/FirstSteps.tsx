@@ -61,7 +61,7 @@ function StepRow({
           tone={isNext ? 'accent' : 'quiet'}
           title={t(`home.steps.${table}.title`)}
           detail={t(`home.steps.${table}.text`)}
-          trailing={file && null}
+          trailing={file ? <></> : undefined}
           onPress={() => start(go)}
         />
       </Column>

@@ -65,6 +65,11 @@ export function ReviewStep({
   const unlisted = counts[group] - items.length;
   const count = counts.created + counts.updated;
 
+  function obstacleOf(): string | null {
+    if (asked.some(question => !options[question])) return t('imports.answerFirst');
+    return count > 0 ? null : t('imports.nothingChanges');
+  }
+
   function figureOf(counted: Group, tone: Figure['tone']): Figure {
     const value = format.number(counts[counted]);
     return {label: t(`imports.groups.${counted}`), value, tone: counts[counted] ? tone : 'quiet'};
@@ -84,7 +89,7 @@ export function ReviewStep({
         label: count > 0 ? t(`imports.${kind}.import`, {count}) : t('imports.nothingToImport'),
         onPress: () => onImport(count),
       }}
-      obstacle={count > 0 ? null : t('imports.nothingChanges')}>
+      obstacle={obstacleOf()}>
       <List
         data={items}
         keyExtractor={item => item.id}

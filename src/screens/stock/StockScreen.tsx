@@ -8,6 +8,7 @@ import {useGo} from '../../hooks/useGo';
 import {useHeldProducts} from '../../hooks/useHeldProducts';
 import {useVans} from '../../hooks/useVans';
 import {useMay, useTable} from '../../hooks/workspace';
+import {useImportAction} from '../imports/useImportAction';
 import {HeldProductCard} from '../shared/goods/HeldProductCard';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
@@ -23,6 +24,7 @@ export function StockScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const mayReceive = useMay('receipt');
+  const importing = useImportAction('stock');
   const stock = useTable('stock');
   const transfers = useTable('transfers');
   const inTransit = useMemo(() => inTransitOf(Object.values(transfers)), [transfers]);
@@ -57,7 +59,7 @@ export function StockScreen(): ReactElement {
         <ListHeader
           title={t('stock.stock')}
           detail={t('catalogue.productCount', {count: held.length})}
-          actions={keepsIt && held.length > 0 ? [markDamaged] : []}
+          actions={keepsIt && held.length > 0 ? [...importing, markDamaged] : importing}
         />
       }
       search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}

@@ -8,6 +8,7 @@ export class ReaderPool {
   private readonly slots = pLimit(readerLimits.processes);
   private readonly queues = new Map<string, LimitFunction>();
   private readonly idle = new Map<ReaderProcess, ReturnType<typeof setTimeout>>();
+  private isClosed = false;
 
   lend<Result>(orgId: string, work: (reader: ReaderProcess) => Promise<Result>): Promise<Result> {
     const enqueue = this.queues.get(orgId) ?? pLimit(1);
@@ -24,6 +25,7 @@ export class ReaderPool {
   }
 
   close(): void {
+    this.isClosed = true;
     for (const reader of this.idle.keys()) this.forget(reader).stop();
   }
 
@@ -33,6 +35,7 @@ export class ReaderPool {
   }
 
   private keep(reader: ReaderProcess): void {
+    if (this.isClosed) return reader.stop();
     this.idle.set(
       reader,
       setTimeout(() => this.forget(reader).stop(), readerLimits.idleMs),
