@@ -105,7 +105,7 @@ test('a row of a product’s movements opens its document', async () => {
   const phone = await openPhone(keeper);
   await phone.open('Movements', {productId: lager});
 
-  await phone.tap(/^GR-0001/);
+  await phone.tap(/GR-0001/);
 
   expect(await screen.findByText('GR-0001 posted')).toBeVisible();
 });
