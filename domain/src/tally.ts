@@ -1,3 +1,5 @@
+import {partsOf, type CasedLine} from './catalogue/cases';
+
 /** Pieces by the id of their packaging or cap type. A type with none is left out. */
 export type Tally = Record<string, number>;
 
@@ -17,9 +19,23 @@ export function minus(tally: Tally, counts: readonly TypeCount[]): Tally {
   return plus(tally, negated(counts));
 }
 
-/** The packaging that these goods come in. */
-export function packagingOf(
-  lines: readonly {packagingTypeId: string | null; qty: number}[],
-): TypeCount[] {
-  return lines.flatMap(({packagingTypeId: typeId, qty}) => (typeId ? [{typeId, qty}] : []));
+export type PackedLine = CasedLine & {
+  packagingTypeId: string | null;
+  casePackagingTypeId?: string | null;
+};
+
+/** The cases that a line stands in, a broken one included. */
+export function cratesOf(line: CasedLine): number {
+  const {cases, broken} = partsOf(line);
+  return broken > 0 ? cases + 1 : cases;
+}
+
+/** The packaging that these goods come in: a piece for each unit, and one for each case. */
+export function packagingOf(lines: readonly PackedLine[]): TypeCount[] {
+  return lines
+    .flatMap(line => [
+      {typeId: line.packagingTypeId, qty: line.qty},
+      {typeId: line.casePackagingTypeId, qty: cratesOf(line)},
+    ])
+    .flatMap(({typeId, qty}) => (typeId && qty !== 0 ? [{typeId, qty}] : []));
 }

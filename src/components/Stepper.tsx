@@ -19,6 +19,8 @@ type Props = FieldProps & {
   onRemove?(): void;
   /** As narrow as its number and without a visible label, for the end of a row. */
   compact?: boolean;
+  /** What the number belongs to, where a page has several alike. Screen readers say it first. */
+  subject?: string;
 };
 
 const digitWidth = 13;
@@ -26,7 +28,8 @@ const digitWidth = 13;
 const LONGEST_TEXT = 9;
 
 export function Stepper({
-  label,
+  label: shownLabel,
+  subject,
   error,
   hint,
   value,
@@ -39,6 +42,7 @@ export function Stepper({
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const [isFocused, setFocused] = useState(false);
+  const label = subject ? `${subject}, ${shownLabel}` : shownLabel;
   const typed = useTypedNumber({label, value, onChange, read});
   const text = typed.text ?? String(value);
   const isBeingRetyped = isFocused && text === '';
@@ -60,7 +64,7 @@ export function Stepper({
 
   return (
     <Field
-      label={compact ? undefined : label}
+      label={compact ? undefined : shownLabel}
       error={shownError}
       hint={hint}
       width={compact ? numberWidth + 2 * (size.touch + 1) : undefined}>

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {barcodes} from '../support/company';
+import {addLager} from '../support/ordering';
 import {openPhone} from '../support/phone';
 import {newTrade} from '../support/trade';
 
@@ -10,9 +11,7 @@ test('a van load of 50 moves from the warehouse to the van only once it is appro
   const driverPhone = await openPhone(driver);
   await driverPhone.open('Van');
   await driverPhone.tap('Load');
-  await driverPhone.tap('Add a product');
-  await driverPhone.tap('Lager');
-  await driverPhone.type('Lager', '50');
+  await addLager(driverPhone, 50);
   await driverPhone.tap('Submit');
   await driverPhone.sees(/VL-0001/);
 

@@ -14,7 +14,7 @@ test('a receipt of 30 against a line of 50 makes the order partial', async () =>
   await phone.type('Loose units', '6');
   await phone.tap('Save line');
   await phone.tap('Review');
-  await phone.tap('Post 30 bottles to stock');
+  await phone.tap('Post 1 case + 6 bottles to stock');
 
   await phone.sees('GR-0001 posted');
   expect(screen.getByText('Order is partial')).toBeVisible();

@@ -28,11 +28,11 @@ test('scanning a case on the arrivals list opens the order that expects it', asy
 test('an excess can be posted only once it is ticked', async () => {
   const {phone} = await awaitingLager(20);
   await review(phone);
-  expect(screen.getByLabelText('Post 24 bottles to stock')).toBeDisabled();
+  expect(screen.getByLabelText('Post 1 case to stock')).toBeDisabled();
 
   await phone.tap('Accept 4 bottles extra ($4.00)');
 
-  expect(screen.getByLabelText('Post 24 bottles to stock')).toBeEnabled();
+  expect(screen.getByLabelText('Post 1 case to stock')).toBeEnabled();
 });
 
 test('changing the count clears the tick', async () => {
@@ -74,14 +74,14 @@ test('a keeper who was beaten to the order is asked about the new excess, with t
   const {phone, dock, order, lager, stockOf} = await awaitingLager(27);
   await phone.goOffline();
   await review(phone);
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
   await dock.receives(order, lager, 5);
 
   await phone.goOnline();
   await phone.tap('Fix');
   await phone.tap('Review');
   await phone.tap(/^Accept 2 bottles extra/);
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
 
   await phone.hasSentAll();
   expect(await stockOf(lager)).toBe(29);
@@ -91,7 +91,7 @@ test('a queued receipt for an order that was closed is shown to the keeper', asy
   const {phone, dock, order, lager, stockOf} = await awaitingLager(28);
   await phone.goOffline();
   await review(phone);
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
   await phone.tap('Done');
   await dock.receives(order, lager, 4);
   await dock.closes(order);
@@ -106,7 +106,7 @@ test('the goods-received note lists the differences, offline too', async () => {
   const {phone} = await awaitingLager(30);
   await phone.goOffline();
   await review(phone);
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
 
   await phone.tap('Share note');
 
@@ -120,7 +120,7 @@ test('a photo taken offline uploads by itself', async () => {
   await phone.tap('Photo');
   await phone.tap('Take the photo');
   await phone.sees('Retake');
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
 
   await phone.goOnline();
 

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {newLedger} from '../support/money';
+import {typeLager} from '../support/ordering';
 import {openPhone} from '../support/phone';
 
 async function makeVoid(phone, what) {
@@ -20,7 +21,7 @@ test('a manager voids a return and enters it again, without signal', async () =>
 
   await makeVoid(phone, 'return');
   await phone.tap('Enter it again');
-  await phone.type('Lager', '4');
+  await typeLager(phone, 4);
   await phone.tap('Post return');
   await phone.goOnline();
 

@@ -52,7 +52,7 @@ test('a double tap on Review does not post', async () => {
   };
 
   await tapAt('Review', 1_000);
-  await tapAt('Post 24 bottles to stock', 1_200);
+  await tapAt('Post 1 case to stock', 1_200);
 
   expect(phone.outbox()).toEqual([]);
 });

@@ -113,7 +113,7 @@ test('pallet labels add all their cases, and the line keeps every lot', async ()
   await phone.scan(`02${barcodes.lagerCase}153009303710\u001d10L1`);
   await phone.scan(`02${barcodes.lagerCase}153010313710\u001d10L2`);
   await phone.tap('Review');
-  await phone.tap('Post 480 bottles to stock');
+  await phone.tap('Post 20 cases to stock');
 
   await phone.sees('GR-0001 posted');
   expect(Object.values((await keeper.books()).receipts)[0].lines[0].lots).toEqual([

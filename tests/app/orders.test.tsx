@@ -68,7 +68,7 @@ test('a rep who was beaten to the last 10 units fixes the order, and the visit b
   await phone.sees('Lager: 4 short, 6 in stock');
   await waitFor(() => expect(queued(phone)).toEqual(['order']));
   await phone.tap('Fix');
-  await phone.tap('Make it 6');
+  await phone.tap('Make it 6 bottles');
   await phone.tap('Submit order');
 
   await phone.hasSentAll();

@@ -40,7 +40,7 @@ test('a reversed receipt is entered again from its own lines, with its time', as
   await phone.type('Reason', 'Wrong note');
   await phone.tap('Reverse');
 
-  await tapEach(phone, 'Enter it again', 'Review', 'Post 120 bottles to stock');
+  await tapEach(phone, 'Enter it again', 'Review', 'Post 5 cases to stock');
 
   await phone.sees('GR-0002 posted');
   const [first, second] = Object.values((await keeper.books()).receipts);
@@ -50,7 +50,7 @@ test('a reversed receipt is entered again from its own lines, with its time', as
 test('a keeper whose delivery note a colleague used first is asked, and then sees the true stock', async () => {
   const {phone, manager, order, lager} = await reviewingCaseOffline(96);
   await phone.type('Delivery note', 'N-7');
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
   await manager.send('receipt', {
     purchaseOrderId: order,
     deliveryNote: 'N-7',
@@ -58,7 +58,7 @@ test('a keeper whose delivery note a colleague used first is asked, and then see
   });
 
   await phone.goOnline();
-  await tapEach(phone, 'Fix', 'Review', 'This is another delivery', 'Post 24 bottles to stock');
+  await tapEach(phone, 'Fix', 'Review', 'This is another delivery', 'Post 1 case to stock');
 
   await phone.sees('GR-0002 posted');
   expect(screen.getByText('Stock 24 → 48')).toBeVisible();
@@ -66,7 +66,7 @@ test('a keeper whose delivery note a colleague used first is asked, and then see
 
 test('the stock on a posted receipt takes in a colleague’s receipt', async () => {
   const {phone, dock, order, lager} = await reviewingCaseOffline(96);
-  await phone.tap('Post 24 bottles to stock');
+  await phone.tap('Post 1 case to stock');
   await dock.receives(order, lager, 24);
 
   await phone.goOnline();
@@ -78,7 +78,7 @@ test('"Close it short" does not hold for a line that was added meanwhile', async
   const {phone, dock, order, lager, stout} = await reviewingCaseOffline(48);
   await tapEach(phone, 'Close it short', 'Back');
   await phone.scan(barcodes.lagerCase);
-  await tapEach(phone, 'Review', 'Post 48 bottles to stock');
+  await tapEach(phone, 'Review', 'Post 2 cases to stock');
   await dock.triesToEdit(order, {[lager]: 48, [stout]: 60});
 
   await phone.goOnline();
@@ -101,7 +101,7 @@ test('a count whose order was moved meanwhile asks where the goods are', async (
 
 test('an order shows its refused receipt in place of an empty count, and its close waits', async () => {
   const {phone, dock, order, lager} = await reviewingCaseOffline(30);
-  await tapEach(phone, 'Post 24 bottles to stock', 'Done');
+  await tapEach(phone, 'Post 1 case to stock', 'Done');
   await phone.open('PurchaseOrder', {id: order});
   await tapEach(phone, 'More actions', 'Close the order short');
   await phone.sees('Keep the order open');

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {typeLager} from '../support/ordering';
 import {openPhone} from '../support/phone';
 import {newTrade} from '../support/trade';
 
@@ -13,7 +14,7 @@ async function enterReturn(phone, customerId, qty) {
   await phone.open('SalesReturnForm', {initial: {customerId}});
   await phone.tap('Add a product');
   await phone.tap('Lager');
-  await phone.type('Lager', String(qty));
+  await typeLager(phone, qty);
 }
 
 test('a return says which units get no credit before it is posted', async () => {

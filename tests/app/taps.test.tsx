@@ -18,7 +18,7 @@ test('a complete truck takes 4 taps from Home', async () => {
     await phone.tap('Harbour Brewing');
     await phone.tap('Everything arrived');
     await phone.tap('Review');
-    await phone.tap('Post 48 bottles to stock');
+    await phone.tap('Post 2 cases to stock');
   });
 
   expect(await screen.findByText('Order is complete')).toBeVisible();

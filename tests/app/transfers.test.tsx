@@ -18,6 +18,7 @@ async function draftOneCase(phone) {
   await phone.open('TransferForm');
   await phone.tap('Add a product');
   await phone.tap('Lager');
+  await phone.tap('Done');
 }
 
 test('a transfer is cancelled from its own screen', async () => {
@@ -53,7 +54,7 @@ test('a draft transfer is still there after a restart', async () => {
   await phone.restart();
   await phone.open('Transfers');
 
-  expect(await screen.findByText('Draft of 24 bottles')).toBeVisible();
+  expect(await screen.findByText('Draft of 1 case')).toBeVisible();
 });
 
 test('a transfer that the server refuses for stock is fixed in its form', async () => {
@@ -83,7 +84,7 @@ test('a transfer that is scanned short is received with the reason for its loss'
   await phone.scan(barcodes.lagerCase);
   await phone.tap('Review');
   await phone.type('Reason for the loss', 'Six broke');
-  await phone.tap('Receive 24 bottles');
+  await phone.tap('Receive 1 case');
 
   await phone.sees('6 units lost in transit');
   await phone.hasSentAll();

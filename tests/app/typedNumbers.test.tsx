@@ -30,8 +30,8 @@ test('an order with a quantity of 2.5 is held up until that is put right', async
   await startOrder(phone, store, 2.5);
 
   await phone.tap('Submit order');
-  await phone.sees('Lager: Enter a whole number, in digits only.');
-  await phone.type('Lager', '3');
+  await phone.sees('Lager, Loose units: Enter a whole number, in digits only.');
+  await phone.type('Lager, Loose units', '3');
   await phone.tap('Submit order');
 
   await phone.sees(/Saved on this phone/);

@@ -47,7 +47,7 @@ test('a keeper reopens a closed order from the review of its count', async () =>
   await phone.tap('Reopen');
 
   await phone.sees('Keep the order open');
-  expect(screen.getByLabelText('Post 24 bottles to stock')).toBeEnabled();
+  expect(screen.getByLabelText('Post 1 case to stock')).toBeEnabled();
 });
 
 test('the review warns of a scan that was never matched', async () => {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {barcodes} from '../support/company';
+import {typeLager} from '../support/ordering';
 import {openPhone} from '../support/phone';
 import {newTrade} from '../support/trade';
 
@@ -106,7 +107,7 @@ test('a rejected load is corrected and sent again', async () => {
   await phone.open('VanLoad', {id});
 
   await phone.tap('Correct and send again');
-  await phone.type('Lager', '24');
+  await typeLager(phone, 24);
   await phone.tap('Submit');
 
   await phone.sees(/VL-0002/);

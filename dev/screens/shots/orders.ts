@@ -1,16 +1,13 @@
 import type {Order} from '@draybook/domain';
 import {Client} from '../../client';
 import {fetchTokens} from '../../preview/devApi';
+import {addLines, fillCases} from '../lines';
 import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
 
 async function startOrder(phone: Phone, store: string, goods: string[] = []): Promise<void> {
   await phone.go('OrderForm', {customerId: (await rowNamed(phone, 'customers', store)).id});
-  for (const name of goods) {
-    await phone.tap(phone.t('catalogue.addProduct'));
-    await phone.fill(phone.t('catalogue.search'), name);
-    await phone.tap(name);
-  }
+  if (goods.length > 0) await addLines(phone, goods);
 }
 
 async function openOrder(phone: Phone, isWanted: (order: Order) => boolean): Promise<void> {
@@ -29,7 +26,7 @@ const asRep: Record<string, Shot['open']> = {
   'form-empty': phone => startOrder(phone, 'Corner Pantry'),
   async 'form-blocked'(phone) {
     await startOrder(phone, 'Mill Street Liquor', [gin, lager]);
-    await phone.fill(gin, '11');
+    await fillCases(phone, gin, '2');
   },
   async 'saved-offline'(phone) {
     await startOrder(phone, 'Ferry Inn', [lager]);

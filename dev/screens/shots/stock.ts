@@ -1,4 +1,5 @@
 import {drinkNamed} from '../../demo/drinks';
+import {addLines, fillCases} from '../lines';
 import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
 
@@ -7,13 +8,6 @@ export const cola = 'Brightside Cola 330 ml';
 
 export function scanCases(phone: Phone, name: string, cases: number): Promise<void> {
   return phone.scan(`02${drinkNamed(name).caseBarcode}37${cases}`);
-}
-
-async function addLine(phone: Phone, name: string, qty: number): Promise<void> {
-  await phone.tap(phone.t('catalogue.addProduct'));
-  await phone.fill(phone.t('catalogue.search'), name);
-  await phone.tap(name);
-  await phone.fill(name, String(qty));
 }
 
 /** Takes one case off a line of the count that is open. */
@@ -26,8 +20,9 @@ export async function countCaseLess(phone: Phone, name: string): Promise<void> {
 
 async function draftTransfer(phone: Phone): Promise<void> {
   await phone.go('TransferForm');
-  await addLine(phone, cola, 96);
-  await addLine(phone, lager, 1200);
+  await addLines(phone, [cola, lager]);
+  await fillCases(phone, cola, '4');
+  await fillCases(phone, lager, '50');
 }
 
 async function openTransfer(phone: Phone): Promise<void> {

@@ -1,3 +1,4 @@
+import {addLines, fillCases} from '../lines';
 import {rowNamed} from '../rowNamed';
 import type {Shot} from '../Shot';
 
@@ -10,10 +11,8 @@ export const shots: Shot[] = [
     async open(phone) {
       const store = await rowNamed(phone, 'customers', 'Ferry Inn');
       await phone.go('OrderForm', {customerId: store.id});
-      await phone.tap(phone.t('catalogue.addProduct'));
-      await phone.fill(phone.t('catalogue.search'), lager);
-      await phone.tap(lager);
-      await phone.fill(lager, '2.5');
+      await addLines(phone, [lager]);
+      await fillCases(phone, lager, '2.5');
       await phone.tap(phone.t('orders.submit'));
     },
   },

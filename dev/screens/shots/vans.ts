@@ -1,4 +1,5 @@
 import type {VanLoad} from '@draybook/domain';
+import {fillCases} from '../lines';
 import type {Phone, Shot} from '../Shot';
 import {cola, countCaseLess, lager, scanCases} from './stock';
 
@@ -50,7 +51,7 @@ export const shots: Shot[] = [
     async open(phone) {
       await phone.go('VanLoadForm');
       await phone.tap(phone.t('vans.repeatLast'));
-      await phone.fill(lager, '1200');
+      await fillCases(phone, lager, '50');
     },
   },
   {name: 'unload-form', role: 'driver', open: startUnload},

@@ -3,6 +3,7 @@ export * from './barcodes/label';
 export * from './barcodes/readBarcode';
 export * from './barcodes/scanGate';
 export * from './barcodes/symbology';
+export * from './cases';
 export * from './commands';
 export * from './identify';
 export * from './packaging';

@@ -1,17 +1,13 @@
 import {z} from 'zod';
+import {splitLine} from '../catalogue/cases';
 import {limits} from '../limits';
 import {qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
 import {returnLines} from '../returnLines';
-import {totalsOf, type Order, type OrderLine, type TakenOff} from '../sales/order';
+import {totalsOf, type Order, type TakenOff} from '../sales/order';
 
 /** What the store leaves with the driver. */
 export const notTakenLines = z.array(returnLines.element).max(limits.lines, 'tooManyLines');
-
-/** What a line holds and costs when some of it comes off. */
-function lineWithLess(line: OrderLine, qtyOff: number): OrderLine {
-  return {...line, qty: line.qty - qtyOff};
-}
 
 /** The store pays for what is left. A line with nothing left goes. */
 export function orderWithLess(order: Order, off: readonly TakenOff[]): Order {
@@ -20,7 +16,7 @@ export function orderWithLess(order: Order, off: readonly TakenOff[]): Order {
   if ([...leaving].some(([productId, qty]) => qty > (held.get(productId) ?? 0)))
     throw new Refused('That is more than the order holds.', {code: 'beyondOrder'});
   const lines = order.lines
-    .map(line => lineWithLess(line, leaving.get(line.productId) ?? 0))
+    .map(line => splitLine(line, leaving.get(line.productId) ?? 0).left)
     .filter(line => line.qty > 0);
   if (lines.length === 0) throw new Refused('Nothing is left of the order.', {code: 'nothingLeft'});
   return {...order, ...totalsOf(lines), lines, takenOff: [...order.takenOff, ...off]};

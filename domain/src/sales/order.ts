@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {worthOf} from '../catalogue/cases';
 import type {Document} from '../documents';
 import * as field from '../fields';
 import {sumOf} from '../lists';
@@ -6,7 +7,8 @@ import {Refused} from '../refusal';
 import type {Replaced} from '../replaced';
 import {type ReturnReason} from '../returnLines';
 import {handedOverMark} from '../stock/handedOver';
-import {worthOf} from './soldLines';
+import {cratesOf} from '../tally';
+import type {SoldLine} from './soldLines';
 
 export const orderPayload = z.object({
   id: field.id,
@@ -30,7 +32,11 @@ export const orderPayload = z.object({
 });
 
 export type OrderPayload = z.infer<typeof orderPayload>;
-export type OrderLine = Required<OrderPayload['lines'][number]> & {packagingTypeId: string | null};
+export type OrderLine = SoldLine & {
+  productId: string;
+  depositCents: number;
+  caseDepositCents?: number;
+};
 
 /** A draft lives only on its phone. */
 export type OrderStatus = 'submitted' | 'delivering' | 'signed' | 'cancelled';
@@ -54,10 +60,16 @@ export type Order = Document &
     replacedTotals?: Replaced<number>[];
   };
 
+export function depositOnLine(
+  line: OrderPayload['lines'][number] & {caseDepositCents?: number},
+): number {
+  return line.qty * (line.depositCents ?? 0) + cratesOf(line) * (line.caseDepositCents ?? 0);
+}
+
 export function totalsOf(lines: OrderPayload['lines']): OrderTotals {
   return {
-    totalCents: sumOf(lines, line => worthOf(line)),
-    depositTotalCents: sumOf(lines, line => line.qty * (line.depositCents ?? 0)),
+    totalCents: sumOf(lines, worthOf),
+    depositTotalCents: sumOf(lines, depositOnLine),
   };
 }
 

@@ -1,7 +1,8 @@
-import {sumOf} from '../lists';
+import {splitLine, worthOf} from '../catalogue/cases';
+import {groupBy, qtyByProduct, sumOf} from '../lists';
 import type {ReturnLine} from '../returnLines';
-import {packagingOf, type TypeCount} from '../tally';
-import {haveSameTerms, worthOf, type SoldLine} from './soldLines';
+import {cratesOf, packagingOf, type TypeCount} from '../tally';
+import {canBeOneLine, soldLineOf, type SoldLine} from './soldLines';
 
 /**
  * By product: the units signed for and not returned, and how they were last sold. `lines` has the
@@ -23,31 +24,38 @@ export type CreditedLine = ReturnLine & {
 /** The entries of `bought` that change when the store signs for these lines. */
 export function boughtAfter(signed: (SoldLine & {productId: string})[], bought: Bought): Bought {
   const changed: Bought = {};
-  for (const {productId, qty, priceCents, packagingTypeId} of signed) {
+  for (const line of signed) {
+    const {productId, qty} = line;
     if (qty === 0) continue;
-    const sold = {qty, priceCents, packagingTypeId};
+    const sold = soldLineOf(line);
     const earlier = (changed[productId] ?? bought[productId])?.lines ?? [];
     const [newest, ...older] = earlier;
     const lines =
-      newest && haveSameTerms(newest, sold)
+      newest && canBeOneLine(newest, sold)
         ? [{...sold, qty: newest.qty + qty}, ...older]
         : [sold, ...earlier];
-    changed[productId] = {...sold, qty: sumOf(lines, line => line.qty), lines};
+    changed[productId] = {...sold, qty: sumOf(lines, each => each.qty), lines};
   }
   return changed;
 }
 
-function takeNewest(lines: SoldLine[], wanted: number): {credits: LineCredit[]; rest: SoldLine[]} {
-  const credits: LineCredit[] = [];
-  const rest: SoldLine[] = [];
+/** Takes units from the front of a list. What is taken and what is left add up to what was there. */
+function takeFirst(lines: LineCredit[], wanted: number): {taken: LineCredit[]; rest: LineCredit[]} {
+  const taken: LineCredit[] = [];
+  const rest: LineCredit[] = [];
   let missing = wanted;
   for (const line of lines) {
-    const qty = Math.min(missing, line.qty);
-    missing -= qty;
-    if (qty > 0) credits.push({...line, qty, cents: worthOf(line, qty)});
-    if (qty < line.qty) rest.push({...line, qty: line.qty - qty});
+    if (missing <= 0) rest.push(line);
+    else if (missing >= line.qty) taken.push(line);
+    else {
+      const {off, left} = splitLine(line, missing);
+      const centsLeft = Math.min(line.cents, worthOf(left));
+      taken.push({...off, cents: line.cents - centsLeft});
+      rest.push({...left, cents: centsLeft});
+    }
+    missing -= line.qty;
   }
-  return {credits, rest};
+  return {taken, rest};
 }
 
 /** Credits units at what they were charged, newest first. `left` has the changed part of `bought`. */
@@ -56,11 +64,21 @@ export function creditReturn(
   bought: Bought,
 ): {lines: CreditedLine[]; creditCents: number; left: Bought} {
   const left: Bought = {};
+  // A case is credited as one, also when its units come back for several reasons.
+  const toShare = new Map<string, LineCredit[]>();
+  for (const [productId, qty] of qtyByProduct(returned)) {
+    const before = bought[productId];
+    if (!before) continue;
+    const charged = before.lines.map(line => ({...line, cents: worthOf(line)}));
+    const {taken, rest} = takeFirst(charged, qty);
+    toShare.set(productId, taken);
+    left[productId] = {...before, qty: sumOf(rest, line => line.qty), lines: rest.map(soldLineOf)};
+  }
+
   const lines = returned.map(({productId, qty, reason}) => {
-    const before = left[productId] ?? bought[productId];
-    const {credits, rest} = takeNewest(before?.lines ?? [], qty);
+    const {taken: credits, rest} = takeFirst(toShare.get(productId) ?? [], qty);
+    toShare.set(productId, rest);
     const qtyCredited = sumOf(credits, credit => credit.qty);
-    if (before) left[productId] = {...before, qty: before.qty - qtyCredited, lines: rest};
     const {priceCents = 0, packagingTypeId = null} = credits[0] ?? {};
     return {productId, qty, reason, qtyCredited, priceCents, packagingTypeId, credits};
   });
@@ -76,7 +94,22 @@ export function uncreditedOf(line: CreditedLine): number {
   return line.qty - line.qtyCredited;
 }
 
+/** A crate comes back with each whole case of one product, as far as its sales carried crates. */
+function cratesBackOf(credits: LineCredit[]): TypeCount[] {
+  const byCrate = groupBy(credits, credit => `${credit.casePackagingTypeId} ${credit.caseSize}`);
+  return [...byCrate.values()].flatMap(alike => {
+    const {casePackagingTypeId: typeId, caseSize} = alike[0];
+    const wholeCases = cratesOf({qty: sumOf(alike, credit => credit.qty), caseSize});
+    const qty = Math.min(wholeCases, sumOf(alike, cratesOf));
+    return typeId && qty > 0 ? [{typeId, qty}] : [];
+  });
+}
+
 /** Only credited units take their packaging off the store's account. */
 export function creditedPackagingOf({lines}: {lines: CreditedLine[]}): TypeCount[] {
-  return packagingOf(lines.flatMap(line => line.credits));
+  return [...groupBy(lines, line => line.productId).values()].flatMap(ofProduct => {
+    const credits = ofProduct.flatMap(line => line.credits);
+    const units = credits.map(({qty, packagingTypeId}) => ({qty, packagingTypeId}));
+    return [...packagingOf(units), ...cratesBackOf(credits)];
+  });
 }

@@ -14,6 +14,8 @@ export const catalogue = {
   nothingToAddText: 'A manager adds products, and a keeper receives their stock.',
   notOffered: '{{name}} can’t be added here.',
   noLinesYet: 'Search or scan to add the first line.',
+  noQty: 'Enter how many, or remove the line.',
+  setTo: 'Make it {{goods}}',
   barcode: 'Barcode',
   itemNumber: 'Item number',
   itemNumberHint: 'A product without a barcode needs one.',

@@ -16,6 +16,8 @@ export const catalogue: typeof english = {
   nothingToAddText: 'Un gerente añade los productos y un almacenero recibe sus existencias.',
   notOffered: '{{name}} no se puede añadir aquí.',
   noLinesYet: 'Busca o escanea para añadir la primera línea.',
+  noQty: 'Indica la cantidad o quita la línea.',
+  setTo: 'Dejar en {{goods}}',
   barcode: 'Código de barras',
   itemNumber: 'Referencia',
   itemNumberHint: 'Es obligatoria si no hay código de barras.',

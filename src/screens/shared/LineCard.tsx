@@ -1,8 +1,21 @@
-import {limits} from '@draybook/domain';
+import {caseSizeOf, limits, type Product} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AlertText, Badge, Button, Card, Column, Row, Stepper, Text} from '../../components';
+import {
+  AlertText,
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Stepper,
+  Text,
+} from '../../components';
+import {useReportTypo} from '../../components/Typos';
 import {space} from '../../theme';
+import {CasesAndLoose} from './counting/CasesAndLoose';
+import {useProductWords} from './useProductWords';
 
 export type LineLook = {
   detail: string;
@@ -13,19 +26,33 @@ export type LineLook = {
   children?: ReactNode;
 };
 
-type Props = LineLook & {name: string; qty: number; onQty(qty: number): void; onRemove(): void};
+type Props = LineLook & {
+  product: Product;
+  qty: number;
+  /** The form says for itself when a quantity is missing. */
+  mayBeEmpty?: boolean;
+  onQty(qty: number): void;
+  onRemove(): void;
+};
 
 export function LineCard({
-  name,
+  product,
   qty,
+  mayBeEmpty,
   onQty,
   onRemove,
   detail,
   cap,
-  error,
   children,
+  ...look
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const words = useProductWords();
+  const {name} = product;
+  const hasCases = caseSizeOf(product) !== null;
+  const noQty = qty === 0 && !mayBeEmpty ? t('catalogue.noQty') : undefined;
+  useReportTypo(name, noQty);
+  const error = look.error ?? noQty;
   const isShort = cap !== undefined && qty > cap.qty;
   return (
     <Card tone={isShort || error ? 'bad' : undefined}>
@@ -34,16 +61,26 @@ export function LineCard({
           <Text variant="strong">{name}</Text>
           <Text variant="detail">{detail}</Text>
         </Column>
-        <Stepper
-          compact
-          label={name}
-          value={qty}
-          onChange={onQty}
-          onRemove={onRemove}
-          min={1}
-          max={limits.qty}
-        />
+        {hasCases ? (
+          <IconButton
+            icon="trash-can-outline"
+            tone="quiet"
+            label={t('kit.remove', {label: name})}
+            onPress={onRemove}
+          />
+        ) : (
+          <Stepper
+            compact
+            label={name}
+            value={qty}
+            onChange={onQty}
+            onRemove={onRemove}
+            min={1}
+            max={limits.qty}
+          />
+        )}
       </Row>
+      {hasCases && <CasesAndLoose product={product} subject={name} value={qty} onChange={onQty} />}
       {children}
       {!!error && (
         <AlertText variant="detail" tone="bad">
@@ -61,7 +98,11 @@ export function LineCard({
           <Button
             compact
             variant="plain"
-            label={cap.qty > 0 ? t('counting.setTo', {count: cap.qty}) : t('shell.remove')}
+            label={
+              cap.qty > 0
+                ? t('catalogue.setTo', {goods: words.cases(cap.qty, product)})
+                : t('shell.remove')
+            }
             onPress={() => (cap.qty > 0 ? onQty(cap.qty) : onRemove())}
           />
         </Row>

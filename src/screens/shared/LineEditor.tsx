@@ -16,7 +16,7 @@ type Props<Line, QtyKey> = {
   error?: string;
   /** The field of a line that the stepper sets. */
   qtyKey: QtyKey;
-  /** A product picked from the search starts at no quantity, rather than at one case. */
+  /** A product picked from the search starts at no quantity rather than one case, and ends the search. */
   startsEmpty?: boolean;
   newLine(product: Product, qty: number): Line;
   /** The products that may be added, and the second line of each in the search. */
@@ -82,7 +82,8 @@ export function LineEditor<
     return (
       <LineCard
         key={product.id}
-        name={product.name}
+        product={product}
+        mayBeEmpty={props.startsEmpty}
         qty={line[qtyKey]}
         onQty={qty => change(product.id, {[qtyKey]: qty})}
         onRemove={() => remove(product.id)}
@@ -136,6 +137,7 @@ export function LineEditor<
           products={products}
           detailOf={props.productDetailOf}
           onPick={product => add(product, props.startsEmpty ? 0 : (caseSizeOf(product) ?? 1))}
+          qtyOf={props.startsEmpty ? undefined : product => lineOf(product.id)?.[qtyKey] ?? 0}
           onClose={() => setSearching(false)}
         />
       )}

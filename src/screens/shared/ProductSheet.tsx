@@ -1,7 +1,16 @@
 import type {Product} from '@draybook/domain';
 import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, EmptyState, List, ListRow, NoMatch, SearchField} from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  List,
+  ListRow,
+  NoMatch,
+  SearchField,
+} from '../../components';
 import {SheetFrame} from '../../components/SheetFrame';
 import {useProductSearch} from '../../hooks/catalogue';
 import {iconOf, useProductWords} from './useProductWords';
@@ -11,30 +20,36 @@ type Props = {
   products: readonly Product[];
   /** The second line of a product's row, such as its stock. */
   detailOf?(product: Product): string;
+  /** How much of a product is picked so far. With this, the sheet stays open for further picks. */
+  qtyOf?(product: Product): number;
   onPick(product: Product): void;
   onClose(): void;
 };
 
-type OptionProps = Pick<Props, 'detailOf' | 'onPick' | 'onClose'> & {product: Product};
+type OptionProps = Pick<Props, 'detailOf' | 'qtyOf' | 'onPick' | 'onClose'> & {product: Product};
 
 const ProductOption = memo(function ProductOption({
   product,
   detailOf,
+  qtyOf,
   onPick,
   onClose,
 }: OptionProps): ReactElement {
   const words = useProductWords();
+  const qty = qtyOf?.(product) ?? 0;
+  const picked = qty > 0 && words.cases(qty, product);
   return (
     <Card
-      label={product.name}
+      label={picked ? `${product.name}, ${picked}` : product.name}
       onPress={() => {
-        onClose();
+        if (!qtyOf) onClose();
         onPick(product);
       }}>
       <ListRow
         icon={iconOf(product)}
         title={product.name}
         detail={(detailOf ?? words.packing)(product)}
+        trailing={picked && <Badge tone="good" label={picked} />}
       />
     </Card>
   );
@@ -48,7 +63,11 @@ export function ProductSheet({title, products, ...option}: Props): ReactElement 
   const found = useProductSearch(products, query);
 
   return (
-    <SheetFrame tall title={title ?? t('catalogue.addProduct')} onClose={option.onClose}>
+    <SheetFrame
+      tall
+      title={title ?? t('catalogue.addProduct')}
+      onClose={option.onClose}
+      footer={option.qtyOf && <Button leadsOn label={t('kit.done')} onPress={option.onClose} />}>
       <List
         data={found}
         keyExtractor={idOf}

@@ -1,4 +1,12 @@
-import {caseSizeOf, knownUnits, type KnownUnit, type Product} from '@draybook/domain';
+import {
+  caseSizeOf,
+  groupBy,
+  knownUnits,
+  partsOf,
+  sumOf,
+  type KnownUnit,
+  type Product,
+} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../components';
 
@@ -28,12 +36,16 @@ export function sharedUnitOf(
   return units.size === 1 ? [...units][0] : undefined;
 }
 
+export type Goods = readonly {productId: string; qty: number; caseSize?: number | null}[];
+
 export type ProductWords = {
   unit(unit: string): string;
   /** "24 bottles" */
   units(count: number, unit: string | undefined): string;
-  /** "3 cases + 18" */
-  cases(qty: number, product: Product): string;
+  /** "3 cases + 18", at today's case size unless a line gives its own. */
+  cases(qty: number, product: Product | undefined, caseSize?: number | null): string;
+  /** "80 cases + 6 bottles + 2 kegs" */
+  total(lines: Goods, products: Record<string, Product>): string;
   /** "Bottle · case of 24" */
   packing(product: Product): string;
 };
@@ -46,11 +58,28 @@ export function useProductWords(): ProductWords {
       return known ? t(`catalogue.unitNames.${known}`) : unit;
     },
     units: (count, unit) => t(`catalogue.units.${knownUnitOf(unit) ?? 'unit'}`, {count}),
-    cases(qty, product) {
-      const size = caseSizeOf(product);
-      if (!size || qty < size) return words.units(qty, product.unit);
+    cases(qty, product, caseSize) {
+      const size = caseSize ?? (product && caseSizeOf(product));
+      if (!size || qty < size) return words.units(qty, product?.unit);
       const cases = t('catalogue.cases', {count: Math.floor(qty / size)});
       return qty % size === 0 ? cases : `${cases} + ${qty % size}`;
+    },
+    total(lines, products) {
+      const parts = lines.map(({productId, qty, caseSize}) => {
+        const product = products[productId];
+        const unit = knownUnitOf(product?.unit) ?? 'unit';
+        return {unit, ...partsOf({qty, caseSize: caseSize ?? (product && caseSizeOf(product))})};
+      });
+      const cases = sumOf(parts, part => part.cases);
+      const loose = parts.filter(part => part.loose > 0);
+      const texts = [...groupBy(loose, part => part.unit)].map(([unit, alike]) =>
+        words.units(
+          sumOf(alike, part => part.loose),
+          unit,
+        ),
+      );
+      if (cases > 0) texts.unshift(t('catalogue.cases', {count: cases}));
+      return texts.join(' + ') || words.units(0, undefined);
     },
     packing(product) {
       const size = caseSizeOf(product);

@@ -3,35 +3,56 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, Stepper} from '../../../components';
 
-type Props = {product: Product; value: number; onChange(qty: number): void};
+type Props = {
+  product: Product;
+  value: number;
+  onChange(qty: number): void;
+  /** The size that a line was sold or bought at. By default it is today's. */
+  caseSize?: number | null;
+  /** Tells screen readers which of several these are. */
+  subject?: string;
+};
 
-export function CasesAndLoose({product, value, onChange}: Props): ReactElement {
+export function CasesAndLoose({product, value, onChange, caseSize, subject}: Props): ReactElement {
   const {t} = useTranslation();
-  const size = caseSizeOf(product);
+  const size = caseSize ?? caseSizeOf(product) ?? 1;
   // Kept apart from the total, so that typing 30 loose doesn't turn into 1 case and 6 midway.
-  const [cases, setCases] = useState(size ? Math.floor(value / size) : 0);
-  if (!size)
-    return (
-      <Stepper label={t('counting.units')} value={value} onChange={onChange} max={limits.qty} />
-    );
-
+  const [typed, setTyped] = useState({cases: 0, qty: 0});
+  const cases = typed.qty === value ? typed.cases : Math.floor(value / size);
   const loose = value - cases * size;
+
+  function change(nextCases: number, nextLoose: number): void {
+    const qty = nextCases * size + nextLoose;
+    setTyped({cases: nextCases, qty});
+    onChange(qty);
+  }
+
+  if (size === 1) {
+    return (
+      <Stepper
+        label={t('counting.units')}
+        subject={subject}
+        value={value}
+        onChange={onChange}
+        max={limits.qty}
+      />
+    );
+  }
   return (
-    <Row even align="flex-end">
+    <Row even align="flex-start">
       <Stepper
         label={t('counting.casesOf', {size})}
+        subject={subject}
         value={cases}
         max={Math.floor((limits.qty - loose) / size)}
-        onChange={next => {
-          setCases(next);
-          onChange(next * size + loose);
-        }}
+        onChange={next => change(next, loose)}
       />
       <Stepper
         label={t('counting.loose')}
+        subject={subject}
         value={loose}
         max={limits.qty - cases * size}
-        onChange={next => onChange(cases * size + next)}
+        onChange={next => change(cases, next)}
       />
     </Row>
   );

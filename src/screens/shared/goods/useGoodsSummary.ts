@@ -1,17 +1,12 @@
-import {sumOf} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import {useTable} from '../../../hooks/workspace';
-import {sharedUnitOf, useProductWords} from '../useProductWords';
+import {useProductWords, type Goods} from '../useProductWords';
 
-type Goods = readonly {productId: string; qty: number}[];
-
-/** "96 bottles" and "2 lines". */
+/** "4 cases + 2 kegs" and "2 lines". */
 export function useGoodsSummary(lines: Goods): {title: string; detail: string} {
   const {t} = useTranslation();
-  const unit = sharedUnitOf(lines, useTable('products'));
-  const units = sumOf(lines, line => line.qty);
   return {
-    title: useProductWords().units(units, unit),
+    title: useProductWords().total(lines, useTable('products')),
     detail: t('counting.lines', {count: lines.length}),
   };
 }
