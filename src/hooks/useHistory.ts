@@ -70,6 +70,12 @@ type HistoryOptions<Row> = {
 
 const noText = (): string => '';
 
+function asParams(where: object): object {
+  return Object.fromEntries(
+    Object.entries(where).map(([name, value]) => [name, value === null ? 'none' : value]),
+  );
+}
+
 /** Records newest first: this phone's own, then older ones from the server, page by page. */
 export function useHistory<Table extends DatedTable>(
   table: Table,
@@ -87,7 +93,7 @@ export function useHistory<Table extends DatedTable>(
 
   const [typed] = useDebounce(search?.query.trim() || undefined, 250);
   const server = useHistoryInfiniteQuery(
-    onlyThisPhone ? skipToken : {table, params: {...where, search: typed}},
+    onlyThisPhone ? skipToken : {table, params: {...asParams(where), search: typed}},
   );
 
   const rows = useMemo(() => {

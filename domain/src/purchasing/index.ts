@@ -1,4 +1,5 @@
 export * from './commands';
+export * from './costs';
 export * from './countedGoods';
 export * from './purchaseOrder';
 export * from './purchaseReturn';

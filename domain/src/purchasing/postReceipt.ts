@@ -4,6 +4,7 @@ import {byProduct, groupBy, sumOf} from '../lists';
 import {Refused} from '../refusal';
 import {movesInto} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
+import {costsOfLine, costsOfProduct} from './costs';
 import {
   dueOf,
   emptyOrderLine,
@@ -21,6 +22,7 @@ import {
   type ReceiptPayload,
 } from './receipt';
 import {receiptRepeatedBy} from './repeatedDelivery';
+import {productsFirstSuppliedBy} from './usualSupplier';
 
 type Parties = Pick<Receipt, 'supplierId' | 'warehouseId'>;
 
@@ -39,6 +41,7 @@ function matchOf(ordered: PurchaseOrderLine, arriving: ArrivingLine[]): Match {
   const pallets = arriving.flatMap(line => line.pallets ?? []);
   const arrived = {
     productId: ordered.productId,
+    ...costsOfLine(ordered),
     qty: sumOf(arriving, line => line.qty),
     qtyDue: dueOf(ordered),
     qtyRefused: sumOf(arriving, line => line.qtyRefused ?? 0),
@@ -59,7 +62,9 @@ function matchLines(ordered: PurchaseOrderLine[], lines: ArrivingLine[], books: 
   const onOrder = byProduct(ordered);
   const unordered = [...arriving.keys()]
     .filter(productId => !onOrder.has(productId))
-    .map(productId => emptyOrderLine(productId, mustFind(books, 'products', productId).costCents));
+    .map(productId =>
+      emptyOrderLine(productId, costsOfProduct(mustFind(books, 'products', productId))),
+    );
   return [...ordered, ...unordered].map(line => matchOf(line, arriving.get(line.productId) ?? []));
 }
 
@@ -130,10 +135,11 @@ export function postReceipt(payload: ReceiptPayload, books: Books, actor: Actor)
     : null;
   if (order) mustNotBeEnded(order);
   const matches = matchLines(order?.lines ?? [], payload.lines, books);
+  const parties = partiesOf(payload, order, books);
 
   const receipt: Receipt = {
     ...newDocument(payload.id, actor),
-    ...partiesOf(payload, order, books),
+    ...parties,
     createdAt: original?.createdAt ?? actor.at,
     finishedAt: actor.at,
     purchaseOrderId: order?.id ?? null,
@@ -145,6 +151,7 @@ export function postReceipt(payload: ReceiptPayload, books: Books, actor: Actor)
     photoId: payload.photoId ?? null,
     reversalId: null,
     replacementId: null,
+    invoiceId: original?.supplierId === parties.supplierId ? original.invoiceId : null,
   };
   if (!payload.confirmedRepeat) mustNotRepeat(receipt, books);
   mustHaveExcessConfirmed(matches);
@@ -152,6 +159,7 @@ export function postReceipt(payload: ReceiptPayload, books: Books, actor: Actor)
   return {
     receipts: original ? [{...original, replacementId: receipt.id}, receipt] : [receipt],
     purchaseOrders: order ? [orderAfter(order, matches, payload, actor.at)] : [],
+    products: productsFirstSuppliedBy(receipt, books),
     stockMoves: movesInto(receipt.warehouseId, receipt.lines, {
       kind: 'receipt',
       documentId: receipt.id,

@@ -1,7 +1,8 @@
 import type {Document} from '../documents';
 import {Refused} from '../refusal';
+import {costsOfLine, type Costs} from './costs';
 
-export type PurchaseOrderLine = {
+export type PurchaseOrderLine = Costs & {
   productId: string;
   /** 0 for a product that came without being ordered. */
   qtyOrdered: number;
@@ -9,7 +10,6 @@ export type PurchaseOrderLine = {
   qtyReceived: number;
   qtyRefused: number;
   qtyReturned: number;
-  costCents: number | null;
 };
 
 export type PurchaseOrderStatus = 'open' | 'partial' | 'received';
@@ -30,8 +30,15 @@ export type PurchaseOrder = Document & {
 /** The word that people see: closing and cancelling stand above the status. */
 export type PurchaseOrderStanding = PurchaseOrderStatus | 'closed' | 'cancelled';
 
-export function emptyOrderLine(productId: string, costCents: number | null): PurchaseOrderLine {
-  return {productId, qtyOrdered: 0, qtyReceived: 0, qtyRefused: 0, qtyReturned: 0, costCents};
+export function emptyOrderLine(productId: string, costs: Costs): PurchaseOrderLine {
+  return {
+    productId,
+    qtyOrdered: 0,
+    qtyReceived: 0,
+    qtyRefused: 0,
+    qtyReturned: 0,
+    ...costsOfLine(costs),
+  };
 }
 
 export function dueOf(line: PurchaseOrderLine): number {

@@ -8,6 +8,7 @@ import {returnLines} from '../returnLines';
 import {handedOverMark} from '../stock/handedOver';
 import {movesBackOutOf, movesOutOf, ofDamaged, type Cause, type StockMove} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
+import {costsOfLine, costsOfProduct, type Costs} from './costs';
 import {mustNotBeEnded, restated, type PurchaseOrder} from './purchaseOrder';
 import {returnableOf, type Receipt} from './receipt';
 import {mustNotBeReversed} from './receiptReversal';
@@ -32,9 +33,29 @@ export const purchaseReturnPayload = z.object({
   handedOver: handedOverMark,
 });
 
+type SentBackLine = z.infer<typeof sentBackLine>;
+
 export type PurchaseReturnPayload = z.infer<typeof purchaseReturnPayload>;
 export type PurchaseReturn = Document &
-  Omit<PurchaseReturnPayload, 'handedOver'> & {purchaseOrderId: string | null};
+  Omit<PurchaseReturnPayload, 'handedOver' | 'lines'> & {
+    purchaseOrderId: string | null;
+    lines: (SentBackLine & Costs)[];
+    /** The supplier's invoice that covers it. */
+    invoiceId: string | null;
+  };
+
+/** Goods go back at what they came in for or, with no receipt, at today's costs. */
+function withCosts(
+  lines: SentBackLine[],
+  receipt: Receipt | null,
+  books: Books,
+): PurchaseReturn['lines'] {
+  const brought = byProduct(receipt?.lines ?? []);
+  return lines.map(line => {
+    const product = mustFind(books, 'products', line.productId);
+    return {...line, ...costsOfLine(brought.get(product.id) ?? costsOfProduct(product))};
+  });
+}
 
 function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
   mustNotBeReversed(receipt);
@@ -95,7 +116,6 @@ export function postPurchaseReturn(
   mustBeNew(books, 'purchaseReturns', payload.id);
   mustFind(books, 'suppliers', payload.supplierId);
   mustBeFixedWarehouse(books, payload.warehouseId);
-  for (const line of payload.lines) mustFind(books, 'products', line.productId);
 
   const receipt = payload.receiptId ? mustFind(books, 'receipts', payload.receiptId) : null;
   const purchaseOrderId = receipt?.purchaseOrderId ?? null;
@@ -104,6 +124,8 @@ export function postPurchaseReturn(
     ...newDocument(payload.id, actor),
     ...payload,
     purchaseOrderId,
+    lines: withCosts(payload.lines, receipt, books),
+    invoiceId: null,
     finishedAt: actor.at,
   };
   return {

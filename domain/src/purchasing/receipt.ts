@@ -3,6 +3,7 @@ import type {Document} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {qtyByProduct, sumOf} from '../lists';
+import type {Costs} from './costs';
 
 export const refusedReasons = ['broken', 'wrong', 'expired'] as const;
 
@@ -93,7 +94,8 @@ export type Lot = z.infer<typeof lot>;
 export type ArrivingLine = z.infer<typeof arrivingLine>;
 export type ReceiptPayload = z.infer<typeof receiptPayload>;
 
-export type ReceiptLine = {
+/** Its costs are the order's or, where nothing was ordered, the product's at the time. */
+export type ReceiptLine = Costs & {
   productId: string;
   qty: number;
   /** What the order still expected when this receipt was posted. */
@@ -118,6 +120,8 @@ export type Receipt = Document & {
   reversalId: string | null;
   /** The receipt that entered this reversed one again. */
   replacementId: string | null;
+  /** The supplier's invoice that covers it. */
+  invoiceId: string | null;
 };
 
 /** Units of a delivery that go beyond what was due. */

@@ -80,7 +80,7 @@ function orderAfter(
     });
   }
   const isOnOrder = order.lines.some(each => each.productId === productId);
-  const lines = (isOnOrder ? order.lines : [...order.lines, emptyOrderLine(productId, null)]).map(
+  const lines = (isOnOrder ? order.lines : [...order.lines, emptyOrderLine(productId, line)]).map(
     each =>
       each.productId === productId ? {...each, qtyReceived: each.qtyReceived + added} : each,
   );

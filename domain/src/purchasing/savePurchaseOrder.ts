@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {mustFind, type Books, type Changes} from '../books';
-import {mustBeOrderable} from '../catalogue/product';
+import {caseSizeOf, mustBeOrderable} from '../catalogue/product';
 import {dayOf} from '../days';
 import {newDocument, type Actor} from '../documents';
 import {
@@ -16,6 +16,7 @@ import {limits} from '../limits';
 import {byProduct} from '../lists';
 import {Refused} from '../refusal';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
+import {costsOfProduct} from './costs';
 import {
   emptyOrderLine,
   filledOf,
@@ -30,6 +31,8 @@ const orderedLine = z.object({
   productId: field.id,
   qtyOrdered: field.positiveQty,
   costCents: field.cents.nullable().optional(),
+  caseCostCents: field.cents.nullable().optional(),
+  caseSize: field.positiveQty.nullable().optional(),
 });
 
 const purchaseOrderFields = z.object({
@@ -49,6 +52,7 @@ export const purchaseOrderPayload = purchaseOrderFields.partial().extend({
 
 type PurchaseOrderFields = z.infer<typeof purchaseOrderFields>;
 
+export type OrderedLine = z.infer<typeof orderedLine>;
 export type PurchaseOrderPayload = z.infer<typeof purchaseOrderPayload>;
 
 export function linesNamedIn({lines = [], lineEdits}: PurchaseOrderPayload): {productId: string}[] {
@@ -81,6 +85,19 @@ function mustCoverWhatArrived(order: PurchaseOrder, fields: PurchaseOrderFields)
   }
 }
 
+/** A line that names a unit cost and no case cost is bought by the unit. */
+function newLine({productId, costCents}: OrderedLine, books: Books): PurchaseOrderLine {
+  const line = emptyOrderLine(productId, costsOfProduct(mustBeOrderable(books, productId)));
+  return costCents === undefined ? line : {...line, caseCostCents: null};
+}
+
+function withCaseSize(line: PurchaseOrderLine, books: Books): PurchaseOrderLine {
+  if (line.caseCostCents === null || line.caseSize !== null) return line;
+  const caseSize = caseSizeOf(mustFind(books, 'products', line.productId));
+  if (!caseSize) throw new Refused('A case cost needs a case size.', {code: 'invalid'});
+  return {...line, caseSize};
+}
+
 function editedLines(
   order: PurchaseOrder,
   fields: PurchaseOrderFields,
@@ -88,11 +105,9 @@ function editedLines(
 ): PurchaseOrderLine[] {
   const before = byProduct(order.lines);
   const wanted = byProduct(fields.lines);
-  const ordered = fields.lines.map(line => ({
-    ...(before.get(line.productId) ??
-      emptyOrderLine(line.productId, mustBeOrderable(books, line.productId).costCents)),
-    ...line,
-  }));
+  const ordered = fields.lines.map(line =>
+    withCaseSize({...(before.get(line.productId) ?? newLine(line, books)), ...line}, books),
+  );
   const keptForTheRecord = order.lines
     .filter(line => !wanted.has(line.productId) && hasHistory(line))
     .map(line => ({...line, qtyOrdered: 0}));

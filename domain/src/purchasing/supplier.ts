@@ -7,6 +7,8 @@ const supplierFields = z.object({
   id: field.id,
   name: field.name,
   phone: field.phone.optional(),
+  /** How many days of use an order from them should cover. Null is the usual number. */
+  coverDays: field.wholeNumber(1, 365).nullable().optional(),
   archived: z.boolean().optional(),
 });
 
@@ -22,7 +24,7 @@ export type FillRate = {ordered: number; filled: number};
 
 export function saveSupplier(payload: SupplierPayload, books: Books): Changes {
   const fields = mustBeWhole(supplierFields, {...books.suppliers[payload.id], ...payload});
-  return {suppliers: [{phone: '', archived: false, ...fields}]};
+  return {suppliers: [{phone: '', coverDays: null, archived: false, ...fields}]};
 }
 
 export const editableSupplier: Editable<'suppliers', SupplierFields, SupplierPayload> = {

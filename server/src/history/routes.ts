@@ -26,10 +26,13 @@ const place = z
     'invalid',
   );
 
-type HistoryQuery = Record<string, string | undefined>;
+type HistoryQuery = Record<string, string | null | undefined>;
+
+/** `none` finds the rows that have no such id. */
+const idOrNone = z.union([field.id, z.literal('none').transform(() => null)], 'invalid');
 
 function queryOf(filters: string[]): z.ZodType<HistoryQuery> {
-  const fields = filters.map(name => [name, /(Id|By)$/.test(name) ? field.id : field.name]);
+  const fields = filters.map(name => [name, /(Id|By)$/.test(name) ? idOrNone : field.name]);
   return z.object({...Object.fromEntries(fields), search: field.note, before: place}).partial();
 }
 
@@ -47,8 +50,8 @@ function listableBy(caller: Caller, table: TableName, {customerId}: HistoryQuery
 function conditionsOf(table: TableName, caller: Caller, query: HistoryQuery): Condition[] {
   const {search: typed, before, ...filters} = query;
   const search = sharing[table].history?.search;
-  const conditions = Object.entries(filters).map(
-    ([name, value]) => sql`${sql.ref(name)} = ${value}`,
+  const conditions = Object.entries(filters).map(([name, value]) =>
+    value === null ? sql`${sql.ref(name)} is null` : sql`${sql.ref(name)} = ${value}`,
   );
   if (typed && search) conditions.push(sql`(${search(searchFor(caller.orgId, typed))})`);
   if (before) conditions.push(sql`(created_at, id) < (${sql.join(before.split('_'))})`);

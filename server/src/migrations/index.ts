@@ -18,6 +18,7 @@ import {access} from './017-access';
 import {syncAcrossChanges} from './018-sync';
 import {decimals} from './019-decimals';
 import {movingIn} from './020-moving-in';
+import {buying} from './022-buying';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -41,4 +42,5 @@ export const migrations: Record<string, string> = {
   '018-sync': syncAcrossChanges,
   '019-decimals': decimals,
   '020-moving-in': movingIn,
+  '022-buying': buying,
 };

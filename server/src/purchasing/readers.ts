@@ -1,27 +1,12 @@
 import {
-  byProduct,
   linesNamedIn,
   productIdsOf,
-  type PurchaseOrder,
   type purchasingCommands,
   type ReceiptPayload,
 } from '@draybook/domain';
 import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
-
-/** The rules look only at products that the order doesn't have yet. */
-async function readNewProducts(
-  read: BookReader,
-  lines: {productId: string}[],
-  order: PurchaseOrder | undefined,
-): Promise<void> {
-  const onOrder = byProduct(order?.lines ?? []);
-  await read.many(
-    'products',
-    productIdsOf(lines).filter(id => !onOrder.has(id)),
-  );
-}
 
 async function readOrder(payload: {purchaseOrderId: string}, read: BookReader): Promise<void> {
   await read.one('purchaseOrders', payload.purchaseOrderId);
@@ -49,28 +34,26 @@ async function readReceiptsItMayRepeat(read: BookReader, payload: ReceiptPayload
 
 export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   supplier: (payload, read) => read.one('suppliers', payload.id),
-  async purchaseOrder(payload, read) {
-    await read.one('suppliers', payload.supplierId);
-    await read.one('warehouses', payload.warehouseId);
-    await readNewProducts(
-      read,
-      linesNamedIn(payload),
-      await read.one('purchaseOrders', payload.id),
-    );
-  },
+  purchaseOrder: (payload, read) =>
+    Promise.all([
+      read.one('purchaseOrders', payload.id),
+      read.one('suppliers', payload.supplierId),
+      read.one('warehouses', payload.warehouseId),
+      read.many('products', productIdsOf(linesNamedIn(payload))),
+    ]),
   purchaseOrderCancel: readOrder,
   purchaseOrderClose: readOrder,
   purchaseOrderReopen: readOrder,
   async receipt(payload, read) {
-    const [order] = await Promise.all([
+    await Promise.all([
       read.one('purchaseOrders', payload.purchaseOrderId),
       read.one('receipts', payload.id),
       read.one('receipts', payload.replacesId),
       readReceiptsItMayRepeat(read, payload),
       read.one('suppliers', payload.supplierId),
       read.one('warehouses', payload.warehouseId),
+      read.many('products', productIdsOf(payload.lines)),
     ]);
-    await readNewProducts(read, payload.lines, order);
   },
   async receiptReversal(payload, read) {
     await read.one('receiptReversals', payload.id);

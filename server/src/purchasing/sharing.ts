@@ -30,7 +30,7 @@ export const purchasingSharing: SharingOf<
   | 'receivingSettings'
 > = {
   suppliers: {
-    fields: {id: 'plain', name: 'plain', phone: 'plain', archived: 'plain'},
+    fields: {id: 'plain', name: 'plain', phone: 'plain', coverDays: 'plain', archived: 'plain'},
     roles: warehouseRoles,
   },
   purchaseOrders: {
@@ -61,9 +61,13 @@ export const purchasingSharing: SharingOf<
       photoId: 'plain',
       reversalId: 'plain',
       replacementId: 'plain',
+      invoiceId: 'plain',
     },
     roles: warehouseRoles,
-    history: {filters: ['supplierId', 'purchaseOrderId'], search: bySupplierNumberNoteOrLot},
+    history: {
+      filters: ['supplierId', 'purchaseOrderId', 'invoiceId', 'reversalId'],
+      search: bySupplierNumberNoteOrLot,
+    },
   },
   receiptReversals: {
     fields: {...documentFields, receiptId: 'plain', reason: 'plain'},
@@ -91,11 +95,12 @@ export const purchasingSharing: SharingOf<
       receiptId: 'plain',
       purchaseOrderId: 'plain',
       settlement: 'plain',
+      invoiceId: 'plain',
       lines: 'plain',
     },
     roles: warehouseRoles,
     history: {
-      filters: ['supplierId', 'purchaseOrderId', 'receiptId'],
+      filters: ['supplierId', 'purchaseOrderId', 'receiptId', 'invoiceId'],
       search: bySupplierNumberOrProduct,
     },
   },

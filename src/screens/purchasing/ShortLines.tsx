@@ -1,11 +1,11 @@
-import {missingOf, type ReceiptLine} from '@draybook/domain';
+import {missingOf, type Costs, type ReceiptLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, RowGroup, SectionTitle} from '../../components';
 import {useTable} from '../../hooks/workspace';
 import {useLotsOfLine} from './useLotText';
 
-type Line = Omit<ReceiptLine, 'qtyReturned'>;
+type Line = Omit<ReceiptLine, keyof Costs | 'qtyReturned'>;
 
 /** The lines of a delivery that came short or had goods refused. */
 export function ShortLines({lines}: {lines: Line[]}): ReactElement | null {

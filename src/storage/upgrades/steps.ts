@@ -2,6 +2,7 @@ import {countsWithLotsAndPallets} from './countsWithLotsAndPallets';
 import {editsOfChangedFields} from './editsOfChangedFields';
 import {moneyFields} from './moneyFields';
 import {movingInFields} from './movingInFields';
+import {purchaseCosts} from './purchaseCosts';
 import {receiptsThatCloseOrders} from './receiptsThatCloseOrders';
 import type {Step} from './Step';
 import {stockLevels} from './stockLevels';
@@ -19,5 +20,6 @@ export const stepsTo: Record<number, Step[]> = {
     moneyFields,
     receiptsThatCloseOrders,
     countsWithLotsAndPallets,
+    purchaseCosts,
   ],
 };

@@ -1,0 +1,44 @@
+import type {Step, Stored} from './Step';
+
+type Table = Record<string, Stored>;
+type Line = Stored & {productId: string};
+
+function withFields(rows: Table, fieldsOf: (row: Stored) => Stored): Table {
+  return Object.fromEntries(
+    Object.entries(rows).map(([id, row]) => [id, {...row, ...fieldsOf(row)}]),
+  );
+}
+
+function linesOf(document: Stored | undefined): Line[] {
+  return (document?.lines ?? []) as Line[];
+}
+
+/** Format 1 bought by the unit, had costs only on an order's lines, and knew no invoices. */
+export const purchaseCosts: Step = {
+  books(books) {
+    const {products = {}, suppliers = {}} = books;
+    const {purchaseOrders = {}, receipts = {}, purchaseReturns = {}} = books;
+
+    function costedLines(document: Stored, order: Stored | undefined): Line[] {
+      const ordered = new Map(linesOf(order).map(line => [line.productId, line]));
+      return linesOf(document).map(line => ({
+        ...line,
+        costCents: (ordered.get(line.productId) ?? products[line.productId])?.costCents ?? null,
+        caseCostCents: null,
+        caseSize: null,
+      }));
+    }
+
+    const uninvoiced = (document: Stored): Stored => ({
+      lines: costedLines(document, purchaseOrders[document.purchaseOrderId as string]),
+      invoiceId: null,
+    });
+    return {
+      ...books,
+      suppliers: withFields(suppliers, () => ({coverDays: null})),
+      purchaseOrders: withFields(purchaseOrders, order => ({lines: costedLines(order, order)})),
+      receipts: withFields(receipts, uninvoiced),
+      purchaseReturns: withFields(purchaseReturns, uninvoiced),
+    };
+  },
+};
