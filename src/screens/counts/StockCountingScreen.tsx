@@ -17,7 +17,7 @@ export function StockCountingScreen(params: StockCountParams): ReactElement {
       subtitle={useName('warehouses', params.warehouseId)}
       unlisted="add"
       mayBeEmpty
-      notice={<DeliveriesApart isBrief placeId={params.warehouseId} />}
+      notice={<DeliveriesApart placeId={params.warehouseId} />}
       next={{label: t('counting.review'), onPress: () => go.to('StockCountReview', params)}}
     />
   );

@@ -1,16 +1,15 @@
 import {openDeliveriesOn, qtyByProduct} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyValue, Notice} from '../../../components';
+import {KeyValue, Notice, RowGroup, Sheet, Text} from '../../../components';
 import {useRow, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 
-type Props = {placeId: string; /** Without the list of products. */ isBrief?: boolean};
-
 /** The goods on a van that belong to open deliveries, and so to no stock. */
-export function DeliveriesApart({placeId, isBrief = false}: Props): ReactElement | null {
+export function DeliveriesApart({placeId}: {placeId: string}): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
+  const [isListing, setListing] = useState(false);
   const products = useTable('products');
   const orders = useTable('orders');
   const driverId = useRow('warehouses', placeId)?.driverId ?? null;
@@ -21,12 +20,19 @@ export function DeliveriesApart({placeId, isBrief = false}: Props): ReactElement
     ),
   );
   if (goods.size === 0) return null;
-  if (isBrief) return <Notice icon="truck-delivery" title={t('vans.apart')} />;
   return (
-    <Notice icon="truck-delivery" title={t('vans.apart')} detail={t('vans.apartText')}>
-      {[...goods].map(([id, qty]) => (
-        <KeyValue key={id} label={products[id]?.name ?? ''} value={format.number(qty)} />
-      ))}
-    </Notice>
+    <>
+      <Notice icon="truck-delivery" title={t('vans.apart')} onPress={() => setListing(true)} />
+      {isListing && (
+        <Sheet title={t('vans.apart')} onClose={() => setListing(false)}>
+          <Text tone="quiet">{t('vans.apartText')}</Text>
+          <RowGroup>
+            {[...goods].map(([id, qty]) => (
+              <KeyValue key={id} label={products[id]?.name ?? ''} value={format.number(qty)} />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
   );
 }
