@@ -1,18 +1,18 @@
-import {randomUUID} from 'node:crypto';
 import {addDays, dayOf} from '@draybook/domain';
 import {screen, waitFor} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
 import {emptyCompany} from '../support/company';
+import {daysAgo, newLedger} from '../support/money';
 import {openPhone} from '../support/phone';
-import {newTrade} from '../support/trade';
 
 const today = dayOf(new Date(), 'UTC');
 
 afterEach(() => jest.useRealTimers());
 
-/** A manager's phone, after a signed sale of $20.00 today. */
-async function afterASale() {
-  const company = await newTrade();
-  await company.trade.delivers(10);
+/** A manager's phone, after a signed sale of $20.00, by default today. */
+async function afterASale(at?) {
+  const company = await newLedger();
+  await company.money.delivered(10, at);
   return {...company, phone: await openPhone(company.manager)};
 }
 
@@ -29,7 +29,7 @@ async function picksDay(phone, label, day) {
 }
 
 test('a range of days changes the figures', async () => {
-  const {phone, ...company} = await afterASale();
+  const {phone, ...company} = await afterASale(daysAgo(4));
   await returnsThree(company, addDays(today, -2));
   await phone.tap('Reports');
   await phone.sees('$14');
@@ -53,7 +53,7 @@ test('a range of more than 366 days says so and can’t be shown', async () => {
 });
 
 test('a tap on a bar shows its value, also below zero', async () => {
-  const {phone, ...company} = await afterASale();
+  const {phone, ...company} = await afterASale(daysAgo(4));
   await returnsThree(company, addDays(today, -2));
   await phone.tap('Reports');
 
@@ -92,10 +92,10 @@ test('a person’s collections lead to the payments behind them', async () => {
 });
 
 test('in a CSV a name like =1+1 stays text, and a negative amount stays a number', async () => {
-  const company = await newTrade();
-  const {trade, manager, store} = company;
+  const company = await newLedger();
+  const {trade, money, manager, store} = company;
   const day = addDays(today, -2);
-  await trade.delivers(10);
+  await money.delivered(10, daysAgo(4));
   await returnsThree(company, day);
   await manager.send('customer', {...trade.storeFields, id: store, name: '=1+1'});
   const phone = await openPhone(manager);
