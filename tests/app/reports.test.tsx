@@ -29,16 +29,16 @@ async function picksDay(phone, label, day) {
 }
 
 test('a range of days changes the figures', async () => {
-  const {phone, ...company} = await afterASale(daysAgo(4));
+  const {phone, ...company} = await afterASale(daysAgo(10));
   await returnsThree(company, addDays(today, -2));
   await phone.tap('Reports');
-  await phone.sees('$14');
+  await phone.sees('-$6');
 
   await phone.tap('Pick dates');
-  await picksDay(phone, 'Last day', addDays(today, -1));
+  await picksDay(phone, 'First day', addDays(today, -10));
   await phone.tap('Show these days');
 
-  await phone.sees('-$6');
+  await phone.sees('$14');
 });
 
 test('a range of more than 366 days says so and can’t be shown', async () => {
