@@ -60,6 +60,7 @@ const appFolders = [
   'screens/sales',
   'screens/vans',
   'screens/purchasing',
+  'screens/empties',
   'screens/transfers',
   'screens/counts',
   'screens/stock',

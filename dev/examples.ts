@@ -237,6 +237,14 @@ export const examples: Examples = {
     empties: [],
   }),
 
+  emptiesCount: ({warehouseId, typeId}) => ({warehouseId, lines: [{typeId, qty: 10}]}),
+  supplierStatement: ({supplierId, typeId}) => ({supplierId, lines: [{typeId, qty: 10}]}),
+  packagingCorrection: async scene => ({
+    receiptId: await sendExample('receipt', scene),
+    handedBack: [{typeId: scene.typeId, qty: 1}],
+    reason,
+  }),
+
   async noticesSeen(scene) {
     const {manager, driver} = scene;
     const cancelling = await examples.orderCancel(scene, driver);

@@ -8,6 +8,7 @@ import type {Route} from './customers/route';
 import type {Visit} from './customers/visit';
 import type {Delivery} from './deliveries/delivery';
 import type {Document} from './documents';
+import type {EmptiesBalance, EmptiesCount} from './empties/balances';
 import type {ManagerNotice} from './notices/notice';
 import type {PurchaseOrder} from './purchasing/purchaseOrder';
 import type {PurchaseReturn} from './purchasing/purchaseReturn';
@@ -69,6 +70,8 @@ export type Rows = {
   deliveries: Delivery;
   vanHoldings: VanHolding;
   vanLoads: VanLoad;
+  emptiesBalances: EmptiesBalance;
+  emptiesCounts: EmptiesCount;
   notices: ManagerNotice;
 };
 
@@ -133,6 +136,8 @@ function emptyTables(): Tables {
     deliveries: {},
     vanHoldings: {},
     vanLoads: {},
+    emptiesBalances: {},
+    emptiesCounts: {},
     notices: {},
   };
 }

@@ -5,6 +5,7 @@ import {catalogueCommands} from './catalogue/commands';
 import type {Command} from './command';
 import {customerCommands} from './customers/commands';
 import {deliveryCommands} from './deliveries/commands';
+import {emptiesCommands} from './empties/commands';
 import {noticeCommands} from './notices/commands';
 import {purchasingCommands} from './purchasing/commands';
 import {salesCommands} from './sales/commands';
@@ -20,6 +21,7 @@ const everyArea = {
   ...cashCommands,
   ...deliveryCommands,
   ...vanCommands,
+  ...emptiesCommands,
   ...noticeCommands,
 };
 

@@ -13,6 +13,7 @@ export * from './deliveries';
 export * from './documents';
 export * from './editables';
 export * from './edits';
+export * from './empties';
 export * from './endings';
 export * as field from './fields';
 export * from './imports';

@@ -4,6 +4,7 @@ import {z} from 'zod';
 /** What each kind of draft holds. A change here needs a step in `storage/upgrades/`. */
 
 const id = z.string();
+const typeCounts = z.array(z.object({typeId: id, qty: z.number()}));
 const lot = z.object({lot: z.string(), bestBefore: z.string().nullable()});
 
 const countedLine = z.object({
@@ -88,6 +89,9 @@ export const countShapes = {
     confirmedShort: z.array(z.object({productId: id, qty: z.number()})),
     /** Goods with an unknown code that went back on the truck. */
     turnedAway: z.array(z.object({code: z.string(), qty: z.number()})),
+    /** Only the figures that the user has typed. The rest follow the lines. */
+    packaging: typeCounts,
+    handedBack: typeCounts,
     /** The earlier receipt that the user said is another delivery. */
     confirmedRepeatOf: id.nullable(),
   }),

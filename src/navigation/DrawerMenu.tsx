@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CountBadge, Icon, Text, Touchable} from '../components';
-import {useRole} from '../hooks/workspace';
+import {useAppSelector, useRole} from '../hooks/workspace';
 import {drawerSections} from '../screens/shared/Area';
 import {fonts, makeStyles, radius, size, space} from '../theme';
 import {DrawerHead} from './DrawerHead';
@@ -13,9 +13,12 @@ import {listsFor, useBadge, type NamedList} from './listsFor';
 
 type ItemProps = {list: NamedList; isSelected: boolean; onPress(): void};
 
-function DrawerItem({list, isSelected, onPress}: ItemProps): ReactElement {
+function DrawerItem({list, isSelected, onPress}: ItemProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
+  const waiting = useBadge(list);
+  const isUsed = useAppSelector(state => list.selectIsUsed?.(state) ?? true);
+  if (!isUsed) return null;
   return (
     <Touchable
       role="menuitem"
@@ -26,7 +29,7 @@ function DrawerItem({list, isSelected, onPress}: ItemProps): ReactElement {
       <Text tone={isSelected ? 'accent' : 'text'} style={styles.label}>
         {t(list.title)}
       </Text>
-      <CountBadge count={useBadge(list)} />
+      <CountBadge count={waiting} />
     </Touchable>
   );
 }

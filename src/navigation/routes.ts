@@ -6,6 +6,7 @@ import {countLists, countScreens} from '../screens/counts/routes';
 import {customerLists, customerScreens} from '../screens/customers/routes';
 import {deliveryLists, deliveryScreens} from '../screens/deliveries/routes';
 import {dispatchLists, dispatchScreens} from '../screens/dispatch/routes';
+import {emptiesLists, emptiesScreens} from '../screens/empties/routes';
 import {homeLists} from '../screens/home/routes';
 import {importScreens} from '../screens/imports/routes';
 import {outboxLists} from '../screens/outbox/routes';
@@ -40,6 +41,7 @@ export const lists: Record<ListName, ListEntry> = {
   ...countLists,
   ...dispatchLists,
   ...vanLoadLists,
+  ...emptiesLists,
   ...cashLists,
   ...outboxLists,
   ...settingsLists,
@@ -56,6 +58,7 @@ export const screens: ScreensOf<ScreenParams> = {
   ...returnScreens,
   ...deliveryScreens,
   ...vanScreens,
+  ...emptiesScreens,
   ...approvalScreens,
   ...reportScreens,
   ...stockScreens,

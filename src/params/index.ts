@@ -3,6 +3,7 @@ import type {CashList, CashParams} from './cash';
 import type {CatalogueList, CatalogueParams} from './catalogue';
 import type {CustomerList, CustomerParams} from './customers';
 import type {DeliveryList, DeliveryParams, DispatchList, DispatchParams} from './deliveries';
+import type {EmptiesList, EmptiesParams} from './empties';
 import type {ImportParams} from './imports';
 import type {PurchasingList, PurchasingParams} from './purchasing';
 import type {ReportList, ReportParams} from './reports';
@@ -34,6 +35,7 @@ export type ListName =
   | CustomerList
   | DeliveryList
   | DispatchList
+  | EmptiesList
   | PurchasingList
   | ReportList
   | MoneyList
@@ -51,6 +53,7 @@ export type ScreenParams = ApprovalParams &
   CustomerParams &
   DeliveryParams &
   DispatchParams &
+  EmptiesParams &
   ImportParams &
   PurchasingParams &
   ReportParams &

@@ -31,6 +31,8 @@ export const commandRoles = byRoles([
   [manager, 'noticesSeen'],
   [warehouse, 'purchaseOrderReopen receiptCorrection'],
   [manager, 'receivingSettings'],
+  [warehouse, 'emptiesCount packagingCorrection'],
+  [manager, 'supplierStatement'],
 ]);
 
 export const historyRoles = byRoles([
@@ -38,7 +40,7 @@ export const historyRoles = byRoles([
     warehouse,
     'purchaseOrders receipts receiptReversals receiptCorrections purchaseReturns transfers',
   ],
-  [warehouse, 'damageNotes'],
+  [warehouse, 'damageNotes emptiesCounts'],
   [goods, 'stockCounts deliveries vanLoads'],
   [field, 'visits payments salesReturns recoveries refunds adjustments'],
   [everyone, 'orders ious cashHandIns'],

@@ -1,5 +1,6 @@
 import {managers, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
+import {typesStatedIn} from '../empties/receiptPackaging';
 import {productIdsOf} from '../lists';
 import {
   cancelPurchaseOrder,
@@ -56,12 +57,13 @@ export const purchasingCommands = {
     schema: receiptPayload,
     roles: warehouseRoles,
     rule: postReceipt,
-    needs: ({purchaseOrderId, supplierId, warehouseId, replacesId, lines}) => [
+    needs: ({purchaseOrderId, supplierId, warehouseId, replacesId, lines, ...stated}) => [
       replacesId,
       purchaseOrderId,
       supplierId,
       warehouseId,
       ...productIdsOf(lines),
+      ...typesStatedIn(stated),
     ],
   }),
   receiptReversal: command({

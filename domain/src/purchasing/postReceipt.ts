@@ -1,5 +1,8 @@
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor} from '../documents';
+import {postEmpties} from '../empties/balances';
+import {emptiesOfReceipt} from '../empties/moves';
+import {packagingReceived} from '../empties/receiptPackaging';
 import {byProduct, groupBy, sumOf} from '../lists';
 import {Refused} from '../refusal';
 import {movesInto} from '../stock/moves';
@@ -146,6 +149,7 @@ export function postReceipt(payload: ReceiptPayload, books: Books, actor: Actor)
     lines: matches
       .map(match => match.arrived)
       .filter(line => line.qty + line.qtyRefused + line.qtyDue > 0),
+    ...packagingReceived(payload.lines, payload, books),
     turnedAway: payload.turnedAway ?? [],
     deliveryNote: payload.deliveryNote ?? '',
     photoId: payload.photoId ?? null,
@@ -160,6 +164,7 @@ export function postReceipt(payload: ReceiptPayload, books: Books, actor: Actor)
     receipts: original ? [{...original, replacementId: receipt.id}, receipt] : [receipt],
     purchaseOrders: order ? [orderAfter(order, matches, payload, actor.at)] : [],
     products: productsFirstSuppliedBy(receipt, books),
+    ...postEmpties(emptiesOfReceipt(receipt), books),
     stockMoves: movesInto(receipt.warehouseId, receipt.lines, {
       kind: 'receipt',
       documentId: receipt.id,

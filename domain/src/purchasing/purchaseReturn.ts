@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor, type Document} from '../documents';
+import {postEmpties} from '../empties/balances';
+import {emptiesOfReturn} from '../empties/moves';
+import {packagingReturned} from '../empties/receiptPackaging';
 import * as field from '../fields';
 import {byProduct, qtyByProduct} from '../lists';
 import {Refused} from '../refusal';
@@ -8,6 +11,7 @@ import {returnLines} from '../returnLines';
 import {handedOverMark} from '../stock/handedOver';
 import {movesBackOutOf, movesOutOf, ofDamaged, type Cause, type StockMove} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
+import type {TypeCount} from '../tally';
 import {costsOfLine, costsOfProduct, type Costs} from './costs';
 import {mustNotBeEnded, restated, type PurchaseOrder} from './purchaseOrder';
 import {returnableOf, type Receipt} from './receipt';
@@ -40,6 +44,7 @@ export type PurchaseReturn = Document &
   Omit<PurchaseReturnPayload, 'handedOver' | 'lines'> & {
     purchaseOrderId: string | null;
     lines: (SentBackLine & Costs)[];
+    packaging: TypeCount[];
     /** The supplier's invoice that covers it. */
     invoiceId: string | null;
   };
@@ -125,6 +130,7 @@ export function postPurchaseReturn(
     ...payload,
     purchaseOrderId,
     lines: withCosts(payload.lines, receipt, books),
+    packaging: packagingReturned(payload.lines, receipt, books),
     invoiceId: null,
     finishedAt: actor.at,
   };
@@ -132,6 +138,7 @@ export function postPurchaseReturn(
     purchaseReturns: [sentBack],
     receipts: receipt ? [receiptAfter(sentBack, receipt)] : [],
     purchaseOrders: order ? [orderAfter(sentBack, order)] : [],
+    ...postEmpties(emptiesOfReturn(sentBack), books),
     stockMoves: movesOf(sentBack, {handedOver, kind: 'purchaseReturn', documentId: payload.id}),
   };
 }

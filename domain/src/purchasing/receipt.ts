@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Document} from '../documents';
+import {statedPackaging, type ReceiptPackaging} from '../empties/receiptPackaging';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {qtyByProduct, sumOf} from '../lists';
@@ -67,6 +68,7 @@ export const receiptPayload = z
     warehouseId: field.id.optional(),
     lines: z.array(arrivingLine, 'required').max(limits.lines, 'tooManyLines'),
     turnedAway: z.array(turnedAway).max(limits.lines, 'tooManyLines').optional(),
+    ...statedPackaging.shape,
     deliveryNote: field.text(DELIVERY_NOTE_LENGTH).optional(),
     photoId: field.id.nullable().optional(),
     closeShort: z.boolean().optional(),
@@ -108,21 +110,22 @@ export type ReceiptLine = Costs & {
   pallets?: string[];
 };
 
-export type Receipt = Document & {
-  purchaseOrderId: string | null;
-  supplierId: string;
-  warehouseId: string;
-  /** What arrived, and at 0 what was due and didn't come. */
-  lines: ReceiptLine[];
-  turnedAway: z.infer<typeof turnedAway>[];
-  deliveryNote: string;
-  photoId: string | null;
-  reversalId: string | null;
-  /** The receipt that entered this reversed one again. */
-  replacementId: string | null;
-  /** The supplier's invoice that covers it. */
-  invoiceId: string | null;
-};
+export type Receipt = Document &
+  ReceiptPackaging & {
+    purchaseOrderId: string | null;
+    supplierId: string;
+    warehouseId: string;
+    /** What arrived, and at 0 what was due and didn't come. */
+    lines: ReceiptLine[];
+    turnedAway: z.infer<typeof turnedAway>[];
+    deliveryNote: string;
+    photoId: string | null;
+    reversalId: string | null;
+    /** The receipt that entered this reversed one again. */
+    replacementId: string | null;
+    /** The supplier's invoice that covers it. */
+    invoiceId: string | null;
+  };
 
 /** Units of a delivery that go beyond what was due. */
 export function excessOf(line: {qty: number; qtyDue: number}): number {

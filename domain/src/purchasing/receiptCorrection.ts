@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor, type Document} from '../documents';
+import {postEmpties} from '../empties/balances';
+import {emptiesOfCorrection} from '../empties/moves';
+import {packagingCorrected} from '../empties/receiptPackaging';
 import * as field from '../fields';
 import {sumOf} from '../lists';
 import {Refused} from '../refusal';
@@ -102,6 +105,12 @@ export function correctReceipt(
   const lines = receipt.lines.map(each =>
     each === line ? {...line, qty, lots: lotsAfter(line, qty)} : each,
   );
+  const corrected = {
+    ...receipt,
+    ...packagingCorrected(receipt, line, qty, books),
+    lines,
+    finishedAt: actor.at,
+  };
 
   return {
     receiptCorrections: [
@@ -115,8 +124,9 @@ export function correctReceipt(
         reason,
       },
     ],
-    receipts: [{...receipt, lines, finishedAt: actor.at}],
+    receipts: [corrected],
     purchaseOrders: order ? [orderAfter(order, line, payload, actor.at)] : [],
+    ...postEmpties(emptiesOfCorrection(receipt, corrected), books),
     stockMoves: movesInto(receipt.warehouseId, [{productId, qty: qty - line.qty}], {
       kind: 'receiptCorrection',
       documentId: id,

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {newDocument, type Actor, type Document} from '../documents';
+import {postEmpties} from '../empties/balances';
+import {emptiesOfReceipt, takenBack} from '../empties/moves';
 import * as field from '../fields';
 import {byProduct} from '../lists';
 import {Refused} from '../refusal';
@@ -53,6 +55,7 @@ export function reverseReceipt(
     receiptReversals: [{...newDocument(payload.id, actor), ...payload, finishedAt: actor.at}],
     receipts: [{...receipt, reversalId: payload.id, finishedAt: actor.at}],
     purchaseOrders: order ? [orderWithout(receipt, order, actor.at)] : [],
+    ...postEmpties(takenBack(emptiesOfReceipt(receipt)), books),
     stockMoves: movesOutOf(receipt.warehouseId, receipt.lines, {
       kind: 'receiptReversal',
       documentId: payload.id,

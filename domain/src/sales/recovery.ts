@@ -3,10 +3,12 @@ import {managers, mustBeOwn} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {type Actor} from '../documents';
+import {postEmpties} from '../empties/balances';
+import {emptiesOfRecovery, takenBack} from '../empties/moves';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
-import {mustHaveDriven} from '../stock/warehouse';
+import {mustBeFixedWarehouse, mustHaveDriven} from '../stock/warehouse';
 import {minus, negated, plus, type Tally, type TypeCount} from '../tally';
 import {putOnVan, takenOffVan} from '../vans/holdings';
 import {newVoidable, originalOf, replacedBy, voided, type Voidable} from '../voiding';
@@ -33,6 +35,8 @@ export const recoveryPayload = z.object({
     .refine(field.namesEachOnce('typeId'), 'invalid'),
   /** The van that now holds them. */
   vanId: field.id.nullable(),
+  /** With no van, the warehouse that they are taken to. Left out, it is the company's only one. */
+  warehouseId: field.id.nullable().optional(),
   /** The void or rejected recovery that this one counts again, and whose time it keeps. */
   replacesId: field.id.optional(),
 });
@@ -46,7 +50,7 @@ export const recoveryVoidPayload = z.object({
 export type RecoveryPayload = z.infer<typeof recoveryPayload>;
 
 export type Recovery = Voidable &
-  Omit<RecoveryPayload, 'replacesId'> &
+  Omit<Required<RecoveryPayload>, 'replacesId'> &
   Decision & {
     status: (typeof recoveryStatuses)[number];
     /** The pieces that had already left the van when it was rejected or voided. */
@@ -59,6 +63,19 @@ function firstCountOf(payload: RecoveryPayload, books: Books, actor: Actor): Rec
   if (first?.status !== 'rejected') return originalOf('recoveries', payload, books, actor);
   if (actor.role !== 'manager') mustBeOwn(first.createdBy, actor.userId);
   return replacedBy(first, payload.id);
+}
+
+/** Where there are several and none is named, the next count of empties finds them. */
+function warehouseOf({vanId, warehouseId}: RecoveryPayload, books: Books): string | null {
+  if (vanId) return null;
+  if (warehouseId) {
+    mustBeFixedWarehouse(books, warehouseId);
+    return warehouseId;
+  }
+  const [only, other] = Object.values(books.warehouses).filter(
+    ({type, archived}) => type === 'fixed' && !archived,
+  );
+  return only && !other ? only.id : null;
 }
 
 export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Actor): Changes {
@@ -77,6 +94,7 @@ export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Ac
     kind,
     counts,
     vanId,
+    warehouseId: warehouseOf(payload, books),
     status: 'recorded',
     unloaded: {},
     finishedAt: null,
@@ -89,6 +107,7 @@ export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Ac
   return {
     recoveries: original ? [original, recovery] : [recovery],
     vanHoldings: vanId ? [putOnVan(books, vanId, onVan)] : [],
+    ...postEmpties(emptiesOfRecovery(recovery), books),
   };
 }
 
@@ -103,10 +122,13 @@ function accountAfter(
     : {...account, packaging: minus(account.packaging, counts)};
 }
 
-/** Saves a recovery that no longer counts, and takes what is left of it off its van. */
+/** Saves a recovery that no longer counts, and takes it out of its warehouse, or off its van. */
 function withdrawn(recovery: Recovery, books: Books): Changes {
   const {vanId, counts} = recovery;
-  if (!vanId) return {recoveries: [recovery]};
+  if (!vanId) {
+    const booked = emptiesOfRecovery(mustFind(books, 'recoveries', recovery.id));
+    return {recoveries: [recovery], ...postEmpties(takenBack(booked), books)};
+  }
   const left = emptiesLeftOf(recovery, vanId, books);
   return {
     recoveries: [{...recovery, unloaded: minus(plus({}, counts), left)}],

@@ -70,7 +70,8 @@ export function isInUse({id, archived}: Warehouse, stock: StockLevels): boolean 
 }
 
 function mustBeEmpty(books: Books, warehouseId: string): void {
-  const empties = Object.values(books.vanHoldings[warehouseId]?.counts ?? {});
+  const held = books.vanHoldings[warehouseId] ?? books.emptiesBalances[warehouseId];
+  const empties = Object.values(held?.counts ?? {});
   if (holdsGoods(books.stock, warehouseId) || empties.some(qty => qty > 0)) {
     throw new Refused('Only an empty warehouse can be archived.', {code: 'warehouseNotEmpty'});
   }

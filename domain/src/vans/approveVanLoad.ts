@@ -3,6 +3,8 @@ import type {Approvable, Approval} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import {openDeliveriesOn} from '../deliveries/delivery';
 import type {Actor} from '../documents';
+import {postEmpties} from '../empties/balances';
+import {emptiesOfUnload} from '../empties/moves';
 import {Refused} from '../refusal';
 import {movesInto, movesOutOf, ofDamaged, type ShelfCount, type StockMove} from '../stock/moves';
 import {levelOf, stockOf} from '../stock/stock';
@@ -65,11 +67,17 @@ function approveUnload(load: VanLoad, books: Books, at: string, approval: Approv
 
   const gone = empties.map(line => ({...line, qty: line.qtyScanned + line.qtyMissing}));
   const lostDamaged = damaged.map(line => ({...line, qty: line.qtyMissing}));
+  const checked = {
+    ...load,
+    lines,
+    damaged,
+    empties,
+    rest: restOf([...lines, ...damaged, ...empties]),
+  };
   return {
-    vanLoads: [
-      {...load, lines, damaged, empties, rest: restOf([...lines, ...damaged, ...empties])},
-    ],
+    vanLoads: [checked],
     vanHoldings: gone.length > 0 ? [takenOffVan(books, vanId, gone)] : [],
+    ...postEmpties(emptiesOfUnload(checked), books),
     stockMoves: [
       ...movesOf(load, lines),
       ...ofDamaged(movesOf(load, damaged)),

@@ -11,6 +11,7 @@ import {
 } from '@draybook/domain';
 import {actorOf, type Caller} from '../accounts/caller';
 import {readDeliveriesOn} from '../deliveries/readers';
+import {readEmpties} from '../empties/readers';
 import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
@@ -26,12 +27,13 @@ const readers: {[Kind in ApprovalKind]: Reader<Rows[Kind]>} = {
   customers: readNothing,
   ious: readNothing,
   recoveries: (recovery, read) => readRecoveryInFull(read, recovery),
-  async vanLoads({vanId}, read, {lines = []}) {
+  async vanLoads({vanId, warehouseId, createdAt}, read, {lines = []}) {
     await Promise.all([
       read.one('vanHoldings', vanId),
       read.one('warehouses', vanId),
       read.many('products', productIdsOf(lines)),
       read.stockIn(vanId),
+      readEmpties(read, [warehouseId], createdAt),
       readDeliveriesOn(read, vanId),
     ]);
   },

@@ -19,6 +19,7 @@ import {syncAcrossChanges} from './018-sync';
 import {decimals} from './019-decimals';
 import {movingIn} from './020-moving-in';
 import {buying} from './022-buying';
+import {crates} from './023-crates';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrations: Record<string, string> = {
   '019-decimals': decimals,
   '020-moving-in': movingIn,
   '022-buying': buying,
+  '023-crates': crates,
 };

@@ -19,6 +19,7 @@ export const prefixes: Record<DocumentTable, string> = {
   adjustments: 'ADJ',
   cashHandIns: 'CH',
   vanLoads: 'VL',
+  emptiesCounts: 'EC',
 };
 
 export const documentTables = Object.keys(prefixes) as DocumentTable[];

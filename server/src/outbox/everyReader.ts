@@ -3,6 +3,7 @@ import {cashReaders} from '../cash/readers';
 import {catalogueReaders} from '../catalogue/readers';
 import {customerReaders} from '../customers/readers';
 import {deliveryReaders} from '../deliveries/readers';
+import {emptiesReaders} from '../empties/readers';
 import {noticeReaders} from '../notices/readers';
 import {purchasingReaders} from '../purchasing/readers';
 import {salesReaders} from '../sales/readers';
@@ -19,5 +20,6 @@ export const everyReader: Readers<Entity> = {
   ...cashReaders,
   ...deliveryReaders,
   ...vanReaders,
+  ...emptiesReaders,
   ...noticeReaders,
 };

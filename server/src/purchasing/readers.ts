@@ -1,10 +1,12 @@
 import {
   linesNamedIn,
   productIdsOf,
+  typesStatedIn,
   type purchasingCommands,
   type ReceiptPayload,
 } from '@draybook/domain';
 import {sql} from 'kysely';
+import {readEmpties, readEmptiesOfReceipt, readTypes} from '../empties/readers';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
 
@@ -14,7 +16,11 @@ async function readOrder(payload: {purchaseOrderId: string}, read: BookReader): 
 
 async function readReceiptAndItsOrder(read: BookReader, receiptId: string | null): Promise<void> {
   const receipt = await read.one('receipts', receiptId);
-  await read.one('purchaseOrders', receipt?.purchaseOrderId);
+  if (!receipt) return;
+  await Promise.all([
+    read.one('purchaseOrders', receipt.purchaseOrderId),
+    readEmptiesOfReceipt(read, receipt),
+  ]);
 }
 
 /** The supplier's receipts with the same note and, if it names pallets, all those of its order. */
@@ -44,16 +50,19 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   purchaseOrderCancel: readOrder,
   purchaseOrderClose: readOrder,
   purchaseOrderReopen: readOrder,
-  async receipt(payload, read) {
-    await Promise.all([
+  async receipt(payload, read, actor) {
+    const [order, original] = await Promise.all([
       read.one('purchaseOrders', payload.purchaseOrderId),
-      read.one('receipts', payload.id),
       read.one('receipts', payload.replacesId),
+      read.one('receipts', payload.id),
       readReceiptsItMayRepeat(read, payload),
       read.one('suppliers', payload.supplierId),
       read.one('warehouses', payload.warehouseId),
       read.many('products', productIdsOf(payload.lines)),
+      readTypes(read, typesStatedIn(payload)),
     ]);
+    const parties = [(order ?? payload).supplierId, payload.warehouseId ?? order?.warehouseId];
+    await readEmpties(read, parties, original?.createdAt ?? actor.at);
   },
   async receiptReversal(payload, read) {
     await read.one('receiptReversals', payload.id);
@@ -62,14 +71,17 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   receiptCorrection: (payload, read) =>
     Promise.all([
       read.one('receiptCorrections', payload.id),
+      read.one('products', payload.productId),
       readReceiptAndItsOrder(read, payload.receiptId),
     ]),
   receivingSettings: () => Promise.resolve(),
-  async purchaseReturn(payload, read) {
-    await read.one('purchaseReturns', payload.id);
-    await read.one('suppliers', payload.supplierId);
-    await read.one('warehouses', payload.warehouseId);
-    await read.many('products', productIdsOf(payload.lines));
-    await readReceiptAndItsOrder(read, payload.receiptId);
-  },
+  purchaseReturn: (payload, read, actor) =>
+    Promise.all([
+      read.one('purchaseReturns', payload.id),
+      read.one('suppliers', payload.supplierId),
+      read.one('warehouses', payload.warehouseId),
+      read.many('products', productIdsOf(payload.lines)),
+      readEmpties(read, [payload.supplierId], actor.at),
+      readReceiptAndItsOrder(read, payload.receiptId),
+    ]),
 };

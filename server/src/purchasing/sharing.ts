@@ -1,6 +1,7 @@
 import {warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
 import {documentFields} from '../database/fields';
+import {receiptPackagingFields} from '../empties/sharing';
 import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
 
@@ -56,6 +57,7 @@ export const purchasingSharing: SharingOf<
       supplierId: 'plain',
       warehouseId: 'plain',
       lines: 'plain',
+      ...receiptPackagingFields,
       turnedAway: 'plain',
       deliveryNote: 'plain',
       photoId: 'plain',
@@ -95,6 +97,7 @@ export const purchasingSharing: SharingOf<
       receiptId: 'plain',
       purchaseOrderId: 'plain',
       settlement: 'plain',
+      packaging: 'plain',
       invoiceId: 'plain',
       lines: 'plain',
     },

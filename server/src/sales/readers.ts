@@ -1,5 +1,6 @@
 import {productIdsOf, type Recovery, type salesCommands} from '@draybook/domain';
 import {sql} from 'kysely';
+import {readEmpties, readEmptiesOfWarehouses} from '../empties/readers';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
 import {everyRow} from '../sync/conditions';
@@ -22,11 +23,12 @@ export async function readOrderInFull(read: BookReader, orderId: string): Promis
 /** Everything that deciding on a recovery, or voiding it, touches. */
 export async function readRecoveryInFull(
   read: BookReader,
-  {customerId, vanId, createdAt}: Recovery,
+  {customerId, vanId, warehouseId, createdAt}: Recovery,
 ): Promise<void> {
   await Promise.all([
     read.one('customerAccounts', customerId),
     read.one('vanHoldings', vanId),
+    warehouseId && readEmpties(read, [warehouseId], createdAt),
     vanId && read.where('recoveries', sql`van_id = ${vanId} and created_at > ${createdAt}`),
     vanId && read.where('vanLoads', sql`van_id = ${vanId} and finished_at > ${createdAt}`),
   ]);
@@ -108,15 +110,19 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
       readAccount(read, taken?.customerId),
     ]);
   },
-  async recovery({id, customerId, vanId, kind, counts, replacesId}, read) {
-    await read.many('recoveries', [id, replacesId]);
+  async recovery({id, customerId, vanId, warehouseId, kind, counts, replacesId}, read, actor) {
+    const [original] = await Promise.all([
+      read.one('recoveries', replacesId),
+      read.one('recoveries', id),
+    ]);
     await read.one('customers', customerId);
     await read.many(
       kind === 'cap' ? 'capTypes' : 'packagingTypes',
       counts.map(count => count.typeId),
     );
-    await read.one('warehouses', vanId);
-    await read.one('vanHoldings', vanId);
+    await read.one('warehouses', vanId ?? warehouseId);
+    if (vanId) await read.one('vanHoldings', vanId);
+    else await readEmptiesOfWarehouses(read, original?.createdAt ?? actor.at);
   },
   async recoveryVoid({recoveryId}, read) {
     const recovery = await read.one('recoveries', recoveryId);

@@ -148,6 +148,7 @@ export const salesSharing: SharingOf<
       kind: 'plain',
       counts: 'plain',
       vanId: 'plain',
+      warehouseId: 'plain',
       status: 'plain',
       unloaded: 'plain',
     },

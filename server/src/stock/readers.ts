@@ -5,7 +5,12 @@ import type {Readers} from '../outbox/Readers';
 
 export const stockReaders: Readers<keyof typeof stockCommands> = {
   async warehouse({id, driverId, archived}, read) {
-    if (archived) await Promise.all([read.stockIn(id), read.one('vanHoldings', id)]);
+    if (archived)
+      await Promise.all([
+        read.stockIn(id),
+        read.one('vanHoldings', id),
+        read.one('emptiesBalances', id),
+      ]);
     await read.one('warehouses', id);
     await read.where('warehouses', sql`driver_id = ${driverId ?? null}`);
     await read.one('members', driverId);

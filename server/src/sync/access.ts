@@ -5,6 +5,7 @@ import {cashSharing} from '../cash/sharing';
 import {catalogueSharing} from '../catalogue/sharing';
 import {customerSharing} from '../customers/sharing';
 import {deliverySharing} from '../deliveries/sharing';
+import {emptiesSharing} from '../empties/sharing';
 import {noticeSharing} from '../notices/sharing';
 import {purchasingSharing} from '../purchasing/sharing';
 import {salesSharing} from '../sales/sharing';
@@ -26,6 +27,7 @@ export const sharing: {[Table in TableName]: Sharing<Rows[Table]>} = {
   ...cashSharing,
   ...deliverySharing,
   ...vanSharing,
+  ...emptiesSharing,
   ...noticeSharing,
 };
 

@@ -7,6 +7,7 @@ import {corrections} from './corrections';
 import {counting} from './counting';
 import {customers} from './customers';
 import {deliveries} from './deliveries';
+import {empties} from './empties';
 import {home} from './home';
 import {imports} from './imports';
 import {kit} from './kit';
@@ -46,6 +47,7 @@ export const en = {
   returns,
   deliveries,
   vans,
+  empties,
   approvals,
   notices,
   reports,

@@ -22,6 +22,7 @@ const screens = {
   cashHandIns: 'CashHandIn',
   deliveries: 'Delivery',
   vanLoads: 'VanLoad',
+  emptiesCounts: 'EmptiesCount',
 } as const satisfies Record<NoticeTable, keyof ScreenParams>;
 
 /** Opens the record that a notice is about. */

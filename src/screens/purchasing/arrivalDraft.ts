@@ -6,6 +6,7 @@ import {
   qtyOfScan,
   receivedOf,
   reconciled,
+  statedOn,
   sumOf,
   type ArrivingLine,
   type Receipt,
@@ -34,7 +35,8 @@ export function arrivalKeyOf(truck: Truck): DraftKey<'arrival'> {
 
 /** It starts from the receipt that the server refused, or from a reversed one, or from nothing. */
 export function firstDraftOf({refused, ...truck}: Truck, reversed?: Receipt): ArrivalDraft {
-  const before: Partial<ReceiptPayload> = refused ?? reversed ?? {};
+  const before: Partial<ReceiptPayload> =
+    refused ?? (reversed ? {...reversed, ...statedOn(reversed)} : {});
   const lines = (before.lines ?? [])
     .filter(line => line.qty || line.qtyRefused)
     .map(line => ({
@@ -49,6 +51,8 @@ export function firstDraftOf({refused, ...truck}: Truck, reversed?: Receipt): Ar
     deliveryNote: before.deliveryNote ?? '',
     photoId: before.photoId ?? null,
     turnedAway: before.turnedAway ?? [],
+    packaging: before.packaging ?? [],
+    handedBack: before.handedBack ?? [],
     confirmedShort: before.confirmedShort ?? [],
     confirmedRepeatOf: null,
   };

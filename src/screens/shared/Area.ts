@@ -23,6 +23,8 @@ export type ListEntry = {
   tab?: Partial<Record<Role, number>>;
   /** Without one, it is only a tab. */
   section?: (typeof drawerSections)[number];
+  /** While it is false, the drawer leaves the screen out. */
+  selectIsUsed?(state: State): boolean;
   /** How many things wait there for this person. */
   selectBadge?(state: State, me: {userId: string; role: Role}): number;
 };

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AlertText, Column, ListRow, RowGroup, SectionTitle, Stepper} from '../../components';
 import {useRow} from '../../hooks/workspace';
 import {space} from '../../theme';
-import {useTypeName} from './useTypeName';
+import {useTypeName} from '../shared/useTypeName';
 
 type Props = {
   vanId: string;

@@ -2,8 +2,8 @@ import {levelOf, type CheckedQty, type VanLoad} from '@draybook/domain';
 import {expectedOrCounted, lineOf} from '../../features/count';
 import {useRow, useTable} from '../../hooks/workspace';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
+import {useTypeName} from '../shared/useTypeName';
 import type {LoadDraft} from './useLoadCount';
-import {useTypeName} from './useTypeName';
 
 export const unloadSections = ['lines', 'damaged', 'empties'] as const;
 

@@ -1,5 +1,6 @@
 import {countsWithLotsAndPallets} from './countsWithLotsAndPallets';
 import {editsOfChangedFields} from './editsOfChangedFields';
+import {emptiesFields} from './emptiesFields';
 import {moneyFields} from './moneyFields';
 import {movingInFields} from './movingInFields';
 import {purchaseCosts} from './purchaseCosts';
@@ -21,5 +22,6 @@ export const stepsTo: Record<number, Step[]> = {
     receiptsThatCloseOrders,
     countsWithLotsAndPallets,
     purchaseCosts,
+    emptiesFields,
   ],
 };

@@ -3,6 +3,7 @@ import {cashItems} from './cashItems';
 import {catalogueItems} from './catalogueItems';
 import {customerItems} from './customerItems';
 import {deliveryItems} from './deliveryItems';
+import {emptiesItems} from './emptiesItems';
 import type {ItemWordings} from './ItemWording';
 import {moneyItems} from './moneyItems';
 import {noticeItems} from './noticeItems';
@@ -23,5 +24,6 @@ export const itemWordings: ItemWordings<Entity> = {
   ...returnItems,
   ...deliveryItems,
   ...vanItems,
+  ...emptiesItems,
   ...noticeItems,
 };

@@ -1,6 +1,6 @@
 import {useTable} from '../../hooks/workspace';
 
-/** Names a type of packaging or of cap, since a van's empties are of both. */
+/** Names a type of packaging or of cap, since empties are of both. */
 export function useTypeName(): (typeId: string) => string {
   const packagingTypes = useTable('packagingTypes');
   const capTypes = useTable('capTypes');

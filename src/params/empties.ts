@@ -1,0 +1,9 @@
+import type {EmptiesCountPayload, SupplierStatementPayload} from '@draybook/domain';
+
+export type EmptiesList = 'Empties';
+
+export type EmptiesParams = {
+  EmptiesCount: {id: string};
+  EmptiesCountForm: {initial: Partial<EmptiesCountPayload> & {warehouseId: string}};
+  SupplierStatementForm: {initial: Partial<SupplierStatementPayload> & {supplierId: string}};
+};
