@@ -53,9 +53,10 @@ test('an order shows as short when a count finds less than is reserved', async (
 });
 
 test('the keeper is warned when unsigned orders take a store over its limit', async () => {
-  const {trade, keeper} = await newTrade({creditLimitCents: 10_000});
+  const {trade, manager, keeper, store} = await newTrade();
   await trade.orders(30);
   await trade.orders(30);
+  await manager.send('customer', {id: store, creditLimitCents: 10_000});
   const phone = await openAtDispatch(keeper, 'To pick 2');
 
   for (const control of ['Lager', 'This line is all picked', 'Assign']) await phone.tap(control);

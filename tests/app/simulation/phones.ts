@@ -5,11 +5,31 @@ function isWish({entity, payload}) {
   return wishes.includes(entity) || (['order', 'dispatch'].includes(entity) && !payload.handedOver);
 }
 
+/** The app keeps a refused order that has been picked. The office makes room for it. */
+async function clearTheWay({client}, {payload, lastError}) {
+  if (lastError.code === 'overCredit') {
+    const creditLimitCents = lastError.limitCents + lastError.overCents;
+    return client.send('customer', {id: payload.customerId, creditLimitCents});
+  }
+  const {rows} = await client.call('GET', '/history/orders?status=submitted');
+  for (const {id} of rows) await client.send('orderCancel', {orderId: id, reason: 'Sold out'});
+}
+
 /** As the app directs: a refused wish is given up, and what has happened is sent again. */
-export async function dealWithRefusals({phone}) {
+export async function dealWithRefusals(person) {
+  const {phone} = person;
   const {outbox} = phone.workspace();
   const refused = phone.items().filter(item => item.lastError);
-  for (const item of refused) await (isWish(item) ? outbox.discard(item) : outbox.sendAgain(item));
+  for (const item of refused) {
+    const pick = outbox.withItsDependents(item).find(each => each.payload.handedOver);
+    if (!isWish(item)) await outbox.sendAgain(item);
+    else if (!pick) await outbox.discard(item);
+    else {
+      await clearTheWay(person, item);
+      const asPicked = {...item.payload, lines: pick.payload.lines};
+      if (!(await person.records('order', asPicked))) await outbox.sendAgain(item);
+    }
+  }
   return refused.map(item => `${item.entity} (${item.lastError.code})`).join(', ');
 }
 

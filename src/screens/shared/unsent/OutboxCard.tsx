@@ -33,6 +33,10 @@ function isFinal<Name extends Entity>({entity, payload}: OutboxItem<Name>): bool
   return itemWordings[entity].isFinal?.(payload) ?? false;
 }
 
+function hasLeft({payload}: OutboxItem): boolean {
+  return 'handedOver' in payload && !!payload.handedOver;
+}
+
 function WaysOut({ways}: {ways: WayOut[]}): ReactElement {
   const {t} = useTranslation();
   if (ways.length === 0) return <Text variant="detail">{t('money.finalAskManager')}</Text>;
@@ -66,7 +70,9 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const problem = useAppSelector(state => selectProblemsNow(state).get(item.id));
   const maySend = useMay(item.entity);
   const mayChange = !isFinal(item);
-  const mayDiscard = item.wasLost || !outbox.withItsDependents(item).some(isFinal);
+  const followers = outbox.withItsDependents(item).slice(1);
+  const mustStay = isFinal(item) || followers.some(each => isFinal(each) || hasLeft(each));
+  const mayDiscard = item.wasLost || !mustStay;
   const notSaved = (): void => toast({code: 'notSaved'});
 
   async function discard(): Promise<void> {
