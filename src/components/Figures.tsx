@@ -4,8 +4,9 @@ import {space, type Tone} from '../theme';
 import {Card} from './Card';
 import {Row} from './Row';
 import {Text} from './Text';
+import {Touchable} from './Touchable';
 
-export type Figure = {label: string; value: string; tone?: Tone};
+export type Figure = {label: string; value: string; tone?: Tone; onPress?(): void};
 
 type Props = {
   figures: Figure[];
@@ -13,20 +14,35 @@ type Props = {
   children?: ReactNode;
 };
 
+function OneFigure({label, value, tone, onPress}: Figure): ReactElement {
+  const content = (
+    <>
+      <Text variant="figure" tone={tone} align="center">
+        {value}
+      </Text>
+      <Text variant="detail" align="center">
+        {label}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.figure}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.figure}>
+      {content}
+    </View>
+  );
+}
+
 /** A card with two to four large numbers. They wrap rather than lose a digit. */
 export function Figures({figures, children}: Props): ReactElement {
   return (
     <Card>
       <Row gap={space.page} align="flex-start" wrap>
-        {figures.map(({label, value, tone}) => (
-          <View key={label} accessible style={styles.figure}>
-            <Text variant="figure" tone={tone} align="center">
-              {value}
-            </Text>
-            <Text variant="detail" align="center">
-              {label}
-            </Text>
-          </View>
+        {figures.map(figure => (
+          <OneFigure key={figure.label} {...figure} />
         ))}
       </Row>
       {children}

@@ -1,7 +1,7 @@
 import type {Customer} from '@draybook/domain';
 import {useMemo} from 'react';
 import {useInUse} from './useInUse';
-import {useOpenVisit} from './useTodaysRoute';
+import {useOpenVisit} from './useOpenVisit';
 
 /** By name, after the store that is being visited. `alsoId` is among them whatever its status. */
 export function useApprovedCustomers(alsoId?: string | null): Customer[] {

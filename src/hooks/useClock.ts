@@ -14,7 +14,9 @@ function onEachMinute(listener: () => void): () => void {
 }
 
 /** Something that depends on the time. The component renders again when it has changed. */
-export function useClock<Value extends string | number>(read: (now: Date) => Value): Value {
+export function useClock<Value extends string | number | boolean>(
+  read: (now: Date) => Value,
+): Value {
   return useSyncExternalStore(onEachMinute, () => read(new Date()));
 }
 

@@ -1,6 +1,8 @@
 import {CommonActions, StackActions, useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {v4 as newId} from 'uuid';
 import type {ListName, ScreenParams} from '../params';
+import type {ListOpening, ListStart} from '../params/lists';
 
 export type Go = {
   /** Opens a screen above this one. */
@@ -11,8 +13,8 @@ export type Go = {
     params: ScreenParams[Name],
     screens?: number,
   ): void;
-  /** Closes whatever is open and shows a list. */
-  toList(name: ListName): void;
+  /** Closes whatever is open and shows a list, without the filter or search that it was left with. */
+  toList(name: ListName, start?: ListStart): void;
   back(): void;
 };
 
@@ -26,8 +28,10 @@ export function useGo(): Go {
           const routes = [...stack.routes.slice(0, -screens), {name, params}];
           return CommonActions.reset({...stack, routes, index: routes.length - 1});
         }),
-      toList: screen =>
-        navigation.dispatch(StackActions.popTo('Main', {screen: 'Tabs', params: {screen}})),
+      toList(screen, start): void {
+        const params: ListOpening = {id: newId(), start};
+        navigation.dispatch(StackActions.popTo('Main', {screen: 'Tabs', params: {screen, params}}));
+      },
       back: () => navigation.goBack(),
     }),
     [navigation],

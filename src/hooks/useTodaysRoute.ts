@@ -2,7 +2,6 @@ import {
   addDays,
   customerIdsOf,
   dayOf,
-  openVisitOf,
   sumOf,
   weekdayOf,
   type Books,
@@ -16,7 +15,8 @@ import {
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {selectBooks} from '../features/books';
-import {useAppSelector, useTable, useToday, useWorkspace} from './workspace';
+import {useOpenVisit} from './useOpenVisit';
+import {useAppSelector, useToday, useWorkspace} from './workspace';
 
 export type StopStatus = 'done' | 'open' | 'next' | 'toVisit' | 'pending' | 'rejected';
 
@@ -89,10 +89,15 @@ function planOf(books: Books, userId: string, day: string): Planned[] {
   return [...plan.values()];
 }
 
-function routeOfTheDay(books: Books, userId: string, day: string, timeZone: string): TodaysRoute {
+function routeOfTheDay(
+  books: Books,
+  userId: string,
+  day: string,
+  timeZone: string,
+  openVisit: Visit | undefined,
+): TodaysRoute {
   const work = workOf(books, userId, day, timeZone);
   const plan = planOf(books, userId, day);
-  const openVisit = openVisitOf(books.visits, userId);
   const visitedIds = new Set(work.visits.map(visit => visit.customerId));
   const planned = plan.map(stop => stop.customer).filter(({status}) => status === 'approved');
   const next = planned.find(({id}) => !visitedIds.has(id));
@@ -126,12 +131,9 @@ export function useTodaysRoute(): TodaysRoute {
   const {userId, company} = useWorkspace();
   const books = useAppSelector(selectBooks);
   const today = useToday();
+  const openVisit = useOpenVisit();
   return useMemo(
-    () => routeOfTheDay(books, userId, today, company.timeZone),
-    [books, userId, today, company.timeZone],
+    () => routeOfTheDay(books, userId, today, company.timeZone, openVisit),
+    [books, userId, today, company.timeZone, openVisit],
   );
-}
-
-export function useOpenVisit(): Visit | undefined {
-  return openVisitOf(useTable('visits'), useWorkspace().userId);
 }

@@ -4,10 +4,12 @@ import {NavigationContainer, type NavigationContainerRef} from '@react-navigatio
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement, Ref} from 'react';
 import {useRole} from '../hooks/workspace';
+import type {ListOpening} from '../params/lists';
 import {navigationThemes, useTheme} from '../theme';
 import {CrashGuard} from './CrashGuard';
 import {DrawerMenu} from './DrawerMenu';
 import {listsFor} from './listsFor';
+import {OpenedList} from './OpenedList';
 import {screens} from './routes';
 import {TabBar} from './TabBar';
 
@@ -24,7 +26,11 @@ function Tabs(): ReactElement {
       // A frozen screen can't render, so it couldn't turn its camera off.
       screenOptions={({route}) => ({headerShown: false, freezeOnBlur: route.name !== 'Scan'})}>
       {listsFor(useRole()).map(({name, component}) => (
-        <Tab.Screen key={name} name={name} component={component} />
+        <Tab.Screen key={name} name={name}>
+          {({route}) => (
+            <OpenedList list={component} opening={route.params as ListOpening | undefined} />
+          )}
+        </Tab.Screen>
       ))}
     </Tab.Navigator>
   );

@@ -9,7 +9,7 @@ import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
 import {newAccount} from '../sales/account';
 import {newPurchases} from '../sales/purchases';
-import {routesAfterMove, routesWithout} from './route';
+import {mayTakeStopsOff, routesAfterMove, routesWithout} from './route';
 
 export const customerStatuses = ['approved', 'pending', 'rejected'] as const;
 
@@ -137,6 +137,16 @@ function mustOwnItsNumber({id, customerNumber}: Customer, books: Books): void {
   }
 }
 
+function mustBeFreeToLeave(books: Books, routeId: string, actor: Actor): void {
+  const route = mustFind(books, 'routes', routeId);
+  if (!mayTakeStopsOff(route, actor)) {
+    throw new Refused("Only a manager or the route's owner takes a store off it.", {
+      code: 'othersRoute',
+      name: route.name,
+    });
+  }
+}
+
 export const editableCustomer: Editable<
   'customers',
   z.infer<typeof customerForm>,
@@ -162,6 +172,8 @@ export function saveCustomer(payload: CustomerPayload, books: Books, actor: Acto
   if (payload.customerNumber) mustOwnItsNumber(customer, books);
   const isOffRoute = customer.archived || books.routes[customer.routeId ?? '']?.archived;
   const routeId = isOffRoute ? null : customer.routeId;
+  if (before?.routeId && before.routeId !== routeId)
+    mustBeFreeToLeave(books, before.routeId, actor);
   return {
     customers: [{...customer, routeId}],
     routes: payload.archived

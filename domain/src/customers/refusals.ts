@@ -1,3 +1,3 @@
 export type CustomerRefusal =
-  | {code: 'customerNotApproved' | 'numberTaken' | 'archived'; name: string}
+  | {code: 'customerNotApproved' | 'numberTaken' | 'archived' | 'othersRoute'; name: string}
   | {code: 'managerChangesTerms' | 'phoneChanged' | 'notInTheField' | 'visitOpen' | 'visitEnded'};

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {fieldRoles, type Member} from '../accounts/member';
 import {mustFind, type Books, type Changes} from '../books';
+import type {Actor} from '../documents';
 import {changedFields, mustBeWhole, withChangesMade, type Editable} from '../edits';
 import * as field from '../fields';
 import {limits} from '../limits';
@@ -51,6 +52,13 @@ export function stopsAt(route: Route, customerId: string): boolean {
 
 export function canOwnRoute({active, role}: Member): boolean {
   return active && fieldRoles.includes(role);
+}
+
+export function mayTakeStopsOff(
+  route: Route,
+  {userId, role}: Pick<Actor, 'userId' | 'role'>,
+): boolean {
+  return role === 'manager' || route.ownerId === userId;
 }
 
 /** Takes a customer off one route, and makes them the last stop of another. */

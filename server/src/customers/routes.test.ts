@@ -121,3 +121,31 @@ test('saving an old copy of a customer keeps the route that they were given sinc
 
   expect(customerIdsOf(await rep.record('routes', id))).toEqual(stores);
 });
+
+test("a rep cannot take a store off another person's route", async () => {
+  const {manager, rep, hire, stores} = await withStores('Bar');
+  await manager.send('route', dailyRoute(rep, stores));
+
+  const answer = await (await hire('rep')).attempt('customer', {id: stores[0], routeId: null});
+
+  expect(answer.body).toMatchObject({code: 'othersRoute', name: 'Old Town'});
+});
+
+test("a rep cannot move a store from another person's route to their own", async () => {
+  const {manager, rep, driver, stores} = await withStores('Bar');
+  await manager.send('route', dailyRoute(driver, stores));
+  const routeId = await manager.send('route', dailyRoute(rep, [], {name: 'Harbour'}));
+
+  const answer = await rep.attempt('customer', {id: stores[0], routeId});
+
+  expect(answer.body.code).toBe('othersRoute');
+});
+
+test("a manager takes a store off anybody's route", async () => {
+  const {manager, rep, stores} = await withStores('Bar');
+  const routeId = await manager.send('route', dailyRoute(rep, stores));
+
+  await manager.send('customer', {id: stores[0], routeId: null});
+
+  expect((await rep.record('routes', routeId)).stops).toEqual([]);
+});

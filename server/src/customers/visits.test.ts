@@ -104,3 +104,25 @@ test("a rep's visits never reach a driver's phone", async () => {
 
   expect((await driver.books()).visits).toEqual({});
 });
+
+const A_DAY_AND_AN_HOUR = 25 * 60;
+
+test("yesterday's forgotten visit doesn't stand in the way of today's", async () => {
+  const {rep, bar} = await onAVisit(minutesAgo(A_DAY_AND_AN_HOUR));
+
+  const answer = await rep.attempt('visit', checkInAt(bar));
+
+  expect(answer.status).toBe(200);
+});
+
+test.each([
+  ['a forgotten visit ends with its day', 'T17:00', 'T08:00', 'T00:00'],
+  ['a late call may run past midnight', 'T23:40', 'T00:20', 'T00:20'],
+])('%s', async (_, checkedIn, checkedOut, ends) => {
+  const [day, next] = [3, 2].map(days => minutesAgo(days * 24 * 60).slice(0, 10));
+  const {rep, visitId, checkOut} = await onAVisit(`${day}${checkedIn}:00.000Z`);
+
+  await rep.send('visitCheckOut', checkOut, {createdAt: `${next}${checkedOut}:00.000Z`});
+
+  expect((await rep.record('visits', visitId)).checkOutAt).toBe(`${next}${ends}:00.000Z`);
+});

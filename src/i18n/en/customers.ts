@@ -128,6 +128,7 @@ export const customers = {
   },
 
   route: 'Route',
+  routeLocked: 'Only a manager or the route’s owner changes it.',
   noRoute: 'No route',
   todaysRoute: 'Today’s route',
   visited: 'Visited',
@@ -187,6 +188,10 @@ export const customers = {
   endVisit: 'Check out',
   checkedInAt: 'Checked in {{time}}',
   checkedOut: 'Checked out',
+  noCheckOut: 'No check-out',
+  forgotten: 'You didn’t check out of {{name}}',
+  forgottenText:
+    'This visit ended with its day, and takes none of today’s work. Check out to send its notes.',
   stillThere: 'Still at the store',
   visiting: 'You’re visiting {{name}}',
   backToVisit: 'Back to the visit',
@@ -204,6 +209,7 @@ export const customers = {
   workNeedsConnection: 'This visit’s records need a connection',
 
   problems: {
+    othersRoute: 'Only a manager or the owner of {{name}} takes a store off that route.',
     customerNotApproved: '{{name}} isn’t approved yet.',
     numberTaken: '{{name}} already has this number.',
     archived: '{{name}} is archived. A manager can restore it.',

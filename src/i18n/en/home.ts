@@ -10,6 +10,12 @@ export const home = {
   nextStop: 'Next stop',
   toDeliver_one: '{{count, number}} delivery to make',
   toDeliver_other: '{{count, number}} deliveries to make',
+  rejected: {
+    customers: '{{name}} was rejected',
+    ious: 'The IOU for {{name}} was rejected',
+    recoveries: 'The empties from {{name}} were rejected',
+    vanLoads: 'The request for {{name}} was rejected',
+  },
   atTheStore: 'At the store',
   tiles: {
     receive: 'Receive',

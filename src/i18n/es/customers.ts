@@ -131,6 +131,7 @@ export const customers: typeof english = {
   },
 
   route: 'Ruta',
+  routeLocked: 'Solo la cambia un gerente o quien lleva la ruta.',
   noRoute: 'Sin ruta',
   todaysRoute: 'Ruta de hoy',
   visited: 'Visitadas',
@@ -190,6 +191,10 @@ export const customers: typeof english = {
   endVisit: 'Terminar visita',
   checkedInAt: 'Llegada: {{time}}',
   checkedOut: 'Visita terminada',
+  noCheckOut: 'Sin salida',
+  forgotten: 'No registraste la salida de {{name}}',
+  forgottenText:
+    'Esta visita terminó con su día y no incluye el trabajo de hoy. Registra la salida para enviar sus notas.',
   stillThere: 'Sigue en la tienda',
   visiting: 'Estás visitando {{name}}',
   backToVisit: 'Volver a la visita',
@@ -207,6 +212,7 @@ export const customers: typeof english = {
   workNeedsConnection: 'Los registros de esta visita necesitan conexión',
 
   problems: {
+    othersRoute: 'Solo un gerente o quien lleva {{name}} puede quitar una tienda de esa ruta.',
     customerNotApproved: '{{name}} aún no está aprobado.',
     numberTaken: '{{name}} ya tiene este número.',
     archived: '{{name}} está en el archivo. Un gerente puede restaurarlo.',

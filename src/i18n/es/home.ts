@@ -12,6 +12,12 @@ export const home: typeof english = {
   nextStop: 'Próxima parada',
   toDeliver_one: '{{count, number}} entrega por hacer',
   toDeliver_other: '{{count, number}} entregas por hacer',
+  rejected: {
+    customers: 'Se rechazó la tienda {{name}}',
+    ious: 'Se rechazó el pagaré de {{name}}',
+    recoveries: 'Se rechazaron los envases de {{name}}',
+    vanLoads: 'Se rechazó la solicitud de {{name}}',
+  },
   atTheStore: 'En la tienda',
   tiles: {
     receive: 'Recibir',

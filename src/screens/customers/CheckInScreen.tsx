@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, Footer, Page, ResultHead, Spinner} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useForgottenVisit, useOpenVisit} from '../../hooks/useOpenVisit';
 import {useSend} from '../../hooks/useSend';
-import {useOpenVisit} from '../../hooks/useTodaysRoute';
 import {useName, useWorkspace} from '../../hooks/workspace';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {useCheckOut} from './useCheckOut';
 import {useLocate} from './useLocate';
 import {VisitScreen} from './VisitScreen';
 
@@ -60,9 +61,12 @@ export function CheckInScreen({customerId}: {customerId: string}): ReactElement 
   const send = useSend();
   const {pings} = useWorkspace();
   const store = useName('customers', customerId);
+  const forgotten = useForgottenVisit();
+  const checkOut = useCheckOut();
   const [visitId, setVisitId] = useState(useOpenVisit()?.id);
 
   async function checkIn(position: Position | null): Promise<void> {
+    if (forgotten && !(await checkOut(forgotten.id))) return go.back();
     const id = newId();
     const place = {checkInLat: position?.lat ?? null, checkInLng: position?.lng ?? null};
     if (position) await pings.add(position);

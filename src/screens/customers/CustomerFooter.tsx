@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
 import {useGo} from '../../hooks/useGo';
-import {useOpenVisit} from '../../hooks/useTodaysRoute';
+import {useOpenVisit} from '../../hooks/useOpenVisit';
 import {useName, useRole} from '../../hooks/workspace';
 import {useArchiveAction} from '../shared/archiving';
 import {VisitButton} from './VisitButton';

@@ -1,4 +1,4 @@
-import {customerDefaults, mayChangeTerms} from '@draybook/domain';
+import {customerDefaults, mayChangeTerms, mayTakeStopsOff} from '@draybook/domain';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoneyField, RowGroup, TextField, Toggle, useField} from '../../components';
@@ -6,7 +6,7 @@ import {useGo} from '../../hooks/useGo';
 import {useInUse} from '../../hooks/useInUse';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
-import {useRole, useRow} from '../../hooks/workspace';
+import {useRole, useRow, useWorkspace} from '../../hooks/workspace';
 import type {RecordFormParams} from '../../params/recordForm';
 import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {FormPage} from '../shared/FormPage';
@@ -31,6 +31,9 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
   const number = useField(control, 'customerNumber');
   const approve = useField(control, 'approve');
   const isLocked = !!stored && !mayChangeTerms(stored, role);
+  const {userId} = useWorkspace();
+  const storedRoute = useRow('routes', stored?.routeId);
+  const isRouteLocked = !!storedRoute && !mayTakeStopsOff(storedRoute, {userId, role});
   const isRejected = stored?.status === 'rejected';
 
   // A change of a locked field would get the whole edit refused.
@@ -40,6 +43,9 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
     resetField('phone', {defaultValue: shown.phone});
     resetField('creditLimitCents', {defaultValue: shown.creditLimitCents});
   }, [isLocked, shown, resetField]);
+  useEffect(() => {
+    if (isRouteLocked && shown) resetField('routeId', {defaultValue: shown.routeId});
+  }, [isRouteLocked, shown, resetField]);
 
   return (
     <FormPage
@@ -89,13 +95,24 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
         placeholder={t('customers.driverNoteExample')}
         {...useField(control, 'driverNote')}
       />
-      <NamedChoice
-        label={t('customers.route')}
-        icon="routes"
-        rows={[{id: '', name: t('customers.noRoute')}, ...routes]}
-        value={route.value ?? ''}
-        onChange={id => route.onChange(id || null)}
-      />
+      {isRouteLocked ? (
+        <TextField
+          disabled
+          label={t('customers.route')}
+          hint={t('customers.routeLocked')}
+          icon="routes"
+          {...route}
+          value={storedRoute.name}
+        />
+      ) : (
+        <NamedChoice
+          label={t('customers.route')}
+          icon="routes"
+          rows={[{id: '', name: t('customers.noRoute')}, ...routes]}
+          value={route.value ?? ''}
+          onChange={id => route.onChange(id || null)}
+        />
+      )}
       <MoneyField
         label={t('money.creditLimit')}
         hint={t(isLocked ? 'customers.limitLocked' : 'customers.limitHint')}

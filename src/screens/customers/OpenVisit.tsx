@@ -1,12 +1,20 @@
 import {limits, type Visit} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
-import {Button, Footer, ListRow, Page, RowGroup, showDone, TextField, Tile} from '../../components';
-import type {DraftOf} from '../../features/draftShapes';
+import {
+  Button,
+  Footer,
+  ListRow,
+  Notice,
+  Page,
+  RowGroup,
+  showDone,
+  TextField,
+  Tile,
+} from '../../components';
 import {useDraft, useDraftValue, type Draft} from '../../hooks/useDraft';
 import {useGo} from '../../hooks/useGo';
-import {useSend} from '../../hooks/useSend';
+import {useIsForgotten} from '../../hooks/useOpenVisit';
 import {useRow, useWorkspace} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {Photo} from '../shared/photos/Photo';
@@ -14,12 +22,11 @@ import {PhotoSheet} from '../shared/photos/PhotoSheet';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {NoLocationNotice} from './NoLocationNotice';
 import {StoreTiles} from './StoreTiles';
+import {noNotes, useCheckOut, type VisitNotes} from './useCheckOut';
 import {useDebtText} from './useDebtText';
 import {VisitWork} from './VisitWork';
 
-type Notes = DraftOf<'visit'>;
-
-function NoteField({draft}: {draft: Draft<Notes>}): ReactElement {
+function NoteField({draft}: {draft: Draft<VisitNotes>}): ReactElement {
   const {t} = useTranslation();
   return (
     <TextField
@@ -37,12 +44,13 @@ function NoteField({draft}: {draft: Draft<Notes>}): ReactElement {
 export function OpenVisit({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const send = useSend();
+  const checkOut = useCheckOut();
+  const isForgotten = useIsForgotten(visit);
   const format = useFormat();
   const {photos} = useWorkspace();
   const customer = useRow('customers', visit.customerId);
   const debt = useDebtText(visit.customerId);
-  const draft = useDraft(`visit/${visit.id}`, () => ({note: '', photoId: null}));
+  const draft = useDraft(`visit/${visit.id}`, noNotes);
   const photoId = useDraftValue(draft, notes => notes.photoId);
   const [isCameraOpen, setCameraOpen] = useState(false);
 
@@ -51,9 +59,8 @@ export function OpenVisit({visit}: {visit: Visit}): ReactElement {
     if (photoId) await photos.remove(photoId);
   }
 
-  async function checkOut(): Promise<void> {
-    const payload = {id: newId(), visitId: visit.id, ...draft.get()};
-    if (!(await send('visitCheckOut', payload, {draft}))) return;
+  async function leave(): Promise<void> {
+    if (!(await checkOut(visit.id))) return;
     showDone(t('customers.checkedOut'));
     go.back();
   }
@@ -68,9 +75,16 @@ export function OpenVisit({visit}: {visit: Visit}): ReactElement {
       }
       footer={
         <Footer>
-          <Button icon="exit-run" label={t('customers.endVisit')} onPress={checkOut} />
+          <Button icon="exit-run" label={t('customers.endVisit')} onPress={leave} />
         </Footer>
       }>
+      {isForgotten && (
+        <Notice
+          tone="warning"
+          title={t('customers.noCheckOut')}
+          detail={t('customers.forgottenText')}
+        />
+      )}
       {visit.checkInLat === null && <NoLocationNotice />}
       {customer && (
         <>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
 import {useGo} from '../../hooks/useGo';
-import {useOpenVisit} from '../../hooks/useTodaysRoute';
+import {useForgottenVisit, useOpenVisit} from '../../hooks/useOpenVisit';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
@@ -11,13 +11,15 @@ export function OpenVisitNotice(): ReactElement | null {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const visit = useOpenVisit();
+  const forgotten = useForgottenVisit();
+  const visit = useOpenVisit() ?? forgotten;
   const name = useName('customers', visit?.customerId);
   if (!visit) return null;
   return (
     <Notice
       icon="map-marker-check"
-      title={t('customers.visiting', {name})}
+      tone={forgotten ? 'warning' : 'accent'}
+      title={t(forgotten ? 'customers.forgotten' : 'customers.visiting', {name})}
       detail={t('customers.checkedInAt', {time: format.dateTime(visit.checkInAt)})}
       onPress={() => go.to('Visit', {id: visit.id})}
     />

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components';
 import {useGo} from '../../hooks/useGo';
-import {useOpenVisit} from '../../hooks/useTodaysRoute';
+import {useOpenVisit} from '../../hooks/useOpenVisit';
 
 /** Checks in at a store or, since a person has one visit at a time, leads back to the open one. */
 export function VisitButton({customerId}: {customerId: string}): ReactElement {

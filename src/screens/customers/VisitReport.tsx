@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue, ListRow, Page, RowGroup, SectionTitle, Text} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useIsForgotten} from '../../hooks/useOpenVisit';
 import {useName, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {Photo} from '../shared/photos/Photo';
@@ -20,6 +21,13 @@ export function VisitReport({visit}: {visit: Visit}): ReactElement {
   const store = customer?.name ?? '';
   const metres = customer ? metresFromStore(visit, customer) : null;
   const visitor = useName('members', visit.userId);
+  const isForgotten = useIsForgotten(visit);
+
+  function ending(): {value: string; tone?: 'warning' | 'accent'} {
+    if (isForgotten) return {value: t('customers.noCheckOut'), tone: 'warning'};
+    if (!checkOutAt) return {value: t('customers.stillThere'), tone: 'accent'};
+    return {value: format.dateTime(checkOutAt)};
+  }
 
   return (
     <Page header={<ScreenHeader title={t('customers.visit')} subtitle={store} />}>
@@ -36,11 +44,7 @@ export function VisitReport({visit}: {visit: Visit}): ReactElement {
       </RowGroup>
       <Card>
         <KeyValue label={t('customers.checkIn')} value={format.dateTime(checkInAt)} />
-        <KeyValue
-          label={t('customers.checkOut')}
-          value={checkOutAt ? format.dateTime(checkOutAt) : t('customers.stillThere')}
-          tone={checkOutAt ? undefined : 'accent'}
-        />
+        <KeyValue label={t('customers.checkOut')} {...ending()} />
         {metres !== null && (
           <KeyValue label={t('customers.distance')} value={t('customers.metres', {metres})} />
         )}

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useIsForgotten} from '../../hooks/useOpenVisit';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import type {RowPlace} from '../sales/DocumentRow';
@@ -21,19 +22,21 @@ export function VisitRow({visit, isAtStore}: RowPlace & {visit: Visit}): ReactEl
     visit.photoId && t('customers.hasPhoto'),
     !isLocated && t('customers.hasNoLocation'),
   ];
+  const isForgotten = useIsForgotten(visit);
+
+  function length(): ReactElement | string {
+    if (isForgotten) return <Badge tone="warning" label={t('customers.noCheckOut')} />;
+    if (!checkOutAt) return <Badge label={t('customers.statuses.open')} />;
+    return format.duration(Date.parse(checkOutAt) - Date.parse(checkInAt));
+  }
+
   return (
     <ListRow
       icon={isLocated ? 'map-marker-check' : 'map-marker-off'}
       tone={isLocated ? 'good' : 'warning'}
       title={isAtStore ? format.day(format.dayOf(checkInAt)) : store}
       detail={details.filter(Boolean).join(' · ')}
-      trailing={
-        checkOutAt ? (
-          format.duration(Date.parse(checkOutAt) - Date.parse(checkInAt))
-        ) : (
-          <Badge label={t('customers.statuses.open')} />
-        )
-      }
+      trailing={length()}
       onPress={() => go.to('Visit', {id})}
     />
   );

@@ -10,7 +10,7 @@ import {StoreRecordRow} from './StoreRecordRow';
 type Found = {records: {table: WorkTable; row: Rows[WorkTable]}[]; paging: Paging};
 
 function useRecordsOf(visit: Visit, table: WorkTable): Found {
-  const {userId} = useWorkspace();
+  const {userId, company} = useWorkspace();
   const onlyThisPhone = visit.userId === userId && visit.checkInAt > recentSince(new Date());
   const {rows, paging} = useHistory(table, {where: {customerId: visit.customerId}, onlyThisPhone});
   const oldest = rows.at(-1);
@@ -22,7 +22,9 @@ function useRecordsOf(visit: Visit, table: WorkTable): Found {
   }, [endsTooSoon, paging]);
 
   return {
-    records: rows.filter(row => isPartOfVisit(row, visit)).map(row => ({table, row})),
+    records: rows
+      .filter(row => isPartOfVisit(row, visit, company.timeZone))
+      .map(row => ({table, row})),
     paging,
   };
 }

@@ -9,6 +9,7 @@ import {
 } from '../../features/deliveries';
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useMay} from '../../hooks/workspace';
+import type {ListStart} from '../../params/lists';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {useCustomerText} from '../shared/useCustomerText';
@@ -16,7 +17,7 @@ import {DispatchCard} from './DispatchCard';
 
 type Filter = DispatchStage | 'all';
 
-export function DispatchScreen(): ReactElement {
+export function DispatchScreen(start: ListStart): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const mayOrder = useMay('order');
@@ -24,7 +25,7 @@ export function DispatchScreen(): ReactElement {
   const textOf = useCallback(({order}: Outgoing) => orderText(order), [orderText]);
   const outgoing = useAppSelector(selectOutgoing);
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useState<Filter>(start.stage ?? 'all');
   const found = useSearch(outgoing, query, textOf);
 
   return (

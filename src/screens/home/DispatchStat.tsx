@@ -24,7 +24,7 @@ export function DispatchStat(): ReactElement {
           countAt('failed') > 0 ? t('home.failedCount', {count: countAt('failed')}) : undefined,
         tone: 'bad',
       }}
-      onPress={() => go.toList('Dispatch')}
+      onPress={() => go.toList('Dispatch', {stage: 'toPick'})}
     />
   );
 }

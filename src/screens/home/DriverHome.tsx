@@ -8,6 +8,7 @@ import {CancelledOnTheRoad} from '../deliveries/CancelledOnTheRoad';
 import {DeliveryRow} from '../deliveries/DeliveryRow';
 import {VanStat} from '../vans/VanStat';
 import {CashStat} from './CashStat';
+import {Rejections} from './Rejections';
 import {StoreTiles} from './StoreTiles';
 import {UnsentNotice} from './UnsentNotice';
 
@@ -24,6 +25,7 @@ export function DriverHome(): ReactElement {
         <CashStat />
       </Row>
       <UnsentNotice />
+      <Rejections />
       <CancelledOnTheRoad />
       <OpenVisitNotice />
       {deliveries.length > 0 && (

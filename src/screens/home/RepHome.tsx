@@ -6,6 +6,7 @@ import {OpenVisitNotice} from '../customers/OpenVisitNotice';
 import {RouteTotals} from '../customers/RouteTotals';
 import {StopCard} from '../customers/StopCard';
 import {HeldCash} from './HeldCash';
+import {Rejections} from './Rejections';
 import {StoreTiles} from './StoreTiles';
 import {UnsentNotice} from './UnsentNotice';
 
@@ -18,6 +19,7 @@ export function RepHome(): ReactElement {
       <RouteTotals totals={totals} />
       <HeldCash />
       <UnsentNotice />
+      <Rejections />
       <OpenVisitNotice />
       {next && (
         <>
