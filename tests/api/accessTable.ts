@@ -52,7 +52,7 @@ const reportRoles = byRoles([
     manager,
     'overview glance sales-by-day sales-by-product sales-by-customer sales-documents receivables',
   ],
-  [manager, 'overdue-ious collections payments packaging vans van-day arrivals'],
+  [manager, 'overdue-ious collections payments packaging packaging-owed vans van-day arrivals'],
 ]);
 
 const json = body => ({body: JSON.stringify(body), headers: {'content-type': 'application/json'}});

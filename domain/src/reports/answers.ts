@@ -5,7 +5,7 @@ import type {
   OverdueIousReport,
   ReceivablesReport,
 } from './money';
-import type {PackagingReport, PackagingTotals} from './packaging';
+import type {PackagingOwedReport, PackagingReport, PackagingTotals} from './packaging';
 import type {Period} from './period';
 import type {SalesDocument, SalesReport, SalesView} from './sales';
 import type {VanDayReport, VansReport} from './vans';
@@ -37,6 +37,7 @@ export type ReportCalls = Record<`sales-by-${SalesView}`, Call<Period, SalesRepo
   collections: Call<Period, CollectionsReport>;
   payments: Call<Period & {userId: string}, {rows: CollectedPayment[]}>;
   packaging: Call<Period, PackagingReport>;
+  'packaging-owed': Call<Period, PackagingOwedReport>;
   vans: Call<Period, VansReport>;
   'van-day': Call<{day: string; vanId: string}, VanDayReport>;
   arrivals: Call<Period, ArrivalsReport>;

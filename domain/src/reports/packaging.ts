@@ -16,3 +16,17 @@ export type PackagingReport = {
   totals: PackagingTotals & {days: DayValue[]};
   rows: (PackagingTotals & {id: string})[];
 };
+
+/** What is owed at the end of a period, and what came in and went back during it. */
+export type OwedPackaging = {
+  typeId: string;
+  owed: number;
+  depositCents: number;
+  cameIn: number;
+  wentBack: number;
+};
+
+type OwedTotals = {depositCents: number; types: OwedPackaging[]};
+
+/** A row has the supplier's id. */
+export type PackagingOwedReport = {totals: OwedTotals; rows: (OwedTotals & {id: string})[]};

@@ -15,6 +15,7 @@ import type {Routes} from '../http/Routes';
 import {readArrivals} from './arrivals';
 import {readCollections, readPayments} from './collections';
 import {readPackaging, readPackagingTotals} from './packaging';
+import {readPackagingOwed} from './packagingOwed';
 import {readOverdueIous, readReceivables} from './receivables';
 import {readSales, readSalesDocuments} from './sales';
 import {inScope, type Scope} from './scope';
@@ -89,6 +90,9 @@ export const reportRoutes: Routes = async (server, services) => {
 
   report('packaging', 'Packaging out by customer and type', periodSchema, (period, over) =>
     over(period, readPackaging),
+  );
+  report('packaging-owed', 'Packaging owed by supplier and type', periodSchema, (period, over) =>
+    over(period, readPackagingOwed),
   );
   report('vans', 'Reconciliation by van and day', periodSchema, (period, over) =>
     over(period, readVans),

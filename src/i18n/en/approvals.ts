@@ -7,7 +7,7 @@ export const approvals = {
   nothingWaits: 'Nothing to approve',
   noneOfThisKind: 'None of this kind',
   nothingWaitsText:
-    'New customers, IOUs, recoveries, van loads and sign-offs by photo wait here for you.',
+    'Whatever needs your decision waits here, such as new customers, IOUs and van loads.',
   nothingWaitsText_keeper: 'Van loads and unloads wait here for you to check them.',
   decide: 'Approve or reject',
   send: 'Send for approval',

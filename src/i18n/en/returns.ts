@@ -35,7 +35,6 @@ export const returns = {
   whatComesBack: 'What comes back',
   oneKindAtATime:
     'Packaging and caps are recorded separately. Record these counts first to keep them.',
-  managerAddsTypes: 'A manager adds them under Packaging and caps.',
   ontoVan: 'Goes onto {{van}}',
   record: 'Record',
   countAgain: 'Count again',

@@ -9,7 +9,7 @@ export const approvals: typeof english = {
   nothingWaits: 'Nada que aprobar',
   noneOfThisKind: 'Nada de este tipo',
   nothingWaitsText:
-    'Aquí te esperan los clientes nuevos, los pagarés, las recogidas, las cargas y las firmas con foto.',
+    'Aquí espera lo que necesita tu decisión, como los clientes nuevos, los pagarés y las cargas.',
   nothingWaitsText_keeper: 'Aquí te esperan las cargas y descargas de las furgonetas.',
   decide: 'Aprobar o rechazar',
   send: 'Enviar para aprobación',

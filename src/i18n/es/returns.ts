@@ -36,7 +36,6 @@ export const returns: typeof english = {
   whatComesBack: 'Qué recoges',
   oneKindAtATime:
     'Los envases y los tapones se registran por separado. Registra antes este recuento para no perderlo.',
-  managerAddsTypes: 'Un gerente los añade en Envases y tapones.',
   ontoVan: 'Se carga en {{van}}',
   record: 'Registrar',
   countAgain: 'Recontar',

@@ -7,6 +7,7 @@ import {kindsDecidedBy} from '../../features/approvals';
 import {selectInbox, selectNotices, type InboxItem} from '../../features/inbox';
 import {useMinute} from '../../hooks/useClock';
 import {useSend} from '../../hooks/useSend';
+import {useUsesEmpties} from '../../hooks/useUses';
 import {useAppSelector, useRole, useTable} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
@@ -41,7 +42,9 @@ export function ApprovalsScreen(): ReactElement {
   const notices = useAppSelector(selectNotices);
   const hasNotices = notices.length > 0;
   const isBare = inbox.length === 0 && !hasNotices;
-  const kinds: Filter[] = hasNotices ? ['notices', ...kindsDecidedBy(role)] : kindsDecidedBy(role);
+  const usesEmpties = useUsesEmpties();
+  const decided = kindsDecidedBy(role).filter(each => each !== 'recoveries' || usesEmpties);
+  const kinds: Filter[] = hasNotices ? ['notices', ...decided] : decided;
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<Filter>('all');
 

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Chips, RowGroup, SectionTitle, type Action, type HeaderAction} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
+import {useUsesEmpties} from '../../hooks/useUses';
 import {useMay, useRole} from '../../hooks/workspace';
 import {useAccountActions} from '../sales/corrections/useAccountActions';
 import {useArchiveAction} from '../shared/archiving';
@@ -28,6 +29,7 @@ const tables: StoreTable[] = [
 
 function CustomerPage({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
+  const usesEmpties = useUsesEmpties();
   const go = useGo();
   // A keeper comes here from an order, and may read nothing of the customer's but orders.
   const isInTheField = useMay('visit');
@@ -65,7 +67,9 @@ function CustomerPage({customer}: {customer: Customer}): ReactElement {
           {isInTheField && (
             <Chips
               label={t('shell.history')}
-              options={tables.map(value => ({value, label: t(`customers.records.${value}.tab`)}))}
+              options={tables
+                .filter(value => value !== 'recoveries' || usesEmpties)
+                .map(value => ({value, label: t(`customers.records.${value}.tab`)}))}
               value={table}
               onChange={setTable}
             />

@@ -2,17 +2,23 @@ import {sumOf, type CustomerAccount} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue, ListRow, RowGroup, SectionTitle, Text} from '../../components';
+import {useUses} from '../../hooks/useUses';
 import {useByName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
 export function PackagingOwed({account}: {account: CustomerAccount}): ReactElement {
   const {t} = useTranslation();
+  const usesPackaging = useUses('packagingTypes');
   const format = useFormat();
   const held = useByName('packagingTypes').flatMap(({id, name, depositCents}) => {
     const qty = account.packaging[id];
     return qty ? [{id, name, qty, cents: qty * depositCents}] : [];
   });
   const caps = sumOf(Object.values(account.caps), qty => qty);
+  const capsRow = caps > 0 && (
+    <KeyValue label={t('customers.capsHandedIn')} value={format.number(caps)} />
+  );
+  if (!usesPackaging) return <RowGroup>{capsRow}</RowGroup>;
 
   return (
     <>
@@ -37,7 +43,7 @@ export function PackagingOwed({account}: {account: CustomerAccount}): ReactEleme
             value={format.money(sumOf(held, type => type.cents))}
           />
         )}
-        {caps > 0 && <KeyValue label={t('customers.capsHandedIn')} value={format.number(caps)} />}
+        {capsRow}
       </RowGroup>
     </>
   );

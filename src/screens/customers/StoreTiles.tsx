@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Tile, TileGrid} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useUsesEmpties} from '../../hooks/useUses';
 import {isOfferedTo, storeActions, workTables} from './storeActions';
 
 type Props = {
@@ -13,11 +14,13 @@ type Props = {
 
 export function StoreTiles({customer, children}: Props): ReactElement {
   const {t} = useTranslation();
+  const usesEmpties = useUsesEmpties();
   const go = useGo();
   return (
     <TileGrid>
       {workTables
         .filter(table => isOfferedTo(customer, table))
+        .filter(table => table !== 'recoveries' || usesEmpties)
         .map(table => (
           <Tile
             key={table}

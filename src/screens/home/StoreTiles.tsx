@@ -2,10 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle, Tile, TileGrid} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useUsesEmpties} from '../../hooks/useUses';
 import {useRole} from '../../hooks/workspace';
 
 export function StoreTiles(): ReactElement {
   const {t} = useTranslation();
+  const usesEmpties = useUsesEmpties();
   const go = useGo();
   const sell = t(useRole() === 'driver' ? 'home.tiles.vanSale' : 'home.tiles.order');
   return (
@@ -24,11 +26,13 @@ export function StoreTiles(): ReactElement {
           label={t('home.tiles.return')}
           onPress={() => go.to('SalesReturnForm', {})}
         />
-        <Tile
-          icon="recycle"
-          label={t('home.tiles.empties')}
-          onPress={() => go.to('RecoveryForm', {})}
-        />
+        {usesEmpties && (
+          <Tile
+            icon="recycle"
+            label={t('home.tiles.empties')}
+            onPress={() => go.to('RecoveryForm', {})}
+          />
+        )}
         <Tile
           icon="store-plus"
           label={t('home.tiles.newStore')}

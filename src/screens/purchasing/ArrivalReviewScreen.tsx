@@ -10,6 +10,7 @@ import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {StraysNotice} from '../shared/StraysNotice';
 import {reviewLinesOf} from './arrivalDraft';
+import {ArrivalPackaging} from './ArrivalPackaging';
 import {CloseShortChoice} from './CloseShortChoice';
 import {DateNotices} from './DateNotices';
 import {DeliveryNoteFields} from './DeliveryNoteFields';
@@ -66,13 +67,15 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
   }
 
   async function post(): Promise<void> {
-    const {id, photoId, turnedAway} = count;
+    const {id, photoId, turnedAway, packaging, handedBack} = count;
     const confirmedShort = coversShortage(count.confirmedShort, lines) ? shortagesOf(lines) : [];
     const receipt = {
       ...delivery,
       warehouseId,
       photoId,
       turnedAway,
+      packaging,
+      handedBack,
       closeShort: confirmedShort.length > 0,
       confirmedShort,
       confirmedRepeat: !!repeated,
@@ -118,6 +121,7 @@ export function ArrivalReviewScreen(truck: Truck): ReactElement {
       <DeliveryNoteFields draft={draft}>
         {repeated && <RepeatNotice draft={draft} earlier={repeated} />}
       </DeliveryNoteFields>
+      <ArrivalPackaging draft={draft} lines={lines} warehouseId={warehouseId} />
     </Page>
   );
 }

@@ -6,6 +6,8 @@ import {useRecord} from '../../hooks/useRecord';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {TypeLines} from '../empties/TypeLines';
+import {useTypeParagraph} from '../empties/useTypeParagraph';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
@@ -16,6 +18,7 @@ function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElemen
   const {t} = useTranslation();
   const format = useFormat();
   const shareNote = useShareNote();
+  const typesUnder = useTypeParagraph();
   const products = useTable('products');
   const supplier = useName('suppliers', sentBack.supplierId);
   const receipt = useRecord('receipts', sentBack.receiptId).row;
@@ -34,6 +37,7 @@ function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElemen
         `${t('purchasing.settlement')}: ${settlement}`,
       ],
       lines.map(({name, qty, reason}) => `${qty} × ${name} (${reason})`),
+      typesUnder(t('empties.wentBack'), sentBack.packaging),
     ]);
   }
 
@@ -51,6 +55,7 @@ function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElemen
           <ListRow key={index} title={name} detail={reason} trailing={`−${qty}`} />
         ))}
       </RowGroup>
+      <TypeLines title={t('empties.wentBack')} counts={sentBack.packaging} />
       {receipt && (
         <>
           <SectionTitle title={t('purchasing.fromReceipt')} />

@@ -7,8 +7,11 @@ import {useGo} from '../../hooks/useGo';
 import {useProblemText} from '../../hooks/useProblemText';
 import {useRecord} from '../../hooks/useRecord';
 import {useSend} from '../../hooks/useSend';
+import {useUsesEmpties} from '../../hooks/useUses';
 import {useName} from '../../hooks/workspace';
 import type {Problem} from '../../services/problems';
+import {PackagingCorrectionSheet} from '../empties/PackagingCorrectionSheet';
+import {ReceiptExchange} from '../empties/ReceiptExchange';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
@@ -32,13 +35,14 @@ function ReceiptPage({
   const {t} = useTranslation();
   const go = useGo();
   const send = useSend();
+  const usesEmpties = useUsesEmpties();
   const textOf = useProblemText();
   const {id: receiptId, purchaseOrderId, supplierId, warehouseId, lines, reversalId} = receipt;
   const order = useRecord('purchaseOrders', purchaseOrderId).row;
   const supplier = useName('suppliers', supplierId);
   const keeper = useName('members', receipt.createdBy);
   const shareNote = useReceiptNote(receipt, order);
-  const [sheet, setSheet] = useState<'correct' | 'reverse' | null>(null);
+  const [sheet, setSheet] = useState<'correct' | 'packaging' | 'reverse' | null>(null);
   const [problem, setProblem] = useState<Problem | null>(null);
 
   async function reverse(reason: string): Promise<void> {
@@ -78,6 +82,12 @@ function ReceiptPage({
                 onPress: () => setSheet('correct'),
               },
             !reversalId &&
+              usesEmpties && {
+                icon: 'recycle',
+                label: t('empties.correct'),
+                onPress: () => setSheet('packaging'),
+              },
+            !reversalId &&
               lines.every(line => line.qtyReturned === 0) && {
                 icon: 'undo-variant',
                 danger: true,
@@ -114,6 +124,7 @@ function ReceiptPage({
       />
       <ShortLines lines={lines} />
       <TurnedAwayCodes codes={receipt.turnedAway} />
+      <ReceiptExchange receipt={receipt} />
       <ReceiptSequel receipt={receipt} />
       <Card>
         <KeyValue label={t('purchasing.receivedBy')} value={keeper} />
@@ -124,6 +135,9 @@ function ReceiptPage({
       {receipt.photoId && <Photo id={receipt.photoId} label={t('purchasing.notePhoto')} />}
       {sheet === 'correct' && (
         <CorrectionSheet receipt={receipt} order={order} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'packaging' && (
+        <PackagingCorrectionSheet receipt={receipt} onClose={() => setSheet(null)} />
       )}
       {sheet === 'reverse' && (
         <ReasonSheet

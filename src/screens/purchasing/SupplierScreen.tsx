@@ -6,9 +6,11 @@ import {selectAwaitedOrders} from '../../features/purchasing';
 import {useCall} from '../../hooks/useCall';
 import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
+import {useUses} from '../../hooks/useUses';
 import {useAppSelector, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {onlineApi, readsFrom} from '../../services/onlineApi';
+import {OwedToSupplier} from '../empties/OwedToSupplier';
 import {useArchiveAction} from '../shared/archiving';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -47,6 +49,7 @@ function SupplierPage({supplier}: {supplier: Supplier}): ReactElement {
   const call = useCall();
   const format = useFormat();
   const archive = useArchiveAction('supplier', supplier);
+  const usesPackaging = useUses('packagingTypes');
   const today = useToday();
   const {id: supplierId, name, phone} = supplier;
   const [table, setTable] = useState<(typeof tables)[number]>('purchaseOrders');
@@ -105,6 +108,7 @@ function SupplierPage({supplier}: {supplier: Supplier}): ReactElement {
               },
             ]}
           />
+          {usesPackaging && <OwedToSupplier supplierId={supplierId} />}
           <Chips
             options={tables.map(value => ({value, label: t(`purchasing.supplierTabs.${value}`)}))}
             value={table}

@@ -10,6 +10,7 @@ import {useHistory} from '../../hooks/useHistory';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {useTypeParagraph} from '../empties/useTypeParagraph';
 import {useLotsOfLine} from './useLotText';
 
 /** Shares the goods-received note: what came, and how it differs from what was due. */
@@ -21,6 +22,7 @@ export function useReceiptNote(
   const format = useFormat();
   const lots = useLotsOfLine();
   const shareNote = useShareNote();
+  const typesUnder = useTypeParagraph();
   const products = useTable('products');
   const supplier = useName('suppliers', receipt.supplierId);
   const warehouse = useName('warehouses', receipt.warehouseId);
@@ -69,6 +71,8 @@ export function useReceiptNote(
       different.length > 0
         ? [t('purchasing.differences'), ...different]
         : [t('purchasing.noDifferences')],
+      typesUnder(t('empties.cameIn'), receipt.packaging),
+      typesUnder(t('empties.handedBack'), receipt.handedBack),
     ]);
   };
 }

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, RowGroup} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useUses} from '../../hooks/useUses';
 import {useFormat} from '../../i18n/FormatContext';
 import type {PeriodChoice} from '../../params/reports';
 import {fillRateText} from './fillRateText';
@@ -45,6 +46,7 @@ export function OverviewRows({overview, period}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
+  const usesPackaging = useUses('packagingTypes');
   const typeOf = useNames('packagingTypes', 'typeId');
   const {vans, receivables, packaging, arrivals} = overview;
   const over30 = over30Of(receivables);
@@ -67,13 +69,15 @@ export function OverviewRows({overview, period}: Props): ReactElement {
         trailing={format.wholeMoney(receivables.balanceCents)}
         onPress={() => go.to('ReceivablesReport', {period})}
       />
-      <ListRow
-        icon="package-variant"
-        title={t('reports.packaging.title')}
-        detail={held.join(' · ') || t('reports.packaging.none')}
-        trailing={format.wholeMoney(packaging.depositCents)}
-        onPress={() => go.to('PackagingReport', {period})}
-      />
+      {usesPackaging && (
+        <ListRow
+          icon="package-variant"
+          title={t('reports.packaging.title')}
+          detail={held.join(' · ') || t('reports.packaging.none')}
+          trailing={format.wholeMoney(packaging.depositCents)}
+          onPress={() => go.to('PackagingReport', {period})}
+        />
+      )}
       <ListRow
         icon="factory"
         tone="good"

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {ListRow, Page} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useSyncNow} from '../../hooks/useSyncNow';
+import {useUses} from '../../hooks/useUses';
 import {space} from '../../theme';
 import {ListHeader} from '../shared/ListHeader';
 import {KeptNotice} from './frame/KeptNotice';
@@ -19,6 +20,7 @@ import {SalesCard} from './sales/SalesCard';
 
 export function ReportsScreen(): ReactElement {
   const {t} = useTranslation();
+  const usesPackaging = useUses('packagingTypes');
   const go = useGo();
   const periodText = usePeriodText();
   const filter = usePeriod();
@@ -36,7 +38,7 @@ export function ReportsScreen(): ReactElement {
       [t('stock.moveKinds.vanLoss'), vans.missing],
       [t('reports.debts.title'), amountOf(receivables.balanceCents)],
       [t('reports.debts.over30'), amountOf(over30Of(receivables))],
-      [t('reports.packaging.title'), amountOf(packaging.depositCents)],
+      ...(usesPackaging ? [[t('reports.packaging.title'), amountOf(packaging.depositCents)]] : []),
       [t('reports.arrivals.units.ordered'), arrivals.ordered],
       [t('reports.arrivals.units.short'), arrivals.short],
     ];

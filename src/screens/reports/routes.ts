@@ -4,7 +4,7 @@ import type {ListEntry, ScreensOf} from '../shared/Area';
 import {ArrivalsReportScreen} from './ArrivalsReportScreen';
 import {CollectedByScreen} from './money/CollectedByScreen';
 import {ReceivablesReportScreen} from './money/ReceivablesReportScreen';
-import {PackagingReportScreen} from './PackagingReportScreen';
+import {PackagingReportScreen} from './packaging/PackagingReportScreen';
 import {ReportsScreen} from './ReportsScreen';
 import {SalesOfDayScreen} from './sales/SalesOfDayScreen';
 import {SalesReportScreen} from './sales/SalesReportScreen';

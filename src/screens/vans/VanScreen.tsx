@@ -20,6 +20,7 @@ import {useGo} from '../../hooks/useGo';
 import {useHeldProducts} from '../../hooks/useHeldProducts';
 import {useHistory} from '../../hooks/useHistory';
 import {useSyncNow} from '../../hooks/useSyncNow';
+import {useUses} from '../../hooks/useUses';
 import {useMyVan} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {DeliveriesApart} from '../shared/goods/DeliveriesApart';
@@ -52,16 +53,19 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
   const loads = useHistory('vanLoads', {where: {vanId: van.id}}).rows;
   const recent = loads.filter((load, index) => !needsAttention(load, index)).slice(0, RECENT_LOADS);
   const [query, setQuery] = useState('');
+  const isUsed = {units: true, empties: useUses('packagingTypes'), caps: useUses('capTypes')};
   const hasGoods = held.length > 0;
 
   const above = (
     <>
       <Figures
-        figures={figures.map(name => ({
-          label: t(`vans.${name}`),
-          value: format.number(totals[name]),
-          tone: name === 'units' ? 'accent' : undefined,
-        }))}
+        figures={figures
+          .filter(name => isUsed[name])
+          .map(name => ({
+            label: t(`vans.${name}`),
+            value: format.number(totals[name]),
+            tone: name === 'units' ? 'accent' : undefined,
+          }))}
       />
       <TileGrid>
         {vanDirections.map(direction => (

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
 import {useGo} from '../../hooks/useGo';
+import {useUses} from '../../hooks/useUses';
 import {useMyVan} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {useCargo} from './useCargo';
@@ -12,16 +13,16 @@ export function VanStat(): ReactElement {
   const format = useFormat();
   const van = useMyVan();
   const {units, empties, caps} = useCargo(van?.id ?? '').totals;
-  const held = {
-    label: t('vans.emptiesCount', {count: empties}),
-    value: t('vans.capsCount', {count: caps}),
-  };
+  const [first, second] = [
+    useUses('packagingTypes') && t('vans.emptiesCount', {count: empties}),
+    useUses('capTypes') && t('vans.capsCount', {count: caps}),
+  ].filter(text => text !== false);
   return (
     <StatCard
       icon="van-utility"
       label={t('vans.onVan')}
       figure={format.number(units)}
-      footer={van ? held : {label: t('vans.noVan')}}
+      footer={van ? {label: first ?? van.name, value: second} : {label: t('vans.noVan')}}
       onPress={() => go.toList('Van')}
     />
   );

@@ -2,6 +2,7 @@ import {vanFigures, type VanDay} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue} from '../../../components';
+import {useUsesEmpties} from '../../../hooks/useUses';
 import {useFormat} from '../../../i18n/FormatContext';
 import type {StartingPeriod} from '../../../params/reports';
 import {ChartCard} from '../chart/ChartCard';
@@ -22,6 +23,7 @@ function isCarriedOver({standing, missing, emptiesMissing}: VanDay): boolean {
 export function VansReportScreen({period: initial}: StartingPeriod): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const usesEmpties = useUsesEmpties();
   const barsOf = useDayBars();
   const filter = usePeriod(initial);
   const vanOf = useNames('warehouses', 'vanId');
@@ -72,7 +74,7 @@ export function VansReportScreen({period: initial}: StartingPeriod): ReactElemen
           t('reports.columns.status'),
           ...figures.map(figure => t(`reports.vans.figures.${figure}`)),
           t('reports.columns.largestDifferences'),
-          t('vans.report.missingEmpties'),
+          ...(usesEmpties ? [t('vans.report.missingEmpties')] : []),
         ],
         ...rows.map(row => [
           row.day,
@@ -80,7 +82,7 @@ export function VansReportScreen({period: initial}: StartingPeriod): ReactElemen
           t(`reports.vans.standings.${row.standing}`),
           ...figures.map(figure => row[figure]),
           row.worst.map(line => `${productOf(line)}: ${line.difference}`).join('; '),
-          row.emptiesMissing,
+          ...(usesEmpties ? [row.emptiesMissing] : []),
         ]),
       ]}
       empty={{icon: 'truck', title: t('reports.vans.none'), text: t('reports.vans.noneText')}}

@@ -3,13 +3,15 @@ import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldError, RowGroup, Stepper, Text, useField} from '../../../components';
 import {useCommandForm} from '../../../hooks/useCommandForm';
+import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
 import {useGo} from '../../../hooks/useGo';
+import {useUses} from '../../../hooks/useUses';
 import {useMyVan, useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
+import {FixedWarehouseChoice} from '../../shared/goods/FixedWarehouseChoice';
 import {EmptiesRow} from './EmptiesRow';
-import {NoTypesYet} from './NoTypesYet';
 import {RecoveryKindChoice} from './RecoveryKindChoice';
 import {useEmpties} from './useEmpties';
 
@@ -20,12 +22,21 @@ export function RecoveryForm({initial}: {initial?: Partial<RecoveryPayload>}): R
   const [ownVan, firstVan] = [useMyVan(), useRow('warehouses', initial?.vanId)];
   const van = initial?.replacesId ? firstVan : ownVan;
   const vanId = van?.id ?? null;
+  const warehouses = useFixedWarehouses();
+  const [usesPackaging, usesCaps] = [useUses('packagingTypes'), useUses('capTypes')];
   const form = useCommandForm(
     'recovery',
-    {kind: 'packaging', counts: [], ...initial, vanId},
+    {
+      kind: usesPackaging ? 'packaging' : 'cap',
+      counts: [],
+      ...initial,
+      vanId,
+      warehouseId: initial?.warehouseId ?? warehouses[0]?.id,
+    },
     ({id}) => go.instead('Recovery', {id}),
   );
   const customer = useField(form.control, 'customerId');
+  const warehouse = useField(form.control, 'warehouseId');
   const kind = useField(form.control, 'kind');
   const counts = useField(form.control, 'counts');
   const empties = useEmpties({customerId: customer.value, kind: kind.value, counts: counts.value});
@@ -58,7 +69,12 @@ export function RecoveryForm({initial}: {initial?: Partial<RecoveryPayload>}): R
             : undefined,
       }}>
       <CustomerChoice {...customer} />
-      <RecoveryKindChoice value={kind.value} hasCounts={empties.qty > 0} onChange={switchTo} />
+      {!van && warehouses.length > 1 && (
+        <FixedWarehouseChoice label={t('returns.goesInto')} {...warehouse} />
+      )}
+      {usesPackaging && usesCaps && (
+        <RecoveryKindChoice value={kind.value} hasCounts={empties.qty > 0} onChange={switchTo} />
+      )}
       {!!counts.error && <FieldError error={counts.error} />}
       <RowGroup tone={counts.error ? 'bad' : undefined}>
         {empties.lines.map(line => (
@@ -78,13 +94,9 @@ export function RecoveryForm({initial}: {initial?: Partial<RecoveryPayload>}): R
           />
         ))}
       </RowGroup>
-      {empties.lines.length > 0 ? (
-        <Text variant="detail" align="center">
-          {t('returns.countsOnceConfirmed')}
-        </Text>
-      ) : (
-        <NoTypesYet kind={kind.value} />
-      )}
+      <Text variant="detail" align="center">
+        {t('returns.countsOnceConfirmed')}
+      </Text>
     </FormPage>
   );
 }

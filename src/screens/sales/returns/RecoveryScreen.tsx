@@ -17,7 +17,8 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const {id, number, customerId, kind, counts, status, vanId} = recovery;
+  const {id, number, customerId, kind, counts, status, vanId, warehouseId} = recovery;
+  const warehouse = useName('warehouses', warehouseId);
   const van = useName('warehouses', vanId);
   const {lines, qty, depositCents} = useEmpties(recovery);
   const counted = lines.filter(line => line.qty > 0);
@@ -27,7 +28,9 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
   const mayCountAgain = useRole() === 'manager' || recovery.createdBy === userId;
 
   function enterAgain(): void {
-    go.instead('RecoveryForm', {initial: {customerId, kind, counts, vanId, replacesId: id}});
+    go.instead('RecoveryForm', {
+      initial: {customerId, kind, counts, vanId, warehouseId, replacesId: id},
+    });
   }
 
   return (
@@ -71,6 +74,7 @@ function RecoveryPage({recovery}: {recovery: Recovery}): ReactElement {
           <KeyValue label={t('returns.depositValue')} value={format.money(depositCents)} />
         )}
         {!!van && <KeyValue label={t('stock.types.van')} value={van} />}
+        {!!warehouse && <KeyValue label={t('stock.warehouse')} value={warehouse} />}
       </Card>
       {isWaiting && (
         <Text variant="detail" align="center">

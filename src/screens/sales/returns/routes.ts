@@ -1,4 +1,5 @@
 import {fieldRoles} from '@draybook/domain';
+import {selectUsesEmpties} from '../../../features/empties';
 import type {ReturnList, ReturnParams} from '../../../params/sales';
 import type {ListEntry, ScreensOf} from '../../shared/Area';
 import {RecoveriesScreen} from './RecoveriesScreen';
@@ -22,6 +23,7 @@ export const returnLists: Record<ReturnList, ListEntry> = {
     component: RecoveriesScreen,
     title: 'returns.recoveries',
     icon: 'recycle',
+    selectIsUsed: selectUsesEmpties,
   },
 };
 

@@ -1,27 +1,24 @@
 import {sumOf, type PackagingBalance} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, KeyValue, ListRow} from '../../components';
-import {useGo} from '../../hooks/useGo';
-import {useFormat} from '../../i18n/FormatContext';
-import type {StartingPeriod} from '../../params/reports';
-import {ChartCard} from './chart/ChartCard';
-import {useDayBars} from './chart/useDayBars';
-import {PeriodChips} from './frame/PeriodChips';
-import {ReportPage} from './frame/ReportPage';
-import {useNames} from './frame/useNames';
-import {usePeriod} from './frame/usePeriod';
-import {useReport} from './frame/useReport';
-import {amountOf} from './frame/useShareCsv';
+import {Card, Divider, KeyValue, ListRow} from '../../../components';
+import {useGo} from '../../../hooks/useGo';
+import {useFormat} from '../../../i18n/FormatContext';
+import {ChartCard} from '../chart/ChartCard';
+import {useDayBars} from '../chart/useDayBars';
+import {ReportPage} from '../frame/ReportPage';
+import {useNames} from '../frame/useNames';
+import {useReport} from '../frame/useReport';
+import {amountOf} from '../frame/useShareCsv';
+import type {PackagingViewProps} from './PackagingView';
 
 const columns = ['customer', 'packaging', 'wentOut', 'cameBack', 'held', 'deposit'] as const;
 
-export function PackagingReportScreen({period: initial}: StartingPeriod): ReactElement {
+export function AtStoresPage({period: asked, filter}: PackagingViewProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const barsOf = useDayBars();
-  const filter = usePeriod(initial);
   const customerOf = useNames('customers', 'id');
   const typeOf = useNames('packagingTypes', 'typeId');
 
@@ -39,8 +36,8 @@ export function PackagingReportScreen({period: initial}: StartingPeriod): ReactE
   return (
     <ReportPage
       title={t('reports.packaging.title')}
-      report={useReport('packaging', filter.period)}
-      filter={<PeriodChips {...filter} />}
+      report={useReport('packaging', asked)}
+      filter={filter}
       summary={({answer: {totals}, period}) => (
         <ChartCard
           label={t('reports.packaging.depositsOn', {day: format.day(period.to)})}
