@@ -48,3 +48,15 @@ export function recentSince(now: Date): string {
 export function newestFirst(a: Dated, b: Dated): number {
   return Date.parse(b.createdAt) - Date.parse(a.createdAt);
 }
+
+/** The tables whose rows the server makes a PDF of. */
+export const paperTables = [
+  'purchaseOrders',
+  'receipts',
+  'orders',
+  'deliveries',
+  'payments',
+  'customers',
+] as const;
+
+export type PaperTable = (typeof paperTables)[number];

@@ -8,6 +8,7 @@ import {mustShareFormat} from './http/appFormat';
 import type {Routes} from './http/Routes';
 import {importRoutes} from './imports/routes';
 import {outboxRoutes} from './outbox/routes';
+import {paperRoutes} from './papers/routes';
 import {photoRoutes} from './photos/routes';
 import {purchasingRoutes} from './purchasing/routes';
 import {reportRoutes} from './reports/routes';
@@ -25,6 +26,7 @@ const areas: Routes[] = [
   approvalRoutes,
   importRoutes,
   reportRoutes,
+  paperRoutes,
   appErrorRoutes,
 ];
 

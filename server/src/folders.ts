@@ -7,6 +7,7 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 export const folders = {
   views: inServer('views'),
   styles: inServer('public'),
+  fonts: inServer('fonts'),
   /** The hosted pages use the app's own font and logo. */
   appAssets: inServer('../src/assets'),
 };

@@ -30,3 +30,12 @@ export const periodSchema = z
 export function periodBefore(period: Period): Period {
   return {from: addDays(period.from, -daysIn(period)), to: addDays(period.from, -1)};
 }
+
+export function monthUpTo(day: string): Period {
+  return {from: `${day.slice(0, 8)}01`, to: day};
+}
+
+/** The whole calendar month before this day's. */
+export function monthBefore(day: string): Period {
+  return monthUpTo(addDays(monthUpTo(day).from, -1));
+}
