@@ -1,4 +1,5 @@
 import {fromCents, type Membership} from '@draybook/domain';
+import {rounded} from '../utils/rounded';
 import type {Language} from './index';
 
 export type NumberSettings = Pick<Membership, 'currencySymbol' | 'decimals'> & {language: Language};
@@ -46,7 +47,7 @@ export function numberFormats({language, currencySymbol, decimals}: NumberSettin
   }
 
   function wholeMoney(cents: number): string {
-    return money(Math.round(fromCents(cents, decimals)), plain);
+    return money(rounded(fromCents(cents, decimals)), plain);
   }
 
   function compactMoney(cents: number): string {

@@ -1,4 +1,5 @@
 import {
+  addDays,
   daysIn,
   periodBefore,
   type SalesDocument,
@@ -28,6 +29,11 @@ function inBothPeriods(scope: Scope): Condition {
   return onDays({...scope, from: periodBefore(scope).from});
 }
 
+function onTodayAndItsMatch(scope: Scope): Condition {
+  const {orgId, today} = scope;
+  return sql`org_id = ${orgId} and day in (${today}, ${addDays(today, -daysIn(scope))})`;
+}
+
 /** A day stands beside the day at the same place in the period before. */
 function byDay(scope: Scope): RawBuilder<SalesRow & {returnedCents: number}> {
   return sql`
@@ -37,26 +43,36 @@ function byDay(scope: Scope): RawBuilder<SalesRow & {returnedCents: number}> {
     from customer_days where ${inBothPeriods(scope)} group by 1 order by id desc`;
 }
 
-function byProduct(scope: Scope): RawBuilder<SalesRow> {
+function byProduct(scope: Scope, onItsDays: Condition): RawBuilder<SalesRow> {
   return sql`
     select product_id as id, ${salesColumns(scope, sql`qty`, sql`net_cents`)}
-    from product_days where ${inBothPeriods(scope)} group by 1 order by net_cents desc, id`;
+    from product_days where ${onItsDays} group by 1 order by net_cents desc, id`;
 }
 
-function byCustomer(scope: Scope): RawBuilder<SalesRow> {
+function byCustomer(scope: Scope, onItsDays: Condition): RawBuilder<SalesRow> {
   return sql`
     select customer_id as id, ${salesColumns(scope, sql`orders`, netOfCustomer)}
-    from customer_days where ${inBothPeriods(scope)} group by 1 order by net_cents desc, id`;
+    from customer_days where ${onItsDays} group by 1 order by net_cents desc, id`;
 }
 
 export async function readSales(scope: Scope, view: SalesView = 'day'): Promise<SalesReport> {
   const days = await rowsOf(scope, byDay(scope));
   const {count, ...cents} = sumsOf(days, ['count', 'netCents', 'beforeCents', 'returnedCents']);
   const values = days.map(({id, netCents}) => ({day: id, value: netCents}));
-  const totals = {...cents, orders: count, days: values.filter(({value}) => value !== 0)};
+  const today = days.find(({id}) => id === scope.today);
+  const totals = {
+    ...cents,
+    orders: count,
+    days: values.filter(({value}) => value !== 0),
+    today: today && {netCents: today.netCents, beforeCents: today.beforeCents},
+  };
   if (view === 'day') return {totals, rows: days.map(({returnedCents, ...row}) => row)};
-  const grouped = view === 'product' ? byProduct(scope) : byCustomer(scope);
-  return {totals, rows: await rowsOf(scope, grouped)};
+  const grouped = view === 'product' ? byProduct : byCustomer;
+  return {
+    totals,
+    rows: await rowsOf(scope, grouped(scope, inBothPeriods(scope))),
+    rowsOfToday: today && (await rowsOf(scope, grouped(scope, onTodayAndItsMatch(scope)))),
+  };
 }
 
 /** An order is finished when it is signed, and that column has the index. */

@@ -20,6 +20,7 @@ export const reports = {
     show: 'Show these days',
     longest: 'A report covers up to {{days}} days.',
     endsBeforeStart: 'The last day comes before the first. Change one of them.',
+    inFuture: 'That day hasn’t come yet. Pick today or an earlier one.',
     tooManyDays: 'That is more than {{days}} days. Pick a shorter period.',
   },
   kinds: {order: 'Signed orders', salesReturn: 'Returns', cash: 'Cash', transfer: 'Transfer'},

@@ -23,6 +23,7 @@ export const reports: typeof english = {
     show: 'Ver estos días',
     longest: 'Un informe abarca hasta {{days}} días.',
     endsBeforeStart: 'El último día es anterior al primero. Cambia uno de los dos.',
+    inFuture: 'Ese día aún no ha llegado. Elige hoy o uno anterior.',
     tooManyDays: 'Son más de {{days}} días. Elige un periodo más corto.',
   },
   kinds: {

@@ -7,7 +7,7 @@ import {useFormat} from '../../i18n/FormatContext';
 import type {StartingPeriod} from '../../params/reports';
 import {space} from '../../theme';
 import {ChartCard} from './chart/ChartCard';
-import {fillRateText} from './fillRateText';
+import {fillRateCell, fillRateText} from './fillRateText';
 import {PeriodChips} from './frame/PeriodChips';
 import {ReportPage} from './frame/ReportPage';
 import {useNames} from './frame/useNames';
@@ -96,7 +96,7 @@ export function ArrivalsReportScreen({period: initial}: StartingPeriod): ReactEl
           nameOf(row),
           row.arrivals,
           ...arrivalFigures.map(figure => row[figure]),
-          row.ordered > 0 ? Math.round((1000 * row.filled) / row.ordered) / 10 : null,
+          fillRateCell(row),
         ]),
       ]}
       empty={{

@@ -2,13 +2,15 @@ import {LONGEST_PERIOD_DAYS, periodFaultOf, type Period} from '@draybook/domain'
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, DateField, Sheet} from '../../../components';
+import {useToday} from '../../../hooks/workspace';
 
 type Props = {initial: Period; onPick(period: Period): void; onClose(): void};
 
 export function PeriodSheet({initial, onPick, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const [period, setPeriod] = useState(initial);
-  const fault = periodFaultOf(period);
+  const today = useToday();
+  const fault = period.to > today ? 'inFuture' : periodFaultOf(period);
   const longest = {days: LONGEST_PERIOD_DAYS};
 
   function show(): void {

@@ -60,10 +60,10 @@ export function ReportPage<Answer extends {rows: unknown[]}>({
   const refresh = useSyncNow();
   const [query, setQuery] = useState('');
   const {shown} = report;
-  const actions = useShareCsv(title, shown, tableOf);
   const all = shown?.answer.rows ?? noRows;
   const isSearchable = !!textOf && all.length >= FEWEST_ROWS_SEARCHED;
   const rows = useSearch(all, isSearchable ? query : '', textOf ?? noText);
+  const actions = useShareCsv(title, shown, answer => tableOf({...answer, rows}));
 
   function nothing(): ReactElement {
     if (!shown) return <NotLoaded report={report} />;

@@ -17,7 +17,7 @@ export function SalesCard({totals, period, children}: Props): ReactElement {
     <ChartCard
       label={t('reports.sales.title')}
       figure={format.wholeMoney(totals.netCents)}
-      badge={trendOf(totals)}
+      badge={trendOf(totals, totals.today)}
       bars={barsOf(period, totals.days)}
       measure="cents">
       {children}

@@ -1,9 +1,9 @@
-import {daysIn, salesViews, type SalesRow, type SalesView} from '@draybook/domain';
+import {daysIn, salesViews, type NetSales, type SalesRow, type SalesView} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue, ListRow, Segmented} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
-import {useTable} from '../../../hooks/workspace';
+import {useTable, useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import type {StartingPeriod} from '../../../params/reports';
 import {iconOf, useProductWords} from '../../shared/useProductWords';
@@ -18,9 +18,9 @@ import {amountOf} from '../frame/useShareCsv';
 import {SalesCard} from './SalesCard';
 import {useTrend} from './useTrend';
 
-type RowProps = {row: SalesRow; view: SalesView; name: string};
+type RowProps = {row: SalesRow; view: SalesView; name: string; today: NetSales | undefined};
 
-function SalesRowCard({row, view, name}: RowProps): ReactElement {
+function SalesRowCard({row, view, name, today}: RowProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const words = useProductWords();
@@ -29,7 +29,7 @@ function SalesRowCard({row, view, name}: RowProps): ReactElement {
   const {id, count} = row;
   const product = useTable('products')[id];
   const orders = t('reports.sales.orders', {count});
-  const trailing = <Amount cents={row.netCents} note={trendOf(row)} />;
+  const trailing = <Amount cents={row.netCents} note={trendOf(row, today)} />;
   return (
     <Card>
       {view === 'day' && (
@@ -69,10 +69,18 @@ export function SalesReportScreen({period: initial}: StartingPeriod): ReactEleme
   const filter = usePeriod(initial);
   const [view, setView] = useState<SalesView>('day');
   const nameOf = useNames(view === 'product' ? 'products' : 'customers', 'id');
+  const report = useReport(`sales-by-${view}`, filter.period);
+  const today = useToday();
+
+  function todaysPartOf(row: SalesRow): NetSales | undefined {
+    if (row.id === today) return row;
+    return report.shown?.answer.rowsOfToday?.find(({id}) => id === row.id);
+  }
+
   return (
     <ReportPage
       title={t('reports.sales.title')}
-      report={useReport(`sales-by-${view}`, filter.period)}
+      report={report}
       filter={
         <>
           <PeriodChips {...filter} />
@@ -101,7 +109,9 @@ export function SalesReportScreen({period: initial}: StartingPeriod): ReactEleme
         </SalesCard>
       )}
       keyExtractor={row => row.id}
-      renderItem={row => <SalesRowCard row={row} view={view} name={nameOf(row)} />}
+      renderItem={row => (
+        <SalesRowCard row={row} view={view} name={nameOf(row)} today={todaysPartOf(row)} />
+      )}
       textOf={view === 'day' ? undefined : nameOf}
       tableOf={({rows}) => [
         [
