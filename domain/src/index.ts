@@ -29,6 +29,7 @@ export * from './replaced';
 export * from './reports';
 export * from './returnLines';
 export * from './sales';
+export * from './search';
 export * from './stock';
 export * from './tally';
 export * from './tryCommand';

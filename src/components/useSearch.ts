@@ -1,33 +1,30 @@
 import {useDeferredValue, useEffect, useMemo} from 'react';
-import {fold} from '../utils/fold';
 import {Preparation} from '../utils/Preparation';
+import {matcherOf, prepared, type Prepared, type Searchable} from '../utils/search';
 
 /**
- * The items whose text holds every word of the query, whatever the case or accents.
- * Declare `textOf` outside the component, so that the texts are prepared once per list.
+ * The items that hold every word of the query, whatever the case or accents, or its phone number
+ * or barcode. Declare `textOf` outside the component, so that the texts are prepared once per list.
  */
 export function useSearch<Item>(
   items: readonly Item[],
   query: string,
-  textOf: (item: Item) => string,
+  textOf: (item: Item) => Searchable,
 ): readonly Item[] {
-  const sought = useDeferredValue(fold(query).trim());
-  const folding = useMemo(
+  const sought = useDeferredValue(query.trim());
+  const preparing = useMemo(
     () =>
-      new Preparation<Item, string[]>(items, [], (texts, item) => texts.push(fold(textOf(item)))),
+      new Preparation<Item, Prepared[]>(items, [], (texts, item) =>
+        texts.push(prepared(textOf(item))),
+      ),
     [items, textOf],
   );
-  useEffect(() => folding.start(), [folding]);
+  useEffect(() => preparing.start(), [preparing]);
 
   return useMemo(() => {
     if (sought === '') return items;
-    const words = sought.split(/\s+/);
-    const texts = folding.result();
-    return items.filter((_, index) => holdsAll(texts[index] ?? '', words));
-  }, [items, folding, sought]);
-}
-
-function holdsAll(text: string, words: string[]): boolean {
-  for (const word of words) if (!text.includes(word)) return false;
-  return true;
+    const matches = matcherOf(sought);
+    const texts = preparing.result();
+    return items.filter((_, index) => matches(texts[index] as Prepared));
+  }, [items, preparing, sought]);
 }

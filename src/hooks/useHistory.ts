@@ -10,6 +10,7 @@ import {useMemo} from 'react';
 import {useDebounce} from 'use-debounce';
 import {useSearch} from '../components';
 import {onlineApi, readsFrom} from '../services/onlineApi';
+import type {Searchable} from '../utils/search';
 import {useTable} from './workspace';
 
 type DatedTable = {[Table in TableName]: Rows[Table] extends Dated ? Table : never}[TableName];
@@ -63,7 +64,7 @@ type HistoryOptions<Row> = {
   /** Fields that a row must equal. The server has to list them as filters for the table. */
   where?: Partial<Row>;
   /** `textOf` is what the phone searches in. Keep its identity stable. */
-  search?: {query: string; textOf(row: Row): string};
+  search?: {query: string; textOf(row: Row): Searchable};
   /** Leaves the server out, while a list shows only open records. */
   onlyThisPhone?: boolean;
 };

@@ -16,7 +16,7 @@ import {hiddenFrom, sharing, visibleTo} from '../sync/access';
 import {everyRow} from '../sync/conditions';
 import type {Condition} from '../sync/Sharing';
 import {PAGE_SIZE, pageOf} from './paging';
-import {searchFor} from './search';
+import {foundBy} from './search';
 
 /** A page ends at a row's `createdAt` and id. */
 const place = z
@@ -53,7 +53,7 @@ function conditionsOf(table: TableName, caller: Caller, query: HistoryQuery): Co
   const conditions = Object.entries(filters).map(([name, value]) =>
     value === null ? sql`${sql.ref(name)} is null` : sql`${sql.ref(name)} = ${value}`,
   );
-  if (typed && search) conditions.push(sql`(${search(searchFor(caller.orgId, typed))})`);
+  if (typed && search) conditions.push(foundBy(typed, {orgId: caller.orgId, table}, search));
   if (before) conditions.push(sql`(created_at, id) < (${sql.join(before.split('_'))})`);
   return [visibleTo(caller, table), listableBy(caller, table, query), ...conditions];
 }

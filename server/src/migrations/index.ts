@@ -20,6 +20,7 @@ import {decimals} from './019-decimals';
 import {movingIn} from './020-moving-in';
 import {buying} from './022-buying';
 import {crates} from './023-crates';
+import {days} from './024-days';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, string> = {
   '020-moving-in': movingIn,
   '022-buying': buying,
   '023-crates': crates,
+  '024-days': days,
 };

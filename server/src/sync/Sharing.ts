@@ -6,8 +6,16 @@ import type {Fields} from '../database/fields';
 /** SQL that is true of some rows of a table. */
 export type Condition = RawBuilder<unknown>;
 
-/** What a user typed, as a pattern for `ilike`. */
-export type Search = {orgId: string; pattern: string};
+/** One word of what a user typed. A phone number or a barcode is one word, however it is spaced. */
+export type Search = {
+  orgId: string;
+  /** For `ilike`. */
+  pattern: string;
+  /** The document that it names, such as SO-0142 for "0142". */
+  number: string | null;
+  /** Those of a phone number or a barcode. */
+  digits: string | null;
+};
 
 export type History<Row> = {
   /** The fields that a list can be narrowed by. Those that end in `Id` or `By` hold ids. */

@@ -15,12 +15,9 @@ import {ImportInvitation} from '../imports/ImportInvitation';
 import {useImportAction} from '../imports/useImportAction';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
+import {customerText} from '../shared/useCustomerText';
 import {CustomerRow} from './CustomerRow';
 import {OpenVisitNotice} from './OpenVisitNotice';
-
-function customerText({name, customerNumber, contact, address, phone}: Customer): string {
-  return [name, customerNumber, contact, address, phone.replace(/[^\d+]/g, '')].join(' ');
-}
 
 function renderCustomer(customer: Customer): ReactElement {
   return (

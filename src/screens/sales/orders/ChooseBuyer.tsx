@@ -6,8 +6,8 @@ import {useApprovedCustomers} from '../../../hooks/useApprovedCustomers';
 import {useGo} from '../../../hooks/useGo';
 import {useAppSelector} from '../../../hooks/workspace';
 import {ListPage} from '../../shared/ListPage';
-import {nameOf} from '../../shared/nameOf';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {customerText} from '../../shared/useCustomerText';
 import {selectOrderDrafts} from './orderDraft';
 import {useCreditText} from './useCreditText';
 
@@ -37,7 +37,7 @@ export function ChooseBuyer({title}: {title: string}): ReactElement {
     <ListPage
       header={<ScreenHeader title={title} subtitle={t('orders.whoFor')} />}
       search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
-      data={useSearch(approved, query, nameOf)}
+      data={useSearch(approved, query, customerText)}
       renderItem={customer => <BuyerRow customer={customer} />}
       empty={{
         icon: 'store',
