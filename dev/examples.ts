@@ -120,6 +120,18 @@ export const examples: Examples = {
     settlement: 'credit',
     lines: scene.lines.map(line => ({...line, reason: 'broken'})),
   }),
+  supplierInvoice: async scene => ({
+    supplierId: scene.supplierId,
+    invoiceNumber: randomUUID(),
+    day: '2025-01-01',
+    amountCents: 100,
+    receiptIds: [await sendExample('receipt', scene)],
+    returnIds: [],
+  }),
+  supplierInvoiceVoid: async scene => ({
+    supplierInvoiceId: await sendExample('supplierInvoice', scene),
+    reason,
+  }),
 
   warehouse: () => ({name: 'Example', type: 'van'}),
   transfer: ({warehouseId, depotId, lines}) => ({fromId: warehouseId, toId: depotId, lines}),

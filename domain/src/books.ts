@@ -17,6 +17,7 @@ import type {ReceiptCorrection} from './purchasing/receiptCorrection';
 import type {ReceiptReversal} from './purchasing/receiptReversal';
 import type {ReceivingSettings} from './purchasing/receivingSettings';
 import type {Supplier} from './purchasing/supplier';
+import type {SupplierInvoice} from './purchasing/supplierInvoice';
 import {Refused} from './refusal';
 import type {CustomerAccount} from './sales/account';
 import type {Adjustment} from './sales/adjustment';
@@ -50,6 +51,7 @@ export type Rows = {
   receiptCorrections: ReceiptCorrection;
   receivingSettings: ReceivingSettings;
   purchaseReturns: PurchaseReturn;
+  supplierInvoices: SupplierInvoice;
   transfers: Transfer;
   stockCounts: StockCount;
   damageNotes: DamageNote;
@@ -116,6 +118,7 @@ function emptyTables(): Tables {
     receiptCorrections: {},
     receivingSettings: {},
     purchaseReturns: {},
+    supplierInvoices: {},
     transfers: {},
     stockCounts: {},
     damageNotes: {},

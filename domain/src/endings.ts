@@ -17,6 +17,10 @@ const endings: {[Name in Entity]?: Ending<Payloads[Name]>} = {
   },
   purchaseOrderClose: {doneWhen: ['purchaseOrderClosed', 'purchaseOrderCancelled', 'nothingDue']},
   receiptReversal: {doneWhen: ['receiptReversed'], undoes: ({receiptId}) => receiptId},
+  supplierInvoiceVoid: {
+    doneWhen: ['alreadyVoided'],
+    undoes: ({supplierInvoiceId}) => supplierInvoiceId,
+  },
   transferCancel: {doneWhen: ['transferCancelled'], undoes: ({transferId}) => transferId},
   receiptCorrection: {doneWhen: ['nothingToCorrect']},
   visitCheckOut: {doneWhen: ['visitEnded']},

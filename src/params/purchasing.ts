@@ -1,4 +1,4 @@
-import type {PurchaseReturnPayload, ReceiptPayload} from '@draybook/domain';
+import type {PurchaseReturnPayload, ReceiptPayload, SupplierInvoicePayload} from '@draybook/domain';
 import type {RecordFormParams} from './recordForm';
 
 /** What stands at the dock: a supplier's delivery, with or without an order. */
@@ -12,17 +12,20 @@ export type Truck = {
   refused?: ReceiptPayload;
 };
 
-export type PurchasingList = 'Arrivals' | 'Receipts' | 'Suppliers' | 'PurchaseReturns';
+export type PurchasingList =
+  'Arrivals' | 'Receipts' | 'Suppliers' | 'PurchaseReturns' | 'SupplierInvoices';
 
 export type PurchasingParams = {
   ArrivalCount: Truck;
   ArrivalReview: Truck;
   NoOrder: object;
   Receipt: {id: string; isJustPosted?: boolean};
-  PurchaseOrder: {id: string};
+  PurchaseOrder: {id: string; isJustSaved?: boolean};
   PurchaseOrderForm: RecordFormParams<'purchaseOrder'>;
   PurchaseReturn: {id: string};
   PurchaseReturnForm: {initial?: Partial<PurchaseReturnPayload>};
+  SupplierInvoice: {id: string};
+  SupplierInvoiceForm: {initial?: Partial<SupplierInvoicePayload>};
   Supplier: {id: string};
   SupplierForm: RecordFormParams<'supplier'>;
 };

@@ -36,6 +36,7 @@ test('a new company signs up and receives its first order', async ({page}) => {
   await app.scan('9521000000018');
   await app.type('Harbour Lager', '2');
   await app.tap('Save order');
+  await app.tap('Done');
 
   await app.tap('Harbour Brewing');
   await app.scan('9521000000018');

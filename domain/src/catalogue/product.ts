@@ -120,7 +120,7 @@ export function keyedBarcodesOf(product: Product): KeyedBarcode[] {
 }
 
 /** The units in the case that this product usually comes in. Null when it comes loose. */
-export function caseSizeOf(product: Product): number | null {
+export function caseSizeOf(product: Pick<Product, 'caseSize' | 'caseBarcodes'>): number | null {
   const size = product.caseSize ?? product.caseBarcodes.find(each => each.units > 1)?.units ?? 1;
   return size > 1 ? size : null;
 }

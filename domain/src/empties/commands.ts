@@ -1,5 +1,6 @@
 import {managers, warehouseRoles} from '../accounts/member';
 import {command} from '../command';
+import {keepingInvoices} from '../purchasing/keepingInvoices';
 import {
   agreeStatement,
   countEmpties,
@@ -26,7 +27,7 @@ export const emptiesCommands = {
   packagingCorrection: command({
     schema: packagingCorrectionPayload,
     roles: warehouseRoles,
-    rule: correctPackaging,
+    rule: keepingInvoices(correctPackaging),
     needs: correction => [correction.receiptId, ...typesStatedIn(correction)],
   }),
 };

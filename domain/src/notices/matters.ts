@@ -11,6 +11,7 @@ export type Matter =
   | {kind: 'cashWrittenOff'; amountCents: number}
   | {kind: 'goodsWrittenOff'; lines: Goods}
   | {kind: 'vanSaleCancelled'; amountCents: number}
+  | {kind: 'invoicedValueChanged'; amountCents: number}
   | {kind: 'lossReduced'; lines: Goods}
   | {kind: 'oldPrice'; lines: {productId: string; chargedCents: number; todayCents: number}[]}
   | {kind: 'neverBought'; lines: Goods}

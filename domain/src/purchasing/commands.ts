@@ -8,6 +8,7 @@ import {
   purchaseOrderStepPayload,
   reopenPurchaseOrder,
 } from './endPurchaseOrder';
+import {keepingInvoices} from './keepingInvoices';
 import {postReceipt} from './postReceipt';
 import {postPurchaseReturn, purchaseReturnPayload} from './purchaseReturn';
 import {receiptPayload} from './receipt';
@@ -16,6 +17,12 @@ import {receiptReversalPayload, reverseReceipt} from './receiptReversal';
 import {receivingSettingsPayload, saveReceivingSettings} from './receivingSettings';
 import {linesNamedIn, purchaseOrderPayload, savePurchaseOrder} from './savePurchaseOrder';
 import {saveSupplier, supplierPayload} from './supplier';
+import {
+  enterSupplierInvoice,
+  supplierInvoicePayload,
+  supplierInvoiceVoidPayload,
+  voidSupplierInvoice,
+} from './supplierInvoice';
 
 export const purchasingCommands = {
   supplier: command({
@@ -27,7 +34,7 @@ export const purchasingCommands = {
   purchaseOrder: command({
     schema: purchaseOrderPayload,
     roles: warehouseRoles,
-    rule: savePurchaseOrder,
+    rule: keepingInvoices(savePurchaseOrder),
     needs: order => [
       order.id,
       order.supplierId,
@@ -56,7 +63,7 @@ export const purchasingCommands = {
   receipt: command({
     schema: receiptPayload,
     roles: warehouseRoles,
-    rule: postReceipt,
+    rule: keepingInvoices(postReceipt),
     needs: ({purchaseOrderId, supplierId, warehouseId, replacesId, lines, ...stated}) => [
       replacesId,
       purchaseOrderId,
@@ -69,13 +76,13 @@ export const purchasingCommands = {
   receiptReversal: command({
     schema: receiptReversalPayload,
     roles: warehouseRoles,
-    rule: reverseReceipt,
+    rule: keepingInvoices(reverseReceipt),
     needs: ({receiptId}) => [receiptId],
   }),
   receiptCorrection: command({
     schema: receiptCorrectionPayload,
     roles: warehouseRoles,
-    rule: correctReceipt,
+    rule: keepingInvoices(correctReceipt),
     needs: ({receiptId}) => [receiptId],
   }),
   receivingSettings: command({
@@ -94,5 +101,22 @@ export const purchasingCommands = {
       warehouseId,
       ...productIdsOf(lines),
     ],
+  }),
+  supplierInvoice: command({
+    schema: supplierInvoicePayload,
+    roles: managers,
+    rule: enterSupplierInvoice,
+    needs: ({supplierId, replacesId, receiptIds, returnIds}) => [
+      supplierId,
+      replacesId,
+      ...receiptIds,
+      ...returnIds,
+    ],
+  }),
+  supplierInvoiceVoid: command({
+    schema: supplierInvoiceVoidPayload,
+    roles: managers,
+    rule: voidSupplierInvoice,
+    needs: ({supplierInvoiceId}) => [supplierInvoiceId],
   }),
 };

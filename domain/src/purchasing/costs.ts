@@ -1,3 +1,4 @@
+import {worthOf} from '../catalogue/cases';
 import {caseSizeOf, type Product} from '../catalogue/product';
 import {groupBy, sumOf} from '../lists';
 
@@ -28,13 +29,12 @@ export function hasCost({costCents, caseCostCents, caseSize}: Costs): boolean {
 }
 
 /** Whole cases at the case cost, and loose units at the unit cost or else as a share of a case. */
-export function costOf(qty: number, {costCents, caseCostCents, caseSize}: Costs): number {
-  if (caseSize === null || caseCostCents === null) return qty * (costCents ?? 0);
-  const loose = (qty % caseSize) * (costCents ?? caseCostCents / caseSize);
-  return Math.floor(qty / caseSize) * caseCostCents + Math.round(loose);
+export function costOf(qty: number, {costCents, caseCostCents, caseSize}: Partial<Costs>): number {
+  const priceCents = costCents ?? (caseCostCents ?? 0) / (caseSize ?? 1);
+  return Math.round(worthOf({qty, caseSize, priceCents, casePriceCents: caseCostCents}));
 }
 
-export function orderedCostOf(lines: readonly (Costs & {qtyOrdered: number})[]): number {
+export function orderedCostOf(lines: readonly (Partial<Costs> & {qtyOrdered: number})[]): number {
   return sumOf(lines, line => costOf(line.qtyOrdered, line));
 }
 

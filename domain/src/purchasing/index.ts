@@ -1,6 +1,8 @@
 export * from './commands';
 export * from './costs';
 export * from './countedGoods';
+export * from './deliveryValue';
+export * from './needs';
 export * from './purchaseOrder';
 export * from './purchaseReturn';
 export * from './receipt';
@@ -10,3 +12,4 @@ export * from './receivingSettings';
 export * from './repeatedDelivery';
 export * from './savePurchaseOrder';
 export * from './supplier';
+export * from './supplierInvoice';

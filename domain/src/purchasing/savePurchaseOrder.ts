@@ -26,6 +26,7 @@ import {
   type PurchaseOrder,
   type PurchaseOrderLine,
 } from './purchaseOrder';
+import {recostedBy} from './recosting';
 
 const orderedLine = z.object({
   productId: field.id,
@@ -93,8 +94,10 @@ function newLine({productId, costCents}: OrderedLine, books: Books): PurchaseOrd
 
 function withCaseSize(line: PurchaseOrderLine, books: Books): PurchaseOrderLine {
   if (line.caseCostCents === null || line.caseSize !== null) return line;
-  const caseSize = caseSizeOf(mustFind(books, 'products', line.productId));
-  if (!caseSize) throw new Refused('A case cost needs a case size.', {code: 'invalid'});
+  const product = mustFind(books, 'products', line.productId);
+  const caseSize = caseSizeOf(product);
+  if (!caseSize)
+    throw new Refused('A case cost needs a case size.', {code: 'noCaseSize', name: product.name});
   return {...line, caseSize};
 }
 
@@ -163,5 +166,11 @@ export function savePurchaseOrder(
   }
 
   const lines = editedLines(order, fields, books);
-  return {purchaseOrders: [restated({...order, ...fields, lines}, actor.at)]};
+  const saved = restated({...order, ...fields, lines}, actor.at);
+  if (!before) return {purchaseOrders: [saved]};
+  return {
+    purchaseOrders: [saved],
+    receipts: recostedBy(saved, books.receipts, actor.at),
+    purchaseReturns: recostedBy(saved, books.purchaseReturns, actor.at),
+  };
 }

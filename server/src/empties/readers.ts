@@ -8,6 +8,7 @@ import {
 import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
+import {readInvoicesOf} from '../purchasing/invoiceReaders';
 
 /** What a move of empties at that moment may change for these warehouses and suppliers. */
 export async function readEmpties(
@@ -74,6 +75,7 @@ export const emptiesReaders: Readers<keyof typeof emptiesCommands> = {
       read.one('receipts', correction.receiptId),
       readTypes(read, typesStatedIn(correction)),
     ]);
-    if (receipt) await readEmptiesOfReceipt(read, receipt);
+    if (receipt)
+      await Promise.all([readEmptiesOfReceipt(read, receipt), readInvoicesOf(read, [receipt])]);
   },
 };

@@ -1,5 +1,6 @@
 export const buying = `
 alter table suppliers add cover_days integer check (cover_days > 0);
+create index on stock_moves (org_id, warehouse_id, happened_at);
 
 create table supplier_invoices (
   like document_template including all,
@@ -8,10 +9,7 @@ create table supplier_invoices (
   day date not null,
   amount_cents bigint not null check (amount_cents >= 0),
   includes_deposits boolean not null,
-  receipt_ids jsonb not null,
-  return_ids jsonb not null,
-  goods_cents bigint not null,
-  deposit_cents bigint not null,
+  covers jsonb not null,
   voided_at timestamptz,
   voided_by uuid,
   void_reason text,

@@ -7,6 +7,7 @@ export const prefixes: Record<DocumentTable, string> = {
   receiptReversals: 'RV',
   receiptCorrections: 'GC',
   purchaseReturns: 'PR',
+  supplierInvoices: 'SI',
   transfers: 'TR',
   stockCounts: 'SC',
   damageNotes: 'DG',

@@ -51,7 +51,7 @@ test('a product that comes loose can have no case cost on an order', async () =>
 
   const answer = await keeper.attempt('purchaseOrder', dock.orderPayload({}, {lines}));
 
-  expect(answer).toMatchObject({code: 'invalid'});
+  expect(answer.body).toMatchObject({code: 'noCaseSize', name: 'Stout'});
 });
 
 test("a receipt is worth the order's costs, and not today's", async () => {

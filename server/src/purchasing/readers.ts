@@ -9,6 +9,7 @@ import {sql} from 'kysely';
 import {readEmpties, readEmptiesOfReceipt, readTypes} from '../empties/readers';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
+import {invoiceReaders, readInvoicesOf} from './invoiceReaders';
 
 async function readOrder(payload: {purchaseOrderId: string}, read: BookReader): Promise<void> {
   await read.one('purchaseOrders', payload.purchaseOrderId);
@@ -20,6 +21,7 @@ async function readReceiptAndItsOrder(read: BookReader, receiptId: string | null
   await Promise.all([
     read.one('purchaseOrders', receipt.purchaseOrderId),
     readEmptiesOfReceipt(read, receipt),
+    readInvoicesOf(read, [receipt]),
   ]);
 }
 
@@ -39,14 +41,20 @@ async function readReceiptsItMayRepeat(read: BookReader, payload: ReceiptPayload
 }
 
 export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
+  ...invoiceReaders,
   supplier: (payload, read) => read.one('suppliers', payload.id),
-  purchaseOrder: (payload, read) =>
-    Promise.all([
+  async purchaseOrder(payload, read) {
+    const ofOrder = sql`purchase_order_id = ${payload.id}`;
+    const [receipts, returns] = await Promise.all([
+      read.where('receipts', ofOrder),
+      read.where('purchaseReturns', ofOrder),
       read.one('purchaseOrders', payload.id),
       read.one('suppliers', payload.supplierId),
       read.one('warehouses', payload.warehouseId),
       read.many('products', productIdsOf(linesNamedIn(payload))),
-    ]),
+    ]);
+    await readInvoicesOf(read, [...receipts, ...returns]);
+  },
   purchaseOrderCancel: readOrder,
   purchaseOrderClose: readOrder,
   purchaseOrderReopen: readOrder,
@@ -62,7 +70,10 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
       readTypes(read, typesStatedIn(payload)),
     ]);
     const parties = [(order ?? payload).supplierId, payload.warehouseId ?? order?.warehouseId];
-    await readEmpties(read, parties, original?.createdAt ?? actor.at);
+    await Promise.all([
+      readEmpties(read, parties, original?.createdAt ?? actor.at),
+      readInvoicesOf(read, [original]),
+    ]);
   },
   async receiptReversal(payload, read) {
     await read.one('receiptReversals', payload.id);

@@ -1,8 +1,11 @@
 import {addDays, dayOf, field, mustHaveRole, warehouseRoles, type FillRate} from '@draybook/domain';
 import {sql} from 'kysely';
 import {z} from 'zod';
+import {selectRows} from '../database/selectRows';
+import {HttpProblem} from '../http/problems';
 import type {Routes} from '../http/Routes';
 import type {Condition} from '../sync/Sharing';
+import {suggestionsFor} from './suggestions';
 
 /** An order says nothing about its supplier until goods have come or its day has passed. */
 export function countsTowardsFillRate(today: string): Condition {
@@ -30,6 +33,25 @@ export const purchasingRoutes: Routes = async (server, {db, clock}) => {
           and created_at > ${addDays(today, -365)} and ${countsTowardsFillRate(today)}
       `.execute(db);
       return rows[0];
+    },
+  );
+
+  server.get(
+    '/suppliers/:id/suggestions',
+    {
+      schema: {
+        summary: "What a warehouse should order of a supplier's usual products",
+        params: z.object({id: field.id}),
+        querystring: z.object({warehouseId: field.id}),
+      },
+    },
+    async ({caller: {orgId, role}, params, query: {warehouseId}}) => {
+      mustHaveRole(role, warehouseRoles);
+      const [supplier] = await selectRows(db, orgId, 'suppliers', sql`id = ${params.id}`);
+      const [warehouse] = await selectRows(db, orgId, 'warehouses', sql`id = ${warehouseId}`);
+      if (!supplier || !warehouse)
+        throw new HttpProblem(404, 'notFound', 'There is no such supplier or warehouse.');
+      return suggestionsFor(db, {orgId, supplier, warehouseId, now: clock()});
     },
   );
 };

@@ -1,6 +1,6 @@
-import {warehouseRoles} from '@draybook/domain';
+import {managers, warehouseRoles} from '@draybook/domain';
 import {sql} from 'kysely';
-import {documentFields} from '../database/fields';
+import {documentFields, voidableFields} from '../database/fields';
 import {receiptPackagingFields} from '../empties/sharing';
 import {byNumber, holdsProductLike, namedLike} from '../history/search';
 import type {Condition, Search, SharingOf} from '../sync/Sharing';
@@ -21,6 +21,12 @@ function bySupplierNumberNoteOrLot(search: Search): Condition {
     )`;
 }
 
+function bySupplierOrEitherNumber(search: Search): Condition {
+  return sql`${byNumber(search)}
+    or invoice_number ilike ${search.pattern}
+    or supplier_id in ${namedLike('suppliers', search)}`;
+}
+
 export const purchasingSharing: SharingOf<
   | 'suppliers'
   | 'purchaseOrders'
@@ -28,6 +34,7 @@ export const purchasingSharing: SharingOf<
   | 'receiptReversals'
   | 'receiptCorrections'
   | 'purchaseReturns'
+  | 'supplierInvoices'
   | 'receivingSettings'
 > = {
   suppliers: {
@@ -106,5 +113,18 @@ export const purchasingSharing: SharingOf<
       filters: ['supplierId', 'purchaseOrderId', 'receiptId', 'invoiceId'],
       search: bySupplierNumberOrProduct,
     },
+  },
+  supplierInvoices: {
+    fields: {
+      ...voidableFields,
+      supplierId: 'plain',
+      invoiceNumber: 'plain',
+      day: 'plain',
+      amountCents: 'plain',
+      includesDeposits: 'plain',
+      covers: 'plain',
+    },
+    roles: managers,
+    history: {filters: ['supplierId'], search: bySupplierOrEitherNumber},
   },
 };

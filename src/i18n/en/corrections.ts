@@ -8,6 +8,12 @@ export const corrections = {
     confirm: 'Void the payment',
     done: 'Voided payment',
   },
+  supplierInvoiceVoid: {
+    title: 'Void this invoice',
+    text: 'Its number, receipts and returns are free to be entered again.',
+    confirm: 'Void the invoice',
+    done: 'Voided invoice',
+  },
   refundVoid: {
     title: 'Void this refund',
     text: 'The money is on the store’s account again. This can’t be undone.',

@@ -1,6 +1,7 @@
 import type {Refusal} from '@draybook/domain';
 import {accounts} from './accounts';
 import {approvals} from './approvals';
+import {buying} from './buying';
 import {cash} from './cash';
 import {catalogue} from './catalogue';
 import {corrections} from './corrections';
@@ -37,6 +38,7 @@ export const en = {
   catalogue,
   stock,
   purchasing,
+  buying,
   imports,
   transfers,
   customers,
@@ -57,6 +59,7 @@ export const en = {
     ...imports.problems,
     ...stock.problems,
     ...purchasing.problems,
+    ...buying.problems,
     ...transfers.problems,
     ...customers.problems,
     ...orders.problems,

@@ -17,6 +17,7 @@ export const notices = {
     cashWrittenOff: 'Missing cash written off',
     goodsWrittenOff: 'Goods written off',
     vanSaleCancelled: 'Van sale cancelled',
+    invoicedValueChanged: 'Invoiced goods changed in value',
     lossReduced: 'A late entry reduced a loss',
     oldPrice: 'Sold at an earlier, lower price',
     neverBought: 'Returned, but never bought',

@@ -13,7 +13,6 @@ export const purchasing = {
   dueOn: 'due {{day}}',
   dueCount_one: '{{count, number}} due',
   dueCount_other: '{{count, number}} due',
-  filledOf: '{{filled, number}} of {{units}}',
   ofDue: '{{qty, number}} of {{due, number}} due',
   countStarted: 'Count started',
   noOrdersText:

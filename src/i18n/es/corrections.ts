@@ -10,6 +10,12 @@ export const corrections: typeof english = {
     confirm: 'Anular el cobro',
     done: 'Cobro anulado',
   },
+  supplierInvoiceVoid: {
+    title: 'Anular esta factura',
+    text: 'Su número, sus recepciones y sus devoluciones quedan libres para registrarse de nuevo.',
+    confirm: 'Anular la factura',
+    done: 'Factura anulada',
+  },
   refundVoid: {
     title: 'Anular este reembolso',
     text: 'El dinero vuelve a la cuenta de la tienda. No se puede deshacer.',

@@ -17,6 +17,7 @@ export const notices: typeof english = {
     cashWrittenOff: 'Efectivo faltante dado de baja',
     goodsWrittenOff: 'Mercancía dada de baja',
     vanSaleCancelled: 'Venta de furgoneta cancelada',
+    invoicedValueChanged: 'Cambió el valor de mercancía facturada',
     lossReduced: 'Un registro tardío redujo una pérdida',
     oldPrice: 'Vendido a un precio anterior, más bajo',
     neverBought: 'Devuelto sin haberse comprado',

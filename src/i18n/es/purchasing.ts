@@ -15,7 +15,6 @@ export const purchasing: typeof english = {
   dueOn: 'para el {{day}}',
   dueCount_one: '{{count, number}} pendiente',
   dueCount_other: '{{count, number}} pendientes',
-  filledOf: '{{filled, number}} de {{units}}',
   ofDue: '{{qty, number}} de {{due, number}} pendientes',
   countStarted: 'Recuento empezado',
   noOrdersText:

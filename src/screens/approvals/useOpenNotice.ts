@@ -6,6 +6,7 @@ import type {ScreenParams} from '../../params';
 const screens = {
   receipts: 'Receipt',
   purchaseReturns: 'PurchaseReturn',
+  supplierInvoices: 'SupplierInvoice',
   purchaseOrders: 'PurchaseOrder',
   receiptReversals: 'Receipt',
   receiptCorrections: 'Receipt',

@@ -6,10 +6,10 @@ import {useGo} from '../../hooks/useGo';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useVoiding} from '../sales/corrections/useVoiding';
-import {VoidHead} from '../sales/corrections/VoidHead';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {useVoiding} from '../shared/useVoiding';
+import {VoidHead} from '../shared/VoidHead';
 import {WithRecord} from '../shared/WithRecord';
 import {useHandInBadge} from './useHandInBadge';
 

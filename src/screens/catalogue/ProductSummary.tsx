@@ -8,18 +8,22 @@ import {useFormat} from '../../i18n/FormatContext';
 import {useLevelText} from '../shared/goods/useLevelText';
 import {warehouseIcons} from '../shared/goods/warehouseIcons';
 import {iconOf, useProductWords} from '../shared/useProductWords';
+import {DueOnOrders} from './DueOnOrders';
 import {StockBadge} from './StockBadge';
 
 type Props = {product: Product; onPress?(): void};
 
-/** A product and its stock in every warehouse. */
+/** A product, its stock in every warehouse and in the vans that carry it, and what is on order. */
 export function ProductSummary({product, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
   const textOf = useLevelText();
   const stock = useTable('stock');
-  const warehouses = useWarehouses();
+  const warehouses = useWarehouses().filter(({id, type}) => {
+    const {qty, damaged} = levelOf(stock, id, product.id);
+    return type === 'fixed' || qty + damaged > 0;
+  });
   return (
     <>
       <Card onPress={onPress}>
@@ -52,6 +56,7 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
           );
         })}
       </RowGroup>
+      <DueOnOrders product={product} />
     </>
   );
 }

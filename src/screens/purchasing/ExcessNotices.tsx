@@ -1,4 +1,4 @@
-import {excessOf, sumOf, type PurchaseOrder} from '@draybook/domain';
+import {costOf, costsOfProduct, excessOf, type PurchaseOrder} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Checkbox, Notice} from '../../components';
@@ -6,7 +6,7 @@ import {withLine} from '../../features/count';
 import type {Draft} from '../../hooks/useDraft';
 import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
+import {useProductWords} from '../shared/useProductWords';
 import type {ArrivalDraft, ReviewLine} from './arrivalDraft';
 
 export function isConfirmed(line: ReviewLine): boolean {
@@ -35,15 +35,18 @@ export function ExcessNotices({draft, lines, order}: Props): ReactElement | null
 
   function labelOf(line: ReviewLine): string {
     const product = products[line.productId];
-    const cost =
-      order?.lines.find(each => each.productId === line.productId)?.costCents ?? product?.costCents;
+    const ordered = order?.lines.find(each => each.productId === line.productId);
+    const cost = product && costOf(excessOf(line), ordered ?? costsOfProduct(product));
     const label = t('purchasing.acceptExtra', {units: words.units(excessOf(line), product?.unit)});
-    return cost ? `${label} (${format.money(cost * excessOf(line))})` : label;
+    return cost ? `${label} (${format.money(cost)})` : label;
   }
 
   if (over.length === 0) return null;
   if (!order) {
-    const units = words.units(sumOf(over, excessOf), sharedUnitOf(over, products));
+    const units = words.total(
+      over.map(line => ({...line, qty: excessOf(line)})),
+      products,
+    );
     return (
       <Notice
         tone="warning"

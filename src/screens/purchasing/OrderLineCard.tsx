@@ -2,14 +2,24 @@ import {dueOf, type PurchaseOrderLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, ListRow, Row, Text} from '../../components';
-import {useName} from '../../hooks/workspace';
+import {useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {useProductWords} from '../shared/useProductWords';
 
 type Props = {line: PurchaseOrderLine; isAwaited: boolean};
 
 export function OrderLineCard({line, isAwaited}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const words = useProductWords();
+  const product = useRow('products', line.productId);
+  const {qtyOrdered, caseSize, caseCostCents, costCents} = line;
+  const isByTheCase = caseCostCents !== null && qtyOrdered % (caseSize ?? 1) === 0;
+  const terms = [
+    qtyOrdered > 0 && words.cases(qtyOrdered, product, caseSize),
+    caseCostCents !== null && t('buying.perCase', {price: format.money(caseCostCents)}),
+    costCents !== null && !isByTheCase && t('catalogue.each', {price: format.money(costCents)}),
+  ];
   const figures = [
     {label: t('purchasing.ordered'), qty: line.qtyOrdered},
     {label: t('purchasing.received'), qty: line.qtyReceived},
@@ -28,12 +38,8 @@ export function OrderLineCard({line, isAwaited}: Props): ReactElement {
   return (
     <Card>
       <ListRow
-        title={useName('products', line.productId)}
-        detail={
-          line.costCents === null
-            ? null
-            : t('catalogue.each', {price: format.money(line.costCents)})
-        }
+        title={product?.name ?? ''}
+        detail={terms.filter(Boolean).join(' · ')}
         trailing={badge()}
       />
       <Row justify="space-between" gap={4} wrap>

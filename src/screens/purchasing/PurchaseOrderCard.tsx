@@ -5,6 +5,7 @@ import {
   standingOf,
   sumOf,
   type PurchaseOrder,
+  type PurchaseOrderLine,
 } from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,7 @@ import {Badge, Card, ListRow, Notice, ProgressBar, Row, Text} from '../../compon
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useName, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
+import {useProductWords} from '../shared/useProductWords';
 import {selectIsBeingCounted} from './arrivalDraft';
 import {standingTones} from './standingTones';
 import {truckOf} from './truck';
@@ -30,7 +31,7 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
   const go = useGo();
   const format = useFormat();
   const words = useProductWords();
-  const unit = sharedUnitOf(order.lines, useTable('products'));
+  const products = useTable('products');
   const isBeingCounted = useAppSelector(state => selectIsBeingCounted(state, truckOf(order)));
   const openCount = useOpenCount();
   const needsFixing = useRefusedWork(order.id).length > 0;
@@ -44,6 +45,13 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
     daysLate === 0
       ? t('purchasing.dueToday')
       : t('purchasing.dueOn', {day: format.day(order.expectedOn)});
+
+  function totalOf(qtyOf: (line: PurchaseOrderLine) => number): string {
+    return words.total(
+      order.lines.map(line => ({...line, qty: qtyOf(line)})),
+      products,
+    );
+  }
 
   function open(): void {
     if (opens === 'count' && (isAwaited(order) || isBeingCounted)) openCount(order);
@@ -72,7 +80,10 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
       <ProgressBar total={ordered} segments={[{value: filled, tone}]} />
       <Row justify="space-between" wrap gap={0}>
         <Text variant="detail">
-          {t('purchasing.filledOf', {filled, units: words.units(ordered, unit)})}
+          {t('buying.filledOf', {
+            filled: filled && totalOf(filledOf),
+            ordered: totalOf(line => line.qtyOrdered),
+          })}
         </Text>
         {isBeingCounted ? (
           <Text variant="detailStrong" tone="accent">

@@ -1,12 +1,14 @@
-import {isAwaited, isEnded, type PurchaseOrder} from '@draybook/domain';
+import {isAwaited, isEnded, orderedCostOf, type PurchaseOrder} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {
   Button,
+  Card,
   Column,
   ConfirmSheet,
   Footer,
+  KeyValue,
   List,
   Notice,
   Page,
@@ -16,6 +18,7 @@ import {useGo} from '../../hooks/useGo';
 import {useSend} from '../../hooks/useSend';
 import {useSyncNow} from '../../hooks/useSyncNow';
 import {useName} from '../../hooks/workspace';
+import {useFormat} from '../../i18n/FormatContext';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {OrderLineCard} from './OrderLineCard';
@@ -39,10 +42,18 @@ const endings = {
   },
 } as const;
 
-function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
+function PurchaseOrderPage({
+  order,
+  isJustSaved,
+}: {
+  order: PurchaseOrder;
+  isJustSaved: boolean;
+}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const send = useSend();
+  const format = useFormat();
+  const totalCents = orderedCostOf(order.lines);
   const shareOrder = useOrderNote(order);
   const hasRefusedReceipt = useRefusedWork(order.id).some(item => item.entity === 'receipt');
   const warehouse = useName('warehouses', order.warehouseId);
@@ -59,6 +70,7 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
       scroll={false}
       header={
         <ScreenHeader
+          leading={isJustSaved ? 'close' : 'back'}
           title={t('purchasing.purchaseOrder')}
           subtitle={`${order.number ?? t('sync.waitingToSend')} · ${warehouse}`}
           menu={[
@@ -84,7 +96,8 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
             label={t('shell.share')}
             onPress={shareOrder}
           />
-          {isAwaited(order) && (
+          {isJustSaved && !isEnded(order) && <Button label={t('kit.done')} onPress={go.back} />}
+          {!isJustSaved && isAwaited(order) && (
             <Button
               icon="barcode-scan"
               label={t('purchasing.receive')}
@@ -105,7 +118,19 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
         header={
           <Column>
             <RefusedWork recordId={order.id} />
+            {isJustSaved && !isEnded(order) && (
+              <Notice
+                tone="good"
+                title={t('buying.orderSaved')}
+                detail={t('buying.orderSavedText')}
+              />
+            )}
             <PurchaseOrderCard order={order} />
+            {totalCents > 0 && (
+              <Card>
+                <KeyValue label={t('buying.total')} value={format.money(totalCents)} />
+              </Card>
+            )}
             {!!order.note && (
               <Notice
                 tone="quiet"
@@ -137,10 +162,16 @@ function PurchaseOrderPage({order}: {order: PurchaseOrder}): ReactElement {
   );
 }
 
-export function PurchaseOrderScreen({id}: {id: string}): ReactElement {
+export function PurchaseOrderScreen({
+  id,
+  isJustSaved = false,
+}: {
+  id: string;
+  isJustSaved?: boolean;
+}): ReactElement {
   return (
     <WithRecord table="purchaseOrders" id={id}>
-      {order => <PurchaseOrderPage order={order} />}
+      {order => <PurchaseOrderPage order={order} isJustSaved={isJustSaved} />}
     </WithRecord>
   );
 }

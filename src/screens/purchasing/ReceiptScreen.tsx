@@ -16,6 +16,7 @@ import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {CorrectionSheet} from './CorrectionSheet';
+import {ReceiptValue} from './invoices/ReceiptValue';
 import {NoteFooter} from './NoteFooter';
 import {ReceiptHead} from './ReceiptHead';
 import {ReceiptSequel} from './ReceiptSequel';
@@ -125,6 +126,7 @@ function ReceiptPage({
       <ShortLines lines={lines} />
       <TurnedAwayCodes codes={receipt.turnedAway} />
       <ReceiptExchange receipt={receipt} />
+      <ReceiptValue receipt={receipt} />
       <ReceiptSequel receipt={receipt} />
       <Card>
         <KeyValue label={t('purchasing.receivedBy')} value={keeper} />

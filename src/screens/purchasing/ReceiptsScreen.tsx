@@ -1,12 +1,13 @@
 import type {Receipt} from '@draybook/domain';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RowGroup} from '../../components';
+import {Chips, RowGroup} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
-import {useTable} from '../../hooks/workspace';
+import {useMay, useTable} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
+import {notInvoiced} from './invoices/useInvoiceForm';
 import {ReceiptRow} from './ReceiptRow';
 
 export function ReceiptsScreen(): ReactElement {
@@ -14,6 +15,9 @@ export function ReceiptsScreen(): ReactElement {
   const go = useGo();
   const suppliers = useTable('suppliers');
   const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<'all' | 'notInvoiced'>('all');
+  const mayInvoice = useMay('supplierInvoice');
+  const showsAll = filter === 'all';
   const textOf = useCallback(
     ({number, deliveryNote, supplierId, lines}: Receipt) =>
       [
@@ -24,11 +28,24 @@ export function ReceiptsScreen(): ReactElement {
       ].join(' '),
     [suppliers],
   );
-  const {rows, paging} = useHistory('receipts', {search: {query, textOf}});
+  const {rows, paging} = useHistory('receipts', {
+    where: showsAll ? {} : notInvoiced,
+    search: {query, textOf},
+  });
   return (
     <ListPage
       header={<ListHeader title={t('purchasing.receipts')} />}
       search={{value: query, onChange: setQuery, placeholder: t('purchasing.searchReceipts')}}
+      above={
+        <Chips
+          options={[
+            {value: 'all', label: t('shell.all')},
+            {value: 'notInvoiced', label: t('buying.notInvoiced')},
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
       data={rows}
       paging={paging}
       renderItem={receipt => (
@@ -38,14 +55,22 @@ export function ReceiptsScreen(): ReactElement {
       )}
       empty={{
         icon: 'clipboard-check',
-        title: t('purchasing.noReceipts'),
-        text: t('purchasing.noReceiptsText'),
+        title: t(showsAll ? 'purchasing.noReceipts' : 'buying.allInvoiced'),
+        text: t(showsAll ? 'purchasing.noReceiptsText' : 'buying.allInvoicedText'),
       }}
-      create={{
-        icon: 'truck-check',
-        label: t('stock.receiveGoods'),
-        onPress: () => go.toList('Arrivals'),
-      }}
+      create={
+        showsAll
+          ? {
+              icon: 'truck-check',
+              label: t('stock.receiveGoods'),
+              onPress: () => go.toList('Arrivals'),
+            }
+          : mayInvoice &&
+            rows.length > 0 && {
+              label: t('buying.enterInvoice'),
+              onPress: () => go.to('SupplierInvoiceForm', {}),
+            }
+      }
     />
   );
 }

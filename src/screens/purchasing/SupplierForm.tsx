@@ -1,6 +1,7 @@
+import {USUAL_COVER_DAYS} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextField, useField} from '../../components';
+import {NumberField, TextField, useField} from '../../components';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
 import type {RecordFormParams} from '../../params/recordForm';
@@ -23,6 +24,12 @@ export function SupplierForm(params: RecordFormParams<'supplier'>): ReactElement
         icon="phone"
         inputMode="tel"
         {...phone}
+      />
+      <NumberField
+        label={t('buying.coverDays')}
+        hint={t('buying.coverDaysHint')}
+        placeholder={String(USUAL_COVER_DAYS)}
+        {...useField(form.control, 'coverDays')}
       />
       {form.isNew && (
         <LookAlikeNotice

@@ -1,9 +1,12 @@
-import {warehouseRoles} from '@draybook/domain';
+import {managers, warehouseRoles} from '@draybook/domain';
 import type {PurchasingList, PurchasingParams} from '../../params/purchasing';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {ArrivalCountScreen} from './ArrivalCountScreen';
 import {ArrivalReviewScreen} from './ArrivalReviewScreen';
 import {ArrivalsScreen} from './ArrivalsScreen';
+import {SupplierInvoiceForm} from './invoices/SupplierInvoiceForm';
+import {SupplierInvoiceScreen} from './invoices/SupplierInvoiceScreen';
+import {SupplierInvoicesScreen} from './invoices/SupplierInvoicesScreen';
 import {NoOrderScreen} from './NoOrderScreen';
 import {PurchaseOrderForm} from './PurchaseOrderForm';
 import {PurchaseOrderScreen} from './PurchaseOrderScreen';
@@ -44,6 +47,13 @@ export const purchasingLists: Record<PurchasingList, ListEntry> = {
     title: 'purchasing.returns',
     icon: 'keyboard-return',
   },
+  SupplierInvoices: {
+    ...buying,
+    roles: managers,
+    component: SupplierInvoicesScreen,
+    title: 'buying.invoices',
+    icon: 'file-check',
+  },
 };
 
 export const purchasingScreens: ScreensOf<PurchasingParams> = {
@@ -57,4 +67,6 @@ export const purchasingScreens: ScreensOf<PurchasingParams> = {
   PurchaseReturnForm,
   Supplier: SupplierScreen,
   SupplierForm,
+  SupplierInvoice: SupplierInvoiceScreen,
+  SupplierInvoiceForm,
 };

@@ -19,6 +19,8 @@ import {useProductWords} from './useProductWords';
 
 export type LineLook = {
   detail: string;
+  /** For a line that keeps its own. */
+  caseSize?: number | null;
   /** The most that the line may hold, and why, such as "9 in stock". More shows as short. */
   cap?: {qty: number; text: string};
   error?: string;
@@ -49,7 +51,7 @@ export function LineCard({
   const {t} = useTranslation();
   const words = useProductWords();
   const {name} = product;
-  const hasCases = caseSizeOf(product) !== null;
+  const hasCases = (look.caseSize ?? caseSizeOf(product)) !== null;
   const noQty = qty === 0 && !mayBeEmpty ? t('catalogue.noQty') : undefined;
   useReportTypo(name, noQty);
   const error = look.error ?? noQty;
@@ -80,7 +82,15 @@ export function LineCard({
           />
         )}
       </Row>
-      {hasCases && <CasesAndLoose product={product} subject={name} value={qty} onChange={onQty} />}
+      {hasCases && (
+        <CasesAndLoose
+          caseSize={look.caseSize}
+          product={product}
+          subject={name}
+          value={qty}
+          onChange={onQty}
+        />
+      )}
       {children}
       {!!error && (
         <AlertText variant="detail" tone="bad">

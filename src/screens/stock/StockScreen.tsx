@@ -1,7 +1,7 @@
 import {inTransitOf, type Level} from '@draybook/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chips} from '../../components';
+import {Chips, Segmented} from '../../components';
 import {useProductSearch} from '../../hooks/catalogue';
 import {useFixedWarehouses} from '../../hooks/useFixedWarehouses';
 import {useGo} from '../../hooks/useGo';
@@ -13,6 +13,7 @@ import {HeldProductCard} from '../shared/goods/HeldProductCard';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {DamagedNotice} from './DamagedNotice';
+import {useLowStock} from './useLowStock';
 
 const IN_TRANSIT = 'inTransit';
 
@@ -52,6 +53,19 @@ export function StockScreen(): ReactElement {
     onPress: (): void => go.to('DamageNoteForm', {initial: {warehouseId: placeId}}),
   } as const;
   const held = useHeldProducts(levels, coming);
+  const low = useLowStock(placeId);
+  const [filter, setFilter] = useState<'all' | 'low'>('all');
+  const hasLow = keepsIt && low.products.length > 0;
+  const showsLow = hasLow && filter === 'low';
+  const receive = {
+    icon: 'truck-check',
+    label: t('stock.receiveGoods'),
+    onPress: (): void => go.toList(placeId === IN_TRANSIT ? 'Transfers' : 'Arrivals'),
+  } as const;
+  const order = {
+    label: t('purchasing.newOrder'),
+    onPress: (): void => go.to('PurchaseOrderForm', {initial: {warehouseId: placeId}}),
+  };
 
   return (
     <ListPage
@@ -70,15 +84,26 @@ export function StockScreen(): ReactElement {
             value={placeId}
             onChange={setChosenId}
           />
+          {hasLow && (
+            <Segmented
+              options={[
+                {value: 'all', label: t('buying.inStock')},
+                {value: 'low', label: `${t('buying.low')} · ${low.products.length}`},
+              ]}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
           {keepsIt && <DamagedNotice warehouseId={placeId} />}
         </>
       }
-      data={useProductSearch(held, query)}
+      data={useProductSearch(showsLow ? low.products : held, query)}
       renderItem={product => (
         <HeldProductCard
           product={product}
           level={levels?.[product.id]}
           qtyComing={coming[product.id]}
+          note={showsLow ? low.noteOf(product) : undefined}
         />
       )}
       empty={{
@@ -86,14 +111,7 @@ export function StockScreen(): ReactElement {
         title: t('stock.empty'),
         text: t(isVan ? 'vans.emptyText' : 'stock.emptyText'),
       }}
-      create={
-        mayReceive &&
-        !isVan && {
-          icon: 'truck-check',
-          label: t('stock.receiveGoods'),
-          onPress: () => go.toList(placeId === IN_TRANSIT ? 'Transfers' : 'Arrivals'),
-        }
-      }
+      create={mayReceive && !isVan && (showsLow ? order : receive)}
     />
   );
 }

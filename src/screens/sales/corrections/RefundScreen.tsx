@@ -8,9 +8,9 @@ import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {useVoiding} from '../../shared/useVoiding';
+import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
-import {useVoiding} from './useVoiding';
-import {VoidHead} from './VoidHead';
 
 function RefundPage({refund}: {refund: Refund}): ReactElement {
   const {t} = useTranslation();

@@ -18,10 +18,10 @@ import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {useVoiding} from '../../shared/useVoiding';
+import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
 import {useAccountActions} from '../corrections/useAccountActions';
-import {useVoiding} from '../corrections/useVoiding';
-import {VoidHead} from '../corrections/VoidHead';
 import {usePaymentSlip} from './usePaymentSlip';
 
 function PaymentPage({payment}: {payment: Payment}): ReactElement {

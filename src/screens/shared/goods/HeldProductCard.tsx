@@ -6,9 +6,14 @@ import {useFormat} from '../../../i18n/FormatContext';
 import {iconOf} from '../useProductWords';
 import {useLevelText, type Held} from './useLevelText';
 
-type Props = {product: Product; level: Partial<Held> | undefined; qtyComing?: number};
+type Props = {
+  product: Product;
+  level: Partial<Held> | undefined;
+  qtyComing?: number;
+  note?: string;
+};
 
-export function HeldProductCard({product, level, qtyComing}: Props): ReactElement {
+export function HeldProductCard({product, level, qtyComing, note}: Props): ReactElement {
   const go = useGo();
   const format = useFormat();
   const textOf = useLevelText();
@@ -18,7 +23,7 @@ export function HeldProductCard({product, level, qtyComing}: Props): ReactElemen
       <ListRow
         icon={iconOf(product)}
         title={product.name}
-        detail={textOf(held, product, qtyComing)}
+        detail={[textOf(held, product, qtyComing), note].filter(Boolean).join('\n')}
         trailing={format.number(held.qty)}
       />
     </Card>

@@ -104,7 +104,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
           {problem ? (
             <Notice tone="bad" {...textOf(problem)} />
           ) : (
-            <Notice tone="good" title={t('sync.wayIsClear', {context: lastError.code})} />
+            <Notice tone="good" title={t('sync.wayIsClear', {context: lastError.code as string})} />
           )}
           {problem && !mayChange && <WaysOut ways={waysOut?.(payload, problem, go) ?? []} />}
           {fix && mayChange && maySend && (

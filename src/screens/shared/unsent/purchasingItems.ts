@@ -51,4 +51,17 @@ export const purchasingItems: ItemWordings<keyof typeof purchasingCommands> = {
     subjectOf: supplierOf,
     fix: (initial, go) => go.to('PurchaseReturnForm', {initial}),
   },
+  supplierInvoice: {
+    icon: 'file-check',
+    title: 'buying.invoice',
+    subjectOf: supplierOf,
+    centsOf: ({amountCents}) => amountCents,
+    fix: (initial, go) => go.to('SupplierInvoiceForm', {initial}),
+  },
+  supplierInvoiceVoid: {
+    icon: 'cancel',
+    title: 'corrections.supplierInvoiceVoid.done',
+    subjectOf: ({supplierInvoiceId}, books) =>
+      books.supplierInvoices[supplierInvoiceId]?.invoiceNumber,
+  },
 };

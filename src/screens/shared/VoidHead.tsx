@@ -1,9 +1,9 @@
 import type {Voiding} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ResultHead} from '../../../components';
-import {useName, useRole} from '../../../hooks/workspace';
-import {useFormat} from '../../../i18n/FormatContext';
+import {Button, ResultHead} from '../../components';
+import {useName, useRole} from '../../hooks/workspace';
+import {useFormat} from '../../i18n/FormatContext';
 
 type Props = {
   document: Voiding;

@@ -3,12 +3,17 @@ import {stands, type Voiding} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {ReasonSheet, type MenuAction} from '../../../components';
-import {useSend} from '../../../hooks/useSend';
-import {useMay} from '../../../hooks/workspace';
+import {ReasonSheet, type MenuAction} from '../../components';
+import {useSend} from '../../hooks/useSend';
+import {useMay} from '../../hooks/workspace';
 
 type VoidCommand =
-  'paymentVoid' | 'refundVoid' | 'salesReturnVoid' | 'recoveryVoid' | 'cashHandInVoid';
+  | 'paymentVoid'
+  | 'refundVoid'
+  | 'salesReturnVoid'
+  | 'recoveryVoid'
+  | 'cashHandInVoid'
+  | 'supplierInvoiceVoid';
 
 /** A record's menu action that voids it, for those who may, and the sheet that asks why. */
 export function useVoiding<Name extends VoidCommand>(
