@@ -83,6 +83,13 @@ export const examples: Examples = {
     barcode: randomUUID(),
     units: 6,
   }),
+  // Archived, since a company has room for only ten in use.
+  priceList: () => ({name: 'Example', archived: true}),
+  listPrice: async scene => ({
+    priceListId: await sendExample('priceList', scene),
+    productId: await sendExample('product', scene),
+    priceCents: 90,
+  }),
   packagingType: () => ({name: 'Example', depositCents: 10}),
   capType: () => ({name: 'Example'}),
 

@@ -2,6 +2,7 @@ import type {Member} from './accounts/member';
 import type {CashBag} from './cash/bag';
 import type {CashHandIn} from './cash/handIn';
 import type {CapType, PackagingType} from './catalogue/packaging';
+import type {PriceList} from './catalogue/priceList';
 import type {Product} from './catalogue/product';
 import type {Customer} from './customers/customer';
 import type {Route} from './customers/route';
@@ -41,6 +42,7 @@ import type {VanLoad} from './vans/vanLoad';
 export type Rows = {
   members: Member;
   products: Product;
+  priceLists: PriceList;
   packagingTypes: PackagingType;
   capTypes: CapType;
   warehouses: Warehouse;
@@ -109,6 +111,7 @@ function emptyTables(): Tables {
     members: {},
     packagingTypes: {},
     capTypes: {},
+    priceLists: {},
     products: {},
     warehouses: {},
     suppliers: {},

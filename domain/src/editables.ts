@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import {editableCapType, editablePackagingType} from './catalogue/packaging';
-import {editableProduct} from './catalogue/product';
+import {editablePriceList} from './catalogue/priceList';
+import {editableProduct} from './catalogue/saveProduct';
 import type {Entity, Payloads} from './commands';
 import {editableCustomer} from './customers/customer';
 import {editableRoute} from './customers/route';
@@ -11,6 +12,7 @@ import {editableWarehouse} from './stock/warehouse';
 
 const everyKind = {
   product: editableProduct,
+  priceList: editablePriceList,
   packagingType: editablePackagingType,
   capType: editableCapType,
   supplier: editableSupplier,

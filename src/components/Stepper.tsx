@@ -17,6 +17,8 @@ type Props = FieldProps & {
   max?: number;
   /** Offered in place of the minus once the number can go no lower. */
   onRemove?(): void;
+  /** What the minus does once the number can go no lower, such as breaking a case. */
+  onBorrow?(): void;
   /** As narrow as its number and without a visible label, for the end of a row. */
   compact?: boolean;
   /** What the number belongs to, where a page has several alike. Screen readers say it first. */
@@ -37,6 +39,7 @@ export function Stepper({
   min = 0,
   max = 999_999,
   onRemove,
+  onBorrow,
   compact = false,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -80,8 +83,8 @@ export function Stepper({
           <IconButton
             icon="minus"
             label={t('kit.less', {label})}
-            disabled={value <= min}
-            onPress={() => change(value - 1)}
+            disabled={value <= min && !onBorrow}
+            onPress={() => (value > min ? change(value - 1) : onBorrow?.())}
           />
         )}
         <Input

@@ -1,3 +1,3 @@
 import type {ImportKind} from '@draybook/domain';
 
-export type ImportParams = {Import: {kind: ImportKind}};
+export type ImportParams = {Import: {kind: ImportKind; priceListId?: string}};

@@ -14,6 +14,7 @@ const byRoles = groups =>
   groups.flatMap(([roles, names]) => names.split(' ').map(name => [name, roles]));
 
 export const commandRoles = byRoles([
+  [manager, 'priceList listPrice'],
   [manager, 'product productBarcode packagingType capType warehouse route paymentVoid iouSettle'],
   [
     warehouse,

@@ -4,7 +4,7 @@ import {atTheDoor} from '../support/signOff';
 
 async function takes6Of10(phone) {
   await phone.tap('The store takes less');
-  await phone.type('Lager', '6');
+  await phone.type('Lager, Loose units', '6');
   await phone.tap('Done');
 }
 

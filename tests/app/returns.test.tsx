@@ -43,7 +43,7 @@ test('one product comes back for two reasons', async () => {
   await enterReturn(phone, store, 10);
 
   await phone.tap('Another reason');
-  await phone.type('Lager, Broken', '4');
+  await typeLager(phone, 4, 'Lager, Broken');
   await phone.tap('Post return');
 
   await phone.sees(/ posted$/);

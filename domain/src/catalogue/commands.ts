@@ -1,7 +1,9 @@
 import {managers} from '../accounts/member';
 import {command} from '../command';
 import {capTypePayload, packagingTypePayload, saveCapType, savePackagingType} from './packaging';
-import {addProductBarcode, productBarcodePayload, productPayload, saveProduct} from './product';
+import {listPricePayload, priceListPayload, saveListPrice, savePriceList} from './priceList';
+import {productBarcodePayload, productPayload} from './product';
+import {addProductBarcode, saveProduct} from './saveProduct';
 
 export const catalogueCommands = {
   product: command({
@@ -20,6 +22,18 @@ export const catalogueCommands = {
     roles: managers,
     rule: addProductBarcode,
     needs: ({productId}) => [productId],
+  }),
+  priceList: command({
+    schema: priceListPayload,
+    roles: managers,
+    rule: savePriceList,
+    needs: ({id}) => [id],
+  }),
+  listPrice: command({
+    schema: listPricePayload,
+    roles: managers,
+    rule: saveListPrice,
+    needs: ({priceListId, productId}) => [priceListId, productId],
   }),
   packagingType: command({
     schema: packagingTypePayload,

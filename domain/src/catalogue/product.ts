@@ -1,20 +1,12 @@
 import {z} from 'zod';
-import {mustFind, type Books, type Changes} from '../books';
-import type {Actor} from '../documents';
-import {
-  changedFields,
-  listEdit,
-  listEditOf,
-  mustBeWhole,
-  withListEdit,
-  type Editable,
-} from '../edits';
+import {mustFind, type Books} from '../books';
+import {listEdit} from '../edits';
 import * as field from '../fields';
 import {limits} from '../limits';
-import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
-import {endOfGrace, historyAfter, type Replaced} from '../replaced';
+import {type Replaced} from '../replaced';
 import {barcodeKey, readBarcode} from './barcodes/readBarcode';
+import {type ListPrice, type Offer} from './offers';
 
 /** The units that the app has words for. A product from the API or a file may name another. */
 export const knownUnits = ['bottle', 'can', 'keg', 'carton', 'pack', 'unit'] as const;
@@ -51,7 +43,7 @@ export const productFields = z.object({
   archived: z.boolean().optional(),
 });
 
-const wholeProduct = productFields.refine(product => product.barcode || product.itemNumber, {
+export const wholeProduct = productFields.refine(product => product.barcode || product.itemNumber, {
   error: 'required',
   path: ['barcode'],
   // A form shows this together with the faults of its other fields.
@@ -76,10 +68,14 @@ export type ProductPayload = z.infer<typeof productPayload>;
 export type ProductBarcodePayload = z.infer<typeof productBarcodePayload>;
 
 export type Product = Required<ProductFields> & {
+  /** By the id of the price list. */
+  listPrices: Record<string, ListPrice>;
   pastPricesCents: number[];
   /** An order taken offline may still carry one of these. */
   replacedPrices: Replaced<number>[];
+  replacedOffers: Replaced<Offer>[];
   replacedPackaging: Replaced<string | null>[];
+  replacedCasePackaging: Replaced<string | null>[];
 };
 
 export const productDefaults = {
@@ -131,109 +127,4 @@ export function mustBeOrderable(books: Books, productId: string): Product {
     throw new Refused('This product is archived.', {code: 'productArchived', name: product.name});
   }
   return product;
-}
-
-/** The row that these fields make of a new or a known product. */
-export function editedProduct(
-  before: Product | undefined,
-  fields: ProductFields,
-  at: string,
-): Product {
-  const product = {...productDefaults, ...before, ...fields};
-  if (!before) return {...product, pastPricesCents: [], replacedPrices: [], replacedPackaging: []};
-
-  const until = endOfGrace(at);
-  const replacedPrices = historyAfter(before.replacedPrices, {
-    from: before.priceCents,
-    to: product.priceCents,
-    until,
-  });
-  const replacedPackaging = historyAfter(before.replacedPackaging, {
-    from: before.packagingTypeId,
-    to: product.packagingTypeId,
-    // Having had no packaging is no deposit that an order could go on using.
-    until: before.packagingTypeId ? until : at,
-  });
-  return {
-    ...product,
-    pastPricesCents: replacedPrices.map(price => price.value),
-    replacedPrices,
-    replacedPackaging,
-  };
-}
-
-function mustOwnItsBarcodes(product: Product, books: Books): void {
-  const others = Object.values(books.products).filter(other => other.id !== product.id);
-  const own = new Map<string, string>();
-  for (const holder of [product, ...others]) {
-    for (const each of keyedBarcodesOf(holder)) {
-      const taken = own.get(each.key);
-      if (taken) {
-        throw new Refused('A product already has this barcode.', {
-          code: 'barcodeTaken',
-          barcode: taken,
-          name: holder.name,
-        });
-      }
-      if (holder === product) own.set(each.key, each.barcode);
-    }
-  }
-}
-
-function mustOwnItsNumber({id, itemNumber}: Product, books: Books): void {
-  const holder = Object.values(books.products).find(
-    other => other.id !== id && numberKey(other.itemNumber) === numberKey(itemNumber),
-  );
-  if (holder) {
-    throw new Refused('A product already has this item number.', {
-      code: 'numberTaken',
-      name: holder.name,
-    });
-  }
-}
-
-function withEdit<Before extends Pick<Product, 'caseBarcodes'>>(
-  before: Before,
-  {caseBarcodeEdits, caseBarcodes = before.caseBarcodes, ...changed}: ProductPayload,
-): Before {
-  return {
-    ...before,
-    ...changed,
-    caseBarcodes: withListEdit('barcode', caseBarcodes, caseBarcodeEdits),
-  };
-}
-
-export const editableProduct: Editable<'products', ProductFields, ProductPayload> = {
-  table: 'products',
-  fields: wholeProduct,
-  fieldsOf: withEdit,
-  editOf: (shown, {caseBarcodes = [], ...typed}) => ({
-    ...changedFields(shown, typed),
-    id: shown.id,
-    caseBarcodeEdits: listEditOf('barcode', shown.caseBarcodes, caseBarcodes),
-  }),
-};
-
-export function saveProduct(payload: ProductPayload, books: Books, actor: Actor): Changes {
-  const before = books.products[payload.id];
-  const fields = mustBeWhole(wholeProduct, withEdit(before ?? productDefaults, payload));
-  const product = editedProduct(before, fields, actor.at);
-  if (payload.packagingTypeId) mustFind(books, 'packagingTypes', payload.packagingTypeId);
-  if (payload.casePackagingTypeId) mustFind(books, 'packagingTypes', payload.casePackagingTypeId);
-  if (payload.supplierId) mustFind(books, 'suppliers', payload.supplierId);
-  if (payload.itemNumber) mustOwnItsNumber(product, books);
-  mustOwnItsBarcodes(product, books);
-  return {products: [product]};
-}
-
-/** Adds one code, found at the dock, and leaves the rest of the product as it is by then. */
-export function addProductBarcode(payload: ProductBarcodePayload, books: Books): Changes {
-  const before = mustFind(books, 'products', payload.productId);
-  if (before.caseBarcodes.length >= limits.caseBarcodes) {
-    throw new Refused('This product has no room for another barcode.', {code: 'tooManyBarcodes'});
-  }
-  const added = {barcode: payload.barcode, units: payload.units};
-  const product = {...before, caseBarcodes: [...before.caseBarcodes, added]};
-  mustOwnItsBarcodes(product, books);
-  return {products: [product]};
 }

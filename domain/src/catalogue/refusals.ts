@@ -1,4 +1,4 @@
 export type CatalogueRefusal =
   | {code: 'barcodeTaken'; barcode: string; name: string}
   | {code: 'productArchived'; name: string}
-  | {code: 'tooManyBarcodes'};
+  | {code: 'tooManyBarcodes' | 'tooManyPriceLists'};

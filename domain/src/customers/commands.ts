@@ -9,7 +9,7 @@ export const customerCommands = {
     schema: customerPayload,
     roles: fieldRoles,
     rule: saveCustomer,
-    needs: ({id, routeId}) => [id, routeId],
+    needs: ({id, routeId, priceListId}) => [id, routeId, priceListId],
   }),
   route: command({
     schema: routePayload,

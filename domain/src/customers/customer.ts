@@ -2,11 +2,13 @@ import {z} from 'zod';
 import {managers, mustHaveRole, type Role} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
+import {onPriceList} from '../catalogue/priceList';
 import type {Actor} from '../documents';
 import {changedFields, mustBeWhole, type Editable} from '../edits';
 import * as field from '../fields';
 import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
+import type {Replaced} from '../replaced';
 import {newAccount} from '../sales/account';
 import {newPurchases} from '../sales/purchases';
 import {mayTakeStopsOff, routesAfterMove, routesWithout} from './route';
@@ -27,6 +29,7 @@ export const customerFields = z.object({
   lng: field.longitude.nullable(),
   routeId: field.id.nullable(),
   creditLimitCents: field.cents,
+  priceListId: field.id.nullable().optional(),
   archived: z.boolean().optional(),
 });
 
@@ -53,7 +56,13 @@ export type CustomerPayload = z.infer<typeof customerPayload>;
 export type CustomerStatus = (typeof customerStatuses)[number];
 
 export type Customer = Required<CustomerFields> &
-  Decision & {status: CustomerStatus; createdBy: string; createdAt: string};
+  Decision & {
+    status: CustomerStatus;
+    createdBy: string;
+    createdAt: string;
+    /** An order taken offline may still carry the prices of one of these. */
+    replacedPriceLists: Replaced<string | null>[];
+  };
 
 export const customerDefaults = {
   customerNumber: '',
@@ -64,6 +73,7 @@ export const customerDefaults = {
   lng: null,
   routeId: null,
   creditLimitCents: 0,
+  priceListId: null,
   archived: false,
 } satisfies Partial<Customer>;
 
@@ -111,7 +121,7 @@ function edited(
 }
 
 export function newCustomer(fields: CustomerFields, actor: Actor): Customer {
-  const origin = {createdBy: actor.userId, createdAt: actor.at};
+  const origin = {createdBy: actor.userId, createdAt: actor.at, replacedPriceLists: []};
   return {...customerDefaults, ...fields, ...origin, ...undecided, status: 'pending'};
 }
 
@@ -123,6 +133,19 @@ export function approvedAtOnce(customer: Customer, actor: Actor): Customer {
 function proposed(payload: CustomerPayload, actor: Actor): Customer {
   const customer = newCustomer(mustBeWhole(customerFields, payload), actor);
   return payload.approve ? approvedAtOnce(customer, actor) : customer;
+}
+
+/** Only a manager says what a store pays. A list that was archived meanwhile is none. */
+function withPriceList(
+  store: Customer,
+  priceListId: string | null | undefined,
+  books: Books,
+  actor: Actor,
+): Customer {
+  if (priceListId === undefined || priceListId === store.priceListId) return store;
+  mustHaveRole(actor.role, managers);
+  const isInUse = priceListId && !mustFind(books, 'priceLists', priceListId).archived;
+  return onPriceList(store, isInUse ? priceListId : null, actor.at);
 }
 
 function mustOwnItsNumber({id, customerNumber}: Customer, books: Books): void {
@@ -166,9 +189,14 @@ export const editableCustomer: Editable<
  * A new customer waits for approval, and so does a rejected one that was corrected. An archived one
  * is on no route.
  */
-export function saveCustomer(payload: CustomerPayload, books: Books, actor: Actor): Changes {
+export function saveCustomer(
+  {priceListId, ...payload}: CustomerPayload,
+  books: Books,
+  actor: Actor,
+): Changes {
   const before = books.customers[payload.id];
-  const customer = before ? edited(before, payload, actor) : proposed(payload, actor);
+  const saved = before ? edited(before, payload, actor) : proposed(payload, actor);
+  const customer = withPriceList(saved, priceListId, books, actor);
   if (payload.customerNumber) mustOwnItsNumber(customer, books);
   const isOffRoute = customer.archived || books.routes[customer.routeId ?? '']?.archived;
   const routeId = isOffRoute ? null : customer.routeId;

@@ -35,6 +35,7 @@ const fieldsOfEachKind = {
     'address',
     'driverNote',
     'route',
+    'priceList',
     'creditLimit',
     'openingBalance',
     'balanceDate',
@@ -86,6 +87,8 @@ export type AnswerTo<Question extends ImportQuestion> = (typeof importQuestions)
 export type ImportOptions = {[Question in ImportQuestion]?: AnswerTo<Question>} & {
   /** The only sheet of a workbook to read. */
   sheet?: string;
+  /** For products: the list that the price columns feed, in place of the standard prices. */
+  priceListId?: string;
   /** For stock: where the goods are, unless a row names its own warehouse. */
   warehouseId?: string;
   /** What an opening balance or a count says that it is. */

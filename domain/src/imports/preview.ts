@@ -34,6 +34,8 @@ export type CellFault =
         | 'notAPosition'
         | 'newRoute'
         | 'routeFull'
+        | 'newPriceList'
+        | 'tooManyPriceLists'
         | 'alreadyTrading'
         | 'unknownPackaging'
         | 'notPackaging'
@@ -75,7 +77,7 @@ export type ImportedStock = Imported & {
 export type ImportCounts = Record<ImportOutcome | 'problems' | 'warnings', number>;
 
 /** The names of the records that the rows refer to, and that the import makes too. */
-export type AlsoAdded = Record<'suppliers' | 'packagingTypes' | 'routes', string[]>;
+export type AlsoAdded = Record<'suppliers' | 'packagingTypes' | 'routes' | 'priceLists', string[]>;
 
 /** The answer of `POST /imports/<kind>/preview`. Of the three lists, it has its own kind's. */
 export type ImportPreview = {

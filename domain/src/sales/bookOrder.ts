@@ -2,7 +2,7 @@ import type {Books, Changes} from '../books';
 import {packagingOf} from '../tally';
 import {orderEntry, postToAccount} from './account';
 import type {Order} from './order';
-import {purchasesAfter} from './purchases';
+import {lastOrderWith, purchasesAfter} from './purchases';
 import {boughtAfter} from './returnCredit';
 
 type Booked = Pick<Changes, 'orders' | 'customerAccounts' | 'payments' | 'customerPurchases'>;
@@ -30,5 +30,6 @@ export function bookOrder(order: Order, books: Books, at: string): Booked {
 
   const products = boughtAfter(lines, books.customerPurchases[customerId]?.products ?? {});
   const driver = {userId: driverId ?? createdBy, role: 'driver'} as const;
-  return {...booked, customerPurchases: purchasesAfter(books, customerId, driver, {products})};
+  const change = {products, ...lastOrderWith(order, books)};
+  return {...booked, customerPurchases: purchasesAfter(books, customerId, driver, change)};
 }

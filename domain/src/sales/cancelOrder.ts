@@ -8,6 +8,7 @@ import {noticeAbout} from '../notices/notice';
 import {movesInto, offShelves} from '../stock/moves';
 import {bookOrder} from './bookOrder';
 import {mustBeUnderWay} from './order';
+import {purchasesWithout} from './purchases';
 
 export const orderCancelPayload = z.object({id: field.id, orderId: field.id, reason: field.reason});
 
@@ -25,7 +26,10 @@ export function cancelOrder(
 
   const {at, userId} = actor;
   const ended = {status: 'cancelled', finishedAt: at} as const;
-  const booked = bookOrder({...order, ...ended, cancelReason: reason}, books, at);
+  const booked = {
+    ...bookOrder({...order, ...ended, cancelReason: reason}, books, at),
+    customerPurchases: purchasesWithout(order, books),
+  };
   if (!order.driverId) return {...booked, reservations: offShelves(order.warehouseId, order.lines)};
 
   // A cancellation that was made offline can be older than the dispatch.

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {worthOf} from '../catalogue/cases';
 import type {Document} from '../documents';
 import * as field from '../fields';
+import {limits} from '../limits';
 import {sumOf} from '../lists';
 import {Refused} from '../refusal';
 import type {Replaced} from '../replaced';
@@ -23,6 +24,10 @@ export const orderPayload = z.object({
       priceCents: field.cents,
       /** Per unit, as the customer was told. Left out, it is today's. */
       depositCents: field.cents.optional(),
+      /** Left out, a case costs what its units do. */
+      casePriceCents: field.cents.optional(),
+      caseSize: field.wholeNumber(2, limits.qty).optional(),
+      caseDepositCents: field.cents.optional(),
     }),
   ),
   /** "Paid now": the payment that goes ahead. Naming it keeps the order behind it in an outbox. */
@@ -32,6 +37,7 @@ export const orderPayload = z.object({
 });
 
 export type OrderPayload = z.infer<typeof orderPayload>;
+export type GivenLine = OrderPayload['lines'][number];
 export type OrderLine = SoldLine & {
   productId: string;
   depositCents: number;
@@ -60,13 +66,11 @@ export type Order = Document &
     replacedTotals?: Replaced<number>[];
   };
 
-export function depositOnLine(
-  line: OrderPayload['lines'][number] & {caseDepositCents?: number},
-): number {
+export function depositOnLine(line: GivenLine): number {
   return line.qty * (line.depositCents ?? 0) + cratesOf(line) * (line.caseDepositCents ?? 0);
 }
 
-export function totalsOf(lines: OrderPayload['lines']): OrderTotals {
+export function totalsOf(lines: GivenLine[]): OrderTotals {
   return {
     totalCents: sumOf(lines, worthOf),
     depositTotalCents: sumOf(lines, depositOnLine),

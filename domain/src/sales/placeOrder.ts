@@ -15,7 +15,7 @@ import {bookOrder} from './bookOrder';
 import {mustHaveCredit} from './credit';
 import {totalsOf, type Order, type OrderPayload} from './order';
 import {mustHaveGoodPrices, oldPriceNotices, soldLine} from './prices';
-import {purchasesAfter} from './purchases';
+import {lastOrderWith, purchasesAfter} from './purchases';
 
 function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, actor: Actor): void {
   if (mode === 'van') return mustHaveDriven(books, warehouseId, actor.userId);
@@ -29,7 +29,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   const customer = mustBeApproved(books, customerId);
   mustSellFromThere(payload, books, actor);
 
-  const lines = payload.lines.map(line => soldLine(line, books));
+  const lines = payload.lines.map(line => soldLine(line, customer, books));
   const totals = totalsOf(lines);
   if (Math.max(totals.totalCents, totals.depositTotalCents) > limits.cents) {
     throw new Refused('The total is too large for one order.', {code: 'totalTooLarge'});
@@ -40,7 +40,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     (): unknown => isFromVan && mustBeOwnVan(books, warehouseId, actor.userId),
     (): unknown => mustNotBeArchived(customer),
     ...lines.map(line => (): unknown => mustBeOrderable(books, line.productId)),
-    (): unknown => mustHaveGoodPrices(lines, books, actor.at),
+    (): unknown => mustHaveGoodPrices(lines, customer, books, actor.at),
     (): unknown => mustHaveCredit(books, customerId, totals.totalCents),
   ]);
 
@@ -57,11 +57,10 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     signedAt: null,
     cancelReason: null,
   };
-  const lastOrder = {at: actor.at, lines: lines.map(({productId, qty}) => ({productId, qty}))};
   return {
     ...bookOrder(order, books, actor.at),
     deliveries: isFromVan ? [newDelivery(order, actor.userId, actor)] : [],
-    customerPurchases: purchasesAfter(books, customerId, actor, {lastOrder}),
+    customerPurchases: purchasesAfter(books, customerId, actor, lastOrderWith(order, books)),
     notices: [
       ...matters.map(matter => noticeAbout('orders', order, matter, actor)),
       ...oldPriceNotices(order, books, actor),

@@ -1,70 +1,61 @@
 import {mustFind, type Books} from '../books';
-import type {Product} from '../catalogue/product';
+import {caseSizeOf, type Product} from '../catalogue/product';
+import type {Customer} from '../customers/customer';
 import type {Actor} from '../documents';
 import {noticeAbout, type ManagerNotice} from '../notices/notice';
 import {Refused} from '../refusal';
-import type {Replaced} from '../replaced';
-import type {Order, OrderLine, OrderPayload} from './order';
+import {chargesUnlikeTodays, depositOfType, offersTo} from './charges';
+import type {GivenLine, Order, OrderLine} from './order';
 
-/** A line's price or its deposit, beside what the catalogue asks today and asked before. */
-type Charge = {
-  product: Product;
-  chargedCents: number;
-  todayCents: number;
-  replaced: Replaced<number>[];
-};
-
-function depositOf(packagingTypeId: string | null, books: Books): number {
-  return packagingTypeId ? mustFind(books, 'packagingTypes', packagingTypeId).depositCents : 0;
+/** A line that names no size is in the case that its case price was for, or else in today's. */
+function caseSizeFor(given: GivenLine, product: Product, store: Customer): number | null {
+  const offer = offersTo(store, product).find(
+    ({value}) => value.units > 1 && value.cents === given.casePriceCents,
+  );
+  return given.caseSize ?? offer?.value.units ?? caseSizeOf(product);
 }
 
-/** A product's deposit changes with that of its packaging, and when it gets other packaging. */
-function replacedDepositsOf(product: Product, books: Books): Replaced<number>[] {
-  return [
-    ...(books.packagingTypes[product.packagingTypeId ?? '']?.replacedDeposits ?? []),
-    ...product.replacedPackaging.map(({value, until}) => ({value: depositOf(value, books), until})),
-  ];
-}
-
-function chargesUnlikeTodays(line: OrderLine, books: Books): Charge[] {
-  const product = mustFind(books, 'products', line.productId);
-  const price = {
-    product,
-    chargedCents: line.priceCents,
-    todayCents: product.priceCents,
-    replaced: product.replacedPrices,
+function packed(given: GivenLine, product: Product, store: Customer, books: Books): OrderLine {
+  const {depositCents, caseDepositCents, ...priced} = given;
+  const {packagingTypeId, casePackagingTypeId} = product;
+  const caseSize = caseSizeFor(given, product, store);
+  const line = {
+    ...priced,
+    ...(caseSize && {caseSize}),
+    packagingTypeId,
+    depositCents: packagingTypeId ? (depositCents ?? depositOfType(packagingTypeId, books)) : 0,
   };
-  const deposit = {
-    product,
-    chargedCents: line.depositCents,
-    todayCents: depositOf(product.packagingTypeId, books),
-    replaced: replacedDepositsOf(product, books),
+  if (!caseSize || !casePackagingTypeId) return line;
+  return {
+    ...line,
+    casePackagingTypeId,
+    caseDepositCents: caseDepositCents ?? depositOfType(casePackagingTypeId, books),
   };
-  return [price, deposit].filter(charge => charge.chargedCents !== charge.todayCents);
 }
 
-/** The line with its packaging. A price that the product never had is refused, come what may. */
-export function soldLine(given: OrderPayload['lines'][number], books: Books): OrderLine {
-  const {name, packagingTypeId} = mustFind(books, 'products', given.productId);
-  const depositCents = packagingTypeId
-    ? (given.depositCents ?? depositOf(packagingTypeId, books))
-    : 0;
-  const line = {...given, packagingTypeId, depositCents};
-  for (const {chargedCents, replaced} of chargesUnlikeTodays(line, books)) {
-    if (!replaced.some(({value}) => value === chargedCents))
+/** The line with its case and packaging. A price that it never had is refused, come what may. */
+export function soldLine(given: GivenLine, store: Customer, books: Books): OrderLine {
+  const product = mustFind(books, 'products', given.productId);
+  const line = packed(given, product, store, books);
+  for (const {chargedCents, others} of chargesUnlikeTodays(line, store, books)) {
+    if (!others.some(({value}) => value === chargedCents))
       throw new Refused('The product never had this price or deposit.', {
         code: 'unknownPrice',
-        name,
+        name: product.name,
       });
   }
   return line;
 }
 
-export function mustHaveGoodPrices(lines: OrderLine[], books: Books, at: string): void {
-  for (const {product, chargedCents, replaced} of lines.flatMap(line =>
-    chargesUnlikeTodays(line, books),
-  )) {
-    if (!replaced.some(({value, until}) => value === chargedCents && at <= until)) {
+export function mustHaveGoodPrices(
+  lines: OrderLine[],
+  store: Customer,
+  books: Books,
+  at: string,
+): void {
+  const charges = lines.flatMap(line => chargesUnlikeTodays(line, store, books));
+  for (const {product, chargedCents, others} of charges) {
+    if (!others.some(({value, until}) => value === chargedCents && at <= until)) {
       throw new Refused('This price or deposit is no longer good.', {
         code: 'priceExpired',
         name: product.name,
@@ -75,8 +66,9 @@ export function mustHaveGoodPrices(lines: OrderLine[], books: Books, at: string)
 
 /** Tells the managers of lines that were sold for less than today's price or deposit. */
 export function oldPriceNotices(order: Order, books: Books, actor: Actor): ManagerNotice[] {
+  const store = mustFind(books, 'customers', order.customerId);
   const lines = order.lines
-    .flatMap(line => chargesUnlikeTodays(line, books))
+    .flatMap(line => chargesUnlikeTodays(line, store, books))
     .filter(({chargedCents, todayCents}) => chargedCents < todayCents)
     .map(({product, chargedCents, todayCents}) => ({
       productId: product.id,

@@ -1,5 +1,7 @@
 import type {Role} from '../accounts/member';
 import type {Books} from '../books';
+import {qtyByProduct} from '../lists';
+import type {Order} from './order';
 import type {Bought} from './returnCredit';
 
 type Seller = {userId: string; role: Role};
@@ -31,4 +33,28 @@ export function purchasesAfter(
   if (!before) return [];
   const sellers = {...before.sellers, [role]: userId};
   return [{...before, ...change, products: {...before.products, ...change.products}, sellers}];
+}
+
+type LastOrder = CustomerPurchases['lastOrder'];
+
+function asOrdered({createdAt, lines, takenOff}: Order): LastOrder {
+  const ordered = qtyByProduct([...lines, ...takenOff]);
+  return {at: createdAt, lines: [...ordered].map(([productId, qty]) => ({productId, qty}))};
+}
+
+/** "Repeat" offers the newest order that stands, in whatever order they arrive. */
+export function lastOrderWith(order: Order, books: Books): {lastOrder: LastOrder} {
+  const last = books.customerPurchases[order.customerId]?.lastOrder;
+  return {lastOrder: last && last.at > order.createdAt ? last : asOrdered(order)};
+}
+
+/** The changed row, if it is the store's last order that is cancelled. */
+export function purchasesWithout(cancelled: Order, books: Books): CustomerPurchases[] {
+  const {id, customerId, createdAt} = cancelled;
+  const before = books.customerPurchases[customerId];
+  if (!before?.lastOrder || before.lastOrder.at > createdAt) return [];
+  const [newest] = Object.values(books.orders)
+    .filter(each => each.customerId === customerId && each.id !== id && each.status !== 'cancelled')
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  return [{...before, lastOrder: newest ? asOrdered(newest) : null}];
 }

@@ -22,6 +22,14 @@ export const catalogueReaders: Readers<keyof typeof catalogueCommands> = {
     await read.one('products', productId);
     await readHoldersOf(read, [barcode]);
   },
+  priceList: ({id, archived}, read) =>
+    Promise.all([
+      read.one('priceLists', id),
+      read.where('priceLists', sql`not archived`),
+      archived && read.where('customers', sql`price_list_id = ${id}`),
+    ]),
+  listPrice: ({priceListId, productId}, read) =>
+    Promise.all([read.one('priceLists', priceListId), read.one('products', productId)]),
   packagingType: ({id}, read) => read.one('packagingTypes', id),
   capType: ({id}, read) => read.one('capTypes', id),
 };

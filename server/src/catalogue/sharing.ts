@@ -1,7 +1,9 @@
 import {roles, warehouseRoles} from '@draybook/domain';
 import type {SharingOf} from '../sync/Sharing';
 
-export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTypes'> = {
+export const catalogueSharing: SharingOf<
+  'products' | 'priceLists' | 'packagingTypes' | 'capTypes'
+> = {
   products: {
     fields: {
       id: 'plain',
@@ -12,7 +14,10 @@ export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTyp
       priceCents: 'plain',
       pastPricesCents: 'plain',
       replacedPrices: 'plain',
+      replacedOffers: 'plain',
       replacedPackaging: 'plain',
+      replacedCasePackaging: 'plain',
+      listPrices: 'plain',
       costCents: 'plain',
       casePriceCents: 'plain',
       caseCostCents: 'plain',
@@ -29,6 +34,7 @@ export const catalogueSharing: SharingOf<'products' | 'packagingTypes' | 'capTyp
     roles,
     hidden: ({role}) => (warehouseRoles.includes(role) ? [] : ['costCents', 'caseCostCents']),
   },
+  priceLists: {fields: {id: 'plain', name: 'plain', archived: 'plain'}, roles},
   packagingTypes: {
     fields: {
       id: 'plain',

@@ -4,9 +4,10 @@ import type {Readers} from '../outbox/Readers';
 import {everyRow} from '../sync/conditions';
 
 export const customerReaders: Readers<keyof typeof customerCommands> = {
-  async customer({id, routeId, customerNumber, archived}, read) {
+  async customer({id, routeId, priceListId, customerNumber, archived}, read) {
     const [before] = await Promise.all([
       read.one('customers', id),
+      read.one('priceLists', priceListId),
       customerNumber &&
         read.where('customers', sql`lower(customer_number) = lower(${customerNumber})`),
       archived && read.where('routes', everyRow),

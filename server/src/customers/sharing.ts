@@ -30,6 +30,8 @@ export const customerSharing: SharingOf<'routes' | 'customers' | 'visits'> = {
       lng: 'plain',
       routeId: 'plain',
       creditLimitCents: 'plain',
+      priceListId: 'plain',
+      replacedPriceLists: 'plain',
       status: 'plain',
       archived: 'plain',
       createdBy: 'plain',

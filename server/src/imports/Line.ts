@@ -13,12 +13,17 @@ export function isFault(value: unknown): value is CellFault {
 export class Line {
   /** The first reason to skip the row. */
   problem: RowProblem | undefined;
-  readonly warnings: RowProblem[] = [];
 
   constructor(
     private readonly row: TableRow,
     private readonly places: ReadonlyMap<string, number>,
+    readonly warnings: RowProblem[] = [],
   ) {}
+
+  /** The same row, with its fields in other columns. Its warnings are this line's too. */
+  inColumns(places: ReadonlyMap<ImportField, number>): Line {
+    return new Line(this.row, new Map([...this.places, ...places]), this.warnings);
+  }
 
   get number(): number {
     return this.row.number;

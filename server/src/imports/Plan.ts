@@ -21,6 +21,7 @@ export type Known = {
 };
 
 export type PlanContext = Known & {
+  columns: string[];
   mapping: ColumnMapping;
   options: ImportOptions;
   actor: Actor;

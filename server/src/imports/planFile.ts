@@ -72,7 +72,14 @@ async function planFile(
   }));
   const lines = unmapped.length > 0 ? [] : linesOf(table, mapping, kind);
   const whole = lines.filter(line => !line.problem);
-  const plan = planners[kind](whole, {...known, mapping, options: choices, actor, decimals});
+  const plan = planners[kind](whole, {
+    ...known,
+    columns: table.columns,
+    mapping,
+    options: choices,
+    actor,
+    decimals,
+  });
   return {
     ...plan,
     table,
@@ -114,6 +121,7 @@ export async function previewOf(job: Job, known: Known): Promise<Results['previe
     alsoAdded: {
       suppliers: namesOf(changes.suppliers),
       packagingTypes: namesOf(changes.packagingTypes),
+      priceLists: namesOf(changes.priceLists),
       routes: namesOf(changes.routes?.filter(route => !known.books.routes[route.id])),
     },
     openingCents: sumOf(entries, entry => ('openingCents' in entry ? entry.openingCents : 0)),

@@ -9,10 +9,11 @@ import type {Page} from './process/messages';
 const ROWS_PER_PAGE = 1_000;
 
 const needs: Record<ImportKind, Page['of'][]> = {
-  products: ['products', 'suppliers', 'packagingTypes'],
+  products: ['products', 'suppliers', 'packagingTypes', 'priceLists'],
   customers: [
     'customers',
     'routes',
+    'priceLists',
     'packagingTypes',
     'customerAccounts',
     'adjustments',

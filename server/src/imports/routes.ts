@@ -34,6 +34,7 @@ const options = z
     decimalMark: z.enum(importQuestions.decimalMark).describe('For figures such as 5.990'),
     dateOrder: z.enum(importQuestions.dateOrder).describe('For dates such as 03/04/2026'),
     knownNames: z.enum(importQuestions.knownNames).describe('For a new barcode under a known name'),
+    priceListId: field.id.describe('The price list that the price columns feed'),
     warehouseId: field.id.describe('Where the stock is, unless a row names a warehouse'),
     reason: field.reason.describe('The reason on opening balances and counts'),
     limit: z.coerce

@@ -18,6 +18,7 @@ import {access} from './017-access';
 import {syncAcrossChanges} from './018-sync';
 import {decimals} from './019-decimals';
 import {movingIn} from './020-moving-in';
+import {cases} from './021-cases';
 import {buying} from './022-buying';
 import {crates} from './023-crates';
 import {days} from './024-days';
@@ -44,6 +45,7 @@ export const migrations: Record<string, string> = {
   '018-sync': syncAcrossChanges,
   '019-decimals': decimals,
   '020-moving-in': movingIn,
+  '021-cases': cases,
   '022-buying': buying,
   '023-crates': crates,
   '024-days': days,

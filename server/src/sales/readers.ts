@@ -20,6 +20,19 @@ export async function readOrderInFull(read: BookReader, orderId: string): Promis
   await readAccount(read, order?.customerId);
 }
 
+/** Of the same store's orders that aren't cancelled. */
+function readNewestOtherOrder(read: BookReader, orderId: string): Promise<unknown> {
+  return read.where(
+    'orders',
+    sql`id = (
+      select id from orders
+      where org_id = ${read.orgId} and id <> ${orderId} and status <> 'cancelled'
+        and customer_id = (select customer_id from orders where org_id = ${read.orgId} and id = ${orderId})
+      order by created_at desc limit 1
+    )`,
+  );
+}
+
 /** Everything that deciding on a recovery, or voiding it, touches. */
 export async function readRecoveryInFull(
   read: BookReader,
@@ -47,7 +60,8 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
       read.where('packagingTypes', everyRow),
     ]);
   },
-  orderCancel: ({orderId}, read) => readOrderInFull(read, orderId),
+  orderCancel: ({orderId}, read) =>
+    Promise.all([readOrderInFull(read, orderId), readNewestOtherOrder(read, orderId)]),
   async payment({id, customerId, forOrderId, iouId, replacesId}, read, actor) {
     const original = await read.one('payments', replacesId);
     await Promise.all([

@@ -26,7 +26,6 @@ export const orders = {
   noVanText: 'A manager links you to one under Warehouses and vans.',
   noWarehouse: 'No warehouse to sell from',
   repeat: 'Repeat the last order',
-  eachAndTotal: '{{price}} each · {{total}}',
   onVan: '{{count, number}} on the van',
   notOnVan: '{{name}} isn’t on your van.',
   goods: 'Goods',

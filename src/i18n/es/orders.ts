@@ -28,7 +28,6 @@ export const orders: typeof english = {
   noVanText: 'Un gerente te asigna una en Almacenes y furgonetas.',
   noWarehouse: 'No hay almacén desde el que vender',
   repeat: 'Repetir el último pedido',
-  eachAndTotal: '{{price}}/ud. · {{total}}',
   onVan: '{{count, number}} en la furgoneta',
   notOnVan: '{{name}} no está en tu furgoneta.',
   goods: 'Mercancía',

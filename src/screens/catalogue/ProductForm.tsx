@@ -10,8 +10,6 @@ import {
   TextField,
   useField,
 } from '../../components';
-import {useChooseOnceMade} from '../../hooks/useChooseOnceMade';
-import {useGo} from '../../hooks/useGo';
 import {useInUse} from '../../hooks/useInUse';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
@@ -20,25 +18,28 @@ import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
 import {useProductWords} from '../shared/useProductWords';
 import {BarcodeField} from './BarcodeField';
-import {CaseBarcodes} from './CaseBarcodes';
+import {CaseFields} from './CaseFields';
+import {PackagingChoice} from './PackagingChoice';
+import {useResizeQuestion} from './useResizeQuestion';
 
 const blank = {...productDefaults, name: '', unit: 'bottle'};
 
 export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
   const {t} = useTranslation();
-  const go = useGo();
   const words = useProductWords();
   const form = useRecordForm('product', params, blank, useSavedAndBack());
   const {control, problem} = form;
-  const packaging = useField(control, 'packagingTypeId');
-  const packagingTypes = useInUse('packagingTypes', packaging.value);
+  const {save, sheet} = useResizeQuestion(form);
+  const supplier = useField(control, 'supplierId');
+  const suppliers = useInUse('suppliers', supplier.value);
   const itemNumber = useField(control, 'itemNumber');
-  const idOfNewPackaging = useChooseOnceMade(packagingTypes, packaging.onChange);
   const caps = useField(control, 'capsPerUnit');
   const units = [...new Set([...knownUnits, form.formState.defaultValues?.unit ?? blank.unit])];
 
   return (
-    <FormPage title={t(form.isNew ? 'catalogue.newProduct' : 'catalogue.editProduct')} form={form}>
+    <FormPage
+      title={t(form.isNew ? 'catalogue.newProduct' : 'catalogue.editProduct')}
+      form={{...form, save}}>
       <TextField label={t('shell.name')} {...useField(control, 'name')} />
       <BarcodeField
         label={t('catalogue.barcode')}
@@ -69,15 +70,17 @@ export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
         <MoneyField label={t('catalogue.cost')} {...useField(control, 'costCents')} />
         <TextField label={t('catalogue.category')} {...useField(control, 'category')} />
       </Row>
-      <NamedChoice
+      {suppliers.length > 0 && (
+        <NamedChoice
+          label={t('catalogue.usualSupplier')}
+          rows={[{id: '', name: t('catalogue.noSupplier')}, ...suppliers]}
+          value={supplier.value ?? ''}
+          onChange={id => supplier.onChange(id || null)}
+        />
+      )}
+      <PackagingChoice
         label={t('catalogue.packagingType')}
-        rows={[{id: '', name: t('catalogue.noDeposit')}, ...packagingTypes]}
-        value={packaging.value ?? ''}
-        onChange={id => packaging.onChange(id || null)}
-        create={{
-          label: t('catalogue.newPackagingType'),
-          onPress: () => go.to('PackagingTypeForm', {initial: {id: idOfNewPackaging()}}),
-        }}
+        {...useField(control, 'packagingTypeId')}
       />
       <Row even align="flex-start">
         <NumberField
@@ -89,8 +92,8 @@ export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
         />
         <NumberField label={t('catalogue.lowStockQty')} {...useField(control, 'lowStockQty')} />
       </Row>
-      <NumberField label={t('catalogue.caseSize')} {...useField(control, 'caseSize')} />
-      <CaseBarcodes form={form} />
+      <CaseFields form={form} />
+      {sheet}
     </FormPage>
   );
 }

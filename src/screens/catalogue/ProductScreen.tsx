@@ -17,6 +17,7 @@ import {useMay, useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
+import {ProductListPrices} from './priceLists/ProductListPrices';
 import {ProductSummary} from './ProductSummary';
 
 function ProductPage({product}: {product: Product}): ReactElement {
@@ -26,7 +27,8 @@ function ProductPage({product}: {product: Product}): ReactElement {
   const format = useFormat();
   const mayEdit = useMay('product');
   const packaging = useName('packagingTypes', product.packagingTypeId);
-  const {archived, itemNumber, category, costCents, capsPerUnit} = product;
+  const casePackaging = useName('packagingTypes', product.casePackagingTypeId);
+  const {archived, itemNumber, category, costCents, caseCostCents, capsPerUnit} = product;
 
   return (
     <Page
@@ -34,6 +36,12 @@ function ProductPage({product}: {product: Product}): ReactElement {
         <ScreenHeader
           title={t('catalogue.product')}
           menu={[
+            mayEdit && {
+              icon: 'tag-multiple',
+              label: t('catalogue.priceLists.new'),
+              detail: t('catalogue.priceLists.newText'),
+              onPress: () => go.to('PriceListForm', {}),
+            },
             mayEdit && {
               icon: archived ? 'archive-arrow-up' : 'archive',
               label: t(archived ? 'catalogue.restore' : 'catalogue.archive'),
@@ -62,6 +70,7 @@ function ProductPage({product}: {product: Product}): ReactElement {
           onPress={() => go.to('Movements', {productId: product.id})}
         />
       </RowGroup>
+      <ProductListPrices product={product} />
       <SectionTitle title={t('shell.details')} />
       <Card>
         {!!product.barcode && <KeyValue label={t('catalogue.barcode')} value={product.barcode} />}
@@ -73,7 +82,11 @@ function ProductPage({product}: {product: Product}): ReactElement {
         {costCents !== null && (
           <KeyValue label={t('catalogue.cost')} value={format.money(costCents)} />
         )}
+        {caseCostCents !== null && (
+          <KeyValue label={t('catalogue.caseCost')} value={format.money(caseCostCents)} />
+        )}
         {!!packaging && <KeyValue label={t('catalogue.packagingType')} value={packaging} />}
+        {!!casePackaging && <KeyValue label={t('catalogue.casePackaging')} value={casePackaging} />}
         {capsPerUnit > 0 && (
           <KeyValue label={t('catalogue.capsPerUnit')} value={format.number(capsPerUnit)} />
         )}

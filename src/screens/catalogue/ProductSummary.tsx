@@ -1,4 +1,4 @@
-import {levelOf, totalForSaleOf, type Product} from '@draybook/domain';
+import {levelOf, pricesFor, totalForSaleOf, type Product} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, RowGroup, SectionTitle} from '../../components';
@@ -7,6 +7,7 @@ import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {useLevelText} from '../shared/goods/useLevelText';
 import {warehouseIcons} from '../shared/goods/warehouseIcons';
+import {usePriceWords} from '../shared/usePriceWords';
 import {iconOf, useProductWords} from '../shared/useProductWords';
 import {DueOnOrders} from './DueOnOrders';
 import {StockBadge} from './StockBadge';
@@ -18,6 +19,7 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
+  const prices = usePriceWords().prices(pricesFor(product, null));
   const textOf = useLevelText();
   const stock = useTable('stock');
   const warehouses = useWarehouses().filter(({id, type}) => {
@@ -30,7 +32,7 @@ export function ProductSummary({product, onPress}: Props): ReactElement {
         <ListRow
           icon={iconOf(product)}
           title={product.name}
-          detail={`${format.money(product.priceCents)} · ${words.packing(product)}`}
+          detail={`${words.packing(product)}\n${prices}`}
           trailing={
             product.archived ? (
               <Badge tone="quiet" label={t('catalogue.archived')} />

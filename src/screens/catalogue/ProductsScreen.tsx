@@ -1,4 +1,4 @@
-import {totalForSaleOf, type Product} from '@draybook/domain';
+import {pricesFor, totalForSaleOf, type Product} from '@draybook/domain';
 import {memo, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -23,6 +23,8 @@ const ProductTile = memo(function ProductTile({product}: {product: Product}): Re
   const go = useGo();
   const format = useFormat();
   const words = useProductWords();
+  const {t} = useTranslation();
+  const {casePriceCents} = pricesFor(product, null);
   const qty = useAppSelector(state => totalForSaleOf(selectBooks(state).stock, product.id));
   return (
     <Card onPress={() => go.to('Product', {id: product.id})} style={styles.fill}>
@@ -33,6 +35,11 @@ const ProductTile = memo(function ProductTile({product}: {product: Product}): Re
       <Column gap={0} style={styles.fill}>
         <Text variant="strong">{product.name}</Text>
         <Text variant="detail">{words.packing(product)}</Text>
+        {casePriceCents !== undefined && (
+          <Text variant="detail">
+            {t('catalogue.aCase', {price: format.money(casePriceCents)})}
+          </Text>
+        )}
       </Column>
       <Text variant="strong" tone="accent" style={styles.price}>
         {format.money(product.priceCents)}

@@ -12,6 +12,7 @@ import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {FormPage} from '../shared/FormPage';
 import {LookAlikeNotice} from '../shared/LookAlikeNotice';
 import {NamedChoice} from '../shared/NamedChoice';
+import {PriceListChoice} from '../shared/PriceListChoice';
 import {LocationField} from './LocationField';
 
 export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement {
@@ -113,6 +114,10 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
           onChange={id => route.onChange(id || null)}
         />
       )}
+      <PriceListChoice
+        label={t('catalogue.priceLists.one')}
+        {...useField(control, 'priceListId')}
+      />
       <MoneyField
         label={t('money.creditLimit')}
         hint={t(isLocked ? 'customers.limitLocked' : 'customers.limitHint')}

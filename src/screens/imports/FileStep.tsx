@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, ResultHead, RowGroup} from '../../components';
 import {FixedWarehouseChoice} from '../shared/goods/FixedWarehouseChoice';
+import {PriceListChoice} from '../shared/PriceListChoice';
 import {FailureNotice} from './FailureNotice';
 import {StepPage} from './StepPage';
 import type {Import} from './useImport';
@@ -12,10 +13,12 @@ type Props = {
   failure: Import['failure'];
   /** Where imported stock is. */
   warehouse: {value: string | undefined; onChange(id: string): void};
+  /** What a product file's prices are for. */
+  priceList: {value: string | undefined; onChange(id: string | null): void};
   onPick(): Promise<void>;
 };
 
-export function FileStep({kind, failure, warehouse, onPick}: Props): ReactElement {
+export function FileStep({kind, failure, warehouse, priceList, onPick}: Props): ReactElement {
   const {t} = useTranslation();
   const isStock = kind === 'stock';
   return (
@@ -32,6 +35,7 @@ export function FileStep({kind, failure, warehouse, onPick}: Props): ReactElemen
         detail={t('imports.pickText', importLimits)}
       />
       {isStock && <FixedWarehouseChoice label={t('stock.warehouse')} {...warehouse} />}
+      {kind === 'products' && <PriceListChoice label={t('imports.pricesFor')} {...priceList} />}
       <RowGroup>
         <ListRow
           icon="table"

@@ -19,17 +19,24 @@ const listOf: Record<ImportKind, ListName> = {
   stock: 'Stock',
 };
 
-export function ImportScreen({kind}: {kind: ImportKind}): ReactElement {
+export function ImportScreen({
+  kind,
+  ...params
+}: {
+  kind: ImportKind;
+  priceListId?: string;
+}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const navigation = useNavigation();
   const {pickSpreadsheet} = useDevice();
   const [warehouseId, setWarehouseId] = useState(useFixedWarehouses()[0]?.id);
+  const [priceListId, setPriceListId] = useState(params.priceListId);
   const {read, mapping, options, work, sent, failure, open, answer, map, refresh, save} = useImport(
     kind,
     kind === 'stock'
       ? {warehouseId, reason: t('imports.openingStock')}
-      : {reason: t('imports.fields.openingBalance')},
+      : {priceListId, reason: t('imports.fields.openingBalance')},
   );
   const [isReviewing, setReviewing] = useState(false);
 
@@ -57,6 +64,7 @@ export function ImportScreen({kind}: {kind: ImportKind}): ReactElement {
       <FileStep
         kind={kind}
         warehouse={{value: warehouseId, onChange: setWarehouseId}}
+        priceList={{value: priceListId, onChange: id => setPriceListId(id ?? undefined)}}
         failure={failure}
         onPick={pick}
       />

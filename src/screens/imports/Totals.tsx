@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, KeyValue} from '../../components';
 import {useFormat} from '../../i18n/FormatContext';
 
-const tables = ['suppliers', 'packagingTypes', 'routes'] as const;
+const tables = ['suppliers', 'packagingTypes', 'routes', 'priceLists'] as const;
 
 /** What the import brings beside its rows, to check against the old books. */
 export function Totals({

@@ -19,7 +19,9 @@ import {useProductWords} from './useProductWords';
 
 export type LineLook = {
   detail: string;
-  /** For a line that keeps its own. */
+  /** What the line comes to. */
+  total?: string;
+  /** The line's own, which may not be today's. */
   caseSize?: number | null;
   /** The most that the line may hold, and why, such as "9 in stock". More shows as short. */
   cap?: {qty: number; text: string};
@@ -62,6 +64,11 @@ export function LineCard({
         <Column grow gap={0}>
           <Text variant="strong">{name}</Text>
           <Text variant="detail">{detail}</Text>
+          {!!look.total && (
+            <Text variant="strong" tone="accent">
+              {look.total}
+            </Text>
+          )}
         </Column>
         {hasCases ? (
           <IconButton
@@ -84,8 +91,8 @@ export function LineCard({
       </Row>
       {hasCases && (
         <CasesAndLoose
-          caseSize={look.caseSize}
           product={product}
+          caseSize={look.caseSize}
           subject={name}
           value={qty}
           onChange={onQty}

@@ -3,6 +3,7 @@ import {editsOfChangedFields} from './editsOfChangedFields';
 import {emptiesFields} from './emptiesFields';
 import {moneyFields} from './moneyFields';
 import {movingInFields} from './movingInFields';
+import {priceListFields} from './priceListFields';
 import {purchaseCosts} from './purchaseCosts';
 import {receiptsThatCloseOrders} from './receiptsThatCloseOrders';
 import type {Step} from './Step';
@@ -18,6 +19,7 @@ export const stepsTo: Record<number, Step[]> = {
     stockWork,
     stockLevels,
     movingInFields,
+    priceListFields,
     moneyFields,
     receiptsThatCloseOrders,
     countsWithLotsAndPallets,

@@ -28,6 +28,7 @@ const STORE = 'store|customer|cust|client|shop|outlet|account|acct|cliente|tiend
 const PHONE = 'phone|telephone|tel|mobile|cell|telefono|tfno|fono|movil|celular|whatsapp';
 const CONTACT = 'contact|contacto|owner|encargado|responsable';
 const ROUTE = 'route|ruta';
+const PRICE_LIST = 'price ?(list|level|group)|tariff|tarifa|lista (de )?precios?';
 const WAREHOUSE = 'warehouse|depot|almacen|bodega';
 const LOW = 'low stock|reorder (level|point)|min(imum)? (stock|qty|level)|stock (minimo|bajo)';
 
@@ -105,7 +106,7 @@ const customers: Record<FieldOf<'customers'>, Names> = {
       just(STORE),
       anyWord('name|nombre'),
     ],
-    never: anyWord(CONTACT, ROUTE, 'first|last'),
+    never: anyWord(CONTACT, ROUTE, PRICE_LIST, 'first|last'),
   },
   customerNumber: {
     likely: [
@@ -129,6 +130,7 @@ const customers: Record<FieldOf<'customers'>, Names> = {
     ],
   },
   route: {likely: [just(ROUTE), anyWord(ROUTE)]},
+  priceList: {likely: [anyWord(PRICE_LIST)]},
   creditLimit: {likely: [anyWord('credit limit|limite|cupo'), just('limit')]},
   openingBalance: {
     likely: [

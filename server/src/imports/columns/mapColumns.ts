@@ -6,6 +6,7 @@ import {
 } from '@draybook/domain';
 import {HttpProblem} from '../../http/problems';
 import {columnNames} from './columnNames';
+import {listColumnOf} from './listColumns';
 import {wordsOf} from './words';
 
 const {compare} = new Intl.Collator('en', {sensitivity: 'base', ignorePunctuation: true});
@@ -28,7 +29,9 @@ export function guessColumns(
   fields: readonly ImportField[] = importFields[kind],
 ): ColumnMapping {
   const mapping: ColumnMapping = {};
-  let free = columns.map(column => ({column, words: wordsOf(column)}));
+  let free = columns
+    .filter(column => !listColumnOf(column))
+    .map(column => ({column, words: wordsOf(column)}));
   for (const field of fields) {
     const {likely = [], never} = columnNames[kind][field] ?? {};
     const fitting = likely.flatMap(name => free.filter(({words}) => name.test(words)));

@@ -14,10 +14,12 @@ import {randomUUID} from 'node:crypto';
 import {decimalMarkOf} from '../cells/amounts';
 import {cellsOf, type Line} from '../Line';
 import {allOf, changesBetween, outcomeOf, type Plan, type PlanContext} from '../Plan';
+import {PriceLists} from '../PriceLists';
 import {matchStores, type StoreMatch} from './matchStores';
 import {openingPlanner} from './openings';
 import {RoutePlanner} from './RoutePlanner';
 import {readStoreLine} from './storeLines';
+import {onListOf} from './storeLists';
 
 const storedAs: [ImportField, keyof Customer][] = [
   ['name', 'name'],
@@ -27,6 +29,7 @@ const storedAs: [ImportField, keyof Customer][] = [
   ['address', 'address'],
   ['driverNote', 'driverNote'],
   ['route', 'routeId'],
+  ['priceList', 'priceListId'],
   ['creditLimit', 'creditLimitCents'],
   ['latitude', 'lat'],
   ['longitude', 'lng'],
@@ -40,6 +43,7 @@ export function planCustomers(lines: Line[], context: PlanContext): Plan {
     options.decimalMark ?? decimalMarkOf(cellsOf(lines, 'creditLimit', 'openingBalance'));
   const usable = lines.flatMap(line => readStoreLine(line, {mark, decimals}) ?? []);
   const routes = new RoutePlanner(books.routes, actor.userId);
+  const lists = new PriceLists(books.priceLists);
   const openingOf = openingPlanner(lines, {mark, decimals}, context);
 
   function storeOf({line, fields, before}: StoreMatch): Customer {
@@ -49,7 +53,7 @@ export function planCustomers(lines: Line[], context: PlanContext): Plan {
           newCustomer({...customerDefaults, id: randomUUID(), phone: '', ...fields}, actor),
           actor,
         );
-    return {...store, routeId: routes.place(store, line)};
+    return {...onListOf(line, store, lists, actor.at), routeId: routes.place(store, line)};
   }
 
   function planStore(row: StoreMatch): {entry: ImportedCustomer; changes: Changes} {
@@ -81,7 +85,11 @@ export function planCustomers(lines: Line[], context: PlanContext): Plan {
   const planned = matchStores(usable, Object.values(books.customers)).map(planStore);
   return {
     entries: planned.map(({entry}) => entry),
-    changes: {...allOf(planned.map(({changes}) => changes)), routes: routes.changedRoutes()},
+    changes: {
+      ...allOf(planned.map(({changes}) => changes)),
+      routes: routes.changedRoutes(),
+      priceLists: lists.added,
+    },
     stockCounts: [],
   };
 }

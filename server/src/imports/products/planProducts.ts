@@ -1,6 +1,7 @@
 import {
   barcodeKey,
   editedProduct,
+  pricesFor,
   type ImportedProduct,
   type ImportField,
   type Product,
@@ -12,6 +13,7 @@ import {changesBetween, outcomeOf, type Plan, type PlanContext} from '../Plan';
 import {casePlanner} from './caseBarcodes';
 import {Catalogue} from './Catalogue';
 import {Links} from './Links';
+import {ListPrices} from './ListPrices';
 import {matchProducts, type Match} from './matchProducts';
 import {notationOf, readDetails, readProductLine} from './productLines';
 
@@ -28,6 +30,7 @@ const storedAs: [ImportField, keyof Product][] = [
   ['caseSize', 'caseSize'],
   ['caseBarcode', 'caseBarcodes'],
   ['casePrice', 'casePriceCents'],
+  ['priceList', 'listPrices'],
   ['caseCost', 'caseCostCents'],
   ['packaging', 'packagingTypeId'],
   ['casePackaging', 'casePackagingTypeId'],
@@ -49,6 +52,7 @@ export function planProducts(lines: Line[], context: PlanContext): Plan {
   const rows = matchProducts(usable, catalogue, options);
   const casesOf = casePlanner(rows, catalogue);
   const links = new Links(books, notation);
+  const listPrices = new ListPrices(context, notation);
 
   /** It has only what the row says, so that an update keeps the rest. */
   function payloadOf(row: Match): ProductFields {
@@ -73,14 +77,16 @@ export function planProducts(lines: Line[], context: PlanContext): Plan {
   for (const row of rows) {
     const {before} = row;
     const payload = payloadOf(row);
-    const product = editedProduct(before, payload, actor.at);
+    const product = editedProduct(before, listPrices.place(payload, row), actor.at);
     const result = outcomeOf(before && changesBetween(before, product, storedAs));
-    const oldPriceCents = result.outcome === 'updated' ? before?.priceCents : undefined;
+    const was = before && pricesFor(before, options.priceListId ?? null);
+    const oldPriceCents = result.outcome === 'updated' ? was?.priceCents : undefined;
     entries.push({...payload, ...result, oldPriceCents});
     if (result.outcome !== 'unchanged') products.push(product);
   }
   const changes = {
     products,
+    priceLists: listPrices.lists.added,
     suppliers: links.suppliers.added,
     packagingTypes: links.packagingTypes.added,
   };

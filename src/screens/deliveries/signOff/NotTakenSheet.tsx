@@ -1,9 +1,10 @@
 import {orderWithLess, sumOf, type Order, type OrderLine, type ReturnLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Column, KeyValue, ListRow, Sheet, Stepper, Text} from '../../../components';
+import {Button, Card, Column, KeyValue, ListRow, Sheet, Text} from '../../../components';
 import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
+import {CasesAndLoose} from '../../shared/counting/CasesAndLoose';
 import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
 import {useNotTaken} from './useNotTaken';
 
@@ -24,24 +25,22 @@ export function NotTakenSheet({order, onClose}: {order: Order; onClose(): void})
     onClose();
   }
 
-  function renderLine({productId, qty}: OrderLine): ReactElement {
-    const name = products[productId]?.name ?? '';
+  function renderLine({productId, qty, caseSize}: OrderLine): ReactElement | null {
+    const product = products[productId];
+    if (!product) return null;
+    const {name} = product;
     const none: ReturnLine = {productId, qty: 0, reason: 'unsold'};
     const left = notTaken.find(line => line.productId === productId) ?? none;
     return (
       <Card key={productId}>
-        <ListRow
-          title={name}
-          detail={t('deliveries.less.brought', {count: qty})}
-          trailing={
-            <Stepper
-              compact
-              label={name}
-              value={qty - left.qty}
-              max={qty}
-              onChange={taken => change({...left, qty: qty - taken})}
-            />
-          }
+        <ListRow title={name} detail={t('deliveries.less.brought', {count: qty})} />
+        <CasesAndLoose
+          product={product}
+          caseSize={caseSize}
+          subject={name}
+          value={qty - left.qty}
+          max={qty}
+          onChange={taken => change({...left, qty: qty - taken})}
         />
         {left.qty > 0 && (
           <ReturnReasonSelect value={left.reason} onChange={reason => change({...left, reason})} />

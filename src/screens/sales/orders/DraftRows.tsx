@@ -20,21 +20,21 @@ export function DraftRows({query}: {query: string}): ReactElement | null {
     <>
       <SectionTitle title={t('orders.drafts')} />
       <RowGroup>
-        {drafts.map(({customerId, lines}) => (
+        {drafts.map(draft => (
           <ListRow
-            key={customerId}
+            key={draft.customerId}
             icon="pencil"
             tone="warning"
-            title={books.customers[customerId]?.name ?? t('orders.order')}
-            detail={t('counting.lines', {count: lines.length})}
+            title={books.customers[draft.customerId]?.name ?? t('orders.order')}
+            detail={t('counting.lines', {count: draft.lines.length})}
             trailing={
               <Amount
-                cents={totalsOf(pricedLines(lines, books)).totalCents}
+                cents={totalsOf(pricedLines(draft, books)).totalCents}
                 tone="warning"
                 label={t('orders.draft')}
               />
             }
-            onPress={() => go.to('OrderForm', {customerId})}
+            onPress={() => go.to('OrderForm', {customerId: draft.customerId})}
           />
         ))}
       </RowGroup>

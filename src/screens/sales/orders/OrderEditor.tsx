@@ -1,15 +1,17 @@
-import {forSaleOf, type Product} from '@draybook/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {byProduct, forSaleOf, pricesFor, worthOf, type Product} from '@draybook/domain';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ConfirmSheet, Footer, Page} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
-import {useByName, useName, useTable} from '../../../hooks/workspace';
+import {useRow, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import type {LineLook} from '../../shared/LineCard';
 import {LineEditor} from '../../shared/LineEditor';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {usePriceWords} from '../../shared/usePriceWords';
 import {Checkout} from './Checkout';
 import type {DraftLine} from './orderDraft';
+import {useOffered} from './useOffered';
 import {useSale, type SaleStart} from './useSale';
 
 export function OrderEditor({title, start}: {title: string; start: SaleStart}): ReactElement {
@@ -19,14 +21,11 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
   const sale = useSale(start);
   const {draft, from} = sale;
   const isVan = from.type === 'van';
-  const customer = useName('customers', draft.customerId);
+  const customer = useRow('customers', draft.customerId);
+  const words = usePriceWords();
   const stock = useTable('stock');
-  const products = useByName('products');
-  const offered = useMemo(
-    () =>
-      products.filter(({id, archived}) => !archived && (!isVan || forSaleOf(stock, from.id, id))),
-    [products, stock, isVan, from.id],
-  );
+  const offered = useOffered(draft.customerId, from);
+  const priced = byProduct(sale.order.lines);
   const [isDiscarding, setDiscarding] = useState(false);
   const hasLines = draft.lines.length > 0;
 
@@ -39,10 +38,17 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
     return t(archived ? 'problems.productArchived' : 'orders.notOnVan', {name});
   }
 
-  function lookOf(line: DraftLine, product: Product): LineLook {
-    const cents = line.priceCents ?? product.priceCents;
+  function offerOf(product: Product): string {
+    const prices = pricesFor(product, customer?.priceListId ?? null);
+    return `${words.prices(prices)}\n${capOf(product).text}`;
+  }
+
+  function lookOf({productId}: DraftLine, product: Product): LineLook {
+    const line = priced.get(productId);
     return {
-      detail: t('orders.eachAndTotal', {price: money(cents), total: money(cents * line.qty)}),
+      detail: line ? words.prices(line) : '',
+      total: line && money(worthOf(line)),
+      caseSize: line?.caseSize,
       cap: product.archived ? {qty: 0, text: notOfferedText(product)} : capOf(product),
     };
   }
@@ -74,7 +80,7 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
       header={
         <ScreenHeader
           title={title}
-          subtitle={`${customer} · ${from.name}`}
+          subtitle={`${customer?.name} · ${from.name}`}
           actions={hasLines && !start.refused ? [discardAction] : []}
         />
       }
@@ -98,7 +104,7 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
         qtyKey="qty"
         newLine={({id}, qty): DraftLine => ({productId: id, qty})}
         products={offered}
-        productDetailOf={product => `${money(product.priceCents)} · ${capOf(product).text}`}
+        productDetailOf={offerOf}
         notOfferedText={notOfferedText}
         lookOf={lookOf}
         below={<Checkout sale={sale} />}

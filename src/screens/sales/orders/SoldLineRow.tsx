@@ -1,20 +1,20 @@
-import type {OrderLine} from '@draybook/domain';
+import {worthOf, type OrderLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {ListRow, RowGroup} from '../../../components';
 import {useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useProductWords} from '../../shared/useProductWords';
+import {usePriceWords} from '../../shared/usePriceWords';
 
-export function SoldLineRow({line: {productId, qty, priceCents}}: {line: OrderLine}): ReactElement {
+export function SoldLineRow({line}: {line: OrderLine}): ReactElement {
   const {money} = useFormat();
-  const words = useProductWords();
-  const product = useRow('products', productId);
+  const words = usePriceWords();
+  const product = useRow('products', line.productId);
   return (
     <RowGroup>
       <ListRow
         title={product?.name ?? ''}
-        detail={`${words.units(qty, product?.unit)} × ${money(priceCents)}`}
-        trailing={money(qty * priceCents)}
+        detail={words.line(line, product)}
+        trailing={money(worthOf(line))}
       />
     </RowGroup>
   );

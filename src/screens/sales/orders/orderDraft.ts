@@ -1,10 +1,8 @@
-import type {Books, OrderPayload} from '@draybook/domain';
+import {pricesFor, type Books, type GivenLine, type OrderPayload} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
 import type {DraftKey, DraftOf} from '../../../features/draftShapes';
 import type {State} from '../../../features/store';
-
-type SoldLine = OrderPayload['lines'][number];
 
 export type OrderDraft = DraftOf<'order'>;
 export type DraftLine = OrderDraft['lines'][number];
@@ -38,14 +36,20 @@ export const selectOrderDrafts = createSelector(
       .filter(draft => draft.lines.length > 0),
 );
 
+/** At the store's prices of today. A line that is being fixed keeps those that it was sold at. */
 export function pricedLines(
-  lines: DraftLine[],
-  {products, packagingTypes}: Pick<Books, 'products' | 'packagingTypes'>,
-): SoldLine[] {
-  return lines.flatMap(line => {
+  {customerId, lines}: OrderDraft,
+  {products, packagingTypes, customers}: Books,
+): GivenLine[] {
+  const priceListId = customers[customerId]?.priceListId ?? null;
+  return lines.flatMap(({priceCents, ...line}) => {
     const product = products[line.productId];
     if (!product) return [];
-    const depositCents = packagingTypes[product.packagingTypeId ?? '']?.depositCents;
-    return [{priceCents: product.priceCents, depositCents, ...line}];
+    return {
+      ...(priceCents === undefined ? pricesFor(product, priceListId) : {priceCents}),
+      depositCents: packagingTypes[product.packagingTypeId ?? '']?.depositCents,
+      caseDepositCents: packagingTypes[product.casePackagingTypeId ?? '']?.depositCents,
+      ...line,
+    };
   });
 }

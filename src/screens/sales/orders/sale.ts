@@ -37,7 +37,7 @@ type Circumstances = {
 
 export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumstances): Sale {
   const {id, customerId, paidNow, paymentId} = draft;
-  const lines = pricedLines(draft.lines, books);
+  const lines = pricedLines(draft, books);
   const totals = totalsOf(lines);
   const account = mustFind(books, 'customerAccounts', customerId);
   const dueCents = dueOnNewOrder(account, id, totals.totalCents, new Date().toISOString());

@@ -1,11 +1,12 @@
-import {limits, returnReasons, type ReturnLine} from '@draybook/domain';
+import {returnReasons, type Product, type ReturnLine} from '@draybook/domain';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Divider, ListRow, Stepper} from '../../../components';
+import {Button, Divider, IconButton, ListRow} from '../../../components';
+import {CasesAndLoose} from '../../shared/counting/CasesAndLoose';
 import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
 
 type Props = {
-  name: string;
+  product: Product;
   /** One product's lines. The card's own stepper sets the quantity of the first. */
   lines: ReturnLine[];
   /** Without a new line, the old one is removed. */
@@ -14,10 +15,12 @@ type Props = {
 };
 
 /** Why a product comes back. Each further reason is a line with its own quantity. */
-export function ReturnReasons({name, lines, onReplace, onAdd}: Props): ReactElement {
+export function ReturnReasons({product, lines, onReplace, onAdd}: Props): ReactElement {
   const {t} = useTranslation();
   const [first] = lines;
   const unused = returnReasons.find(reason => !lines.some(line => line.reason === reason));
+  const nameOf = ({reason}: ReturnLine): string =>
+    `${product.name}, ${t(`purchasing.reasons.${reason}`)}`;
   return (
     <>
       {lines.map((line, index) => (
@@ -28,16 +31,19 @@ export function ReturnReasons({name, lines, onReplace, onAdd}: Props): ReactElem
               <ListRow
                 title={t('returns.andAlso')}
                 trailing={
-                  <Stepper
-                    compact
-                    label={`${name}, ${t(`purchasing.reasons.${line.reason}`)}`}
-                    value={line.qty}
-                    onChange={qty => onReplace(line, {...line, qty})}
-                    onRemove={() => onReplace(line)}
-                    min={1}
-                    max={limits.qty}
+                  <IconButton
+                    icon="trash-can-outline"
+                    tone="quiet"
+                    label={t('kit.remove', {label: nameOf(line)})}
+                    onPress={() => onReplace(line)}
                   />
                 }
+              />
+              <CasesAndLoose
+                product={product}
+                subject={nameOf(line)}
+                value={line.qty}
+                onChange={qty => onReplace(line, {...line, qty})}
               />
             </>
           )}

@@ -15,24 +15,25 @@ import {useCommandForm} from '../../../hooks/useCommandForm';
 import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
 import {useGo} from '../../../hooks/useGo';
 import {useRecord} from '../../../hooks/useRecord';
-import {useByName, useMyVan, useRole} from '../../../hooks/workspace';
+import {useByName, useMyVan, useRole, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {CustomerChoice} from '../../shared/CustomerChoice';
 import {FormPage} from '../../shared/FormPage';
 import type {LineLook} from '../../shared/LineCard';
 import {LineEditor} from '../../shared/LineEditor';
+import {usePriceWords} from '../../shared/usePriceWords';
 import {useProductWords} from '../../shared/useProductWords';
 import {ReturnPlaceChoice} from './ReturnPlaceChoice';
 import {ReturnReasons} from './ReturnReasons';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
-import {useCreditsText} from './useCreditsText';
 
 export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload>}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
   const words = useProductWords();
-  const creditsText = useCreditsText();
+  const priceWords = usePriceWords();
+  const catalogue = useTable('products');
   const van = useMyVan();
   const [usual] = useFixedWarehouses();
   const warehouseId = useRole() === 'driver' ? van?.id : (initial?.warehouseId ?? usual?.id);
@@ -78,9 +79,10 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
     const own = perProduct.get(product.id) ?? [first];
     const sales: CreditedLine[] = credited.get(product.id) ?? [];
     const count = sumOf(sales, uncreditedOf);
+    const credits = sales.flatMap(sale => sale.credits);
     const lacksQty = isSubmitted && own.some(line => line.qty === 0);
     return {
-      detail: creditsText(sales.flatMap(sale => sale.credits)) || boughtText(product),
+      detail: priceWords.sum(credits, product) || boughtText(product),
       error: lacksQty ? t('returns.howMany') : undefined,
       children: (
         <>
@@ -90,7 +92,7 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
             </Row>
           )}
           <ReturnReasons
-            name={product.name}
+            product={product}
             lines={own}
             onReplace={replace}
             onAdd={line => lines.onChange([...lines.value, line])}
@@ -102,8 +104,7 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
 
   function summary(): FooterSummary {
     if (!credit) {
-      const qty = sumOf(lines.value, line => line.qty);
-      return {title: words.units(qty, undefined), detail: t('returns.creditToFollow')};
+      return {title: words.total(lines.value, catalogue), detail: t('returns.creditToFollow')};
     }
     const amount = format.money(credit.creditCents);
     return uncredited > 0

@@ -14,12 +14,13 @@ import {useName, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {usePriceWords} from '../../shared/usePriceWords';
+import {useProductWords} from '../../shared/useProductWords';
 import {useVoiding} from '../../shared/useVoiding';
 import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
 import {useAccountActions} from '../corrections/useAccountActions';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
-import {useCreditsText} from './useCreditsText';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
 type LineWords = {title: string; detail: string; trailing?: string};
@@ -28,7 +29,8 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const creditsText = useCreditsText();
+  const priceWords = usePriceWords();
+  const words = useProductWords();
   const shareNote = useShareNote();
   const products = useTable('products');
   const customer = useName('customers', taken.customerId);
@@ -42,12 +44,13 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
     : t('returns.creditToFollow');
 
   function wordsOf(line: CreditedLine): LineWords {
-    const title = `${format.number(line.qty)} × ${products[line.productId]?.name ?? ''}`;
+    const product = products[line.productId];
+    const title = `${product?.name ?? ''} · ${words.cases(line.qty, product)}`;
     const reason = t(`purchasing.reasons.${line.reason}`);
     if (!isCreditKnown) return {title, detail: reason};
     const details = [
       reason,
-      creditsText(line.credits),
+      priceWords.sum(line.credits, product),
       uncreditedOf(line) > 0 && t('returns.noCredit', {count: uncreditedOf(line)}),
     ];
     return {

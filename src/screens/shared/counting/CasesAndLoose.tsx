@@ -9,11 +9,19 @@ type Props = {
   onChange(qty: number): void;
   /** The size that a line was sold or bought at. By default it is today's. */
   caseSize?: number | null;
+  max?: number;
   /** Tells screen readers which of several these are. */
   subject?: string;
 };
 
-export function CasesAndLoose({product, value, onChange, caseSize, subject}: Props): ReactElement {
+export function CasesAndLoose({
+  product,
+  value,
+  onChange,
+  caseSize,
+  max = limits.qty,
+  subject,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const size = caseSize ?? caseSizeOf(product) ?? 1;
   // Kept apart from the total, so that typing 30 loose doesn't turn into 1 case and 6 midway.
@@ -34,7 +42,7 @@ export function CasesAndLoose({product, value, onChange, caseSize, subject}: Pro
         subject={subject}
         value={value}
         onChange={onChange}
-        max={limits.qty}
+        max={max}
       />
     );
   }
@@ -44,15 +52,16 @@ export function CasesAndLoose({product, value, onChange, caseSize, subject}: Pro
         label={t('counting.casesOf', {size})}
         subject={subject}
         value={cases}
-        max={Math.floor((limits.qty - loose) / size)}
+        max={Math.floor((max - loose) / size)}
         onChange={next => change(next, loose)}
       />
       <Stepper
         label={t('counting.loose')}
         subject={subject}
         value={loose}
-        max={limits.qty - cases * size}
+        max={max - cases * size}
         onChange={next => change(cases, next)}
+        onBorrow={cases > 0 ? () => change(cases - 1, size - 1) : undefined}
       />
     </Row>
   );

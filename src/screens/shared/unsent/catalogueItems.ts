@@ -14,6 +14,16 @@ export const catalogueItems: ItemWordings<keyof typeof catalogueCommands> = {
     title: 'catalogue.barcode',
     subjectOf: ({productId}, books) => books.products[productId]?.name,
   },
+  priceList: {
+    icon: 'tag-multiple',
+    title: 'catalogue.priceLists.one',
+    subjectOf: nameIn('priceLists'),
+  },
+  listPrice: {
+    icon: 'tag-multiple',
+    title: 'catalogue.price',
+    subjectOf: ({productId}, books) => books.products[productId]?.name,
+  },
   packagingType: {
     icon: 'package-variant',
     title: 'catalogue.packagingType',
