@@ -6,6 +6,7 @@ export type DeliveryRefusal = {
     | 'otherDriver'
     | 'noCodeSent'
     | 'beyondOrder'
+    | 'deliveryDayPast'
     | 'nothingLeft'
     | 'photoChanged';
 };

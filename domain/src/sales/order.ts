@@ -30,6 +30,8 @@ export const orderPayload = z.object({
       caseDepositCents: field.cents.optional(),
     }),
   ),
+  /** The day that the store wants it on. Without one, it goes with the next van. */
+  deliverOn: field.day.nullable().optional(),
   /** "Paid now": the payment that goes ahead. Naming it keeps the order behind it in an outbox. */
   paymentId: field.id.optional(),
   /** Only a van sale can be. */
@@ -59,6 +61,7 @@ export type Order = Document &
     lines: OrderLine[];
     takenOff: TakenOff[];
     status: OrderStatus;
+    deliverOn: string | null;
     driverId: string | null;
     signedAt: string | null;
     cancelReason: string | null;

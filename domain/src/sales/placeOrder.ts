@@ -4,6 +4,7 @@ import {mustBeNew, type Books, type Changes} from '../books';
 import {mustBeOrderable} from '../catalogue/product';
 import {mustBeApproved} from '../customers/customer';
 import {newDelivery} from '../deliveries/delivery';
+import {deliveryDayOf} from '../deliveries/deliveryDay';
 import {newDocument, type Actor} from '../documents';
 import {limits} from '../limits';
 import {noticeAbout} from '../notices/notice';
@@ -52,6 +53,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     mode,
     lines,
     takenOff: [],
+    deliverOn: deliveryDayOf(payload, actor),
     status: isFromVan ? 'delivering' : 'submitted',
     driverId: isFromVan ? actor.userId : null,
     signedAt: null,

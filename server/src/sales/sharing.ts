@@ -54,6 +54,7 @@ export const salesSharing: SharingOf<
       depositTotalCents: 'plain',
       driverId: 'plain',
       signedAt: 'instant',
+      deliverOn: 'plain',
       cancelReason: 'plain',
       replacedTotals: 'plain',
       takenOff: 'plain',

@@ -48,6 +48,12 @@ export const deliveries = {
     notTaken: '{{product}}: {{count, number}} not taken · {{reason}}',
     leftShort: 'Left short',
   },
+  day: {
+    title: 'Delivery day',
+    hint: 'Without one, it goes with the next van.',
+    named: 'For {{day}}',
+    late: 'Was due {{day}}',
+  },
   toCollect: 'To collect',
   code: {
     byCode: 'By code',
@@ -170,6 +176,7 @@ export const deliveries = {
       'Someone else has already sent this order out. See that it doesn’t leave twice.',
     otherDriver: 'Another driver has this delivery now.',
     beyondOrder: 'That is more than the order holds.',
+    deliveryDayPast: 'That delivery day has passed. Pick another, or none.',
     nothingLeft: 'Nothing would be left of the order. Cancel it instead.',
     photoChanged: 'The driver has sent another photo. Look at it, and then decide.',
     noCodeSent: 'Send a code first.',

@@ -49,6 +49,12 @@ export const deliveries: typeof english = {
     notTaken: '{{product}}: {{count, number}} sin aceptar · {{reason}}',
     leftShort: 'Incompleto',
   },
+  day: {
+    title: 'Día de entrega',
+    hint: 'Sin día, sale en el próximo reparto.',
+    named: 'Para el {{day}}',
+    late: 'Era para el {{day}}',
+  },
   toCollect: 'Por cobrar',
   code: {
     byCode: 'Con código',
@@ -168,6 +174,7 @@ export const deliveries: typeof english = {
     alreadyDispatched: 'Otra persona ya dio salida a este pedido. Cuida de que no salga dos veces.',
     otherDriver: 'Ahora otro repartidor tiene esta entrega.',
     beyondOrder: 'Es más de lo que lleva el pedido.',
+    deliveryDayPast: 'Ese día de entrega ya pasó. Elige otro o ninguno.',
     nothingLeft: 'No quedaría nada del pedido. Es mejor cancelarlo.',
     photoChanged: 'El repartidor ha enviado otra foto. Mírala antes de decidir.',
     noCodeSent: 'Envía antes un código.',

@@ -1,4 +1,5 @@
 import {countsWithLotsAndPallets} from './countsWithLotsAndPallets';
+import {deliveryDays} from './deliveryDays';
 import {editsOfChangedFields} from './editsOfChangedFields';
 import {emptiesFields} from './emptiesFields';
 import {moneyFields} from './moneyFields';
@@ -23,6 +24,7 @@ export const stepsTo: Record<number, Step[]> = {
     moneyFields,
     receiptsThatCloseOrders,
     countsWithLotsAndPallets,
+    deliveryDays,
     purchaseCosts,
     emptiesFields,
   ],
