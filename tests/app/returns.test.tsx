@@ -23,7 +23,7 @@ test('a return says which units get no credit before it is posted', async () => 
 
   await enterReturn(phone, store, 14);
 
-  expect(await screen.findByText('4 units get no credit')).toBeVisible();
+  await phone.sees('No credit for 4 bottles');
   expect(screen.getByText('$20.00 credit')).toBeVisible();
 });
 

@@ -86,7 +86,8 @@ test('counting an empty van lets a sale through that was refused for stock', asy
   const lines = [{productId: lager, qtyShown: 24, qtyCounted: 20}];
   await keeper.send('stockCount', {warehouseId: van, reason: 'Miscounted', lines});
   await phone.open('OrderForm', {customerId: store});
-  for (const control of ['Add a product', 'Lager', 'Confirm sale']) await phone.tap(control);
+  for (const control of ['Add a product', 'Lager', 'Done', 'Confirm sale'])
+    await phone.tap(control);
   await phone.goOnline();
   await phone.sees('There isn’t enough stock.');
 

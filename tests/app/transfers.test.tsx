@@ -86,7 +86,7 @@ test('a transfer that is scanned short is received with the reason for its loss'
   await phone.type('Reason for the loss', 'Six broke');
   await phone.tap('Receive 1 case');
 
-  await phone.sees('6 units lost in transit');
+  await phone.sees('6 bottles lost in transit');
   await phone.hasSentAll();
   expect(await keeper.record('transfers', id)).toMatchObject({
     lossReason: 'Six broke',

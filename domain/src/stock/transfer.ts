@@ -48,8 +48,15 @@ export function inTransitOf(transfers: readonly Transfer[]): Record<string, numb
   return Object.fromEntries(qtyByProduct(lines));
 }
 
-export function lostInTransit({lines}: Transfer): number {
-  return sumOf(lines, line => line.qty - (line.qtyReceived ?? line.qty));
+export function lostInTransit(transfer: Transfer): number {
+  return sumOf(lostGoodsOf(transfer), line => line.qty);
+}
+
+export function lostGoodsOf({lines}: Transfer): {productId: string; qty: number}[] {
+  return lines.map(({productId, qty, qtyReceived}) => ({
+    productId,
+    qty: qty - (qtyReceived ?? qty),
+  }));
 }
 
 export function sendTransfer(payload: TransferPayload, books: Books, actor: Actor): Changes {

@@ -18,8 +18,7 @@ export const returns = {
   creditToFollow: 'Credit to follow',
   nothingToCredit: 'No purchase to credit',
   noCredit: '{{count, number}} not credited',
-  getNoCredit_one: '{{count, number}} unit gets no credit',
-  getNoCredit_other: '{{count, number}} units get no credit',
+  getNoCredit: 'No credit for {{goods}}',
   getNoCreditText:
     'Everything goes into stock, but only what the store bought and hasn’t yet returned is credited.',
   serverWorksOutCredit: 'The server will work out the credit',

@@ -4,7 +4,7 @@ export const vans = {
   loads: 'Van loads',
   newRequest: 'Load or unload',
   onVan: 'On the van',
-  units: 'Units',
+  products: 'Products',
   empties: 'Empties',
   caps: 'Caps',
   emptiesAndCaps: 'Empties and caps',

@@ -19,8 +19,7 @@ export const returns: typeof english = {
   creditToFollow: 'Abono por calcular',
   nothingToCredit: 'Sin compra que abonar',
   noCredit: '{{count, number}} sin abono',
-  getNoCredit_one: '{{count, number}} unidad no se abona',
-  getNoCredit_other: '{{count, number}} unidades no se abonan',
+  getNoCredit: 'Sin abono: {{goods}}',
   getNoCreditText:
     'Todo vuelve al stock, pero solo se abona lo que la tienda compró y aún no ha devuelto.',
   serverWorksOutCredit: 'El servidor calculará el abono',

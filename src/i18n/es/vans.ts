@@ -6,7 +6,7 @@ export const vans: typeof english = {
   loads: 'Cargas',
   newRequest: 'Cargar o descargar',
   onVan: 'A bordo',
-  units: 'Unidades',
+  products: 'Productos',
   empties: 'Envases',
   caps: 'Tapones',
   emptiesAndCaps: 'Envases y tapones',

@@ -1,10 +1,11 @@
-import {sumOf, type PurchaseReturn} from '@draybook/domain';
+import {type PurchaseReturn} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 
 export function PurchaseReturnRow({
   purchaseReturn,
@@ -21,7 +22,7 @@ export function PurchaseReturnRow({
       tone="warning"
       title={number ?? t('sync.waitingToSend')}
       detail={`${useName('suppliers', supplierId)} · ${format.day(format.dayOf(createdAt))}`}
-      trailing={`−${format.number(sumOf(lines, line => line.qty))}`}
+      trailing={useGoodsSummary(lines).brief}
       onPress={() => go.to('PurchaseReturn', {id})}
     />
   );

@@ -8,11 +8,11 @@ import {
 } from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Figures, ListRow, RowGroup, Text, type Figure} from '../../components';
+import {Card, Figures, KeyValue, ListRow, RowGroup, Text, type Figure} from '../../components';
 import {useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import type {Tone} from '../../theme';
-import {useProductWords} from '../shared/useProductWords';
+import {sharedUnitOf, useProductWords} from '../shared/useProductWords';
 import {useLotsOfLine} from './useLotText';
 
 type Props = {receipt: Receipt; showsStock: boolean};
@@ -25,10 +25,13 @@ export function ReceivedLines({receipt, showsStock}: Props): ReactElement {
   const lots = useLotsOfLine();
   const products = useTable('products');
   const [stockWhenOpened] = useState(useTable('stock'));
+  const isMixed = !sharedUnitOf(lines, products);
 
   function figureOf(label: string, qtyOf: (line: ReceiptLine) => number, tone?: Tone): Figure {
     const total = sumOf(lines, qtyOf);
-    return {label, value: format.number(total), tone: total === 0 || reversalId ? 'quiet' : tone};
+    const goods = lines.map(line => ({...line, qty: qtyOf(line)}));
+    const value = isMixed && total > 0 ? words.total(goods, products) : format.number(total);
+    return {label, value, tone: total === 0 || reversalId ? 'quiet' : tone};
   }
 
   function detailOf(line: ReceiptLine): string {
@@ -43,9 +46,18 @@ export function ReceivedLines({receipt, showsStock}: Props): ReactElement {
   const over = figureOf(t('purchasing.over'), excessOf, 'warning');
   const refused = figureOf(t('purchasing.refused'), line => line.qtyRefused, 'bad');
   const short = figureOf(t('purchasing.short'), missingOf);
+  const figures = purchaseOrderId ? [received, over, refused, short] : [received, refused];
   return (
     <>
-      <Figures figures={purchaseOrderId ? [received, over, refused, short] : [received, refused]} />
+      {isMixed ? (
+        <Card>
+          {figures.map(({label, value, tone}) => (
+            <KeyValue key={label} label={label} value={value} tone={tone} />
+          ))}
+        </Card>
+      ) : (
+        <Figures figures={figures} />
+      )}
       <RowGroup>
         {lines
           .filter(line => line.qty > 0)

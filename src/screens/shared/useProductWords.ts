@@ -46,6 +46,8 @@ export type ProductWords = {
   cases(qty: number, product: Product | undefined, caseSize?: number | null): string;
   /** "80 cases + 6 bottles + 2 kegs" */
   total(lines: Goods, products: Record<string, Product>): string;
+  /** The same, as a list. */
+  totalParts(lines: Goods, products: Record<string, Product>): string[];
   /** "Bottle · case of 24" */
   packing(product: Product): string;
 };
@@ -64,7 +66,8 @@ export function useProductWords(): ProductWords {
       const cases = t('catalogue.cases', {count: Math.floor(qty / size)});
       return qty % size === 0 ? cases : `${cases} + ${qty % size}`;
     },
-    total(lines, products) {
+    total: (lines, products) => words.totalParts(lines, products).join(' + '),
+    totalParts(lines, products) {
       const parts = lines.map(({productId, qty, caseSize}) => {
         const product = products[productId];
         const unit = knownUnitOf(product?.unit) ?? 'unit';
@@ -79,7 +82,7 @@ export function useProductWords(): ProductWords {
         ),
       );
       if (cases > 0) texts.unshift(t('catalogue.cases', {count: cases}));
-      return texts.join(' + ') || words.units(0, undefined);
+      return texts.length > 0 ? texts : [words.units(0, undefined)];
     },
     packing(product) {
       const size = caseSizeOf(product);

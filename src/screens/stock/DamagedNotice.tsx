@@ -1,9 +1,9 @@
-import {sumOf} from '@draybook/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useTable} from '../../hooks/workspace';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 
 /** Leads a keeper to a warehouse's damaged goods, while it has any. */
 export function DamagedNotice({warehouseId}: {warehouseId: string}): ReactElement | null {
@@ -17,12 +17,13 @@ export function DamagedNotice({warehouseId}: {warehouseId: string}): ReactElemen
         .map(([productId, level]) => ({productId, qty: level.damaged})),
     [levels],
   );
+  const goods = useGoodsSummary(lines).title;
   if (lines.length === 0) return null;
   return (
     <Notice
       tone="warning"
       icon="glass-fragile"
-      title={t('stock.damage.waiting', {count: sumOf(lines, line => line.qty)})}
+      title={t('stock.damage.waiting', {goods})}
       detail={t('stock.damage.waitingText')}
       onPress={() => go.to('DamageNoteForm', {initial: {warehouseId, action: 'writeOff', lines}})}
     />

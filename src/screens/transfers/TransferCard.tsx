@@ -17,9 +17,7 @@ export function TransferCard({transfer, onPress}: Props): ReactElement {
       icon="swap-horizontal"
       title={t('transfers.to', {name: useName('warehouses', transfer.toId)})}
       tone={lost > 0 ? 'bad' : tones[transfer.status]}
-      standing={
-        lost > 0 ? t('transfers.lost', {count: lost}) : t(`transfers.statuses.${transfer.status}`)
-      }
+      standing={lost > 0 ? t('transfers.lost') : t(`transfers.statuses.${transfer.status}`)}
       onPress={onPress}
     />
   );

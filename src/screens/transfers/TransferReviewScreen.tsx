@@ -27,7 +27,9 @@ export function TransferReviewScreen(params: TransferCountParams): ReactElement 
   const lines = comparedLinesOf(count, expected);
   const {title: units} = useGoodsSummary(lines);
   const over = lines.filter(line => line.qty > line.qtyExpected);
-  const lost = sumOf(lines, line => Math.max(0, line.qtyExpected - line.qty));
+  const missing = lines.map(line => ({...line, qty: Math.max(0, line.qtyExpected - line.qty)}));
+  const lost = sumOf(missing, line => line.qty);
+  const lostGoods = useGoodsSummary(missing).title;
   const lacksReason = lost > 0 && !count.lossReason.trim();
 
   function obstacle(): string | null {
@@ -75,7 +77,7 @@ export function TransferReviewScreen(params: TransferCountParams): ReactElement 
         <>
           <Notice
             tone="warning"
-            title={t('transfers.didNotArrive', {count: lost})}
+            title={t('transfers.didNotArrive', {goods: lostGoods})}
             detail={t('transfers.didNotArriveText')}
           />
           <TextField

@@ -1,4 +1,4 @@
-import {lostInTransit, type Transfer} from '@draybook/domain';
+import {lostGoodsOf, type Transfer} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, Notice, Page, SectionTitle} from '../../components';
@@ -6,6 +6,7 @@ import {selectUnsent} from '../../features/outboxSelectors';
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector} from '../../hooks/workspace';
 import {ComparedLines} from '../shared/counting/ComparedLines';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {WithRecord} from '../shared/WithRecord';
 import {CancelTransferSheet} from './CancelTransferSheet';
@@ -18,6 +19,7 @@ function TransferPage({transfer, isJustSent}: PageProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const {id: transferId, lossReason} = transfer;
+  const lost = useGoodsSummary(lostGoodsOf(transfer)).title;
   const [isCancelling, setCancelling] = useState(false);
   // "Receive" would lie where the sender's thumb has just pressed "Send".
   const offersReceiving = transfer.status === 'sent' && !isJustSent;
@@ -49,11 +51,7 @@ function TransferPage({transfer, isJustSent}: PageProps): ReactElement {
       <TransferCard transfer={transfer} />
       {isUnsent && <Notice icon="cloud-upload" title={t('sync.goesWithSignal')} />}
       {lossReason !== null && (
-        <Notice
-          tone="bad"
-          title={t('transfers.lostOnTheWay', {count: lostInTransit(transfer)})}
-          detail={lossReason}
-        />
+        <Notice tone="bad" title={t('transfers.lostOnTheWay', {goods: lost})} detail={lossReason} />
       )}
       <SectionTitle title={t('stock.goods')} />
       <ComparedLines

@@ -1,9 +1,12 @@
-import {limits, unloadRests, type CheckedQty} from '@draybook/domain';
+import {caseSizeOf, limits, unloadRests, type CheckedQty} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlertText, Card, ListRow, Segmented, Stepper} from '../../components';
 import {withTyped} from '../../features/count';
 import type {Draft} from '../../hooks/useDraft';
+import {useRow} from '../../hooks/workspace';
+import {CasesAndLoose} from '../shared/counting/CasesAndLoose';
+import {useProductWords} from '../shared/useProductWords';
 import type {LoadDraft} from './useLoadCount';
 import {restKeyOf, type UnloadLine} from './useUnloadLines';
 
@@ -18,6 +21,9 @@ type Props = {
 export function UnloadLineCard({draft, line, asksForRest}: Props): ReactElement {
   const {t} = useTranslation();
   const {section, id, name, held, requested, qty, rest} = line;
+  const words = useProductWords();
+  const product = useRow('products', id);
+  const hasCases = !!product && caseSizeOf(product) !== null;
   const others = held - qty;
   const qtyLeft = Math.min(line.qtyLeft ?? 0, others);
   const detail = [
@@ -42,8 +48,15 @@ export function UnloadLineCard({draft, line, asksForRest}: Props): ReactElement 
       <ListRow
         title={name}
         detail={detail.filter(Boolean).join('\n')}
-        trailing={<Stepper compact label={name} value={qty} max={limits.qty} onChange={setQty} />}
+        trailing={
+          hasCases ? (
+            words.cases(held, product)
+          ) : (
+            <Stepper compact label={name} value={qty} max={limits.qty} onChange={setQty} />
+          )
+        }
       />
+      {hasCases && <CasesAndLoose product={product} subject={name} value={qty} onChange={setQty} />}
       {others < 0 && (
         <AlertText variant="detail" tone="bad">
           {t('problems.emptiesShort', {name, held})}

@@ -12,6 +12,7 @@ import {
   RowGroup,
   SearchField,
   SectionTitle,
+  Text,
   Tile,
   TileGrid,
 } from '../../components';
@@ -25,6 +26,7 @@ import {useMyVan} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {DeliveriesApart} from '../shared/goods/DeliveriesApart';
 import {HeldProductCard} from '../shared/goods/HeldProductCard';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import {ListHeader} from '../shared/ListHeader';
 import {directionIcons} from './directionIcons';
 import {NoVan} from './NoVan';
@@ -33,7 +35,7 @@ import {VanLoadCard} from './VanLoadCard';
 
 const RECENT_LOADS = 3;
 const PRODUCTS_AT_A_GLANCE = 6;
-const figures = ['units', 'empties', 'caps'] as const;
+const figures = ['products', 'empties', 'caps'] as const;
 
 /** A rejection stays on top until the driver asks again. The loads come newest first. */
 function needsAttention({status}: VanLoad, index: number): boolean {
@@ -48,12 +50,13 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const {goods, packaging, caps, totals} = useCargo(van.id);
+  const {goods, lines, packaging, caps, totals} = useCargo(van.id);
   const held = useHeldProducts(goods);
   const loads = useHistory('vanLoads', {where: {vanId: van.id}}).rows;
   const recent = loads.filter((load, index) => !needsAttention(load, index)).slice(0, RECENT_LOADS);
   const [query, setQuery] = useState('');
-  const isUsed = {units: true, empties: useUses('packagingTypes'), caps: useUses('capTypes')};
+  const isUsed = {products: true, empties: useUses('packagingTypes'), caps: useUses('capTypes')};
+  const load = useGoodsSummary(lines).title;
   const hasGoods = held.length > 0;
 
   const above = (
@@ -64,9 +67,14 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
           .map(name => ({
             label: t(`vans.${name}`),
             value: format.number(totals[name]),
-            tone: name === 'units' ? 'accent' : undefined,
-          }))}
-      />
+            tone: name === 'products' ? 'accent' : undefined,
+          }))}>
+        {hasGoods && (
+          <Text variant="strong" align="center">
+            {load}
+          </Text>
+        )}
+      </Figures>
       <TileGrid>
         {vanDirections.map(direction => (
           <Tile

@@ -4,15 +4,15 @@ import {StatCard} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useUses} from '../../hooks/useUses';
 import {useMyVan} from '../../hooks/workspace';
-import {useFormat} from '../../i18n/FormatContext';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import {useCargo} from './useCargo';
 
 export function VanStat(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const format = useFormat();
   const van = useMyVan();
-  const {units, empties, caps} = useCargo(van?.id ?? '').totals;
+  const {lines, totals} = useCargo(van?.id ?? '');
+  const {empties, caps} = totals;
   const [first, second] = [
     useUses('packagingTypes') && t('vans.emptiesCount', {count: empties}),
     useUses('capTypes') && t('vans.capsCount', {count: caps}),
@@ -21,7 +21,7 @@ export function VanStat(): ReactElement {
     <StatCard
       icon="van-utility"
       label={t('vans.onVan')}
-      figure={format.number(units)}
+      figure={useGoodsSummary(lines).brief}
       footer={van ? {label: first ?? van.name, value: second} : {label: t('vans.noVan')}}
       onPress={() => go.toList('Van')}
     />

@@ -9,7 +9,8 @@ type Cargo = {
   goods: Record<string, Level>;
   packaging: Held[];
   caps: Held[];
-  totals: {units: number; empties: number; caps: number};
+  lines: {productId: string; qty: number}[];
+  totals: {products: number; empties: number; caps: number};
 };
 
 /** What is really on a van, so without the goods of sales that are set aside. */
@@ -32,10 +33,13 @@ export function useCargo(vanId: string): Cargo {
 
   const packaging = heldOf(useByName('packagingTypes'));
   const caps = heldOf(useByName('capTypes'));
+  const lines = Object.entries(goods).flatMap(([productId, {qty}]) =>
+    qty > 0 ? [{productId, qty}] : [],
+  );
   const totals = {
-    units: sumOf(Object.values(goods), level => level.qty),
+    products: lines.length,
     empties: sumOf(packaging, held => held.qty),
     caps: sumOf(caps, held => held.qty),
   };
-  return {goods, packaging, caps, totals};
+  return {goods, lines, packaging, caps, totals};
 }

@@ -45,7 +45,7 @@ function SalesRowCard({row, view, name, today}: RowProps): ReactElement {
         <ListRow
           icon={iconOf(product)}
           title={name}
-          detail={words.units(count, product?.unit)}
+          detail={words.cases(count, product)}
           trailing={trailing}
           onPress={() => go.to('Product', {id})}
         />

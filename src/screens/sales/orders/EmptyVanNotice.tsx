@@ -7,7 +7,7 @@ import {useCargo} from '../../vans/useCargo';
 export function EmptyVanNotice({vanId}: {vanId: string}): ReactElement | null {
   const {t} = useTranslation();
   const go = useGo();
-  if (useCargo(vanId).totals.units > 0) return null;
+  if (useCargo(vanId).totals.products > 0) return null;
 
   return (
     <Notice

@@ -50,7 +50,10 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
   const credit = bought && creditReturn(lines.value, bought);
   const credited = groupBy(credit?.lines ?? [], line => line.productId);
   const perProduct = groupBy(lines.value, line => line.productId);
-  const uncredited = sumOf(credit?.lines ?? [], uncreditedOf);
+  const uncredited = (credit?.lines ?? []).map(line => ({...line, qty: uncreditedOf(line)}));
+  const noCredit =
+    uncredited.some(line => line.qty > 0) &&
+    t('returns.getNoCredit', {goods: words.total(uncredited, catalogue)});
 
   const products = useByName('products');
   const boughtFirst = useMemo(() => {
@@ -107,8 +110,8 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
       return {title: words.total(lines.value, catalogue), detail: t('returns.creditToFollow')};
     }
     const amount = format.money(credit.creditCents);
-    return uncredited > 0
-      ? {title: t('returns.creditOf', {amount}), detail: t('returns.noCredit', {count: uncredited})}
+    return noCredit
+      ? {title: t('returns.creditOf', {amount}), detail: noCredit}
       : {label: t('returns.credit'), figure: amount};
   }
 
@@ -138,12 +141,8 @@ export function SalesReturnForm({initial}: {initial?: Partial<SalesReturnPayload
           </>
         }
         below={
-          uncredited > 0 && (
-            <Notice
-              tone="warning"
-              title={t('returns.getNoCredit', {count: uncredited})}
-              detail={t('returns.getNoCreditText')}
-            />
+          noCredit && (
+            <Notice tone="warning" title={noCredit} detail={t('returns.getNoCreditText')} />
           )
         }
       />

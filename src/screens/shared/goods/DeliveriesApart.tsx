@@ -3,12 +3,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue, Notice, RowGroup, Sheet, Text} from '../../../components';
 import {useRow, useTable} from '../../../hooks/workspace';
-import {useFormat} from '../../../i18n/FormatContext';
+import {useProductWords} from '../useProductWords';
 
 /** The goods on a van that belong to open deliveries, and so to no stock. */
 export function DeliveriesApart({placeId}: {placeId: string}): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
+  const words = useProductWords();
   const [isListing, setListing] = useState(false);
   const products = useTable('products');
   const orders = useTable('orders');
@@ -28,7 +28,11 @@ export function DeliveriesApart({placeId}: {placeId: string}): ReactElement | nu
           <Text tone="quiet">{t('vans.apartText')}</Text>
           <RowGroup>
             {[...goods].map(([id, qty]) => (
-              <KeyValue key={id} label={products[id]?.name ?? ''} value={format.number(qty)} />
+              <KeyValue
+                key={id}
+                label={products[id]?.name ?? ''}
+                value={words.cases(qty, products[id])}
+              />
             ))}
           </RowGroup>
         </Sheet>

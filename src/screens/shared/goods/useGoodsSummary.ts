@@ -2,11 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {useTable} from '../../../hooks/workspace';
 import {useProductWords, type Goods} from '../useProductWords';
 
-/** "4 cases + 2 kegs" and "2 lines". */
-export function useGoodsSummary(lines: Goods): {title: string; detail: string} {
+type GoodsSummary = {
+  /** "4 cases + 2 kegs" */
+  title: string;
+  /** "4 cases +", where there is no room for more. */
+  brief: string;
+  /** "2 lines" */
+  detail: string;
+};
+
+export function useGoodsSummary(lines: Goods): GoodsSummary {
   const {t} = useTranslation();
+  const parts = useProductWords().totalParts(lines, useTable('products'));
+  const title = parts.join(' + ');
   return {
-    title: useProductWords().total(lines, useTable('products')),
+    title,
+    brief: parts.length > 1 ? `${parts[0]} +` : title,
     detail: t('counting.lines', {count: lines.length}),
   };
 }
