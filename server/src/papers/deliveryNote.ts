@@ -67,7 +67,7 @@ async function signOffOf(
 }
 
 export async function deliveryNote(order: Order, desk: Desk): Promise<Paper> {
-  const {words, time} = desk;
+  const {words, day, time} = desk;
   const party = await storeParty(desk, order.customerId);
   return {
     title: words.deliveryNote,
@@ -76,6 +76,7 @@ export async function deliveryNote(order: Order, desk: Desk): Promise<Paper> {
     party,
     facts: [
       [words.orderedOn, time(order.createdAt)],
+      [words.deliverOn, order.deliverOn && day(order.deliverOn)],
       [words.soldBy, await nameIn(desk, 'members', order.createdBy)],
       [words.driver, await nameIn(desk, 'members', order.driverId)],
     ],

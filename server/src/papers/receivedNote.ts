@@ -2,6 +2,7 @@ import {excessOf, missingOf, type Receipt} from '@draybook/domain';
 import {sql} from 'kysely';
 import {costColumns, costTotal} from './costs';
 import type {Desk} from './Desk';
+import {exchangedPackaging} from './exchangedPackaging';
 import {table, type Block, type Paper} from './Paper';
 import {countIfAny, nameIn, productCell, productsOn, supplierParty, type ProductOf} from './parts';
 
@@ -96,6 +97,7 @@ export async function receivedNote(receipt: Receipt, desk: Desk): Promise<Paper>
         ...costColumns(desk),
       ]),
       ...costTotal(desk, received),
+      ...(await exchangedPackaging(receipt, desk)),
       ...differencesOf(receipt, productOf, desk),
       ...lotsOf(receipt, productOf, desk),
       ...(await correctionsOf(receipt, productOf, desk)),

@@ -58,6 +58,7 @@ export const en = {
   customerNumber: 'Customer number',
   deliveryNote: 'Delivery note',
   orderedOn: 'Ordered',
+  deliverOn: 'Delivery day',
   soldBy: 'Sold by',
   driver: 'Driver',
   packagingDeposit: 'Packaging deposit',

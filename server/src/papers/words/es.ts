@@ -60,6 +60,7 @@ export const es: Words = {
   customerNumber: 'Número de cliente',
   deliveryNote: 'Albarán',
   orderedOn: 'Fecha del pedido',
+  deliverOn: 'Día de entrega',
   soldBy: 'Vendido por',
   driver: 'Repartidor',
   packagingDeposit: 'Depósito de envases',
