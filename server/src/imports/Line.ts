@@ -1,9 +1,12 @@
 import type {CellFault, ImportField, RowProblem} from '@draybook/domain';
 import {readAmount, type Notation} from './cells/amounts';
 import type {TableRow} from './files/readTable';
-import {cellAt, type Cell} from './files/sheet';
+import {cellAt, markedCellAt, type Cell} from './files/sheet';
 
 type Read<Value> = (cell: Cell) => Value | CellFault;
+
+/** Their readers mend what a spreadsheet does to a code, so they need to see that it is marked as text. */
+const codeFields: ImportField[] = ['barcode', 'caseBarcode', 'itemNumber', 'customerNumber'];
 
 export function isFault(value: unknown): value is CellFault {
   return typeof value === 'object' && value !== null && 'reason' in value;
@@ -35,7 +38,8 @@ export class Line {
 
   cell(field: ImportField): Cell {
     const place = this.places.get(field);
-    return place === undefined ? '' : cellAt(this.row, place);
+    if (place === undefined) return '';
+    return codeFields.includes(field) ? markedCellAt(this.row, place) : cellAt(this.row, place);
   }
 
   skip(field: ImportField, fault: CellFault): undefined {

@@ -7,6 +7,7 @@ import {
   type CellFault,
 } from '@draybook/domain';
 import type {Cell} from '../files/sheet';
+import {isMarkedAsText} from '../files/textMark';
 
 /** What people write where a product has no barcode. */
 const PLACEHOLDER = /^([\s\p{P}0]*|#?n\/?[ad]|s\/[nc]|nan|none|null|tbd|sin c[oó]digo)$/iu;
@@ -73,17 +74,22 @@ export function upcEOf(code: string): string | undefined {
 export function readNumber(cell: Cell): string | CellFault {
   const text = String(cell).replace(KEPT_AS_TEXT, '$1$2');
   if (PLACEHOLDER.test(text)) return {reason: 'missing'};
-  if (SCIENTIFIC.test(text)) return {reason: 'scientificNotation'};
+  if (SCIENTIFIC.test(text) && !isMarkedAsText(cell)) return {reason: 'scientificNotation'};
   return productFields.shape.itemNumber.safeParse(text).data ?? {reason: 'tooLong'};
+}
+
+function isBarcode(code: string): boolean {
+  return productFields.shape.barcode.safeParse(code).success;
 }
 
 /** The code as it is on the label, after undoing what a spreadsheet did to it. */
 export function readCode(cell: Cell, isInHouse: boolean): string | CellFault {
   const bare = bareCode(cell);
   if (PLACEHOLDER.test(bare)) return {reason: 'missing'};
+  if (isMarkedAsText(cell) && isBarcode(cell.slice(1))) return cell.slice(1);
   if (SCIENTIFIC.test(bare) || wasRounded(cell)) return {reason: 'scientificNotation'};
 
   const code = !isInHouse && MAY_LACK_ZEROS.test(bare) ? withZeros(bare) : bare;
-  if (productFields.shape.barcode.safeParse(code).success) return code;
+  if (isBarcode(code)) return code;
   return {reason: /^\d{8,14}$/.test(code) ? 'wrongCheckDigit' : 'notABarcode'};
 }

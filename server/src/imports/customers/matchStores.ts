@@ -13,7 +13,7 @@ import type {StoreLine} from './storeLines';
 export type StoreMatch = StoreLine & {before?: Customer};
 
 /** Without a phone, the address tells the branches of a chain apart. */
-function nameAndPhone({name, phone = '', address = ''}: StoreLine['fields']): string {
+export function nameAndPhone({name, phone = '', address = ''}: StoreLine['fields']): string {
   return `${nameKey(name)}\n${phoneKey(phone) || nameKey(address)}`;
 }
 

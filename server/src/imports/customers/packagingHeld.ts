@@ -43,9 +43,19 @@ export function packagingReader(
     return entry.qty === undefined && qty ? {text, qty: Number(qty)} : entry;
   }
 
+  /** A comma parts two entries, unless it is in a type's name, as in "Crate, 24 bottles: 3". */
+  function entriesIn(cell: Cell): ListEntry[] {
+    return String(cell)
+      .split(';')
+      .flatMap(part => {
+        const [, text = '', qty] = /^(.+): ?(-?\d+)$/.exec(part.trim()) ?? [];
+        return types.find(text) ? {text, qty: Number(qty)} : entriesOf(part).map(withFigure);
+      });
+  }
+
   return cell => {
     const held: Tally = {};
-    for (const {text, qty} of entriesOf(cell).map(withFigure)) {
+    for (const {text, qty} of entriesIn(cell)) {
       if (qty === undefined || Math.abs(qty) > limits.qty) return {reason: 'notPackaging'};
       const type = typeNamed(text);
       if (type) held[type.id] = (held[type.id] ?? 0) + qty;

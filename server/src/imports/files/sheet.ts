@@ -1,4 +1,5 @@
 import {importLimits} from '@draybook/domain';
+import {isMarkedAsText} from './textMark';
 
 /** Only XLSX has numbers. An empty cell is ''. */
 export type Cell = string | number;
@@ -38,10 +39,13 @@ export function isFilled(cell: Cell): boolean {
   return String(cell).trim() !== '';
 }
 
-/** How a CSV file keeps a spreadsheet from running a text such as `+1 202 555 0110` as a formula. */
-const FORMULA_GUARD = /^'(?=[=+@-])/;
-
-export function cellAt({cells}: SheetRow, index: number): Cell {
+/** With the apostrophe that marks it as text, if it has one. */
+export function markedCellAt({cells}: SheetRow, index: number): Cell {
   const cell = cells[index] ?? '';
-  return typeof cell === 'string' ? tidy(cell).replace(FORMULA_GUARD, '') : cell;
+  return typeof cell === 'string' ? tidy(cell) : cell;
+}
+
+export function cellAt(row: SheetRow, index: number): Cell {
+  const cell = markedCellAt(row, index);
+  return isMarkedAsText(cell) ? cell.slice(1) : cell;
 }
