@@ -3,6 +3,7 @@ import {noteSyncs} from './accounts/lastSyncs';
 import {appErrorRoutes} from './appErrorRoutes';
 import {approvalRoutes} from './approvals/routes';
 import {deliveryRoutes} from './deliveries/routes';
+import {exportRoutes} from './export/routes';
 import {historyRoutes} from './history/routes';
 import {mustShareFormat} from './http/appFormat';
 import type {Routes} from './http/Routes';
@@ -27,6 +28,7 @@ const areas: Routes[] = [
   importRoutes,
   reportRoutes,
   paperRoutes,
+  exportRoutes,
   appErrorRoutes,
 ];
 

@@ -1,6 +1,6 @@
-import {subscribe, unsubscribe} from 'node:diagnostics_channel';
 import {DAY_MS, entities, roles} from '@draybook/domain';
 import {decodeJwt} from 'jose';
+import {subscribe, unsubscribe} from 'node:diagnostics_channel';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {startDevServer} from '../../dev/devServer';
 import {sceneOf, sendExample} from '../../dev/examples';
@@ -9,14 +9,18 @@ import {changeMember} from '../../server/src/accounts/members';
 import {buildServer} from '../../server/src/buildServer';
 import {newAdministrator} from '../support/browser';
 import {emptyCompany} from '../support/company';
+import {unzipped} from '../support/downloads';
 import {newTrade} from '../support/trade';
 import {
   accessTable,
   administratorRoutes,
   commandRoles,
   historyRoles,
+  managerPages,
   publicRoutes,
 } from './accessTable';
+
+const pages = [...administratorRoutes, ...managerPages];
 
 let server, scene, otherCompany, outsiders;
 
@@ -48,6 +52,12 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
+async function textOf(response) {
+  if (response.headers.get('content-type') !== 'application/zip') return response.text();
+  const {files} = unzipped(Buffer.from(await response.arrayBuffer()));
+  return Buffer.concat(Object.values(files)).toString();
+}
+
 async function send(route, {params = {}, query, body, headers}, callerHeaders) {
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
@@ -56,7 +66,7 @@ async function send(route, {params = {}, query, body, headers}, callerHeaders) {
     body,
     headers: {...callerHeaders, ...headers},
   });
-  return {status: response.status, text: await response.text()};
+  return {status: response.status, text: await textOf(response)};
 }
 
 function companyVersion() {
@@ -127,7 +137,7 @@ test.each(roles)("a %s's phone gets no row of a table that the role may not read
   expect(closed.flatMap(([table]) => Object.values(books[table]))).toEqual([]);
 });
 
-test.each(administratorRoutes)("%s is closed to another company's administrator", async route => {
+test.each(pages)("%s is closed to another company's administrator", async route => {
   const {visit, submit} = await newAdministrator(server.url);
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(':orgId', scene.orgId).replace(':id', scene.keeper.userId);
@@ -158,7 +168,7 @@ async function shippedRoutes() {
 }
 
 test('the table lists every route', async () => {
-  const listed = [...accessTable.map(row => row.route), ...publicRoutes, ...administratorRoutes];
+  const listed = [...accessTable.map(row => row.route), ...publicRoutes, ...pages];
 
   expect(new Set(await shippedRoutes())).toEqual(new Set(listed));
 });

@@ -122,6 +122,11 @@ function record([table, roles], entity) {
   return {name: `a record of ${table}`, route: 'GET /records/:table/:id', roles, request};
 }
 
+function paper([table, roles], idOf) {
+  const request = async scene => ({params: {table, id: await idOf(scene)}});
+  return {name: `a paper of ${table}`, route: 'GET /papers/:table/:id', roles, request};
+}
+
 /** Each row's `request` makes the records that it needs, and returns the parts of a good request. */
 export const accessTable = [
   ...commandRoles.map(command),
@@ -133,6 +138,13 @@ export const accessTable = [
   ]).flatMap(decisions),
   record(['purchaseOrders', warehouse], 'purchaseOrder'),
   record(['payments', field], 'payment'),
+  paper(['purchaseOrders', warehouse], scene => sendExample('purchaseOrder', scene)),
+  paper(['receipts', warehouse], scene => sendExample('receipt', scene)),
+  paper(['orders', everyone], deliveryOnTheRoad),
+  paper(['deliveries', goods], deliveryOnTheRoad),
+  paper(['payments', field], scene => sendExample('payment', scene)),
+  paper(['customers', field], scene => scene.customerId),
+  {route: 'GET /export', roles: manager},
   {route: 'GET /sync', roles: everyone},
   {route: 'GET /clock', roles: everyone},
   {route: 'POST /handshake', roles: everyone, request: () => json({itemIds: [randomUUID()]})},
@@ -193,3 +205,5 @@ export const administratorRoutes = [
   'GET /companies/:orgId/details',
   'POST /companies/:orgId/details',
 ];
+
+export const managerPages = ['GET /companies/:orgId/export', 'POST /companies/:orgId/export'];

@@ -14,6 +14,7 @@ export type AccountProblemCode =
   | 'lastAdministrator'
   | 'sharedAccount'
   | 'notAdministrator'
+  | 'notManager'
   | 'unknownPerson';
 
 /** Something that the person at a hosted page has to be told, in their language. */

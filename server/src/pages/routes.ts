@@ -10,6 +10,7 @@ import type {Routes} from '../http/Routes';
 import {administratorPages} from './administratorPages';
 import {cookieOptions} from './browserSession';
 import {companyPages} from './companyPages';
+import {exportPages} from './exportPages';
 import {rememberLanguage} from './language';
 import {linkPages} from './linkPages';
 import {showFailure} from './show';
@@ -48,7 +49,7 @@ export const pageRoutes: Routes = async (server, services) => {
   });
   server.setErrorHandler(showFailure);
 
-  for (const pages of [signInPages, companyPages, administratorPages, linkPages]) {
+  for (const pages of [signInPages, companyPages, administratorPages, exportPages, linkPages]) {
     await server.register(pages, services);
   }
 };

@@ -22,6 +22,7 @@ const statusOf: Partial<Record<AccountProblem['code'], number>> = {
   tooManyRequests: 429,
   signUpClosed: 403,
   notAdministrator: 403,
+  notManager: 403,
   linkUsed: 410,
   linkDead: 410,
   linkEnded: 410,

@@ -16,6 +16,13 @@ export const en = {
   theCompany: 'Company',
   details: 'Company details',
   detailsLead: 'They head your delivery notes, receipts and statements.',
+  exportData: 'Export data',
+  exportLead: 'A ZIP of CSV files that open in any spreadsheet.',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  exportHint:
+    'Leave the days empty to get every document. Products, customers and stock are always as they are today.',
+  download: 'Download',
   address: 'Address',
   taxNumber: 'Tax number',
   currency: 'Currency',
@@ -94,6 +101,8 @@ export const en = {
     sharedAccount:
       "This person also belongs to another company, so only the server's operator can reset their password.",
     notAdministrator: "Only this company's administrators can open this page.",
+    notManager: "Only this company's managers can open this page.",
+    endsBeforeStart: 'The last day comes before the first. Change one of them.',
     unknownPerson: "This person isn't in the company.",
     badAuthorization: 'This sign-in address is not complete. Start again from the app.',
     stalePage: 'This page is out of date. Go back, reload it and try again.',

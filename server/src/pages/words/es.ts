@@ -19,6 +19,13 @@ export const es: Words = {
   theCompany: 'Empresa',
   details: 'Datos de la empresa',
   detailsLead: 'Encabezan tus albaranes, recibos y estados de cuenta.',
+  exportData: 'Exportar datos',
+  exportLead: 'Un ZIP de archivos CSV para cualquier hoja de cálculo.',
+  firstDay: 'Primer día',
+  lastDay: 'Último día',
+  exportHint:
+    'Deja los días en blanco para obtener todos los documentos. Productos, clientes y existencias van siempre como están hoy.',
+  download: 'Descargar',
   address: 'Dirección',
   taxNumber: 'Número fiscal',
   currency: 'Moneda',
@@ -99,6 +106,8 @@ export const es: Words = {
     sharedAccount:
       'Esta persona también pertenece a otra empresa, así que solo el operador del servidor puede cambiar su contraseña.',
     notAdministrator: 'Solo los administradores de esta empresa pueden abrir esta página.',
+    notManager: 'Solo los gerentes de esta empresa pueden abrir esta página.',
+    endsBeforeStart: 'El último día es anterior al primero. Cambia uno de los dos.',
     unknownPerson: 'Esta persona no está en la empresa.',
     badAuthorization:
       'Esta dirección de inicio de sesión está incompleta. Empieza de nuevo desde la aplicación.',
