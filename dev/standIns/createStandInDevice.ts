@@ -2,6 +2,7 @@ import type {Buzz, Device} from '../../src/device/Device';
 import {createCamera, type CameraControls} from './camera';
 import {DatePicker} from './DatePicker';
 import {createDisplay, type DisplayControls} from './display';
+import {createDownload} from './download';
 import {createFiles, type FileControls} from './files';
 import {createLocation, type LocationControls} from './location';
 import {createNetwork, type NetworkControls} from './network';
@@ -55,6 +56,7 @@ export function createStandInDevice({entries = new Map(), ...parts}: HandedIn = 
       storage: createMemoryStorage(entries),
       tokenStore: createMemoryTokenStore(),
       share: createShare(shared),
+      download: createDownload(shared),
       DatePicker,
       buzz(kind) {
         buzzes.push(kind);

@@ -2,7 +2,8 @@ import type {Share} from '../../src/device/Device';
 
 export type Shared =
   | {kind: 'text'; title: string; message: string}
-  | {kind: 'file'; name: string; mimeType: string; content: string};
+  | {kind: 'file'; name: string; mimeType: string; content: string}
+  | {kind: 'download'; name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer>};
 
 export function createShare(shared: Shared[]): Share {
   return {

@@ -20,6 +20,8 @@ export type Device = {
   locate(): Promise<Position | null>;
   tracking: Tracking;
   share: Share;
+  /** Saves an answer as a file, without holding it in memory. Rejects unless the whole of it came. */
+  download(request: Download): Promise<Downloaded>;
   /** Opens a `tel:` or web address in the app that handles it. */
   openUrl(url: string): Promise<void>;
   /** Lets the user pick a CSV or XLSX file. Null when they back out. */
@@ -112,6 +114,19 @@ export type Share = {
   text(title: string, message: string): Promise<void>;
   file(name: string, mimeType: string, content: string): Promise<void>;
 };
+
+export type Download = {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  mimeType: string;
+  /** The longest wait for the next bytes. */
+  timeoutMs: number;
+  signal?: AbortSignal;
+};
+
+/** A success can be handed to the share sheet, and any other answer has an `errorBody`. */
+export type Downloaded = {status: number; errorBody: string; share(): Promise<void>};
 
 export type PickedFile = {
   name: string;

@@ -3,6 +3,7 @@ import {buzz} from './buzz';
 import {DateDialog} from './DateDialog';
 import {DateSheet} from './DateSheet';
 import type {Device} from './Device';
+import {download} from './download';
 import {keepAwake} from './keepAwake';
 import {locate} from './locate';
 import {network} from './network';
@@ -31,6 +32,7 @@ export const phoneDevice: Device = {
   locate,
   tracking,
   share,
+  download,
   openUrl: url => Linking.openURL(url),
   pickSpreadsheet,
   DatePicker: Platform.OS === 'android' ? DateDialog : DateSheet,

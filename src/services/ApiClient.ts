@@ -12,6 +12,10 @@ type Listener = {
   onSignedOut(): void;
 };
 
+function headersFor(orgId: string): Record<string, string> {
+  return {'X-Org-Id': orgId, [FORMAT_HEADER]: String(FORMAT)};
+}
+
 /** One person's connection to the server. It never carries anyone else's tokens. */
 export class ApiClient {
   private refreshing: Promise<void> | null = null;
@@ -26,7 +30,7 @@ export class ApiClient {
     const http = axios.create({
       baseURL: this.serverUrl,
       timeout: TIMEOUT_MS,
-      headers: {'X-Org-Id': orgId, [FORMAT_HEADER]: FORMAT},
+      headers: headersFor(orgId),
       signal,
     });
     http.interceptors.request.use(request => {
@@ -43,6 +47,17 @@ export class ApiClient {
       return axios.request(error.config);
     });
     return http;
+  }
+
+  /** For a call that native code makes. Like the others, it is tried again with a new token. */
+  async sendBy<Answer extends {status: number}>(
+    orgId: string,
+    send: (serverUrl: string, headers: Record<string, string>) => Promise<Answer>,
+  ): Promise<Answer> {
+    const attempt = (): Promise<Answer> =>
+      send(this.serverUrl, {...headersFor(orgId), Authorization: this.bearer()});
+    const answer = await attempt();
+    return answer.status === 401 ? this.refresh().then(attempt) : answer;
   }
 
   /** Calls that need a new token at the same moment share one request. */

@@ -9,6 +9,7 @@ import {aged, copyReducer, type Copy} from '../features/copySlice';
 import {selectItems} from '../features/outboxSelectors';
 import {createStore, type AppStore} from '../features/store';
 import type {ApiClient} from '../services/ApiClient';
+import {downloaderFor, type Downloader} from '../services/downloads';
 import {ErrorLog} from '../services/ErrorLog';
 import {Cache} from '../storage/Cache';
 import {COPY_KEY, CopyStorage} from '../storage/CopyStorage';
@@ -32,6 +33,7 @@ export type Workspace = {
   company: Membership;
   store: AppStore;
   http: AxiosInstance;
+  download: Downloader;
   outbox: Outbox;
   drafts: Drafts;
   photos: OwnPhotos;
@@ -124,6 +126,7 @@ export async function openWorkspace(
     company,
     store,
     http,
+    download: downloaderFor(device, api, company.id),
     outbox,
     drafts,
     photos,

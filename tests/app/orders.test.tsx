@@ -177,11 +177,12 @@ test('cancelling an order brings its stock back', async () => {
   expect(await forSaleOf(lager)).toBe(10);
 });
 
-test('a keeper can open an order and share it', async () => {
+test('a keeper can open an order and, without signal, share it as text', async () => {
   const {trade, keeper} = await newTrade();
   const id = await trade.orders(4);
   const phone = await openPhone(keeper);
   await phone.open('Order', {id});
+  await phone.goOffline();
 
   await phone.tap('Share');
 

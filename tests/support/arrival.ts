@@ -24,10 +24,11 @@ export async function tapEach(phone, ...controls) {
   for (const control of controls) await phone.tap(control);
 }
 
-/** From Review, posts the receipt and returns its goods-received note. */
+/** From Review, posts the receipt and returns the text of its goods-received note. */
 export async function postAndShare(phone) {
   await phone.tap(/^Post /);
   await phone.sees(/^GR-\d+ posted/);
+  await phone.goOffline();
   await phone.tap('Share note');
   return phone.shared[0].message;
 }

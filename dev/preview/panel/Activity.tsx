@@ -1,5 +1,11 @@
 import type {ReactElement} from 'react';
 import type {StandInControls} from '../../standIns';
+import type {Shared} from '../../standIns/share';
+
+function save({name, mimeType, bytes}: Extract<Shared, {kind: 'download'}>): void {
+  const href = URL.createObjectURL(new Blob([bytes], {type: mimeType}));
+  Object.assign(document.createElement('a'), {href, download: name}).click();
+}
 
 export function Activity({standIns}: {standIns: StandInControls}): ReactElement {
   const buzz = standIns.buzzes.at(-1);
@@ -15,7 +21,8 @@ export function Activity({standIns}: {standIns: StandInControls}): ReactElement 
         </p>
       )}
       {url && <p>Opened {url}</p>}
-      {share && (
+      {share?.kind === 'download' && <button onClick={() => save(share)}>Save {share.name}</button>}
+      {share && share.kind !== 'download' && (
         <details open>
           <summary>{share.kind === 'text' ? share.title : share.name}</summary>
           <pre>{share.kind === 'text' ? share.message : share.content}</pre>

@@ -8,6 +8,7 @@ import {corrections} from './corrections';
 import {counting} from './counting';
 import {customers} from './customers';
 import {deliveries} from './deliveries';
+import {downloads} from './downloads';
 import {empties} from './empties';
 import {home} from './home';
 import {imports} from './imports';
@@ -53,6 +54,7 @@ export const es: typeof en = {
   approvals,
   notices,
   reports,
+  downloads,
   problems: {
     ...sync.problems,
     ...catalogue.problems,

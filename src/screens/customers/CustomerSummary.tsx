@@ -11,6 +11,7 @@ import {ContactRow} from './ContactRow';
 import {CreditFigures} from './CreditFigures';
 import {PackagingOwed} from './PackagingOwed';
 import {PlaceRow} from './PlaceRow';
+import {StatementRow} from './StatementRow';
 import {statusTones} from './statusTones';
 import {StoreTiles} from './StoreTiles';
 
@@ -50,6 +51,9 @@ export function CustomerSummary({customer}: {customer: Customer}): ReactElement 
       {status === 'rejected' && <DecisionNotice decision={customer} />}
       {isApproved && <CreditFigures customerId={id} />}
       {isInTheField && <StoreTiles customer={customer} />}
+      {isInTheField && account?.lastEntryAt && (
+        <StatementRow customer={customer} account={account} />
+      )}
       {isApproved && account && <PackagingOwed account={account} />}
     </>
   );

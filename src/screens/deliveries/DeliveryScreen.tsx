@@ -19,6 +19,7 @@ import {useName, useRole, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {ContactRow} from '../customers/ContactRow';
 import {PlaceRow} from '../customers/PlaceRow';
+import {useOrderShare} from '../sales/orders/useOrderShare';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {DeliveryNotice} from './DeliveryNotice';
@@ -39,6 +40,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
   const send = useSend();
   const format = useFormat();
   const role = useRole();
+  const share = useOrderShare(order);
   const isDriver = role === 'driver';
   const store = useRow('customers', delivery.customerId);
   const driver = useName('members', delivery.driverId);
@@ -75,6 +77,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
         <ScreenHeader
           title={t('deliveries.delivery')}
           subtitle={order.number ?? t('sync.waitingToSend')}
+          actions={[{icon: 'share-variant', label: t('shell.share'), onPress: share}]}
           menu={[
             {
               icon: 'receipt-text',

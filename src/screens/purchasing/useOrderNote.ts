@@ -8,7 +8,7 @@ import {useFormat} from '../../i18n/FormatContext';
 export function useOrderNote(order: PurchaseOrder): () => Promise<void> {
   const {t} = useTranslation();
   const format = useFormat();
-  const shareNote = useShareNote();
+  const shareNote = useShareNote('purchaseOrders');
   const products = useTable('products');
   const supplier = useName('suppliers', order.supplierId);
   const warehouse = useName('warehouses', order.warehouseId);

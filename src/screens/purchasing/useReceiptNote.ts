@@ -21,7 +21,7 @@ export function useReceiptNote(
   const {t} = useTranslation();
   const format = useFormat();
   const lots = useLotsOfLine();
-  const shareNote = useShareNote();
+  const shareNote = useShareNote('receipts');
   const typesUnder = useTypeParagraph();
   const products = useTable('products');
   const supplier = useName('suppliers', receipt.supplierId);

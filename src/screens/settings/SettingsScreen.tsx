@@ -18,6 +18,7 @@ import {useAppSelector, useRole, useRow, useWorkspace} from '../../hooks/workspa
 import {CompanySheet} from '../accounts/CompanySheet';
 import {LanguageChoice} from '../shared/LanguageChoice';
 import {ListHeader} from '../shared/ListHeader';
+import {ExportRow} from './ExportRow';
 import {ShelfLifeRow} from './ShelfLifeRow';
 
 export function SettingsScreen(): ReactElement {
@@ -60,6 +61,15 @@ export function SettingsScreen(): ReactElement {
           <SectionTitle title={t('purchasing.arrivals')} />
           <RowGroup>
             <ShelfLifeRow />
+          </RowGroup>
+        </>
+      )}
+
+      {role === 'manager' && (
+        <>
+          <SectionTitle title={t('downloads.companyData')} />
+          <RowGroup>
+            <ExportRow />
           </RowGroup>
         </>
       )}

@@ -13,6 +13,7 @@ beforeEach(() => {
   folders.clear();
   for (const folder of ['/documents', '/caches', '/inbox']) folders.add(folder);
   [offered, isFull] = [null, false];
+  Object.assign(downloads, {asked: [], answer: null});
   Object.assign(shareSheet, {sent: [], isDismissed: false});
 });
 
@@ -46,6 +47,35 @@ NativeModules.ReactNativeFs = {
     if (!contents.delete(path)) throw new Error('File does not exist');
   },
 };
+
+/** `answer` is `{status, body}`, with an `ending` of 'breaksOff' or 'hangs' if it doesn't finish. */
+export const downloads = {asked: [], answer: null};
+
+const resumableListeners = new Set<(event: object) => void>();
+const stops = new Map();
+
+// As in Downloader.kt and .mm: only Android writes in place, and iOS may offer to resume.
+Object.assign(NativeModules.ReactNativeFs, {
+  downloadFile: options =>
+    new Promise((resolve, reject) => {
+      const {jobId, toFile, hasResumableCallback} = options;
+      const {status: statusCode, body, ending} = downloads.answer;
+      downloads.asked.push(options);
+      stops.set(jobId, () => reject(new Error('Download has been aborted')));
+      if (statusCode >= 300) return resolve({jobId, statusCode, body});
+
+      if (!ending || Platform.OS === 'android') files.write(toFile, body);
+      if (!ending) resolve({jobId, statusCode, bytesWritten: body.length});
+      if (ending !== 'breaksOff') return;
+      if (Platform.OS === 'android') reject(new Error('unexpected end of stream'));
+      else if (hasResumableCallback) resumableListeners.forEach(listener => listener({jobId}));
+    }),
+  stopDownload: jobId => stops.get(jobId)(),
+  onDownloadResumable(listener) {
+    resumableListeners.add(listener);
+    return {remove: () => resumableListeners.delete(listener)};
+  },
+});
 
 const PICKED = '/inbox/picked';
 

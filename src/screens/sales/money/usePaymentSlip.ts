@@ -19,7 +19,7 @@ export function usePaymentSlip(payment: Payment): SlipWords {
   const {t} = useTranslation();
   const {money} = useFormat();
   const wordsOf = useInvoiceWords();
-  const shareNote = useShareNote();
+  const shareNote = useShareNote('payments');
   const {customerId, amountCents, orderIds, forOrderId, voidedAt} = payment;
   const customer = useName('customers', customerId);
   const account = useRow('customerAccounts', customerId);
