@@ -4,6 +4,7 @@ import {found, foundWithStaff} from '../logins';
 import {seedCatalogue} from './catalogue';
 import {seedCustomers} from './customers';
 import {Demo, type DemoClock} from './Demo';
+import {seedEmpties} from './empties';
 import {seedCorrections} from './money';
 import {seedPastMonth} from './pastMonth';
 import {demoPerson} from './people';
@@ -39,6 +40,7 @@ export async function seedDemoOnce(server: DevServer, clock: DemoClock): Promise
     seedCustomers,
     seedPastMonth,
     seedCorrections,
+    seedEmpties,
     seedToday,
   ])
     await seed(demo);

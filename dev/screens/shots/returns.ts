@@ -82,6 +82,4 @@ export const shots: Shot[] = [
   },
   {name: 'recovery-rejected', role: 'manager', open: rejectOwnRecovery},
   {name: 'returns-empty', role: 'newcomer', open: phone => phone.go('SalesReturns')},
-  {name: 'recoveries-empty', role: 'newcomer', open: phone => phone.go('Recoveries')},
-  {name: 'recovery-form-empty', role: 'newcomer', open: phone => phone.go('RecoveryForm')},
 ];

@@ -1,8 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {brewery} from './brewery';
 import {counting, countNow} from './counting';
 import {deliveries} from './deliveries';
 import {diceOf} from './dice';
 import {openDistributor} from './distributor';
+import {empties} from './empties';
 import {money} from './money';
 import {dealWithRefusals, phones} from './phones';
 import {vans} from './vans';
@@ -16,7 +18,7 @@ import {warehouse} from './warehouse';
  * - `windUp(world)`, which finishes its open work. It runs in each of the last rounds of syncing;
  * - `compare(world, managersBooks)`, which returns `{books, truth}`. The two have to be equal.
  */
-const parts = [phones, warehouse, counting, deliveries, vans, money];
+const parts = [phones, warehouse, counting, deliveries, vans, money, brewery, empties];
 
 const acts = parts.flatMap(part =>
   Object.entries(part.acts).flatMap(([name, act]) => Array(part.weights?.[name] ?? 1).fill(act)),

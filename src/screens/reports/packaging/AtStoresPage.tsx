@@ -1,7 +1,7 @@
-import {sumOf, type PackagingBalance} from '@draybook/domain';
+import {type PackagingBalance} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, KeyValue, ListRow} from '../../../components';
+import {Card, Divider, ListRow} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
 import {ChartCard} from '../chart/ChartCard';
@@ -22,15 +22,15 @@ export function AtStoresPage({period: asked, filter}: PackagingViewProps): React
   const customerOf = useNames('customers', 'id');
   const typeOf = useNames('packagingTypes', 'typeId');
 
-  function movedText(types: PackagingBalance[]): string {
-    return t('reports.packaging.moved', {
-      wentOut: sumOf(types, type => type.wentOut),
-      cameBack: sumOf(types, type => type.cameBack),
-    });
-  }
-
-  function heldText(type: PackagingBalance): string {
-    return `${format.number(type.held)} × ${typeOf(type)}`;
+  function renderType(type: PackagingBalance): ReactElement {
+    return (
+      <ListRow
+        key={type.typeId}
+        title={`${format.number(type.held)} × ${typeOf(type)}`}
+        detail={t('reports.packaging.moved', {wentOut: type.wentOut, cameBack: type.cameBack})}
+        trailing={format.money(type.depositCents)}
+      />
+    );
   }
 
   return (
@@ -47,34 +47,15 @@ export function AtStoresPage({period: asked, filter}: PackagingViewProps): React
             ...bar,
             title: t('reports.packaging.netOut', {period: bar.title}),
           }))}>
-          {totals.types.map(type => (
-            <ListRow
-              key={type.typeId}
-              title={heldText(type)}
-              detail={movedText([type])}
-              trailing={format.money(type.depositCents)}
-            />
-          ))}
+          {totals.types.map(renderType)}
         </ChartCard>
       )}
       keyExtractor={row => row.id}
       renderItem={row => (
         <Card onPress={() => go.to('Customer', {id: row.id})}>
-          <ListRow
-            icon="store"
-            title={customerOf(row)}
-            detail={movedText(row.types)}
-            trailing={format.money(row.depositCents)}
-          />
+          <ListRow icon="store" title={customerOf(row)} trailing={format.money(row.depositCents)} />
           <Divider />
-          {row.types.map(type => (
-            <KeyValue
-              key={type.typeId}
-              label={heldText(type)}
-              value={format.money(type.depositCents)}
-              tone="quiet"
-            />
-          ))}
+          {row.types.map(renderType)}
         </Card>
       )}
       textOf={customerOf}

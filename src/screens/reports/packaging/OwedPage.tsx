@@ -1,7 +1,7 @@
-import {sumOf, type OwedPackaging} from '@draybook/domain';
+import {type OwedPackaging} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, Figures, KeyValue, ListRow} from '../../../components';
+import {Card, Divider, Figures, ListRow} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
 import {ReportPage} from '../frame/ReportPage';
@@ -19,15 +19,15 @@ export function OwedPage({period, filter}: PackagingViewProps): ReactElement {
   const supplierOf = useNames('suppliers', 'id');
   const typeOf = useNames('packagingTypes', 'typeId');
 
-  function movedText(types: OwedPackaging[]): string {
-    return t('empties.moved', {
-      cameIn: sumOf(types, type => type.cameIn),
-      wentBack: sumOf(types, type => type.wentBack),
-    });
-  }
-
-  function owedText(type: OwedPackaging): string {
-    return `${format.number(type.owed)} × ${typeOf(type)}`;
+  function renderType(type: OwedPackaging): ReactElement {
+    return (
+      <ListRow
+        key={type.typeId}
+        title={`${format.number(type.owed)} × ${typeOf(type)}`}
+        detail={t('empties.moved', {cameIn: type.cameIn, wentBack: type.wentBack})}
+        trailing={format.money(type.depositCents)}
+      />
+    );
   }
 
   return (
@@ -43,14 +43,7 @@ export function OwedPage({period, filter}: PackagingViewProps): ReactElement {
               value: format.wholeMoney(totals.depositCents),
             },
           ]}>
-          {totals.types.map(type => (
-            <ListRow
-              key={type.typeId}
-              title={owedText(type)}
-              detail={movedText([type])}
-              trailing={format.money(type.depositCents)}
-            />
-          ))}
+          {totals.types.map(renderType)}
         </Figures>
       )}
       keyExtractor={row => row.id}
@@ -59,18 +52,10 @@ export function OwedPage({period, filter}: PackagingViewProps): ReactElement {
           <ListRow
             icon="factory"
             title={supplierOf(row)}
-            detail={movedText(row.types)}
             trailing={format.money(row.depositCents)}
           />
           <Divider />
-          {row.types.map(type => (
-            <KeyValue
-              key={type.typeId}
-              label={owedText(type)}
-              value={format.money(type.depositCents)}
-              tone="quiet"
-            />
-          ))}
+          {row.types.map(renderType)}
         </Card>
       )}
       textOf={supplierOf}
