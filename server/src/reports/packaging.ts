@@ -1,10 +1,12 @@
 import {
   groupBy,
+  plus,
   type DayValue,
   type PackagingBalance,
   type PackagingReport,
   type PackagingTotals,
   type Tally,
+  type TypeCount,
 } from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
 import {mostDepositFirst, totalled} from './deposits';
@@ -12,29 +14,38 @@ import {onDays, rowsOf, totalOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
 /** What went out and came back during the period, and what has gone out on balance since. */
-type Moved = [wentOut: number, cameBack: number, outSince: number];
+type Moved = {wentOut: number; cameBack: number; outSince: number};
 
 type PricedType = {typeId: string; centsEach: number};
+
+/** Lists that run side by side. They are read several times as fast as a row for each store. */
+type MovedAtStores = {customerIds: string[]} & Record<keyof Moved, number[]>;
 
 /** Sums the days from the period's start on, as one `Moved` for each of these keys. */
 function movedBy({orgId, from, to}: Scope, keys: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
-    select ${keys}, array[
-      ${totalOf(sql`case when day <= ${to} then went_out else 0 end`)}::bigint,
-      ${totalOf(sql`case when day <= ${to} then came_back else 0 end`)}::bigint,
-      ${totalOf(sql`case when day > ${to} then went_out - came_back else 0 end`)}::bigint
-    ] as moved
+    select ${keys},
+      ${totalOf(sql`case when day <= ${to} then went_out else 0 end`)} as went_out,
+      ${totalOf(sql`case when day <= ${to} then came_back else 0 end`)} as came_back,
+      ${totalOf(sql`case when day > ${to} then went_out - came_back else 0 end`)} as out_since
     from packaging_days where org_id = ${orgId} and day >= ${from} group by ${keys}`;
+}
+
+function readTypes(scope: Scope): Promise<PricedType[]> {
+  return rowsOf(
+    scope,
+    sql`select id as type_id, deposit_cents as cents_each
+      from packaging_types where org_id = ${scope.orgId}`,
+  );
 }
 
 /** What is held now, with the days after the period undone, at today's deposit. */
 function balanceOf(
   {typeId, centsEach}: PricedType,
-  heldToday: number,
-  moved: Moved | null | undefined,
+  heldToday: Tally,
+  {wentOut = 0, cameBack = 0, outSince = 0}: Partial<Moved> = {},
 ): PackagingBalance {
-  const [wentOut, cameBack, outSince] = moved ?? [0, 0, 0];
-  const held = heldToday - outSince;
+  const held = (heldToday[typeId] ?? 0) - outSince;
   return {typeId, held, depositCents: held * centsEach, wentOut, cameBack};
 }
 
@@ -43,60 +54,70 @@ function hasFigures({held, wentOut, cameBack}: PackagingBalance): boolean {
 }
 
 export async function readPackagingTotals(scope: Scope): Promise<PackagingTotals> {
-  const {orgId} = scope;
-  const perType = sql<PricedType & {heldToday: number | null; moved: Moved | null}>`
-    select id as type_id, deposit_cents as cents_each, held_today, moved
-    from packaging_types
-    left join (${movedBy(scope, sql`type_id`)}) as days on type_id = id
-    left join (
-      select key, ${totalOf(sql`value`)} as held_today
-      from customer_accounts, jsonb_each(packaging) where org_id = ${orgId} group by key
-    ) as accounts on key = id::text
-    where org_id = ${orgId}`;
-  const types = await rowsOf(scope, perType);
-  return totalled(
-    types.map(type => balanceOf(type, type.heldToday ?? 0, type.moved)).filter(hasFigures),
+  const perAccounts = sql<TypeCount>`
+    select key as type_id, ${totalOf(sql`value`)} as qty
+    from customer_accounts, jsonb_each(packaging) where org_id = ${scope.orgId} group by key`;
+  const heldToday = plus({}, await rowsOf(scope, perAccounts));
+  const moved = await rowsOf(scope, sql<Moved & {typeId: string}>`${movedBy(scope, sql`type_id`)}`);
+  const balances = (await readTypes(scope)).map(type =>
+    balanceOf(
+      type,
+      heldToday,
+      moved.find(({typeId}) => typeId === type.typeId),
+    ),
   );
+  return totalled(balances.filter(hasFigures));
+}
+
+/** Finds a store's figures in the lists of one type. */
+function lookUpIn(lists: MovedAtStores | undefined): (customerId: string) => Partial<Moved> {
+  const places = new Map<string, number>();
+  lists?.customerIds.forEach((id, place) => places.set(id, place));
+  return customerId => {
+    const place = places.get(customerId);
+    if (!lists || place === undefined) return {};
+    const {wentOut, cameBack, outSince} = lists;
+    return {wentOut: wentOut[place], cameBack: cameBack[place], outSince: outSince[place]};
+  };
 }
 
 async function readStores(scope: Scope): Promise<PackagingReport['rows']> {
-  const {orgId} = scope;
-  // One list for each type is read several times as fast as a row for each store and type.
-  const perType = sql<PricedType & {perStore: [customerId: string, Moved][] | null}>`
-    select id as type_id, deposit_cents as cents_each, per_store
-    from packaging_types
-    left join (
-      select type_id, json_agg(json_build_array(customer_id, moved)) as per_store
-      from (${movedBy(scope, sql`type_id, customer_id`)}) as days group by type_id
-    ) as lists on type_id = id
-    where org_id = ${orgId}`;
+  const perType = sql<MovedAtStores & {typeId: string}>`
+    select type_id, json_agg(customer_id) as customer_ids, json_agg(went_out) as went_out,
+      json_agg(came_back) as came_back, json_agg(out_since) as out_since
+    from (${movedBy(scope, sql`type_id, customer_id`)}) as moved group by type_id`;
   const accounts = sql<{id: string; packaging: Tally}>`
-    select id, packaging from customer_accounts where org_id = ${orgId}`;
+    select id, packaging from customer_accounts where org_id = ${scope.orgId}`;
 
-  const types = (await rowsOf(scope, perType)).map(type => ({
-    ...type,
-    perStore: new Map(type.perStore),
+  const moved = await rowsOf(scope, perType);
+  const types = (await readTypes(scope)).map(type => ({
+    type,
+    movedAt: lookUpIn(moved.find(({typeId}) => typeId === type.typeId)),
   }));
   return (await rowsOf(scope, accounts))
     .map(({id, packaging}) => {
-      const balances = types.map(type =>
-        balanceOf(type, packaging[type.typeId] ?? 0, type.perStore.get(id)),
-      );
+      const balances = types.map(({type, movedAt}) => balanceOf(type, packaging, movedAt(id)));
       return {id, ...totalled(balances.filter(hasFigures))};
     })
     .filter(row => row.types.length > 0);
 }
 
-export async function readPackaging(scope: Scope): Promise<PackagingReport> {
-  const perDay = sql<DayValue>`
-    select day, ${totalOf(sql`went_out - came_back`)} as value
-    from packaging_days where ${onDays(scope)} group by day order by day`;
-  const [rows, days] = await Promise.all([readStores(scope), rowsOf(scope, perDay)]);
+export function readPackagingDays(scope: Scope): Promise<DayValue[]> {
+  return rowsOf(
+    scope,
+    sql`select day, ${totalOf(sql`went_out - came_back`)} as value
+      from packaging_days where ${onDays(scope)} group by day order by day`,
+  );
+}
 
+export async function readPackaging(
+  scope: Scope,
+): Promise<{totals: PackagingTotals; rows: PackagingReport['rows']}> {
+  const rows = await readStores(scope);
   const balances = rows.flatMap(row => row.types);
   const types = [...groupBy(balances, balance => balance.typeId)].map(([typeId, all]) => ({
     typeId,
     ...sumsOf(all, ['held', 'depositCents', 'wentOut', 'cameBack']),
   }));
-  return {totals: {...totalled(types), days}, rows: rows.sort(mostDepositFirst)};
+  return {totals: totalled(types), rows: rows.sort(mostDepositFirst)};
 }

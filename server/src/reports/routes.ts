@@ -14,7 +14,7 @@ import {z} from 'zod';
 import type {Routes} from '../http/Routes';
 import {readArrivals} from './arrivals';
 import {readCollections, readPayments} from './collections';
-import {readPackaging, readPackagingTotals} from './packaging';
+import {readPackaging, readPackagingDays, readPackagingTotals} from './packaging';
 import {readPackagingOwed} from './packagingOwed';
 import {readOverdueIous, readReceivables} from './receivables';
 import {readSales, readSalesDocuments} from './sales';
@@ -88,9 +88,13 @@ export const reportRoutes: Routes = async (server, services) => {
     over(query, scope => readPayments(scope, query.userId)),
   );
 
-  report('packaging', 'Packaging out by customer and type', periodSchema, (period, over) =>
-    over(period, readPackaging),
-  );
+  report('packaging', 'Packaging out by customer and type', periodSchema, async (period, over) => {
+    const [{totals, rows}, days] = await Promise.all([
+      over(period, readPackaging),
+      over(period, readPackagingDays),
+    ]);
+    return {totals: {...totals, days}, rows};
+  });
   report('packaging-owed', 'Packaging owed by supplier and type', periodSchema, (period, over) =>
     over(period, readPackagingOwed),
   );
