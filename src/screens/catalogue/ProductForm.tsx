@@ -13,6 +13,7 @@ import {
 import {useInUse} from '../../hooks/useInUse';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useSavedAndBack} from '../../hooks/useSavedAndBack';
+import {useUses} from '../../hooks/useUses';
 import type {RecordFormParams} from '../../params/recordForm';
 import {FormPage} from '../shared/FormPage';
 import {NamedChoice} from '../shared/NamedChoice';
@@ -33,6 +34,8 @@ export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
   const supplier = useField(control, 'supplierId');
   const suppliers = useInUse('suppliers', supplier.value);
   const itemNumber = useField(control, 'itemNumber');
+  const [usesPackaging, usesCaps] = [useUses('packagingTypes'), useUses('capTypes')];
+  const packaging = useField(control, 'packagingTypeId');
   const caps = useField(control, 'capsPerUnit');
   const units = [...new Set([...knownUnits, form.formState.defaultValues?.unit ?? blank.unit])];
 
@@ -78,18 +81,17 @@ export function ProductForm(params: RecordFormParams<'product'>): ReactElement {
           onChange={id => supplier.onChange(id || null)}
         />
       )}
-      <PackagingChoice
-        label={t('catalogue.packagingType')}
-        {...useField(control, 'packagingTypeId')}
-      />
+      {usesPackaging && <PackagingChoice label={t('catalogue.packagingType')} {...packaging} />}
       <Row even align="flex-start">
-        <NumberField
-          label={t('catalogue.capsPerUnit')}
-          {...caps}
-          onChange={qty => caps.onChange(qty ?? 0)}
-          value={caps.value || null}
-          placeholder="0"
-        />
+        {usesCaps && (
+          <NumberField
+            label={t('catalogue.capsPerUnit')}
+            {...caps}
+            onChange={qty => caps.onChange(qty ?? 0)}
+            value={caps.value || null}
+            placeholder="0"
+          />
+        )}
         <NumberField label={t('catalogue.lowStockQty')} {...useField(control, 'lowStockQty')} />
       </Row>
       <CaseFields form={form} />

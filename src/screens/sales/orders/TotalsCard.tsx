@@ -2,6 +2,7 @@ import type {OrderTotals} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue} from '../../../components';
+import {useUses} from '../../../hooks/useUses';
 import {useFormat} from '../../../i18n/FormatContext';
 
 type Props = {totals: OrderTotals; children?: ReactNode};
@@ -9,10 +10,13 @@ type Props = {totals: OrderTotals; children?: ReactNode};
 export function TotalsCard({totals, children}: Props): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
+  const usesPackaging = useUses('packagingTypes');
   return (
     <Card>
       <KeyValue label={t('orders.goods')} value={money(totals.totalCents)} />
-      <KeyValue label={t('orders.deposit')} value={money(totals.depositTotalCents)} />
+      {usesPackaging && (
+        <KeyValue label={t('orders.deposit')} value={money(totals.depositTotalCents)} />
+      )}
       {children}
     </Card>
   );
