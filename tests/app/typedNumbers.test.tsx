@@ -27,7 +27,7 @@ test('an order with a quantity of 2.5 is held up until that is put right', async
   const {rep, store} = await newTrade();
   const phone = await openPhone(rep);
   await phone.goOffline();
-  await startOrder(phone, store, 2.5);
+  await startOrder(phone, store, 24 + 2.5);
 
   await phone.tap('Submit order');
   await phone.sees('Lager, Loose units: Enter a whole number, in digits only.');
@@ -35,5 +35,5 @@ test('an order with a quantity of 2.5 is held up until that is put right', async
   await phone.tap('Submit order');
 
   await phone.sees(/Saved on this phone/);
-  expect(phone.outbox()).toMatchObject([{payload: {lines: [{qty: 3}]}}]);
+  expect(phone.outbox()).toMatchObject([{payload: {lines: [{qty: 24 + 3}]}}]);
 });

@@ -29,6 +29,7 @@ export type CellFault =
         | 'scientificNotation'
         | 'sharedCaseBarcode'
         | 'noCaseSize'
+        | 'casePriceKept'
         | 'tooManyBarcodes'
         | 'notAPhone'
         | 'notAPosition'

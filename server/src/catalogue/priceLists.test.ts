@@ -144,3 +144,12 @@ test('imported stores go on the list that they name, which is made if it is new'
     Kiosk: undefined,
   });
 });
+
+test('a file that changes a case’s size but not its price gets a warning', async () => {
+  const {manager} = await sellingToBars();
+  const file = lines('Name,Barcode,Price,Case size', `Lager,${barcodes.lager},0.50,20`);
+
+  const {body} = await uploadsOf('products').preview(manager, file);
+
+  expect(body.warnings).toMatchObject([{reason: 'casePriceKept'}]);
+});

@@ -1,5 +1,6 @@
 import {
   barcodeKey,
+  caseSizeOf,
   editedProduct,
   pricesFor,
   type ImportedProduct,
@@ -44,6 +45,11 @@ function barcodeOf({barcode, before}: Match): string {
   return isKept ? before.barcode : barcode;
 }
 
+function resizesPricedCase(before: Product | undefined, fields: ProductFields): boolean {
+  if (!before?.casePriceCents || !fields.caseSize || fields.casePriceCents) return false;
+  return fields.caseSize !== caseSizeOf(before);
+}
+
 export function planProducts(lines: Line[], context: PlanContext): Plan {
   const {books, options, actor} = context;
   const catalogue = new Catalogue(Object.values(books.products), lines);
@@ -78,6 +84,7 @@ export function planProducts(lines: Line[], context: PlanContext): Plan {
     const {before} = row;
     const payload = payloadOf(row);
     const product = editedProduct(before, listPrices.place(payload, row), actor.at);
+    if (resizesPricedCase(before, payload)) row.line.warn('caseSize', {reason: 'casePriceKept'});
     const result = outcomeOf(before && changesBetween(before, product, storedAs));
     const was = before && pricesFor(before, options.priceListId ?? null);
     const oldPriceCents = result.outcome === 'updated' ? was?.priceCents : undefined;
