@@ -1,6 +1,7 @@
 import {findUserByEmail} from '../../server/src/accounts/users';
 import type {DevServer} from '../devServer';
 import {found, foundWithStaff} from '../logins';
+import {seedBuying} from './buying';
 import {seedCatalogue} from './catalogue';
 import {seedCustomers} from './customers';
 import {Demo, type DemoClock} from './Demo';
@@ -41,6 +42,7 @@ export async function seedDemoOnce(server: DevServer, clock: DemoClock): Promise
     seedPastMonth,
     seedCorrections,
     seedEmpties,
+    seedBuying,
     seedToday,
   ])
     await seed(demo);

@@ -31,7 +31,7 @@ export const commandRoles = byRoles([
   [manager, 'refundVoid salesReturnVoid recoveryVoid adjustment cashHandInVoid cashWriteOff'],
   [manager, 'noticesSeen'],
   [warehouse, 'purchaseOrderReopen receiptCorrection'],
-  [manager, 'receivingSettings'],
+  [manager, 'receivingSettings supplierInvoice supplierInvoiceVoid'],
   [warehouse, 'emptiesCount packagingCorrection'],
   [manager, 'supplierStatement'],
 ]);
@@ -45,7 +45,7 @@ export const historyRoles = byRoles([
   [goods, 'stockCounts deliveries vanLoads'],
   [field, 'visits payments salesReturns recoveries refunds adjustments'],
   [everyone, 'orders ious cashHandIns'],
-  [manager, 'notices'],
+  [manager, 'notices supplierInvoices'],
 ]);
 
 const reportRoles = byRoles([
@@ -162,6 +162,11 @@ export const accessTable = [
     route: 'GET /suppliers/:id/fill-rate',
     roles: warehouse,
     request: ({supplierId}) => ({params: {id: supplierId}}),
+  },
+  {
+    route: 'GET /suppliers/:id/suggestions',
+    roles: warehouse,
+    request: ({supplierId, warehouseId}) => ({params: {id: supplierId}, query: {warehouseId}}),
   },
   {
     route: 'PUT /photos/:id',
