@@ -1,6 +1,7 @@
 import {DAY_MS, field, roles, type Role} from '@draybook/domain';
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
+import {changeMember} from '../server/src/accounts/members';
 import {findUserByEmail} from '../server/src/accounts/users';
 import {HttpProblem} from '../server/src/http/problems';
 import type {Routes} from '../server/src/http/Routes';
@@ -37,6 +38,15 @@ export const devRoutes: Routes = async (server, services) => {
     '/dev/companies/:orgId/people/:role',
     {schema: {hide: true, params: z.object({orgId: field.id, role: z.enum(roles)})}},
     ({params: {orgId, role}}) => hire(services, orgId, role, testPerson(role)),
+  );
+
+  server.post(
+    '/dev/companies/:orgId/leavers/:id',
+    {schema: {hide: true, params: z.object({orgId: field.id, id: field.id})}},
+    async ({params: {orgId, id}}) => {
+      await changeMember(services.db, orgId, {id, active: false}, services.clock());
+      return {};
+    },
   );
 
   server.post(

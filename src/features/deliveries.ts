@@ -1,7 +1,9 @@
 import {
   DAY_MS,
   isActive,
+  isStranded,
   newestFirst,
+  placesOnTrip,
   type Books,
   type Delivery,
   type Order,
@@ -12,14 +14,34 @@ import type {State} from './store';
 
 const selectDeliveries = (state: State): Books['deliveries'] => selectBooks(state).deliveries;
 const selectOrders = (state: State): Books['orders'] => selectBooks(state).orders;
+const selectRoutes = (state: State): Books['routes'] => selectBooks(state).routes;
+const selectMembers = (state: State): Books['members'] => selectBooks(state).members;
 
-/** A driver's deliveries that aren't signed or cancelled: those still to make first, oldest on top. */
+/**
+ * A driver's deliveries that aren't signed or cancelled, those still to make first. A van sale is at
+ * the door already, so it leads. The rest follow in route order.
+ */
 export const selectOpenDeliveries = createSelector(
-  [selectDeliveries, (_state: State, driverId: string): string => driverId],
-  (deliveries, driverId) =>
-    Object.values(deliveries)
-      .filter(delivery => delivery.driverId === driverId && !delivery.finishedAt)
-      .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || newestFirst(b, a)),
+  [
+    selectDeliveries,
+    selectOrders,
+    selectRoutes,
+    (_state: State, driverId: string): string => driverId,
+  ],
+  (deliveries, orders, routes, driverId) => {
+    const own = Object.values(deliveries).filter(delivery => delivery.driverId === driverId);
+    const open = own.filter(delivery => !delivery.finishedAt).sort((a, b) => newestFirst(b, a));
+    // The stops made since setting out still count, so that the order holds along the way.
+    const setOutAt = open[0]?.createdAt ?? '';
+    const trip = own.filter(({finishedAt}) => !finishedAt || finishedAt >= setOutAt);
+    const placeOf = placesOnTrip(
+      trip.map(delivery => delivery.customerId),
+      Object.values(routes),
+    );
+    const turnOf = ({orderId, customerId}: Delivery): number =>
+      orders[orderId]?.mode === 'van' ? -1 : placeOf(customerId);
+    return open.sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || turnOf(a) - turnOf(b));
+  },
 );
 
 /** Of those, the ones that the driver is on the way with. */
@@ -51,7 +73,7 @@ export const selectCancelledOnTheRoad = createSelector(
 );
 
 /** In the order in which they need the warehouse. */
-export const dispatchStages = ['failed', 'toPick', 'onTheRoad'] as const;
+export const dispatchStages = ['stranded', 'failed', 'toPick', 'onTheRoad'] as const;
 
 export type DispatchStage = (typeof dispatchStages)[number];
 export type Outgoing = {
@@ -61,20 +83,21 @@ export type Outgoing = {
   delivery: Delivery | undefined;
 };
 
-function stageOf(delivery: Delivery | undefined): DispatchStage {
+function stageOf(delivery: Delivery | undefined, members: Books['members']): DispatchStage {
   if (!delivery) return 'toPick';
+  if (isStranded(delivery, members[delivery.driverId])) return 'stranded';
   return delivery.failureReason ? 'failed' : 'onTheRoad';
 }
 
 /** The orders that aren't signed or cancelled, by stage and then oldest first. */
 export const selectOutgoing = createSelector(
-  [selectOrders, selectDeliveries],
-  (orders, deliveries) =>
+  [selectOrders, selectDeliveries, selectMembers],
+  (orders, deliveries, members) =>
     Object.values(orders)
       .filter(order => !order.finishedAt)
       .map((order): Outgoing => {
         const delivery = deliveries[order.id];
-        return {id: order.id, stage: stageOf(delivery), order, delivery};
+        return {id: order.id, stage: stageOf(delivery, members), order, delivery};
       })
       .sort(
         (a, b) =>

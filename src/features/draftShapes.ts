@@ -60,6 +60,7 @@ const order = z.object({
       caseDepositCents: z.number().optional(),
     }),
   ),
+  deliverOn: z.string().nullish(),
   paidNow: z.enum(paymentMethods).nullable(),
   /** Made with the draft, so that a second try finds the payment of the first. */
   paymentId: id,
@@ -107,6 +108,7 @@ export const countShapes = {
   }),
   transferReceipt: count.extend({lossReason: z.string()}),
   picking: count,
+  pickList: count.extend({orderIds: z.array(id)}),
   vanLoad: count.extend({
     /** Only the counts that the approver has changed. */
     empties: z.record(id, z.number()),

@@ -27,13 +27,15 @@ export function useShowProblem(): (problem: Problem) => void {
   };
 }
 
-export function useSend(): Send {
-  const {outbox, sync, actor, errors} = useWorkspace();
+type Save = (adding: Promise<void>, onProblem?: (problem: Problem) => void) => Promise<boolean>;
+
+function useSave(): Save {
+  const {sync, errors} = useWorkspace();
   const toast = useShowProblem();
 
-  return async (entity, payload, {draft, fixes, onProblem = toast} = {}) => {
+  return async (adding, onProblem = toast) => {
     try {
-      await outbox.add(entity, payload, actor(), {draftKey: draft?.key, fixes});
+      await adding;
     } catch (error) {
       onProblem(errors.problemOf('saving', error));
       return false;
@@ -41,4 +43,24 @@ export function useSend(): Send {
     sync.soon();
     return true;
   };
+}
+
+export function useSend(): Send {
+  const {outbox, actor} = useWorkspace();
+  const save = useSave();
+  return (entity, payload, {draft, fixes, onProblem} = {}) =>
+    save(outbox.add(entity, payload, actor(), {draftKey: draft?.key, fixes}), onProblem);
+}
+
+type SendAll = <Name extends Entity>(
+  entity: Name,
+  payloads: Payloads[Name][],
+  draft?: SendOptions['draft'],
+) => Promise<boolean>;
+
+/** Saves all of the commands, or none. */
+export function useSendAll(): SendAll {
+  const {outbox, actor} = useWorkspace();
+  const save = useSave();
+  return (entity, payloads, draft) => save(outbox.addAll(entity, payloads, actor(), draft?.key));
 }

@@ -4,4 +4,6 @@ export type DeliveryParams = {Delivery: {id: string}; SignOff: {id: string}};
 
 export type DispatchList = 'Dispatch';
 
-export type DispatchParams = {Picking: {orderId: string}};
+export type PickListParams = {id: string; orderIds: string[]};
+
+export type DispatchParams = {Picking: {orderId: string}; PickList: PickListParams};

@@ -1,5 +1,6 @@
 import {
   beforeHandOver,
+  BooksEditor,
   commands,
   isEditable,
   redatedPayload,
@@ -24,6 +25,13 @@ import {folders} from '../storage/folders';
 
 function isCreatedBy(changes: Changes, id: string, books: Books): boolean {
   return tableNames.some(table => !books[table][id] && changes[table]?.some(row => row.id === id));
+}
+
+/** As the server will see it: JSON has no `undefined`. */
+function parsed<Name extends Entity>(entity: Name, given: Payloads[Name]): Payloads[Name] {
+  const {data: payload} = commands[entity].schema.safeParse(JSON.parse(JSON.stringify(given)));
+  if (!payload) throw new Failure({code: 'invalid'});
+  return payload;
 }
 
 export type AddOptions = {
@@ -54,9 +62,7 @@ export class Outbox {
     actor: Actor,
     {draftKey, fixes}: AddOptions = {},
   ): Promise<void> {
-    // As the server will see it: JSON has no `undefined`.
-    const {data: payload} = commands[entity].schema.safeParse(JSON.parse(JSON.stringify(given)));
-    if (!payload) throw new Failure({code: 'invalid'});
+    const payload = parsed(entity, given);
     const books = selectBooks(this.store.getState());
     const fixed = selectRefused(this.store.getState()).find(item =>
       isEditable(entity)
@@ -76,9 +82,29 @@ export class Outbox {
       creates: isCreatedBy(changes, payload.id, books) ? payload.id : null,
     };
     const followers = fixed ? this.withItsDependents(fixed).slice(1) : [];
-    const draftKeys = draftKey ? [folders.drafts + draftKey] : [];
-    await this.save(this.atTheBack(item, followers), fixed ? [fixed] : [], draftKeys);
-    if (draftKey) this.store.dispatch(draftsSlice.actions.cleared(draftKey));
+    await this.saveInPlaceOfDraft(draftKey, this.atTheBack(item, followers), fixed ? [fixed] : []);
+  }
+
+  /** Queues all of these new commands, or none. Each is checked on top of those before it. */
+  async addAll<Name extends Entity>(
+    entity: Name,
+    given: Payloads[Name][],
+    actor: Actor,
+    draftKey?: string,
+  ): Promise<void> {
+    const soFar = new BooksEditor(selectBooks(this.store.getState()));
+    const items = given.flatMap(each => {
+      const payload = parsed(entity, each);
+      const {changes, refusal} = tryCommand(
+        {entity, payload: beforeHandOver(payload), actor},
+        soFar.books,
+      );
+      if (refusal) throw new Failure(refusal);
+      const creates = isCreatedBy(changes, payload.id, soFar.books) ? payload.id : null;
+      soFar.applyChanges(changes);
+      return this.atTheBack({id: newId(), entity, payload, actor, creates}, []);
+    });
+    await this.saveInPlaceOfDraft(draftKey, items);
   }
 
   /** Goes to the back, behind whatever the user did to clear its way. */
@@ -145,6 +171,15 @@ export class Outbox {
   ): OutboxItem[] {
     const fresh = {...item, attempts: 0, lastError: null};
     return [fresh, ...followers].map(each => ({...each, position: ++this.lastPosition}));
+  }
+
+  private async saveInPlaceOfDraft(
+    draftKey: string | undefined,
+    stored: OutboxItem[],
+    removed: OutboxItem[] = [],
+  ): Promise<void> {
+    await this.save(stored, removed, draftKey ? [folders.drafts + draftKey] : []);
+    if (draftKey) this.store.dispatch(draftsSlice.actions.cleared(draftKey));
   }
 
   private async save(

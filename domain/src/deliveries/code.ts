@@ -2,7 +2,7 @@ import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import {Refused} from '../refusal';
 import {type ReturnLine} from '../returnLines';
-import {mustBeOwnOpenDelivery} from './delivery';
+import {mustBeOwnOpenDelivery, type Delivery} from './delivery';
 import {signOff} from './signOff';
 
 export const signOffCode = {
@@ -15,6 +15,11 @@ export const signOffCode = {
 /** The answer of `POST /deliveries/:id/verify`. */
 export type Verification =
   {result: 'ok' | 'locked' | 'expired'} | {result: 'wrong'; attemptsLeft: number};
+
+/** After too many wrong guesses, only a new code or a photo signs it. */
+export function isLocked({status, attempts}: Delivery): boolean {
+  return status === 'code_sent' && attempts >= signOffCode.tries;
+}
 
 /** A new code voids the old one and brings new tries. It signs for what its text named. */
 export function recordCodeSent(
@@ -44,8 +49,7 @@ export function tryCode(
   if (delivery.status !== 'code_sent' || !delivery.codeExpiresAt) {
     throw new Refused('No code has been sent.', {code: 'noCodeSent'});
   }
-  if (delivery.attempts >= signOffCode.tries)
-    return {verification: {result: 'locked'}, changes: {}};
+  if (isLocked(delivery)) return {verification: {result: 'locked'}, changes: {}};
   if (delivery.codeExpiresAt <= actor.at) return {verification: {result: 'expired'}, changes: {}};
   if (isRight) return {verification: {result: 'ok'}, changes: signOff(delivery, books, actor.at)};
 

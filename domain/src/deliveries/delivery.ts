@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Member} from '../accounts/member';
 import {undecided, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import {newDated, type Actor, type Dated} from '../documents';
@@ -70,6 +71,11 @@ export function isToHandOver({status}: Delivery): boolean {
 /** Whether the driver is still on the way with it. */
 export function isActive(delivery: Delivery): boolean {
   return isToHandOver(delivery) && !delivery.failureReason;
+}
+
+/** Its driver has been deactivated, or has another role now. */
+export function isStranded(delivery: Delivery, driver: Member | undefined): boolean {
+  return isToHandOver(delivery) && !(driver?.active && driver.role === 'driver');
 }
 
 /** Their goods are on the van, and in no stock. A fixed warehouse has none. */

@@ -3,5 +3,7 @@ export * from './commands';
 export * from './delivery';
 export * from './deliveryDay';
 export * from './dispatch';
+export * from './pickList';
 export * from './ping';
+export * from './routeOrder';
 export * from './takenOff';

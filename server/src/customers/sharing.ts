@@ -14,7 +14,8 @@ export const customerSharing: SharingOf<'routes' | 'customers' | 'visits'> = {
       stops: 'plain',
       archived: 'plain',
     },
-    roles: fieldRoles,
+    // A keeper picks orders by route.
+    roles,
   },
   customers: {
     fields: {

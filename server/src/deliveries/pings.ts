@@ -52,6 +52,7 @@ export async function lastSeenOn(
     .executeTakeFirst();
   return {
     at: ping?.at ?? null,
+    position: ping ? {lat: ping.lat, lng: ping.lng} : null,
     metresFromStore: ping && lat !== null && lng !== null ? metresBetween(ping, {lat, lng}) : null,
   };
 }

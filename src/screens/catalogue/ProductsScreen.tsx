@@ -59,19 +59,22 @@ export function ProductsScreen(): ReactElement {
   const importing = useImportAction('products');
   const products = useByName('products');
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState(ALL);
+  const [chosen, setFilter] = useState(ALL);
 
   const active = useMemo(() => products.filter(product => !product.archived), [products]);
   const categories = useMemo(
     () => [...new Set(active.map(product => product.category))].filter(Boolean).sort(),
     [active],
   );
+  const hasArchived = active.length < products.length;
+  // A chip goes with its last product.
+  const isOffered = chosen === ARCHIVED ? hasArchived : categories.includes(chosen);
+  const filter = isOffered ? chosen : ALL;
   const filtered = useMemo(() => {
     if (filter === ARCHIVED) return products.filter(product => product.archived);
     return filter === ALL ? active : active.filter(product => product.category === filter);
   }, [products, active, filter]);
 
-  const hasArchived = active.length < products.length || filter === ARCHIVED;
   const options = [
     {value: ALL, label: t('shell.all')},
     ...categories.map(category => ({value: category, label: category})),

@@ -1,7 +1,8 @@
+import {isLocked, isStranded} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useName, useRole} from '../../hooks/workspace';
+import {useName, useRole, useRow} from '../../hooks/workspace';
 import type {DeliveryProps} from './WithDelivery';
 
 /** What keeps a delivery from being signed, and what happens next. */
@@ -10,6 +11,7 @@ export function DeliveryNotice({delivery, order}: DeliveryProps): ReactElement |
   const isDriver = useRole() === 'driver';
   const {status, failureReason, rejectReason} = delivery;
   const approver = useName('members', delivery.approverId);
+  const driver = useRow('members', delivery.driverId);
   const place = useName('warehouses', delivery.cameBack?.warehouseId);
 
   if (status === 'signed') return null;
@@ -32,6 +34,26 @@ export function DeliveryNotice({delivery, order}: DeliveryProps): ReactElement |
         icon="clock-outline"
         title={t('deliveries.photo.waiting')}
         detail={t('deliveries.photo.waitingText')}
+      />
+    );
+  }
+  if (isStranded(delivery, driver)) {
+    return (
+      <Notice
+        tone="bad"
+        icon="account-off"
+        title={t('deliveries.stranded.title', {name: driver?.name})}
+        detail={t(`deliveries.stranded.next.${order.mode}`)}
+      />
+    );
+  }
+  if (isLocked(delivery)) {
+    return (
+      <Notice
+        tone="bad"
+        icon="lock"
+        title={t('deliveries.code.locked')}
+        detail={isDriver ? t('deliveries.code.voidText') : null}
       />
     );
   }

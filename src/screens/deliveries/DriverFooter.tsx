@@ -1,4 +1,4 @@
-import {isToHandOver, type Delivery} from '@draybook/domain';
+import {isLocked, isToHandOver, type Delivery} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
@@ -11,7 +11,8 @@ import {useNotTaken} from './signOff/useNotTaken';
 import {useToCollect} from './useAsTaken';
 import type {DeliveryProps} from './WithDelivery';
 
-function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactElement {
+function SignOffFooter({delivery}: {delivery: Delivery}): ReactElement {
+  const {id, status} = delivery;
   const {t} = useTranslation();
   const go = useGo();
   const isOnline = useIsOnline();
@@ -29,7 +30,7 @@ function SignOffFooter({delivery: {id, status}}: {delivery: Delivery}): ReactEle
           label={t('deliveries.photo.byPhoto')}
           onPress={() => setTakingPhoto(true)}
         />
-        {status === 'code_sent' && !isChanged ? (
+        {status === 'code_sent' && !isLocked(delivery) && !isChanged ? (
           <Button variant={codeVariant} label={t('deliveries.code.enter')} onPress={enterCode} />
         ) : (
           <SendCodeButton

@@ -4,23 +4,24 @@ import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Button, Notice, RadioGroup, Sheet, showDone} from '../../components';
 import {useDrivers} from '../../hooks/useDrivers';
-import {useGo} from '../../hooks/useGo';
-import {useSend, type SendOptions} from '../../hooks/useSend';
+import {useSendAll, type SendOptions} from '../../hooks/useSend';
 import {useName, useTable} from '../../hooks/workspace';
-import {StoreBalance} from './StoreBalance';
+import {StoreBalance, StoresOverLimit} from './StoreBalance';
 
 type Props = Pick<SendOptions, 'draft'> & {
-  order: Order;
-  /** What leaves the warehouse now. A delivery that is on the road has none. */
-  picked?: DispatchPayload['lines'];
+  /** `picked` is what leaves the warehouse now. A delivery that is on the road has none. */
+  loads: {order: Order; picked?: DispatchPayload['lines']}[];
+  onSent?(): void;
   onClose(): void;
 };
 
-/** Gives the order to a driver, and then leaves the screen. */
-export function DriverSheet({order, picked, draft, onClose}: Props): ReactElement {
+/** Gives one order or several to a driver. */
+export function DriverSheet({loads, draft, onSent, onClose}: Props): ReactElement {
   const {t} = useTranslation();
-  const go = useGo();
-  const send = useSend();
+  const sendAll = useSendAll();
+  const storeIds = [...new Set(loads.map(({order}) => order.customerId))];
+  const onlyStoreId = loads.length === 1 ? storeIds[0] : undefined;
+  const onlyStore = useName('customers', onlyStoreId);
   const warehouses = useTable('warehouses');
   const onTheRoad = Object.values(useTable('deliveries')).filter(isActive);
   const drivers = useDrivers();
@@ -37,22 +38,22 @@ export function DriverSheet({order, picked, draft, onClose}: Props): ReactElemen
 
   async function dispatch(): Promise<void> {
     if (!driverId) return setTried(true);
-    const payload = {
+    const payloads = loads.map(({order, picked}) => ({
       id: newId(),
       orderId: order.id,
       driverId,
       fromDriverId: order.driverId ?? undefined,
       ...(picked && {lines: picked, handedOver: true}),
-    };
-    if (!(await send('dispatch', payload, {draft}))) return;
+    }));
+    if (!(await sendAll('dispatch', payloads, draft))) return;
     onClose();
     showDone(t('deliveries.givenTo', {name}));
-    go.back();
+    onSent?.();
   }
 
   return (
     <Sheet
-      title={useName('customers', order.customerId)}
+      title={onlyStore || t('deliveries.together.orders', {count: loads.length})}
       onClose={onClose}
       footer={
         <Button
@@ -62,7 +63,11 @@ export function DriverSheet({order, picked, draft, onClose}: Props): ReactElemen
           onPress={dispatch}
         />
       }>
-      <StoreBalance customerId={order.customerId} />
+      {onlyStoreId ? (
+        <StoreBalance customerId={onlyStoreId} />
+      ) : (
+        <StoresOverLimit customerIds={storeIds} />
+      )}
       {drivers.length > 0 ? (
         <RadioGroup
           label={t('accounts.roles.driver')}

@@ -1,16 +1,17 @@
-import type {Delivery, Order} from '@draybook/domain';
+import {isLocked, isStranded, type Delivery, type Member, type Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
-import {useName} from '../../hooks/workspace';
+import {useName, useRow, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useLoadText} from './useLoadText';
+import {useProductWords} from '../shared/useProductWords';
 
 type Props = {
   /** The phone no longer keeps the order of an old delivery. */
   order: Order | undefined;
   /** An order has none until it is picked. */
   delivery: Delivery | undefined;
+  leading?: ReactElement;
   onPress?(): void;
 };
 
@@ -22,33 +23,42 @@ const tones = {
   photo_pending: 'warning',
   photoRejected: 'bad',
   failed: 'bad',
+  locked: 'bad',
+  stranded: 'bad',
   signed: 'good',
   cancelled: 'quiet',
 } as const;
 
-function standingOf({order, delivery}: Props): keyof typeof tones {
+function standingOf({order, delivery}: Props, driver: Member | undefined): keyof typeof tones {
   if (!delivery) return 'toPick';
+  if (isStranded(delivery, driver)) return 'stranded';
+  if (isLocked(delivery)) return 'locked';
   if (delivery.status !== 'assigned') return delivery.status;
   if (delivery.failureReason) return 'failed';
   if (delivery.rejectReason) return 'photoRejected';
   return order?.mode === 'van' ? 'toSign' : 'assigned';
 }
 
-const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
+/** It may still wrap before a "+", since a mixed load can be wider than the row. */
+const unbroken = (text: string): string => text.replace(/ (?!\+)/g, '\u00a0');
 
 /** An order on its way to a store. */
-export function OutgoingRow({order, delivery, onPress}: Props): ReactElement {
+export function OutgoingRow({order, delivery, leading, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const loadOf = useLoadText();
-  const standing = standingOf({order, delivery});
+  const words = useProductWords();
+  const products = useTable('products');
+  const standing = standingOf({order, delivery}, useRow('members', delivery?.driverId));
   const details = [
     order && (order.number ?? t('sync.waitingToSend')),
-    delivery?.finishedAt ? format.dateTime(delivery.finishedAt) : order && loadOf(order),
+    delivery?.finishedAt
+      ? format.dateTime(delivery.finishedAt)
+      : order && words.total(order.lines, products),
   ];
   return (
     <ListRow
       icon="store"
+      leading={leading}
       tone={tones[standing]}
       title={useName('customers', (order ?? delivery)?.customerId)}
       detail={details.flatMap(text => (text ? unbroken(text) : [])).join(' · ')}

@@ -2,12 +2,14 @@ import type {Order} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
+import {useGo} from '../../hooks/useGo';
 import {CancelOrderSheet} from '../sales/orders/CancelOrderSheet';
 import {DriverSheet} from './DriverSheet';
 
 /** What the warehouse can do about an order that has left. */
 export function WarehouseFooter({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   const [sheet, setSheet] = useState<'cancel' | 'driver' | null>(null);
   const close = (): void => setSheet(null);
   return (
@@ -23,7 +25,7 @@ export function WarehouseFooter({order}: {order: Order}): ReactElement {
         )}
       </Footer>
       {sheet === 'cancel' && <CancelOrderSheet orderId={order.id} onClose={close} />}
-      {sheet === 'driver' && <DriverSheet order={order} onClose={close} />}
+      {sheet === 'driver' && <DriverSheet loads={[{order}]} onSent={go.back} onClose={close} />}
     </>
   );
 }

@@ -1,16 +1,22 @@
 import {balanceOf, levelOf, unsignedOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, Row, Text} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Card, Divider, Icon, Row, Text, Touchable} from '../../components';
 import type {Outgoing} from '../../features/deliveries';
-import {useGo} from '../../hooks/useGo';
 import {useName, useRow, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {OutgoingRow} from '../deliveries/OutgoingRow';
+import {DeliveryDay} from '../sales/orders/DeliveryDay';
 
-export function DispatchCard({id, order, delivery}: Outgoing): ReactElement {
+type Props = Outgoing & {
+  /** Given while orders are being selected. */
+  isTicked?: boolean;
+  onPress(): void;
+};
+
+export function DispatchCard({order, delivery, isTicked, onPress}: Props): ReactElement {
   const {t} = useTranslation();
-  const go = useGo();
   const format = useFormat();
   const account = useRow('customerAccounts', order.customerId);
   const driver = useName('members', delivery?.driverId);
@@ -21,41 +27,55 @@ export function DispatchCard({id, order, delivery}: Outgoing): ReactElement {
     .map(({productId}) => ({productId, ...levelOf(stock, order.warehouseId, productId)}))
     .filter(level => level.qty < level.reserved);
 
+  const box =
+    isTicked === undefined ? undefined : (
+      <Icon
+        name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={24}
+        tone={isTicked ? 'accent' : 'quiet'}
+      />
+    );
+
   return (
-    <Card onPress={() => (delivery ? go.to('Delivery', {id}) : go.to('Picking', {orderId: id}))}>
-      <OutgoingRow order={order} delivery={delivery} />
-      {!!delivery?.failureReason && (
-        <Text variant="detailStrong" tone="bad">
-          {delivery.failureReason}
-        </Text>
-      )}
-      {short.map(({productId, qty, reserved}) => (
-        <Text key={productId} variant="detailStrong" tone="bad">
-          {t('deliveries.shortOnShelf', {
-            product: products[productId]?.name,
-            count: reserved - qty,
-            qty,
-            reserved,
-          })}
-        </Text>
-      ))}
-      {!delivery && account && (
-        <Text variant="detail" tone="text">
-          {t(balanceOf(account) < 0 ? 'deliveries.credit.ahead' : 'deliveries.credit.owes', {
-            balance: format.money(Math.abs(balanceOf(account))),
-            unsigned: format.money(unsignedOf(account)),
-          })}
-        </Text>
-      )}
-      <Divider />
-      <Row justify="space-between" wrap gap={0}>
-        <Text variant="detail">{driver || warehouse}</Text>
-        <Text variant="detail">
-          {t(delivery ? 'deliveries.leftAgo' : 'deliveries.orderedAgo', {
-            ago: format.ago((delivery ?? order).createdAt),
-          })}
-        </Text>
-      </Row>
-    </Card>
+    <Touchable role={box ? 'checkbox' : 'button'} aria-checked={isTicked} onPress={onPress}>
+      <Card tone={isTicked ? 'accent' : undefined}>
+        <OutgoingRow order={order} delivery={delivery} leading={box} />
+        <DeliveryDay order={order} />
+        {!!delivery?.failureReason && (
+          <Text variant="detailStrong" tone="bad">
+            {delivery.failureReason}
+          </Text>
+        )}
+        {short.map(({productId, qty, reserved}) => (
+          <Text key={productId} variant="detailStrong" tone="bad">
+            {t('deliveries.shortOnShelf', {
+              product: products[productId]?.name,
+              count: reserved - qty,
+              qty,
+              reserved,
+            })}
+          </Text>
+        ))}
+        {!delivery && account && (
+          <Text variant="detail" tone="text">
+            {t(balanceOf(account) < 0 ? 'deliveries.credit.ahead' : 'deliveries.credit.owes', {
+              balance: format.money(Math.abs(balanceOf(account))),
+              unsigned: format.money(unsignedOf(account)),
+            })}
+          </Text>
+        )}
+        <Divider />
+        <Row justify="space-between" wrap style={styles.foot}>
+          <Text variant="detail">{driver || warehouse}</Text>
+          <Text variant="detail">
+            {t(delivery ? 'deliveries.leftAgo' : 'deliveries.orderedAgo', {
+              ago: format.ago((delivery ?? order).createdAt),
+            })}
+          </Text>
+        </Row>
+      </Card>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({foot: {rowGap: 0}});

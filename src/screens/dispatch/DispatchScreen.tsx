@@ -1,6 +1,7 @@
+import {dueDayOf} from '@draybook/domain';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chips, useSearch} from '../../components';
+import {Checkbox, Chips, Notice, useSearch} from '../../components';
 import {
   dispatchStages,
   selectOutgoing,
@@ -8,47 +9,109 @@ import {
   type Outgoing,
 } from '../../features/deliveries';
 import {useGo} from '../../hooks/useGo';
-import {useAppSelector, useMay} from '../../hooks/workspace';
+import {useAppSelector, useMay, useToday} from '../../hooks/workspace';
 import type {ListStart} from '../../params/lists';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {useCustomerText} from '../shared/useCustomerText';
 import {DispatchCard} from './DispatchCard';
+import {selectPickLists} from './pickListDraft';
+import {StrandedDeliveries} from './StrandedDeliveries';
+import {TogetherFooter} from './TogetherFooter';
+import {useDispatchFilters} from './useDispatchFilters';
 
 type Filter = DispatchStage | 'all';
 
 export function DispatchScreen(start: ListStart): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const today = useToday();
   const mayOrder = useMay('order');
   const orderText = useCustomerText();
   const textOf = useCallback(({order}: Outgoing) => orderText(order), [orderText]);
   const outgoing = useAppSelector(selectOutgoing);
+  const pickLists = useAppSelector(selectPickLists);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>(start.stage ?? 'all');
-  const found = useSearch(outgoing, query, textOf);
+  const [tickedIds, setTickedIds] = useState<string[] | null>(null);
+
+  const {rows, fits, day} = useDispatchFilters(outgoing.map(({order}) => order));
+  const found = useSearch(outgoing, query, textOf).filter(({order}) => fits(order));
+  const shown = found.filter(({stage}) => filter === 'all' || stage === filter);
+  const stages = dispatchStages
+    .map(value => ({
+      value,
+      label: t(`deliveries.stages.${value}`),
+      count: found.filter(({stage}) => stage === value).length,
+    }))
+    .filter(({value, count}) => value !== 'stranded' || count > 0 || filter === value);
+
+  const listedIds = new Set(pickLists.flatMap(list => list.orderIds));
+  const isFree = ({id, stage}: Outgoing): boolean => stage === 'toPick' && !listedIds.has(id);
+  const free = shown.filter(isFree).map(({order}) => order);
+  const together = free.filter(order =>
+    tickedIds ? tickedIds.includes(order.id) : dueDayOf(order, today) === day,
+  );
+
+  function open({id, delivery}: Outgoing): void {
+    const list = pickLists.find(({orderIds}) => orderIds.includes(id));
+    if (delivery) go.to('Delivery', {id});
+    else if (list) go.to('PickList', {id: list.id, orderIds: list.orderIds});
+    else go.to('Picking', {orderId: id});
+  }
+
+  function renderCard(each: Outgoing): ReactElement {
+    if (!tickedIds || !isFree(each)) return <DispatchCard {...each} onPress={() => open(each)} />;
+    const isTicked = tickedIds.includes(each.id);
+    const after = isTicked ? tickedIds.filter(id => id !== each.id) : [...tickedIds, each.id];
+    return <DispatchCard {...each} isTicked={isTicked} onPress={() => setTickedIds(after)} />;
+  }
 
   return (
     <ListPage
       header={<ListHeader title={t('deliveries.dispatch')} />}
       search={{value: query, onChange: setQuery, placeholder: t('deliveries.search')}}
       above={
-        <Chips<Filter>
-          options={[
-            {value: 'all', label: t('shell.all')},
-            ...dispatchStages.map(value => ({
-              value,
-              label: t(`deliveries.stages.${value}`),
-              count: outgoing.filter(({stage}) => stage === value).length,
-            })),
-          ]}
-          value={filter}
-          onChange={setFilter}
-        />
+        <>
+          <Chips<Filter>
+            options={[{value: 'all', label: t('shell.all')}, ...stages]}
+            value={filter}
+            onChange={setFilter}
+          />
+          {rows.map(row => (
+            <Chips key={row.label} {...row} />
+          ))}
+          <StrandedDeliveries />
+          {pickLists.map(({id, orderIds}) => (
+            <Notice
+              key={id}
+              icon="clipboard-list"
+              title={t('deliveries.together.unfinished')}
+              detail={t('deliveries.together.orders', {count: orderIds.length})}
+              onPress={() => go.to('PickList', {id, orderIds})}
+            />
+          ))}
+          {tickedIds && (
+            <Checkbox
+              label={t('deliveries.together.selectAll')}
+              value={free.length > 0 && together.length === free.length}
+              onChange={isAll => setTickedIds(isAll ? free.map(order => order.id) : [])}
+            />
+          )}
+        </>
       }
-      data={found.filter(({stage}) => filter === 'all' || stage === filter)}
+      data={shown}
       sectionOf={({stage}) => t(`deliveries.stages.${stage}`)}
-      renderItem={each => <DispatchCard {...each} />}
+      renderItem={renderCard}
+      footer={
+        (tickedIds || together.length > 1) && (
+          <TogetherFooter
+            orders={together}
+            isSelecting={!!tickedIds}
+            onSelecting={isSelecting => setTickedIds(isSelecting ? [] : null)}
+          />
+        )
+      }
       empty={{
         icon: 'dolly',
         title: t(`deliveries.noOutgoing.${filter}`),

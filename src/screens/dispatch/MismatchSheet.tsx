@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, RowGroup, Sheet, Text} from '../../components';
+import {Button, ButtonRow, RowGroup, Sheet, Text, type Action} from '../../components';
 import {useTable} from '../../hooks/workspace';
 import {ComparedRow} from '../shared/counting/ComparedRow';
 
@@ -10,12 +10,13 @@ type Props = {
   lines: Mismatch[];
   /** Null while nothing is picked. */
   onSendShort: (() => void) | null;
-  onCancelOrder(): void;
+  /** What is offered in its place. */
+  giveUp: Action;
   onClose(): void;
 };
 
 /** An order may leave short, but not with more than was ordered. */
-export function MismatchSheet({lines, onSendShort, onCancelOrder, onClose}: Props): ReactElement {
+export function MismatchSheet({lines, onSendShort, giveUp, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const products = useTable('products');
   const fault = lines.some(line => line.qty > line.qtyExpected) ? 'over' : 'short';
@@ -32,8 +33,8 @@ export function MismatchSheet({lines, onSendShort, onCancelOrder, onClose}: Prop
           />
           {fault === 'short' && (
             <Button
-              label={t(onSendShort ? 'deliveries.picking.sendShort' : 'deliveries.cancelOrder')}
-              onPress={onSendShort ?? onCancelOrder}
+              label={onSendShort ? t('deliveries.picking.sendShort') : giveUp.label}
+              onPress={onSendShort ?? giveUp.onPress}
             />
           )}
         </ButtonRow>

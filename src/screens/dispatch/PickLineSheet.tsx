@@ -6,9 +6,9 @@ import {useDraftValue, type Draft} from '../../hooks/useDraft';
 import {CountLineSheet} from '../shared/counting/CountLineSheet';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
 
-type Props = {draft: Draft<Count>; line: ExpectedLine; onClose(): void};
+type Props<Value> = {draft: Draft<Value>; line: ExpectedLine; onClose(): void};
 
-export function PickLineSheet(props: Props): ReactElement {
+export function PickLineSheet<Value extends Count>(props: Props<Value>): ReactElement {
   const {draft, onClose} = props;
   const {productId, qtyExpected} = props.line;
   const {t} = useTranslation();

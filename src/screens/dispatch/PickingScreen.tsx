@@ -20,6 +20,7 @@ import {PickLineSheet} from './PickLineSheet';
 
 function PickingPage({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   const draft = useDraft(`picking/${order.id}`, blankCount);
   const store = useName('customers', order.customerId);
   const warehouse = useName('warehouses', order.warehouseId);
@@ -79,13 +80,18 @@ function PickingPage({order}: {order: Order}): ReactElement {
       />
       {fill.sheet}
       {sheet === 'driver' && (
-        <DriverSheet order={order} picked={picked()} draft={draft} onClose={close} />
+        <DriverSheet
+          loads={[{order, picked: picked()}]}
+          draft={draft}
+          onSent={go.back}
+          onClose={close}
+        />
       )}
       {sheet === 'mismatch' && (
         <MismatchSheet
           lines={mismatches()}
           onSendShort={picked().some(line => line.qty > 0) ? (): void => setSheet('driver') : null}
-          onCancelOrder={() => setSheet('cancel')}
+          giveUp={{label: t('deliveries.cancelOrder'), onPress: () => setSheet('cancel')}}
           onClose={close}
         />
       )}

@@ -4,6 +4,7 @@ import type {DispatchList, DispatchParams} from '../../params/deliveries';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {DispatchScreen} from './DispatchScreen';
 import {PickingScreen} from './PickingScreen';
+import {PickListScreen} from './PickListScreen';
 
 export const dispatchLists: Record<DispatchList, ListEntry> = {
   Dispatch: {
@@ -16,4 +17,7 @@ export const dispatchLists: Record<DispatchList, ListEntry> = {
   },
 };
 
-export const dispatchScreens: ScreensOf<DispatchParams> = {Picking: PickingScreen};
+export const dispatchScreens: ScreensOf<DispatchParams> = {
+  Picking: PickingScreen,
+  PickList: PickListScreen,
+};

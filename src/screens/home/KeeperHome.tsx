@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Row} from '../../components';
 import {ApprovalsStat} from '../approvals/ApprovalsStat';
+import {StrandedDeliveries} from '../dispatch/StrandedDeliveries';
 import {UnlistedCounts} from '../purchasing/UnlistedCounts';
 import {ArrivalsStat} from './ArrivalsStat';
 import {HeldCash} from './HeldCash';
@@ -16,6 +17,7 @@ export function KeeperHome(): ReactElement {
         <ApprovalsStat />
       </Row>
       <UnsentNotice />
+      <StrandedDeliveries />
       <UnlistedCounts />
       <WarehouseTiles />
       <NextAtDock />

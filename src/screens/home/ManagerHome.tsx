@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Row} from '../../components';
 import {ApprovalsStat} from '../approvals/ApprovalsStat';
+import {StrandedDeliveries} from '../dispatch/StrandedDeliveries';
 import {UnlistedCounts} from '../purchasing/UnlistedCounts';
 import {TodayStats} from '../reports/TodayStats';
 import {ArrivalsStat} from './ArrivalsStat';
@@ -16,6 +17,7 @@ export function ManagerHome(): ReactElement {
   return (
     <>
       <UnsentNotice />
+      <StrandedDeliveries />
       <UnlistedCounts />
       <FirstSteps />
       <TodayStats>

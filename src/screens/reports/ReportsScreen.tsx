@@ -8,9 +8,11 @@ import {useSyncNow} from '../../hooks/useSyncNow';
 import {useUses} from '../../hooks/useUses';
 import {space} from '../../theme';
 import {ListHeader} from '../shared/ListHeader';
+import {fillRateCell} from './fillRateText';
 import {KeptNotice} from './frame/KeptNotice';
 import {NotLoaded} from './frame/NotLoaded';
 import {PeriodChips} from './frame/PeriodChips';
+import {useNames} from './frame/useNames';
 import {usePeriod} from './frame/usePeriod';
 import {usePeriodText} from './frame/usePeriodText';
 import {useReport} from './frame/useReport';
@@ -23,6 +25,7 @@ export function ReportsScreen(): ReactElement {
   const usesPackaging = useUses('packagingTypes');
   const go = useGo();
   const periodText = usePeriodText();
+  const typeOf = useNames('packagingTypes', 'typeId');
   const filter = usePeriod();
   const report = useReport('overview', filter.period, {isLive: true});
   const {shown} = report;
@@ -39,8 +42,11 @@ export function ReportsScreen(): ReactElement {
       [t('reports.debts.title'), amountOf(receivables.balanceCents)],
       [t('reports.debts.over30'), amountOf(over30Of(receivables))],
       ...(usesPackaging ? [[t('reports.packaging.title'), amountOf(packaging.depositCents)]] : []),
+      ...packaging.types.filter(type => type.held !== 0).map(type => [typeOf(type), type.held]),
+      [t('purchasing.arrivals'), arrivals.arrivals],
       [t('reports.arrivals.units.ordered'), arrivals.ordered],
       [t('reports.arrivals.units.short'), arrivals.short],
+      [`${t('purchasing.fillRate')} (%)`, fillRateCell(arrivals)],
     ];
   }
 

@@ -3,6 +3,7 @@ import type {ParseKeys} from 'i18next';
 import type {ComponentType} from 'react';
 import type {IconName} from '../../components';
 import type {State} from '../../features/store';
+import type {ListStart} from '../../params/lists';
 
 export const drawerSections = [
   'top',
@@ -15,7 +16,7 @@ export const drawerSections = [
 
 /** A screen that keeps the tab bar, and that the drawer lists for its roles. */
 export type ListEntry = {
-  component: ComponentType;
+  component: ComponentType<ListStart>;
   title: ParseKeys;
   icon: IconName;
   roles: readonly Role[];

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components';
+import {useOpenMaps} from '../../../hooks/useOpenMaps';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useLastSeenQuery} from '../../../services/deliveryApi';
 
@@ -8,6 +9,7 @@ const ASK_EVERY_MS = 60_000;
 
 export function LastSeenRow({deliveryId}: {deliveryId: string}): ReactElement {
   const {t} = useTranslation();
+  const openMaps = useOpenMaps();
   const format = useFormat();
   const {currentData: seen, isError} = useLastSeenQuery(deliveryId, {
     pollingInterval: ASK_EVERY_MS,
@@ -25,12 +27,14 @@ export function LastSeenRow({deliveryId}: {deliveryId: string}): ReactElement {
     return t(isError ? 'deliveries.connectionNeeded' : 'kit.loading');
   }
 
-  return seen?.at ? (
+  const position = seen?.position;
+  return seen?.at && position ? (
     <ListRow
       icon="map-marker"
       tone="good"
       title={t('deliveries.location.lastSeen', {ago: format.ago(seen.at)})}
       detail={distanceOf(seen.metresFromStore)}
+      onPress={() => openMaps({name: t('deliveries.location.ofDriver'), ...position})}
     />
   ) : (
     <ListRow

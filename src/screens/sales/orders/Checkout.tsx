@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyValue} from '../../../components';
+import {DateField, KeyValue} from '../../../components';
 import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
+import {useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {FixedWarehouseChoice} from '../../shared/goods/FixedWarehouseChoice';
 import {AccountCard} from '../money/AccountCard';
@@ -16,7 +17,8 @@ import type {SaleInHand} from './useSale';
 export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
   const {t} = useTranslation();
   const {money} = useFormat();
-  const {customerId, lines} = sale.draft;
+  const {customerId, lines, deliverOn} = sale.draft;
+  const today = useToday();
   const aheadCents = sale.totalCents - sale.dueCents;
   const hasChoice = useFixedWarehouses().length > 1 && sale.from.type === 'fixed';
   return (
@@ -34,6 +36,16 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
       {sale.overCents > 0 && <CreditBlock customerId={customerId} overCents={sale.overCents} />}
       {lines.length > 0 && <PaidNow sale={sale} />}
       <AccountCard customerId={customerId} />
+      {sale.from.type === 'fixed' && lines.length > 0 && (
+        <DateField
+          clearable
+          label={t('deliveries.day.title')}
+          hint={t('deliveries.day.hint')}
+          error={deliverOn && deliverOn < today ? t('problems.deliveryDayPast') : null}
+          value={deliverOn}
+          onChange={day => sale.change({deliverOn: day})}
+        />
+      )}
       {hasChoice && (
         <FixedWarehouseChoice
           label={t('stock.warehouse')}

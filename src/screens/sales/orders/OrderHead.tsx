@@ -5,6 +5,7 @@ import {ListRow, Notice, RowGroup, SectionTitle} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useMay, useName} from '../../../hooks/workspace';
 import {Amount} from '../money/Amount';
+import {DeliveryDay} from './DeliveryDay';
 import {orderTones} from './orderTones';
 
 export function OrderHead({order}: {order: Order}): ReactElement {
@@ -22,6 +23,7 @@ export function OrderHead({order}: {order: Order}): ReactElement {
           trailing={<Amount cents={order.totalCents} {...badge} />}
           onPress={useMay('order') ? (): void => go.to('Customer', {id: customerId}) : undefined}
         />
+        {order.deliverOn && !order.finishedAt && <DeliveryDay order={order} />}
       </RowGroup>
       {!order.number && (
         <Notice icon="cloud-upload" title={t('sync.savedOnPhone')} detail={t('sync.numberComes')} />

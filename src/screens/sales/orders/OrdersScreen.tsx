@@ -11,6 +11,7 @@ import {useCustomerText} from '../../shared/useCustomerText';
 import {useTodayOrEarlier} from '../money/useTodayOrEarlier';
 import {DraftRows} from './DraftRows';
 import {OrderRow} from './OrderRow';
+import {RefusedOrders} from './RefusedOrders';
 
 type Filter = 'mine' | 'all' | OrderStatus;
 
@@ -44,6 +45,7 @@ export function OrdersScreen(): ReactElement {
             value={filter}
             onChange={setFilter}
           />
+          {!where.status && <RefusedOrders query={query} />}
           {!where.status && <DraftRows query={query} />}
         </>
       }

@@ -22,6 +22,7 @@ export function newDraft(customerId: string, refused: OrderPayload | undefined):
     customerId,
     warehouseId: refused?.warehouseId ?? null,
     lines: refused?.lines ?? [],
+    deliverOn: refused?.deliverOn,
     paidNow: null,
     paymentId: refused?.paymentId ?? newId(),
   };

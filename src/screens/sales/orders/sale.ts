@@ -63,6 +63,7 @@ export function saleOf(draft: OrderDraft, books: Books, {from, isPaid}: Circumst
       warehouseId: from.id,
       mode: from.type === 'van' ? 'van' : 'normal',
       lines,
+      deliverOn: draft.deliverOn,
       paymentId: payment || isPaid ? paymentId : undefined,
       ...(from.type === 'van' && {handedOver: true}),
     },

@@ -10,6 +10,7 @@ type Props<Value> = {
   expected: readonly ExpectedLine[];
   /** Until something is counted, a button with this label fills in all that is expected. */
   fillLabel?: string;
+  onFilled?(): void;
   /** Lets the user go on with nothing counted, as from an empty van. */
   mayBeEmpty?: boolean;
   next: Action;
@@ -19,6 +20,7 @@ export function CountFooter<Value extends Count>({
   draft,
   expected,
   fillLabel,
+  onFilled,
   mayBeEmpty = false,
   next,
 }: Props<Value>): ReactElement {
@@ -31,9 +33,13 @@ export function CountFooter<Value extends Count>({
       <Footer>
         <Button
           variant="soft"
+          leadsOn={!!onFilled}
           icon="check-all"
           label={fillLabel}
-          onPress={() => draft.update(count => withEverything(count, expected))}
+          onPress={() => {
+            draft.update(count => withEverything(count, expected));
+            onFilled?.();
+          }}
         />
       </Footer>
     );
