@@ -45,6 +45,7 @@ alter table deliveries
   add photo_by uuid,
   add not_taken jsonb not null default '[]',
   add came_back jsonb;
+update deliveries set photo_by = driver_id where photo_id is not null;
 
 alter table warehouses add former_driver_ids jsonb not null default '[]';
 update warehouses as van set former_driver_ids = (

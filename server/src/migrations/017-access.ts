@@ -20,6 +20,9 @@ where org_id in (select org_id from members where is_admin and not active);
 update password_resets set status = 'withdrawn'
 where org_id in (select org_id from members where is_admin and not active);
 
+-- Each person has their own photo under an id, so nobody can take a colleague's id first.
+alter table photos drop constraint photos_pkey, add primary key (org_id, id, user_id);
+
 drop table sign_in_attempts;
 create table tallies (
   key text primary key,

@@ -48,3 +48,14 @@ test('a file that is not a JPEG is refused', async () => {
 
   expect((await upload(keeper, randomUUID(), '<svg/>')).status).toBe(400);
 });
+
+test('a colleague who uploads under the same id first does not take its place', async () => {
+  const {dock, keeper, rep, manager, lager} = await newDock();
+  const [photoId, purchaseOrderId] = [randomUUID(), await dock.orders({[lager]: 1})];
+  await keeper.send('receipt', {purchaseOrderId, photoId, lines: [{productId: lager, qty: 1}]});
+
+  await upload(rep, photoId, jpeg(2));
+  await upload(keeper, photoId, jpeg(1));
+
+  expect(Buffer.from(await (await download(manager, photoId)).arrayBuffer())).toEqual(jpeg(1));
+});

@@ -7,22 +7,21 @@ import {selectRows} from '../database/selectRows';
 import {HttpProblem} from '../http/problems';
 import type {Routes} from '../http/Routes';
 import {sharing, visibleTo} from '../sync/access';
-import {everyRow} from '../sync/conditions';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-/** The records that name a photo, each with the field of the person who took it. */
+/** The records that name a photo, each with the column of the person who took it. */
 const recordsWithPhotos: {table: TableName; takenBy: string}[] = [
   {table: 'receipts', takenBy: 'createdBy'},
   {table: 'visits', takenBy: 'userId'},
-  {table: 'deliveries', takenBy: 'driverId'},
+  {table: 'deliveries', takenBy: 'photoBy'},
 ];
 
 const params = z.object({id: field.id});
 
 /**
  * A photo is for those who may read a record of its taker that names it, since anyone can put any
- * id on a record of their own. A manager also decides on deliveries that have changed drivers.
+ * id on a record of their own.
  */
 async function isOnVisibleRecord(
   db: Database,
@@ -31,8 +30,7 @@ async function isOnVisibleRecord(
 ): Promise<boolean> {
   for (const {table, takenBy} of recordsWithPhotos) {
     if (!sharing[table].roles.includes(caller.role)) continue;
-    const isToDecide = table === 'deliveries' && caller.role === 'manager';
-    const ofTaker = isToDecide ? everyRow : sql`${sql.ref(takenBy)} = ${photo.userId}`;
+    const ofTaker = sql`${sql.ref(takenBy)} = ${photo.userId}`;
     const namesIt = sql`photo_id = ${photo.id} and ${ofTaker} and ${visibleTo(caller, table)}`;
     if ((await selectRows(db, caller.orgId, table, namesIt)).length > 0) return true;
   }
@@ -49,7 +47,7 @@ export const photoRoutes: Routes = async (server, {db}) => {
     '/photos/:id',
     {
       bodyLimit: limits.photoBytes,
-      schema: {summary: 'Store a JPEG. The first one under an id stays', params},
+      schema: {summary: "Store a JPEG. A person's first one under an id stays", params},
     },
     async ({caller: {orgId, userId}, params: {id}, body: jpeg}) => {
       if (!Buffer.isBuffer(jpeg) || !jpeg.subarray(0, JPEG_START.length).equals(JPEG_START)) {
@@ -69,16 +67,17 @@ export const photoRoutes: Routes = async (server, {db}) => {
     {schema: {summary: 'A stored JPEG', params}},
     async (request, reply) => {
       const {caller} = request;
-      const photo = await db
+      const photos = await db
         .selectFrom('photos')
         .select(['id', 'userId', 'jpeg'])
         .where('orgId', '=', caller.orgId)
         .where('id', '=', request.params.id)
-        .executeTakeFirst();
-      const maySee =
-        photo && (photo.userId === caller.userId || (await isOnVisibleRecord(db, caller, photo)));
-      if (!maySee) throw new HttpProblem(404, 'notFound', 'There is no such photo.');
-      return reply.type('image/jpeg').send(photo.jpeg);
+        .execute();
+      for (const photo of photos) {
+        if (photo.userId === caller.userId || (await isOnVisibleRecord(db, caller, photo)))
+          return reply.type('image/jpeg').send(photo.jpeg);
+      }
+      throw new HttpProblem(404, 'notFound', 'There is no such photo.');
     },
   );
 };
