@@ -9,6 +9,7 @@ type Made = {table: NoticeTable; id: string};
 /** The work in which goods or money change hands at a store, with the record that each leaves. */
 const workAtStores: {[Name in Entity]?: (payload: Payloads[Name]) => Made | undefined} = {
   payment: ({id}) => ({table: 'payments', id}),
+  refund: ({id}) => ({table: 'refunds', id}),
   order: ({id, mode}) => (mode === 'van' ? {table: 'orders', id} : undefined),
   deliveryPhoto: ({deliveryId}) => ({table: 'deliveries', id: deliveryId}),
   salesReturn: ({id}) => ({table: 'salesReturns', id}),

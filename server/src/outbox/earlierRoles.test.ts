@@ -43,6 +43,10 @@ const driversWork = {
     deliveryId: await trade.dispatches(await trade.orders(5)),
     photoId: randomUUID(),
   }),
+  async refund({trade, store}) {
+    await trade.collects(500);
+    return {customerId: store, amountCents: 500, method: 'cash', reason: 'Paid twice'};
+  },
   salesReturn: ({store, van, lager}) => ({
     customerId: store,
     warehouseId: van,
