@@ -23,6 +23,9 @@ export const sync = {
   queued: 'Queued',
   held: 'Held',
   heldText: 'This goes once the item that it depends on is fixed.',
+  countThere: 'Count the warehouse',
+  countThereHint:
+    'If these goods have really left, the books are too low. Count what is there, and then send this again.',
   fix: 'Fix',
   wayIsClear: 'Nothing stands in its way now. Send it again.',
   wayIsClear_overCredit: 'The credit now covers this. Send it again.',

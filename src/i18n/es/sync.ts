@@ -25,6 +25,9 @@ export const sync: typeof english = {
   queued: 'En cola',
   held: 'Retenido',
   heldText: 'Saldrá cuando se corrija el elemento del que depende.',
+  countThere: 'Contar el almacén',
+  countThereHint:
+    'Si esta mercancía ya salió, el stock registrado se queda corto. Cuenta lo que hay y vuelve a enviarlo.',
   fix: 'Corregir',
   wayIsClear: 'Ya nada lo impide. Reenvíalo.',
   wayIsClear_overCredit: 'El crédito ya lo cubre. Reenvíalo.',

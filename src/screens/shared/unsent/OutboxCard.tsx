@@ -39,18 +39,26 @@ function hasLeft({payload}: OutboxItem): boolean {
 
 function WaysOut({ways}: {ways: WayOut[]}): ReactElement {
   const {t} = useTranslation();
-  if (ways.length === 0) return <Text variant="detail">{t('money.finalAskManager')}</Text>;
   return (
     <>
-      <Text variant="detail">{t('money.finalClearWay')}</Text>
-      <ButtonRow>
-        {ways.map(({label, hint, onPress}) => (
-          <Fragment key={label}>
-            <Button compact label={t(label)} onPress={onPress} />
-            {hint && <Text variant="detail">{t(hint)}</Text>}
-          </Fragment>
-        ))}
-      </ButtonRow>
+      {ways.map(({label, hint, onPress}) => (
+        <Fragment key={label}>
+          {hint && <Text variant="detail">{t(hint)}</Text>}
+          <Button compact label={t(label)} onPress={onPress} />
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+function FinalNote({ways}: {ways: WayOut[]}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Text variant="detail">
+        {t(ways.length > 0 ? 'money.finalClearWay' : 'money.finalAskManager')}
+      </Text>
+      <WaysOut ways={ways} />
     </>
   );
 }
@@ -70,6 +78,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   const problem = useAppSelector(state => selectProblemsNow(state).get(item.id));
   const maySend = useMay(item.entity);
   const mayChange = !isFinal(item);
+  const shortAt = hasLeft(item) && problem?.code === 'stockShort' && problem.lines[0]?.warehouseId;
   const followers = outbox.withItsDependents(item).slice(1);
   const mustStay = isFinal(item) || followers.some(each => isFinal(each) || hasLeft(each));
   const mayDiscard = item.wasLost || !mustStay;
@@ -106,7 +115,18 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
           ) : (
             <Notice tone="good" title={t('sync.wayIsClear', {context: lastError.code as string})} />
           )}
-          {problem && !mayChange && <WaysOut ways={waysOut?.(payload, problem, go) ?? []} />}
+          {problem && !mayChange && <FinalNote ways={waysOut?.(payload, problem, go) ?? []} />}
+          {shortAt && mayChange && (
+            <WaysOut
+              ways={[
+                {
+                  label: 'sync.countThere',
+                  hint: 'sync.countThereHint',
+                  onPress: () => go.to('StockCounting', {warehouseId: shortAt}),
+                },
+              ]}
+            />
+          )}
           {fix && mayChange && maySend && (
             <Button
               compact
