@@ -126,6 +126,16 @@ async function sellTooMuchAndTakeItBack(demo: Demo): Promise<void> {
   await driver.send('orderCancel', {orderId, reason: 'The owner changed his mind'});
 }
 
+async function orderAhead(demo: Demo): Promise<void> {
+  await demo.staff.rep.send('order', {
+    customerId: demo.idOf('Summit Bottle Shop'),
+    warehouseId: demo.idOf('Main warehouse'),
+    mode: 'normal',
+    deliverOn: demo.day(2),
+    lines: vanRange.slice(0, 2).map(drink => casesOf(demo, drink, 1)),
+  });
+}
+
 /** Work in every state, so that each role has something to do. */
 export async function seedToday(demo: Demo): Promise<void> {
   await strainCredit(demo);
@@ -136,6 +146,7 @@ export async function seedToday(demo: Demo): Promise<void> {
   await sellTooMuchAndTakeItBack(demo);
   await sendOutDeliveries(demo);
   await upsetTwoOrders(demo);
+  await orderAhead(demo);
   await breakSome(demo);
 
   await proposeStore(demo, 'Bridge Deli', 18, 'Old Town');

@@ -1,10 +1,14 @@
+import {addDays, dayOf} from '@draybook/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {newDock} from '../support/dock';
 import {openPhone} from '../support/phone';
+import {enterCode} from '../support/signOff';
+import {dailyRoute, deli} from '../support/stores';
+import {newTrade} from '../support/trade';
 
 /** How many taps a job takes. A filled field is one. */
 async function tapsOf(phone, job) {
-  const touches = [jest.spyOn(phone, 'tap'), jest.spyOn(phone, 'type')];
+  const touches = ['tap', 'choose', 'type'].map(touch => jest.spyOn(phone, touch));
   await job();
   return touches.reduce((sum, touch) => sum + touch.mock.calls.length, 0);
 }
@@ -51,4 +55,57 @@ test('a 4-line purchase order is shared in 7 taps from Home', async () => {
 
   await waitFor(() => expect(phone.shared).toHaveLength(1));
   expect(taps).toBe(7);
+});
+
+test('20 orders of one warehouse, route and day go to a driver in 8 taps from Home', async () => {
+  const {trade, manager, keeper, rep, driver, hire, store, lager} = await newTrade();
+  const deliverOn = addDays(dayOf(new Date(), 'UTC'), 3);
+  const depot = await manager.send('warehouse', {name: 'Depot', type: 'fixed'});
+  const lines = [{productId: lager, qtyCounted: 10}];
+  await keeper.send('stockCount', {warehouseId: depot, reason: 'Opening stock', lines});
+  await manager.send('route', dailyRoute(rep, [store]));
+  await hire('driver');
+  const offRoute = await manager.send('customer', {...deli, approve: true});
+  for (const other of [{warehouseId: depot}, {customerId: offRoute}, {deliverOn}])
+    await trade.orders(1, other);
+  await Promise.all(Array.from({length: 20}, () => trade.orders(2)));
+  const phone = await openPhone(keeper);
+
+  const taps = await tapsOf(phone, async () => {
+    await phone.tap('Dispatch');
+    for (const chip of ['Today', 'Old Town', 'Main warehouse']) await phone.choose(chip);
+    await phone.tap('Pick 20 orders');
+    await phone.tap('Everything is picked');
+    await phone.tap(/^Van 1/);
+    await phone.tap('Send it out');
+  });
+
+  await phone.sees('On the road 20');
+  await phone.hasSentAll();
+  expect(Object.keys((await driver.books()).deliveries)).toHaveLength(20);
+  expect(taps).toBe(8);
+});
+
+test('a delivery by code, with cash and empties, takes 10 taps from Home', async () => {
+  const {trade, driver} = await newTrade();
+  await trade.dispatches(await trade.orders(10));
+  const phone = await openPhone(driver);
+  const theCode = 1;
+
+  const taps = await tapsOf(phone, async () => {
+    await phone.tap('Corner Pantry');
+    await phone.tap('Send code');
+    await phone.sees('Ask for the 6-digit code');
+    await enterCode(phone, await trade.code());
+    await phone.tap('Take payment');
+    await phone.tap('Confirm payment');
+    await phone.tap('Done');
+    await phone.tap('Take back empties');
+    await phone.type('Crate', '10');
+    await phone.tap('Record');
+  });
+
+  await phone.sees(/RC-0001/);
+  expect(await trade.balance()).toBe(0);
+  expect(taps + theCode).toBe(10);
 });

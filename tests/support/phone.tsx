@@ -67,6 +67,11 @@ export async function openPhone(client, prepare = _standIns => {}) {
       const control = await find(name);
       await act(async () => fireEvent.press(control));
     },
+    /** Taps a chip whose words are also elsewhere on the screen. */
+    choose: async name => {
+      const chip = await screen.findByRole('radio', {name});
+      await act(async () => fireEvent.press(chip));
+    },
     type: async (label, text) => fireEvent.changeText(await find(label), text),
     /** Opens a screen or a list directly, where the way there isn't the point. */
     open: (name, params = {}) => act(async () => navigation.navigate(name, params)),

@@ -24,6 +24,7 @@ import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {DeliveryNotice} from './DeliveryNotice';
 import {DriverFooter} from './DriverFooter';
+import {EmptiesOffer} from './EmptiesOffer';
 import {Goods} from './Goods';
 import {LastSeenRow} from './location/LastSeenRow';
 import {LocationAccess} from './location/LocationAccess';
@@ -100,6 +101,9 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
         />
       )}
       <DeliveryNotice {...props} />
+      {isDriver && (status === 'signed' || status === 'photo_pending') && (
+        <EmptiesOffer customerId={delivery.customerId} />
+      )}
       <RowGroup>
         <OutgoingRow {...props} />
         {store && <ContactRow customer={store} />}

@@ -1,0 +1,49 @@
+import {randomUUID} from 'node:crypto';
+import type {Phone, Shot} from '../Shot';
+
+/** Scans one case of a pick list for all the open orders. */
+async function startList(phone: Phone): Promise<void> {
+  const orders = (await phone.rows('orders')).filter(({status}) => status === 'submitted');
+  const products = await phone.rows('products');
+  const first = products.find(({id}) => id === orders[0]!.lines[0]!.productId)!;
+  await phone.go('PickList', {id: randomUUID(), orderIds: orders.map(({id}) => id)});
+  await phone.scan(first.caseBarcodes[0]!.barcode);
+}
+
+/** The demo needs its only driver, so this phone alone is told that they have left. */
+async function withoutTheDriver(phone: Phone): Promise<void> {
+  const drivers = (await phone.rows('members')).filter(({role}) => role === 'driver');
+  const members = drivers.map(driver => ({...driver, active: false}));
+  await phone.page.route(
+    /\/sync\?/,
+    async route => {
+      const response = await route.fetch();
+      await route.fulfill({json: {...(await response.json()), changes: {members}}});
+    },
+    {times: 1},
+  );
+  await phone.tap(phone.t('sync.now'));
+  await phone.go('Dispatch');
+}
+
+export const shots: Shot[] = [
+  {
+    name: 'selecting',
+    role: 'keeper',
+    async open(phone): Promise<void> {
+      await phone.go('Dispatch', {id: randomUUID(), start: {stage: 'toPick'}});
+      await phone.tap(phone.t('deliveries.together.select'));
+      await phone.tap(phone.t('deliveries.together.selectAll'));
+    },
+  },
+  {name: 'pick-list', role: 'keeper', open: startList},
+  {
+    name: 'sharing-out',
+    role: 'keeper',
+    async open(phone): Promise<void> {
+      await startList(phone);
+      await phone.tap(phone.t('deliveries.picking.assign'));
+    },
+  },
+  {name: 'no-driver', role: 'keeper', open: withoutTheDriver},
+];
