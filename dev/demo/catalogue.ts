@@ -1,5 +1,5 @@
 import type {Demo} from './Demo';
-import {drinks, type Drink} from './drinks';
+import {casePriceOf, drinks, type Drink} from './drinks';
 
 const deposits = {'Glass bottle': 10, Crate: 150, Keg: 3000};
 
@@ -32,12 +32,14 @@ export async function seedCatalogue(demo: Demo): Promise<void> {
       barcode,
       unit,
       priceCents,
+      casePriceCents: casePriceOf(drink),
       category,
       caseSize,
       costCents: Math.round(priceCents * 0.7),
       lowStockQty: (caseSize ?? 1) * 2,
       caseBarcodes: caseSize ? [{barcode: drink.caseBarcode, units: caseSize}] : [],
       packagingTypeId: packaging && demo.idOf(packaging),
+      casePackagingTypeId: packaging === 'Glass bottle' ? demo.idOf('Crate') : null,
       capsPerUnit: packaging === 'Glass bottle' ? 1 : 0,
     });
     demo.remember(name, id);

@@ -1,4 +1,5 @@
 import type {Demo} from './Demo';
+import {seedPriceLists} from './priceLists';
 
 /** Between them, the routes cover every day of the week. */
 export const routes = [
@@ -72,4 +73,5 @@ export async function seedCustomers(demo: Demo): Promise<void> {
     demo.remember(name, await proposeStore(demo, name, index, route));
     await demo.approve(demo.idOf(name));
   }
+  await seedPriceLists(demo);
 }

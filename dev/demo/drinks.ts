@@ -72,6 +72,11 @@ export function drinkNamed(name: string): Drink {
   return drink;
 }
 
+/** A little under what its units come to, and ending in 9. */
+export function casePriceOf({priceCents, caseSize}: Drink, share = 0.96): number | undefined {
+  return caseSize ? Math.round((priceCents * caseSize * share) / 10) * 10 - 1 : undefined;
+}
+
 /** These were never bought in bulk, so the demo has drinks that are low and out. */
 export const scarce: Record<string, number> = {
   'Kestrel Dry Gin 700 ml': 9,

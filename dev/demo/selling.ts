@@ -1,7 +1,8 @@
-import {randomUUID} from 'node:crypto';
 import {totalsOf, type OrderPayload} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import type {Demo} from './Demo';
 import {drinkNamed, drinks, scarce, type Drink} from './drinks';
+import {pricesAt} from './priceLists';
 
 /** The steps of a sale, which the demo's past month and its today are both made of. */
 
@@ -14,11 +15,16 @@ export const vanRange = [
   'Vale Sweet Cider 500 ml',
 ].map(drinkNamed);
 
-export function casesOf(demo: Demo, drink: Drink, cases: number): OrderPayload['lines'][number] {
+export function casesOf(
+  demo: Demo,
+  drink: Drink,
+  cases: number,
+  store?: string,
+): OrderPayload['lines'][number] {
   return {
     productId: demo.idOf(drink.name),
     qty: cases * (drink.caseSize ?? 1),
-    priceCents: drink.priceCents,
+    ...pricesAt(store, drink),
   };
 }
 
@@ -30,7 +36,7 @@ export function takeOrder(demo: Demo, store: string, seed: number): Promise<stri
     warehouseId: demo.idOf('Main warehouse'),
     mode: 'normal',
     lines: chosen.map((drink, index) =>
-      casesOf(demo, drink, index === 0 ? 1 : 1 + ((seed + index) % 4)),
+      casesOf(demo, drink, index === 0 ? 1 : 1 + ((seed + index) % 4), store),
     ),
   });
 }
