@@ -109,3 +109,36 @@ test('a delivery by code, with cash and empties, takes 10 taps from Home', async
   expect(await trade.balance()).toBe(0);
   expect(taps + theCode).toBe(10);
 });
+
+test('a visit with an order of three cases takes 10 taps from Home', async () => {
+  const {dock, manager, rep, store} = await newTrade();
+  for (const name of ['Cola', 'Tonic']) {
+    const product = {name, barcode: name, unit: 'can', priceCents: 50, caseSize: 24};
+    await dock.stocks(await manager.send('product', product), 24);
+  }
+  await manager.send('route', dailyRoute(rep, [store]));
+  const phone = await openPhone(rep);
+
+  const taps = await tapsOf(phone, async () => {
+    await phone.tap('Check in');
+    await phone.sees('Check out');
+    for (const control of [
+      'Order',
+      'Add a product',
+      'Lager',
+      'Cola',
+      'Tonic',
+      'Done',
+      'Submit order',
+    ])
+      await phone.tap(control);
+    await phone.tap('Done');
+    await phone.tap('Check out');
+  });
+
+  await phone.hasSentAll();
+  const {orders, visits} = await rep.books();
+  expect(Object.values(orders)).toMatchObject([{lines: [{qty: 24}, {qty: 24}, {qty: 24}]}]);
+  expect(Object.values(visits)).toMatchObject([{checkOutAt: expect.any(String)}]);
+  expect(taps).toBe(10);
+});

@@ -78,5 +78,5 @@ test('a rep’s phone from 1.0 works out a return’s credit with no signal', as
 
   await phone.open('SalesReturnForm', {initial: {customerId: ids.pantry, lines}});
 
-  expect(await screen.findByText(/^2 × \$2\.\d0$/)).toBeVisible();
+  expect(await screen.findByText(/^2 bottles × \$2\.\d0$/)).toBeVisible();
 });

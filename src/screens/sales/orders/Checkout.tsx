@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, KeyValue} from '../../../components';
 import {useFixedWarehouses} from '../../../hooks/useFixedWarehouses';
-import {useToday} from '../../../hooks/workspace';
+import {useName, useRow, useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {FixedWarehouseChoice} from '../../shared/goods/FixedWarehouseChoice';
 import {AccountCard} from '../money/AccountCard';
@@ -19,6 +19,7 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
   const {money} = useFormat();
   const {customerId, lines, deliverOn} = sale.draft;
   const today = useToday();
+  const priceList = useName('priceLists', useRow('customers', customerId)?.priceListId);
   const aheadCents = sale.totalCents - sale.dueCents;
   const hasChoice = useFixedWarehouses().length > 1 && sale.from.type === 'fixed';
   return (
@@ -26,6 +27,7 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
       {sale.from.type === 'van' && <EmptyVanNotice vanId={sale.from.id} />}
       {lines.length > 0 ? (
         <TotalsCard totals={sale}>
+          {!!priceList && <KeyValue label={t('catalogue.priceLists.one')} value={priceList} />}
           {aheadCents > 0 && (
             <KeyValue label={t('orders.covered')} value={money(aheadCents)} tone="good" />
           )}
