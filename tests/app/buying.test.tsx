@@ -39,6 +39,31 @@ test('a suggestion leaves a quantity that was typed', async () => {
   expect(screen.getByText('$1,259.00')).toBeVisible();
 });
 
+test("an order offers its supplier's products first", async () => {
+  const {dock, keeper, stout} = await newBuyer();
+  await dock.stocks(stout, 6);
+  const phone = await openPhone(keeper);
+  await phone.open('PurchaseOrderForm');
+
+  await phone.tap('Add a product');
+
+  expect((await phone.sees(/^(Lager|Stout)$/))[0]).toHaveTextContent('Stout');
+});
+
+test('an order shared without signal speaks of cases', async () => {
+  const {dock, keeper, lager} = await newBuyer();
+  const id = await dock.orders({[lager]: 2_400});
+  const phone = await openPhone(keeper);
+  await phone.goOffline();
+  await phone.open('PurchaseOrder', {id});
+
+  await phone.tap('Share');
+
+  await waitFor(() =>
+    expect(phone.shared[0].message).toContain('case of 24): 100 cases · $12.59 a case'),
+  );
+});
+
 test('the Low filter lists what is low, with what is still due', async () => {
   const {dock, keeper, lager} = await lowOnLager();
   await dock.orders({[lager]: 48});

@@ -15,7 +15,7 @@ export const buying = {
   noUsualProducts:
     'No product has this usual supplier yet. Set it on the product, or receive a delivery from them.',
   figures:
-    'Used in {{days}} days {{used, number}} · low-stock level {{lowStockQty, number}} · for sale {{forSale, number}} · due {{due, number}}',
+    '{{used, number}} used in {{days}} days · low-stock level {{lowStockQty, number}} · for sale {{forSale, number}} · due {{due, number}}',
   needs_one: 'Needs {{qty, number}} for {{count, number}} day',
   needs_other: 'Needs {{qty, number}} for {{count, number}} days',
   low: 'Low',

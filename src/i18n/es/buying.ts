@@ -17,7 +17,7 @@ export const buying: typeof english = {
   noUsualProducts:
     'Ningún producto tiene aún este proveedor habitual. Indícalo en el producto o recibe una entrega suya.',
   figures:
-    'Salida en {{days}} días {{used, number}} · mínimo {{lowStockQty, number}} · a la venta {{forSale, number}} · pendiente {{due, number}}',
+    'Salida de {{used, number}} en {{days}} días · mínimo {{lowStockQty, number}} · a la venta {{forSale, number}} · pendiente {{due, number}}',
   needs_one: 'Necesita {{qty, number}} para {{count, number}} día',
   needs_other: 'Necesita {{qty, number}} para {{count, number}} días',
   low: 'Escasos',

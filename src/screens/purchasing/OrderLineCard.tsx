@@ -2,24 +2,16 @@ import {dueOf, type PurchaseOrderLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, ListRow, Row, Text} from '../../components';
-import {useRow} from '../../hooks/workspace';
+import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useProductWords} from '../shared/useProductWords';
+import {useOrderTerms} from './useOrderTerms';
 
 type Props = {line: PurchaseOrderLine; isAwaited: boolean};
 
 export function OrderLineCard({line, isAwaited}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useProductWords();
-  const product = useRow('products', line.productId);
-  const {qtyOrdered, caseSize, caseCostCents, costCents} = line;
-  const isByTheCase = caseCostCents !== null && qtyOrdered % (caseSize ?? 1) === 0;
-  const terms = [
-    qtyOrdered > 0 && words.cases(qtyOrdered, product, caseSize),
-    caseCostCents !== null && t('buying.perCase', {price: format.money(caseCostCents)}),
-    costCents !== null && !isByTheCase && t('catalogue.each', {price: format.money(costCents)}),
-  ];
+  const termsOf = useOrderTerms();
   const figures = [
     {label: t('purchasing.ordered'), qty: line.qtyOrdered},
     {label: t('purchasing.received'), qty: line.qtyReceived},
@@ -38,8 +30,8 @@ export function OrderLineCard({line, isAwaited}: Props): ReactElement {
   return (
     <Card>
       <ListRow
-        title={product?.name ?? ''}
-        detail={terms.filter(Boolean).join(' · ')}
+        title={useName('products', line.productId)}
+        detail={termsOf(line)}
         trailing={badge()}
       />
       <Row justify="space-between" gap={4} wrap>

@@ -10,7 +10,7 @@ import {
   type Product,
   type Suggestions,
 } from '@draybook/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, Row, TextField, useField} from '../../components';
 import {useGo} from '../../hooks/useGo';
@@ -65,6 +65,8 @@ export function PurchaseOrderForm(params: RecordFormParams<'purchaseOrder'>): Re
   const supplier = useField(form.control, 'supplierId');
   const orderable = useOrderable(supplier.value);
   const [figures, setFigures] = useState(new Map<string, LowFigures>());
+
+  useEffect(() => setFigures(new Map()), [supplier.value, warehouse.value]);
 
   function addSuggested({lines: suggested, coverDays}: Suggestions): number {
     const onForm = byProduct(lines.value);

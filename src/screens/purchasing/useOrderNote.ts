@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {useOrderTerms} from './useOrderTerms';
 
 /** Shares a purchase order as its supplier needs it. */
 export function useOrderNote(order: PurchaseOrder): () => Promise<void> {
@@ -12,13 +13,12 @@ export function useOrderNote(order: PurchaseOrder): () => Promise<void> {
   const products = useTable('products');
   const supplier = useName('suppliers', order.supplierId);
   const warehouse = useName('warehouses', order.warehouseId);
+  const termsOf = useOrderTerms();
 
-  function textOf({productId, qtyOrdered, costCents}: PurchaseOrderLine): string {
-    const {name, barcode, itemNumber} = products[productId] ?? {};
-    const goods = `${format.number(qtyOrdered)} × ${name} (${barcode || itemNumber})`;
-    return costCents === null
-      ? goods
-      : `${goods}, ${t('catalogue.each', {price: format.money(costCents)})}`;
+  function textOf(line: PurchaseOrderLine): string {
+    const {name, barcode, itemNumber} = products[line.productId] ?? {};
+    const packing = line.caseSize ? `, ${t('catalogue.caseOf', {size: line.caseSize})}` : '';
+    return `${name} (${barcode || itemNumber}${packing}): ${termsOf(line)}`;
   }
 
   return () =>

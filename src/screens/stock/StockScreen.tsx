@@ -94,7 +94,7 @@ export function StockScreen(): ReactElement {
               onChange={setFilter}
             />
           )}
-          {keepsIt && <DamagedNotice warehouseId={placeId} />}
+          {keepsIt && !showsLow && <DamagedNotice warehouseId={placeId} />}
         </>
       }
       data={useProductSearch(showsLow ? low.products : held, query)}

@@ -1,13 +1,7 @@
 import type {Step, Stored} from './Step';
+import {withFields} from './withFields';
 
-type Table = Record<string, Stored>;
 type Line = Stored & {productId: string};
-
-function withFields(rows: Table, fieldsOf: (row: Stored) => Stored): Table {
-  return Object.fromEntries(
-    Object.entries(rows).map(([id, row]) => [id, {...row, ...fieldsOf(row)}]),
-  );
-}
 
 function linesOf(document: Stored | undefined): Line[] {
   return (document?.lines ?? []) as Line[];

@@ -1,12 +1,5 @@
 import type {Step, Stored} from './Step';
-
-type Table = Record<string, Stored>;
-
-function withFields(rows: Table, fieldsOf: (row: Stored) => Stored): Table {
-  return Object.fromEntries(
-    Object.entries(rows).map(([id, row]) => [id, {...row, ...fieldsOf(row)}]),
-  );
-}
+import {withFields} from './withFields';
 
 /** In format 1, a receipt that closed its order short gave the order its own time. */
 export const receiptsThatCloseOrders: Step = {
