@@ -110,7 +110,9 @@ test('the goods-received note lists the differences, offline too', async () => {
 
   await phone.tap('Share note');
 
-  expect(phone.shared[0].message).toContain('Received\n24 × Lager\n\nDifferences\nLager: 6 short');
+  expect(phone.shared[0].message).toContain(
+    'Received\n1 case × Lager\n\nDifferences\nLager: 6 short',
+  );
 });
 
 test('a photo taken offline uploads by itself', async () => {

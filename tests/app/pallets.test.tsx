@@ -13,7 +13,7 @@ test('the three barcodes of a label count its cases once, with their lot and dat
   await scanPallet(phone);
 
   await phone.tap('Review');
-  expect(await postAndShare(phone)).toContain('240 × Lager (lot L1, best before');
+  expect(await postAndShare(phone)).toContain('10 cases × Lager (lot L1, best before');
 });
 
 test('the same pallet again is already counted', async () => {

@@ -21,7 +21,7 @@ test('refused goods are not also called short', async () => {
   const {phone} = await countingLager(24);
 
   expect(await refuseThreeOfAll(phone)).toContain(
-    '21 × Lager\n\nDifferences\nLager: 3 refused (Broken)',
+    '21 bottles × Lager\n\nDifferences\nLager: 3 refused (Broken)',
   );
 });
 
@@ -44,7 +44,7 @@ test('the note gives each lot its quantity, and names the one that was refused',
   await tapEach(phone, 'Review', 'Refuse 48 bottles');
 
   expect(await postAndShare(phone)).toMatch(
-    /360 × Lager \(240 × lot L1, [^;]+; 120 × lot L3, .+\n\nDifferences\nLager: 48 refused \(Expired; lot L2/,
+    /15 cases × Lager \(240 × lot L1, [^;]+; 120 × lot L3, .+\n\nDifferences\nLager: 48 refused \(Expired; lot L2/,
   );
 });
 

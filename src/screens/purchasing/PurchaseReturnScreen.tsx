@@ -5,27 +5,27 @@ import {ListRow, Page, RowGroup, SectionTitle} from '../../components';
 import {useRecord} from '../../hooks/useRecord';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
-import {useFormat} from '../../i18n/FormatContext';
 import {TypeLines} from '../empties/TypeLines';
 import {useTypeParagraph} from '../empties/useTypeParagraph';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {useProductWords} from '../shared/useProductWords';
 import {WithRecord} from '../shared/WithRecord';
 import {NoteFooter} from './NoteFooter';
 import {ReceiptRow} from './ReceiptRow';
 
 function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const words = useProductWords();
   const shareNote = useShareNote();
   const typesUnder = useTypeParagraph();
   const products = useTable('products');
   const supplier = useName('suppliers', sentBack.supplierId);
   const receipt = useRecord('receipts', sentBack.receiptId).row;
   const settlement = t(`purchasing.settlements.${sentBack.settlement}`);
-  const lines = sentBack.lines.map(({productId, qty, reason}) => ({
+  const lines = sentBack.lines.map(({productId, qty, caseSize, reason}) => ({
     name: products[productId]?.name ?? '',
-    qty: format.number(qty),
+    qty: words.cases(qty, products[productId], caseSize),
     reason: t(`purchasing.reasons.${reason}`),
   }));
 
@@ -52,7 +52,7 @@ function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElemen
       />
       <RowGroup>
         {lines.map(({name, qty, reason}, index) => (
-          <ListRow key={index} title={name} detail={reason} trailing={`−${qty}`} />
+          <ListRow key={index} title={name} detail={reason} trailing={qty} />
         ))}
       </RowGroup>
       <TypeLines title={t('empties.wentBack')} counts={sentBack.packaging} />

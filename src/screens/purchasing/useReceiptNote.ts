@@ -9,8 +9,8 @@ import {useTranslation} from 'react-i18next';
 import {useHistory} from '../../hooks/useHistory';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName, useTable} from '../../hooks/workspace';
-import {useFormat} from '../../i18n/FormatContext';
 import {useTypeParagraph} from '../empties/useTypeParagraph';
+import {useProductWords} from '../shared/useProductWords';
 import {useLotsOfLine} from './useLotText';
 
 /** Shares the goods-received note: what came, and how it differs from what was due. */
@@ -19,7 +19,7 @@ export function useReceiptNote(
   order: PurchaseOrder | undefined,
 ): () => Promise<void> {
   const {t} = useTranslation();
-  const format = useFormat();
+  const words = useProductWords();
   const lots = useLotsOfLine();
   const shareNote = useShareNote('receipts');
   const typesUnder = useTypeParagraph();
@@ -30,7 +30,8 @@ export function useReceiptNote(
   const corrections = useHistory('receiptCorrections', {where: {receiptId: receipt.id}}).rows;
 
   function received(line: ReceiptLine): string {
-    const goods = `${format.number(line.qty)} × ${products[line.productId]?.name}`;
+    const product = products[line.productId];
+    const goods = `${words.cases(line.qty, product, line.caseSize)} × ${product?.name}`;
     const ofLots = lots.received(line).join('; ');
     return ofLots ? `${goods} (${ofLots})` : goods;
   }

@@ -73,7 +73,7 @@ export function LineCard({
         {hasCases ? (
           <IconButton
             icon="trash-can-outline"
-            tone="quiet"
+            tone="bad"
             label={t('kit.remove', {label: name})}
             onPress={onRemove}
           />
