@@ -16,11 +16,13 @@ test('after every command, each kind of document is there by its number, and no 
   const scene = await sceneOf(company);
   for (const entity of entities)
     await sendExample(entity, scene, scene[roles.find(role => may(role, entity))]);
+  const ids = Object.values(await company.manager.books()).flatMap(Object.keys);
 
   const text = textOf((await exportOf(company.manager)).files);
 
   expect(Object.values(prefixes).filter(prefix => !text.includes(`\n${prefix}-0001,`))).toEqual([]);
-  expect(text).not.toMatch(/[\da-f]{8}-[\da-f]{4}-|undefined|NaN|\[object/);
+  expect(ids.filter(id => text.includes(id))).toEqual([]);
+  expect(text).not.toMatch(/undefined|NaN|\[object/);
 });
 
 test('it holds no sign-off code, hash or token', async () => {

@@ -22,7 +22,7 @@ async function holdingsOf(manager) {
   const names = Object.values<object>(books)
     .flatMap(Object.values)
     .filter(row => row.name);
-  const nameOf = id => names.find(row => row.id === id).name;
+  const nameOf = id => encodeURIComponent(names.find(row => row.id === id).name);
   const byName = rows =>
     JSON.parse(JSON.stringify(rows).replace(/[\da-f-]{36}/g, nameOf)).sort((a, b) =>
       `${a.name} ${a.address}`.localeCompare(`${b.name} ${b.address}`),

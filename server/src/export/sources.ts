@@ -6,7 +6,8 @@ import {during, onDays, rowsOf, type Scope} from '../reports/scope';
 import {sharing} from '../sync/access';
 import type {Condition} from '../sync/Sharing';
 
-const PAGE_ROWS = 500;
+/** Other requests wait while a page is written. */
+const PAGE_ROWS = 200;
 
 /** Rows, a page at a time. */
 export type Source<Row> = (scope: Scope) => AsyncIterable<Row[]>;

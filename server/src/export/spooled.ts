@@ -19,12 +19,13 @@ export async function* spooled(start: () => Readable): AsyncGenerator<Buffer> {
   const written = writeFile(file, source);
   let isWriting = true;
   const ended = Promise.allSettled([written]).then(() => (isWriting = false));
+  const buffer = Buffer.alloc(CHUNK_BYTES);
   try {
     for (let position = 0; ;) {
       const mayGrow = isWriting;
-      const {buffer, bytesRead} = await file.read({buffer: Buffer.alloc(CHUNK_BYTES), position});
+      const {bytesRead} = await file.read({buffer, position});
       position += bytesRead;
-      if (bytesRead > 0) yield buffer.subarray(0, bytesRead);
+      if (bytesRead > 0) yield Buffer.copyBytesFrom(buffer, 0, bytesRead);
       else if (mayGrow) await setTimeout(PAUSE_MS);
       else return await written;
     }
