@@ -57,6 +57,11 @@ export const shots: Shot[] = [
     role: null,
     open: phone => signIn(phone).then(() => phone.page.click('a[href$="/details"]')),
   },
+  {
+    name: 'export',
+    role: null,
+    open: phone => signIn(phone).then(() => phone.page.click('a[href$="/export"]')),
+  },
   {name: 'invite', role: null, open: followInvite},
   {
     name: 'link-used',
