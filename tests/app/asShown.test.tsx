@@ -1,9 +1,9 @@
 import {addDays, dayOf} from '@draybook/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {newCompany} from '../support/company';
+import {newDock} from '../support/dock';
 import {openPhone} from '../support/phone';
 import {withStores} from '../support/stores';
-import {newTrade} from '../support/trade';
 
 test("archiving a category's last product shows the other products", async () => {
   const {manager, stout} = await newCompany();
@@ -38,12 +38,16 @@ test('a searched report shares only the rows that it shows', async () => {
 });
 
 test('the shared overview has the fill rate', async () => {
-  const phone = await openPhone((await newTrade()).manager);
+  const {dock, manager, keeper, lager} = await newDock();
+  const purchaseOrderId = await dock.orders({[lager]: 40});
+  await keeper.send('receipt', {purchaseOrderId, lines: [{productId: lager, qty: 30}]});
+  await dock.closes(purchaseOrderId);
+  const phone = await openPhone(manager);
   await phone.tap('Reports');
 
   await phone.tap('Share as CSV');
 
-  expect(phone.shared[0].content).toContain('Fill rate (%),100');
+  expect(phone.shared[0].content).toContain('Fill rate (%),75');
 });
 
 test('a report takes no day that is yet to come', async () => {

@@ -36,6 +36,26 @@ export const shots: Shot[] = [
       await phone.tap(phone.t('deliveries.together.selectAll'));
     },
   },
+  {
+    name: 'naming-a-day',
+    role: 'rep',
+    async open(phone): Promise<void> {
+      const {customerId, deliverOn, lines} = (await phone.rows('orders')).find(
+        order => order.deliverOn,
+      )!;
+      const refused = {id: randomUUID(), deliverOn, lines: lines.slice(0, 1)};
+      await phone.go('OrderForm', {customerId, refused});
+      await phone.page.getByText(phone.t('deliveries.day.hint')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'for-a-later-day',
+    role: 'rep',
+    async open(phone): Promise<void> {
+      const {id} = (await phone.rows('orders')).find(order => order.deliverOn)!;
+      await phone.go('Order', {id});
+    },
+  },
   {name: 'pick-list', role: 'keeper', open: startList},
   {
     name: 'sharing-out',
