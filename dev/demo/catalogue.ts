@@ -36,6 +36,7 @@ export async function seedCatalogue(demo: Demo): Promise<void> {
       category,
       caseSize,
       costCents: Math.round(priceCents * 0.7),
+      caseCostCents: caseSize && Math.round(priceCents * caseSize * 0.67),
       lowStockQty: (caseSize ?? 1) * 2,
       caseBarcodes: caseSize ? [{barcode: drink.caseBarcode, units: caseSize}] : [],
       packagingTypeId: packaging && demo.idOf(packaging),

@@ -21,7 +21,7 @@ test('a 1.0 count of 6 with 2 refused still puts 6 into stock', async () => {
 
   await phone.tap('Review');
 
-  expect(await screen.findByLabelText(/^Post 6 /)).toBeEnabled();
+  expect(await screen.findByLabelText(/^Post 1 case to/)).toBeEnabled();
 });
 
 test('a lot that 1.0 counted is posted with no quantity', async () => {
@@ -29,7 +29,7 @@ test('a lot that 1.0 counted is posted with no quantity', async () => {
     ({truck}, ids) => truck.purchaseOrderId === ids.orderBeingCounted,
   );
 
-  await tapEach(phone, 'Review', /^Post 24/);
+  await tapEach(phone, 'Review', /^Post 2 cases/);
 
   await phone.sees('Saved on this phone');
   const lots = phone.outbox().flatMap(({payload}) => payload.lines?.[0]?.lots ?? []);

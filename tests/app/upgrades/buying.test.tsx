@@ -5,7 +5,7 @@ import {updatedInACellar, upgradedFrom} from '../../support/release';
 
 test('an order from 1.0 keeps its total once its product has a case cost', async () => {
   const {manager, ids} = await upgradedFrom('1.0');
-  await manager.send('product', {id: ids.cider, caseSize: 12, caseCostCents: 1_500});
+  await manager.send('product', {id: ids.stout, caseCostCents: 1_500});
 
   await manager.send('purchaseOrder', {id: ids.partialOrder, note: 'Back door'});
 
