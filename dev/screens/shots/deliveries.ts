@@ -118,7 +118,8 @@ const driverSteps: Record<string, Shot['open']> = {
   async 'takes-less'(phone) {
     await openTask(phone);
     await phone.tap(phone.t('deliveries.less.open'));
-    await phone.fill('Harbour Lager 330 ml', '18');
+    const label = `Harbour Lager 330 ml, ${phone.t('counting.loose')}`;
+    await phone.tap(phone.t('kit.less', {label}));
   },
   async 'code-offline'(phone) {
     await openTask(phone);
