@@ -22,6 +22,7 @@ export function useShareDownload(): (file: ServerFile) => Promise<Problem | null
   return async file => {
     // The server would leave out the work that it hasn't got yet.
     const isUpToDate = selectUnsent(store.getState()).length === 0 || (await sync.now());
+    if (file.signal?.aborted) return null;
     if (!isUpToDate) return {code: 'unreachable'};
     try {
       const {share} = await download(file);

@@ -9,7 +9,8 @@ import {
 } from '@draybook/domain';
 import {sql} from 'kysely';
 import {nameAndPhone} from '../imports/customers/matchStores';
-import {rowsOf, type Scope} from '../reports/scope';
+import {type Scope} from '../reports/scope';
+import {queried} from './sources';
 
 type MaybeId = string | null | undefined;
 type Named = {id: string; name: string};
@@ -57,15 +58,18 @@ function withOwnNames(lists: Named[]): Named[] {
 }
 
 export async function readNames(scope: Scope): Promise<Names> {
-  function read<Table extends TableName, Field extends keyof Rows[Table] & string = never>(
+  async function read<Table extends TableName, Field extends keyof Rows[Table] & string = never>(
     table: Table,
     ...fields: Field[]
   ): Promise<(Pick<Rows[Table], Field> & Named)[]> {
-    const columns = sql.join(['id', 'name', ...fields].map(field => sql.ref(field)));
-    return rowsOf(
-      scope,
-      sql`select ${columns} from ${sql.table(table)} where org_id = ${scope.orgId}`,
+    const pairs = ['id', 'name', ...fields].map(field => sql`${sql.lit(field)}, ${sql.ref(field)}`);
+    const source = queried<Pick<Rows[Table], Field> & Named>(
+      ({orgId}) => sql`
+        select json_build_object(${sql.join(pairs)}) as row from ${sql.table(table)} where org_id = ${orgId}`,
     );
+    const rows = [];
+    for await (const page of source(scope)) rows.push(...page);
+    return rows;
   }
 
   const packagingTypes = await read('packagingTypes', 'depositCents');

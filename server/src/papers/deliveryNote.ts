@@ -44,7 +44,7 @@ async function goodsOf(order: Order, desk: Desk): Promise<Block[]> {
 async function packagingNote({lines}: Order, {read, words, count}: Desk): Promise<Block[]> {
   const pieces = plus({}, packagingOf(lines));
   const types = await read.many('packagingTypes', Object.keys(pieces));
-  const listed = joined(types.map(({id, name}) => `${name}: ${count(pieces[id] ?? 0)}`).sort());
+  const listed = joined(types.map(({id, name}) => `${count(pieces[id] ?? 0)} × ${name}`).sort());
   return note(listed && `${listed}\n${words.depositsApart}`, words.returnable);
 }
 

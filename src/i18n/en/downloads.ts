@@ -12,7 +12,7 @@ export const downloads = {
   shareStatement: 'Share statement',
   companyData: 'Company data',
   export: 'Export data',
-  exportDetail: 'For your accountant, or to take with you',
+  exportDetail: 'For your accountant, or to keep',
   exportText:
     'A ZIP of CSV files that open in any spreadsheet. Products, customers and stock are as they are today.',
   shareExport: 'Download and share',

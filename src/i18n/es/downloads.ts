@@ -15,7 +15,7 @@ export const downloads: typeof english = {
   shareStatement: 'Compartir estado',
   companyData: 'Datos de la empresa',
   export: 'Exportar datos',
-  exportDetail: 'Para tu contable o para llevártelos',
+  exportDetail: 'Para tu contable o para guardarlos',
   exportText:
     'Un ZIP de archivos CSV para cualquier hoja de cálculo. Productos, clientes y existencias van como están hoy.',
   shareExport: 'Descargar y compartir',
