@@ -32,7 +32,8 @@ export function csvWriter({decimals, timeZone}: Caller): (rows: Cell[][]) => str
     if (typeof cell === 'boolean') return cell ? 'yes' : 'no';
     if ('cents' in cell) return fromCents(cell.cents, decimals).toFixed(places);
     // Writing a time is slow, and the lines of a document share theirs.
-    if (cell.instant !== last.instant) last = {...cell, text: clock.format(new Date(cell.instant))};
+    if (cell.instant !== last.instant)
+      last = {instant: cell.instant, text: clock.format(new Date(cell.instant))};
     return last.text;
   }
 
