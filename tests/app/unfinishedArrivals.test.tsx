@@ -61,7 +61,7 @@ test('the review warns of a scan that was never matched', async () => {
 
 test('the note of a delivery with no order does not call its goods an excess', async () => {
   const phone = await countCaseWithNoOrder();
-  for (const control of ['Review', /^Accept 24/, /^Post 24/]) await phone.tap(control);
+  for (const control of ['Review', /^Accept 1 case/, /^Post 1 case/]) await phone.tap(control);
   await phone.goOffline();
 
   await phone.tap('Share note');
