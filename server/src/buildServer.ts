@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyInstance, type FastifyServerOptions} from 'fastify';
 import {jsonSchemaTransform, validatorCompiler} from 'fastify-type-provider-zod';
+import serverPackage from '../package.json';
 import {aboutRoutes} from './aboutRoutes';
 import {oauthRoutes} from './accounts/oauthRoutes';
 import {apiRoutes} from './apiRoutes';
@@ -41,7 +42,7 @@ export async function buildServer(
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Draybook', version: '1.0.0'},
+      info: {title: 'Draybook', version: serverPackage.version},
       components: {
         securitySchemes: {
           token: {type: 'http', scheme: 'bearer', bearerFormat: 'JWT'},

@@ -39,6 +39,19 @@ test("both apps carry the package's version", () => {
   expect(allOf(/MARKETING_VERSION = (.+);/g, xcodeProject)).toEqual([version, version]);
 });
 
+test('both apps have the same build number', () => {
+  const [build] = allOf(/versionCode (\d+)/g, appGradle);
+
+  expect(allOf(/CURRENT_PROJECT_VERSION = (.+);/g, xcodeProject)).toEqual([build, build]);
+});
+
+test.each(['domain/package.json', 'server/package.json', 'package-lock.json'])(
+  "%s has the app's version",
+  file => {
+    expect(JSON.parse(read(file)).version).toBe(JSON.parse(read('package.json')).version);
+  },
+);
+
 test('both apps receive the sign-in redirect', () => {
   const [scheme] = allOf(/redirectUrl: '(.+):/g, read('src/device/signIn.ts'));
 
