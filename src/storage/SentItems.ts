@@ -1,9 +1,9 @@
 import {DAY_MS} from '@draybook/domain';
 import type {OutboxItem} from '../features/outboxSlice';
-import {Failure} from '../services/problems';
 import type {Disk, Pieces} from './Disk';
 import {folders} from './folders';
 import {itemOf} from './loadUnsentWork';
+import {readChecked, type OnUnreadable} from './readChecked';
 
 export const KEEP_SENT_MS = 7 * DAY_MS;
 
@@ -45,20 +45,16 @@ export class SentItems {
   /** The items with these ids, and their keys. One that is damaged is reported and left. */
   async read(
     ids: string[],
-    onUnreadable: (key: string, text: string) => void,
+    onUnreadable: OnUnreadable,
   ): Promise<{items: OutboxItem[]; keys: string[]}> {
     const wanted = new Set(ids);
     const items: OutboxItem[] = [];
     const keys: string[] = [];
     for (const {key} of this.entries().filter(entry => wanted.has(entry.id))) {
-      try {
-        const pieces = await this.disk.read(key);
-        if (pieces.length > 0) items.push(itemOf(pieces));
-        keys.push(key);
-      } catch (error) {
-        if (error instanceof Failure) throw error;
-        onUnreadable(key, await this.disk.readText(key));
-      }
+      const item = await readChecked(this.disk, key, itemOf, onUnreadable);
+      if (!item) continue;
+      items.push(item);
+      keys.push(key);
     }
     return {items, keys};
   }

@@ -6,10 +6,10 @@ import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
 import {photosSlice, type OwnPhoto} from '../features/photosSlice';
 import type {AppStore} from '../features/store';
 import {unreadableSlice} from '../features/unreadableSlice';
-import {Failure} from '../services/problems';
 import type {Disk, Pieces} from './Disk';
 import {draftOfPieces} from './Drafts';
 import {folders} from './folders';
+import {readEach} from './readChecked';
 
 const lastError = z.looseObject({code: z.string()}).nullable();
 
@@ -44,26 +44,6 @@ function draftOf(pieces: Pieces, key: string): {key: string; value: unknown} {
 
 function photoOf([stored]: Pieces): OwnPhoto {
   return photoShape.parse(stored) as OwnPhoto;
-}
-
-/** Reads each value of a folder. One that is damaged, or that `valueOf` throws on, is reported. */
-export async function readEach<Value>(
-  disk: Disk,
-  folder: string,
-  valueOf: (pieces: Pieces, name: string) => Value,
-  onUnreadable: (key: string, text: string) => void,
-): Promise<Value[]> {
-  const reads = disk.keysIn(folder).map(async key => {
-    try {
-      const pieces = await disk.read(key);
-      return pieces.length > 0 ? [valueOf(pieces, key.slice(folder.length))] : [];
-    } catch (error) {
-      if (error instanceof Failure) throw error;
-      onUnreadable(key, await disk.readText(key));
-      return [];
-    }
-  });
-  return (await Promise.all(reads)).flat();
 }
 
 /**

@@ -6,7 +6,7 @@ import {COPY_KEY, CopyStorage} from './CopyStorage';
 import type {Disk, Pieces} from './Disk';
 import {draftOfPieces, piecesOfDraft} from './Drafts';
 import {folders} from './folders';
-import {readEach} from './loadUnsentWork';
+import {readEach} from './readChecked';
 import {FORMAT_1_TABLES, readCopyOfFormat1} from './readCopyOfFormat1';
 import type {Step, Stored, StoredBooks, StoredWork} from './upgrades/Step';
 import {stepsTo} from './upgrades/steps';

@@ -1,14 +1,9 @@
 import {
   beforeHandOver,
   BooksEditor,
-  commands,
   isEditable,
   redatedPayload,
-  tableNames,
-  tryCommand,
   type Actor,
-  type Books,
-  type Changes,
   type Entity,
   type Payloads,
 } from '@draybook/domain';
@@ -19,20 +14,9 @@ import {selectItems, selectRefused, withDependents} from '../features/outboxSele
 import {outboxSlice, type OutboxItem} from '../features/outboxSlice';
 import type {AppStore} from '../features/store';
 import {unreadableSlice, type Unreadable} from '../features/unreadableSlice';
-import {Failure} from '../services/problems';
 import type {Disk, Pieces} from '../storage/Disk';
 import {folders} from '../storage/folders';
-
-function isCreatedBy(changes: Changes, id: string, books: Books): boolean {
-  return tableNames.some(table => !books[table][id] && changes[table]?.some(row => row.id === id));
-}
-
-/** As the server will see it: JSON has no `undefined`. */
-function parsed<Name extends Entity>(entity: Name, given: Payloads[Name]): Payloads[Name] {
-  const {data: payload} = commands[entity].schema.safeParse(JSON.parse(JSON.stringify(given)));
-  if (!payload) throw new Failure({code: 'invalid'});
-  return payload;
-}
+import {isCreatedBy, mustPass, parsed} from './checkCommand';
 
 export type AddOptions = {
   /** The draft that this command finishes. It goes in the same write. */
@@ -71,8 +55,7 @@ export class Outbox {
     );
     // The goods of a refused item have left already. Others leave only if every rule allows it.
     const checked = fixed ? payload : beforeHandOver(payload);
-    const {changes, refusal} = tryCommand({entity, payload: checked, actor}, books);
-    if (refusal) throw new Failure(refusal);
+    const changes = mustPass({entity, payload: checked, actor}, books);
 
     const item = {
       id: newId(),
@@ -95,11 +78,7 @@ export class Outbox {
     const soFar = new BooksEditor(selectBooks(this.store.getState()));
     const items = given.flatMap(each => {
       const payload = parsed(entity, each);
-      const {changes, refusal} = tryCommand(
-        {entity, payload: beforeHandOver(payload), actor},
-        soFar.books,
-      );
-      if (refusal) throw new Failure(refusal);
+      const changes = mustPass({entity, payload: beforeHandOver(payload), actor}, soFar.books);
       const creates = isCreatedBy(changes, payload.id, soFar.books) ? payload.id : null;
       soFar.applyChanges(changes);
       return this.atTheBack({id: newId(), entity, payload, actor, creates}, []);

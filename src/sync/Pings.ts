@@ -4,7 +4,7 @@ import {v4 as newId} from 'uuid';
 import {isTemporary, problemOf} from '../services/problems';
 import type {Disk} from '../storage/Disk';
 import {folders} from '../storage/folders';
-import {readEach} from '../storage/loadUnsentWork';
+import {readEach} from '../storage/readChecked';
 import {submit} from './push';
 
 /**

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Disk} from '../storage/Disk';
-import {readEach} from '../storage/loadUnsentWork';
+import {readChecked} from '../storage/readChecked';
 
 const CLOCK_KEY = 'clock';
 
@@ -49,7 +49,7 @@ export class ServerClock {
 
   /** `given` are the times of the work that waits. A damaged setting is made anew by the next sync. */
   static async open(disk: Disk, given: string[]): Promise<ServerClock> {
-    const [setting] = await readEach(
+    const setting = await readChecked(
       disk,
       CLOCK_KEY,
       ([stored]) => settingShape.parse(stored),

@@ -112,8 +112,9 @@ export async function openWorkspace(
     for (const error of selectRuleErrors(store.getState())) errors.report('syncing', error);
     await exchange();
     errors.sendWaiting();
-    pings.sendWaiting().catch(() => {});
-    photos.uploadWaiting().catch(() => {});
+    // These hold up no round, and the next one tries again.
+    for (const sending of [pings.sendWaiting(), photos.uploadWaiting()])
+      sending.catch(error => errors.problemOf('syncing', error));
   }
 
   const sync = new SyncLoop(round, isOnline =>

@@ -26,7 +26,6 @@ export const counting = {
   refused_other: '{{count, number}} refused',
   countedOf: '{{qty, number}} of {{qtyExpected, number}}',
   complete: 'Complete',
-  setTo: 'Make it {{count, number}}',
   units: 'Units',
   casesOf: 'Cases of {{size}}',
   loose: 'Loose units',

@@ -27,7 +27,6 @@ export const kit = {
   search: 'Search',
   errors: {
     required: 'Fill this in.',
-    tooShort: 'This is too short. Add to it.',
     tooLong: 'This is too long. Shorten it.',
     tooSmall: 'Enter a larger number.',
     tooLarge: 'Enter a smaller number.',

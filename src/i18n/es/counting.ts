@@ -28,7 +28,6 @@ export const counting: typeof english = {
   refused_other: '{{count, number}} rechazados',
   countedOf: '{{qty, number}} de {{qtyExpected, number}}',
   complete: 'Completo',
-  setTo: 'Dejar en {{count, number}}',
   units: 'Unidades',
   casesOf: 'Cajas de {{size}}',
   loose: 'Sueltas',

@@ -29,7 +29,6 @@ export const kit: typeof english = {
   search: 'Buscar',
   errors: {
     required: 'Completa este campo.',
-    tooShort: 'Es demasiado corto. Escribe algo más.',
     tooLong: 'Es demasiado largo. Acórtalo.',
     tooSmall: 'Escribe un número mayor.',
     tooLarge: 'Escribe un número menor.',

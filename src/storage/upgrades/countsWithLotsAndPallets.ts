@@ -1,4 +1,5 @@
 import type {Step, Stored} from './Step';
+import {mapValues} from './withFields';
 
 type Lot = {lot: string; bestBefore: string | null};
 type Line = {qty: number; qtyRefused: number; lots: Lot[]};
@@ -28,9 +29,7 @@ export const countsWithLotsAndPallets: Step = {
     const {closeShort: _closeShort, ...kept} = draft;
     return {
       ...kept,
-      pages: pages.map(page =>
-        Object.fromEntries(Object.entries(page).map(([id, line]) => [id, lineOf(line)])),
-      ),
+      pages: pages.map(page => mapValues(page, lineOf)),
       scans: scans.map(({addedLot, ...scan}, index) => ({
         ...scan,
         ...(addedLot ?? {lot: '', bestBefore: null}),

@@ -1,11 +1,6 @@
 import type {Step} from './Step';
+import {withFields} from './withFields';
 
 export const deliveryDays: Step = {
-  books(books) {
-    const orders = Object.entries(books.orders ?? {}).map(([id, order]) => [
-      id,
-      {...order, deliverOn: null},
-    ]);
-    return {...books, orders: Object.fromEntries(orders)};
-  },
+  books: books => withFields(books, {orders: () => ({deliverOn: null})}),
 };

@@ -1,17 +1,11 @@
 import {endOfGrace} from '@draybook/domain';
-import type {Step, Stored, StoredBooks} from './Step';
+import type {Step, Stored} from './Step';
+import {mapValues, withFields} from './withFields';
 
 type Sold = {qty: number; priceCents: number; packagingTypeId: string | null};
 type Returned = Sold & {qtyCredited: number};
 
 const standing = {voidedAt: null, voidedBy: null, voidReason: null, replacedById: null};
-
-function mapValues<From, To>(
-  all: Record<string, From>,
-  change: (each: From) => To,
-): Record<string, To> {
-  return Object.fromEntries(Object.entries(all).map(([key, each]) => [key, change(each)]));
-}
 
 function withCredits(line: Returned): Stored {
   const {qtyCredited: qty, priceCents, packagingTypeId} = line;
@@ -53,16 +47,5 @@ const additions: Record<string, (row: Stored) => Stored> = {
 };
 
 export const moneyFields: Step = {
-  books(before) {
-    const books: StoredBooks = {
-      ...before,
-      refunds: {},
-      adjustments: {},
-      cashBags: {},
-      cashHandIns: {},
-    };
-    for (const [table, added] of Object.entries(additions))
-      books[table] = mapValues(before[table] ?? {}, row => ({...row, ...added(row)}));
-    return books;
-  },
+  books: books => withFields(books, additions),
 };

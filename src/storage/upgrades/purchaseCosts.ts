@@ -10,8 +10,7 @@ function linesOf(document: Stored | undefined): Line[] {
 /** Format 1 bought by the unit, had costs only on an order's lines, and knew no invoices. */
 export const purchaseCosts: Step = {
   books(books) {
-    const {products = {}, suppliers = {}} = books;
-    const {purchaseOrders = {}, receipts = {}, purchaseReturns = {}} = books;
+    const {products = {}, purchaseOrders = {}} = books;
 
     function costedLines(document: Stored, order: Stored | undefined): Line[] {
       const ordered = new Map(linesOf(order).map(line => [line.productId, line]));
@@ -27,12 +26,11 @@ export const purchaseCosts: Step = {
       lines: costedLines(document, purchaseOrders[document.purchaseOrderId as string]),
       invoiceId: null,
     });
-    return {
-      ...books,
-      suppliers: withFields(suppliers, () => ({coverDays: null})),
-      purchaseOrders: withFields(purchaseOrders, order => ({lines: costedLines(order, order)})),
-      receipts: withFields(receipts, uninvoiced),
-      purchaseReturns: withFields(purchaseReturns, uninvoiced),
-    };
+    return withFields(books, {
+      suppliers: () => ({coverDays: null}),
+      purchaseOrders: order => ({lines: costedLines(order, order)}),
+      receipts: uninvoiced,
+      purchaseReturns: uninvoiced,
+    });
   },
 };

@@ -3,17 +3,16 @@ import {withFields} from './withFields';
 
 /** In format 1, a receipt that closed its order short gave the order its own time. */
 export const receiptsThatCloseOrders: Step = {
-  books({receipts = {}, purchaseOrders = {}, ...books}) {
+  books(books) {
     const closerOf = ({id, closedAt}: Stored): Stored | undefined =>
-      Object.values(receipts).find(
+      Object.values(books.receipts ?? {}).find(
         each => each.purchaseOrderId === id && each.createdAt === closedAt,
       );
-    return {
-      ...books,
-      receipts: withFields(receipts, () => ({turnedAway: [], replacementId: null})),
-      purchaseOrders: withFields(purchaseOrders, order => ({
+    return withFields(books, {
+      receipts: () => ({turnedAway: [], replacementId: null}),
+      purchaseOrders: order => ({
         closingReceiptId: (order.closedAt && closerOf(order)?.id) ?? null,
-      })),
-    };
+      }),
+    });
   },
 };

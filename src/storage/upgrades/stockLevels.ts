@@ -1,12 +1,8 @@
 import {qtyByProduct} from '@draybook/domain';
 import type {Step, Stored} from './Step';
+import {mapValues, withFields} from './withFields';
 
 type Order = {warehouseId: string; status: string; lines: {productId: string; qty: number}[]};
-type Table = Record<string, Stored>;
-
-function eachOf(rows: Table = {}, rewrite: (row: Stored, id: string) => Stored): Table {
-  return Object.fromEntries(Object.entries(rows).map(([id, row]) => [id, rewrite(row, id)]));
-}
 
 function levelsOf(forSale: Stored, unpicked: Order[]): Stored {
   const promised = qtyByProduct(unpicked.flatMap(order => order.lines));
@@ -24,14 +20,13 @@ export const stockLevels: Step = {
     const orders = Object.values(books.orders ?? {}) as Order[];
     const unpickedIn = (id: string): Order[] =>
       orders.filter(order => order.status === 'submitted' && order.warehouseId === id);
-    const onTheRoad = {formerDriverIds: [], notTaken: [], photoBy: null, cameBack: null};
-    return {
-      ...books,
-      stock: eachOf(books.stock, (held, id) => levelsOf(held, unpickedIn(id))),
-      warehouses: eachOf(books.warehouses, row => ({...row, formerDriverIds: []})),
-      vanLoads: eachOf(books.vanLoads, row => ({...row, damaged: []})),
-      orders: eachOf(books.orders, row => ({...row, takenOff: []})),
-      deliveries: eachOf(books.deliveries, row => ({...row, ...onTheRoad})),
-    };
+    const stock = mapValues(books.stock, (held, id) => levelsOf(held, unpickedIn(id)));
+    const tables = withFields(books, {
+      warehouses: () => ({formerDriverIds: []}),
+      vanLoads: () => ({damaged: []}),
+      orders: () => ({takenOff: []}),
+      deliveries: () => ({formerDriverIds: [], notTaken: [], photoBy: null, cameBack: null}),
+    });
+    return {...tables, stock};
   },
 };

@@ -1,11 +1,6 @@
 import type {Step} from './Step';
+import {withFields} from './withFields';
 
 export const transfersThatCanBeCancelled: Step = {
-  books(books) {
-    const transfers = Object.entries(books.transfers ?? {}).map(([id, transfer]) => [
-      id,
-      {...transfer, cancellation: null},
-    ]);
-    return {...books, transfers: Object.fromEntries(transfers)};
-  },
+  books: books => withFields(books, {transfers: () => ({cancellation: null})}),
 };

@@ -1,9 +1,19 @@
-import type {Stored} from './Step';
+import type {Stored, StoredBooks} from './Step';
 
-type Table = Record<string, Stored>;
+export function mapValues<From, To>(
+  all: Record<string, From> = {},
+  change: (each: From, key: string) => To,
+): Record<string, To> {
+  return Object.fromEntries(Object.entries(all).map(([key, each]) => [key, change(each, key)]));
+}
 
-export function withFields(rows: Table, fieldsOf: (row: Stored) => Stored): Table {
-  return Object.fromEntries(
-    Object.entries(rows).map(([id, row]) => [id, {...row, ...fieldsOf(row)}]),
+/** The books, with these fields set on every row of each table that is named. */
+export function withFields(
+  books: StoredBooks,
+  fieldsByTable: Record<string, (row: Stored) => Stored>,
+): StoredBooks {
+  const tables = mapValues(fieldsByTable, (fieldsOf, table) =>
+    mapValues(books[table], row => ({...row, ...fieldsOf(row)})),
   );
+  return {...books, ...tables};
 }
