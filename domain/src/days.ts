@@ -29,3 +29,7 @@ export function addDays(day: string, days: number): string {
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
+
+export function addMs(instant: string | Date, ms: number): string {
+  return new Date(new Date(instant).getTime() + ms).toISOString();
+}

@@ -1,5 +1,5 @@
 import type {Role} from './accounts/member';
-import {DAY_MS} from './days';
+import {addMs, DAY_MS} from './days';
 import {RECENT_DAYS} from './limits';
 
 /** Who runs a command, and when. */
@@ -42,11 +42,15 @@ export function newDocument(id: string, actor: Actor): Document {
 
 /** Records that were finished before this instant are no longer kept on phones. */
 export function recentSince(now: Date): string {
-  return new Date(now.getTime() - RECENT_DAYS * DAY_MS).toISOString();
+  return addMs(now, -RECENT_DAYS * DAY_MS);
 }
 
 export function newestFirst(a: Dated, b: Dated): number {
   return Date.parse(b.createdAt) - Date.parse(a.createdAt);
+}
+
+export function oldestFirst(a: Dated, b: Dated): number {
+  return newestFirst(b, a);
 }
 
 /** The tables whose rows the server makes a PDF of. */

@@ -44,6 +44,24 @@ export function changedFields<Fields extends object>(
   return changed;
 }
 
+/** For a record with no lists, whose form holds its fields as they are. */
+export function editableByField<Table extends TableName, Fields extends {id: string}>(
+  table: Table,
+  fields: z.ZodType<Fields, Fields>,
+): {
+  table: Table;
+  fields: z.ZodType<Fields, Fields>;
+  fieldsOf(row: Fields, edit: Partial<Fields>): Fields;
+  editOf(shown: Fields, typed: Fields): Partial<Fields> & {id: string};
+} {
+  return {
+    table,
+    fields,
+    fieldsOf: (row, edit) => ({...row, ...edit}),
+    editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
+  };
+}
+
 /** A changed entry has its key and its changed fields. Undefined when the lists are alike. */
 export function listEditOf<Key extends string, Entry extends Record<Key, string>>(
   key: Key,

@@ -32,6 +32,13 @@ export function qtyByProduct(
   return totals;
 }
 
+/** The same as lines, one for each product. */
+export function summedLines(
+  lines: readonly {productId: string; qty: number}[],
+): {productId: string; qty: number}[] {
+  return [...qtyByProduct(lines)].map(([productId, qty]) => ({productId, qty}));
+}
+
 export function productIdsOf(lines: readonly {productId: string}[]): string[] {
   return lines.map(line => line.productId);
 }

@@ -1,4 +1,4 @@
-import {DAY_MS} from './days';
+import {addMs, DAY_MS} from './days';
 
 /** A value that another has replaced, and the last instant at which it counts. */
 export type Replaced<Value> = {value: Value; until: string};
@@ -7,7 +7,7 @@ export type Replaced<Value> = {value: Value; until: string};
 const GRACE_DAYS = 14;
 
 export function endOfGrace(replacedAt: string): string {
-  return new Date(Date.parse(replacedAt) + GRACE_DAYS * DAY_MS).toISOString();
+  return addMs(replacedAt, GRACE_DAYS * DAY_MS);
 }
 
 /** The history of a field after an edit. It lists each value once, and never today's. */

@@ -2,7 +2,7 @@ import {
   DAY_MS,
   isActive,
   isStranded,
-  newestFirst,
+  oldestFirst,
   placesOnTrip,
   type Books,
   type Delivery,
@@ -30,7 +30,7 @@ export const selectOpenDeliveries = createSelector(
   ],
   (deliveries, orders, routes, driverId) => {
     const own = Object.values(deliveries).filter(delivery => delivery.driverId === driverId);
-    const open = own.filter(delivery => !delivery.finishedAt).sort((a, b) => newestFirst(b, a));
+    const open = own.filter(delivery => !delivery.finishedAt).sort(oldestFirst);
     // The stops made since setting out still count, so that the order holds along the way.
     const setOutAt = open[0]?.createdAt ?? '';
     const trip = own.filter(({finishedAt}) => !finishedAt || finishedAt >= setOutAt);
@@ -102,6 +102,6 @@ export const selectOutgoing = createSelector(
       .sort(
         (a, b) =>
           dispatchStages.indexOf(a.stage) - dispatchStages.indexOf(b.stage) ||
-          newestFirst(b.order, a.order),
+          oldestFirst(a.order, b.order),
       ),
 );

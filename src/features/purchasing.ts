@@ -1,6 +1,6 @@
 import {
   isAwaited,
-  newestFirst,
+  oldestFirst,
   receivingSettingsOf,
   type PurchaseOrder,
   type ReceivingSettings,
@@ -15,7 +15,7 @@ export const selectAwaitedOrders = createSelector(
   orders =>
     Object.values(orders)
       .filter(isAwaited)
-      .sort((a, b) => a.expectedOn.localeCompare(b.expectedOn) || newestFirst(b, a)),
+      .sort((a, b) => a.expectedOn.localeCompare(b.expectedOn) || oldestFirst(a, b)),
 );
 
 export function selectReceivingSettings(state: State): ReceivingSettings {

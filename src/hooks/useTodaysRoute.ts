@@ -2,6 +2,8 @@ import {
   addDays,
   customerIdsOf,
   dayOf,
+  isCollected,
+  stands,
   sumOf,
   weekdayOf,
   type Books,
@@ -53,9 +55,9 @@ function workOf(books: Books, userId: string, day: string, timeZone: string): Wo
   return {
     visits: ofTheDay(books.visits),
     orders: ofTheDay(books.orders).filter(order => order.status !== 'cancelled'),
-    payments: ofTheDay(books.payments).filter(payment => !payment.voidedAt),
+    payments: ofTheDay(books.payments).filter(stands),
     recoveries: ofTheDay(books.recoveries).filter(
-      ({kind, status}) => kind === 'packaging' && status !== 'rejected',
+      ({kind, status}) => kind === 'packaging' && isCollected(status),
     ),
   };
 }

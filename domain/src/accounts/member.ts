@@ -27,6 +27,10 @@ export type Membership = Currency & {
 /** What an access token says about its holder. */
 export type Profile = {sub: string; name: string; orgs: Membership[]};
 
+export function isActiveDriver({role, active}: Member): boolean {
+  return active && role === 'driver';
+}
+
 export function mustHaveRole(role: Role, allowed: readonly Role[]): void {
   if (!allowed.includes(role)) throw new Refused(`A ${role} may not do this.`, {code: 'forbidden'});
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Books, Changes} from '../books';
 import type {Actor} from '../documents';
-import {changedFields, mustBeWhole, type Editable} from '../edits';
+import {editableByField, mustBeWhole} from '../edits';
 import * as field from '../fields';
 import {endOfGrace, historyAfter, type Replaced} from '../replaced';
 
@@ -47,20 +47,6 @@ export function saveCapType(payload: CapTypePayload, books: Books): Changes {
   return {capTypes: [mustBeWhole(capTypeFields, {...books.capTypes[payload.id], ...payload})]};
 }
 
-export const editablePackagingType: Editable<
-  'packagingTypes',
-  PackagingTypeFields,
-  PackagingTypePayload
-> = {
-  table: 'packagingTypes',
-  fields: packagingTypeFields,
-  fieldsOf: (row, edit) => ({...row, ...edit}),
-  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
-};
+export const editablePackagingType = editableByField('packagingTypes', packagingTypeFields);
 
-export const editableCapType: Editable<'capTypes', CapType, CapTypePayload> = {
-  table: 'capTypes',
-  fields: capTypeFields,
-  fieldsOf: (row, edit) => ({...row, ...edit}),
-  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
-};
+export const editableCapType = editableByField('capTypes', capTypeFields);

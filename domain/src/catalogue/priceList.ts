@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {mustFind, type Books, type Changes} from '../books';
 import type {Customer} from '../customers/customer';
 import type {Actor} from '../documents';
-import {changedFields, mustBeWhole, type Editable} from '../edits';
+import {editableByField, mustBeWhole} from '../edits';
 import * as field from '../fields';
 import {Refused} from '../refusal';
 import {endOfGrace, historyAfter} from '../replaced';
@@ -103,9 +103,4 @@ export function saveListPrice(
   return {products: [editedProduct(before, {...before, listPrices}, at)]};
 }
 
-export const editablePriceList: Editable<'priceLists', PriceListFields, PriceListPayload> = {
-  table: 'priceLists',
-  fields: priceListFields,
-  fieldsOf: (row, edit) => ({...row, ...edit}),
-  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
-};
+export const editablePriceList = editableByField('priceLists', priceListFields);

@@ -1,7 +1,8 @@
 import {fieldRoles, managers} from '../accounts/member';
 import {command} from '../command';
-import {customerPayload, saveCustomer} from './customer';
+import {customerPayload} from './customer';
 import {customerIdsOf, routePayload, saveRoute} from './route';
+import {saveCustomer} from './saveCustomer';
 import {checkIn, checkInPayload, checkOut, checkOutPayload} from './visit';
 
 export const customerCommands = {

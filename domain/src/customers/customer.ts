@@ -1,17 +1,12 @@
 import {z} from 'zod';
 import {managers, mustHaveRole, type Role} from '../accounts/member';
 import {undecided, type Approvable, type Decision} from '../approvals/decision';
-import {mustFind, type Books, type Changes} from '../books';
-import {onPriceList} from '../catalogue/priceList';
+import {mustFind, type Books} from '../books';
 import type {Actor} from '../documents';
-import {changedFields, mustBeWhole, type Editable} from '../edits';
+import {changedFields, type Editable} from '../edits';
 import * as field from '../fields';
-import {numberKey} from '../lookAlikes';
 import {Refused} from '../refusal';
 import type {Replaced} from '../replaced';
-import {newAccount} from '../sales/account';
-import {newPurchases} from '../sales/purchases';
-import {mayTakeStopsOff, routesAfterMove, routesWithout} from './route';
 
 export const customerStatuses = ['approved', 'pending', 'rejected'] as const;
 
@@ -98,28 +93,6 @@ export function mayChangeTerms({status}: Customer, role: Role): boolean {
   return status !== 'approved' || role === 'manager';
 }
 
-function edited(
-  before: Customer,
-  {routeIdShown, resubmit, approve, ...changed}: CustomerPayload,
-  actor: Actor,
-): Customer {
-  const after = {...before, ...changed};
-  if (changed.routeId === routeIdShown) after.routeId = before.routeId;
-  if (after.archived !== before.archived) mustHaveRole(actor.role, managers);
-  const changesTerms =
-    after.phone !== before.phone || after.creditLimitCents !== before.creditLimitCents;
-  if (changesTerms && !mayChangeTerms(before, actor.role)) {
-    throw new Refused('Only a manager changes the phone or the limit of an approved customer.', {
-      code: 'managerChangesTerms',
-    });
-  }
-  const isCorrected =
-    before.status === 'rejected' &&
-    after.archived === before.archived &&
-    (resubmit ?? actor.at >= (before.decidedAt ?? ''));
-  return isCorrected ? {...after, ...undecided, status: 'pending'} : after;
-}
-
 export function newCustomer(fields: CustomerFields, actor: Actor): Customer {
   const origin = {createdBy: actor.userId, createdAt: actor.at, replacedPriceLists: []};
   return {...customerDefaults, ...fields, ...origin, ...undecided, status: 'pending'};
@@ -128,46 +101,6 @@ export function newCustomer(fields: CustomerFields, actor: Actor): Customer {
 export function approvedAtOnce(customer: Customer, actor: Actor): Customer {
   mustHaveRole(actor.role, managers);
   return {...customer, status: 'approved', approverId: actor.userId, decidedAt: actor.at};
-}
-
-function proposed(payload: CustomerPayload, actor: Actor): Customer {
-  const customer = newCustomer(mustBeWhole(customerFields, payload), actor);
-  return payload.approve ? approvedAtOnce(customer, actor) : customer;
-}
-
-/** Only a manager says what a store pays. A list that was archived meanwhile is none. */
-function withPriceList(
-  store: Customer,
-  priceListId: string | null | undefined,
-  books: Books,
-  actor: Actor,
-): Customer {
-  if (priceListId === undefined || priceListId === store.priceListId) return store;
-  mustHaveRole(actor.role, managers);
-  const isInUse = priceListId && !mustFind(books, 'priceLists', priceListId).archived;
-  return onPriceList(store, isInUse ? priceListId : null, actor.at);
-}
-
-function mustOwnItsNumber({id, customerNumber}: Customer, books: Books): void {
-  const holder = Object.values(books.customers).find(
-    other => other.id !== id && numberKey(other.customerNumber) === numberKey(customerNumber),
-  );
-  if (holder) {
-    throw new Refused('A customer already has this number.', {
-      code: 'numberTaken',
-      name: holder.name,
-    });
-  }
-}
-
-function mustBeFreeToLeave(books: Books, routeId: string, actor: Actor): void {
-  const route = mustFind(books, 'routes', routeId);
-  if (!mayTakeStopsOff(route, actor)) {
-    throw new Refused("Only a manager or the route's owner takes a store off it.", {
-      code: 'othersRoute',
-      name: route.name,
-    });
-  }
 }
 
 export const editableCustomer: Editable<
@@ -184,33 +117,6 @@ export const editableCustomer: Editable<
     resubmit: shown.status === 'rejected',
   }),
 };
-
-/**
- * A new customer waits for approval, and so does a rejected one that was corrected. An archived one
- * is on no route.
- */
-export function saveCustomer(
-  {priceListId, ...payload}: CustomerPayload,
-  books: Books,
-  actor: Actor,
-): Changes {
-  const before = books.customers[payload.id];
-  const saved = before ? edited(before, payload, actor) : proposed(payload, actor);
-  const customer = withPriceList(saved, priceListId, books, actor);
-  if (payload.customerNumber) mustOwnItsNumber(customer, books);
-  const isOffRoute = customer.archived || books.routes[customer.routeId ?? '']?.archived;
-  const routeId = isOffRoute ? null : customer.routeId;
-  if (before?.routeId && before.routeId !== routeId)
-    mustBeFreeToLeave(books, before.routeId, actor);
-  return {
-    customers: [{...customer, routeId}],
-    routes: payload.archived
-      ? routesWithout(books, customer.id)
-      : routesAfterMove(books, customer.id, before?.routeId ?? null, routeId),
-    customerAccounts: before ? [] : [newAccount(customer.id)],
-    customerPurchases: before ? [] : [newPurchases(customer.id, actor)],
-  };
-}
 
 export const customerApproval: Approvable<Customer> = {
   roles: managers,

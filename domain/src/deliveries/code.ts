@@ -1,4 +1,5 @@
 import {mustFind, type Books, type Changes} from '../books';
+import {addMs} from '../days';
 import type {Actor} from '../documents';
 import {Refused} from '../refusal';
 import {type ReturnLine} from '../returnLines';
@@ -28,7 +29,7 @@ export function recordCodeSent(
   actor: Actor,
 ): Changes {
   const delivery = mustBeOwnOpenDelivery(books, deliveryId, actor.userId);
-  const codeExpiresAt = new Date(Date.parse(actor.at) + signOffCode.lifetimeMs).toISOString();
+  const codeExpiresAt = addMs(actor.at, signOffCode.lifetimeMs);
   const code = {codeSentAt: actor.at, codeExpiresAt, attempts: 0, notTaken, failureReason: null};
   return {deliveries: [{...delivery, ...code, status: 'code_sent'}]};
 }

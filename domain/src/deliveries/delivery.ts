@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Member} from '../accounts/member';
+import {isActiveDriver, type Member} from '../accounts/member';
 import {undecided, type Decision} from '../approvals/decision';
 import {mustFind, type Books, type Changes} from '../books';
 import {newDated, type Actor, type Dated} from '../documents';
@@ -75,7 +75,7 @@ export function isActive(delivery: Delivery): boolean {
 
 /** Its driver has been deactivated, or has another role now. */
 export function isStranded(delivery: Delivery, driver: Member | undefined): boolean {
-  return isToHandOver(delivery) && !(driver?.active && driver.role === 'driver');
+  return isToHandOver(delivery) && !(driver && isActiveDriver(driver));
 }
 
 /** Their goods are on the van, and in no stock. A fixed warehouse has none. */

@@ -6,13 +6,13 @@ import {qtyByProduct} from '../lists';
 import {noticeAbout} from '../notices/notice';
 import {Refused} from '../refusal';
 import {bookOrder} from '../sales/bookOrder';
-import {mustBeUnderWay, type Order} from '../sales/order';
+import {goodsOrdered, mustBeUnderWay, type Order} from '../sales/order';
 import {purchasesAfter} from '../sales/purchases';
 import {checkUnlessHandedOver, handedOverMark} from '../stock/handedOver';
 import {movesInto, movesOutOf, offShelves, type Goods} from '../stock/moves';
 import {mustBeDriver} from '../stock/warehouse';
 import {isActive, mustNotAwaitDecision, newDelivery, wayBackOf, type Delivery} from './delivery';
-import {orderWithLess} from './takenOff';
+import {mustBeWithinOrder, orderWithLess} from './takenOff';
 
 export const dispatchPayload = z.object({
   id: field.id,
@@ -28,11 +28,9 @@ export const dispatchPayload = z.object({
 export type DispatchPayload = z.infer<typeof dispatchPayload>;
 
 function pickedOf({lines}: DispatchPayload, order: Order): Goods {
-  const ordered = qtyByProduct([...order.lines, ...order.takenOff]);
-  if (!lines) return [...ordered].map(([productId, qty]) => ({productId, qty}));
-  if (lines.some(({productId, qty}) => qty > (ordered.get(productId) ?? 0)))
-    throw new Refused('That is more than the order holds.', {code: 'beyondOrder'});
-  return lines;
+  const ordered = goodsOrdered(order);
+  if (lines) mustBeWithinOrder(lines, ordered);
+  return lines ?? ordered;
 }
 
 /** Moves what was picked, and frees the rest. */
@@ -54,7 +52,8 @@ function sendOut(payload: DispatchPayload, order: Order, books: Books, actor: Ac
   };
 }
 
-function refuseAsDispatched(): never {
+function refuseAsGone(order: Order): never {
+  mustBeUnderWay(order);
   throw new Refused('The order is already on the road.', {code: 'alreadyDispatched'});
 }
 
@@ -64,7 +63,7 @@ function reassign(payload: DispatchPayload, order: Order, books: Books, actor: A
   mustBeUnderWay(order);
   const earlier = mustFind(books, 'deliveries', order.id);
   mustNotAwaitDecision(earlier);
-  if (isActive(earlier) && earlier.driverId !== fromDriverId) refuseAsDispatched();
+  if (isActive(earlier) && earlier.driverId !== fromDriverId) refuseAsGone(order);
   const formerDriverIds = [...earlier.formerDriverIds, earlier.driverId];
   return {
     orders: [{...order, driverId}],
@@ -106,15 +105,15 @@ export function dispatchOrder(payload: DispatchPayload, books: Books, actor: Act
   if (order.mode === 'van')
     throw new Refused('A van sale stays with its driver.', {code: 'vanSaleStays'});
   const driver = mustFind(books, 'members', payload.driverId);
-  const checks = [(): void => mustBeDriver(books, driver.id)];
+  const isToPick = order.status === 'submitted';
+  const isSpare = !isToPick && isAnotherPick(payload, books.deliveries[order.id]);
+  const matters = checkUnlessHandedOver(payload, [
+    (): unknown => mustBeDriver(books, driver.id),
+    (): unknown => isSpare && refuseAsGone(order),
+  ]);
+  const notices = matters.map(matter => noticeAbout('orders', order, matter, actor));
 
-  let handle = order.status === 'submitted' ? sendOut : reassign;
-  if (order.status !== 'submitted' && isAnotherPick(payload, books.deliveries[order.id])) {
-    handle = putOnVan;
-    checks.push(() => (order.finishedAt ? mustBeUnderWay(order) : refuseAsDispatched()));
-  }
-  const notices = checkUnlessHandedOver(payload, checks).map(matter =>
-    noticeAbout('orders', order, matter, actor),
-  );
-  return {...handle(payload, order, books, actor), notices};
+  if (isToPick) return {...sendOut(payload, order, books, actor), notices};
+  if (isSpare) return {...putOnVan(payload, order, books, actor), notices};
+  return {...reassign(payload, order, books, actor), notices};
 }

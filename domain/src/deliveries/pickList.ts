@@ -1,5 +1,5 @@
-import {newestFirst} from '../documents';
-import {qtyByProduct} from '../lists';
+import {oldestFirst} from '../documents';
+import {qtyByProduct, summedLines} from '../lists';
 import type {Order} from '../sales/order';
 
 type Line = {productId: string; qty: number};
@@ -9,8 +9,7 @@ export type Share = {order: Order; picked: Line[]};
 
 /** One line for each product that any of the orders holds. */
 export function pickListOf(orders: readonly Order[]): Line[] {
-  const totals = qtyByProduct(orders.flatMap(order => order.lines));
-  return [...totals].map(([productId, qty]) => ({productId, qty}));
+  return summedLines(orders.flatMap(order => order.lines));
 }
 
 /** Where goods are lacking, those who ordered first are served first. */
@@ -22,8 +21,7 @@ export function shareOut(orders: readonly Order[], picked: readonly Line[]): Sha
     left.set(productId, there - qty);
     return {productId, qty};
   }
-  const oldestFirst = [...orders].sort((a, b) => newestFirst(b, a));
-  return oldestFirst.map(order => ({order, picked: order.lines.map(take)}));
+  return [...orders].sort(oldestFirst).map(order => ({order, picked: order.lines.map(take)}));
 }
 
 /** An order that gets nothing stays to be picked. */

@@ -8,7 +8,7 @@ import {Refused} from '../refusal';
 import {bookOrder} from '../sales/bookOrder';
 import {movesBackInto, movesOutOf} from '../stock/moves';
 import {mustNotAwaitDecision, wayBackOf, type Delivery} from './delivery';
-import {notTakenLines, orderWithLess} from './takenOff';
+import {mustLeaveSomeOf, notTakenLines, orderWithLess} from './takenOff';
 
 export const deliveryPhotoPayload = z.object({
   id: field.id,
@@ -49,7 +49,7 @@ export function signOffByPhoto(
   if (delivery.status === 'signed')
     throw new Refused('The order is signed.', {code: 'orderSigned'});
   mustNotAwaitDecision(delivery);
-  orderWithLess(mustFind(books, 'orders', delivery.orderId), notTaken);
+  mustLeaveSomeOf(mustFind(books, 'orders', delivery.orderId), notTaken);
 
   const photo = {photoId, photoAt: at, photoBy: userId, notTaken, failureReason: null};
   return {

@@ -1,5 +1,5 @@
 import type {Books, RowLists} from '../books';
-import type {Document} from '../documents';
+import {oldestFirst, type Document} from '../documents';
 import {groupBy, sumOf} from '../lists';
 import {plus, type Tally, type TypeCount} from '../tally';
 
@@ -32,7 +32,7 @@ export function countFollowing(
 ): EmptiesCount | undefined {
   return Object.values(books.emptiesCounts)
     .filter(count => (count.warehouseId ?? count.supplierId) === holderId && count.createdAt >= at)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .sort(oldestFirst)
     .find(count => count.lines.some(line => line.typeId === typeId));
 }
 

@@ -2,6 +2,7 @@ import type {Books} from '../books';
 import type {PurchaseReturn} from '../purchasing/purchaseReturn';
 import type {Receipt} from '../purchasing/receipt';
 import type {Recovery} from '../sales/recovery';
+import {isCollected} from '../sales/recoveryStatus';
 import {negated, type TypeCount} from '../tally';
 import type {VanLoad} from '../vans/vanLoad';
 import type {EmptiesMove} from './balances';
@@ -51,7 +52,7 @@ export function emptiesOfRecovery({
   createdAt,
   counts,
 }: Recovery): EmptiesMove[] {
-  if (!warehouseId || status === 'rejected' || status === 'voided') return [];
+  if (!warehouseId || !isCollected(status)) return [];
   return movesOf(warehouseId, createdAt, counts);
 }
 

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {mustFind, type Books} from '../books';
 import type {Product} from '../catalogue/product';
 import {byProduct, qtyByProduct} from '../lists';
+import type {Goods} from '../stock/moves';
 import {minus, negated, packagingOf, plus, type TypeCount} from '../tally';
 import {
   addedUp,
@@ -11,8 +12,6 @@ import {
   typeIdsOf,
   withStated,
 } from './typeCounts';
-
-type Goods = readonly {productId: string; qty: number}[];
 
 /** The figures that the keeper typed. A type that is left out keeps the one that it had. */
 export const statedPackaging = z.object({
@@ -82,13 +81,6 @@ export function typesStatedIn({packaging, handedBack}: StatedPackaging): string[
   return [...typeIdsOf(packaging), ...typeIdsOf(handedBack)];
 }
 
-export function exchangeAfter(before: Exchange, stated: StatedPackaging): Exchange {
-  return {
-    packaging: addedUp(withStated(before.packaging, stated.packaging)),
-    handedBack: addedUp(withStated(before.handedBack, stated.handedBack)),
-  };
-}
-
 export function withStatedPackaging(
   before: Exchange,
   stated: StatedPackaging,
@@ -96,7 +88,10 @@ export function withStatedPackaging(
 ): Exchange {
   mustBePackaging(books, stated.packaging);
   mustBePackagingOrCaps(books, stated.handedBack);
-  return exchangeAfter(before, stated);
+  return {
+    packaging: addedUp(withStated(before.packaging, stated.packaging)),
+    handedBack: addedUp(withStated(before.handedBack, stated.handedBack)),
+  };
 }
 
 /** What came in is worked out from the lines, except where the keeper says otherwise. */

@@ -1,7 +1,6 @@
 import type {Role} from '../accounts/member';
 import type {Refusal} from '../refusal';
-
-type Goods = {productId: string; qty: number}[];
+import type {Goods} from '../stock/moves';
 
 /** What a notice tells the managers, with the figures that their phone needs to word it. */
 export type Matter =

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Books, Changes} from '../books';
-import {changedFields, mustBeWhole, type Editable} from '../edits';
+import {editableByField, mustBeWhole} from '../edits';
 import * as field from '../fields';
 
 const supplierFields = z.object({
@@ -19,17 +19,18 @@ type SupplierFields = z.infer<typeof supplierFields>;
 export type SupplierPayload = z.infer<typeof supplierPayload>;
 export type Supplier = Required<SupplierFields>;
 
+export const supplierDefaults = {
+  phone: '',
+  coverDays: null,
+  archived: false,
+} satisfies Partial<Supplier>;
+
 /** Fill rate is `filled ÷ ordered`, where a line fills no more than it ordered. */
 export type FillRate = {ordered: number; filled: number};
 
 export function saveSupplier(payload: SupplierPayload, books: Books): Changes {
   const fields = mustBeWhole(supplierFields, {...books.suppliers[payload.id], ...payload});
-  return {suppliers: [{phone: '', coverDays: null, archived: false, ...fields}]};
+  return {suppliers: [{...supplierDefaults, ...fields}]};
 }
 
-export const editableSupplier: Editable<'suppliers', SupplierFields, SupplierPayload> = {
-  table: 'suppliers',
-  fields: supplierFields,
-  fieldsOf: (row, edit) => ({...row, ...edit}),
-  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
-};
+export const editableSupplier = editableByField('suppliers', supplierFields);

@@ -1,7 +1,8 @@
 import {z} from 'zod';
-import {mustBeNew, mustFind, type Books, type Changes} from '../books';
+import {mustBeNew, type Books, type Changes} from '../books';
 import {dayOf, firstHourOf} from '../days';
 import {newDocument, type Actor, type Document} from '../documents';
+import {mustBePackaging} from '../empties/typeCounts';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
@@ -46,7 +47,7 @@ export function postAdjustment(payload: AdjustmentPayload, books: Books, actor: 
   const packaging = (payload.packaging ?? []).filter(({qty}) => qty !== 0);
   mustBeNew(books, 'adjustments', id);
   if (day > today) throw new Refused('The day is in the future.', {code: 'dayInFuture'});
-  for (const {typeId} of packaging) mustFind(books, 'packagingTypes', typeId);
+  mustBePackaging(books, packaging);
 
   const adjustment: Adjustment = {
     ...newDocument(id, actor),

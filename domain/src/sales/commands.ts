@@ -1,5 +1,6 @@
 import {fieldRoles, managers, roles} from '../accounts/member';
 import {command} from '../command';
+import {typeIdsOf} from '../empties/typeCounts';
 import {productIdsOf} from '../lists';
 import {adjustmentPayload, postAdjustment} from './adjustment';
 import {cancelOrder, orderCancelPayload} from './cancelOrder';
@@ -58,7 +59,7 @@ export const salesCommands = {
     schema: adjustmentPayload,
     roles: managers,
     rule: postAdjustment,
-    needs: ({customerId, packaging = []}) => [customerId, ...packaging.map(count => count.typeId)],
+    needs: ({customerId, packaging}) => [customerId, ...typeIdsOf(packaging)],
   }),
   iou: command({
     schema: iouPayload,
@@ -88,11 +89,7 @@ export const salesCommands = {
     schema: recoveryPayload,
     roles: fieldRoles,
     rule: recordRecovery,
-    needs: ({customerId, vanId, counts}) => [
-      customerId,
-      vanId,
-      ...counts.map(count => count.typeId),
-    ],
+    needs: ({customerId, vanId, counts}) => [customerId, vanId, ...typeIdsOf(counts)],
   }),
   recoveryVoid: command({
     schema: recoveryVoidPayload,

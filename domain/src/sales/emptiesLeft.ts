@@ -3,6 +3,7 @@ import {minus, negated, type TypeCount} from '../tally';
 import {heldOnVan} from '../vans/holdings';
 import type {VanLoad} from '../vans/vanLoad';
 import type {Recovery} from './recovery';
+import {isCollected} from './recoveryStatus';
 
 /** Empties that came onto a van or, below 0, left it. */
 type Change = {at: string; counts: TypeCount[]};
@@ -17,7 +18,7 @@ function changeOf({decidedAt, createdAt, empties, rest}: VanLoad): Change {
 
 function changesOn(vanId: string, books: Books): Change[] {
   const collected = Object.values(books.recoveries)
-    .filter(each => each.vanId === vanId && ['recorded', 'confirmed'].includes(each.status))
+    .filter(each => each.vanId === vanId && isCollected(each.status))
     .map(({createdAt, counts}) => ({at: createdAt, counts}));
   const unloaded = Object.values(books.vanLoads)
     .filter(load => load.vanId === vanId && load.status === 'approved')

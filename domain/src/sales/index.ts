@@ -7,6 +7,7 @@ export * from './order';
 export * from './payment';
 export * from './purchases';
 export * from './recovery';
+export * from './recoveryStatus';
 export * from './refund';
 export * from './returnCredit';
 export * from './salesReturn';

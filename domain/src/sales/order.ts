@@ -3,7 +3,7 @@ import {worthOf} from '../catalogue/cases';
 import type {Document} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
-import {sumOf} from '../lists';
+import {summedLines, sumOf} from '../lists';
 import {Refused} from '../refusal';
 import type {Replaced} from '../replaced';
 import {type ReturnReason} from '../returnLines';
@@ -78,6 +78,11 @@ export function totalsOf(lines: GivenLine[]): OrderTotals {
     totalCents: sumOf(lines, worthOf),
     depositTotalCents: sumOf(lines, depositOnLine),
   };
+}
+
+/** What the store asked for, with what has been taken off since. */
+export function goodsOrdered({lines, takenOff}: Order): {productId: string; qty: number}[] {
+  return summedLines([...lines, ...takenOff]);
 }
 
 export function mustBeUnderWay(order: Order): void {

@@ -1,7 +1,7 @@
 import type {Role} from '../accounts/member';
 import type {Books} from '../books';
-import {qtyByProduct} from '../lists';
-import type {Order} from './order';
+import {newestFirst} from '../documents';
+import {goodsOrdered, type Order} from './order';
 import type {Bought} from './returnCredit';
 
 type Seller = {userId: string; role: Role};
@@ -37,9 +37,8 @@ export function purchasesAfter(
 
 type LastOrder = CustomerPurchases['lastOrder'];
 
-function asOrdered({createdAt, lines, takenOff}: Order): LastOrder {
-  const ordered = qtyByProduct([...lines, ...takenOff]);
-  return {at: createdAt, lines: [...ordered].map(([productId, qty]) => ({productId, qty}))};
+function asOrdered(order: Order): LastOrder {
+  return {at: order.createdAt, lines: goodsOrdered(order)};
 }
 
 /** "Repeat" offers the newest order that stands, in whatever order they arrive. */
@@ -55,6 +54,6 @@ export function purchasesWithout(cancelled: Order, books: Books): CustomerPurcha
   if (!before?.lastOrder || before.lastOrder.at > createdAt) return [];
   const [newest] = Object.values(books.orders)
     .filter(each => each.customerId === customerId && each.id !== id && each.status !== 'cancelled')
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    .sort(newestFirst);
   return [{...before, lastOrder: newest ? asOrdered(newest) : null}];
 }

@@ -8,12 +8,13 @@ import {emptiesOfRecovery, takenBack} from '../empties/moves';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {Refused} from '../refusal';
-import {mustBeFixedWarehouse, mustHaveDriven} from '../stock/warehouse';
+import {mustBeFixedWarehouse, mustHaveDriven, onlyFixedWarehouse} from '../stock/warehouse';
 import {minus, negated, plus, type Tally, type TypeCount} from '../tally';
 import {putOnVan, takenOffVan} from '../vans/holdings';
 import {newVoidable, originalOf, replacedBy, voided, type Voidable} from '../voiding';
 import type {CustomerAccount} from './account';
 import {emptiesLeftOf} from './emptiesLeft';
+import type {RecoveryStatus} from './recoveryStatus';
 
 export const recoveryKinds = ['packaging', 'cap'] as const;
 
@@ -21,8 +22,6 @@ export type RecoveryKind = (typeof recoveryKinds)[number];
 
 /** The table that lists the types of each kind. */
 export const recoveryTypeTables = {packaging: 'packagingTypes', cap: 'capTypes'} as const;
-
-export const recoveryStatuses = ['recorded', 'confirmed', 'rejected', 'voided'] as const;
 
 export const recoveryPayload = z.object({
   id: field.id,
@@ -52,7 +51,7 @@ export type RecoveryPayload = z.infer<typeof recoveryPayload>;
 export type Recovery = Voidable &
   Omit<Required<RecoveryPayload>, 'replacesId'> &
   Decision & {
-    status: (typeof recoveryStatuses)[number];
+    status: RecoveryStatus;
     /** The pieces that had already left the van when it was rejected or voided. */
     unloaded: Tally;
   };
@@ -72,10 +71,7 @@ function warehouseOf({vanId, warehouseId}: RecoveryPayload, books: Books): strin
     mustBeFixedWarehouse(books, warehouseId);
     return warehouseId;
   }
-  const [only, other] = Object.values(books.warehouses).filter(
-    ({type, archived}) => type === 'fixed' && !archived,
-  );
-  return only && !other ? only.id : null;
+  return onlyFixedWarehouse(books.warehouses)?.id ?? null;
 }
 
 export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Actor): Changes {

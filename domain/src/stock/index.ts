@@ -3,7 +3,6 @@ export * from './damageNote';
 export * from './handedOver';
 export * from './ledger';
 export * from './moves';
-export type {Shortfall} from './Posting';
 export * from './postStock';
 export * from './stock';
 export * from './stockCount';

@@ -1,7 +1,8 @@
 import {z} from 'zod';
+import {isActiveDriver} from '../accounts/member';
 import {mustFind, type Books, type Changes, type Tables} from '../books';
 import type {Actor} from '../documents';
-import {changedFields, mustBeWhole, type Editable} from '../edits';
+import {editableByField, mustBeWhole} from '../edits';
 import * as field from '../fields';
 import {Refused} from '../refusal';
 import type {StockLevels} from './stock';
@@ -25,6 +26,14 @@ export type Warehouse = Required<WarehouseFields> & {formerDriverIds: string[]};
 
 export function vanOf(warehouses: Tables['warehouses'], driverId: string): Warehouse | undefined {
   return Object.values(warehouses).find(warehouse => warehouse.driverId === driverId);
+}
+
+/** Undefined when the company has several in use. */
+export function onlyFixedWarehouse(warehouses: Tables['warehouses']): Warehouse | undefined {
+  const inUse = Object.values(warehouses).filter(
+    ({type, archived}) => type === 'fixed' && !archived,
+  );
+  return inUse.length === 1 ? inUse[0] : undefined;
 }
 
 export function mustBeFixedWarehouse(books: Books, warehouseId: string): void {
@@ -52,8 +61,7 @@ export function mustReach(books: Books, warehouseId: string, actor: Actor): Ware
 }
 
 export function mustBeDriver(books: Books, memberId: string): void {
-  const member = mustFind(books, 'members', memberId);
-  if (member.role !== 'driver' || !member.active) {
+  if (!isActiveDriver(mustFind(books, 'members', memberId))) {
     throw new Refused('This person is not an active driver.', {code: 'notADriver'});
   }
 }
@@ -103,9 +111,4 @@ export function saveWarehouse(payload: WarehousePayload, books: Books): Changes 
   return {warehouses: [van]};
 }
 
-export const editableWarehouse: Editable<'warehouses', WarehouseFields, WarehousePayload> = {
-  table: 'warehouses',
-  fields: warehouseFields,
-  fieldsOf: (row, edit) => ({...row, ...edit}),
-  editOf: (shown, typed) => ({...changedFields(shown, typed), id: shown.id}),
-};
+export const editableWarehouse = editableByField('warehouses', warehouseFields);

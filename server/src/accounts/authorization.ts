@@ -1,7 +1,8 @@
+import {addMs} from '@draybook/domain';
 import {z} from 'zod';
 import type {Database} from '../database/schema';
 import type {Policy, Services} from '../services';
-import {hashOf, later, newSecret} from './secrets';
+import {hashOf, newSecret} from './secrets';
 
 /** The authorization code flow with PKCE, for the one client there is: the app. */
 
@@ -41,7 +42,7 @@ export async function grant(
       userId,
       redirectUri: request.redirect_uri,
       codeChallenge: request.code_challenge,
-      expiresAt: later(clock(), CODE_LIFETIME_MS),
+      expiresAt: addMs(clock(), CODE_LIFETIME_MS),
     })
     .execute();
   const answer = new URLSearchParams(request.state ? {code, state: request.state} : {code});

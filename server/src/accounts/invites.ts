@@ -1,4 +1,4 @@
-import {DAY_MS, type Role} from '@draybook/domain';
+import {addMs, DAY_MS, type Role} from '@draybook/domain';
 import {randomUUID} from 'node:crypto';
 import type {DatabasePool} from '../database/DatabasePool';
 import type {Database} from '../database/schema';
@@ -7,7 +7,7 @@ import {AccountProblem, unlessRepeated} from './AccountProblem';
 import {mustAdminister} from './administrators';
 import {addMember} from './members';
 import {accountFor, holderOf, noteUsualAddress, type Attempt} from './passwords';
-import {hashOf, later} from './secrets';
+import {hashOf} from './secrets';
 import type {User} from './users';
 
 const LIFETIME_MS = 7 * DAY_MS;
@@ -23,7 +23,7 @@ export function createInvite(
   invite: NewInvite,
   secret: string,
 ): Promise<string> {
-  const link = {id: randomUUID(), secretHash: hashOf(secret), expiresAt: later(now, LIFETIME_MS)};
+  const link = {id: randomUUID(), secretHash: hashOf(secret), expiresAt: addMs(now, LIFETIME_MS)};
   return db.transaction().execute(async transaction => {
     await mustAdminister(transaction, invite.orgId, invite.createdBy);
     const {status} = await transaction

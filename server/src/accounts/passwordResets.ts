@@ -1,9 +1,9 @@
-import {DAY_MS} from '@draybook/domain';
+import {addMs, DAY_MS} from '@draybook/domain';
 import type {Database} from '../database/schema';
 import {AccountProblem, unlessRepeated} from './AccountProblem';
 import {mustAdminister} from './administrators';
 import {forgetGuesses, hashPassword, holderOf, noteUsualAddress, type Attempt} from './passwords';
-import {hashOf, later} from './secrets';
+import {hashOf} from './secrets';
 import type {User} from './users';
 
 /** `createdBy` is the administrator who asks, in the company `orgId`. Both are null for the operator. */
@@ -34,7 +34,7 @@ export function createResetLink(
     await mustBelongOnlyToAsker(transaction, reset);
     const {status} = await transaction
       .insertInto('passwordResets')
-      .values({...reset, secretHash, expiresAt: later(now, DAY_MS)})
+      .values({...reset, secretHash, expiresAt: addMs(now, DAY_MS)})
       .onConflict(conflict => conflict.column('secretHash').doUpdateSet(reset))
       .returning('status')
       .executeTakeFirstOrThrow();

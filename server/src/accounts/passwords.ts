@@ -1,11 +1,11 @@
-import {DAY_MS} from '@draybook/domain';
+import {addMs, DAY_MS} from '@draybook/domain';
 import * as argon2 from '@node-rs/argon2';
 import {randomUUID} from 'node:crypto';
 import pLimit from 'p-limit';
 import type {Database} from '../database/schema';
-import {refund, spend, type Allowance} from '../http/allowances';
+import {giveBack, spend, type Allowance} from '../http/allowances';
 import {AccountProblem} from './AccountProblem';
-import {later, newSecret} from './secrets';
+import {newSecret} from './secrets';
 import {findUserByEmail, type User} from './users';
 
 const SHORTEST_PASSWORD = 10;
@@ -64,7 +64,7 @@ export async function noteUsualAddress(
   now: Date,
   {email, address}: Attempt,
 ): Promise<void> {
-  const expiresAt = later(now, STAYS_USUAL_MS);
+  const expiresAt = addMs(now, STAYS_USUAL_MS);
   await db
     .insertInto('usualAddresses')
     .values({email, address, expiresAt})
@@ -83,7 +83,7 @@ export function holderOf(db: Database, now: Date, attempt: Attempt): Promise<Use
       attempt.password,
     );
     if (!isRight) return undefined;
-    await refund(db, guesses);
+    await giveBack(db, guesses);
     await noteUsualAddress(db, now, attempt);
     return user;
   });

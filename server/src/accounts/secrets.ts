@@ -8,7 +8,3 @@ export function newSecret(): string {
 export function hashOf(secret: string): string {
   return hash('sha256', secret, 'base64url');
 }
-
-export function later(now: Date, ms: number): string {
-  return new Date(now.getTime() + ms).toISOString();
-}

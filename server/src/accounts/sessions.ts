@@ -1,7 +1,7 @@
-import {DAY_MS} from '@draybook/domain';
+import {addMs, DAY_MS} from '@draybook/domain';
 import {randomUUID} from 'node:crypto';
 import type {Database} from '../database/schema';
-import {hashOf, later, newSecret} from './secrets';
+import {hashOf, newSecret} from './secrets';
 
 /** It starts again with each refresh or page. A browser's is short, since phones are shared. */
 const LIFETIME_MS = {app: 90 * DAY_MS, browser: 15 * 60_000};
@@ -23,7 +23,7 @@ export async function openSession(
       userId,
       kind,
       secretHash: hashOf(secret),
-      expiresAt: later(now, LIFETIME_MS[kind]),
+      expiresAt: addMs(now, LIFETIME_MS[kind]),
     })
     .execute();
   return {id, userId, secret};
@@ -41,7 +41,7 @@ export async function rotateAppSession(
     .set({
       secretHash: hashOf(secret),
       previousSecretHash: hashOf(used),
-      expiresAt: later(now, LIFETIME_MS.app),
+      expiresAt: addMs(now, LIFETIME_MS.app),
     })
     .where('kind', '=', 'app')
     .where('expiresAt', '>', now.toISOString())
@@ -59,7 +59,7 @@ export function renewBrowserSession(
   return db
     .updateTable('sessions')
     .from('users')
-    .set({expiresAt: later(now, LIFETIME_MS.browser)})
+    .set({expiresAt: addMs(now, LIFETIME_MS.browser)})
     .returning(['users.id', 'users.name'])
     .whereRef('users.id', '=', 'sessions.userId')
     .where('kind', '=', 'browser')

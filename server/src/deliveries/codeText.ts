@@ -7,16 +7,15 @@ import {
 } from '@draybook/domain';
 import type {Caller} from '../accounts/caller';
 import type {Database} from '../database/schema';
+import type {Language} from '../languages';
 import {BookReader} from '../outbox/BookReader';
 import type {Text} from '../services';
 import {readDelivery} from './readers';
 import {inSmsAlphabet, SEGMENT_LENGTH} from './smsAlphabet';
 
-export const textLanguages = ['en', 'es'] as const;
-
 export type CodeRequest = {
   deliveryId: string;
-  language: (typeof textLanguages)[number];
+  language: Language;
   notTaken: ReturnLine[];
 };
 
@@ -26,7 +25,7 @@ type Wording = (code: string, company: string, order: string | null) => string;
  * The code comes first, so that it shows in the notification of a locked phone. The Spanish says
  * "clave" because GSM's alphabet has no "ó".
  */
-const wordings: Record<CodeRequest['language'], Wording> = {
+const wordings: Record<Language, Wording> = {
   en: (code, company, order) =>
     `${code} is your code for ${company} order ${order}. Give it to the driver once you have your goods.`,
   es: (code, company, order) =>

@@ -1,8 +1,7 @@
-import {recordCodeSent, signOffCode, tryCode, type Verification} from '@draybook/domain';
+import {addMs, recordCodeSent, signOffCode, tryCode, type Verification} from '@draybook/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import {createHmac, randomInt} from 'node:crypto';
 import {actorOf, type Caller} from '../accounts/caller';
-import {later} from '../accounts/secrets';
 import {HttpProblem} from '../http/problems';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
@@ -23,7 +22,7 @@ async function startWait(
   {db, clock}: Services,
   key: {orgId: string; deliveryId: string},
 ): Promise<void> {
-  const nextSendAt = later(clock(), signOffCode.resendAfterMs);
+  const nextSendAt = addMs(clock(), signOffCode.resendAfterMs);
   await db
     .insertInto('deliveryCodes')
     .values({...key, nextSendAt})

@@ -1,4 +1,5 @@
 import {
+  addMs,
   DAY_MS,
   fieldRoles,
   metresBetween,
@@ -10,7 +11,6 @@ import {
   type PingSubmission,
 } from '@draybook/domain';
 import type {Caller} from '../accounts/caller';
-import {later} from '../accounts/secrets';
 import {BookReader} from '../outbox/BookReader';
 import {happenedAt} from '../outbox/happenedAt';
 import type {Services} from '../services';
@@ -60,6 +60,6 @@ export async function lastSeenOn(
 export async function deleteOldPings({db, clock}: Services): Promise<void> {
   await db
     .deleteFrom('locationPings')
-    .where('at', '<', later(clock(), -pings.keptDays * DAY_MS))
+    .where('at', '<', addMs(clock(), -pings.keptDays * DAY_MS))
     .execute();
 }

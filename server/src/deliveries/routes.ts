@@ -1,8 +1,8 @@
 import {drivers, field, managers, mustHaveRole, notTakenLines, signOffCode} from '@draybook/domain';
 import {z} from 'zod';
 import type {Routes} from '../http/Routes';
+import {languages} from '../languages';
 import {sendCode, verifyCode} from './codes';
-import {textLanguages} from './codeText';
 import {lastSeenOn} from './pings';
 
 const params = z.object({id: field.id});
@@ -14,7 +14,7 @@ export const deliveryRoutes: Routes = async (server, services) => {
       schema: {
         summary: "Text a sign-off code to the customer's phone",
         params,
-        querystring: z.object({language: z.enum(textLanguages).default('en')}),
+        querystring: z.object({language: z.enum(languages).default('en')}),
         body: z.object({notTaken: notTakenLines.optional()}).nullish(),
       },
     },

@@ -1,6 +1,6 @@
 import type {FastifyBaseLogger} from 'fastify';
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
-import {refund, spend, type Allowance} from '../http/allowances';
+import {giveBack, spend, type Allowance} from '../http/allowances';
 import {HttpProblem} from '../http/problems';
 import type {Services, Text} from '../services';
 
@@ -39,7 +39,7 @@ export async function sendWithinCaps(
     await sendText(text);
   } catch (error) {
     log.warn(error, 'A text was not sent');
-    await refund(db, caps);
+    await giveBack(db, caps);
     throw new HttpProblem(502, 'textFailed', 'The SMS gateway did not take the text.');
   }
 }

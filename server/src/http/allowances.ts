@@ -1,5 +1,5 @@
+import {addMs} from '@draybook/domain';
 import {sql} from 'kysely';
-import {later} from '../accounts/secrets';
 import type {Database} from '../database/schema';
 
 /**
@@ -15,7 +15,7 @@ export function spend(db: Database, now: Date, allowances: Allowance[]): Promise
     for (const {key, times, periodMs, refusal} of allowances) {
       const {count} = await transaction
         .insertInto('tallies')
-        .values({key, count: 1, expiresAt: later(now, periodMs)})
+        .values({key, count: 1, expiresAt: addMs(now, periodMs)})
         .onConflict(conflict =>
           conflict.column('key').doUpdateSet({
             count: sql`case when ${hasRunOut} then 1 else tallies.count + 1 end`,
@@ -29,7 +29,7 @@ export function spend(db: Database, now: Date, allowances: Allowance[]): Promise
   });
 }
 
-export async function refund(db: Database, allowances: Allowance[]): Promise<void> {
+export async function giveBack(db: Database, allowances: Allowance[]): Promise<void> {
   // One row at a time, so that this can't deadlock with `spend`.
   for (const {key} of allowances) {
     await db

@@ -1,5 +1,6 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
+import {languageOf} from '../languages';
 import type {Policy} from '../services';
 import {cookieOptions} from './browserSession';
 import {en, type Words} from './words/en';
@@ -17,7 +18,7 @@ function appLanguageOf({query}: FastifyRequest): string | undefined {
 export function wordsFor(request: FastifyRequest): Words {
   const wanted =
     appLanguageOf(request) ?? request.cookies[COOKIE] ?? request.headers['accept-language'];
-  return wanted?.startsWith('es') ? es : en;
+  return {en, es}[languageOf(wanted)];
 }
 
 /** The app names it only for the page that it opens, and those that follow keep it. */

@@ -1,4 +1,4 @@
-import {excessOf, missingOf, type Receipt} from '@draybook/domain';
+import {excessOf, missingOf, oldestFirst, type Receipt} from '@draybook/domain';
 import {sql} from 'kysely';
 import {costColumns, costTotal} from './costs';
 import type {Desk} from './Desk';
@@ -61,7 +61,7 @@ async function correctionsOf({id}: Receipt, productOf: ProductOf, desk: Desk): P
   const {read, words, count} = desk;
   const corrections = await read.where('receiptCorrections', sql`receipt_id = ${id}`);
   return table(
-    corrections.sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    corrections.sort(oldestFirst),
     [
       [words.document, 'label', row => row.number ?? ''],
       [words.product, 'words', row => [productOf(row).name, row.reason]],

@@ -3,9 +3,10 @@ import {z} from 'zod';
 import {companyOf} from '../accounts/companies';
 import {asFile, openPeriod} from '../http/download';
 import type {Routes} from '../http/Routes';
+import {languageOf, languages} from '../languages';
 import {inScope} from '../reports/scope';
 import {pdfOf} from './template/pdfOf';
-import {languages, wordingFor} from './wording';
+import {wordingFor} from './wording';
 import {writePaper} from './writePaper';
 
 const schema = {
@@ -23,7 +24,7 @@ function periodOf({from, to}: Partial<Period>, today: string): Period {
 
 export const paperRoutes: Routes = async (server, services) => {
   server.get('/papers/:table/:id', {schema}, async ({caller, params, query, headers}, reply) => {
-    const language = query.language ?? (headers['accept-language']?.startsWith('es') ? 'es' : 'en');
+    const language = query.language ?? languageOf(headers['accept-language']);
     const wording = wordingFor(caller, language);
     const period = periodOf(query, dayOf(services.clock(), caller.timeZone));
     const paper = await inScope(services, caller, period, scope =>

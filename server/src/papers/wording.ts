@@ -1,11 +1,8 @@
 import type {Caller} from '../accounts/caller';
 import {moneyWriter} from '../accounts/currencies';
+import type {Language} from '../languages';
 import {en, type Words} from './words/en';
 import {es} from './words/es';
-
-export const languages = ['en', 'es'] as const;
-
-export type Language = (typeof languages)[number];
 
 /** The currency signs that the papers' font lacks. The currency's code stands in for them. */
 const MISSING_SIGNS = /[৳៛֏؋\u20c0]/;

@@ -1,4 +1,4 @@
-import {isPartOfVisit, newestFirst, recentSince, type Rows, type Visit} from '@draybook/domain';
+import {isPartOfVisit, oldestFirst, recentSince, type Rows, type Visit} from '@draybook/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, RowGroup, SectionTitle, Skeleton} from '../../components';
@@ -39,7 +39,7 @@ export function VisitWork({visit}: {visit: Visit}): ReactElement | null {
     useRecordsOf(visit, 'salesReturns'),
     useRecordsOf(visit, 'recoveries'),
   ];
-  const records = found.flatMap(each => each.records).sort((a, b) => newestFirst(b.row, a.row));
+  const records = found.flatMap(each => each.records).sort((a, b) => oldestFirst(a.row, b.row));
   const failed = found.filter(({paging}) => paging.hasFailed);
 
   if (records.length === 0 && failed.length === 0) {

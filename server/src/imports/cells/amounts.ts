@@ -1,5 +1,6 @@
-import {field, limits, type AnswerTo, type CellFault} from '@draybook/domain';
+import {field, importQuestions, limits, type AnswerTo, type CellFault} from '@draybook/domain';
 import type {Cell} from '../files/sheet';
+import {agreedReading} from './agreedReading';
 
 export type DecimalMark = AnswerTo<'decimalMark'>;
 
@@ -32,13 +33,7 @@ function meaningsOf(cell: Cell): Record<DecimalMark, number | undefined> {
 
 /** The decimal mark that a file's figures agree on, if any of them shows it. */
 export function decimalMarkOf(figures: Cell[]): DecimalMark | undefined {
-  const shown = new Set<DecimalMark>();
-  for (const figure of new Set(figures)) {
-    const {point, comma} = meaningsOf(figure);
-    if (point !== undefined && comma === undefined) shown.add('point');
-    if (comma !== undefined && point === undefined) shown.add('comma');
-  }
-  return shown.size === 1 ? [...shown][0] : undefined;
+  return agreedReading(figures, importQuestions.decimalMark, meaningsOf);
 }
 
 /** What a cell can still mean. Of two meanings, the thousands come first. */

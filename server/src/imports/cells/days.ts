@@ -1,5 +1,6 @@
-import {addDays, field, type AnswerTo, type CellFault} from '@draybook/domain';
+import {addDays, field, importQuestions, type AnswerTo, type CellFault} from '@draybook/domain';
 import type {Cell} from '../files/sheet';
+import {agreedReading} from './agreedReading';
 
 type DateOrder = AnswerTo<'dateOrder'>;
 
@@ -44,13 +45,7 @@ function meaningsOf(cell: Cell): Record<DateOrder, string | undefined> {
 
 /** The order that a file's dates agree on, if any of them shows it. */
 export function dateOrderOf(dates: Cell[]): DateOrder | undefined {
-  const shown = new Set<DateOrder>();
-  for (const date of new Set(dates)) {
-    const {dayFirst, monthFirst} = meaningsOf(date);
-    if (dayFirst && !monthFirst) shown.add('dayFirst');
-    if (monthFirst && !dayFirst) shown.add('monthFirst');
-  }
-  return shown.size === 1 ? [...shown][0] : undefined;
+  return agreedReading(dates, importQuestions.dateOrder, meaningsOf);
 }
 
 export function readDay(cell: Cell, order: DateOrder | undefined): string | CellFault {

@@ -1,6 +1,7 @@
 import {
   firmKey,
   nameKey,
+  supplierDefaults,
   type Books,
   type PackagingType,
   type ProductFields,
@@ -38,8 +39,7 @@ export class Links {
     const name = line.optional('supplier', readName);
     if (!name || !nameKey(name)) return undefined;
     return (
-      this.suppliers.find(name) ??
-      this.suppliers.add({id: randomUUID(), name, phone: '', archived: false})
+      this.suppliers.find(name) ?? this.suppliers.add({...supplierDefaults, id: randomUUID(), name})
     );
   }
 

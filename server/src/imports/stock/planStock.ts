@@ -5,6 +5,7 @@ import {
   loadsHoldingUp,
   MOST_COUNTED_LINES,
   nameKey,
+  onlyFixedWarehouse,
   shelfKeyOf,
   stockOf,
   type ImportedStock,
@@ -61,10 +62,7 @@ function usualWarehouseOf({books, options: {warehouseId}}: PlanContext): Warehou
   if (warehouseId && !books.warehouses[warehouseId]) {
     throw new HttpProblem(400, 'invalid', 'This company has no such warehouse.');
   }
-  const [only, other] = Object.values(books.warehouses).filter(
-    ({type, archived}) => type === 'fixed' && !archived,
-  );
-  return books.warehouses[warehouseId ?? ''] ?? (other ? undefined : only);
+  return warehouseId ? books.warehouses[warehouseId] : onlyFixedWarehouse(books.warehouses);
 }
 
 function entryOf({firstRow, ...shelf}: Shelved): ImportedStock {
