@@ -1,5 +1,6 @@
 export * from './answers';
 export * from './arrivals';
+export * from './byUnit';
 export * from './money';
 export * from './packaging';
 export * from './period';

@@ -1,4 +1,5 @@
 import type {StockMoveKind} from '../stock/moves';
+import type {ByUnit} from './byUnit';
 import type {DayValue} from './period';
 
 export const vanMoveKinds = [
@@ -27,6 +28,11 @@ export type VanMove = {
 export const vanFigures = ['loaded', 'sold', 'returned', 'unloaded'] as const;
 
 export type VanFigures = Record<(typeof vanFigures)[number], number>;
+
+/** What a day's products add up to. */
+export const vanSums = [...vanFigures, 'unitsOff', 'stayed', 'missing', 'productsOff'] as const;
+
+export type VanSums = ByUnit<(typeof vanSums)[number]>;
 
 export type VanDifference = {
   productId: string;
@@ -57,6 +63,7 @@ export type VanDay = VanFigures & {
   missing: number;
   /** Packaging and caps that an unload found missing. */
   emptiesMissing: number;
+  byUnit: VanSums;
   /** The few products that are furthest off, those with missing goods first. */
   worst: VanDifference[];
 };
@@ -71,6 +78,7 @@ export type VanTotals = {
   stayed: number;
   missing: number;
   emptiesMissing: number;
+  byUnit: VanSums;
   first: VanDay | null;
   /** What went missing on each day. */
   days: DayValue[];

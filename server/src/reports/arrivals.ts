@@ -1,8 +1,18 @@
-import {arrivalFigures, type ArrivalsReport} from '@draybook/domain';
+import {arrivalFigures, groupBy, type ArrivalsReport, type ArrivalTotals} from '@draybook/domain';
 import {sql} from 'kysely';
 import {countsTowardsFillRate} from '../purchasing/routes';
+import {productUnits, sumsByUnit} from './byUnit';
 import {during, localDayOf, rowsOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
+
+const figures = [...arrivalFigures, 'filled'] as const;
+
+/** A supplier's goods of one unit. Its receipts are counted in a part of their own, with no unit. */
+type Part = ArrivalTotals['byUnit'][number] & {id: string; arrivals: number};
+
+function totalsOf(parts: Part[]): ArrivalTotals {
+  return {...sumsOf(parts, [...figures, 'arrivals']), byUnit: sumsByUnit(parts, figures)};
+}
 
 /**
  * An order counts, whole, in a period in which goods came for it, or in which it fell due with
@@ -10,7 +20,7 @@ import {sumsOf} from './sumsOf';
  */
 export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
   const {orgId, from, to, today} = scope;
-  const perSupplier = sql<ArrivalsReport['rows'][number]>`
+  const perSupplierAndUnit = sql<Part>`
     with arrived as (
       select supplier_id, purchase_order_id, lines from receipts
       where ${during(scope, 'created_at')} and reversal_id is null
@@ -20,23 +30,29 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
       select id from purchase_orders
       where org_id = ${orgId} and status = 'open' and ${countsTowardsFillRate(today)}
         and least(expected_on, ${localDayOf(scope, 'closed_at')}) between ${from} and ${to}
-    ), entries (id, ordered, received, refused, arrivals) as (
-      select supplier_id, case when ${countsTowardsFillRate(today)} then "qtyOrdered" else 0 end,
+    ), entries (id, product_id, ordered, received, refused, arrivals) as (
+      select supplier_id, "productId",
+        case when ${countsTowardsFillRate(today)} then "qtyOrdered" else 0 end,
         "qtyReceived", "qtyRefused", 0
       from concerned join purchase_orders using (id), jsonb_to_recordset(lines)
-        as line("qtyOrdered" bigint, "qtyReceived" bigint, "qtyRefused" bigint)
+        as line("productId" uuid, "qtyOrdered" bigint, "qtyReceived" bigint, "qtyRefused" bigint)
       where org_id = ${orgId}
       union all
-      select supplier_id, 0, qty, "qtyRefused", 0
-      from arrived, jsonb_to_recordset(lines) as line(qty bigint, "qtyRefused" bigint)
+      select supplier_id, "productId", 0, qty, "qtyRefused", 0
+      from arrived, jsonb_to_recordset(lines)
+        as line("productId" uuid, qty bigint, "qtyRefused" bigint)
       where purchase_order_id is null
       union all
-      select supplier_id, 0, 0, 0, 1 from arrived
+      select supplier_id, null, 0, 0, 0, 1 from arrived
     )
-    select id, sum(arrivals) as arrivals, sum(ordered) as ordered, sum(received) as received,
+    select id, unit, sum(arrivals) as arrivals, sum(ordered) as ordered, sum(received) as received,
       sum(least(received, ordered)) as filled, sum(greatest(ordered - received, 0)) as short,
       sum(greatest(received - ordered, 0)) as "over", sum(refused) as refused
-    from entries group by id order by short desc, received desc, id`;
-  const rows = await rowsOf(scope, perSupplier);
-  return {totals: sumsOf(rows, [...arrivalFigures, 'filled', 'arrivals']), rows};
+    from entries left join ${productUnits(scope)} using (product_id)
+    group by id, unit order by id`;
+  const parts = await rowsOf(scope, perSupplierAndUnit);
+  const rows = [...groupBy(parts, part => part.id)]
+    .map(([id, own]) => ({id, ...totalsOf(own)}))
+    .sort((a, b) => b.short - a.short || b.received - a.received);
+  return {totals: totalsOf(parts), rows};
 }

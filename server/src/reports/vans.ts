@@ -2,6 +2,7 @@ import {
   groupBy,
   sumOf,
   vanStandings,
+  vanSums,
   type VanDay,
   type VanDayReport,
   type VanLine,
@@ -10,6 +11,7 @@ import {
 import {sql} from 'kysely';
 import {everyRow} from '../sync/conditions';
 import type {Condition} from '../sync/Sharing';
+import {productUnits, sumsByUnit} from './byUnit';
 import {during, localDayOf, onDays, rowsOf, startOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
@@ -23,19 +25,26 @@ function readVanDays(scope: Scope, ofVans: Condition): Promise<VanDay[]> {
   const emptiesDay = localDayOf(scope, 'created_at');
   const vanDays = sql<VanDay>`
     with figures as (
-      select day, van_id, loaded, sold, returned, unloaded, difference, missing, 0 as empties_missing
-      from van_days where ${onDays(scope)} and ${ofVans}
-      union all
-      select ${emptiesDay}, van_id, 0, 0, 0, 0, 0, 0, "qtyMissing"
-      from van_loads, jsonb_to_recordset(empties) as line("qtyMissing" bigint)
-      where ${during(scope, 'created_at')} and ${ofVans} and rest = 'missing'
-    ), sums as (
-      select day, van_id, sum(loaded) as loaded, sum(sold) as sold,
+      select day, van_id, unit, sum(loaded) as loaded, sum(sold) as sold,
         sum(returned) as returned, sum(unloaded) as unloaded,
         count(*) filter (where ${isOff}) as products_off,
         sum(greatest(abs(difference), missing)) as units_off,
         sum(greatest(difference - missing, 0)) as stayed,
-        sum(greatest(missing, 0)) as missing, sum(empties_missing) as empties_missing
+        sum(greatest(missing, 0)) as missing, 0 as empties_missing
+      from van_days join ${productUnits(scope)} using (product_id)
+      where ${onDays(scope)} and ${ofVans} group by day, van_id, unit
+      union all
+      select ${emptiesDay}, van_id, null, 0, 0, 0, 0, 0, 0, 0, 0, "qtyMissing"
+      from van_loads, jsonb_to_recordset(empties) as line("qtyMissing" bigint)
+      where ${during(scope, 'created_at')} and ${ofVans} and rest = 'missing'
+    ), sums as (
+      select day, van_id, sum(loaded) as loaded, sum(sold) as sold, sum(returned) as returned,
+        sum(unloaded) as unloaded, sum(products_off) as products_off, sum(units_off) as units_off,
+        sum(stayed) as stayed, sum(missing) as missing, sum(empties_missing) as empties_missing,
+        coalesce(json_agg(json_build_object('unit', unit, 'loaded', loaded, 'sold', sold,
+          'returned', returned, 'unloaded', unloaded, 'productsOff', products_off,
+          'unitsOff', units_off, 'stayed', stayed, 'missing', missing) order by unit)
+          filter (where unit is not null), '[]') as by_unit
       from figures group by day, van_id
     ), judged as (
       select sums.*, case
@@ -77,6 +86,10 @@ export async function readVans(scope: Scope): Promise<VansReport> {
   }));
   const totals = {
     ...sumsOf(flagged, ['unitsOff', 'stayed', 'missing', 'emptiesMissing']),
+    byUnit: sumsByUnit(
+      flagged.flatMap(row => row.byUnit),
+      vanSums,
+    ),
     vanDays: rows.length,
     open: rows.filter(row => row.standing === 'out' || row.standing === 'unloading').length,
     flaggedVans: new Set(flagged.map(row => row.vanId)).size,

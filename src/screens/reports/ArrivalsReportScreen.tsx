@@ -1,18 +1,21 @@
-import {arrivalFigures, type ArrivalsReport} from '@draybook/domain';
+import {arrivalFigures, type ArrivalsReport, type ArrivalTotals} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Card, ListRow, ProgressBar, Row} from '../../components';
+import {Card, Column, KeyValue, ListRow, ProgressBar} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useFormat} from '../../i18n/FormatContext';
 import type {StartingPeriod} from '../../params/reports';
 import {space} from '../../theme';
+import {useProductWords} from '../shared/useProductWords';
 import {ChartCard} from './chart/ChartCard';
+import {useChartUnit} from './chart/useChartUnit';
 import {fillRateCell, fillRateText} from './fillRateText';
 import {PeriodChips} from './frame/PeriodChips';
 import {ReportPage} from './frame/ReportPage';
 import {useNames} from './frame/useNames';
 import {usePeriod} from './frame/usePeriod';
 import {useReport} from './frame/useReport';
+import {useUnitsText} from './frame/useUnitsText';
 
 const tones = {
   ordered: 'accent',
@@ -21,7 +24,6 @@ const tones = {
   over: 'warning',
   refused: 'quiet',
 } as const;
-const faults = ['short', 'over', 'refused'] as const;
 
 type CardProps = {row: ArrivalsReport['rows'][number]; name: string};
 
@@ -29,38 +31,56 @@ function SupplierCard({row, name}: CardProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
-  const found = faults.filter(fault => row[fault] > 0);
-  const details = [
-    t('reports.arrivals.count', {count: row.arrivals}),
-    t('reports.arrivals.receivedOf', {received: row.received, ordered: row.ordered}),
-  ];
+  const unitsText = useUnitsText();
   return (
     <Card onPress={() => go.to('Supplier', {id: row.id})}>
       <ListRow
         icon="factory"
         title={name}
-        detail={details.join(' · ')}
+        detail={t('reports.arrivals.count', {count: row.arrivals})}
         trailing={fillRateText(row, format)}
       />
       <ProgressBar total={row.ordered} segments={[{value: row.filled, tone: 'good'}]} />
-      {found.length > 0 && (
-        <Row gap={space.sm} wrap>
-          {found.map(fault => (
-            <Badge
-              key={fault}
-              tone={tones[fault]}
-              label={t(`reports.arrivals.${fault}`, {count: row[fault]})}
+      <Column gap={space.xs}>
+        {arrivalFigures
+          .filter(figure => row[figure] > 0)
+          .map(figure => (
+            <KeyValue
+              key={figure}
+              label={t(`reports.arrivals.figures.${figure}`)}
+              value={unitsText(row.byUnit, figure)}
+              tone={tones[figure]}
             />
           ))}
-        </Row>
-      )}
+      </Column>
     </Card>
+  );
+}
+
+function FillRateCard({totals}: {totals: ArrivalTotals}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {chosen, chips} = useChartUnit(totals.byUnit);
+  return (
+    <ChartCard
+      label={t('purchasing.fillRate')}
+      figure={fillRateText(totals, format)}
+      badge={{label: t('reports.arrivals.count', {count: totals.arrivals}), tone: 'quiet'}}
+      filter={chips}
+      measure="count"
+      bars={arrivalFigures.map(figure => ({
+        label: t(`reports.arrivals.figures.${figure}`),
+        title: t(`reports.arrivals.units.${figure}`),
+        value: chosen?.[figure] ?? 0,
+        tone: tones[figure],
+      }))}
+    />
   );
 }
 
 export function ArrivalsReportScreen({period: initial}: StartingPeriod): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const words = useProductWords();
   const filter = usePeriod(initial);
   const nameOf = useNames('suppliers', 'id');
   return (
@@ -68,20 +88,7 @@ export function ArrivalsReportScreen({period: initial}: StartingPeriod): ReactEl
       title={t('reports.arrivals.title')}
       report={useReport('arrivals', filter.period)}
       filter={<PeriodChips {...filter} />}
-      summary={({answer: {totals}}) => (
-        <ChartCard
-          label={t('purchasing.fillRate')}
-          figure={fillRateText(totals, format)}
-          badge={{label: t('reports.arrivals.count', {count: totals.arrivals}), tone: 'quiet'}}
-          measure="count"
-          bars={arrivalFigures.map(figure => ({
-            label: t(`reports.arrivals.figures.${figure}`),
-            title: t(`reports.arrivals.units.${figure}`),
-            value: totals[figure],
-            tone: tones[figure],
-          }))}
-        />
-      )}
+      summary={({answer}) => <FillRateCard totals={answer.totals} />}
       keyExtractor={row => row.id}
       renderItem={row => <SupplierCard row={row} name={nameOf(row)} />}
       textOf={nameOf}
@@ -89,15 +96,19 @@ export function ArrivalsReportScreen({period: initial}: StartingPeriod): ReactEl
         [
           t('purchasing.supplier'),
           t('purchasing.arrivals'),
+          t('catalogue.unit'),
           ...arrivalFigures.map(figure => t(`reports.arrivals.units.${figure}`)),
           `${t('purchasing.fillRate')} (%)`,
         ],
-        ...rows.map(row => [
-          nameOf(row),
-          row.arrivals,
-          ...arrivalFigures.map(figure => row[figure]),
-          fillRateCell(row),
-        ]),
+        ...rows.flatMap(row =>
+          row.byUnit.map((part, index) => [
+            nameOf(row),
+            index === 0 ? row.arrivals : null,
+            words.unit(part.unit),
+            ...arrivalFigures.map(figure => part[figure]),
+            fillRateCell(part),
+          ]),
+        ),
       ]}
       empty={{
         icon: 'factory',

@@ -8,6 +8,7 @@ import {useSyncNow} from '../../hooks/useSyncNow';
 import {useUses} from '../../hooks/useUses';
 import {space} from '../../theme';
 import {ListHeader} from '../shared/ListHeader';
+import {useProductWords} from '../shared/useProductWords';
 import {fillRateCell} from './fillRateText';
 import {KeptNotice} from './frame/KeptNotice';
 import {NotLoaded} from './frame/NotLoaded';
@@ -23,6 +24,7 @@ import {SalesCard} from './sales/SalesCard';
 export function ReportsScreen(): ReactElement {
   const {t} = useTranslation();
   const usesPackaging = useUses('packagingTypes');
+  const words = useProductWords();
   const go = useGo();
   const periodText = usePeriodText();
   const typeOf = useNames('packagingTypes', 'typeId');
@@ -32,20 +34,29 @@ export function ReportsScreen(): ReactElement {
   const title = t('reports.reports');
   const actions = useShareCsv(title, shown, tableOf);
 
+  function inUnit(label: string, unit: string): string {
+    return `${label} (${words.unit(unit)})`;
+  }
+
   function tableOf({sales, vans, receivables, packaging, arrivals}: ReportsOverview): Table {
     return [
       [t('reports.columns.figure'), t('reports.columns.total')],
       [t('reports.columns.netSales'), amountOf(sales.netCents)],
       [t('reports.columns.periodBefore'), amountOf(sales.beforeCents)],
       [t('reports.today.vans'), vans.flaggedVans],
-      [t('stock.moveKinds.vanLoss'), vans.missing],
+      ...vans.byUnit.map(({unit, missing}) => [
+        inUnit(t('stock.moveKinds.vanLoss'), unit),
+        missing,
+      ]),
       [t('reports.debts.title'), amountOf(receivables.balanceCents)],
       [t('reports.debts.over30'), amountOf(over30Of(receivables))],
       ...(usesPackaging ? [[t('reports.packaging.title'), amountOf(packaging.depositCents)]] : []),
       ...packaging.types.filter(type => type.held !== 0).map(type => [typeOf(type), type.held]),
       [t('purchasing.arrivals'), arrivals.arrivals],
-      [t('reports.arrivals.units.ordered'), arrivals.ordered],
-      [t('reports.arrivals.units.short'), arrivals.short],
+      ...arrivals.byUnit.flatMap(({unit, ordered, short}) => [
+        [inUnit(t('reports.arrivals.units.ordered'), unit), ordered],
+        [inUnit(t('reports.arrivals.units.short'), unit), short],
+      ]),
       [`${t('purchasing.fillRate')} (%)`, fillRateCell(arrivals)],
     ];
   }

@@ -6,6 +6,7 @@ import {useGo} from '../../hooks/useGo';
 import {useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {useReport} from './frame/useReport';
+import {useVanWords} from './vans/useVanWords';
 
 const NO_FIGURE = '–';
 
@@ -19,6 +20,7 @@ export function TodayStats({children}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
+  const vanWords = useVanWords();
   const today = useToday();
   const {shown, hasFailed} = useReport('glance', {day: today}, {isLive: true});
   const {sales, collections, vans} = shown?.answer ?? {};
@@ -66,9 +68,7 @@ export function TodayStats({children}: Props): ReactElement {
           footer={{
             label: noteOr(
               vans &&
-                (vans.missing > 0
-                  ? t('reports.vans.missing', {count: vans.missing})
-                  : t('reports.vans.sinceYesterday')),
+                (vans.missing > 0 ? vanWords.missing(vans) : t('reports.vans.sinceYesterday')),
             ),
           }}
           onPress={() => go.to('VansReport', {period: {from: addDays(today, -1), to: today}})}

@@ -8,23 +8,26 @@ type Props = BarChartProps & {
   label: string;
   figure: string;
   badge?: {label: string; tone: Tone} | false;
+  /** Goes above the chart, and chooses what it shows. */
+  filter?: ReactNode;
   /** Goes under the chart, such as KeyValues. */
   children?: ReactNode;
 };
 
 /** A report's main figure above its chart. */
-export function ChartCard({label, figure, badge, children, ...chart}: Props): ReactElement {
+export function ChartCard({label, figure, badge, filter, children, ...chart}: Props): ReactElement {
   return (
     <Card>
       <Row gap={space.xs} justify="space-between" wrap>
         <View accessible style={styles.words}>
           <Text variant="label">{label}</Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="display" numberOfLines={2} adjustsFontSizeToFit>
             {figure}
           </Text>
         </View>
         {badge && <Badge {...badge} />}
       </Row>
+      {filter}
       <BarChart {...chart} />
       {!!children && <Divider />}
       {children}

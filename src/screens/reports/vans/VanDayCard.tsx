@@ -27,7 +27,7 @@ export function VanDayCard({vanDay}: {vanDay: VanDay}): ReactElement {
         detail={periodText({from: day, to: day})}
         trailing={<Badge {...status} />}
       />
-      <VanSum figures={vanDay} />
+      <VanSum parts={vanDay.byUnit} />
       {worst.length > 0 && (
         <>
           <Divider />

@@ -7,13 +7,13 @@ import {
 } from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Card, Figures, ListRow, Notice} from '../../../components';
+import {Badge, Card, KeyValue, ListRow, Notice} from '../../../components';
 import {useName, useRow} from '../../../hooks/workspace';
-import {useFormat} from '../../../i18n/FormatContext';
 import {iconOf} from '../../shared/useProductWords';
 import {ReportPage} from '../frame/ReportPage';
 import {useNames} from '../frame/useNames';
 import {useReport} from '../frame/useReport';
+import {useUnitsText} from '../frame/useUnitsText';
 import {standingTones, useVanWords} from './useVanWords';
 import {VanMovesSheet} from './VanMovesSheet';
 import {VanSum} from './VanSum';
@@ -22,8 +22,8 @@ const figures = [...vanFigures, 'difference', 'stayed', 'missing'] as const;
 
 function Verdict({vanDay}: {vanDay: VanDay}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {standing, unitsOff, stayed, missing, emptiesMissing} = vanDay;
+  const unitsText = useUnitsText();
+  const {standing, byUnit, missing, emptiesMissing} = vanDay;
   if (standing !== 'flagged') {
     return (
       <Notice
@@ -35,21 +35,23 @@ function Verdict({vanDay}: {vanDay: VanDay}): ReactElement {
   }
   return (
     <>
-      <Figures
-        figures={[
-          {
-            label: t('reports.vans.figures.missing'),
-            value: format.number(missing),
-            tone: missing > 0 ? 'bad' : 'good',
-          },
-          {label: t('vans.report.carriedOver'), value: format.number(stayed), tone: 'quiet'},
-          {
-            label: t('reports.vans.figures.difference'),
-            value: format.number(unitsOff),
-            tone: 'quiet',
-          },
-        ]}
-      />
+      <Card>
+        <KeyValue
+          label={t('reports.vans.figures.missing')}
+          value={unitsText(byUnit, 'missing')}
+          tone={missing > 0 ? 'bad' : 'good'}
+        />
+        <KeyValue
+          label={t('vans.report.carriedOver')}
+          value={unitsText(byUnit, 'stayed')}
+          tone="quiet"
+        />
+        <KeyValue
+          label={t('reports.vans.figures.difference')}
+          value={unitsText(byUnit, 'unitsOff')}
+          tone="quiet"
+        />
+      </Card>
       {emptiesMissing > 0 && (
         <Notice tone="bad" title={t('vans.report.emptiesMissing', {count: emptiesMissing})} />
       )}
@@ -76,7 +78,7 @@ function VanLineCard({line, dayStanding, onPress}: LineProps): ReactElement {
         detail={words.causes(line, standing) || t('reports.vans.standings.balanced')}
         trailing={isFlagged && <Badge tone={tone} label={offBy} />}
       />
-      <VanSum figures={line} />
+      <VanSum parts={[line]} />
     </Card>
   );
 }

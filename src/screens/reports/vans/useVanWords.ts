@@ -1,4 +1,4 @@
-import type {VanDay, VanDifference, VanStanding} from '@draybook/domain';
+import type {VanDay, VanDifference, VanStanding, VanSums} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import type {Tone} from '../../../theme';
 
@@ -12,19 +12,26 @@ export const standingTones: Record<VanStanding, Tone> = {
 type Status = {label: string; tone: Tone};
 
 type VanWords = {
+  /** "6 missing", or "Goods missing" where they are of several units and have no one sum. */
+  missing(goods: {missing: number; byUnit: VanSums}): string;
   /** "6 missing", "Carried over" or "Still out". */
-  status(day: Pick<VanDay, 'standing' | 'missing' | 'emptiesMissing'>): Status;
+  status(day: Pick<VanDay, 'standing' | 'missing' | 'emptiesMissing' | 'byUnit'>): Status;
   /** Where a product's difference went: "2 missing · 3 stayed on the van". */
   causes(line: VanDifference, standing: VanStanding): string;
 };
 
 export function useVanWords(): VanWords {
   const {t} = useTranslation();
-  return {
-    status({standing, missing, emptiesMissing}) {
+  const words: VanWords = {
+    missing: ({missing, byUnit}) =>
+      byUnit.filter(part => part.missing > 0).length > 1
+        ? t('reports.vans.goodsMissing')
+        : t('reports.vans.missing', {count: missing}),
+    status(day) {
+      const {standing, missing, emptiesMissing} = day;
       const tone = standingTones[standing];
       if (standing !== 'flagged') return {tone, label: t(`reports.vans.standings.${standing}`)};
-      if (missing > 0) return {tone, label: t('reports.vans.missing', {count: missing})};
+      if (missing > 0) return {tone, label: words.missing(day)};
       if (emptiesMissing > 0)
         return {tone, label: t('vans.report.emptiesMissing', {count: emptiesMissing})};
       return {tone: 'quiet', label: t('vans.report.carriedOver')};
@@ -40,4 +47,5 @@ export function useVanWords(): VanWords {
       return parts.filter(Boolean).join(' · ');
     },
   };
+  return words;
 }
