@@ -6,9 +6,10 @@ import {emptiesOfReturn} from '../empties/moves';
 import {packagingReturned} from '../empties/receiptPackaging';
 import * as field from '../fields';
 import {byProduct, qtyByProduct} from '../lists';
+import {noticeAbout} from '../notices/notice';
 import {Refused} from '../refusal';
 import {returnLines} from '../returnLines';
-import {handedOverMark} from '../stock/handedOver';
+import {checkUnlessHandedOver, handedOverMark} from '../stock/handedOver';
 import {movesBackOutOf, movesOutOf, ofDamaged, type Cause, type StockMove} from '../stock/moves';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
 import type {TypeCount} from '../tally';
@@ -62,11 +63,8 @@ function withCosts(
   });
 }
 
-function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
+function mustHoldGoods(receipt: Receipt, sentBack: Pick<PurchaseReturnPayload, 'lines'>): void {
   mustNotBeReversed(receipt);
-  if (receipt.supplierId !== sentBack.supplierId) {
-    throw new Refused('The receipt is from another supplier.', {code: 'receiptOfOtherSupplier'});
-  }
   const brought = byProduct(receipt.lines);
   const leaving = qtyByProduct(sentBack.lines);
   const beyond = [...leaving]
@@ -81,6 +79,13 @@ function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
       lines: beyond,
     });
   }
+}
+
+function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
+  if (receipt.supplierId !== sentBack.supplierId) {
+    throw new Refused('The receipt is from another supplier.', {code: 'receiptOfOtherSupplier'});
+  }
+  const leaving = qtyByProduct(sentBack.lines);
   const lines = receipt.lines.map(line => ({
     ...line,
     qtyReturned: line.qtyReturned + (leaving.get(line.productId) ?? 0),
@@ -90,7 +95,6 @@ function receiptAfter(sentBack: PurchaseReturn, receipt: Receipt): Receipt {
 
 function orderAfter(sentBack: PurchaseReturn, order: PurchaseOrder): PurchaseOrder {
   const isReplaced = sentBack.settlement === 'replace';
-  if (isReplaced) mustNotBeEnded(order);
   const leaving = qtyByProduct(sentBack.lines);
   const lines = order.lines.map(line => {
     const qty = leaving.get(line.productId) ?? 0;
@@ -113,6 +117,7 @@ function movesOf({warehouseId, lines}: PurchaseReturn, cause: Cause): StockMove[
   });
 }
 
+/** Goods that have left go back without their receipt, if that no longer holds them. */
 export function postPurchaseReturn(
   {handedOver, ...payload}: PurchaseReturnPayload,
   books: Books,
@@ -122,12 +127,20 @@ export function postPurchaseReturn(
   mustFind(books, 'suppliers', payload.supplierId);
   mustBeFixedWarehouse(books, payload.warehouseId);
 
-  const receipt = payload.receiptId ? mustFind(books, 'receipts', payload.receiptId) : null;
+  const named = payload.receiptId ? mustFind(books, 'receipts', payload.receiptId) : null;
+  const receiptMatters = checkUnlessHandedOver({handedOver}, [
+    (): unknown => named && mustHoldGoods(named, payload),
+  ]);
+  const receipt = receiptMatters.length === 0 ? named : null;
   const purchaseOrderId = receipt?.purchaseOrderId ?? null;
   const order = purchaseOrderId && mustFind(books, 'purchaseOrders', purchaseOrderId);
+  const orderMatters = checkUnlessHandedOver({handedOver}, [
+    (): unknown => order && payload.settlement === 'replace' && mustNotBeEnded(order),
+  ]);
   const sentBack = {
     ...newDocument(payload.id, actor),
     ...payload,
+    receiptId: receipt?.id ?? null,
     purchaseOrderId,
     lines: withCosts(payload.lines, receipt, books),
     packaging: packagingReturned(payload.lines, receipt, books),
@@ -136,6 +149,9 @@ export function postPurchaseReturn(
   };
   return {
     purchaseReturns: [sentBack],
+    notices: [...receiptMatters, ...orderMatters].map(matter =>
+      noticeAbout('purchaseReturns', sentBack, matter, actor),
+    ),
     receipts: receipt ? [receiptAfter(sentBack, receipt)] : [],
     purchaseOrders: order ? [orderAfter(sentBack, order)] : [],
     ...postEmpties(emptiesOfReturn(sentBack), books),
