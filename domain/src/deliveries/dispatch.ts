@@ -33,18 +33,27 @@ function pickedOf({lines}: DispatchPayload, order: Order): Goods {
   return lines ?? ordered;
 }
 
-/** Moves what was picked, and frees the rest. */
-function sendOut(payload: DispatchPayload, order: Order, books: Books, actor: Actor): Changes {
-  const {driverId, handedOver} = payload;
+function asPicked(payload: DispatchPayload, order: Order): Order {
   const picked = qtyByProduct(pickedOf(payload, order));
   const short = order.lines
     .map(({productId, qty}) => ({productId, qty: qty - (picked.get(productId) ?? 0)}))
     .filter(line => line.qty > 0)
     .map(line => ({...line, reason: 'short'}) as const);
-  const leaving: Order = {...orderWithLess(order, short), status: 'delivering', driverId};
+  return {...orderWithLess(order, short), driverId: payload.driverId};
+}
+
+/** Only an order that leaves short changes the store's account. */
+function savePicked(order: Order, books: Books, at: string): Changes {
+  return order.takenOff.length > 0 ? bookOrder(order, books, at) : {orders: [order]};
+}
+
+/** Moves what was picked, and frees the rest. */
+function sendOut(payload: DispatchPayload, order: Order, books: Books, actor: Actor): Changes {
+  const {driverId, handedOver} = payload;
+  const leaving: Order = {...asPicked(payload, order), status: 'delivering'};
   const cause = {kind: 'order', documentId: order.id, handedOver} as const;
   return {
-    ...(short.length > 0 ? bookOrder(leaving, books, actor.at) : {orders: [leaving]}),
+    ...savePicked(leaving, books, actor.at),
     deliveries: [newDelivery(order, driverId, actor)],
     customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
     reservations: offShelves(order.warehouseId, order.lines),
@@ -87,7 +96,7 @@ function putOnVan(payload: DispatchPayload, order: Order, books: Books, actor: A
 
   const ended = {status: 'cancelled', finishedAt: at, cameBack: {warehouseId, at, userId}} as const;
   return {
-    orders: [{...order, driverId}],
+    ...savePicked(asPicked(payload, order), books, at),
     deliveries: [{...newDelivery(order, driverId, actor), ...ended}],
     stockMoves: [...left, ...movesInto(warehouseId, picked, {...out, kind: 'orderCancel'})],
   };

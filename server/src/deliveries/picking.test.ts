@@ -1,4 +1,5 @@
 import {levelOf} from '@draybook/domain';
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {newTrade} from '../../../tests/support/trade';
 
@@ -112,6 +113,17 @@ test('goods that left for an order cancelled meanwhile are on the van, with a no
 
   expect([await stockOf(lager), await stockOf(lager, van)]).toEqual([60, 40]);
   expect(await matters()).toMatchObject([{refusal: {code: 'orderCancelled'}}]);
+});
+
+test('a store that signs for an order cancelled meanwhile owes for what was picked', async () => {
+  const {rep, driver, trade, orderId, lager, van, picks, stockOf} = await toPick();
+  await rep.send('orderCancel', {orderId, reason: 'Ordered twice'});
+  await picks(36, {handedOver: true});
+  await driver.send('deliveryPhoto', {deliveryId: orderId, photoId: randomUUID()});
+
+  await trade.approves(orderId);
+
+  expect([await trade.balance(), await stockOf(lager, van)]).toEqual([7_200, 0]);
 });
 
 test("of an order that was picked for two drivers, the second lot is on its driver's van", async () => {
