@@ -41,6 +41,11 @@ export type Adjustment = Document &
     bookedAt: string;
   };
 
+/** The fields that put an adjustment on a day. */
+export function bookedOn(day: string, {at, timeZone}: Actor): Pick<Adjustment, 'day' | 'bookedAt'> {
+  return {day, bookedAt: day === dayOf(at, timeZone) ? at : firstHourOf(day, timeZone)};
+}
+
 export function postAdjustment(payload: AdjustmentPayload, books: Books, actor: Actor): Changes {
   const today = dayOf(actor.at, actor.timeZone);
   const {id, customerId, day = today} = payload;
@@ -52,9 +57,8 @@ export function postAdjustment(payload: AdjustmentPayload, books: Books, actor: 
   const adjustment: Adjustment = {
     ...newDocument(id, actor),
     ...payload,
-    day,
+    ...bookedOn(day, actor),
     packaging,
-    bookedAt: day === today ? actor.at : firstHourOf(day, actor.timeZone),
     finishedAt: actor.at,
   };
   const entry = adjustmentEntry(adjustment);

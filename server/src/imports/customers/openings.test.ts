@@ -50,6 +50,19 @@ test('a corrected file corrects the balance', async () => {
   expect(balanceOf(await accountOf(manager))).toBe(12_000);
 });
 
+test.each([
+  ['2020-01-15', '2020-01-15'],
+  ['', '2020-03-31'],
+])('after a second file dated "%s", the balance is owed from %s', async (cell, day) => {
+  const manager = await movedInOwing(120);
+
+  await importFile(manager, owing(120, cell));
+
+  expect((await accountOf(manager)).invoices).toMatchObject([
+    {dueCents: 12_000, signedAt: expect.stringContaining(day)},
+  ]);
+});
+
 test('a store that has traded gets a debt that is dated before its trade', async () => {
   const {manager, trade, store} = await newTrade();
   await trade.delivers(10);

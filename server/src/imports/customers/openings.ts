@@ -1,5 +1,6 @@
 import {
   balanceOf,
+  bookedOn,
   dayOf,
   plus,
   sumOf,
@@ -21,6 +22,9 @@ import {packagingReader} from './packagingHeld';
 /** Money, or one type of packaging: what the file says, what imports have posted, and the account. */
 type Figures = {wanted: number | undefined; imported: number; now: number};
 
+/** The adjustment that a row adds, and the earlier ones that it moves to its day. */
+type Opening = {added?: AdjustmentPayload; redated: Adjustment[]};
+
 /** The ids of a store's opening adjustments follow from its own, so a later import finds them. */
 function openingId(customerId: string, place: number): string {
   return hash('sha256', `opening ${customerId} ${place}`).replace(
@@ -35,7 +39,7 @@ function openingsOf(books: Books, customerId: string, place = 0): Adjustment[] {
 }
 
 /**
- * Works out the adjustment that brings a store's opening figures to the file's, if it needs one.
+ * Works out what brings a store's opening figures, and their date, to the file's.
  * Once a store has traded here, a figure may include that trade. It then gets only its first
  * opening, dated before the trade.
  */
@@ -43,7 +47,7 @@ export function openingPlanner(
   lines: Line[],
   notation: Notation,
   {books, firstTradeAt, mapping, options, actor}: PlanContext,
-): (line: Line, account: CustomerAccount) => AdjustmentPayload | undefined {
+): (line: Line, account: CustomerAccount) => Opening {
   const today = dayOf(actor.at, actor.timeZone);
   const order = options.dateOrder ?? dateOrderOf(cellsOf(lines, 'balanceDate'));
   const readPackaging = packagingReader(books.packagingTypes, mapping.packagingHeld);
@@ -58,11 +62,11 @@ export function openingPlanner(
     const earlier = openingsOf(books, customerId);
     const day = readPastDay(line.cell('balanceDate'));
     const tradedAt = firstTradeAt[customerId];
+    const isBeforeTrade = !tradedAt || isFault(day) || day < dayOf(tradedAt, actor.timeZone);
 
     function toPost(field: ImportField, {wanted, imported, now}: Figures): number {
       if (wanted === undefined || wanted === imported) return 0;
-      if (tradedAt && imported === 0 && (isFault(day) || day < dayOf(tradedAt, actor.timeZone)))
-        return wanted;
+      if (tradedAt && imported === 0 && isBeforeTrade) return wanted;
       if (wanted === now) return 0;
       if (tradedAt) line.warn(field, {reason: 'alreadyTrading'});
       return tradedAt ? 0 : wanted - imported;
@@ -88,16 +92,19 @@ export function openingPlanner(
       }))
       .filter(({qty}) => qty !== 0);
 
-    if (amountCents === 0 && packaging.length === 0) return undefined;
-    if (isFault(day)) return line.warn('balanceDate', day);
+    const hasFigures = amountCents !== 0 || packaging.length > 0;
+    if (isFault(day)) {
+      if (hasFigures) line.warn('balanceDate', day);
+      return {redated: []};
+    }
+    const id = openingId(customerId, earlier.length);
     const reason = options.reason ?? 'Opening balance';
+    const movable = line.cell('balanceDate') !== '' && isBeforeTrade ? earlier : [];
     return {
-      id: openingId(customerId, earlier.length),
-      customerId,
-      amountCents,
-      packaging,
-      day,
-      reason,
+      added: hasFigures ? {id, customerId, amountCents, packaging, day, reason} : undefined,
+      redated: movable
+        .filter(opening => opening.day !== day)
+        .map(opening => ({...opening, ...bookedOn(day, actor)})),
     };
   };
 }

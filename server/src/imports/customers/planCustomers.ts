@@ -60,11 +60,13 @@ export function planCustomers(lines: Line[], context: PlanContext): Plan {
     const {line, before} = row;
     const store = storeOf(row);
     const account = (books.customerAccounts[store.id] ??= newAccount(store.id));
-    const opening = openingOf(line, account);
+    const {added: opening, redated} = openingOf(line, account);
+    const posted = opening && postAdjustment(opening, books, actor);
     const edited = before && changesBetween(before, store, storedAs);
     const opened: ImportField[] = [];
     if (opening?.amountCents) opened.push('openingBalance');
     if (opening?.packaging?.length) opened.push('packagingHeld');
+    if (redated.length > 0) opened.push('balanceDate');
     return {
       entry: {
         ...store,
@@ -77,7 +79,9 @@ export function planCustomers(lines: Line[], context: PlanContext): Plan {
           customerAccounts: [account],
           customerPurchases: [newPurchases(store.id, actor)],
         }),
-        ...(opening && postAdjustment(opening, books, actor)),
+        ...(redated.length > 0 && {customerAccounts: [{...account, needsRecount: true}]}),
+        ...posted,
+        adjustments: [...redated, ...(posted?.adjustments ?? [])],
       },
     };
   }
