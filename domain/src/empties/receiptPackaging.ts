@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {mustFind, type Books} from '../books';
-import type {Product} from '../catalogue/product';
+import {caseSizeOf, type Product} from '../catalogue/product';
 import {byProduct, qtyByProduct} from '../lists';
 import type {Goods} from '../stock/moves';
 import {minus, negated, packagingOf, plus, type TypeCount} from '../tally';
@@ -43,11 +43,11 @@ type Packed = ReceiptPackaging & {lines: Goods};
 export function packsOf(products: readonly Product[]): ProductPack[] {
   return products
     .filter(product => product.packagingTypeId || product.casePackagingTypeId)
-    .map(({id, packagingTypeId, casePackagingTypeId, caseSize}) => ({
-      productId: id,
-      packagingTypeId,
-      casePackagingTypeId,
-      caseSize,
+    .map(product => ({
+      productId: product.id,
+      packagingTypeId: product.packagingTypeId,
+      casePackagingTypeId: product.casePackagingTypeId,
+      caseSize: caseSizeOf(product),
     }));
 }
 

@@ -11,6 +11,16 @@ test('10 crates of 20 are owed to the supplier as 200 bottles and 10 crates', as
   expect(await yard.held()).toEqual({});
 });
 
+test('crates are owed also where only a case barcode gives the size of the case', async () => {
+  const {yard, manager, pils} = await newCrateTrade();
+  const caseBarcodes = [{barcode: 'PILS-CASE', units: 20}];
+  await manager.send('product', {id: pils, caseSize: null, caseBarcodes});
+
+  await yard.receives(200);
+
+  expect(await yard.owed()).toEqual({bottles: 200, crates: 10});
+});
+
 test('a figure that the keeper types replaces the worked-out one, for that type alone', async () => {
   const {yard} = await newCrateTrade();
 
