@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
 import {startOrder} from '../support/ordering';
 import {openPhone} from '../support/phone';
 import {atTheDoor, enterCode} from '../support/signOff';
@@ -61,13 +62,21 @@ test.each([
   await phone.sees('Take the photo');
 });
 
-test('a sign-off by photo works offline, and its rejection comes back with the reason', async () => {
-  const {trade, phone, id} = await atTheDoor();
+test('a sign-off by photo that was made offline reaches the manager', async () => {
+  const {phone, delivery} = await atTheDoor();
   await phone.goOffline();
+
   for (const control of ['By photo', 'Take the photo', 'Send photo']) await phone.tap(control);
   await phone.sees('The photo awaits a manager');
   await phone.goOnline();
+
   await phone.hasSentAll();
+  expect((await delivery()).status).toBe('photo_pending');
+});
+
+test('a rejected photo comes back with its reason, to be signed anew', async () => {
+  const {trade, driver, phone, id} = await atTheDoor();
+  await driver.send('deliveryPhoto', {deliveryId: id, photoId: randomUUID()});
 
   await trade.rejects(id, 'No goods in sight');
   await phone.goOnline();

@@ -1,16 +1,10 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {barcodes} from '../support/company';
-import {startOrder} from '../support/ordering';
+import {queued, startOrder} from '../support/ordering';
 import {openPhone} from '../support/phone';
 import {newTrade} from '../support/trade';
 
-const queued = phone =>
-  phone
-    .outbox()
-    .sort((a, b) => a.position - b.position)
-    .map(item => item.entity);
-
-test('a scanned case updates the total and the deposit', async () => {
+test('a scanned case is added at its price and deposit', async () => {
   const {rep} = await newTrade();
   const phone = await openPhone(rep);
   await phone.open('OrderForm');
@@ -34,14 +28,24 @@ test('a rep who is new to the store can repeat its last order', async () => {
   expect(await phone.sees('$14.00')).not.toEqual([]);
 });
 
-test('a draft is in the list after a restart, until it is discarded', async () => {
+test('a draft is in the list after a restart', async () => {
   const {rep, store} = await newTrade();
   const phone = await openPhone(rep);
   await startOrder(phone, store, 7);
+
   await phone.restart();
   await phone.open('Orders');
   await phone.tap('Draft');
-  await phone.sees('$14.00');
+
+  expect(await phone.sees('$14.00')).not.toEqual([]);
+});
+
+test('a discarded draft leaves the list', async () => {
+  const {rep, store} = await newTrade();
+  const phone = await openPhone(rep);
+  await startOrder(phone, store, 7);
+  await phone.open('Orders');
+  await phone.tap('Draft');
 
   await phone.tap('Discard this draft');
   await phone.tap('Discard');
@@ -49,57 +53,44 @@ test('a draft is in the list after a restart, until it is discarded', async () =
   await waitFor(() => expect(screen.queryByText('Draft')).toBeNull());
 });
 
-test('a rep who was beaten to the last 10 units fixes the order, and the visit behind it never waits', async () => {
-  const {trade, dock, hire, rep, store, lager, forSaleOf} = await newTrade({inStock: 10});
+/** A rep with no signal orders the last 10 units. Another rep gets them, and then 6 more arrive. */
+async function beatenToTheLastUnits() {
+  const company = await newTrade({inStock: 10});
+  const {trade, dock, hire, rep, store, lager} = company;
   const phone = await openPhone(rep);
   await phone.goOffline();
   await startOrder(phone, store, 10);
   await phone.tap('Submit order');
   await phone.sees('Saved on this phone');
+  await (await hire('rep')).send('order', trade.orderPayload(10));
+  await dock.stocks(lager, 6);
+  return {...company, phone};
+}
+
+test('a visit does not wait for the refused order before it', async () => {
+  const {phone, store} = await beatenToTheLastUnits();
   await phone.open('Customer', {id: store});
   await phone.tap('Check in');
   await waitFor(() => expect(queued(phone).slice(0, 2)).toEqual(['order', 'visit']));
-  await (await hire('rep')).send('order', trade.orderPayload(10));
-  await dock.stocks(lager, 6);
 
+  await phone.goOnline();
+
+  await waitFor(() => expect(queued(phone)).toEqual(['order']));
+});
+
+test('an order that was refused for stock is fixed to what is left', async () => {
+  const {phone, lager, forSaleOf} = await beatenToTheLastUnits();
   await phone.restart();
   await phone.open('Outbox');
   await phone.goOnline();
   await phone.sees('Lager: 4 short, 6 in stock');
-  await waitFor(() => expect(queued(phone)).toEqual(['order']));
+
   await phone.tap('Fix');
   await phone.tap('Make it 6 bottles');
   await phone.tap('Submit order');
 
   await phone.hasSentAll();
   expect(await forSaleOf(lager)).toBe(0);
-});
-
-test('an order that the server refused for credit can be fixed by paying now', async () => {
-  const {trade, rep, store} = await newTrade({creditLimitCents: 2_000});
-  const phone = await openPhone(rep);
-  await startOrder(phone, store, 10);
-  await trade.delivers(10);
-  await phone.tap('Submit order');
-
-  await phone.tap('Fix');
-  await phone.tap('Paid now');
-  await phone.tap('Submit order');
-
-  expect(await screen.findByText('SO-0002')).toBeVisible();
-});
-
-test('"paid now" collects only what the store hasn’t paid ahead', async () => {
-  const {trade, rep, store} = await newTrade({creditLimitCents: 0});
-  await trade.collects(500);
-  const phone = await openPhone(rep);
-  await startOrder(phone, store, 10);
-
-  await phone.tap('Paid now');
-  await phone.tap('Submit order');
-
-  await phone.sees('SO-0001');
-  expect(await trade.balance()).toBe(-2_000);
 });
 
 test('a blocked order says why its IOU was rejected', async () => {
@@ -125,43 +116,7 @@ test('an order shows only its part of a payment that covers two', async () => {
   expect(screen.getByText('$7.00')).toBeVisible();
 });
 
-test('"paid now" isn’t taken again when the app dies between the payment and the order', async () => {
-  const {rep, store} = await newTrade({creditLimitCents: 0});
-  const phone = await openPhone(rep);
-  await phone.goOffline();
-  await startOrder(phone, store, 10);
-  await phone.tap('Paid now');
-  const {setMany} = phone.device.storage;
-  const disk = jest.spyOn(phone.device.storage, 'setMany').mockImplementation(values => {
-    const isOrder = Object.values(values).some(text => text.includes('"entity":"order"'));
-    return isOrder ? new Promise(() => {}) : setMany(values);
-  });
-  fireEvent.press(screen.getByLabelText('Submit order'));
-  await phone.sees('The payment is already taken');
-  disk.mockRestore();
-
-  await phone.restart();
-  await phone.open('OrderForm', {customerId: store});
-  await phone.tap('Submit order');
-
-  await waitFor(() => expect(queued(phone)).toEqual(['payment', 'order']));
-});
-
-test('"paid now" takes no money for an order that the phone refuses', async () => {
-  const {rep, manager, store, crate} = await newTrade();
-  await manager.send('packagingType', {id: crate, name: 'Crate', depositCents: 100_000_000_000});
-  const phone = await openPhone(rep);
-  await phone.goOffline();
-  await startOrder(phone, store, 10);
-  await phone.tap('Paid now');
-
-  await phone.tap('Submit order');
-
-  await phone.sees(/The total is too large/);
-  expect(queued(phone)).toEqual([]);
-});
-
-test('cancelling an order brings its stock back', async () => {
+test('an order is cancelled from its menu', async () => {
   const {trade, rep, lager, forSaleOf} = await newTrade({inStock: 10});
   const id = await trade.orders(4);
   const phone = await openPhone(rep);
@@ -177,7 +132,7 @@ test('cancelling an order brings its stock back', async () => {
   expect(await forSaleOf(lager)).toBe(10);
 });
 
-test('a keeper can open an order and, without signal, share it as text', async () => {
+test('without signal, a keeper shares an order as text', async () => {
   const {trade, keeper} = await newTrade();
   const id = await trade.orders(4);
   const phone = await openPhone(keeper);

@@ -15,3 +15,10 @@ export async function startOrder(phone, customerId, qty) {
   await phone.open('OrderForm', {customerId});
   await addLager(phone, qty);
 }
+
+/** The commands in a phone's outbox, in their order. */
+export const queued = phone =>
+  phone
+    .outbox()
+    .sort((a, b) => a.position - b.position)
+    .map(item => item.entity);

@@ -14,7 +14,7 @@ test('an order totals its goods and its deposit apart', async () => {
   expect(order).toMatchObject({number: 'SO-0001', totalCents: 4_800, depositTotalCents: 240});
 });
 
-test('stock leaves when the order is accepted', async () => {
+test('an accepted order’s goods are no longer for sale', async () => {
   const {trade, lager, forSaleOf} = await newTrade({inStock: 10});
 
   await trade.orders(4);
@@ -38,7 +38,7 @@ test('of two orders at once for the last 10 units, one goes through', async () =
   expect(answers.map(answer => answer.status).sort()).toEqual([200, 409]);
 });
 
-test('an order that is sent twice takes its stock once', async () => {
+test('an order that is sent twice reserves its goods once', async () => {
   const {trade, lager, forSaleOf} = await newTrade({inStock: 10});
   const id = await trade.orders(4);
 
@@ -124,7 +124,7 @@ test('a plain order can’t be drawn from a van', async () => {
   expect((await trade.triesToOrder(1, {warehouseId: van})).body.code).toBe('needsFixedWarehouse');
 });
 
-test('a cancelled order gives its stock back, once', async () => {
+test('a cancelled order frees its goods, once', async () => {
   const {trade, rep, lager, forSaleOf} = await newTrade({inStock: 10});
   const cancellation = {orderId: await trade.orders(4), reason: 'Closed'};
 
