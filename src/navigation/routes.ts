@@ -10,8 +10,10 @@ import {emptiesLists, emptiesScreens} from '../screens/empties/routes';
 import {homeLists} from '../screens/home/routes';
 import {importScreens} from '../screens/imports/routes';
 import {outboxLists} from '../screens/outbox/routes';
+import {invoiceLists, invoiceScreens} from '../screens/purchasing/invoices/routes';
 import {purchasingLists, purchasingScreens} from '../screens/purchasing/routes';
 import {reportLists, reportScreens} from '../screens/reports/routes';
+import {correctionScreens} from '../screens/sales/corrections/routes';
 import {moneyLists, moneyScreens} from '../screens/sales/money/routes';
 import {orderLists, orderScreens} from '../screens/sales/orders/routes';
 import {returnLists, returnScreens} from '../screens/sales/returns/routes';
@@ -34,6 +36,7 @@ export const lists: Record<ListName, ListEntry> = {
   ...moneyLists,
   ...returnLists,
   ...purchasingLists,
+  ...invoiceLists,
   ...catalogueLists,
   Van,
   ...stockLists,
@@ -51,9 +54,11 @@ export const screens: ScreensOf<ScreenParams> = {
   ...catalogueScreens,
   ...importScreens,
   ...purchasingScreens,
+  ...invoiceScreens,
   ...customerScreens,
   ...orderScreens,
   ...moneyScreens,
+  ...correctionScreens,
   ...cashScreens,
   ...returnScreens,
   ...deliveryScreens,

@@ -5,9 +5,10 @@ import type {CustomerList, CustomerParams} from './customers';
 import type {DeliveryList, DeliveryParams, DispatchList, DispatchParams} from './deliveries';
 import type {EmptiesList, EmptiesParams} from './empties';
 import type {ImportParams} from './imports';
-import type {PurchasingList, PurchasingParams} from './purchasing';
+import type {InvoiceList, InvoiceParams, PurchasingList, PurchasingParams} from './purchasing';
 import type {ReportList, ReportParams} from './reports';
 import type {
+  CorrectionParams,
   MoneyList,
   MoneyParams,
   OrderList,
@@ -37,6 +38,7 @@ export type ListName =
   | DispatchList
   | EmptiesList
   | PurchasingList
+  | InvoiceList
   | ReportList
   | MoneyList
   | CashList
@@ -56,8 +58,10 @@ export type ScreenParams = ApprovalParams &
   EmptiesParams &
   ImportParams &
   PurchasingParams &
+  InvoiceParams &
   ReportParams &
   MoneyParams &
+  CorrectionParams &
   CashParams &
   OrderParams &
   ReturnParams &

@@ -12,8 +12,7 @@ export type Truck = {
   refused?: ReceiptPayload;
 };
 
-export type PurchasingList =
-  'Arrivals' | 'Receipts' | 'Suppliers' | 'PurchaseReturns' | 'SupplierInvoices';
+export type PurchasingList = 'Arrivals' | 'Receipts' | 'Suppliers' | 'PurchaseReturns';
 
 export type PurchasingParams = {
   ArrivalCount: Truck;
@@ -24,8 +23,13 @@ export type PurchasingParams = {
   PurchaseOrderForm: RecordFormParams<'purchaseOrder'>;
   PurchaseReturn: {id: string};
   PurchaseReturnForm: {initial?: Partial<PurchaseReturnPayload>};
-  SupplierInvoice: {id: string};
-  SupplierInvoiceForm: {initial?: Partial<SupplierInvoicePayload>};
   Supplier: {id: string};
   SupplierForm: RecordFormParams<'supplier'>;
+};
+
+export type InvoiceList = 'SupplierInvoices';
+
+export type InvoiceParams = {
+  SupplierInvoice: {id: string};
+  SupplierInvoiceForm: {initial?: Partial<SupplierInvoicePayload>};
 };

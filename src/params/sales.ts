@@ -19,12 +19,15 @@ export type MoneyList = 'Payments' | 'Ious';
 export type MoneyParams = {
   Payment: {id: string};
   PaymentForm: {initial?: Partial<PaymentPayload>};
+  Iou: {id: string};
+  IouForm: {initial?: Partial<IouPayload>};
+};
+
+export type CorrectionParams = {
   Refund: {id: string};
   RefundForm: {initial?: Partial<RefundPayload>};
   Adjustment: {id: string};
   AdjustmentForm: {initial?: Partial<AdjustmentPayload>};
-  Iou: {id: string};
-  IouForm: {initial?: Partial<IouPayload>};
 };
 
 export type ReturnList = 'SalesReturns' | 'Recoveries';

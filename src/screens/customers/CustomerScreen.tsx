@@ -6,7 +6,7 @@ import {useGo} from '../../hooks/useGo';
 import {useHistory} from '../../hooks/useHistory';
 import {useUsesEmpties} from '../../hooks/useUses';
 import {useMay, useRole} from '../../hooks/workspace';
-import {useAccountActions} from '../sales/corrections/useAccountActions';
+import {useAccountActions} from '../sales/useAccountActions';
 import {useArchiveAction} from '../shared/archiving';
 import {ListPage} from '../shared/ListPage';
 import {ScreenHeader} from '../shared/ScreenHeader';

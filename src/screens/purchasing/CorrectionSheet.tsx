@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useRow, useTable} from '../../hooks/workspace';
-import {CasesAndLoose} from '../shared/counting/CasesAndLoose';
+import {CasesAndLoose} from '../shared/CasesAndLoose';
 import {useProductWords} from '../shared/useProductWords';
 
 type Props = {receipt: Receipt; order: PurchaseOrder | undefined; onClose(): void};

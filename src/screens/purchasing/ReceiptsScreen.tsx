@@ -7,7 +7,7 @@ import {useHistory} from '../../hooks/useHistory';
 import {useMay, useTable} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
-import {notInvoiced} from './invoices/useInvoiceForm';
+import {notInvoiced} from './notInvoiced';
 import {ReceiptRow} from './ReceiptRow';
 
 export function ReceiptsScreen(): ReactElement {

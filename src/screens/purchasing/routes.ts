@@ -1,12 +1,9 @@
-import {managers, warehouseRoles} from '@draybook/domain';
+import {warehouseRoles} from '@draybook/domain';
 import type {PurchasingList, PurchasingParams} from '../../params/purchasing';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {ArrivalCountScreen} from './ArrivalCountScreen';
 import {ArrivalReviewScreen} from './ArrivalReviewScreen';
 import {ArrivalsScreen} from './ArrivalsScreen';
-import {SupplierInvoiceForm} from './invoices/SupplierInvoiceForm';
-import {SupplierInvoiceScreen} from './invoices/SupplierInvoiceScreen';
-import {SupplierInvoicesScreen} from './invoices/SupplierInvoicesScreen';
 import {NoOrderScreen} from './NoOrderScreen';
 import {PurchaseOrderForm} from './PurchaseOrderForm';
 import {PurchaseOrderScreen} from './PurchaseOrderScreen';
@@ -47,13 +44,6 @@ export const purchasingLists: Record<PurchasingList, ListEntry> = {
     title: 'purchasing.returns',
     icon: 'keyboard-return',
   },
-  SupplierInvoices: {
-    ...buying,
-    roles: managers,
-    component: SupplierInvoicesScreen,
-    title: 'buying.invoices',
-    icon: 'file-check',
-  },
 };
 
 export const purchasingScreens: ScreensOf<PurchasingParams> = {
@@ -67,6 +57,4 @@ export const purchasingScreens: ScreensOf<PurchasingParams> = {
   PurchaseReturnForm,
   Supplier: SupplierScreen,
   SupplierForm,
-  SupplierInvoice: SupplierInvoiceScreen,
-  SupplierInvoiceForm,
 };

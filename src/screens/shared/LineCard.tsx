@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import {useReportTypo} from '../../components/Typos';
 import {space} from '../../theme';
-import {CasesAndLoose} from './counting/CasesAndLoose';
+import {CasesAndLoose} from './CasesAndLoose';
 import {useProductWords} from './useProductWords';
 
 export type LineLook = {

@@ -5,7 +5,7 @@ import {AlertText, Card, ListRow, Segmented, Stepper} from '../../components';
 import {withTyped} from '../../features/count';
 import type {Draft} from '../../hooks/useDraft';
 import {useRow} from '../../hooks/workspace';
-import {CasesAndLoose} from '../shared/counting/CasesAndLoose';
+import {CasesAndLoose} from '../shared/CasesAndLoose';
 import {useProductWords} from '../shared/useProductWords';
 import type {LoadDraft} from './useLoadCount';
 import {restKeyOf, type UnloadLine} from './useUnloadLines';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Card, Column, KeyValue, ListRow, Sheet, Text} from '../../../components';
 import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
-import {CasesAndLoose} from '../../shared/counting/CasesAndLoose';
+import {CasesAndLoose} from '../../shared/CasesAndLoose';
 import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
 import {useNotTaken} from './useNotTaken';
 

@@ -13,7 +13,7 @@ import {Card, Divider, KeyValue, ListRow, RowGroup, SectionTitle} from '../../..
 import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {useProductWords} from '../../shared/useProductWords';
-import {UncostedNote} from './UncostedNote';
+import {UncostedNote} from '../UncostedNote';
 import {useVerdict} from './useVerdict';
 
 type Props = {invoice: InvoiceFigures; receipts: Receipt[]};

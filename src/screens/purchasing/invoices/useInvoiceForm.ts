@@ -11,9 +11,8 @@ import {useCommandForm, type SavingForm} from '../../../hooks/useCommandForm';
 import {useGo} from '../../../hooks/useGo';
 import {useHistory, type Paging} from '../../../hooks/useHistory';
 import {useTable, useToday, useWorkspace} from '../../../hooks/workspace';
+import {notInvoiced} from '../notInvoiced';
 import {useUsualParties} from '../useUsualParties';
-
-export const notInvoiced = {invoiceId: null, reversalId: null};
 
 type InvoiceForm = {
   form: SavingForm<SupplierInvoicePayload>;

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useGo} from '../../../hooks/useGo';
 import {DocumentRow} from '../DocumentRow';
 import {Amount} from '../money/Amount';
-import {useWhoAndWhy} from './useWhoAndWhy';
+import {useWhoAndWhy} from '../useWhoAndWhy';
 
 export function AdjustmentRow({adjustment}: {adjustment: Adjustment}): ReactElement {
   const {t} = useTranslation();

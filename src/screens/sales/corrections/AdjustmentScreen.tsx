@@ -8,7 +8,7 @@ import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
-import {useAccountActions} from './useAccountActions';
+import {useAccountActions} from '../useAccountActions';
 
 function AdjustmentPage({adjustment}: {adjustment: Adjustment}): ReactElement {
   const {t} = useTranslation();

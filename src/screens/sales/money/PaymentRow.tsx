@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useWhoAndWhy} from '../corrections/useWhoAndWhy';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
+import {useWhoAndWhy} from '../useWhoAndWhy';
 import {Amount} from './Amount';
 
 type Props = RowPlace & {

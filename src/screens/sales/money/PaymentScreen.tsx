@@ -21,7 +21,7 @@ import {ScreenHeader} from '../../shared/ScreenHeader';
 import {useVoiding} from '../../shared/useVoiding';
 import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
-import {useAccountActions} from '../corrections/useAccountActions';
+import {useAccountActions} from '../useAccountActions';
 import {usePaymentSlip} from './usePaymentSlip';
 
 function PaymentPage({payment}: {payment: Payment}): ReactElement {

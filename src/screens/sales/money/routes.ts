@@ -1,10 +1,6 @@
 import {fieldRoles} from '@draybook/domain';
 import type {MoneyList, MoneyParams} from '../../../params/sales';
 import type {ListEntry, ScreensOf} from '../../shared/Area';
-import {AdjustmentForm} from '../corrections/AdjustmentForm';
-import {AdjustmentScreen} from '../corrections/AdjustmentScreen';
-import {RefundForm} from '../corrections/RefundForm';
-import {RefundScreen} from '../corrections/RefundScreen';
 import {IouForm} from './IouForm';
 import {IouScreen} from './IouScreen';
 import {IousScreen} from './IousScreen';
@@ -22,10 +18,6 @@ export const moneyLists: Record<MoneyList, ListEntry> = {
 export const moneyScreens: ScreensOf<MoneyParams> = {
   Payment: PaymentScreen,
   PaymentForm,
-  Refund: RefundScreen,
-  RefundForm,
-  Adjustment: AdjustmentScreen,
-  AdjustmentForm,
   Iou: IouScreen,
   IouForm,
 };

@@ -6,7 +6,7 @@ import {useSyncNow} from '../../../hooks/useSyncNow';
 import {useMay, useRole, useWorkspace} from '../../../hooks/workspace';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {WithRecord} from '../../shared/WithRecord';
-import {useAccountActions} from '../corrections/useAccountActions';
+import {useAccountActions} from '../useAccountActions';
 import {CancelOrderSheet} from './CancelOrderSheet';
 import {DueLine} from './DueLine';
 import {OrderHead} from './OrderHead';

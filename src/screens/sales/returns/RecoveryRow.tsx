@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Badge, Column, Text} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {space} from '../../../theme';
-import {useWhoAndWhy} from '../corrections/useWhoAndWhy';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
+import {useWhoAndWhy} from '../useWhoAndWhy';
 import {recoveryIcons, recoveryTones} from './recoveryLooks';
 
 export function RecoveryRow({recovery, isAtStore}: RowPlace & {recovery: Recovery}): ReactElement {

@@ -2,7 +2,7 @@ import {returnReasons, type Product, type ReturnLine} from '@draybook/domain';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Divider, IconButton, ListRow} from '../../../components';
-import {CasesAndLoose} from '../../shared/counting/CasesAndLoose';
+import {CasesAndLoose} from '../../shared/CasesAndLoose';
 import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
 
 type Props = {

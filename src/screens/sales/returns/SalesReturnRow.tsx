@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
-import {useWhoAndWhy} from '../corrections/useWhoAndWhy';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {Amount} from '../money/Amount';
+import {useWhoAndWhy} from '../useWhoAndWhy';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
 export function SalesReturnRow({

@@ -19,7 +19,7 @@ import {useProductWords} from '../../shared/useProductWords';
 import {useVoiding} from '../../shared/useVoiding';
 import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
-import {useAccountActions} from '../corrections/useAccountActions';
+import {useAccountActions} from '../useAccountActions';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
 import {useIsCreditKnown} from './useIsCreditKnown';
 

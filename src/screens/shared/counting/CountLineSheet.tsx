@@ -4,8 +4,8 @@ import {Button, ListRow, Sheet} from '../../../components';
 import {isCounted, lineOf, withoutLine, withTyped, type Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useRow} from '../../../hooks/workspace';
+import {CasesAndLoose} from '../CasesAndLoose';
 import {iconOf} from '../useProductWords';
-import {CasesAndLoose} from './CasesAndLoose';
 import type {ExpectedLine} from './ExpectedLine';
 
 type Props<Value> = {

@@ -1,4 +1,4 @@
-import {useName} from '../../../hooks/workspace';
+import {useName} from '../../hooks/workspace';
 
 /** "Maria Lopez: Entered twice", for a row in a list. Without a reason, there is nothing to say. */
 export function useWhoAndWhy(userId: string | null, reason: string | null): string | undefined {

@@ -1,10 +1,10 @@
 import {valueOfReceipt, type Receipt} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, KeyValue, SectionTitle} from '../../../components';
-import {useGo} from '../../../hooks/useGo';
-import {useMay, useTable} from '../../../hooks/workspace';
-import {useFormat} from '../../../i18n/FormatContext';
+import {Button, Card, KeyValue, SectionTitle} from '../../components';
+import {useGo} from '../../hooks/useGo';
+import {useMay, useTable} from '../../hooks/workspace';
+import {useFormat} from '../../i18n/FormatContext';
 import {UncostedNote} from './UncostedNote';
 
 /** What a receipt is worth and, for a manager, the way to its invoice. */

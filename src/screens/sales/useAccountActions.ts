@@ -1,8 +1,8 @@
 import {refundableOf} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
-import type {MenuAction} from '../../../components';
-import {useGo} from '../../../hooks/useGo';
-import {useMay, useRow} from '../../../hooks/workspace';
+import type {MenuAction} from '../../components';
+import {useGo} from '../../hooks/useGo';
+import {useMay, useRow} from '../../hooks/workspace';
 
 /** The menu actions that put a store's account right. `about` is the number of the record in sight. */
 export function useAccountActions(

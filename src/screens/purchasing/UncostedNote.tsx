@@ -1,7 +1,7 @@
 import {hasCost, type CostedLine} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components';
+import {Text} from '../../components';
 
 export function UncostedNote({lines}: {lines: readonly CostedLine[]}): ReactElement | null {
   const {t} = useTranslation();

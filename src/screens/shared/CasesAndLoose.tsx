@@ -1,7 +1,7 @@
 import {caseSizeOf, limits, type Product} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Row, Stepper} from '../../../components';
+import {Row, Stepper} from '../../components';
 
 type Props = {
   product: Product;
