@@ -78,7 +78,9 @@ export class Line {
   }
 
   private problemWith(field: ImportField, fault: CellFault): RowProblem {
-    const [name, value] = [String(this.cell('name')), String(this.cell(field))];
+    const code = this.cell('itemNumber') || this.cell('barcode');
+    const name = String(this.hasColumn('name') ? this.cell('name') : code);
+    const value = String(this.cell(field));
     return {sheet: this.row.sheet, row: this.row.number, name, field, value, ...fault};
   }
 }

@@ -91,7 +91,7 @@ export const imports = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     qty: 'Units',
-    cases: 'Cases, on top of the units',
+    cases: 'Cases',
   },
   answerFirst: 'Answer the question at the top first.',
   questions: {

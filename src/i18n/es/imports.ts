@@ -93,7 +93,7 @@ export const imports: typeof english = {
     latitude: 'Latitud',
     longitude: 'Longitud',
     qty: 'Unidades',
-    cases: 'Cajas, además de las unidades',
+    cases: 'Cajas',
   },
   answerFirst: 'Responde antes a la pregunta de arriba.',
   questions: {

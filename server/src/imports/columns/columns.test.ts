@@ -107,7 +107,3 @@ test.each([
 ])('the columns of a list of stores are known beside $name', mapping => {
   expect(mapColumns('customers', Object.values(mapping), {})).toEqual(mapping);
 });
-
-test('cases are not guessed beside a total, which already counts them', () => {
-  expect(mapColumns('stock', ['Cases', 'Units'], {})).toEqual({qty: 'Units'});
-});

@@ -42,9 +42,6 @@ export function guessColumns(
   return mapping;
 }
 
-/** Whether a column holds what is left over beside whole cases, and not the total. */
-const LOOSE = /\b(loose|suelt[ao]s)\b/i;
-
 /** The chosen columns, and a guess among the rest for each field that wasn't mentioned. */
 export function mapColumns(
   kind: ImportKind,
@@ -62,8 +59,5 @@ export function mapColumns(
   );
   // Whoever names the barcode's column has said what makes a row a product.
   if (named.barcode) delete guessed.itemNumber;
-  // Cases are added to the units, and a total would have them twice.
-  const qty = named.qty ?? guessed.qty;
-  if (qty && !LOOSE.test(qty)) delete guessed.cases;
   return {...named, ...guessed};
 }

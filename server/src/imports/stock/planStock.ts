@@ -1,5 +1,4 @@
 import {
-  caseSizeOf,
   field,
   groupBy,
   loadsHoldingUp,
@@ -15,12 +14,12 @@ import {
 } from '@draybook/domain';
 import {randomUUID} from 'node:crypto';
 import {HttpProblem} from '../../http/problems';
-import {decimalMarkOf, readQty, type DecimalMark} from '../cells/amounts';
 import {readNumber} from '../cells/barcodeCells';
-import {cellsOf, isFault, type Line} from '../Line';
+import {isFault, type Line} from '../Line';
 import {NamedRows} from '../NamedRows';
 import type {Plan, PlanContext} from '../Plan';
 import {Catalogue} from '../products/Catalogue';
+import {unitsReader} from './units';
 
 type Shelved = Omit<ImportedStock, 'outcome'> & {firstRow: number};
 
@@ -43,18 +42,6 @@ function productOf(line: Line, catalogue: Catalogue): Product | undefined {
     const [product, other] = catalogue.named(String(cell));
     return other ? {reason: 'severalProducts'} : (product ?? {reason: 'unknownProduct'});
   });
-}
-
-/** Whole cases and units, added up. */
-function unitsOf(line: Line, product: Product, mark: DecimalMark | undefined): number | undefined {
-  const hasCases = line.cell('cases') !== '';
-  const cases = hasCases ? line.required('cases', cell => readQty(cell, mark)) : 0;
-  const units =
-    hasCases && line.cell('qty') === '' ? 0 : line.required('qty', cell => readQty(cell, mark));
-  if (cases === undefined || units === undefined) return undefined;
-  const caseSize = caseSizeOf(product) ?? product.caseSize;
-  if (cases > 0 && !caseSize) return line.skip('cases', {reason: 'noCaseSize'});
-  return cases * (caseSize ?? 0) + units;
 }
 
 /** The warehouse that was asked for, or else the company's only fixed one. */
@@ -91,7 +78,8 @@ export function planStock(lines: Line[], context: PlanContext): Plan {
   const catalogue = new Catalogue(Object.values(books.products), lines);
   const warehouses = new NamedRows(books.warehouses, nameKey);
   const usual = usualWarehouseOf(context);
-  const mark = options.decimalMark ?? decimalMarkOf(cellsOf(lines, 'qty', 'cases'));
+  const rows = lines.map(line => ({line, product: productOf(line, catalogue)}));
+  const unitsOf = unitsReader(rows, context);
   const holdUps = new Map(Object.keys(books.warehouses).map(id => [id, loadsHoldingUp(books, id)]));
   const shelves = new Map<string, Shelved>();
 
@@ -118,10 +106,9 @@ export function planStock(lines: Line[], context: PlanContext): Plan {
     shelves.set(id, {id, name, productId, warehouseId, qty: qty + units, oldQty, firstRow});
   }
 
-  for (const line of lines) {
-    const product = productOf(line, catalogue);
+  for (const {line, product} of rows) {
     const warehouse = warehouseOf(line);
-    const units = product && unitsOf(line, product, mark);
+    const units = product && unitsOf(line, product);
     if (product && warehouse && units !== undefined) shelve(line, warehouse.id, product, units);
   }
   const entries = [...shelves.values()].map(entryOf);
