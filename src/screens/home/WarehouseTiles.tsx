@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle, Tile, TileGrid} from '../../components';
 import {selectOutgoing} from '../../features/deliveries';
+import {selectUsesTransfers, selectUsesVans} from '../../features/warehouses';
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useTable} from '../../hooks/workspace';
 
@@ -13,6 +14,10 @@ export function WarehouseTiles(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const toDispatch = useAppSelector(selectOutgoing).filter(({stage}) => stage !== 'onTheRoad');
+  const usesTransfers = useAppSelector(selectUsesTransfers);
+  const usesVans = useAppSelector(selectUsesVans);
+  const transfers = useTable('transfers');
+  const vanLoads = useTable('vanLoads');
   return (
     <>
       <SectionTitle title={t('shell.sections.warehouse')} />
@@ -22,12 +27,14 @@ export function WarehouseTiles(): ReactElement {
           label={t('home.tiles.receive')}
           onPress={() => go.toList('Arrivals')}
         />
-        <Tile
-          icon="swap-horizontal"
-          label={t('home.tiles.transfer')}
-          count={openCountOf(useTable('transfers'))}
-          onPress={() => go.toList('Transfers')}
-        />
+        {usesTransfers && (
+          <Tile
+            icon="swap-horizontal"
+            label={t('home.tiles.transfer')}
+            count={openCountOf(transfers)}
+            onPress={() => go.toList('Transfers')}
+          />
+        )}
         <Tile
           icon="clipboard-list"
           label={t('home.tiles.count')}
@@ -39,12 +46,14 @@ export function WarehouseTiles(): ReactElement {
           count={toDispatch.length}
           onPress={() => go.toList('Dispatch')}
         />
-        <Tile
-          icon="van-utility"
-          label={t('home.tiles.vanLoads')}
-          count={openCountOf(useTable('vanLoads'))}
-          onPress={() => go.toList('VanLoads')}
-        />
+        {usesVans && (
+          <Tile
+            icon="van-utility"
+            label={t('home.tiles.vanLoads')}
+            count={openCountOf(vanLoads)}
+            onPress={() => go.toList('VanLoads')}
+          />
+        )}
         <Tile
           icon="keyboard-return"
           label={t('home.tiles.sendBack')}

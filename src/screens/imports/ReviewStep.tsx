@@ -113,7 +113,7 @@ export function ReviewStep({
               ]}
             />
             <Totals preview={preview} />
-            <Chips options={chips} value={group} onChange={setGroup} />
+            {chips.length > 1 && <Chips options={chips} value={group} onChange={setGroup} />}
             <Text variant="detail">{t(`imports.groupTexts.${group}`)}</Text>
           </Column>
         }

@@ -18,6 +18,7 @@ export function OrderLineCard({line, isAwaited}: Props): ReactElement {
     {label: t('purchasing.refused'), qty: line.qtyRefused},
     {label: t('purchasing.returned'), qty: line.qtyReturned},
   ];
+  const hasHistory = line.qtyReceived + line.qtyRefused + line.qtyReturned > 0;
 
   function badge(): ReactElement {
     const count = dueOf(line);
@@ -34,16 +35,18 @@ export function OrderLineCard({line, isAwaited}: Props): ReactElement {
         detail={termsOf(line)}
         trailing={badge()}
       />
-      <Row justify="space-between" gap={4} wrap>
-        {figures.map(({label, qty}) => (
-          <Column key={label} gap={0}>
-            <Text variant="strong" tone={qty > 0 ? 'text' : 'quiet'}>
-              {format.number(qty)}
-            </Text>
-            <Text variant="detail">{label}</Text>
-          </Column>
-        ))}
-      </Row>
+      {hasHistory && (
+        <Row justify="space-between" gap={4} wrap>
+          {figures.map(({label, qty}) => (
+            <Column key={label} gap={0}>
+              <Text variant="strong" tone={qty > 0 ? 'text' : 'quiet'}>
+                {format.number(qty)}
+              </Text>
+              <Text variant="detail">{label}</Text>
+            </Column>
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -2,8 +2,10 @@ import {over30Of, type ReportsOverview, type VanTotals} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, RowGroup} from '../../components';
+import {selectUsesVans} from '../../features/warehouses';
 import {useGo} from '../../hooks/useGo';
 import {useUses} from '../../hooks/useUses';
+import {useAppSelector} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import type {PeriodChoice} from '../../params/reports';
 import {fillRateText} from './fillRateText';
@@ -46,6 +48,7 @@ export function OverviewRows({overview, period}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
+  const usesVans = useAppSelector(selectUsesVans);
   const usesPackaging = useUses('packagingTypes');
   const typeOf = useNames('packagingTypes', 'typeId');
   const {vans, receivables, packaging, arrivals} = overview;
@@ -56,7 +59,7 @@ export function OverviewRows({overview, period}: Props): ReactElement {
     .map(type => `${typeOf(type)} ${format.number(type.held)}`);
   return (
     <RowGroup>
-      <VansRow vans={vans} onPress={() => go.to('VansReport', {period})} />
+      {usesVans && <VansRow vans={vans} onPress={() => go.to('VansReport', {period})} />}
       <ListRow
         icon="cash-clock"
         tone="warning"

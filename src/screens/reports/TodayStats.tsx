@@ -2,8 +2,9 @@ import {addDays} from '@draybook/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, StatCard} from '../../components';
+import {selectUsesVans} from '../../features/warehouses';
 import {useGo} from '../../hooks/useGo';
-import {useToday} from '../../hooks/workspace';
+import {useAppSelector, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {useReport} from './frame/useReport';
 import {useVanWords} from './vans/useVanWords';
@@ -21,6 +22,7 @@ export function TodayStats({children}: Props): ReactElement {
   const go = useGo();
   const format = useFormat();
   const vanWords = useVanWords();
+  const usesVans = useAppSelector(selectUsesVans);
   const today = useToday();
   const {shown, hasFailed} = useReport('glance', {day: today}, {isLive: true});
   const {sales, collections, vans} = shown?.answer ?? {};
@@ -60,19 +62,21 @@ export function TodayStats({children}: Props): ReactElement {
         />
       </Row>
       <Row even>
-        <StatCard
-          icon="truck-alert"
-          tone={vans?.flaggedVans ? 'bad' : 'quiet'}
-          label={t(`reports.${when}.vans`, dated)}
-          figure={vans ? format.number(vans.flaggedVans) : NO_FIGURE}
-          footer={{
-            label: noteOr(
-              vans &&
-                (vans.missing > 0 ? vanWords.missing(vans) : t('reports.vans.sinceYesterday')),
-            ),
-          }}
-          onPress={() => go.to('VansReport', {period: {from: addDays(today, -1), to: today}})}
-        />
+        {usesVans && (
+          <StatCard
+            icon="truck-alert"
+            tone={vans?.flaggedVans ? 'bad' : 'quiet'}
+            label={t(`reports.${when}.vans`, dated)}
+            figure={vans ? format.number(vans.flaggedVans) : NO_FIGURE}
+            footer={{
+              label: noteOr(
+                vans &&
+                  (vans.missing > 0 ? vanWords.missing(vans) : t('reports.vans.sinceYesterday')),
+              ),
+            }}
+            onPress={() => go.to('VansReport', {period: {from: addDays(today, -1), to: today}})}
+          />
+        )}
         {children}
       </Row>
     </>

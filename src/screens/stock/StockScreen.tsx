@@ -79,11 +79,13 @@ export function StockScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('catalogue.search')}}
       above={
         <>
-          <Chips
-            options={places.map(({id, name}) => ({value: id, label: name}))}
-            value={placeId}
-            onChange={setChosenId}
-          />
+          {places.length > 1 && (
+            <Chips
+              options={places.map(({id, name}) => ({value: id, label: name}))}
+              value={placeId}
+              onChange={setChosenId}
+            />
+          )}
           {hasLow && (
             <Segmented
               options={[

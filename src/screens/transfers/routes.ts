@@ -1,4 +1,5 @@
 import {warehouseRoles} from '@draybook/domain';
+import {selectUsesTransfers} from '../../features/warehouses';
 import type {TransferList, TransferParams} from '../../params/stock';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {TransferCountScreen} from './TransferCountScreen';
@@ -14,6 +15,7 @@ export const transferLists: Record<TransferList, ListEntry> = {
     icon: 'swap-horizontal',
     roles: warehouseRoles,
     section: 'warehouse',
+    selectIsUsed: selectUsesTransfers,
   },
 };
 

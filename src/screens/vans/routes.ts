@@ -1,4 +1,5 @@
 import {drivers, stockRoles} from '@draybook/domain';
+import {selectUsesVans} from '../../features/warehouses';
 import type {VanList, VanParams} from '../../params/vans';
 import type {ListEntry, ScreensOf} from '../shared/Area';
 import {VanLoadCountScreen} from './VanLoadCountScreen';
@@ -22,6 +23,7 @@ export const vanLists: Record<VanList, ListEntry> = {
     icon: 'forklift',
     roles: stockRoles,
     section: 'warehouse',
+    selectIsUsed: selectUsesVans,
   },
 };
 
