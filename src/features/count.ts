@@ -1,4 +1,4 @@
-import {byProduct, sumOf, takenOf} from '@draybook/domain';
+import {byProduct, sumOf, takenOf, type Product} from '@draybook/domain';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
 import {asOnePage, inPages, valueIn, withoutValue, withValue, type Page} from '../utils/pages';
@@ -58,6 +58,15 @@ export function linesCounted(count: Count): number {
 
 export function unitsCounted(count: Count): number {
   return sumOf(count.pages, page => totalsOf(page).units);
+}
+
+const unitsOn = weakMapMemoize((page: Page<CountedLine>, products: Record<string, Product>) => [
+  ...new Set(Object.keys(page).map(productId => products[productId]?.unit)),
+]);
+
+/** Whether it has, say, both kegs and bottles, whose sum would mean nothing. */
+export function mixesUnits(count: Count, products: Record<string, Product>): boolean {
+  return new Set(count.pages.flatMap(page => unitsOn(page, products))).size > 1;
 }
 
 /** Every expected line, counted or not, and then whatever else was counted. */

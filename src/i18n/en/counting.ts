@@ -5,6 +5,8 @@ export const counting = {
   lines_other: '{{count, number}} lines',
   linesSaved_one: '{{done}} of {{count, number}} line · saved on this phone',
   linesSaved_other: '{{done}} of {{count, number}} lines · saved on this phone',
+  linesDone: '{{done}} of {{count, number}} lines',
+  saved: 'Saved on this phone',
   startHint: 'Scan, or find a product',
   offline: 'Offline · counting still works',
   review: 'Review',
@@ -51,9 +53,10 @@ export const counting = {
   casesHint: 'The label has it under COUNT, or after (37).',
   takeOut: 'Take out of the count',
   fillQuestion: 'Replace your count?',
-  fillText_one: 'You have counted {{count, number}}. Every line would be set to what is expected.',
+  fillText_one:
+    'You have counted {{count, number}} line. Every line would be set to what is expected.',
   fillText_other:
-    'You have counted {{count, number}}. Every line would be set to what is expected.',
+    'You have counted {{count, number}} lines. Every line would be set to what is expected.',
   replaceCount: 'Replace it',
   keepCount: 'Keep my count',
   standsFor: 'One scan stands for',

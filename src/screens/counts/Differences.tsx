@@ -1,10 +1,11 @@
-import {differenceOf, sumOf, type StockCountLine} from '@draybook/domain';
+import {differenceOf, type StockCountLine} from '@draybook/domain';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, Figures, Icon, List, ListRow, RowGroup} from '../../components';
-import {useName} from '../../hooks/workspace';
+import {Card, Column, Icon, KeyValue, List, ListRow, RowGroup} from '../../components';
+import {useName, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {SignedQty} from '../shared/goods/SignedQty';
+import {useProductWords} from '../shared/useProductWords';
 
 type Props = {lines: StockCountLine[]; aboveFigures?: ReactNode; belowFigures: ReactNode};
 
@@ -53,8 +54,15 @@ export function Differences({lines, aboveFigures, belowFigures}: Props): ReactEl
       return differenceOf(line) === 0 ? matching : differing;
     };
   }, [t]);
-  const over = sumOf(lines, line => Math.max(0, differenceOf(line)));
-  const short = sumOf(lines, line => Math.max(0, -differenceOf(line)));
+  const words = useProductWords();
+  const products = useTable('products');
+
+  function totalOf(sign: 1 | -1): string {
+    const goods = lines
+      .map(line => ({productId: line.productId, qty: sign * differenceOf(line)}))
+      .filter(({qty}) => qty > 0);
+    return goods.length > 0 ? words.total(goods, products) : format.number(0);
+  }
 
   return (
     <List
@@ -65,13 +73,11 @@ export function Differences({lines, aboveFigures, belowFigures}: Props): ReactEl
       header={
         <Column>
           {aboveFigures}
-          <Figures
-            figures={[
-              {label: t('catalogue.products'), value: format.number(lines.length)},
-              {label: t('stock.counts.over'), value: format.number(over), tone: 'good'},
-              {label: t('stock.counts.short'), value: format.number(short), tone: 'warning'},
-            ]}
-          />
+          <Card>
+            <KeyValue label={t('catalogue.products')} value={format.number(lines.length)} />
+            <KeyValue label={t('stock.counts.over')} value={totalOf(1)} tone="good" />
+            <KeyValue label={t('stock.counts.short')} value={totalOf(-1)} tone="warning" />
+          </Card>
           {belowFigures}
         </Column>
       }

@@ -1,8 +1,9 @@
-import {coversShortage, shortageOf, shortagesOf, sumOf} from '@draybook/domain';
+import {coversShortage, shortageOf, shortagesOf} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RadioGroup} from '../../components';
 import {useDraftValue, type Draft} from '../../hooks/useDraft';
+import {useGoodsSummary} from '../shared/goods/useGoodsSummary';
 import type {ArrivalDraft, ReviewLine} from './arrivalDraft';
 
 type Props = {draft: Draft<ArrivalDraft>; lines: ReviewLine[]};
@@ -11,15 +12,16 @@ type Props = {draft: Draft<ArrivalDraft>; lines: ReviewLine[]};
 export function CloseShortChoice({draft, lines}: Props): ReactElement | null {
   const {t} = useTranslation();
   const closes = useDraftValue(draft, count => coversShortage(count.confirmedShort, lines));
-  const stillDue = sumOf(lines, shortageOf);
-  if (stillDue === 0) return null;
+  const stillDue = lines.map(line => ({productId: line.productId, qty: shortageOf(line)}));
+  const {title: goods} = useGoodsSummary(stillDue);
+  if (stillDue.every(line => line.qty === 0)) return null;
   return (
     <RadioGroup
       options={[
         {
           value: 'keep',
           title: t('purchasing.keepOpen'),
-          detail: t('purchasing.stillToCome', {count: stillDue}),
+          detail: t('purchasing.stillToCome', {goods}),
         },
         {value: 'close', title: t('purchasing.closeShort'), detail: t('purchasing.closeShortText')},
       ]}

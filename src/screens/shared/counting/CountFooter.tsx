@@ -1,8 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Footer, type Action} from '../../../components';
-import {linesCounted, unitsCounted, withEverything, type Count} from '../../../features/count';
+import {
+  linesCounted,
+  mixesUnits,
+  unitsCounted,
+  withEverything,
+  type Count,
+} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
+import {useTable} from '../../../hooks/workspace';
 import type {ExpectedLine} from './ExpectedLine';
 
 type Props<Value> = {
@@ -27,6 +34,8 @@ export function CountFooter<Value extends Count>({
   const {t} = useTranslation();
   const units = useDraftValue(draft, unitsCounted);
   const done = useDraftValue(draft, linesCounted);
+  const products = useTable('products');
+  const isMixed = useDraftValue(draft, count => mixesUnits(count, products));
 
   if (done === 0 && fillLabel && !mayBeEmpty) {
     return (
@@ -44,12 +53,18 @@ export function CountFooter<Value extends Count>({
       </Footer>
     );
   }
-  const detail =
-    done > 0
-      ? t('counting.linesSaved', {done, count: Math.max(done, expected.length)})
-      : t('counting.startHint');
+
+  function summary(): {title: string; detail: string} {
+    const lines = {done, count: Math.max(done, expected.length)};
+    if (isMixed) return {title: t('counting.linesDone', lines), detail: t('counting.saved')};
+    return {
+      title: t('counting.counted', {count: units}),
+      detail: done > 0 ? t('counting.linesSaved', lines) : t('counting.startHint'),
+    };
+  }
+
   return (
-    <Footer summary={{title: t('counting.counted', {count: units}), detail}}>
+    <Footer summary={summary()}>
       <Button {...next} leadsOn disabled={done === 0 && !mayBeEmpty} />
     </Footer>
   );

@@ -24,8 +24,10 @@ export function MatchSheet({barcode, products, onMatch, onClose}: Props): ReactE
 
   function choose(id: string): void {
     const product = products.find(each => each.id === id);
+    const usualSize = product && caseSizeOf(product);
     setProductId(id);
-    setCaseSize((product && caseSizeOf(product)) ?? caseSize);
+    if (usualSize) setCaseSize(usualSize);
+    if (product?.unit === 'keg' && !usualSize) setKind('unit');
   }
 
   async function match(): Promise<void> {

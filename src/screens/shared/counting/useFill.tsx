@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../../components';
-import {linesCounted, unitsCounted, withEverything, type Count} from '../../../features/count';
+import {linesCounted, withEverything, type Count} from '../../../features/count';
 import type {Draft} from '../../../hooks/useDraft';
 import type {ExpectedLine} from './ExpectedLine';
 
@@ -25,7 +25,7 @@ export function useFill<Value extends Count>(
     sheet: isAsking && (
       <ConfirmSheet
         title={t('counting.fillQuestion')}
-        text={t('counting.fillText', {count: unitsCounted(draft.get())})}
+        text={t('counting.fillText', {count: linesCounted(draft.get())})}
         confirmLabel={t('counting.replaceCount')}
         cancelLabel={t('counting.keepCount')}
         onConfirm={fill}
