@@ -24,7 +24,7 @@ export type ChoiceSheetProps = {
   title: string;
   options: readonly Choice[];
   value?: string | null;
-  /** Called just after `onClose`. */
+  /** Called just after `onClose`, unless the sheet stays open. */
   onPick(id: string): void;
   onClose(): void;
   searchPlaceholder?: string;
@@ -32,6 +32,8 @@ export type ChoiceSheetProps = {
   emptyText?: string;
   /** A way to add the option that is missing. The sheet closes first. */
   create?: Action;
+  /** For picking several in a row, until Done. */
+  staysOpen?: boolean;
 };
 
 export function ChoiceSheet({
@@ -43,6 +45,7 @@ export function ChoiceSheet({
   searchPlaceholder,
   emptyText,
   create,
+  staysOpen,
 }: ChoiceSheetProps): ReactElement {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
@@ -56,7 +59,8 @@ export function ChoiceSheet({
           tone={isChosen ? 'accent' : undefined}
           style={styles.option}
           onPress={() => {
-            onClose();
+            if (staysOpen) setQuery('');
+            else onClose();
             onPick(id);
           }}>
           <ListRow
@@ -67,27 +71,28 @@ export function ChoiceSheet({
         </Card>
       );
     },
-    [value, onClose, onPick],
+    [value, staysOpen, onClose, onPick],
   );
 
+  function footer(): ReactElement | undefined {
+    if (staysOpen) return <Button label={t('kit.done')} onPress={onClose} />;
+    return (
+      create && (
+        <Button
+          variant="soft"
+          icon={create.icon ?? 'plus'}
+          label={create.label}
+          onPress={() => {
+            onClose();
+            create.onPress();
+          }}
+        />
+      )
+    );
+  }
+
   return (
-    <SheetFrame
-      tall
-      title={title}
-      onClose={onClose}
-      footer={
-        create && (
-          <Button
-            variant="soft"
-            icon={create.icon ?? 'plus'}
-            label={create.label}
-            onPress={() => {
-              onClose();
-              create.onPress();
-            }}
-          />
-        )
-      }>
+    <SheetFrame tall title={title} onClose={onClose} footer={footer()}>
       {options.length > 0 && (
         <View style={styles.search}>
           <SearchField

@@ -13,7 +13,7 @@ test('a manager approves their own new store in the form', async () => {
   await phone.tap('Approve it now');
   await phone.tap('Save and approve');
 
-  await phone.sees('Packaging owed');
+  await phone.sees('Check in');
   await phone.hasSentAll();
   expect(Object.values((await manager.books()).customers)).toMatchObject([{status: 'approved'}]);
 });

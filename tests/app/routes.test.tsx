@@ -14,10 +14,7 @@ test('a manager builds a route and puts its stops in order', async () => {
   await phone.tap('Owner');
   await phone.tap((await manager.record('members', driver.userId)).name);
   await phone.tap('Thursday');
-  for (const store of ['Bar', 'Kiosk']) {
-    await phone.tap('Add a stop');
-    await phone.tap(store);
-  }
+  for (const control of ['Add stops', 'Bar', 'Kiosk', 'Done']) await phone.tap(control);
   await phone.tap('Move up: Kiosk');
   await phone.tap('Save');
   await phone.sees('Saved');

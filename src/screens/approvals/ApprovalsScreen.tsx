@@ -7,7 +7,6 @@ import {kindsDecidedBy} from '../../features/approvals';
 import {selectInbox, selectNotices, type InboxItem} from '../../features/inbox';
 import {useMinute} from '../../hooks/useClock';
 import {useSend} from '../../hooks/useSend';
-import {useUsesEmpties} from '../../hooks/useUses';
 import {useAppSelector, useRole, useTable} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
@@ -42,11 +41,13 @@ export function ApprovalsScreen(): ReactElement {
   const notices = useAppSelector(selectNotices);
   const hasNotices = notices.length > 0;
   const isBare = inbox.length === 0 && !hasNotices;
-  const usesEmpties = useUsesEmpties();
-  const decided = kindsDecidedBy(role).filter(each => each !== 'recoveries' || usesEmpties);
-  const kinds: Filter[] = hasNotices ? ['notices', ...decided] : decided;
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<Filter>('all');
+  const waiting = kindsDecidedBy(role).filter(
+    each => each === kind || inbox.some(item => item.kind === each),
+  );
+  const kinds: Filter[] = hasNotices ? ['notices', ...waiting] : waiting;
+  const hasChoice = waiting.length > 1 || hasNotices || kind !== 'all';
 
   const textOf = useCallback(
     (item: InboxItem) => [subjectOf(item), members[item.senderId]?.name].join(' '),
@@ -78,7 +79,7 @@ export function ApprovalsScreen(): ReactElement {
       }
       above={
         !isBare &&
-        kinds.length > 1 && (
+        hasChoice && (
           <Chips
             label={t('approvals.kind')}
             options={(['all', ...kinds] as const).map(value => ({

@@ -50,11 +50,9 @@ export function CustomerApproval({customer}: {customer: Customer}): ReactElement
       <RowGroup>
         <ContactRow customer={customer} />
         <PlaceRow place={customer} />
-        <ListRow
-          icon="routes"
-          title={route || t('customers.noRoute')}
-          detail={route && t('customers.route')}
-        />
+        {!!route && (
+          <ListRow icon="routes" tone="quiet" title={route} detail={t('customers.route')} />
+        )}
       </RowGroup>
     </DecisionPage>
   );

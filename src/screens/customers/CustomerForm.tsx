@@ -96,7 +96,7 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
         placeholder={t('customers.driverNoteExample')}
         {...useField(control, 'driverNote')}
       />
-      {isRouteLocked ? (
+      {isRouteLocked && (
         <TextField
           disabled
           label={t('customers.route')}
@@ -105,7 +105,8 @@ export function CustomerForm(params: RecordFormParams<'customer'>): ReactElement
           {...route}
           value={storedRoute.name}
         />
-      ) : (
+      )}
+      {!isRouteLocked && routes.length > 0 && (
         <NamedChoice
           label={t('customers.route')}
           icon="routes"

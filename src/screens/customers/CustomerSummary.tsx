@@ -3,14 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Divider, KeyValue, ListRow} from '../../components';
 import {useInUse} from '../../hooks/useInUse';
-import {useMay, useRow} from '../../hooks/workspace';
+import {useMay, useName, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {DecisionNotice} from '../shared/decisions/DecisionNotice';
 import {nameOf} from '../shared/nameOf';
 import {ContactRow} from './ContactRow';
 import {CreditFigures} from './CreditFigures';
 import {PackagingOwed} from './PackagingOwed';
-import {PlaceRow} from './PlaceRow';
+import {hasPlace, PlaceRow} from './PlaceRow';
 import {StatementRow} from './StatementRow';
 import {statusTones} from './statusTones';
 import {StoreTiles} from './StoreTiles';
@@ -26,7 +26,7 @@ export function CustomerSummary({customer}: {customer: Customer}): ReactElement 
   const account = useRow('customerAccounts', id);
   const routes = useInUse('routes').filter(route => stopsAt(route, id));
   const number = customerNumber && t('customers.numbered', {number: customerNumber});
-  const hasPlace = !!customer.address || !!customer.driverNote || customer.lat !== null;
+  const priceList = useName('priceLists', customer.priceListId);
 
   return (
     <>
@@ -43,7 +43,8 @@ export function CustomerSummary({customer}: {customer: Customer}): ReactElement 
         />
         <Divider />
         <ContactRow customer={customer} />
-        {hasPlace && <PlaceRow place={customer} />}
+        {hasPlace(customer) && <PlaceRow place={customer} />}
+        {!!priceList && <KeyValue label={t('catalogue.priceLists.one')} value={priceList} />}
         {!isApproved && (
           <KeyValue label={t('customers.limitAskedFor')} value={money(creditLimitCents)} />
         )}

@@ -1,14 +1,12 @@
 import {sumOf, type CustomerAccount} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyValue, ListRow, RowGroup, SectionTitle, Text} from '../../components';
-import {useUses} from '../../hooks/useUses';
+import {KeyValue, ListRow, RowGroup, SectionTitle} from '../../components';
 import {useByName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 
 export function PackagingOwed({account}: {account: CustomerAccount}): ReactElement {
   const {t} = useTranslation();
-  const usesPackaging = useUses('packagingTypes');
   const format = useFormat();
   const held = useByName('packagingTypes').flatMap(({id, name, depositCents}) => {
     const qty = account.packaging[id];
@@ -18,7 +16,7 @@ export function PackagingOwed({account}: {account: CustomerAccount}): ReactEleme
   const capsRow = caps > 0 && (
     <KeyValue label={t('customers.capsHandedIn')} value={format.number(caps)} />
   );
-  if (!usesPackaging) return <RowGroup>{capsRow}</RowGroup>;
+  if (held.length === 0) return <RowGroup>{capsRow}</RowGroup>;
 
   return (
     <>
@@ -36,7 +34,6 @@ export function PackagingOwed({account}: {account: CustomerAccount}): ReactEleme
             trailing={format.money(cents)}
           />
         ))}
-        {held.length === 0 && <Text tone="quiet">{t('customers.noPackagingOwed')}</Text>}
         {held.length > 1 && (
           <KeyValue
             label={t('returns.depositValue')}

@@ -3,8 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {IconButton, ListRow} from '../../components';
 import {useOpenMaps, type Place} from '../../hooks/useOpenMaps';
 
+type StorePlace = Place & {driverNote?: string};
+
+export function hasPlace({address, driverNote, lat}: StorePlace): boolean {
+  return !!address || !!driverNote || lat !== null;
+}
+
 /** Where a store is, with its note for the driver and a way to the phone's maps. */
-export function PlaceRow({place}: {place: Place & {driverNote?: string}}): ReactElement {
+export function PlaceRow({place}: {place: StorePlace}): ReactElement {
   const {t} = useTranslation();
   const openMaps = useOpenMaps();
   const isKnown = !!place.address || place.lat !== null;

@@ -8,14 +8,14 @@ import {useFormat} from '../../i18n/FormatContext';
 export function RouteTotals({totals}: Pick<TodaysRoute, 'totals'>): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const {wholeMoney} = useFormat();
+  const {number, wholeMoney} = useFormat();
   const {visited, planned, orderedCents, collectedCents} = totals;
   return (
     <Figures
       figures={[
         {
           label: t('customers.visited'),
-          value: t('customers.visitedOf', {visited, planned}),
+          value: planned > 0 ? t('customers.visitedOf', {visited, planned}) : number(visited),
           onPress: () => go.toList('Visits'),
         },
         {

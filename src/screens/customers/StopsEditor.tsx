@@ -28,7 +28,8 @@ function AddStopSheet({takenIds, ...sheet}: AddProps): ReactElement {
   }, [customers, routes, takenIds]);
   return (
     <ChoiceSheet
-      title={t('customers.addStop')}
+      staysOpen
+      title={t('customers.addStops')}
       options={options}
       emptyText={t('customers.noStoresLeft')}
       {...sheet}
@@ -86,7 +87,7 @@ export function StopsEditor({customerIds, onChange, error, children}: Props): Re
           <Button
             variant="soft"
             icon="plus"
-            label={t('customers.addStop')}
+            label={t('customers.addStops')}
             onPress={() => setAdding(true)}
           />
         }
