@@ -26,6 +26,24 @@ test('with no signal, a store signs by photo for only what it takes', async () =
   expect(await trade.balance()).toBe(1_200);
 });
 
+test('the driver sees what is left to pay once the store takes less', async () => {
+  const {phone} = await atTheDoor();
+
+  await takes6Of10(phone);
+
+  expect(await screen.findByText('Still to pay')).toBeVisible();
+  expect(screen.queryByText('$20.00')).toBeNull();
+});
+
+test('the code is asked for beside the amount that the store takes', async () => {
+  const {phone} = await atTheDoor();
+  await takes6Of10(phone);
+
+  await phone.tap('Send code');
+
+  expect(await screen.findByText(/^\$12\.00 · 6\s/)).toBeVisible();
+});
+
 test('taking less after a code was sent needs a new code', async () => {
   const {phone, trade, id} = await atTheDoor();
   await phone.goOffline();

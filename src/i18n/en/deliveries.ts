@@ -43,11 +43,12 @@ export const deliveries = {
   less: {
     open: 'The store takes less',
     title: 'What the store takes',
-    brought: '{{count, number}} brought',
+    brought: '{{goods}} brought',
     nothing: 'If the store takes nothing, close this and tap “Couldn’t deliver”.',
     notCharged: 'Ordered, and not charged',
-    short: '{{product}}: {{count, number}} picked short',
-    notTaken: '{{product}}: {{count, number}} not taken · {{reason}}',
+    short: '{{product}}: {{goods}} picked short',
+    notTaken: '{{product}}: {{goods}} not taken · {{reason}}',
+    notWanted: 'Not wanted',
     leftShort: 'Left short',
   },
   day: {
@@ -57,6 +58,7 @@ export const deliveries = {
     late: 'Was due {{day}}',
   },
   takeEmpties: 'Take back empties',
+  takeMoreEmpties: 'Take back more',
   toCollect: 'To collect',
   code: {
     byCode: 'By code',

@@ -44,11 +44,12 @@ export const deliveries: typeof english = {
   less: {
     open: 'La tienda acepta menos',
     title: 'Lo que acepta la tienda',
-    brought: 'Traes {{count, number}}',
+    brought: 'Traes {{goods}}',
     nothing: 'Si la tienda no acepta nada, cierra y toca «No pude entregar».',
     notCharged: 'Pedido, pero no se cobra',
-    short: '{{product}}: {{count, number}} sin preparar',
-    notTaken: '{{product}}: {{count, number}} sin aceptar · {{reason}}',
+    short: '{{product}}: {{goods}} sin preparar',
+    notTaken: '{{product}}: {{goods}} sin aceptar · {{reason}}',
+    notWanted: 'No lo quiso',
     leftShort: 'Incompleto',
   },
   day: {
@@ -58,6 +59,7 @@ export const deliveries: typeof english = {
     late: 'Era para el {{day}}',
   },
   takeEmpties: 'Recoger envases',
+  takeMoreEmpties: 'Recoger más',
   toCollect: 'Por cobrar',
   code: {
     byCode: 'Con código',

@@ -5,9 +5,24 @@ import {Notice, RowGroup, SectionTitle, Text} from '../../components';
 import {useRecord} from '../../hooks/useRecord';
 import {useName} from '../../hooks/workspace';
 import {Goods} from '../deliveries/Goods';
+import {useAsTaken} from '../deliveries/useAsTaken';
+import type {DeliveryProps} from '../deliveries/WithDelivery';
 import {OrderRow} from '../sales/orders/OrderRow';
 import {DecisionPage} from '../shared/decisions/DecisionPage';
 import {Photo} from '../shared/photos/Photo';
+
+function SignedFor({order, delivery}: DeliveryProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t('orders.order')} />
+      <RowGroup>
+        <OrderRow isAtStore order={useAsTaken(order, delivery)} />
+      </RowGroup>
+      <Goods order={order} delivery={delivery} />
+    </>
+  );
+}
 
 export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
   const {t} = useTranslation();
@@ -45,15 +60,7 @@ export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
           {t('approvals.photoDecides')}
         </Text>
       )}
-      {order && (
-        <>
-          <SectionTitle title={t('orders.order')} />
-          <RowGroup>
-            <OrderRow isAtStore order={order} />
-          </RowGroup>
-          <Goods order={order} delivery={delivery} />
-        </>
-      )}
+      {order && <SignedFor order={order} delivery={delivery} />}
     </DecisionPage>
   );
 }

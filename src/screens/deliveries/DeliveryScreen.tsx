@@ -18,7 +18,7 @@ import {useSyncNow} from '../../hooks/useSyncNow';
 import {useName, useRole, useRow} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {ContactRow} from '../customers/ContactRow';
-import {PlaceRow} from '../customers/PlaceRow';
+import {hasPlace, PlaceRow} from '../customers/PlaceRow';
 import {useOrderShare} from '../sales/orders/useOrderShare';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -30,6 +30,7 @@ import {LastSeenRow} from './location/LastSeenRow';
 import {LocationAccess} from './location/LocationAccess';
 import {OutgoingRow} from './OutgoingRow';
 import {NotTakenSheet} from './signOff/NotTakenSheet';
+import {useAsTaken} from './useAsTaken';
 import {WarehouseFooter} from './WarehouseFooter';
 import {WithDelivery, type DeliveryProps} from './WithDelivery';
 
@@ -42,6 +43,7 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
   const format = useFormat();
   const role = useRole();
   const share = useOrderShare(order);
+  const asTaken = useAsTaken(order, delivery);
   const isDriver = role === 'driver';
   const store = useRow('customers', delivery.customerId);
   const driver = useName('members', delivery.driverId);
@@ -105,9 +107,9 @@ function DeliveryPage(props: DeliveryProps): ReactElement {
         <EmptiesOffer customerId={delivery.customerId} />
       )}
       <RowGroup>
-        <OutgoingRow {...props} />
+        <OutgoingRow order={asTaken} delivery={delivery} />
         {store && <ContactRow customer={store} />}
-        {store && <PlaceRow place={store} />}
+        {store && hasPlace(store) && <PlaceRow place={store} />}
         {!isDriver && (
           <ListRow icon="truck" tone="quiet" title={driver} detail={t('accounts.roles.driver')} />
         )}

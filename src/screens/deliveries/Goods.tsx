@@ -6,7 +6,7 @@ import {useFormat} from '../../i18n/FormatContext';
 import {DueLine} from '../sales/orders/DueLine';
 import {TakenOffNotice} from '../sales/orders/TakenOffNotice';
 import {iconOf, useProductWords} from '../shared/useProductWords';
-import {useAsTaken} from './useAsTaken';
+import {useAsTaken, useToCollect} from './useAsTaken';
 import {type DeliveryProps} from './WithDelivery';
 
 /** An order's lines as they are carried: in cases. */
@@ -16,11 +16,12 @@ export function Goods({order: brought, delivery}: DeliveryProps): ReactElement {
   const words = useProductWords();
   const products = useTable('products');
   const order = useAsTaken(brought, delivery);
+  const dueCents = useToCollect(brought, delivery);
   return (
     <>
       <SectionTitle title={t('orders.goods')} />
       <RowGroup>
-        {order.lines.map(({productId, qty}) => {
+        {order.lines.map(({productId, qty, caseSize}) => {
           const product = products[productId];
           return (
             product && (
@@ -29,13 +30,13 @@ export function Goods({order: brought, delivery}: DeliveryProps): ReactElement {
                 icon={iconOf(product)}
                 title={product.name}
                 detail={words.packing(product)}
-                trailing={words.cases(qty, product)}
+                trailing={words.cases(qty, product, caseSize)}
               />
             )
           );
         })}
         <KeyValue label={t('orders.total')} value={format.money(order.totalCents)} />
-        {order === brought && order.status !== 'cancelled' && <DueLine order={order} />}
+        {order.status !== 'cancelled' && <DueLine order={order} dueCents={dueCents} />}
       </RowGroup>
       <TakenOffNotice order={order} />
     </>

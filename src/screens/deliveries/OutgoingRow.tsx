@@ -11,6 +11,8 @@ type Props = {
   order: Order | undefined;
   /** An order has none until it is picked. */
   delivery: Delivery | undefined;
+  /** Names the amount that the store signs for, in place of the number. */
+  isBeingSigned?: boolean;
   leading?: ReactElement;
   onPress?(): void;
 };
@@ -43,14 +45,21 @@ function standingOf({order, delivery}: Props, driver: Member | undefined): keyof
 const unbroken = (text: string): string => text.replace(/ (?!\+)/g, '\u00a0');
 
 /** An order on its way to a store. */
-export function OutgoingRow({order, delivery, leading, onPress}: Props): ReactElement {
+export function OutgoingRow({
+  order,
+  delivery,
+  isBeingSigned,
+  leading,
+  onPress,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useProductWords();
   const products = useTable('products');
   const standing = standingOf({order, delivery}, useRow('members', delivery?.driverId));
+  const number = order?.number ?? t('sync.waitingToSend');
   const details = [
-    order && (order.number ?? t('sync.waitingToSend')),
+    order && (isBeingSigned ? format.money(order.totalCents) : number),
     delivery?.finishedAt
       ? format.dateTime(delivery.finishedAt)
       : order && words.total(order.lines, products),

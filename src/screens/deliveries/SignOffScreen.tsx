@@ -16,6 +16,7 @@ import {CodeNotice} from './signOff/CodeNotice';
 import {PhotoSignOffSheet} from './signOff/PhotoSignOffSheet';
 import {SendCodeButton} from './signOff/SendCodeButton';
 import {minutesAndSeconds, useCodeCountdowns} from './signOff/useCodeCountdowns';
+import {useAsTaken} from './useAsTaken';
 import {WithDelivery, type DeliveryProps} from './WithDelivery';
 
 function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
@@ -24,6 +25,7 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
   const go = useGo();
   const toast = useShowProblem();
   const isOnline = useIsOnline();
+  const asTaken = useAsTaken(order, delivery);
   const outcomeOf = useOutcome('deliveries', id);
   const store = useRow('customers', delivery.customerId);
   const {expiresInMs, resendInMs = 0} = useCodeCountdowns(delivery) ?? {};
@@ -79,7 +81,7 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
         )
       }>
       <Card>
-        <OutgoingRow order={order} delivery={delivery} />
+        <OutgoingRow isBeingSigned order={asTaken} delivery={delivery} />
       </Card>
       <Column gap={space.sm} style={styles.ask}>
         <Text role="heading" variant="title" align="center">

@@ -3,10 +3,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Select} from '../../components';
 
-type Props = {value: ReturnReason; onChange(reason: ReturnReason): void};
+type Props = {
+  /** For goods that never reached the store's shelf. */
+  unsoldLabel?: string;
+  value: ReturnReason;
+  onChange(reason: ReturnReason): void;
+};
 
-export function ReturnReasonSelect(field: Props): ReactElement {
+export function ReturnReasonSelect({unsoldLabel, ...field}: Props): ReactElement {
   const {t} = useTranslation();
-  const options = returnReasons.map(value => ({value, label: t(`purchasing.reasons.${value}`)}));
+  const options = returnReasons.map(value => ({
+    value,
+    label: value === 'unsold' && unsoldLabel ? unsoldLabel : t(`purchasing.reasons.${value}`),
+  }));
   return <Select label={t('kit.reason')} options={options} {...field} />;
 }

@@ -6,11 +6,13 @@ import {useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {CasesAndLoose} from '../../shared/CasesAndLoose';
 import {ReturnReasonSelect} from '../../shared/ReturnReasonSelect';
+import {useProductWords} from '../../shared/useProductWords';
 import {useNotTaken} from './useNotTaken';
 
 export function NotTakenSheet({order, onClose}: {order: Order; onClose(): void}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const words = useProductWords();
   const products = useTable('products');
   const {draft, notTaken} = useNotTaken(order.id);
   const takesAny = sumOf(notTaken, line => line.qty) < sumOf(order.lines, line => line.qty);
@@ -33,7 +35,10 @@ export function NotTakenSheet({order, onClose}: {order: Order; onClose(): void})
     const left = notTaken.find(line => line.productId === productId) ?? none;
     return (
       <Card key={productId}>
-        <ListRow title={name} detail={t('deliveries.less.brought', {count: qty})} />
+        <ListRow
+          title={name}
+          detail={t('deliveries.less.brought', {goods: words.cases(qty, product, caseSize)})}
+        />
         <CasesAndLoose
           product={product}
           caseSize={caseSize}
@@ -43,7 +48,11 @@ export function NotTakenSheet({order, onClose}: {order: Order; onClose(): void})
           onChange={taken => change({...left, qty: qty - taken})}
         />
         {left.qty > 0 && (
-          <ReturnReasonSelect value={left.reason} onChange={reason => change({...left, reason})} />
+          <ReturnReasonSelect
+            unsoldLabel={t('deliveries.less.notWanted')}
+            value={left.reason}
+            onChange={reason => change({...left, reason})}
+          />
         )}
       </Card>
     );

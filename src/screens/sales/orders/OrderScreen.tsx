@@ -15,6 +15,7 @@ import {OrderProgress} from './OrderProgress';
 import {SoldLineRow} from './SoldLineRow';
 import {TakenOffNotice} from './TakenOffNotice';
 import {TotalsCard} from './TotalsCard';
+import {useDueOn} from './useDueOn';
 import {useOrderShare} from './useOrderShare';
 import {useOrderSteps} from './useOrderSteps';
 
@@ -23,6 +24,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
   const share = useOrderShare(order);
   const {next, others} = useOrderSteps(order);
   const accountActions = useAccountActions(order.customerId, order.number);
+  const dueCents = useDueOn(order);
   const seesPayments = useMay('payment');
   const isOwn = order.createdBy === useWorkspace().userId;
   const mayCancel = (warehouseRoles.includes(useRole()) || isOwn) && !order.finishedAt;
@@ -63,7 +65,7 @@ function OrderPage({order}: {order: Order}): ReactElement {
           <>
             <TakenOffNotice order={order} />
             <TotalsCard totals={order}>
-              {order.status !== 'cancelled' && <DueLine order={order} />}
+              {order.status !== 'cancelled' && <DueLine order={order} dueCents={dueCents} />}
             </TotalsCard>
             {seesPayments && <OrderPayments order={order} />}
             <OrderProgress order={order} />
