@@ -13,6 +13,8 @@ type Props = {
   label: string;
   figure: string;
   tone?: Tone;
+  /** Puts the figure under its icon on any phone. Set it on both cards of a row. */
+  hasLongFigure?: boolean;
   /** A quiet note on the left, and a value in colour on the right. */
   footer?: {label: string; value?: string; tone?: Tone};
   onPress?(): void;
@@ -27,6 +29,7 @@ export function StatCard({
   label,
   figure,
   tone = 'accent',
+  hasLongFigure,
   footer,
   onPress,
 }: Props): ReactElement {
@@ -37,7 +40,7 @@ export function StatCard({
       {figure}
     </Text>
   );
-  const isNarrow = width / fontScale < ROOMY_WIDTH;
+  const isNarrow = hasLongFigure || width / fontScale < ROOMY_WIDTH;
 
   return (
     <Card onPress={onPress} style={styles.card}>

@@ -16,6 +16,7 @@ export function CashStat(): ReactElement {
   const difference = useDifference()(shortCents);
   return (
     <StatCard
+      hasLongFigure
       icon="cash"
       tone={difference.tone}
       label={t('cash.youHold')}

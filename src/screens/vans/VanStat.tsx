@@ -19,6 +19,7 @@ export function VanStat(): ReactElement {
   ].filter(text => text !== false);
   return (
     <StatCard
+      hasLongFigure
       icon="van-utility"
       label={t('vans.onVan')}
       figure={useGoodsSummary(lines).brief}
