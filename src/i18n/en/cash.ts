@@ -25,7 +25,7 @@ export const cash = {
   short: '{{amount}} short',
   over: '{{amount}} over',
   shortText: 'A shortage stays with the person until it is paid or a manager writes it off.',
-  overText: 'A payment may still wait on their phone. It evens out once that is sent.',
+  overText: 'A payment may be unsent, or voided and not entered again. It evens out once it is in.',
   writeOff: 'Write it off',
   writeOffText: 'The difference is closed, and the person no longer answers for it.',
   kinds: {

@@ -27,6 +27,8 @@ export const orders = {
   noWarehouse: 'No warehouse to sell from',
   repeat: 'Repeat the last order',
   onVan: '{{count, number}} on the van',
+  offered: {fixed: '{{goods}} in stock', van: '{{goods}} on the van'},
+  outOfCase: '{{goods}} at {{price}} a case',
   notOnVan: '{{name}} isn’t on your van.',
   goods: 'Goods',
   deposit: 'Packaging deposit',

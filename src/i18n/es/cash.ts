@@ -29,7 +29,7 @@ export const cash: typeof english = {
   over: 'Sobran {{amount}}',
   shortText:
     'Lo que falta queda a cargo de la persona hasta que lo paga o un gerente lo da de baja.',
-  overText: 'Puede que un cobro siga en su teléfono. Cuadrará cuando se envíe.',
+  overText: 'Puede haber un cobro sin enviar, o anulado y sin repetir. Cuadrará cuando conste.',
   writeOff: 'Dar de baja',
   writeOffText: 'La diferencia se cierra y la persona deja de responder por ella.',
   kinds: {

@@ -29,6 +29,8 @@ export const orders: typeof english = {
   noWarehouse: 'No hay almacén desde el que vender',
   repeat: 'Repetir el último pedido',
   onVan: '{{count, number}} en la furgoneta',
+  offered: {fixed: '{{goods}} en stock', van: '{{goods}} en la furgoneta'},
+  outOfCase: '{{goods}} a {{price}} la caja',
   notOnVan: '{{name}} no está en tu furgoneta.',
   goods: 'Mercancía',
   deposit: 'Depósito de envases',

@@ -26,6 +26,7 @@ export function CashBagScreen({holderId}: {holderId: string}): ReactElement {
   const {money} = useFormat();
   const bag = useBag(holderId);
   const {records, paging} = useBagRecords(bag);
+  const tone = bag.heldCents < 0 ? 'warning' : 'good';
   const mayCount = mayCountCashOf(holderId, {id: useWorkspace().userId, role: useRole()});
 
   return (
@@ -33,9 +34,7 @@ export function CashBagScreen({holderId}: {holderId: string}): ReactElement {
       header={<ScreenHeader title={t('cash.cash')} subtitle={useName('members', holderId)} />}
       above={
         <>
-          <Figures
-            figures={[{label: t('cash.toHandIn'), value: money(bag.heldCents), tone: 'good'}]}
-          />
+          <Figures figures={[{label: t('cash.toHandIn'), value: money(bag.heldCents), tone}]} />
           <ShortageNotice bag={bag} />
           {records.length > 0 && <SectionTitle title={t('cash.behindIt')} />}
         </>

@@ -26,7 +26,7 @@ function pricedPartsOf(line: PricedLine): Part[] {
 type PriceWords = {
   /** "$10.99 a case · $0.50 each" */
   prices(prices: Prices): string;
-  /** "2 cases × $10.99 + 5/24 × $10.99 + 6 bottles × $0.50" */
+  /** "2 cases × $10.99 + 5 bottles at $10.99 a case + 6 bottles × $0.50" */
   sum(lines: PricedLine[], product: Product | undefined): string;
   /** The sum of one line, led by its cases if they have no price of their own. */
   line(line: PricedLine, product: Product | undefined): string;
@@ -37,16 +37,18 @@ export function usePriceWords(): PriceWords {
   const {money} = useFormat();
   const words = useProductWords();
 
-  function goodsOf({kind, count, caseSize}: Part, product: Product | undefined): string {
-    if (kind === 'broken') return `${count}/${caseSize}`;
-    return kind === 'cases' ? t('catalogue.cases', {count}) : words.units(count, product?.unit);
+  function textOf({kind, count, cents}: Part, product: Product | undefined): string {
+    const price = money(cents);
+    const goods =
+      kind === 'cases' ? t('catalogue.cases', {count}) : words.units(count, product?.unit);
+    return kind === 'broken' ? t('orders.outOfCase', {goods, price}) : `${goods} × ${price}`;
   }
 
   function sum(lines: PricedLine[], product: Product | undefined): string {
     const parts = lines.flatMap(pricedPartsOf).filter(part => part.count > 0);
     return [...groupBy(parts, part => `${part.kind} ${part.cents} ${part.caseSize}`).values()]
       .map(alike => ({...alike[0], count: sumOf(alike, part => part.count)}))
-      .map(part => `${goodsOf(part, product)} × ${money(part.cents)}`)
+      .map(part => textOf(part, product))
       .join(' + ');
   }
 

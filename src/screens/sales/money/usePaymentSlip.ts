@@ -1,5 +1,6 @@
 import {balanceOf, sumOf, type Payment} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
+import {useCredit} from '../../../hooks/useCredit';
 import {useShareNote} from '../../../hooks/useShareNote';
 import {useName, useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -23,6 +24,7 @@ export function usePaymentSlip(payment: Payment): SlipWords {
   const {customerId, amountCents, orderIds, forOrderId, voidedAt} = payment;
   const customer = useName('customers', customerId);
   const account = useRow('customerAccounts', customerId);
+  const {unsignedCents = 0} = useCredit(customerId) ?? {};
   const iou = useRow('ious', payment.iouId);
 
   const facts: Entry[] = [
@@ -34,6 +36,7 @@ export function usePaymentSlip(payment: Payment): SlipWords {
     const label = t(balanceOf(account) < 0 ? 'money.paidAheadNow' : 'money.balanceNow');
     facts.push({label, value: money(Math.abs(balanceOf(account)))});
   }
+  if (unsignedCents > 0) facts.push({label: t('money.unsigned'), value: money(unsignedCents)});
 
   function partsOf({covers}: Payment): Part[] {
     const covered = covers.map(cover => ({...wordsOf(cover), value: money(cover.cents)}));

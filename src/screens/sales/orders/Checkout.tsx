@@ -21,6 +21,7 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
   const today = useToday();
   const priceList = useName('priceLists', useRow('customers', customerId)?.priceListId);
   const aheadCents = sale.totalCents - sale.dueCents;
+  const isBlocked = sale.overCents > 0;
   const hasChoice = useFixedWarehouses().length > 1 && sale.from.type === 'fixed';
   return (
     <>
@@ -35,9 +36,9 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
       ) : (
         <RepeatOrder customerId={customerId} onRepeat={last => sale.change({lines: last})} />
       )}
-      {sale.overCents > 0 && <CreditBlock customerId={customerId} overCents={sale.overCents} />}
+      {isBlocked && <CreditBlock customerId={customerId} overCents={sale.overCents} />}
       {lines.length > 0 && <PaidNow sale={sale} />}
-      <AccountCard customerId={customerId} />
+      {!isBlocked && <AccountCard customerId={customerId} />}
       {sale.from.type === 'fixed' && lines.length > 0 && (
         <DateField
           clearable

@@ -9,6 +9,7 @@ import type {LineLook} from '../../shared/LineCard';
 import {LineEditor} from '../../shared/LineEditor';
 import {ScreenHeader} from '../../shared/ScreenHeader';
 import {usePriceWords} from '../../shared/usePriceWords';
+import {useProductWords} from '../../shared/useProductWords';
 import {Checkout} from './Checkout';
 import type {DraftLine} from './orderDraft';
 import {useOffered} from './useOffered';
@@ -23,6 +24,7 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
   const isVan = from.type === 'van';
   const customer = useRow('customers', draft.customerId);
   const words = usePriceWords();
+  const {cases} = useProductWords();
   const stock = useTable('stock');
   const offered = useOffered(draft.customerId, from);
   const priced = byProduct(sale.order.lines);
@@ -40,7 +42,8 @@ export function OrderEditor({title, start}: {title: string; start: SaleStart}): 
 
   function offerOf(product: Product): string {
     const prices = pricesFor(product, customer?.priceListId ?? null);
-    return `${words.prices(prices)}\n${capOf(product).text}`;
+    const goods = cases(capOf(product).qty, product);
+    return `${words.prices(prices)}\n${t(`orders.offered.${from.type}`, {goods})}`;
   }
 
   function lookOf({productId}: DraftLine, product: Product): LineLook {
