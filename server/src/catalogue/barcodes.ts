@@ -1,5 +1,6 @@
-import {indexBarcodes, barcodeKey, type Product} from '@draybook/domain';
+import {barcodeKey, indexBarcodes, type Product} from '@draybook/domain';
 import {sql} from 'kysely';
+import {batchesOf} from '../database/batchesOf';
 import type {BookReader} from '../outbox/BookReader';
 import type {Turn} from '../outbox/companyTurn';
 
@@ -14,15 +15,21 @@ export function readHoldersOf(read: BookReader, barcodes: string[]): Promise<Pro
   );
 }
 
+/** All the old barcodes go first, since one may have moved to another of these products. */
 export async function registerBarcodes({db, orgId}: Turn, products: Product[]): Promise<void> {
-  const packs = indexBarcodes(products);
-  await sql`
-    delete from product_barcodes
-    where org_id = ${orgId} and product_id = any(${products.map(product => product.id)})
-  `.execute(db);
-  await sql`
-    insert into product_barcodes (org_id, key, product_id)
-    select ${orgId}, * from unnest(
-      ${[...packs.keys()]}::text[], ${[...packs.values()].map(pack => pack.productId)}::uuid[])
-  `.execute(db);
+  const batches = batchesOf(products);
+  for (const batch of batches) {
+    await sql`
+      delete from product_barcodes
+      where org_id = ${orgId} and product_id = any(${batch.map(product => product.id)})
+    `.execute(db);
+  }
+  for (const batch of batches) {
+    const packs = indexBarcodes(batch);
+    await sql`
+      insert into product_barcodes (org_id, key, product_id)
+      select ${orgId}, * from unnest(
+        ${[...packs.keys()]}::text[], ${[...packs.values()].map(pack => pack.productId)}::uuid[])
+    `.execute(db);
+  }
 }

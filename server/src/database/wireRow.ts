@@ -1,13 +1,12 @@
 import {sql, type RawBuilder} from 'kysely';
 import pg from 'pg';
 import type {Fields} from './fields';
+import {memoized} from './memoized';
 import {snakeCase} from './names';
 
-/** SQL for the row in hand as JSON, with the declared fields and no others. Hidden ones are null. */
-export function wireRow(
-  fields: Fields<Record<string, unknown>>,
-  hidden: readonly string[] = [],
-): RawBuilder<unknown> {
+type AnyFields = Fields<Record<string, unknown>>;
+
+function rowWithout(hidden: readonly string[], fields: AnyFields): RawBuilder<unknown> {
   const selected = Object.entries(fields).map(([name, kind]) => {
     const [column, alias] = [snakeCase(name), name].map(pg.escapeIdentifier);
     if (hidden.includes(name)) return `null as ${alias}`;
@@ -16,4 +15,11 @@ export function wireRow(
       : `${column} as ${alias}`;
   });
   return sql.raw(`(select to_json(wire) from (select ${selected.join(', ')}) as wire)`);
+}
+
+const wholeRow = memoized((fields: AnyFields) => rowWithout([], fields));
+
+/** SQL for the row in hand as JSON, with the declared fields and no others. Hidden ones are null. */
+export function wireRow(fields: AnyFields, hidden: readonly string[] = []): RawBuilder<unknown> {
+  return hidden.length > 0 ? rowWithout(hidden, fields) : wholeRow(fields);
 }

@@ -6,6 +6,7 @@ import {inTurn, type Turn} from '../outbox/companyTurn';
 import {saveChanges} from '../outbox/saveChanges';
 import {stockReaders} from '../stock/readers';
 import {allOf, type Writes} from './Plan';
+import {changesIn} from './process/changePages';
 import {readerLimits} from './process/limits';
 import type {Job} from './process/messages';
 import type {ReaderProcess} from './process/ReaderProcess';
@@ -44,7 +45,7 @@ export async function importFile(
       turn.version === version + 1
         ? forecast
         : await reader.run('writes', job, await readKnown(turn.db, orgId, job.kind));
-    await save(turn, plan, job.actor);
+    await save(turn, {...plan, changes: await changesIn(plan.changePages)}, job.actor);
     return plan.counts;
   });
 }

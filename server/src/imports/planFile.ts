@@ -19,6 +19,7 @@ import {readTable, type Table} from './files/readTable';
 import {cellAt, TOP_ROWS} from './files/sheet';
 import {Line} from './Line';
 import type {Known, Plan, PlanContext} from './Plan';
+import {pagesOf} from './process/changePages';
 import type {Job, Results} from './process/messages';
 import {planProducts} from './products/planProducts';
 import {planStock} from './stock/planStock';
@@ -139,5 +140,5 @@ export async function writesOf(job: Job, known: Known): Promise<Results['writes'
     const message = `Name the column that holds the ${unmapped.join(' or the ')}.`;
     throw new HttpProblem(400, 'invalid', message, {columns: table.columns});
   }
-  return {changes, stockCounts, counts: countsOf(planned)};
+  return {changePages: pagesOf(changes), stockCounts, counts: countsOf(planned)};
 }

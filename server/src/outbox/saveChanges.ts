@@ -52,7 +52,7 @@ export async function saveChanges(
   ]);
   const recounted = await recountAccounts(turn, decided, actor);
   const changes = postStock(recounted.changes, readings.levels, readings.ledger, actor);
-  const {products, stock} = changes;
+  const {products = [], stock} = changes;
   const tables = tableNames.filter(table => changes[table]?.length);
   const written: SyncedTable[] = stock.length > 0 ? [...tables, 'stock'] : tables;
   const command = item && {
@@ -64,9 +64,9 @@ export async function saveChanges(
 
   // These go out in one round trip. Their order is free, since foreign keys are checked at commit.
   await Promise.all([
-    ...tables.map(table => saveRows(turn, table, changes[table] ?? [])),
-    products && registerBarcodes(turn, products),
     stock.length > 0 && moveStock(turn, changes, numbers.byId),
+    ...tables.map(table => saveRows(turn, table, changes[table] ?? [])),
+    registerBarcodes(turn, products),
     addToDays(turn, {before, recounted: recounted.storedReturns}, changes, actor.timeZone),
     saveLastDays(turn, changes.customerAccounts ?? [], actor.timeZone),
     addToVanDays(turn, changes, numbers.byId, actor),

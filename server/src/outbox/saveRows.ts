@@ -1,37 +1,39 @@
 import type {Rows, TableName} from '@draybook/domain';
-import {sql} from 'kysely';
+import {CompiledQuery} from 'kysely';
+import pg from 'pg';
+import {batchesOf} from '../database/batchesOf';
+import {memoized} from '../database/memoized';
 import {snakeCase} from '../database/names';
 import {sharing} from '../sync/access';
 import type {Turn} from './companyTurn';
 
-/** Keeps the statements of a large import small. */
-const SAVED_AT_ONCE = 5_000;
+const fieldsOf = memoized((table: TableName) =>
+  Object.keys(sharing[table].fields).map(name => ({name, column: snakeCase(name)})),
+);
 
-async function saveAtOnce(
-  {db, orgId, version}: Turn,
-  table: TableName,
-  rows: Record<string, unknown>[],
-): Promise<void> {
-  const fields = Object.keys(sharing[table].fields).map(name => ({name, column: snakeCase(name)}));
-  const records = rows.map(row =>
-    Object.fromEntries(fields.map(({name, column}) => [column, row[name]])),
-  );
-  const columns = fields.map(({column}) => sql.ref(column));
-  await sql`
-    insert into ${sql.table(table)} (org_id, version, ${sql.join(columns)})
-    select ${orgId}, ${version}, ${sql.join(columns)}
-    from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+/** Takes the company, the version and a JSON list of records. */
+const upsertInto = memoized((table: TableName) => {
+  const target = pg.escapeIdentifier(snakeCase(table));
+  const columns = fieldsOf(table).map(({column}) => pg.escapeIdentifier(column));
+  return `
+    insert into ${target} (org_id, version, ${columns.join()})
+    select $1, $2, ${columns.join()} from jsonb_populate_recordset(null::${target}, $3)
     on conflict (org_id, id) do update
-    set version = excluded.version, ${sql.join(columns.map(each => sql`${each} = excluded.${each}`))}
-  `.execute(db);
+    set version = excluded.version, ${columns.map(each => `${each} = excluded.${each}`).join()}`;
+});
+
+function recordOf(table: TableName, row: Record<string, unknown>): object {
+  return Object.fromEntries(fieldsOf(table).map(({name, column}) => [column, row[name]]));
 }
 
 /** Inserts or replaces whole rows, stamped with the turn's version. */
 export async function saveRows<Table extends TableName>(
-  turn: Turn,
+  {db, orgId, version}: Turn,
   table: Table,
   rows: Rows[Table][],
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += SAVED_AT_ONCE)
-    await saveAtOnce(turn, table, rows.slice(start, start + SAVED_AT_ONCE));
+  for (const batch of batchesOf(rows)) {
+    const values = [orgId, version, JSON.stringify(batch.map(row => recordOf(table, row)))];
+    await db.executeQuery(CompiledQuery.raw(upsertInto(table), values));
+  }
 }

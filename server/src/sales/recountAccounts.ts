@@ -3,11 +3,14 @@ import {
   type Actor,
   type Changes,
   type CustomerAccount,
+  type CustomerPurchases,
+  type RowLists,
   type Rows,
   type SalesReturn,
   type StoreDocuments,
 } from '@draybook/domain';
 import {sql} from 'kysely';
+import {batchesOf} from '../database/batchesOf';
 import {selectRows} from '../database/selectRows';
 import type {Turn} from '../outbox/companyTurn';
 import {replaceDays} from './accountDays';
@@ -16,6 +19,7 @@ import {overlaid, recountStore, type Recounted, type Store} from './recountStore
 /** Keeps the documents in memory few, also when an import touches every store. */
 export const STORES_AT_ONCE = 50;
 
+type StoreRows = StoreDocuments & {purchases: CustomerPurchases | undefined};
 type ByStore<Row> = (customerId: string) => Row[];
 
 function byStore<Row extends {customerId: string}>(rows: Row[] = []): ByStore<Row> {
@@ -23,57 +27,61 @@ function byStore<Row extends {customerId: string}>(rows: Row[] = []): ByStore<Ro
   return customerId => groups.get(customerId) ?? [];
 }
 
-/** The stores as this write will leave them, and their returns as they are stored. */
-async function readStores(
+function rowsByStore(lists: Changes): (customerId: string) => StoreRows {
+  const purchases = new Map(lists.customerPurchases?.map(row => [row.id, row]));
+  const ordersOf = byStore(lists.orders);
+  const paymentsOf = byStore(lists.payments);
+  const returnsOf = byStore(lists.salesReturns);
+  const refundsOf = byStore(lists.refunds);
+  const adjustmentsOf = byStore(lists.adjustments);
+  return id => ({
+    purchases: purchases.get(id),
+    orders: ordersOf(id),
+    payments: paymentsOf(id),
+    salesReturns: returnsOf(id),
+    refunds: refundsOf(id),
+    adjustments: adjustmentsOf(id),
+  });
+}
+
+async function readStored(
   {db, orgId}: Turn,
-  accounts: CustomerAccount[],
-  changes: Changes,
-): Promise<{stores: Store[]; storedReturns: SalesReturn[]}> {
-  const ids = accounts.map(account => account.id);
+  ids: string[],
+): Promise<Pick<RowLists, keyof StoreDocuments | 'customerPurchases'>> {
   const read = <Table extends keyof StoreDocuments>(table: Table): Promise<Rows[Table][]> =>
     selectRows(db, orgId, table, sql`customer_id = any(${ids})`);
-  const [purchases, orders, payments, salesReturns, refunds, adjustments] = await Promise.all([
-    selectRows(db, orgId, 'customerPurchases', sql`id = any(${ids})`),
-    read('orders'),
-    read('payments'),
-    read('salesReturns'),
-    read('refunds'),
-    read('adjustments'),
-  ]);
+  const [customerPurchases, orders, payments, salesReturns, refunds, adjustments] =
+    await Promise.all([
+      selectRows(db, orgId, 'customerPurchases', sql`id = any(${ids})`),
+      read('orders'),
+      read('payments'),
+      read('salesReturns'),
+      read('refunds'),
+      read('adjustments'),
+    ]);
+  return {customerPurchases, orders, payments, salesReturns, refunds, adjustments};
+}
 
-  const ordersOf = byStore(overlaid(orders, changes.orders));
-  const paymentsOf = byStore(overlaid(payments, changes.payments));
-  const returnsOf = byStore(overlaid(salesReturns, changes.salesReturns));
-  const refundsOf = byStore(overlaid(refunds, changes.refunds));
-  const adjustmentsOf = byStore(overlaid(adjustments, changes.adjustments));
-  const goodsChangesOf = byStore([
-    ...(changes.orders ?? []).flatMap(({customerId, signedAt}) =>
-      signedAt ? {customerId, at: signedAt} : [],
-    ),
-    ...(changes.salesReturns ?? []).map(({customerId, createdAt}) => ({customerId, at: createdAt})),
-  ]);
-  const allPurchases = overlaid(purchases, changes.customerPurchases);
-
-  const stores = accounts.map((account): Store => {
-    const {id} = account;
-    const bought = allPurchases.find(each => each.id === id);
-    if (!bought) throw new Error('A store has an account and no row of purchases');
-    return {
-      account,
-      purchases: bought,
-      documents: {
-        orders: ordersOf(id),
-        payments: paymentsOf(id),
-        salesReturns: returnsOf(id),
-        refunds: refundsOf(id),
-        adjustments: adjustmentsOf(id),
-      },
-      goodsChangedAt: goodsChangesOf(id)
-        .map(({at}) => at)
-        .sort()[0],
-    };
-  });
-  return {stores, storedReturns: salesReturns};
+/** A store as this write will leave it. */
+function storeAfter(account: CustomerAccount, stored: StoreRows, changed: StoreRows): Store {
+  const purchases = changed.purchases ?? stored.purchases;
+  if (!purchases) throw new Error('A store has an account and no row of purchases');
+  const goodsChanges = [
+    ...changed.orders.flatMap(order => order.signedAt ?? []),
+    ...changed.salesReturns.map(taken => taken.createdAt),
+  ];
+  return {
+    account,
+    purchases,
+    documents: {
+      orders: overlaid(stored.orders, changed.orders),
+      payments: overlaid(stored.payments, changed.payments),
+      salesReturns: overlaid(stored.salesReturns, changed.salesReturns),
+      refunds: overlaid(stored.refunds, changed.refunds),
+      adjustments: overlaid(stored.adjustments, changed.adjustments),
+    },
+    goodsChangedAt: goodsChanges.sort()[0],
+  };
 }
 
 /**
@@ -91,17 +99,21 @@ export async function recountAccounts(
 
   const results: Omit<Recounted, 'days'>[] = [];
   const storedReturns: SalesReturn[][] = [];
-  for (let start = 0; start < accounts.length; start += STORES_AT_ONCE) {
-    const some = accounts.slice(start, start + STORES_AT_ONCE);
-    const read = await readStores(turn, some, changes);
-    const recounted = read.stores.map(store => recountStore(store, actor));
+  const changedOf = rowsByStore(changes);
+  for (const batch of batchesOf(accounts, STORES_AT_ONCE)) {
+    const ids = batch.map(account => account.id);
+    const stored = await readStored(turn, ids);
+    const storedOf = rowsByStore(stored);
+    const recounted = batch
+      .map(account => storeAfter(account, storedOf(account.id), changedOf(account.id)))
+      .map(store => recountStore(store, actor));
     await replaceDays(
       turn,
-      some.map(account => account.id),
+      ids,
       recounted.flatMap(store => store.days),
     );
     results.push(...recounted.map(({days: _days, ...rows}) => rows));
-    storedReturns.push(read.storedReturns);
+    storedReturns.push(stored.salesReturns);
   }
 
   const merged = <Table extends keyof Omit<Recounted, 'days'>>(table: Table): Rows[Table][] =>

@@ -17,7 +17,7 @@ export type Page = {of: TableName | 'stock' | 'firstTrades'; json: string};
 export type Results = {
   /** An `ImportPreview` as JSON, which the server sends on as it is. */
   preview: Buffer;
-  writes: Writes & {counts: ImportCounts};
+  writes: Pick<Writes, 'stockCounts'> & {changePages: Buffer[]; counts: ImportCounts};
 };
 
 /** A job comes after its pages. */
