@@ -1,4 +1,5 @@
 import type {DocumentTable} from '@draybook/domain';
+import {sql} from 'kysely';
 import type {Turn} from './companyTurn';
 
 export const prefixes: Record<DocumentTable, string> = {
@@ -36,15 +37,11 @@ export async function nextNumbers(
   length: number,
 ): Promise<string[]> {
   const prefix = prefixes[table];
-  const {last} = await db
-    .insertInto('counters')
-    .values({orgId, prefix, last: length})
-    .onConflict(conflict =>
-      conflict
-        .columns(['orgId', 'prefix'])
-        .doUpdateSet(eb => ({last: eb('counters.last', '+', length)})),
-    )
-    .returning('last')
-    .executeTakeFirstOrThrow();
+  const {rows} = await sql`
+    insert into counters as kept (org_id, prefix, last) values (${orgId}, ${prefix}, ${length})
+    on conflict (org_id, prefix) do update set last = kept.last + excluded.last
+    returning last
+  `.execute(db);
+  const {last} = rows[0] as {last: number};
   return Array.from({length}, (_, place) => documentNumber(prefix, last - length + place + 1));
 }

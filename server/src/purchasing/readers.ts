@@ -40,6 +40,25 @@ async function readReceiptsItMayRepeat(read: BookReader, payload: ReceiptPayload
   await read.where('receipts', sql`(${withSameNote} or ${ofSameOrder})`);
 }
 
+/** A new receipt's order, the receipt that it replaces, and its parties with their empties. */
+async function readOrderAndParties(
+  read: BookReader,
+  payload: ReceiptPayload,
+  at: string,
+): Promise<void> {
+  const [order, original] = await Promise.all([
+    read.one('purchaseOrders', payload.purchaseOrderId),
+    read.one('receipts', payload.replacesId),
+    read.one('suppliers', payload.supplierId),
+    read.one('warehouses', payload.warehouseId),
+  ]);
+  const parties = [(order ?? payload).supplierId, payload.warehouseId ?? order?.warehouseId];
+  await Promise.all([
+    readEmpties(read, parties, original?.createdAt ?? at),
+    readInvoicesOf(read, [original]),
+  ]);
+}
+
 export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   ...invoiceReaders,
   supplier: (payload, read) => read.one('suppliers', payload.id),
@@ -58,23 +77,14 @@ export const purchasingReaders: Readers<keyof typeof purchasingCommands> = {
   purchaseOrderCancel: readOrder,
   purchaseOrderClose: readOrder,
   purchaseOrderReopen: readOrder,
-  async receipt(payload, read, actor) {
-    const [order, original] = await Promise.all([
-      read.one('purchaseOrders', payload.purchaseOrderId),
-      read.one('receipts', payload.replacesId),
+  receipt: (payload, read, actor) =>
+    Promise.all([
+      readOrderAndParties(read, payload, actor.at),
+      read.many('products', productIdsOf(payload.lines)),
       read.one('receipts', payload.id),
       readReceiptsItMayRepeat(read, payload),
-      read.one('suppliers', payload.supplierId),
-      read.one('warehouses', payload.warehouseId),
-      read.many('products', productIdsOf(payload.lines)),
       readTypes(read, typesStatedIn(payload)),
-    ]);
-    const parties = [(order ?? payload).supplierId, payload.warehouseId ?? order?.warehouseId];
-    await Promise.all([
-      readEmpties(read, parties, original?.createdAt ?? actor.at),
-      readInvoicesOf(read, [original]),
-    ]);
-  },
+    ]),
   async receiptReversal(payload, read) {
     await read.one('receiptReversals', payload.id);
     await readReceiptAndItsOrder(read, payload.receiptId);

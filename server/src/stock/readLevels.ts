@@ -1,13 +1,15 @@
-import type {Shelf, Stock, StockLevels} from '@draybook/domain';
+import {productIdsOf, type Shelf, type Stock, type StockLevels} from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/schema';
 import {wireRow} from '../database/wireRow';
 import {stockFields} from './sharing';
 
+/** As pairs, since PostgreSQL would plan two separate lists anew each time. */
 export function onTheseShelves(shelves: readonly Shelf[]): RawBuilder<unknown> {
-  const warehouseIds = [...new Set(shelves.map(shelf => shelf.warehouseId))];
-  const productIds = [...new Set(shelves.map(shelf => shelf.productId))];
-  return sql`warehouse_id = any(${warehouseIds}) and product_id = any(${productIds})`;
+  const warehouseIds = shelves.map(shelf => shelf.warehouseId);
+  return sql`(warehouse_id, product_id) in (
+    select * from unnest(${warehouseIds}::uuid[], ${productIdsOf(shelves)}::uuid[])
+  )`;
 }
 
 export async function readLevels(
