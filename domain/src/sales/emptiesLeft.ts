@@ -1,6 +1,7 @@
 import type {Books} from '../books';
 import {minus, negated, type TypeCount} from '../tally';
 import {heldOnVan} from '../vans/holdings';
+import {lossFollowing, type VanPieces} from '../vans/missingEmpties';
 import type {VanLoad} from '../vans/vanLoad';
 import type {Recovery} from './recovery';
 import {isCollected} from './recoveryStatus';
@@ -8,10 +9,10 @@ import {isCollected} from './recoveryStatus';
 /** Empties that came onto a van or, below 0, left it. */
 type Change = {at: string; counts: TypeCount[]};
 
-function changeOf({decidedAt, createdAt, empties, rest}: VanLoad): Change {
-  const gone = empties.map(({typeId, qtyRequested, qtyScanned}) => ({
+function changeOf({decidedAt, createdAt, empties}: VanLoad): Change {
+  const gone = empties.map(({typeId, qtyScanned, qtyMissing = 0}) => ({
     typeId,
-    qty: Math.max(qtyScanned ?? 0, rest === 'missing' ? qtyRequested : 0),
+    qty: (qtyScanned ?? 0) + qtyMissing,
   }));
   return {at: decidedAt ?? createdAt, counts: negated(gone)};
 }
@@ -26,21 +27,31 @@ function changesOn(vanId: string, books: Books): Change[] {
   return [...collected, ...unloaded];
 }
 
-/** As many of a recovery's empties as can still be on its van: the fewest that it has held since. */
+/**
+ * As many of a recovery's empties as can't have been unloaded: the fewest that its van has held
+ * since. If an unload has found some missing, they are among those.
+ */
 export function emptiesLeftOf(
   {createdAt, counts}: Recovery,
   vanId: string,
   books: Books,
-): TypeCount[] {
+): VanPieces[] {
   const newestFirst = changesOn(vanId, books)
     .filter(change => change.at > createdAt)
     .sort((a, b) => b.at.localeCompare(a.at));
 
-  let held = heldOnVan(books, vanId);
-  const levels = [held];
-  for (const change of newestFirst) levels.push((held = minus(held, change.counts)));
+  const heldNow = heldOnVan(books, vanId);
+  let held = heldNow;
+  const before = newestFirst.map(({at, counts: moved}) => ({
+    at,
+    held: (held = minus(held, moved)),
+  }));
   return counts.map(({typeId, qty}) => {
-    const fewest = levels.reduce((least, level) => Math.min(least, level[typeId] ?? 0), qty);
-    return {typeId, qty: Math.max(0, fewest)};
+    const loss = lossFollowing({vanId, typeId, at: createdAt}, books);
+    const atMost = Math.min(qty, loss ? loss.qtyMissing : (heldNow[typeId] ?? 0));
+    const fewest = before
+      .filter(level => !loss || level.at <= loss.at)
+      .reduce((least, level) => Math.min(least, level.held[typeId] ?? 0), atMost);
+    return {typeId, qty: Math.max(0, fewest), loss};
   });
 }

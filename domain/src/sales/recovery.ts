@@ -11,6 +11,7 @@ import {Refused} from '../refusal';
 import {mustBeFixedWarehouse, mustHaveDriven, onlyFixedWarehouse} from '../stock/warehouse';
 import {minus, negated, plus, type Tally, type TypeCount} from '../tally';
 import {putOnVan, takenOffVan} from '../vans/holdings';
+import {lossesAfter, lossFollowing} from '../vans/missingEmpties';
 import {newVoidable, originalOf, replacedBy, voided, type Voidable} from '../voiding';
 import type {CustomerAccount} from './account';
 import {emptiesLeftOf} from './emptiesLeft';
@@ -95,15 +96,20 @@ export function recordRecovery(payload: RecoveryPayload, books: Books, actor: Ac
     unloaded: {},
     finishedAt: null,
   };
+  const recoveries = original ? [original, recovery] : [recovery];
+  if (!vanId) return {recoveries, ...postEmpties(emptiesOfRecovery(recovery), books)};
+
   const unloaded = isOnFirstVan ? original.unloaded : {};
   const onVan = counts.map(({typeId, qty}) => ({
     typeId,
     qty: Math.max(0, qty - (unloaded[typeId] ?? 0)),
+    loss: lossFollowing({vanId, typeId, at: recovery.createdAt}, books),
   }));
+  const stillOnVan = onVan.filter(({loss}) => !loss);
   return {
-    recoveries: original ? [original, recovery] : [recovery],
-    vanHoldings: vanId ? [putOnVan(books, vanId, onVan)] : [],
-    ...postEmpties(emptiesOfRecovery(recovery), books),
+    recoveries,
+    vanHoldings: [putOnVan(books, vanId, stillOnVan)],
+    vanLoads: lossesAfter(onVan),
   };
 }
 
@@ -126,9 +132,11 @@ function withdrawn(recovery: Recovery, books: Books): Changes {
     return {recoveries: [recovery], ...postEmpties(takenBack(booked), books)};
   }
   const left = emptiesLeftOf(recovery, vanId, books);
+  const stillOnVan = left.filter(({loss}) => !loss);
   return {
     recoveries: [{...recovery, unloaded: minus(plus({}, counts), left)}],
-    vanHoldings: [takenOffVan(books, vanId, left)],
+    vanHoldings: [takenOffVan(books, vanId, stillOnVan)],
+    vanLoads: lossesAfter(left.map(pieces => ({...pieces, qty: -pieces.qty}))),
   };
 }
 

@@ -18,6 +18,7 @@ import {
   type Bought,
   type CreditedLine,
 } from './returnCredit';
+import {goodsBroughtBy, linesWhenVoided} from './returnedGoods';
 
 export const salesReturnPayload = z.object({
   id: field.id,
@@ -39,7 +40,8 @@ export type SalesReturnPayload = z.infer<typeof salesReturnPayload>;
 export type SalesReturn = Voidable &
   Pick<SalesReturnPayload, 'customerId' | 'warehouseId'> & {
     kind: 'sales' | 'van';
-    lines: CreditedLine[];
+    /** `qtyGone` are the damaged units that had left their place when the return was voided. */
+    lines: (CreditedLine & {qtyGone?: number})[];
     creditCents: number;
   };
 
@@ -81,7 +83,7 @@ export function takeReturn(payload: SalesReturnPayload, books: Books, actor: Act
       packaging: negated(creditedPackagingOf(taken)),
     }),
     customerPurchases: purchasesAfter(books, customerId, actor, {products: left}),
-    stockMoves: movesBackInto(warehouseId, taken.lines, {
+    stockMoves: movesBackInto(warehouseId, goodsBroughtBy(taken, original), {
       kind: 'salesReturn',
       documentId: id,
       at: original?.createdAt,
@@ -97,20 +99,22 @@ export function voidReturn(
   actor: Actor,
 ): Changes {
   const taken = mustFind(books, 'salesReturns', salesReturnId);
-  const {id, customerId, warehouseId, lines, createdAt} = taken;
+  const {id, customerId, warehouseId, createdAt} = taken;
+  const lines = linesWhenVoided(taken, books.stock);
+  const leaving = lines.map(line => ({...line, qty: line.qty - line.qtyGone}));
   const credited = lines.flatMap(({productId, credits}) =>
     credits.map(credit => ({...credit, productId})),
   );
   const products = boughtAfter(credited.reverse(), boughtBy(customerId, books));
   return {
-    salesReturns: [voided(taken, reason, actor)],
+    salesReturns: [voided({...taken, lines}, reason, actor)],
     ...postToAccount(books, customerId, {
       entry: oppositeOf(returnEntry(taken)),
       packaging: creditedPackagingOf(taken),
       needsRecount: true,
     }),
     customerPurchases: purchasesAfter(books, customerId, actor, {products}),
-    stockMoves: movesBackOutOf(warehouseId, lines, {
+    stockMoves: movesBackOutOf(warehouseId, leaving, {
       kind: 'salesReturnVoid',
       documentId: id,
       at: createdAt,

@@ -54,7 +54,8 @@ export type VanLoad = Document &
   Decision & {
     lines: (Compared & {productId: string})[];
     damaged: (Compared & {productId: string})[];
-    empties: (Compared & {typeId: string})[];
+    /** `wasMissing` marks a loss that a recovery has changed since, perhaps to none. */
+    empties: (Compared & {typeId: string; wasMissing?: boolean})[];
     status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
     rest: NonNullable<Approval['rest']> | null;
   };

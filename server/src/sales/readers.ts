@@ -33,6 +33,13 @@ function readNewestOtherOrder(read: BookReader, orderId: string): Promise<unknow
   );
 }
 
+function readEmptiesOnVan(read: BookReader, vanId: string, since: string): Promise<unknown> {
+  return Promise.all([
+    read.one('vanHoldings', vanId),
+    read.where('vanLoads', sql`van_id = ${vanId} and finished_at > ${since}`),
+  ]);
+}
+
 /** Everything that deciding on a recovery, or voiding it, touches. */
 export async function readRecoveryInFull(
   read: BookReader,
@@ -40,10 +47,9 @@ export async function readRecoveryInFull(
 ): Promise<void> {
   await Promise.all([
     read.one('customerAccounts', customerId),
-    read.one('vanHoldings', vanId),
     warehouseId && readEmpties(read, [warehouseId], createdAt),
     vanId && read.where('recoveries', sql`van_id = ${vanId} and created_at > ${createdAt}`),
-    vanId && read.where('vanLoads', sql`van_id = ${vanId} and finished_at > ${createdAt}`),
+    vanId && readEmptiesOnVan(read, vanId, createdAt),
   ]);
 }
 
@@ -122,6 +128,7 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
     await Promise.all([
       read.one('customerPurchases', taken?.customerId),
       readAccount(read, taken?.customerId),
+      taken && read.stockIn(taken.warehouseId),
     ]);
   },
   async recovery({id, customerId, vanId, warehouseId, kind, counts, replacesId}, read, actor) {
@@ -135,8 +142,8 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
       counts.map(count => count.typeId),
     );
     await read.one('warehouses', vanId ?? warehouseId);
-    if (vanId) await read.one('vanHoldings', vanId);
-    else await readEmptiesOfWarehouses(read, original?.createdAt ?? actor.at);
+    const at = original?.createdAt ?? actor.at;
+    await (vanId ? readEmptiesOnVan(read, vanId, at) : readEmptiesOfWarehouses(read, at));
   },
   async recoveryVoid({recoveryId}, read) {
     const recovery = await read.one('recoveries', recoveryId);

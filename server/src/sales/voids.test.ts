@@ -1,3 +1,4 @@
+import {levelOf} from '@draybook/domain';
 import {expect, test} from 'vitest';
 import {moment} from '../../../tests/support/moment';
 import {daysAgo, newLedger} from '../../../tests/support/money';
@@ -79,6 +80,37 @@ test('a count made since a return stands when it is voided and entered again', a
   await manager.send('salesReturn', money.returnOf(4, {replacesId: salesReturnId}));
 
   expect(await stockOf(lager)).toBe(994);
+});
+
+/** A van with 30 to sell took back 10 broken lager. They were unloaded, and then the return was voided. */
+async function afterVoidingBrokenGoods() {
+  const company = await newLedger();
+  const {trade, money, manager, driver, lager, van} = company;
+  const broken = qty =>
+    money.returnOf(qty, {warehouseId: van, lines: [{productId: lager, qty, reason: 'broken'}]});
+  await trade.loadsVan(30);
+  const salesReturnId = await driver.send('salesReturn', broken(10));
+  const damaged = [{productId: lager, qtyRequested: 10}];
+  await trade.approves(await trade.requestsLoad(0, {direction: 'unload', lines: [], damaged}));
+  await manager.send('salesReturnVoid', {salesReturnId, reason: 'A typo'});
+  return {
+    entersAgain: qty => manager.send('salesReturn', {...broken(qty), replacesId: salesReturnId}),
+    onVan: async () => levelOf((await manager.books()).stock, van, lager),
+  };
+}
+
+test('voiding a return of broken goods that have left takes no sellable ones', async () => {
+  const {onVan} = await afterVoidingBrokenGoods();
+
+  expect(await onVan()).toMatchObject({qty: 30, damaged: 0});
+});
+
+test('a return that is entered again brings only the broken goods that had not left', async () => {
+  const {entersAgain, onVan} = await afterVoidingBrokenGoods();
+
+  await entersAgain(12);
+
+  expect(await onVan()).toMatchObject({qty: 30, damaged: 2});
 });
 
 /** The rep took $500 in cash three days ago, which should have been $50. */
