@@ -3,7 +3,7 @@ import type {Books, Changes} from '../books';
 import type {Actor} from '../documents';
 import {editableByField, mustBeWhole} from '../edits';
 import * as field from '../fields';
-import {endOfGrace, historyAfter, type Replaced} from '../replaced';
+import {endOfGrace, type Replaced} from '../replaced';
 
 const packagingTypeFields = z.object({
   id: field.id,
@@ -21,10 +21,28 @@ type PackagingTypePayload = z.infer<typeof packagingTypePayload>;
 type CapTypePayload = z.infer<typeof capTypePayload>;
 
 export type PackagingType = Required<PackagingTypeFields> & {
-  /** An order taken offline may still carry one of these. */
-  replacedDeposits: Replaced<number>[];
+  /** Oldest first. An order taken offline may still carry one. Those from 1.0 have no `replacedAt`. */
+  replacedDeposits: (Replaced<number> & {replacedAt?: string})[];
 };
 export type CapType = z.infer<typeof capTypeFields>;
+
+/** The deposit that was asked at an instant. Past reports and receipts keep their value by it. */
+export function depositAt(
+  {depositCents, replacedDeposits}: Pick<PackagingType, 'depositCents' | 'replacedDeposits'>,
+  instant: string,
+): number {
+  const replacedSince = replacedDeposits.find(({replacedAt}) => replacedAt && replacedAt > instant);
+  return replacedSince?.value ?? depositCents;
+}
+
+function depositsReplacedBy(
+  fields: PackagingTypeFields,
+  {depositCents, replacedDeposits}: PackagingType,
+  replacedAt: string,
+): PackagingType['replacedDeposits'] {
+  if (fields.depositCents === depositCents) return replacedDeposits;
+  return [...replacedDeposits, {value: depositCents, until: endOfGrace(replacedAt), replacedAt}];
+}
 
 export function savePackagingType(
   payload: PackagingTypePayload,
@@ -33,13 +51,7 @@ export function savePackagingType(
 ): Changes {
   const before = books.packagingTypes[payload.id];
   const fields = mustBeWhole(packagingTypeFields, {...before, ...payload});
-  const replacedDeposits = before
-    ? historyAfter(before.replacedDeposits, {
-        from: before.depositCents,
-        to: fields.depositCents,
-        until: endOfGrace(actor.at),
-      })
-    : [];
+  const replacedDeposits = before ? depositsReplacedBy(fields, before, actor.at) : [];
   return {packagingTypes: [{archived: false, ...fields, replacedDeposits}]};
 }
 

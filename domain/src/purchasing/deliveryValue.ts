@@ -1,4 +1,5 @@
 import type {Tables} from '../books';
+import {depositAt} from '../catalogue/packaging';
 import {newestFirst} from '../documents';
 import {groupBy, sumOf} from '../lists';
 import {minus, plus, type Tally} from '../tally';
@@ -11,20 +12,23 @@ export type Value = {goodsCents: number; depositCents: number};
 
 type PackagingTypes = Tables['packagingTypes'];
 
-function depositOn(pieces: Tally, types: PackagingTypes): number {
-  return sumOf(Object.values(types), type => (pieces[type.id] ?? 0) * type.depositCents);
+function depositOn(pieces: Tally, types: PackagingTypes, at: string): number {
+  return sumOf(Object.values(types), type => (pieces[type.id] ?? 0) * depositAt(type, at));
 }
 
 export function valueOfReceipt(receipt: Receipt, types: PackagingTypes): Value {
   if (receipt.reversalId) return {goodsCents: 0, depositCents: 0};
   const kept = minus(plus({}, receipt.packaging), receipt.handedBack);
-  return {goodsCents: goodsCostOf(receipt.lines), depositCents: depositOn(kept, types)};
+  return {
+    goodsCents: goodsCostOf(receipt.lines),
+    depositCents: depositOn(kept, types, receipt.createdAt),
+  };
 }
 
 export function valueOfReturn(sentBack: PurchaseReturn, types: PackagingTypes): Value {
   return {
     goodsCents: 0 - goodsCostOf(sentBack.lines),
-    depositCents: depositOn(minus({}, sentBack.packaging), types),
+    depositCents: depositOn(minus({}, sentBack.packaging), types, sentBack.createdAt),
   };
 }
 

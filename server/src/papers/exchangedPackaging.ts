@@ -1,19 +1,20 @@
-import {plus, sumOf, type Receipt} from '@draybook/domain';
+import {depositAt, plus, sumOf, type Receipt} from '@draybook/domain';
 import type {Desk} from './Desk';
 import {table, type Block} from './Paper';
 import {countIfAny, moneyIfAny} from './parts';
 
 type Type = {id: string; name: string; depositCents?: number};
 
-/** What came in with a receipt and what went back on the truck, at today's deposits. Caps have none. */
+/** What came in with a receipt and what went back on the truck, at its deposits. Caps have none. */
 export async function exchangedPackaging(receipt: Receipt, desk: Desk): Promise<Block[]> {
   const {read, words, money} = desk;
   const [cameIn, handedBack] = [plus({}, receipt.packaging), plus({}, receipt.handedBack)];
   const ids = Object.keys({...cameIn, ...handedBack});
   if (ids.length === 0) return [];
 
+  const packaging = await read.many('packagingTypes', ids);
   const types: Type[] = [
-    ...(await read.many('packagingTypes', ids)),
+    ...packaging.map(type => ({...type, depositCents: depositAt(type, receipt.createdAt)})),
     ...(await read.many('capTypes', ids)),
   ];
   const depositOn = ({id, depositCents = 0}: Type): number =>

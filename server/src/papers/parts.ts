@@ -1,4 +1,5 @@
 import {mustFind, partsOf, type CasedLine, type Product, type Tally} from '@draybook/domain';
+import type {PricedType} from '../reports/deposits';
 import type {Desk} from './Desk';
 import {joined, table, type Block, type Cell, type Party} from './Paper';
 
@@ -65,21 +66,20 @@ export function countIfAny({count}: Desk, qty: number | undefined): string {
   return qty ? count(qty) : '';
 }
 
-/** Pieces of packaging, at today's deposits. */
-export async function packagingTable(desk: Desk, held: Tally, title: string): Promise<Block[]> {
-  const {read, words, money, count} = desk;
-  const types = await read.many('packagingTypes', Object.keys(held));
+export function packagingTable(desk: Desk, held: Tally, types: PricedType[]): Block[] {
+  const {words, money, count} = desk;
   const rows = types
-    .map(type => ({...type, qty: held[type.id] ?? 0}))
+    .map(type => ({...type, qty: held[type.typeId] ?? 0}))
+    .filter(row => row.qty !== 0)
     .sort((a, b) => a.name.localeCompare(b.name));
   return table(
     rows,
     [
       [words.packaging, 'words', row => row.name],
       [words.pieces, 'figure', row => count(row.qty)],
-      [words.depositEach, 'figure', row => money(row.depositCents)],
-      [words.deposit, 'figure', row => money(row.qty * row.depositCents)],
+      [words.depositEach, 'figure', row => money(row.centsEach)],
+      [words.deposit, 'figure', row => money(row.qty * row.centsEach)],
     ],
-    title,
+    words.packagingHeld,
   );
 }

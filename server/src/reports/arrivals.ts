@@ -2,7 +2,7 @@ import {arrivalFigures, groupBy, type ArrivalsReport, type ArrivalTotals} from '
 import {sql} from 'kysely';
 import {countsTowardsFillRate} from '../purchasing/routes';
 import {productUnits, sumsByUnit} from './byUnit';
-import {during, localDayOf, rowsOf, type Scope} from './scope';
+import {during, endOf, localDayOf, rowsOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
 const figures = [...arrivalFigures, 'filled'] as const;
@@ -16,10 +16,12 @@ function totalsOf(parts: Part[]): ArrivalTotals {
 
 /**
  * An order counts, whole, in a period in which goods came for it, or in which it fell due with
- * nothing received. A truck with no order brings only excess.
+ * nothing received. It counts as it stood when the period ended, so what came or went back later is
+ * undone. A truck with no order brings only excess.
  */
 export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
   const {orgId, from, to, today} = scope;
+  const end = endOf(scope);
   const perSupplierAndUnit = sql<Part>`
     with arrived as (
       select supplier_id, purchase_order_id, lines from receipts
@@ -28,14 +30,32 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
       select purchase_order_id from arrived
       union
       select id from purchase_orders
-      where org_id = ${orgId} and status = 'open' and ${countsTowardsFillRate(today)}
+      where org_id = ${orgId} and ${countsTowardsFillRate(today)}
         and least(expected_on, ${localDayOf(scope, 'closed_at')}) between ${from} and ${to}
+        and not exists (
+          select from receipts
+          where org_id = ${orgId} and purchase_order_id = purchase_orders.id
+            and created_at < ${end} and reversal_id is null
+        )
+    ), later as (
+      select id, "productId", sum(sign * qty) as received, sum("qtyRefused") as refused
+      from concerned join (
+        select purchase_order_id as id, lines, 1 as sign from receipts
+        where org_id = ${orgId} and created_at >= ${end} and reversal_id is null
+        union all
+        select purchase_order_id, lines, -1 from purchase_returns
+        where org_id = ${orgId} and created_at >= ${end} and settlement = 'replace'
+      ) as documents using (id),
+        jsonb_to_recordset(lines) as line("productId" uuid, qty bigint, "qtyRefused" bigint)
+      group by id, "productId"
     ), entries (id, product_id, ordered, received, refused, arrivals) as (
       select supplier_id, "productId",
         case when ${countsTowardsFillRate(today)} then "qtyOrdered" else 0 end,
-        "qtyReceived", "qtyRefused", 0
-      from concerned join purchase_orders using (id), jsonb_to_recordset(lines)
+        "qtyReceived" - coalesce(later.received, 0), "qtyRefused" - coalesce(later.refused, 0), 0
+      from concerned join purchase_orders using (id)
+      cross join jsonb_to_recordset(lines)
         as line("productId" uuid, "qtyOrdered" bigint, "qtyReceived" bigint, "qtyRefused" bigint)
+      left join later using (id, "productId")
       where org_id = ${orgId}
       union all
       select supplier_id, "productId", 0, qty, "qtyRefused", 0

@@ -1,4 +1,16 @@
-import {sumOf} from '@draybook/domain';
+import {addDays, depositAt, firstHourOf, sumOf} from '@draybook/domain';
+import {selectRows} from '../database/selectRows';
+import {everyRow} from '../sync/conditions';
+import type {Scope} from './scope';
+
+export type PricedType = {typeId: string; name: string; centsEach: number};
+
+/** Every packaging type, at the deposit that it had as the period ended. */
+export async function readTypes({db, orgId, to, timeZone}: Scope): Promise<PricedType[]> {
+  const end = firstHourOf(addDays(to, 1), timeZone);
+  const types = await selectRows(db, orgId, 'packagingTypes', everyRow);
+  return types.map(type => ({typeId: type.id, name: type.name, centsEach: depositAt(type, end)}));
+}
 
 type Valued = {depositCents: number};
 

@@ -9,14 +9,12 @@ import {
   type TypeCount,
 } from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {mostDepositFirst, totalled} from './deposits';
+import {mostDepositFirst, readTypes, totalled, type PricedType} from './deposits';
 import {onDays, rowsOf, totalOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
 /** What went out and came back during the period, and what has gone out on balance since. */
 type Moved = {wentOut: number; cameBack: number; outSince: number};
-
-type PricedType = {typeId: string; centsEach: number};
 
 /** Lists that run side by side. They are read several times as fast as a row for each store. */
 type MovedAtStores = {customerIds: string[]} & Record<keyof Moved, number[]>;
@@ -31,15 +29,7 @@ function movedBy({orgId, from, to}: Scope, keys: RawBuilder<unknown>): RawBuilde
     from packaging_days where org_id = ${orgId} and day >= ${from} group by ${keys}`;
 }
 
-function readTypes(scope: Scope): Promise<PricedType[]> {
-  return rowsOf(
-    scope,
-    sql`select id as type_id, deposit_cents as cents_each
-      from packaging_types where org_id = ${scope.orgId}`,
-  );
-}
-
-/** What is held now, with the days after the period undone, at today's deposit. */
+/** What is held now, with the days after the period undone. */
 function balanceOf(
   {typeId, centsEach}: PricedType,
   heldToday: Tally,

@@ -1,15 +1,16 @@
 import {groupBy, type OwedPackaging, type PackagingOwedReport} from '@draybook/domain';
 import {sql} from 'kysely';
-import {mostDepositFirst, totalled} from './deposits';
+import {mostDepositFirst, readTypes, totalled} from './deposits';
 import {endOf, rowsOf, startOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
-/** What is owed now, with the documents after the period undone, at today's deposits. */
-function readBalances(scope: Scope): Promise<(OwedPackaging & {supplierId: string})[]> {
+/** What is owed now, with the documents after the period undone. */
+async function readBalances(scope: Scope): Promise<(OwedPackaging & {supplierId: string})[]> {
   const {orgId} = scope;
   const end = endOf(scope);
   const sinceStart = sql`org_id = ${orgId} and created_at >= ${startOf(scope, scope.from)}`;
   const line = sql`line("typeId" uuid, qty bigint, "qtyBooked" bigint)`;
+  const types = JSON.stringify(await readTypes(scope));
   return rowsOf(
     scope,
     sql`
@@ -41,8 +42,9 @@ function readBalances(scope: Scope): Promise<(OwedPackaging & {supplierId: strin
           sum(owed) as owed, sum(came_in) as came_in, sum(went_back) as went_back
         from entries group by supplier_id, type_id
       )
-      select balances.*, owed * deposit_cents as deposit_cents
-      from balances join packaging_types on org_id = ${orgId} and id = type_id
+      select balances.*, owed * "centsEach" as deposit_cents
+      from balances join jsonb_to_recordset(${types}) as priced("typeId" uuid, "centsEach" bigint)
+        on "typeId" = type_id
       where (owed, came_in, went_back) <> (0, 0, 0)`,
   );
 }
