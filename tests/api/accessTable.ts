@@ -14,26 +14,22 @@ const byRoles = groups =>
   groups.flatMap(([roles, names]) => names.split(' ').map(name => [name, roles]));
 
 export const commandRoles = byRoles([
-  [manager, 'priceList listPrice'],
-  [manager, 'product productBarcode packagingType capType warehouse route paymentVoid iouSettle'],
-  [
-    warehouse,
-    'supplier purchaseOrder purchaseOrderCancel purchaseOrderClose receipt receiptReversal purchaseReturn',
-  ],
+  [manager, 'product productBarcode priceList listPrice packagingType capType'],
+  [manager, 'warehouse route noticesSeen'],
+  [manager, 'receivingSettings supplierInvoice supplierInvoiceVoid supplierStatement'],
+  [manager, 'paymentVoid refundVoid salesReturnVoid recoveryVoid cashHandInVoid'],
+  [manager, 'adjustment iouSettle cashWriteOff'],
+  [warehouse, 'supplier purchaseOrder purchaseOrderCancel purchaseOrderClose purchaseOrderReopen'],
+  [warehouse, 'receipt receiptReversal receiptCorrection packagingCorrection purchaseReturn'],
   [warehouse, 'transfer transferReceipt transferCancel dispatch'],
+  [warehouse, 'damageNote emptiesCount cashHandIn'],
   [goods, 'stockCount vanLoad vanLoadWithdrawal'],
-  [warehouse, 'damageNote'],
-  [field, 'customer visit visitCheckOut order payment iou salesReturn recovery locationPing'],
+  [
+    field,
+    'customer visit visitCheckOut order payment refund iou salesReturn recovery locationPing',
+  ],
   [driver, 'deliveryFailure deliveryPhoto'],
   [everyone, 'orderCancel'],
-  [field, 'refund'],
-  [warehouse, 'cashHandIn'],
-  [manager, 'refundVoid salesReturnVoid recoveryVoid adjustment cashHandInVoid cashWriteOff'],
-  [manager, 'noticesSeen'],
-  [warehouse, 'purchaseOrderReopen receiptCorrection'],
-  [manager, 'receivingSettings supplierInvoice supplierInvoiceVoid'],
-  [warehouse, 'emptiesCount packagingCorrection'],
-  [manager, 'supplierStatement'],
 ]);
 
 export const historyRoles = byRoles([

@@ -8,13 +8,13 @@ import {loginOf} from '../../dev/logins';
 
 const madeOn = {'1.0': '2027-01-08'};
 
-async function fileOf(release, name) {
+export async function fileOf(release, name) {
   const text = await readFile(new URL(`../releases/${release}/${name}`, import.meta.url), 'utf8');
   const days = daysBetween(madeOn[release], new Date().toISOString().slice(0, 10)) - 1;
   return text.replace(/\b20\d\d-\d\d-\d\d/g, day => addDays(day, days));
 }
 
-async function restored(release) {
+export async function restored(release) {
   const database = await createScratchDatabase('test');
   const client = new pg.Client(database.url);
   await client.connect();
