@@ -81,10 +81,13 @@ export type Rows = {
 
 export type TableName = keyof Rows;
 
-/** The tables whose rows the server numbers. */
-export type DocumentTable = {
-  [Table in TableName]: Rows[Table] extends Document ? Table : never;
+/** The tables whose rows have this shape. */
+export type TableOf<Shape> = {
+  [Table in TableName]: Rows[Table] extends Shape ? Table : never;
 }[TableName];
+
+/** The tables whose rows the server numbers. */
+export type DocumentTable = TableOf<Document>;
 
 export type Tables = {[Table in TableName]: Record<string, Rows[Table]>};
 

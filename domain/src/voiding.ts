@@ -1,5 +1,5 @@
 import {managers, mustHaveRole} from './accounts/member';
-import {mustFind, type Books, type Rows, type TableName} from './books';
+import {mustFind, type Books, type Rows, type TableOf} from './books';
 import {newDocument, type Actor, type Document} from './documents';
 import {Refused} from './refusal';
 
@@ -12,10 +12,6 @@ export type Voiding = {
 };
 
 export type Voidable = Document & Voiding;
-
-export type VoidableTable = {
-  [Table in TableName]: Rows[Table] extends Voidable ? Table : never;
-}[TableName];
 
 export function stands(document: Voiding): boolean {
   return document.voidedAt === null;
@@ -50,7 +46,7 @@ export function replacedBy<Row extends Voidable>(original: Row, id: string): Row
 }
 
 /** "Enter it again": the void document that a payload replaces, marked as replaced. */
-export function originalOf<Table extends VoidableTable>(
+export function originalOf<Table extends TableOf<Voidable>>(
   table: Table,
   {id, replacesId}: {id: string; replacesId?: string},
   books: Books,

@@ -149,3 +149,12 @@ export type DraftKey<Kind extends DraftKind = DraftKind> = `${Kind}/${string}`;
 export function kindOfDraft(key: string): DraftKind {
   return key.slice(0, key.indexOf('/')) as DraftKind;
 }
+
+export function draftsOfKind<Kind extends DraftKind>(
+  drafts: Record<string, unknown>,
+  kind: Kind,
+): DraftOf<Kind>[] {
+  return Object.entries(drafts)
+    .filter(([key]) => kindOfDraft(key) === kind)
+    .map(([, draft]) => draft as DraftOf<Kind>);
+}

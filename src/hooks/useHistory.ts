@@ -1,10 +1,4 @@
-import {
-  newestFirst,
-  type Dated,
-  type HistoryPage,
-  type Rows,
-  type TableName,
-} from '@draybook/domain';
+import {newestFirst, type Dated, type HistoryPage, type Rows, type TableOf} from '@draybook/domain';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {useDebounce} from 'use-debounce';
@@ -13,7 +7,7 @@ import {onlineApi, readsFrom} from '../services/onlineApi';
 import type {Searchable} from '../utils/search';
 import {useTable} from './workspace';
 
-type DatedTable = {[Table in TableName]: Rows[Table] extends Dated ? Table : never}[TableName];
+type DatedTable = TableOf<Dated>;
 
 export const historyPaging = {
   initialPageParam: null,

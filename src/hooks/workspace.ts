@@ -7,6 +7,7 @@ import {
   type Role,
   type Rows,
   type TableName,
+  type TableOf,
   type Warehouse,
 } from '@draybook/domain';
 import {useSelector} from 'react-redux';
@@ -33,9 +34,7 @@ export function useRow<Table extends TableName>(
   return useAppSelector(state => selectBooks(state)[table][id ?? ''] as Rows[Table] | undefined);
 }
 
-export type NamedTable = {
-  [Table in TableName]: Rows[Table] extends {name: string} ? Table : never;
-}[TableName];
+export type NamedTable = TableOf<{name: string}>;
 
 /** The name of a supplier, a warehouse, a person or the like. */
 export function useName(table: NamedTable, id: string | null | undefined): string {

@@ -1,4 +1,4 @@
-import {checkOf} from '@draybook/domain';
+import {checkInvoice} from '@draybook/domain';
 import {newDock} from './dock';
 
 /** A dock whose lager costs 12.59 for a case of 24, and 0.52 loose. */
@@ -34,6 +34,7 @@ export async function newBuyer() {
       manager.send('supplierInvoice', invoicePayload(cents, receiptIds, more)),
     triesToBill: (cents, receiptIds, more = {}) =>
       manager.attempt('supplierInvoice', invoicePayload(cents, receiptIds, more)),
-    differenceOn: async id => checkOf(await manager.record('supplierInvoices', id)).differenceCents,
+    differenceOn: async id =>
+      checkInvoice(await manager.record('supplierInvoices', id)).differenceCents,
   };
 }

@@ -16,9 +16,13 @@ export function mustBeWithinOrder(goods: Goods, ordered: Goods): void {
     throw new Refused('That is more than the order holds.', {code: 'beyondOrder'});
 }
 
-export function mustLeaveSomeOf({lines}: Order, off: Goods): void {
-  mustBeWithinOrder(off, lines);
-  if (sumOf(off, line => line.qty) === sumOf(lines, line => line.qty))
+export function leavesSomeOf({lines}: Order, off: Goods): boolean {
+  return sumOf(off, line => line.qty) < sumOf(lines, line => line.qty);
+}
+
+export function mustLeaveSomeOf(order: Order, off: Goods): void {
+  mustBeWithinOrder(off, order.lines);
+  if (!leavesSomeOf(order, off))
     throw new Refused('Nothing is left of the order.', {code: 'nothingLeft'});
 }
 

@@ -2,7 +2,7 @@ import type {Books, Changes} from '../books';
 import type {Actor} from '../documents';
 import {groupBy} from '../lists';
 import {noticeAbout} from '../notices/notice';
-import {checkOf, coveredOf, type Billable, type SupplierInvoice} from './supplierInvoice';
+import {checkInvoice, coveredOf, type Billable, type SupplierInvoice} from './supplierInvoice';
 
 type Rule<Payload> = (payload: Payload, books: Books, actor: Actor) => Changes;
 
@@ -29,7 +29,8 @@ export function keepingInvoices<Payload>(rule: Rule<Payload>): Rule<Payload> {
       // These are on no invoice, or this is a keeper's phone, which holds none.
       if (!before) continue;
       const after = {...revalued(before, changed, books), finishedAt: actor.at};
-      const amountCents = checkOf(before).differenceCents - checkOf(after).differenceCents;
+      const amountCents =
+        checkInvoice(before).differenceCents - checkInvoice(after).differenceCents;
       const subject = {id: invoiceId, warehouseId: changed[0].warehouseId};
       supplierInvoices.push(after);
       if (amountCents !== 0)

@@ -61,9 +61,13 @@ export type InvoiceFigures = Pick<SupplierInvoice, 'amountCents' | 'includesDepo
 /** Above 0, `differenceCents` is what the supplier has billed too much. */
 export type InvoiceCheck = Value & {billedCents: number; differenceCents: number};
 
+export function isPurchaseReturn(document: Billable): document is PurchaseReturn {
+  return 'settlement' in document;
+}
+
 export function coveredOf(document: Billable, types: Tables['packagingTypes']): Covered {
   const documentId = document.id;
-  return 'settlement' in document
+  return isPurchaseReturn(document)
     ? {documentTable: 'purchaseReturns', documentId, ...valueOfReturn(document, types)}
     : {documentTable: 'receipts', documentId, ...valueOfReceipt(document, types)};
 }
@@ -72,7 +76,7 @@ export function isCreditNote({covers}: Pick<SupplierInvoice, 'covers'>): boolean
   return covers.length > 0 && covers.every(each => each.documentTable === 'purchaseReturns');
 }
 
-export function checkOf(invoice: InvoiceFigures): InvoiceCheck {
+export function checkInvoice(invoice: InvoiceFigures): InvoiceCheck {
   const {amountCents, includesDeposits, covers} = invoice;
   const billedCents = isCreditNote(invoice) ? 0 - amountCents : amountCents;
   const goodsCents = sumOf(covers, each => each.goodsCents);

@@ -4,6 +4,7 @@ import {bagsAfter, cashOfPayment, undone} from '../cash/bag';
 import {type Actor} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
+import {sumOf} from '../lists';
 import {Refused} from '../refusal';
 import {newVoidable, originalOf, voided, type Voidable} from '../voiding';
 import {oppositeOf, paymentEntry, postEntry, postToAccount, type Cover} from './account';
@@ -42,6 +43,11 @@ export type Payment = Voidable &
     /** It dates from when cash was handed in on paper, so it is in nobody's bag. */
     isOnPaper: boolean;
   };
+
+/** The part of a payment that covers no invoice yet. */
+export function leftOverOf({amountCents, covers}: Payment): number {
+  return amountCents - sumOf(covers, cover => cover.cents);
+}
 
 /** The money has changed hands, so an invoice or an IOU that was paid meanwhile refuses nothing. */
 export function takePayment(payload: PaymentPayload, books: Books, actor: Actor): Changes {

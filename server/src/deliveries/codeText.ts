@@ -6,6 +6,7 @@ import {
   type ReturnLine,
 } from '@draybook/domain';
 import type {Caller} from '../accounts/caller';
+import {companyOf} from '../accounts/companies';
 import type {Database} from '../database/schema';
 import type {Language} from '../languages';
 import {BookReader} from '../outbox/BookReader';
@@ -49,11 +50,7 @@ export async function codeText(
   await readDelivery({deliveryId}, read);
   const {orderId, customerId} = mustBeOwnOpenDelivery(read.books, deliveryId, caller.userId);
   await read.one('customers', customerId);
-  const company = await db
-    .selectFrom('orgs')
-    .select(['name', 'country'])
-    .where('id', '=', caller.orgId)
-    .executeTakeFirstOrThrow();
+  const company = await companyOf(db, caller.orgId);
   const {number, totalCents} = orderWithLess(mustFind(read.books, 'orders', orderId), notTaken);
   // The currency's code, since most of their signs would cost a second segment.
   const {currency, decimals} = caller;

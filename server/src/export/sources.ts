@@ -1,4 +1,12 @@
-import type {Dated, Document, DocumentTable, Rows, TableName, TypeCount} from '@draybook/domain';
+import type {
+  Dated,
+  Document,
+  DocumentTable,
+  Rows,
+  TableName,
+  TableOf,
+  TypeCount,
+} from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Fields} from '../database/fields';
 import {wireRow} from '../database/wireRow';
@@ -13,7 +21,6 @@ const PAGE_ROWS = 200;
 export type Source<Row> = (scope: Scope) => AsyncIterable<Row[]>;
 
 type FieldOf<Table extends TableName> = keyof Rows[Table] & string;
-type TableOf<Shape> = {[Table in TableName]: Rows[Table] extends Shape ? Table : never}[TableName];
 type EntryOf<List> = List extends readonly (infer Entry)[] ? Entry : never;
 
 /** The query has one column of JSON, named `row`. */

@@ -1,5 +1,6 @@
 import {postStockCount, type Actor, type ImportCounts} from '@draybook/domain';
 import {sql} from 'kysely';
+import {companyOf} from '../accounts/companies';
 import type {DatabasePool} from '../database/DatabasePool';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn, type Turn} from '../outbox/companyTurn';
@@ -27,11 +28,7 @@ export async function importFile(
   job: Job,
   reader: ReaderProcess,
 ): Promise<ImportCounts> {
-  const {version} = await db
-    .selectFrom('orgs')
-    .select('version')
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const {version} = await companyOf(db, orgId);
   const forecast = await reader.run('writes', job, await readKnown(db, orgId, job.kind));
   // Taking the turn would raise the company's version, also with nothing to write.
   if (forecast.counts.created + forecast.counts.updated === 0) return forecast.counts;

@@ -1,15 +1,15 @@
-import {dayOf, sumOf, type Payment} from '@draybook/domain';
+import {dayOf, leftOverOf, type Payment} from '@draybook/domain';
 import type {Desk} from './Desk';
 import {joined, table, type Block, type Paper} from './Paper';
 import {nameIn, storeParty} from './parts';
 
-function coversOf({covers, amountCents}: Payment, {words, money, day, scope}: Desk): Block[] {
-  const uses = covers.map(({table: kind, number, signedAt, cents}) => ({
+function coversOf(payment: Payment, {words, money, day, scope}: Desk): Block[] {
+  const uses = payment.covers.map(({table: kind, number, signedAt, cents}) => ({
     what: joined([words.documents[kind ?? 'orders'], number], ' '),
     when: day(dayOf(signedAt, scope.timeZone)),
     cents,
   }));
-  const restCents = amountCents - sumOf(covers, cover => cover.cents);
+  const restCents = leftOverOf(payment);
   if (restCents > 0) uses.push({what: words.onAccount, when: '', cents: restCents});
   return table(uses, [
     [words.covers, 'words', use => use.what],

@@ -1,4 +1,4 @@
-import {field, limits, type TableName} from '@draybook/domain';
+import {field, limits, type Rows, type TableOf} from '@draybook/domain';
 import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Caller} from '../accounts/caller';
@@ -10,12 +10,14 @@ import {sharing, visibleTo} from '../sync/access';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-/** The records that name a photo, each with the column of the person who took it. */
-const recordsWithPhotos: {table: TableName; takenBy: string}[] = [
-  {table: 'receipts', takenBy: 'createdBy'},
-  {table: 'visits', takenBy: 'userId'},
-  {table: 'deliveries', takenBy: 'photoBy'},
-];
+type TableWithPhotos = TableOf<{photoId: string | null}>;
+
+/** For each record that names a photo, the field of the person who took it. */
+const takers: {[Table in TableWithPhotos]: keyof Rows[Table]} = {
+  receipts: 'createdBy',
+  visits: 'userId',
+  deliveries: 'photoBy',
+};
 
 const params = z.object({id: field.id});
 
@@ -28,9 +30,9 @@ async function isOnVisibleRecord(
   caller: Caller,
   photo: {id: string; userId: string},
 ): Promise<boolean> {
-  for (const {table, takenBy} of recordsWithPhotos) {
+  for (const table of Object.keys(takers) as TableWithPhotos[]) {
     if (!sharing[table].roles.includes(caller.role)) continue;
-    const ofTaker = sql`${sql.ref(takenBy)} = ${photo.userId}`;
+    const ofTaker = sql`${sql.ref(takers[table])} = ${photo.userId}`;
     const namesIt = sql`photo_id = ${photo.id} and ${ofTaker} and ${visibleTo(caller, table)}`;
     if ((await selectRows(db, caller.orgId, table, namesIt)).length > 0) return true;
   }

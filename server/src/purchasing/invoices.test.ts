@@ -1,4 +1,4 @@
-import {checkOf, notTakenInBy} from '@draybook/domain';
+import {checkInvoice, notTakenInBy} from '@draybook/domain';
 import {expect, test} from 'vitest';
 import {newBuyer} from '../../../tests/support/buying';
 
@@ -56,7 +56,7 @@ test.each([
 
     const id = await bills(cents, [receipt], {includesDeposits});
 
-    expect(checkOf(await manager.record('supplierInvoices', id))).toMatchObject({
+    expect(checkInvoice(await manager.record('supplierInvoices', id))).toMatchObject({
       depositCents: 900,
       differenceCents: 0,
     });

@@ -1,6 +1,6 @@
 import {arrivalFigures, groupBy, type ArrivalsReport, type ArrivalTotals} from '@draybook/domain';
 import {sql} from 'kysely';
-import {countsTowardsFillRate} from '../purchasing/routes';
+import {countsTowardsFillRate} from '../purchasing/fillRate';
 import {productUnits, sumsByUnit} from './byUnit';
 import {during, endOf, localDayOf, rowsOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';

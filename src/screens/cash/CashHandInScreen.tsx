@@ -1,13 +1,14 @@
 import {stands, type CashHandIn} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Footer, KeyValue, Page} from '../../components';
+import {Card, KeyValue, Page} from '../../components';
 import {useGo} from '../../hooks/useGo';
 import {useShareNote} from '../../hooks/useShareNote';
 import {useName} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {ShareFooter} from '../shared/ShareFooter';
 import {useVoiding} from '../shared/useVoiding';
 import {VoidHead} from '../shared/VoidHead';
 import {WithRecord} from '../shared/WithRecord';
@@ -50,12 +51,7 @@ function HandInPage({handIn}: {handIn: CashHandIn}): ReactElement {
           menu={[voiding.action]}
         />
       }
-      footer={
-        <Footer>
-          <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
-          <Button label={t('kit.done')} onPress={go.back} />
-        </Footer>
-      }>
+      footer={<ShareFooter onShare={share} />}>
       {stands(handIn) && <PostedHead document={handIn} place={holder} badge={badge} />}
       <VoidHead
         document={handIn}

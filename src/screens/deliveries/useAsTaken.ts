@@ -1,12 +1,11 @@
-import {orderWithLess, sumOf, type Delivery, type Order} from '@draybook/domain';
+import {leavesSomeOf, orderWithLess, type Delivery, type Order} from '@draybook/domain';
 import {useDueOn} from '../sales/orders/useDueOn';
 import {useNotTaken} from './signOff/useNotTaken';
 
 /** The order as the store takes it, also before that is signed for. */
 export function useAsTaken(order: Order, {finishedAt}: Delivery): Order {
   const {notTaken} = useNotTaken(order.id);
-  const takesAny = sumOf(notTaken, line => line.qty) < sumOf(order.lines, line => line.qty);
-  return finishedAt || !takesAny ? order : orderWithLess(order, notTaken);
+  return finishedAt || !leavesSomeOf(order, notTaken) ? order : orderWithLess(order, notTaken);
 }
 
 export function useToCollect(order: Order, delivery: Delivery): number {

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {blankCount} from '../../features/count';
-import {kindOfDraft, type DraftOf} from '../../features/draftShapes';
+import {draftsOfKind, type DraftOf} from '../../features/draftShapes';
 import type {State} from '../../features/store';
 import {useDraft, type Draft} from '../../hooks/useDraft';
 import type {PickListParams} from '../../params/deliveries';
@@ -13,8 +13,5 @@ export function usePickListDraft({id, orderIds}: PickListParams): Draft<PickList
 
 export const selectPickLists = createSelector(
   [(state: State): State['drafts'] => state.drafts],
-  drafts =>
-    Object.entries(drafts)
-      .filter(([key]) => kindOfDraft(key) === 'pickList')
-      .map(([, draft]) => draft as PickListDraft),
+  drafts => draftsOfKind(drafts, 'pickList'),
 );

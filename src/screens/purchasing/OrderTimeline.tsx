@@ -1,4 +1,4 @@
-import {newestFirst, type PurchaseOrder} from '@draybook/domain';
+import {isPurchaseReturn, newestFirst, type PurchaseOrder} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, ListRow, RowGroup, SectionTitle} from '../../components';
@@ -35,7 +35,7 @@ export function OrderTimeline({order}: {order: PurchaseOrder}): ReactElement {
         {documents
           .sort(newestFirst)
           .map(document =>
-            'settlement' in document ? (
+            isPurchaseReturn(document) ? (
               <PurchaseReturnRow key={document.id} purchaseReturn={document} />
             ) : (
               <ReceiptRow key={document.id} receipt={document} />

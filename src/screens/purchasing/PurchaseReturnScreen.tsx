@@ -9,9 +9,9 @@ import {TypeLines} from '../empties/TypeLines';
 import {useTypeParagraph} from '../empties/useTypeParagraph';
 import {PostedHead} from '../shared/PostedHead';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {ShareFooter} from '../shared/ShareFooter';
 import {useProductWords} from '../shared/useProductWords';
 import {WithRecord} from '../shared/WithRecord';
-import {NoteFooter} from './NoteFooter';
 import {ReceiptRow} from './ReceiptRow';
 
 function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElement {
@@ -44,7 +44,7 @@ function PurchaseReturnPage({sentBack}: {sentBack: PurchaseReturn}): ReactElemen
   return (
     <Page
       header={<ScreenHeader title={t('purchasing.return')} subtitle={supplier} />}
-      footer={<NoteFooter onShare={share} />}>
+      footer={<ShareFooter label={t('purchasing.shareNote')} onShare={share} />}>
       <PostedHead
         document={sentBack}
         place={useName('warehouses', sentBack.warehouseId)}

@@ -14,9 +14,9 @@ import {PackagingCorrectionSheet} from '../empties/PackagingCorrectionSheet';
 import {ReceiptExchange} from '../empties/ReceiptExchange';
 import {Photo} from '../shared/photos/Photo';
 import {ScreenHeader} from '../shared/ScreenHeader';
+import {ShareFooter} from '../shared/ShareFooter';
 import {WithRecord} from '../shared/WithRecord';
 import {CorrectionSheet} from './CorrectionSheet';
-import {NoteFooter} from './NoteFooter';
 import {ReceiptHead} from './ReceiptHead';
 import {ReceiptSequel} from './ReceiptSequel';
 import {ReceiptValue} from './ReceiptValue';
@@ -98,7 +98,7 @@ function ReceiptPage({
           ]}
         />
       }
-      footer={<NoteFooter onShare={shareNote} />}>
+      footer={<ShareFooter label={t('purchasing.shareNote')} onShare={shareNote} />}>
       {problem && <Notice tone="bad" {...textOf(problem)} />}
       <RefusedWork recordId={receiptId} />
       <ReceiptHead receipt={receipt} order={order} />

@@ -15,12 +15,10 @@ import {
 import {v4 as newId} from 'uuid';
 import {countOf, expectedOrCounted, lineOf, linesCounted, withTyped} from '../../features/count';
 import {straysOf, withoutStrays} from '../../features/countScans';
-import type {DraftKey, DraftOf} from '../../features/draftShapes';
+import {draftsOfKind, type DraftKey, type DraftOf} from '../../features/draftShapes';
 import type {State} from '../../features/store';
 import type {Truck} from '../../params/purchasing';
 import type {ExpectedLine} from '../shared/counting/ExpectedLine';
-
-const FOLDER = 'arrival/';
 
 export type ArrivalDraft = DraftOf<'arrival'>;
 
@@ -28,9 +26,9 @@ export type ArrivalDraft = DraftOf<'arrival'>;
 export type ReviewLine = Required<ArrivingLine> & {qtyDue: number};
 
 export function arrivalKeyOf(truck: Truck): DraftKey<'arrival'> {
-  if (truck.refused) return `${FOLDER}${truck.refused.id}`;
-  if (truck.replacesId) return `${FOLDER}again/${truck.replacesId}`;
-  return `${FOLDER}${truck.purchaseOrderId ?? `${truck.supplierId}/${truck.warehouseId}`}`;
+  if (truck.refused) return `arrival/${truck.refused.id}`;
+  if (truck.replacesId) return `arrival/again/${truck.replacesId}`;
+  return `arrival/${truck.purchaseOrderId ?? `${truck.supplierId}/${truck.warehouseId}`}`;
 }
 
 /** It starts from the receipt that the server refused, or from a reversed one, or from nothing. */
@@ -72,9 +70,7 @@ export function selectIsBeingCounted(state: State, truck: Truck): boolean {
 
 /** The trucks whose goods are partly counted and not yet posted. */
 export function selectTrucksInHand({drafts}: State): Truck[] {
-  return Object.entries(drafts)
-    .filter(([key]) => key.startsWith(FOLDER))
-    .map(([, draft]) => draft as ArrivalDraft)
+  return draftsOfKind(drafts, 'arrival')
     .filter(isStarted)
     .flatMap(draft => draft.truck ?? []);
 }

@@ -1,5 +1,4 @@
-import type {Payloads} from '@draybook/domain';
-import {stands, type Voiding} from '@draybook/domain';
+import {stands, type Entity, type Payloads, type Voiding} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
@@ -7,13 +6,7 @@ import {ReasonSheet, type MenuAction} from '../../components';
 import {useSend} from '../../hooks/useSend';
 import {useMay} from '../../hooks/workspace';
 
-type VoidCommand =
-  | 'paymentVoid'
-  | 'refundVoid'
-  | 'salesReturnVoid'
-  | 'recoveryVoid'
-  | 'cashHandInVoid'
-  | 'supplierInvoiceVoid';
+type VoidCommand = Extract<Entity, `${string}Void`>;
 
 /** A record's menu action that voids it, for those who may, and the sheet that asks why. */
 export function useVoiding<Name extends VoidCommand>(

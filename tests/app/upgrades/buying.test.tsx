@@ -1,4 +1,4 @@
-import {checkOf, orderedCostOf} from '@draybook/domain';
+import {checkInvoice, orderedCostOf} from '@draybook/domain';
 import {screen} from '@testing-library/react-native';
 import {openPhone} from '../../support/phone';
 import {updatedInACellar, upgradedFrom} from '../../support/release';
@@ -25,7 +25,7 @@ test("a receipt and a return from 1.0 are invoiced at their order's costs", asyn
     returnIds: [ids.purchaseReturn],
   });
 
-  expect(checkOf(await manager.record('supplierInvoices', id)).differenceCents).toBe(0);
+  expect(checkInvoice(await manager.record('supplierInvoices', id)).differenceCents).toBe(0);
 });
 
 test("1.0's products get their usual supplier from their last receipt", async () => {

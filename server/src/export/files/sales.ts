@@ -1,4 +1,4 @@
-import {depositOnLine, sumOf, worthOf} from '@draybook/domain';
+import {creditOf, depositOnLine, worthOf} from '@draybook/domain';
 import {money, time} from '../csv';
 import {csvFile, type FilesOf} from '../CsvFile';
 import {documents, linesOf} from '../sources';
@@ -67,7 +67,7 @@ export const salesFiles: FilesOf<'orders' | 'deliveries' | 'salesReturns'> = {
       Quantity: ({line}) => line.qty,
       Reason: ({line}) => line.reason,
       Credited: ({line}) => line.qtyCredited,
-      Credit: ({line}) => money(sumOf(line.credits, credit => credit.cents)),
+      Credit: ({line}) => money(creditOf(line)),
       Voided: ({document}) => time(document.voidedAt),
     })),
   ],

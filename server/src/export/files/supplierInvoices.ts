@@ -1,4 +1,4 @@
-import {checkOf, type Covered} from '@draybook/domain';
+import {checkInvoice, type Covered} from '@draybook/domain';
 import {sql} from 'kysely';
 import {onDays} from '../../reports/scope';
 import {money} from '../csv';
@@ -23,9 +23,9 @@ export const supplierInvoiceFiles: FilesOf<'supplierInvoices'> = {
       Supplier: row => names.supplier(row.supplierId),
       'Invoice number': row => row.invoiceNumber,
       'Invoice date': row => row.day,
-      Amount: row => money(checkOf(row).billedCents),
+      Amount: row => money(checkInvoice(row).billedCents),
       'Includes deposits': row => row.includesDeposits,
-      Difference: row => money(checkOf(row).differenceCents),
+      Difference: row => money(checkInvoice(row).differenceCents),
       ...voidColumns(names),
     })),
     csvFile('supplier-invoice-lines', covered, () => ({

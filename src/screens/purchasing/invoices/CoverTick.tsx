@@ -1,4 +1,4 @@
-import {coveredOf, type Billable} from '@draybook/domain';
+import {coveredOf, isPurchaseReturn, type Billable} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Checkbox, Text} from '../../../components';
@@ -20,7 +20,7 @@ export function CoverTick({document, ...tick}: Props): ReactElement {
   return (
     <Card tone={tick.value ? 'accent' : undefined}>
       <Checkbox label={title} hint={`${detail} · ${worth}`} {...tick} />
-      {'settlement' in document && document.settlement === 'replace' && (
+      {isPurchaseReturn(document) && document.settlement === 'replace' && (
         <Text variant="detail">{t('buying.tickWithReplacement')}</Text>
       )}
     </Card>

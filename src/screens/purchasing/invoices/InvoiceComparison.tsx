@@ -1,5 +1,5 @@
 import {
-  checkOf,
+  checkInvoice,
   costOf,
   hasCost,
   notTakenInBy,
@@ -25,7 +25,7 @@ export function InvoiceComparison({invoice, receipts}: Props): ReactElement {
   const words = useProductWords();
   const products = useTable('products');
   const {tone} = useVerdict(invoice);
-  const {billedCents, goodsCents, depositCents, differenceCents} = checkOf(invoice);
+  const {billedCents, goodsCents, depositCents, differenceCents} = checkInvoice(invoice);
   const notTaken = notTakenInBy(receipts);
 
   function detailOf({productId, caseSize, qtyMissing, qtyRefused}: NotTakenIn): string {

@@ -1,4 +1,4 @@
-import {checkOf, stands, type SupplierInvoice} from '@draybook/domain';
+import {checkInvoice, stands, type SupplierInvoice} from '@draybook/domain';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, ListRow, Row, Text} from '../../../components';
@@ -26,7 +26,7 @@ function InvoiceCard({invoice}: {invoice: SupplierInvoice}): ReactElement {
       />
       <Row justify="space-between" wrap>
         <Badge {...badge} />
-        <Text variant="strong">{format.money(checkOf(invoice).billedCents)}</Text>
+        <Text variant="strong">{format.money(checkInvoice(invoice).billedCents)}</Text>
       </Row>
     </Card>
   );

@@ -1,4 +1,4 @@
-import type {Billable} from '@draybook/domain';
+import {isPurchaseReturn, type Billable} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../i18n/FormatContext';
 
@@ -9,7 +9,7 @@ export function useCoveredText(): (document: Billable) => {title: string; detail
   return document => {
     const number = document.number ?? t('sync.waitingToSend');
     const day = format.day(format.dayOf(document.createdAt));
-    if ('settlement' in document)
+    if (isPurchaseReturn(document))
       return {
         title: `${number} · ${t(`purchasing.settlements.${document.settlement}`)}`,
         detail: day,

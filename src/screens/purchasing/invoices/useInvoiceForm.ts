@@ -1,4 +1,5 @@
 import {
+  isPurchaseReturn,
   newestFirst,
   type Billable,
   type PurchaseReturn,
@@ -53,7 +54,7 @@ export function useInvoiceForm(initial: Partial<SupplierInvoicePayload> = {}): I
     useHistory('purchaseReturns', {where: {supplierId, invoiceId: null}, onlyThisPhone}),
   ];
   const idsLike = (document: Billable): typeof receiptIds =>
-    'settlement' in document ? returnIds : receiptIds;
+    isPurchaseReturn(document) ? returnIds : receiptIds;
   const ticked = {
     receipts: receiptIds.value.flatMap(id => receipts[id] ?? []),
     returns: returnIds.value.flatMap(id => returns[id] ?? []),
@@ -81,7 +82,7 @@ export function useInvoiceForm(initial: Partial<SupplierInvoicePayload> = {}): I
       if (!receipts[id] && !returns[id])
         store.dispatch(
           fetched(
-            'settlement' in document ? {purchaseReturns: [document]} : {receipts: [document]},
+            isPurchaseReturn(document) ? {purchaseReturns: [document]} : {receipts: [document]},
           ),
         );
       const ids = idsLike(document);

@@ -1,8 +1,5 @@
 import {useCallback} from 'react';
-import {useTable} from '../../../hooks/workspace';
-
-type NamedTable =
-  'customers' | 'members' | 'packagingTypes' | 'products' | 'suppliers' | 'warehouses';
+import {useTable, type NamedTable} from '../../../hooks/workspace';
 
 /** Reports carry ids, and the phone has the names. This reads the id from a row's field. */
 export function useNames<Field extends string>(

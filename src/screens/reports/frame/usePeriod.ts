@@ -1,4 +1,4 @@
-import {addDays, type Period} from '@draybook/domain';
+import {addDays, monthUpTo, type Period} from '@draybook/domain';
 import {useState} from 'react';
 import {useToday} from '../../../hooks/workspace';
 import type {PeriodChoice} from '../../../params/reports';
@@ -7,7 +7,7 @@ export type PeriodFilter = {choice: PeriodChoice; period: Period; choose(to: Per
 
 function periodOf(choice: PeriodChoice, today: string): Period {
   if (typeof choice !== 'string') return choice;
-  const starts = {week: addDays(today, -6), today, month: `${today.slice(0, 8)}01`};
+  const starts = {week: addDays(today, -6), today, month: monthUpTo(today).from};
   return {from: starts[choice], to: today};
 }
 

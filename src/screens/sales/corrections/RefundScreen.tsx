@@ -1,13 +1,14 @@
 import {stands, type Refund} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Divider, Footer, KeyValue, Page, Text} from '../../../components';
+import {Card, Divider, KeyValue, Page, Text} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useShareNote} from '../../../hooks/useShareNote';
 import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {ShareFooter} from '../../shared/ShareFooter';
 import {useVoiding} from '../../shared/useVoiding';
 import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
@@ -43,12 +44,7 @@ function RefundPage({refund}: {refund: Refund}): ReactElement {
           menu={[voiding.action]}
         />
       }
-      footer={
-        <Footer>
-          <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
-          <Button label={t('kit.done')} onPress={go.back} />
-        </Footer>
-      }>
+      footer={<ShareFooter onShare={share} />}>
       {stands(refund) && <PostedHead document={refund} place={customer} />}
       <VoidHead
         document={refund}

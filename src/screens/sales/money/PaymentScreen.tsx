@@ -2,10 +2,8 @@ import {stands, type Payment} from '@draybook/domain';
 import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
   Card,
   Divider,
-  Footer,
   KeyValue,
   ListRow,
   Page,
@@ -18,6 +16,7 @@ import {useName} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {ShareFooter} from '../../shared/ShareFooter';
 import {useVoiding} from '../../shared/useVoiding';
 import {VoidHead} from '../../shared/VoidHead';
 import {WithRecord} from '../../shared/WithRecord';
@@ -50,12 +49,7 @@ function PaymentPage({payment}: {payment: Payment}): ReactElement {
           menu={[...accountActions, voiding.action]}
         />
       }
-      footer={
-        <Footer>
-          <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
-          <Button label={t('kit.done')} onPress={go.back} />
-        </Footer>
-      }>
+      footer={<ShareFooter onShare={share} />}>
       {stands(payment) && <PostedHead document={payment} place={customer} />}
       <VoidHead
         document={payment}

@@ -1,4 +1,4 @@
-import {balanceOf, sumOf, type Payment} from '@draybook/domain';
+import {balanceOf, leftOverOf, type Payment} from '@draybook/domain';
 import {useTranslation} from 'react-i18next';
 import {useCredit} from '../../../hooks/useCredit';
 import {useShareNote} from '../../../hooks/useShareNote';
@@ -38,9 +38,9 @@ export function usePaymentSlip(payment: Payment): SlipWords {
   }
   if (unsignedCents > 0) facts.push({label: t('money.unsigned'), value: money(unsignedCents)});
 
-  function partsOf({covers}: Payment): Part[] {
-    const covered = covers.map(cover => ({...wordsOf(cover), value: money(cover.cents)}));
-    const restCents = amountCents - sumOf(covers, cover => cover.cents);
+  function usesOfMoney(): Part[] {
+    const covered = payment.covers.map(cover => ({...wordsOf(cover), value: money(cover.cents)}));
+    const restCents = leftOverOf(payment);
     if (restCents === 0) return covered;
     const waits = account?.unsigned.some(({orderId}) =>
       [forOrderId, ...orderIds].includes(orderId),
@@ -51,7 +51,7 @@ export function usePaymentSlip(payment: Payment): SlipWords {
     return [...covered, {...rest, value: money(restCents)}];
   }
 
-  const parts = voidedAt ? [] : partsOf(payment);
+  const parts = voidedAt ? [] : usesOfMoney();
   const head = [
     {label: t('customers.customer'), value: customer},
     {label: t('money.amount'), value: money(amountCents)},

@@ -1,19 +1,17 @@
 import {pricesFor, type Books, type GivenLine, type OrderPayload} from '@draybook/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {v4 as newId} from 'uuid';
-import type {DraftKey, DraftOf} from '../../../features/draftShapes';
+import {draftsOfKind, type DraftKey, type DraftOf} from '../../../features/draftShapes';
 import type {State} from '../../../features/store';
 
 export type OrderDraft = DraftOf<'order'>;
 export type DraftLine = OrderDraft['lines'][number];
 
-const FOLDER = 'order/';
-
 export function draftKeyOf(
   customerId: string,
   refused: OrderPayload | undefined,
 ): DraftKey<'order' | 'orderFix'> {
-  return refused ? `orderFix/${refused.id}` : `${FOLDER}${customerId}`;
+  return refused ? `orderFix/${refused.id}` : `order/${customerId}`;
 }
 
 export function newDraft(customerId: string, refused: OrderPayload | undefined): OrderDraft {
@@ -30,11 +28,7 @@ export function newDraft(customerId: string, refused: OrderPayload | undefined):
 
 export const selectOrderDrafts = createSelector(
   [(state: State): State['drafts'] => state.drafts],
-  drafts =>
-    Object.entries(drafts)
-      .filter(([key]) => key.startsWith(FOLDER))
-      .map(([, draft]) => draft as OrderDraft)
-      .filter(draft => draft.lines.length > 0),
+  drafts => draftsOfKind(drafts, 'order').filter(draft => draft.lines.length > 0),
 );
 
 /** At the store's prices of today. A line that is being fixed keeps those that it was sold at. */

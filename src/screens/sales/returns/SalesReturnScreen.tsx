@@ -7,13 +7,14 @@ import {
 } from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Footer, KeyValue, ListRow, Page, RowGroup} from '../../../components';
+import {Card, KeyValue, ListRow, Page, RowGroup} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useShareNote} from '../../../hooks/useShareNote';
 import {useName, useTable} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import {PostedHead} from '../../shared/PostedHead';
 import {ScreenHeader} from '../../shared/ScreenHeader';
+import {ShareFooter} from '../../shared/ShareFooter';
 import {usePriceWords} from '../../shared/usePriceWords';
 import {useProductWords} from '../../shared/useProductWords';
 import {useVoiding} from '../../shared/useVoiding';
@@ -88,12 +89,7 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
           menu={menu}
         />
       }
-      footer={
-        <Footer>
-          <Button variant="soft" icon="share-variant" label={t('shell.share')} onPress={share} />
-          <Button label={t('kit.done')} onPress={go.back} />
-        </Footer>
-      }>
+      footer={<ShareFooter onShare={share} />}>
       {stands(taken) && (
         <PostedHead
           document={taken}

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Button, Footer} from '../../components';
 import {useGo} from '../../hooks/useGo';
 
-export function NoteFooter({onShare}: {onShare(): Promise<void>}): ReactElement {
+type Props = {label?: string; onShare(): Promise<void>};
+
+/** Share and Done, under a finished document. */
+export function ShareFooter({label, onShare}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   return (
@@ -11,7 +14,7 @@ export function NoteFooter({onShare}: {onShare(): Promise<void>}): ReactElement 
       <Button
         variant="soft"
         icon="share-variant"
-        label={t('purchasing.shareNote')}
+        label={label ?? t('shell.share')}
         onPress={onShare}
       />
       <Button label={t('kit.done')} onPress={go.back} />
