@@ -42,6 +42,10 @@ export function noticeAbout(
   };
 }
 
+export function seenBy(notice: ManagerNotice, {userId, at}: Actor): ManagerNotice {
+  return {...notice, seenBy: userId, finishedAt: at};
+}
+
 export const noticesSeenPayload = z.object({
   id: field.id,
   noticeIds: z.array(field.id).max(limits.lines, 'tooManyLines'),
@@ -57,6 +61,6 @@ export function markNoticesSeen(
     notices: [...new Set(noticeIds)]
       .map(id => mustFind(books, 'notices', id))
       .filter(notice => !notice.seenBy)
-      .map(notice => ({...notice, seenBy: actor.userId, finishedAt: actor.at})),
+      .map(notice => seenBy(notice, actor)),
   };
 }

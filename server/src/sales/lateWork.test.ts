@@ -15,6 +15,16 @@ test('a return gets its credit once the photo of an earlier delivery is approved
   ]);
 });
 
+test('approving that photo closes the notice of goods that were never bought', async () => {
+  const {trade, money, manager} = await newLedger();
+  const orderId = await money.photographs(48);
+  await money.returned(6);
+
+  await trade.approves(orderId);
+
+  expect(Object.values((await manager.books()).notices)).toMatchObject([{seenBy: manager.userId}]);
+});
+
 test('a return that syncs late gets no credit for goods that were signed for after it', async () => {
   const {trade, money} = await newLedger();
   await trade.delivers(10);

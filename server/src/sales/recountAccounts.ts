@@ -4,6 +4,7 @@ import {
   type Changes,
   type CustomerAccount,
   type CustomerPurchases,
+  type ManagerNotice,
   type RowLists,
   type Rows,
   type SalesReturn,
@@ -19,11 +20,14 @@ import {overlaid, recountStore, type Recounted, type Store} from './recountStore
 /** Keeps the documents in memory few, also when an import touches every store. */
 export const STORES_AT_ONCE = 50;
 
-type StoreRows = StoreDocuments & {purchases: CustomerPurchases | undefined};
+type StoreRows = StoreDocuments & {
+  purchases: CustomerPurchases | undefined;
+  notices: ManagerNotice[];
+};
 type ByStore<Row> = (customerId: string) => Row[];
 
-function byStore<Row extends {customerId: string}>(rows: Row[] = []): ByStore<Row> {
-  const groups = groupBy(rows, row => row.customerId);
+function byStore<Row extends {customerId: string | null}>(rows: Row[] = []): ByStore<Row> {
+  const groups = groupBy(rows, row => row.customerId ?? '');
   return customerId => groups.get(customerId) ?? [];
 }
 
@@ -34,6 +38,7 @@ function rowsByStore(lists: Changes): (customerId: string) => StoreRows {
   const returnsOf = byStore(lists.salesReturns);
   const refundsOf = byStore(lists.refunds);
   const adjustmentsOf = byStore(lists.adjustments);
+  const noticesOf = byStore(lists.notices);
   return id => ({
     purchases: purchases.get(id),
     orders: ordersOf(id),
@@ -41,25 +46,27 @@ function rowsByStore(lists: Changes): (customerId: string) => StoreRows {
     salesReturns: returnsOf(id),
     refunds: refundsOf(id),
     adjustments: adjustmentsOf(id),
+    notices: noticesOf(id),
   });
 }
 
 async function readStored(
   {db, orgId}: Turn,
   ids: string[],
-): Promise<Pick<RowLists, keyof StoreDocuments | 'customerPurchases'>> {
+): Promise<Pick<RowLists, keyof StoreDocuments | 'customerPurchases' | 'notices'>> {
   const read = <Table extends keyof StoreDocuments>(table: Table): Promise<Rows[Table][]> =>
     selectRows(db, orgId, table, sql`customer_id = any(${ids})`);
-  const [customerPurchases, orders, payments, salesReturns, refunds, adjustments] =
+  const [customerPurchases, notices, orders, payments, salesReturns, refunds, adjustments] =
     await Promise.all([
       selectRows(db, orgId, 'customerPurchases', sql`id = any(${ids})`),
+      selectRows(db, orgId, 'notices', sql`finished_at is null and customer_id = any(${ids})`),
       read('orders'),
       read('payments'),
       read('salesReturns'),
       read('refunds'),
       read('adjustments'),
     ]);
-  return {customerPurchases, orders, payments, salesReturns, refunds, adjustments};
+  return {customerPurchases, notices, orders, payments, salesReturns, refunds, adjustments};
 }
 
 /** A store as this write will leave it. */
@@ -80,6 +87,7 @@ function storeAfter(account: CustomerAccount, stored: StoreRows, changed: StoreR
       refunds: overlaid(stored.refunds, changed.refunds),
       adjustments: overlaid(stored.adjustments, changed.adjustments),
     },
+    unseenNotices: stored.notices,
     goodsChangedAt: goodsChanges.sort()[0],
   };
 }

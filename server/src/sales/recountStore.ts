@@ -5,12 +5,14 @@ import {
   plus,
   recountGoods,
   recountMoney,
+  seenBy,
   stands,
   sumOf,
   uncreditedOf,
   type Actor,
   type CustomerAccount,
   type CustomerPurchases,
+  type ManagerNotice,
   type RowLists,
   type SalesReturn,
   type StoreDocuments,
@@ -22,6 +24,7 @@ export type Store = {
   account: CustomerAccount;
   purchases: CustomerPurchases;
   documents: StoreDocuments;
+  unseenNotices: ManagerNotice[];
   /** The earliest sign-off or return that this write makes or voids, if any. */
   goodsChangedAt: string | undefined;
 };
@@ -40,9 +43,23 @@ function unitsWithoutCredit(taken: SalesReturn | undefined): number {
   return sumOf(taken?.lines ?? [], uncreditedOf);
 }
 
+/** A manager's approval or void has found these returns their sale, which answers their notices. */
+function answeredNotices(
+  unseen: ManagerNotice[],
+  recredited: SalesReturn[],
+  actor: Actor,
+): ManagerNotice[] {
+  const credited = recredited.filter(taken => unitsWithoutCredit(taken) === 0).map(({id}) => id);
+  return unseen
+    .filter(
+      ({matter, documentId}) => matter.kind === 'neverBought' && credited.includes(documentId),
+    )
+    .map(notice => seenBy(notice, actor));
+}
+
 /** A store's account worked out from its documents, and those of them that this changes. */
 export function recountStore(
-  {account, purchases, documents, goodsChangedAt}: Store,
+  {account, purchases, documents, unseenNotices, goodsChangedAt}: Store,
   actor: Actor,
 ): Recounted {
   const {bought, recredited} = recountGoods(documents, goodsChangedAt);
@@ -68,9 +85,12 @@ export function recountStore(
       return isDeepStrictEqual(covered, payment.covers) ? [] : {...payment, covers: covered};
     }),
     salesReturns,
-    notices: salesReturns
-      .filter(taken => unitsWithoutCredit(taken) > unitsWithoutCredit(asItWas.get(taken.id)))
-      .flatMap(taken => neverBoughtNotices(taken, actor)),
+    notices: [
+      ...salesReturns
+        .filter(taken => unitsWithoutCredit(taken) > unitsWithoutCredit(asItWas.get(taken.id)))
+        .flatMap(taken => neverBoughtNotices(taken, actor)),
+      ...answeredNotices(unseenNotices, salesReturns, actor),
+    ],
     days: [...days].map(([day, items]) => ({customerId: account.id, day, items})),
   };
 }
