@@ -24,6 +24,7 @@ export function casesOf(
   return {
     productId: demo.idOf(drink.name),
     qty: cases * (drink.caseSize ?? 1),
+    caseSize: drink.caseSize ?? undefined,
     ...pricesAt(store, drink),
   };
 }
