@@ -1,8 +1,18 @@
 import type {Phone, Shot} from '../Shot';
+import {tellPhone} from '../tellPhone';
 
 async function openItem(phone: Phone, subject: string): Promise<void> {
   await phone.go('Approvals');
   await phone.tap(subject);
+}
+
+/** The other shots need the order, so this phone alone is told that it was cancelled. */
+async function cancelPhotographedOrder(phone: Phone): Promise<void> {
+  const delivery = (await phone.rows('deliveries')).find(({status}) => status === 'photo_pending');
+  const order = (await phone.rows('orders')).find(({id}) => id === delivery?.orderId);
+  await tellPhone(phone, {
+    changes: {orders: [{...order, status: 'cancelled', cancelReason: 'Ordered twice'}]},
+  });
 }
 
 const steps: Record<string, Shot['open']> = {
@@ -11,6 +21,10 @@ const steps: Record<string, Shot['open']> = {
   iou: phone => openItem(phone, 'Mill Street Liquor'),
   recovery: phone => openItem(phone, 'Beach Hut Snacks'),
   photo: phone => openItem(phone, 'Lock Lane Market'),
+  async 'photo-cancelled'(phone) {
+    await cancelPhotographedOrder(phone);
+    await openItem(phone, 'Lock Lane Market');
+  },
   async notices(phone) {
     await phone.go('Approvals');
     await phone.tap(phone.t('approvals.kinds.notices'));

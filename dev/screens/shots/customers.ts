@@ -26,6 +26,7 @@ const asRep: Record<string, Shot['open']> = {
   route: phone => phone.go('Route'),
   customers: phone => phone.go('Customers'),
   customer: phone => openStore(phone, 'Mill Street Liquor'),
+  'customer-on-list': phone => openStore(phone, 'The Anchor Bar'),
   'customer-overdue': phone => openStore(phone, 'Orchard Hotel'),
   async 'customer-history'(phone) {
     await openStore(phone, 'Corner Pantry');
@@ -75,6 +76,11 @@ const asManager: Record<string, Shot['open']> = {
   async 'route-form'(phone) {
     await phone.go('Routes');
     await phone.tap('Old Town');
+  },
+  async 'route-stops'(phone) {
+    await phone.go('RouteForm');
+    await phone.tap(phone.t('customers.addStops'));
+    await phone.tap('Corner Pantry');
   },
   async 'customer-rejected'(phone) {
     await openStore(phone, 'Bridge Deli');

@@ -1,6 +1,7 @@
 import type {Product} from '@draybook/domain';
 import {fetchTexts} from '../../preview/devApi';
 import type {Phone, Shot} from '../Shot';
+import {tellPhone} from '../tellPhone';
 
 async function openTask(phone: Phone, store = 'The Copper Kettle'): Promise<void> {
   await phone.go('Deliveries');
@@ -51,15 +52,7 @@ async function openFromDispatch(
 /** The demo's only driver has work, so this phone alone is told that all of it is gone. */
 async function withoutDeliveries(phone: Phone): Promise<void> {
   const deliveries = (await phone.rows('deliveries')).map(({id}) => id);
-  await phone.page.route(
-    /\/sync\?/,
-    async route => {
-      const response = await route.fetch();
-      await route.fulfill({json: {...(await response.json()), removed: {deliveries}}});
-    },
-    {times: 1},
-  );
-  await phone.tap(phone.t('sync.now'));
+  await tellPhone(phone, {removed: {deliveries}});
   await phone.go('Deliveries');
 }
 
@@ -87,6 +80,7 @@ const officeShots: Shot[] = [
       await startPicking(phone);
       await phone.tap(phone.t('shell.moreActions'));
       await phone.tap(phone.t('deliveries.picking.everything'));
+      await phone.tap(phone.t('counting.replaceCount'));
       await phone.tap(phone.t('deliveries.picking.assign'));
     },
   },
@@ -121,6 +115,7 @@ const driverSteps: Record<string, Shot['open']> = {
     const label = `Harbour Lager 330 ml, ${phone.t('counting.loose')}`;
     await phone.tap(phone.t('kit.less', {label}));
   },
+  cancelled: phone => phone.tap(phone.t('deliveries.cancelledFor', {store: 'Summit Bottle Shop'})),
   async 'code-offline'(phone) {
     await openTask(phone);
     await phone.offline();

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Phone, Shot} from '../Shot';
+import {tellPhone} from '../tellPhone';
 
 /** Scans one case of a pick list for all the open orders. */
 async function startList(phone: Phone): Promise<void> {
@@ -14,15 +15,7 @@ async function startList(phone: Phone): Promise<void> {
 async function withoutTheDriver(phone: Phone): Promise<void> {
   const drivers = (await phone.rows('members')).filter(({role}) => role === 'driver');
   const members = drivers.map(driver => ({...driver, active: false}));
-  await phone.page.route(
-    /\/sync\?/,
-    async route => {
-      const response = await route.fetch();
-      await route.fulfill({json: {...(await response.json()), changes: {members}}});
-    },
-    {times: 1},
-  );
-  await phone.tap(phone.t('sync.now'));
+  await tellPhone(phone, {changes: {members}});
   await phone.go('Dispatch');
 }
 

@@ -41,31 +41,55 @@ const asRep: Record<string, Shot['open']> = {
   },
 };
 
-/** The manager cuts the store's limit while the next sale is on its way. */
-async function refuseForCredit(phone: Phone, name: string): Promise<void> {
+/** The store's limit is cut while an order is on its way. It is back by the phone's next sync. */
+async function getRefused(phone: Phone): Promise<void> {
   const manager = new Client(phone.serverUrl, await fetchTokens(phone.serverUrl, 'manager'));
-  const store = await rowNamed(phone, 'customers', name);
+  const store = await rowNamed(phone, 'customers', 'Ferry Inn');
+  await startOrder(phone, store.name, [lager]);
   await phone.page.route('**/outbox', async route => {
     await manager.send('customer', {...store, creditLimitCents: 1_000});
     await route.continue();
   });
+  await phone.tap(phone.t('orders.submit'));
+  await phone.tap(phone.t('kit.back'));
+  await manager.send('customer', store);
 }
+
+/** What the phone notes on an item that a restored server no longer knows. */
+async function markOutboxLost({page}: Phone): Promise<void> {
+  await page.evaluate(async () => {
+    const {storage} = window.device;
+    const key = (await storage.getAllKeys()).find(each => each.includes('/outbox/'))!;
+    const item = JSON.parse((await storage.getItem(key))!);
+    await storage.setItem(key, JSON.stringify({...item, wasLost: true}));
+    window.restartApp();
+  });
+}
+
+const afterRefusal: Record<string, (phone: Phone) => Promise<void>> = {
+  'refused-list': phone => phone.go('Orders'),
+  'can-go-now': phone => phone.tap(phone.t('sync.now')),
+  async 'lost-in-restore'(phone) {
+    await markOutboxLost(phone);
+    await phone.tap(phone.t('sync.readyToSend', {count: 1}));
+  },
+};
 
 const asDriver: Record<string, Shot['open']> = {
   async 'van-form'(phone) {
     await startOrder(phone, 'Campsite Store', [lager]);
     await phone.tap(phone.t('orders.paidNow'));
   },
-  'van-sale': phone => openOrder(phone, order => order.mode === 'van'),
-  async 'van-refused'(phone) {
-    await startOrder(phone, 'Ferry Inn', [lager]);
-    await refuseForCredit(phone, 'Ferry Inn');
-    await phone.tap(phone.t('orders.sell'));
-  },
+  'van-sale': phone => openOrder(phone, order => order.mode === 'van' && order.status === 'signed'),
 };
 
 export const shots: Shot[] = [
   ...Object.entries(asRep).map(([name, open]): Shot => ({name, role: 'rep', open})),
+  ...Object.entries(afterRefusal).map(([name, then]): Shot => ({
+    name,
+    role: 'rep',
+    open: phone => getRefused(phone).then(() => then(phone)),
+  })),
   ...Object.entries(asDriver).map(([name, open]): Shot => ({name, role: 'driver', open})),
   {name: 'list-empty', role: 'newcomer', open: phone => phone.go('Orders')},
   {name: 'no-warehouse', role: 'newcomer', open: phone => phone.go('OrderForm')},

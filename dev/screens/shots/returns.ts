@@ -75,6 +75,7 @@ export const shots: Shot[] = [
   },
   {name: 'recoveries', role: 'driver', open: phone => phone.go('Recoveries')},
   {name: 'recovery-form', role: 'driver', open: fillRecovery},
+  {name: 'recovery-form-warehouse', role: 'rep', open: fillRecovery},
   {
     name: 'recovery',
     role: 'rep',
