@@ -32,7 +32,7 @@ export const orders = {
   notOnVan: '{{name}} isn’t on your van.',
   goods: 'Goods',
   deposit: 'Packaging deposit',
-  depositText: 'Deposits are owed in packaging, and are not part of the total.',
+  depositText: 'It is owed in packaging, apart from the total.',
   total: 'Order total',
   collectNow: 'Collect now',
   paidNow: 'Paid now',

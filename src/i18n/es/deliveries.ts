@@ -150,7 +150,7 @@ export const deliveries: typeof english = {
   noOutgoingText: 'Un pedido aparece aquí en cuanto lo envía un vendedor o un gerente.',
   orderedAgo: 'Pedido {{ago}}',
   leftAgo: 'Salió {{ago}}',
-  cancelOrder: 'Cancelar pedido',
+  cancelOrder: 'Cancelarlo',
   reassign: 'Reasignar',
   sendOut: 'Dar salida',
   givenTo: 'Asignado a {{name}}',

@@ -34,7 +34,7 @@ export const orders: typeof english = {
   notOnVan: '{{name}} no está en tu furgoneta.',
   goods: 'Mercancía',
   deposit: 'Depósito de envases',
-  depositText: 'El depósito se debe en envases y no forma parte del total.',
+  depositText: 'Se debe en envases, aparte del total.',
   total: 'Total del pedido',
   collectNow: 'Cobra ahora',
   paidNow: 'Paga ahora',

@@ -26,6 +26,7 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
   return (
     <>
       {sale.from.type === 'van' && <EmptyVanNotice vanId={sale.from.id} />}
+      {isBlocked && <CreditBlock customerId={customerId} overCents={sale.overCents} />}
       {lines.length > 0 ? (
         <TotalsCard totals={sale}>
           {!!priceList && <KeyValue label={t('catalogue.priceLists.one')} value={priceList} />}
@@ -36,7 +37,6 @@ export function Checkout({sale}: {sale: SaleInHand}): ReactElement {
       ) : (
         <RepeatOrder customerId={customerId} onRepeat={last => sale.change({lines: last})} />
       )}
-      {isBlocked && <CreditBlock customerId={customerId} overCents={sale.overCents} />}
       {lines.length > 0 && <PaidNow sale={sale} />}
       {!isBlocked && <AccountCard customerId={customerId} />}
       {sale.from.type === 'fixed' && lines.length > 0 && (

@@ -91,10 +91,10 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
   }
 
   return (
-    <Card tone={lastError ? 'bad' : undefined}>
+    <Card tone={problem ? 'bad' : undefined}>
       <ListRow
         icon={icon}
-        tone={lastError ? 'bad' : 'accent'}
+        tone={problem ? 'bad' : 'accent'}
         title={centsOf ? `${t(title)} · ${format.money(centsOf(payload))}` : t(title)}
         detail={[subject, format.dateTime(item.actor.at)].filter(Boolean).join(' · ')}
         trailing={
@@ -130,6 +130,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
           {fix && mayChange && maySend && (
             <Button
               compact
+              variant={problem ? 'primary' : 'soft'}
               label={t('sync.fix')}
               onPress={() => fix(payload, isWholeScreen ? {...go, to: go.instead} : go)}
             />
@@ -145,7 +146,7 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
             )}
             <Button
               compact
-              variant="soft"
+              variant={problem ? 'soft' : 'primary'}
               label={t('sync.sendAgain')}
               onPress={() => outbox.sendAgain(item).then(() => void sync.now(), notSaved)}
             />
