@@ -28,6 +28,17 @@ async function picksDay(phone, label, day) {
   await phone.tap('OK');
 }
 
+test('no report is taken from a 1.0 server', async () => {
+  const {phone} = await afterASale();
+  await phone.sees('$20');
+  const fault = {status: 200, body: '{"service":"draybook","status":"ready"}'};
+  phone.line.faults.push({path: '/health', fault});
+
+  await phone.open('VansReport');
+
+  expect(await screen.findByText('This didn’t load')).toBeVisible();
+});
+
 test('a range of days changes the figures', async () => {
   const {phone, ...company} = await afterASale(daysAgo(10));
   await returnsThree(company, addDays(today, -2));

@@ -21,7 +21,7 @@ export function ChartCard({label, figure, badge, filter, children, ...chart}: Pr
       <Row gap={space.xs} justify="space-between" wrap>
         <View accessible style={styles.words}>
           <Text variant="label">{label}</Text>
-          <Text variant="display" numberOfLines={2} adjustsFontSizeToFit>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
             {figure}
           </Text>
         </View>

@@ -7,7 +7,9 @@ import {useProductWords} from '../../shared/useProductWords';
 type ChartUnit<Part> = {chosen: Part | undefined; chips: ReactNode};
 
 /** A chart counts in one unit at a time. It has chips only where there is a choice. */
-export function useChartUnit<Part extends {unit: KnownUnit}>(parts: Part[]): ChartUnit<Part> {
+export function useChartUnit<Part extends {unit: KnownUnit; count?: number}>(
+  parts: Part[],
+): ChartUnit<Part> {
   const {t} = useTranslation();
   const words = useProductWords();
   const [tapped, setTapped] = useState<KnownUnit>();
@@ -17,7 +19,7 @@ export function useChartUnit<Part extends {unit: KnownUnit}>(parts: Part[]): Cha
     chips: chosen && parts.length > 1 && (
       <Chips
         label={t('catalogue.unit')}
-        options={parts.map(({unit}) => ({value: unit, label: words.unit(unit)}))}
+        options={parts.map(({unit, count}) => ({value: unit, label: words.unit(unit), count}))}
         value={chosen.unit}
         onChange={setTapped}
       />

@@ -1,9 +1,12 @@
 import type {Period, ReportAnswer, ReportName, ReportQuery} from '@draybook/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
+import type {AxiosInstance} from 'axios';
 import {useEffect, useMemo} from 'react';
 import {useAppSelector, useIsOnline, useWorkspace} from '../../../hooks/workspace';
 import {onlineApi} from '../../../services/onlineApi';
+import {problemOf} from '../../../services/problems';
+import {mustShareFormat} from '../../../sync/mustShareFormat';
 
 /** Every kept report is read at start-up, and no storage entry may pass 1 MB. */
 const MOST_KEPT_CHARACTERS = 100_000;
@@ -38,7 +41,19 @@ const {useReportQuery} = onlineApi.injectEndpoints({
   endpoints: build => ({
     // `occasion` isn't sent. A new one makes the query run again.
     report: build.query<object, {name: ReportName; params: object; occasion: unknown[]}>({
-      query: ({name, params}) => ({url: `/reports/${name}`, params}),
+      // A 1.0 server would answer too, without figures that these screens need.
+      async queryFn({name, params}, {extra}, _options, ask) {
+        const {http} = extra as {http: AxiosInstance};
+        try {
+          const [answer] = await Promise.all([
+            ask({url: `/reports/${name}`, params}),
+            mustShareFormat(http),
+          ]);
+          return answer.error ? {error: answer.error} : {data: answer.data as object};
+        } catch (error) {
+          return {error: problemOf(error)};
+        }
+      },
       providesTags: ['OwnWork'],
       structuralSharing: false,
     }),

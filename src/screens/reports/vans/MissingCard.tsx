@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyValue} from '../../../components';
 import {useFormat} from '../../../i18n/FormatContext';
+import {useProductWords} from '../../shared/useProductWords';
 import {ChartCard} from '../chart/ChartCard';
 import {useChartUnit} from '../chart/useChartUnit';
 import {useDayBars} from '../chart/useDayBars';
@@ -15,8 +16,13 @@ export function MissingCard({totals, rows, period}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const unitsText = useUnitsText();
+  const words = useProductWords();
   const barsOf = useDayBars();
-  const {chosen, chips} = useChartUnit(totals.byUnit.filter(part => part.missing > 0));
+  const {chosen, chips} = useChartUnit(
+    totals.byUnit
+      .filter(part => part.missing > 0)
+      .map(({unit, missing}) => ({unit, count: missing})),
+  );
 
   const missingOf = ({byUnit}: VanDay): number =>
     byUnit.find(part => part.unit === chosen?.unit)?.missing ?? 0;
@@ -27,7 +33,7 @@ export function MissingCard({totals, rows, period}: Props): ReactElement {
   return (
     <ChartCard
       label={t('reports.vans.figures.missing')}
-      figure={unitsText(totals.byUnit, 'missing')}
+      figure={chosen ? words.units(chosen.count, chosen.unit) : format.number(0)}
       badge={
         totals.flaggedVans > 0
           ? {

@@ -16,12 +16,13 @@ export function VanSum({parts}: Props): ReactElement | null {
   const format = useFormat();
   const words = useProductWords();
   if (parts.length === 0) return null;
+  const variant = parts.length > 1 ? 'detailStrong' : 'strong';
   return (
     <Row gap={0} align="flex-start" justify="space-between" wrap>
       {parts.length > 1 && (
         <View>
           {parts.map(({unit = 'unit'}) => (
-            <Text key={unit} tone="quiet">
+            <Text key={unit} variant="detail">
               {words.unit(unit)}
             </Text>
           ))}
@@ -32,7 +33,7 @@ export function VanSum({parts}: Props): ReactElement | null {
           {signs[figure] && (
             <View>
               {parts.map((_, index) => (
-                <Text key={index} tone="quiet">
+                <Text key={index} variant={variant} tone="quiet">
                   {signs[figure]}
                 </Text>
               ))}
@@ -40,7 +41,7 @@ export function VanSum({parts}: Props): ReactElement | null {
           )}
           <View>
             {parts.map((part, index) => (
-              <Text key={index} variant="strong" align="center">
+              <Text key={index} variant={variant} align="center">
                 {format.number(part[figure])}
               </Text>
             ))}
