@@ -19,6 +19,14 @@ export const shots: Shot[] = [
   {name: 'products', role: 'manager', open: phone => phone.go('Products')},
   {name: 'product', role: 'manager', open: phone => openLager(phone)},
   {name: 'product-form', role: 'manager', open: phone => openLager(phone, phone.t('shell.edit'))},
+  {
+    name: 'product-form-cases',
+    role: 'manager',
+    async open(phone) {
+      await openLager(phone, phone.t('shell.edit'));
+      await phone.page.getByText(phone.t('catalogue.addCaseBarcode')).scrollIntoViewIfNeeded();
+    },
+  },
   {name: 'movements', role: 'manager', open: phone => openLager(phone, phone.t('stock.movements'))},
   {name: 'products-empty', role: 'newcomer', open: phone => phone.go('Products')},
   {name: 'scan', role: 'keeper', open: phone => scan(phone, lager.barcode)},

@@ -1,5 +1,6 @@
 import {importLimits, type ImportKind} from '@draybook/domain';
 import type {FileChooser} from '@playwright/test';
+import {workbookOf, xlsxRow} from '../../../server/src/imports/testFiles';
 import {drinks, withCheckDigit} from '../../demo/drinks';
 import type {Phone, Shot} from '../Shot';
 
@@ -45,6 +46,19 @@ async function pick(phone: Phone, content = priceList): Promise<void> {
   await phone.page.getByText('EAN', {exact: true}).waitFor();
 }
 
+async function pickWorkbook(phone: Phone): Promise<void> {
+  const sheets = drinks
+    .slice(0, 2)
+    .map(({name, barcode}) => xlsxRow(1, 'Name', 'EAN', 'Price') + xlsxRow(2, name, barcode, 1.5));
+  const file = {
+    name: 'prices.xlsx',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(workbookOf(...sheets)),
+  };
+  await choose(phone, dialog => dialog.setFiles(file));
+  await phone.page.getByText(phone.t('imports.fittingSheets')).waitFor();
+}
+
 /** The file is made inside the page, since handing it 20 MB is slow. */
 function pickTooLarge(phone: Phone): Promise<void> {
   return choose(phone, dialog =>
@@ -87,6 +101,7 @@ export const shots: Shot[] = [
     open: phone => phone.go('Import', {kind: 'products'}).then(phone.offline),
   },
   {name: 'too-large', role: 'manager', open: pickTooLarge},
+  {name: 'sheets', role: 'manager', open: pickWorkbook},
   {name: 'columns', role: 'manager', open: phone => pick(phone)},
   {
     name: 'column-missing',

@@ -1,6 +1,7 @@
 import type {Receipt} from '@draybook/domain';
 import {demoBarcodes} from '../../demo/barcodes';
 import {drinkNamed} from '../../demo/drinks';
+import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
 
 function pallet(name: string, cases: number): string {
@@ -25,7 +26,7 @@ async function postBeerOffline(phone: Phone): Promise<void> {
   await phone.offline();
   await reviewBeer(phone);
   await phone.tap(
-    phone.t('purchasing.postToStock', {units: phone.t('catalogue.units.bottle', {count: 660})}),
+    phone.t('purchasing.postToStock', {units: phone.t('catalogue.cases', {count: 33})}),
   );
 }
 
@@ -63,6 +64,27 @@ const steps: Record<string, Shot['open']> = {
     await countBeer(phone);
     await scanDemo(phone, '1 of 3');
   },
+  async 'count-cases-sheet'(phone) {
+    await countBeer(phone);
+    await scanDemo(phone, '1 of 3');
+    await phone.tap(phone.t('counting.enterCases'));
+  },
+  async 'review-repeated'(phone) {
+    await reviewBeer(phone);
+    await phone.fill(phone.t('purchasing.deliveryNote'), 'DN-88196');
+    await phone.page.getByText(phone.t('purchasing.anotherDelivery')).scrollIntoViewIfNeeded();
+  },
+  async 'review-other-warehouse'(phone) {
+    const order = (await phone.rows('purchaseOrders')).find(({status}) => status === 'open');
+    const depot = await rowNamed(phone, 'warehouses', 'East depot');
+    await phone.go('ArrivalCount', {
+      purchaseOrderId: order?.id,
+      supplierId: order?.supplierId,
+      warehouseId: depot.id,
+    });
+    await phone.tap(phone.t('purchasing.everythingArrived'));
+    await phone.tap(phone.t('counting.review'));
+  },
   async 'review-short-dated'(phone) {
     await countTwoLots(phone);
     await scanDemo(phone, 'nobody knows');
@@ -93,6 +115,13 @@ const steps: Record<string, Shot['open']> = {
     await phone.tap(phone.t('kit.done'));
     await phone.go('Outbox');
   },
+  async reversed(phone) {
+    await postBeerOffline(phone);
+    await phone.tap(phone.t('shell.moreActions'));
+    await phone.tap(phone.t('purchasing.reverseReceipt'));
+    await phone.fill(phone.t('kit.reason'), 'Counted on the wrong order');
+    await phone.tap(phone.t('purchasing.reverse'));
+  },
   'no-order': phone => phone.go('NoOrder'),
   receipts: phone => phone.go('Receipts'),
   receipt: async phone => phone.go('Receipt', {id: (await wineReceipt(phone)).id}),
@@ -104,9 +133,17 @@ const steps: Record<string, Shot['open']> = {
   suppliers: phone => phone.go('Suppliers'),
   supplier: async phone => phone.go('Supplier', {id: (await wineReceipt(phone)).supplierId}),
   'supplier-form': phone => phone.go('SupplierForm'),
+  async 'supplier-look-alike'(phone) {
+    await phone.go('SupplierForm');
+    await phone.fill(phone.t('shell.name'), 'harbour brewing');
+  },
   returns: phone => phone.go('PurchaseReturns'),
   return: async phone =>
     phone.go('PurchaseReturn', {id: (await phone.rows('purchaseReturns'))[0]?.id}),
+  async 'return-receipts'(phone) {
+    await phone.go('PurchaseReturnForm', {initial: {settlement: 'replace'}});
+    await phone.tap(phone.t('purchasing.chooseReceipt'));
+  },
   async 'return-form'(phone) {
     const {id: receiptId, supplierId, lines} = await wineReceipt(phone);
     const line = {productId: lines[0]?.productId, qty: 72, reason: 'broken'};

@@ -22,8 +22,17 @@ function startUnload(phone: Phone): Promise<void> {
   return phone.go('VanLoadForm', {initial: {direction: 'unload'}});
 }
 
-async function countVanAsEmpty(phone: Phone): Promise<void> {
+async function withdrawOffline(phone: Phone): Promise<void> {
   await phone.offline();
+  await openPending(phone);
+  await phone.tap(phone.t('vans.withdraw'));
+  await phone.tap(phone.t('vans.confirmWithdraw'));
+}
+
+async function countVanAsEmpty(phone: Phone): Promise<void> {
+  // A count leaves out what is on a pending load.
+  await withdrawOffline(phone);
+  await phone.tap(phone.t('kit.back'));
   await phone.go('Van');
   await phone.tap(phone.t('vans.count'));
   await phone.tap(phone.t('counting.review'));
@@ -42,6 +51,11 @@ export const shots: Shot[] = [
       await phone.go('Van');
       await phone.page.getByText(phone.t('vans.recent')).scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: 'van-deliveries',
+    role: 'driver',
+    open: phone => phone.go('Van').then(() => phone.tap(phone.t('vans.apart'))),
   },
   {name: 'van-empty', role: 'driver', open: countVanAsEmpty},
   {name: 'load-form-empty', role: 'driver', open: phone => phone.go('VanLoadForm')},
@@ -82,15 +96,6 @@ export const shots: Shot[] = [
       await phone.tap(phone.t('vans.rests.missing'));
     },
   },
-  {
-    name: 'withdrawn',
-    role: 'driver',
-    async open(phone) {
-      await phone.offline();
-      await openPending(phone);
-      await phone.tap(phone.t('vans.withdraw'));
-      await phone.tap(phone.t('vans.confirmWithdraw'));
-    },
-  },
+  {name: 'withdrawn', role: 'driver', open: withdrawOffline},
   {name: 'loads-empty', role: 'newcomer', open: phone => phone.go('VanLoads')},
 ];
