@@ -13,13 +13,15 @@ async function countingShelfOf120() {
 }
 
 const withStoutOnAnotherOrder = ({dock, stout}) => dock.orders({[stout]: 6});
+const withAleInKegs = ({manager}) =>
+  manager.send('product', {name: 'Ale', barcode: 'ALE', unit: 'keg', priceCents: 1});
 
 test('plus, minus and closing leave a line uncounted', async () => {
   const phone = await countingShelfOf120();
 
   await tapEach(phone, 'Lager', 'More: Loose units', 'Less: Loose units', 'Close the sheet');
 
-  expect(screen.getByText('Not counted yet')).toBeVisible();
+  expect(screen.getByText('5 cases to count')).toBeVisible();
 });
 
 test('a line that was saved at 0 can be taken out of the count', async () => {
@@ -28,7 +30,7 @@ test('a line that was saved at 0 can be taken out of the count', async () => {
 
   await tapEach(phone, 'Lager', 'Take out of the count');
 
-  expect(screen.getByText('Not counted yet')).toBeVisible();
+  expect(screen.getByText('5 cases to count')).toBeVisible();
 });
 
 test('"Everything arrived" asks before it replaces a count', async () => {
@@ -68,9 +70,7 @@ test('"Count started" goes when every scan is undone', async () => {
 });
 
 test('Match offers every product, the order’s first', async () => {
-  const {phone} = await countingLager(48, ({manager}) =>
-    manager.send('product', {name: 'Ale', barcode: 'ALE', unit: 'keg', priceCents: 1}),
-  );
+  const {phone} = await countingLager(48, withAleInKegs);
   await phone.scan(barcodes.unknown);
 
   await tapEach(phone, 'Match', 'Choose');
@@ -78,6 +78,24 @@ test('Match offers every product, the order’s first', async () => {
   await phone.sees('Ale');
   const names = screen.getAllByText(/^(Ale|Lager|Stout)$/).map(text => text.props.children);
   expect(names.join()).toContain('Lager,Ale,Stout');
+});
+
+test('a code that is matched to a keg counts one keg', async () => {
+  const {phone} = await countingLager(48, withAleInKegs);
+  await phone.scan(barcodes.unknown);
+
+  await tapEach(phone, 'Match', 'Choose', 'Ale', 'Count it');
+
+  expect(await screen.findByText('1 counted')).toBeVisible();
+});
+
+test('a count of kegs and bottles gives its lines in place of a sum', async () => {
+  const {phone} = await countingLager(48, withAleInKegs);
+  for (const code of [barcodes.lagerCase, 'ALE']) await phone.scan(code);
+
+  await phone.tap('Add');
+
+  expect(await screen.findByText('2 of 2 lines')).toBeVisible();
 });
 
 test('a bottle of the supplier’s other order is counted there', async () => {

@@ -30,7 +30,7 @@ test('two cases of 24 and one bottle count as 49', async () => {
 
 test('a code that the camera reports 30 times counts once', async () => {
   const {phone} = await countingLager(50);
-  await phone.sees('Not counted yet');
+  await phone.sees(/ to count$/);
 
   await act(async () => {
     for (let frame = 0; frame < 30; frame++) phone.camera.show(barcodes.lager);

@@ -82,7 +82,7 @@ test.each([
   ['Review', ['Review', 'Back']],
 ])('a case that is held in view while %s is open counts once', async (_, [open, close]) => {
   const {phone} = await countingLager(480);
-  await phone.sees('Not counted yet');
+  await phone.sees(/ to count$/);
   const start = Date.now();
   const clock = jest.spyOn(Date, 'now').mockReturnValue(start);
   await act(async () => phone.camera.show(barcodes.lagerCase));

@@ -147,6 +147,17 @@ test('a replacement from Home asks for its receipt, and the goods are due again'
   expect((await dock.order(order)).lines).toMatchObject([{qtyReceived: 96}]);
 });
 
+test('choosing the receipt of a replacement fills in its supplier', async () => {
+  const {dock, keeper, lager} = await newDock();
+  await keeper.send('supplier', {name: 'Vale Cider', phone: ''});
+  await dock.stocks(lager, 24);
+  const phone = await openPhone(keeper);
+
+  await tapEach(phone, 'Send back', 'Replacement', /^Came with receipt/, 'GR-0001');
+
+  expect(await screen.findByText('Harbour Brewing')).toBeVisible();
+});
+
 test('a receipt shows its returns', async () => {
   const {phone, dock, id, lager} = await afterReceiving120();
   await dock.returns(id, lager, 12);

@@ -13,6 +13,7 @@ export const counting = {
   undo: 'Undo',
   ok: 'OK',
   now: '{{cases}} now',
+  toCount: '{{cases}} to count',
   notYet: 'Not counted yet',
   earlier: '{{count, number}} came earlier',
   earlier_zero: 'none came earlier',

@@ -30,7 +30,7 @@ export const empties = {
   postStatement: 'Post the statement',
 
   cameIn: 'Packaging that came in',
-  withGoods: '{{count, number}} by the lines',
+  withGoods: '{{count, number}} with the goods',
   addPackaging: 'Add pallets or other packaging',
   handedBack: 'Handed back',
   handBack: 'Hand back empties',

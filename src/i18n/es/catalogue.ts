@@ -23,7 +23,7 @@ export const catalogue: typeof english = {
   itemNumberHint: 'Es obligatoria si no hay código de barras.',
   price: 'Precio',
   cost: 'Coste de compra',
-  each: '{{price}} c/u',
+  each: '{{price}}\u00a0c/u',
   unit: 'Unidad',
   category: 'Categoría',
   capsPerUnit: 'Tapones por unidad',

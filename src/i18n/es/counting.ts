@@ -15,6 +15,7 @@ export const counting: typeof english = {
   undo: 'Deshacer',
   ok: 'Vale',
   now: '{{cases}} ahora',
+  toCount: '{{cases}} por contar',
   notYet: 'Sin contar',
   earlier: '{{count, number}} de antes',
   earlier_zero: 'nada de antes',

@@ -32,7 +32,7 @@ export const empties: typeof english = {
   postStatement: 'Registrar el extracto',
 
   cameIn: 'Envases recibidos',
-  withGoods: '{{count, number}} según las líneas',
+  withGoods: '{{count, number}} con la mercancía',
   addPackaging: 'Añadir palés u otros envases',
   handedBack: 'Entregado al camión',
   handBack: 'Entregar envases vacíos',

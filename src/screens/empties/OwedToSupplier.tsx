@@ -9,7 +9,7 @@ import {useFormat} from '../../i18n/FormatContext';
 import {EmptiesCountRow} from './EmptiesCountRow';
 import {useBalance} from './useTypes';
 
-export function OwedToSupplier({supplierId}: {supplierId: string}): ReactElement {
+export function OwedToSupplier({supplierId}: {supplierId: string}): ReactElement | null {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
@@ -24,13 +24,12 @@ export function OwedToSupplier({supplierId}: {supplierId: string}): ReactElement
     label: t('empties.enterStatement'),
     onPress: (): void => go.to('SupplierStatementForm', {initial: {supplierId}}),
   };
+  const mayEnter = useMay('supplierStatement');
+  if (owed.length === 0 && caps <= 0 && !statement && !mayEnter) return null;
 
   return (
     <>
-      <SectionTitle
-        title={t('empties.owed')}
-        action={useMay('supplierStatement') ? enter : undefined}
-      />
+      <SectionTitle title={t('empties.owed')} action={mayEnter ? enter : undefined} />
       <RowGroup>
         {owed.map(({id, name, qty, cents}) => (
           <ListRow

@@ -90,7 +90,9 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
             {t('purchasing.countStarted')}
           </Text>
         ) : (
-          <Text variant="detail">{t('counting.lines', {count: order.lines.length})}</Text>
+          <Text variant="detail">
+            {t('counting.lines', {count: order.lines.filter(line => line.qtyOrdered > 0).length})}
+          </Text>
         )}
       </Row>
     </Card>

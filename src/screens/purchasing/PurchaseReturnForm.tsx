@@ -8,6 +8,7 @@ import {
   returnableOf,
   returnSettlements,
   type PurchaseReturnPayload,
+  type Receipt,
   type ReturnLine,
   type ReturnReason,
 } from '@draybook/domain';
@@ -86,6 +87,11 @@ export function PurchaseReturnForm({
   const outcome = t(order ? 'purchasing.dueAgain' : 'purchasing.nothingDueAgain');
   const held = useHeldProducts(stock[warehouse.value]);
 
+  function chooseReceipt(chosen: Receipt | null): void {
+    setReceiptId(chosen?.id ?? null);
+    if (chosen) supplier.onChange(chosen.supplierId);
+  }
+
   function capOf(productId: string, reason: ReturnReason = 'broken'): NonNullable<LineLook['cap']> {
     const inStock =
       forSaleOf(stock, warehouse.value, productId) +
@@ -144,7 +150,7 @@ export function PurchaseReturnForm({
                 supplierId={supplier.value}
                 value={receiptId}
                 error={lacksReceipt && form.formState.isSubmitted ? 'required' : null}
-                onChange={setReceiptId}
+                onChange={chooseReceipt}
               />
             )}
           </>

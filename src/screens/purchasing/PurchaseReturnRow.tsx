@@ -22,7 +22,7 @@ export function PurchaseReturnRow({
       tone="warning"
       title={number ?? t('sync.waitingToSend')}
       detail={`${useName('suppliers', supplierId)} · ${format.day(format.dayOf(createdAt))}`}
-      trailing={useGoodsSummary(lines).brief}
+      trailing={useGoodsSummary(lines).stacked}
       onPress={() => go.to('PurchaseReturn', {id})}
     />
   );

@@ -10,11 +10,12 @@ const NOT_LISTED = 'notListed';
 const NAMED_PRODUCTS = 3;
 
 type Props = {
+  /** Until there is one, every supplier's receipts are offered. */
   supplierId: string | undefined;
   /** Null once the user has said that the receipt isn't there. */
   value: string | null | undefined;
   error: string | null;
-  onChange(receiptId: string | null): void;
+  onChange(receipt: Receipt | null): void;
 };
 
 /** Picks the receipt that goods came with, of those that have some left to send back. */
@@ -22,10 +23,8 @@ export function ReceiptChoice({supplierId, value, error, onChange}: Props): Reac
   const {t} = useTranslation();
   const format = useFormat();
   const products = useTable('products');
-  const {rows} = useHistory('receipts', {
-    where: {supplierId: supplierId ?? ''},
-    onlyThisPhone: !supplierId,
-  });
+  const suppliers = useTable('suppliers');
+  const {rows} = useHistory('receipts', {where: supplierId ? {supplierId} : {}});
   const leftOf = (receipt: Receipt): Receipt['lines'] =>
     receipt.lines.filter(line => returnableOf(line) > 0);
 
@@ -37,6 +36,7 @@ export function ReceiptChoice({supplierId, value, error, onChange}: Props): Reac
         .filter(Boolean)
         .join(' · '),
       detail: [
+        ...(supplierId ? [] : [suppliers[receipt.supplierId]?.name]),
         format.day(format.dayOf(receipt.createdAt)),
         ...leftOf(receipt)
           .slice(0, NAMED_PRODUCTS)
@@ -50,7 +50,7 @@ export function ReceiptChoice({supplierId, value, error, onChange}: Props): Reac
       options={[...options, {id: NOT_LISTED, title: t('purchasing.receiptNotListed')}]}
       value={value === null ? NOT_LISTED : value}
       error={error}
-      onChange={id => onChange(id === NOT_LISTED ? null : id)}
+      onChange={id => onChange(rows.find(receipt => receipt.id === id) ?? null)}
     />
   );
 }

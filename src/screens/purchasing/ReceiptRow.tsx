@@ -12,7 +12,7 @@ export function ReceiptRow({receipt}: {receipt: Receipt}): ReactElement {
   const go = useGo();
   const format = useFormat();
   const {id, number, reversalId} = receipt;
-  const goods = useGoodsSummary(receipt.lines).brief;
+  const goods = useGoodsSummary(receipt.lines).stacked;
   return (
     <ListRow
       icon="clipboard-check"

@@ -5,6 +5,7 @@ import {
   EmptyState,
   Fab,
   Figures,
+  KeyValue,
   List,
   ListRow,
   NoMatch,
@@ -12,7 +13,6 @@ import {
   RowGroup,
   SearchField,
   SectionTitle,
-  Text,
   Tile,
   TileGrid,
 } from '../../components';
@@ -69,11 +69,7 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
             value: format.number(totals[name]),
             tone: name === 'products' ? 'accent' : undefined,
           }))}>
-        {hasGoods && (
-          <Text variant="strong" align="center">
-            {load}
-          </Text>
-        )}
+        {hasGoods && <KeyValue label={t('stock.goods')} value={load} />}
       </Figures>
       <TileGrid>
         {vanDirections.map(direction => (

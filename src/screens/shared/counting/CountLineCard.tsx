@@ -57,8 +57,12 @@ export const CountLineCard = memo(function CountLineCard({
 
   const {qty} = counted;
   const taken = takenOf(counted);
+  const toCount =
+    qtyExpected > 0
+      ? t('counting.toCount', {cases: words.cases(qtyExpected, product)})
+      : t('counting.notYet');
   const details = [
-    hasCount ? t('counting.now', {cases: words.cases(qty, product)}) : t('counting.notYet'),
+    hasCount ? t('counting.now', {cases: words.cases(qty, product)}) : toCount,
     qty > taken && t('counting.refused', {count: qty - taken}),
     qtyEarlier > 0 && t('counting.earlier', {count: qtyEarlier}),
     line.note,

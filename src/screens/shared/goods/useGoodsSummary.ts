@@ -5,6 +5,8 @@ import {useProductWords, type Goods} from '../useProductWords';
 type GoodsSummary = {
   /** "4 cases + 2 kegs" */
   title: string;
+  /** The same on a line each, for the end of a row. */
+  stacked: string;
   /** "4 cases +", where there is no room for more. */
   brief: string;
   /** "2 lines" */
@@ -17,6 +19,7 @@ export function useGoodsSummary(lines: Goods): GoodsSummary {
   const title = parts.join(' + ');
   return {
     title,
+    stacked: parts.join('\n'),
     brief: parts.length > 1 ? `${parts[0]} +` : title,
     detail: t('counting.lines', {count: lines.length}),
   };
