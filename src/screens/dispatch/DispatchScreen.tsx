@@ -1,5 +1,5 @@
 import {dueDayOf} from '@draybook/domain';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Checkbox, Chips, Notice, useSearch} from '../../components';
 import {
@@ -35,7 +35,8 @@ export function DispatchScreen(start: ListStart): ReactElement {
   const [filter, setFilter] = useState<Filter>(start.stage ?? 'all');
   const [tickedIds, setTickedIds] = useState<string[] | null>(null);
 
-  const {rows, fits, day} = useDispatchFilters(outgoing.map(({order}) => order));
+  const orders = useMemo(() => outgoing.map(({order}) => order), [outgoing]);
+  const {rows, fits, day} = useDispatchFilters(orders);
   const found = useSearch(outgoing, query, textOf).filter(({order}) => fits(order));
   const shown = found.filter(({stage}) => filter === 'all' || stage === filter);
   const stages = dispatchStages

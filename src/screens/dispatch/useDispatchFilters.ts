@@ -1,5 +1,5 @@
-import {customerIdsOf, dueDayOf, type Order} from '@draybook/domain';
-import {useState} from 'react';
+import {customerIdsOf, dueDayOf, type Order, type Route, type Warehouse} from '@draybook/domain';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useInUse} from '../../hooks/useInUse';
 import {useByName, useToday} from '../../hooks/workspace';
@@ -17,59 +17,63 @@ type Filters = {
   day: string;
 };
 
-type Kind = 'warehouse' | 'route' | 'day';
-
 const ANY = '';
 
-/** Narrows the open orders by warehouse, route and delivery day. */
+/** One filter, which offers the choices that some order fits. */
+function useChipRow(
+  kind: 'warehouse' | 'route' | 'day',
+  choices: Choice[],
+  orders: Order[],
+): ChipRow {
+  const {t} = useTranslation();
+  const [chosen, setChosen] = useState(ANY);
+  const options = useMemo(
+    () => [
+      {value: ANY, label: t(`deliveries.any.${kind}`), fits: (): boolean => true},
+      ...choices.filter(choice => orders.some(choice.fits)),
+    ],
+    [kind, choices, orders, t],
+  );
+  return {
+    label: t(`deliveries.by.${kind}`),
+    options,
+    value: options.some(({value}) => value === chosen) ? chosen : ANY,
+    onChange: setChosen,
+  };
+}
+
+function warehouseChoice({id, name}: Warehouse): Choice {
+  return {value: id, label: name, fits: order => order.warehouseId === id};
+}
+
+function routeChoice(route: Route): Choice {
+  const stops = new Set(customerIdsOf(route));
+  return {value: route.id, label: route.name, fits: order => stops.has(order.customerId)};
+}
+
+/** Narrows the open orders by warehouse, route and delivery day. Keep their list's identity stable. */
 export function useDispatchFilters(orders: Order[]): Filters {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
   const warehouses = useByName('warehouses');
   const routes = useInUse('routes');
-  const [chosen, setChosen] = useState<Record<Kind, string>>({
-    warehouse: ANY,
-    route: ANY,
-    day: ANY,
-  });
 
-  function rowOf(kind: Kind, choices: Choice[]): ChipRow {
-    const offered = choices.filter(choice => orders.some(choice.fits));
-    const any = {value: ANY, label: t(`deliveries.any.${kind}`), fits: (): boolean => true};
-    return {
-      label: t(`deliveries.by.${kind}`),
-      options: [any, ...offered],
-      value: offered.some(({value}) => value === chosen[kind]) ? chosen[kind] : ANY,
-      onChange: value => setChosen({...chosen, [kind]: value}),
-    };
-  }
-
-  const byWarehouse = rowOf(
-    'warehouse',
-    warehouses
-      .filter(({type}) => type === 'fixed')
-      .map(({id, name}): Choice => ({
-        value: id,
-        label: name,
-        fits: order => order.warehouseId === id,
+  const choices = useMemo(
+    () => ({
+      warehouse: warehouses.filter(({type}) => type === 'fixed').map(warehouseChoice),
+      route: routes.map(routeChoice),
+      day: [...new Set(orders.map(order => dueDayOf(order, today)))].sort().map((day): Choice => ({
+        value: day,
+        label: day === today ? t('shell.today') : `${format.shortWeekday(day)} ${format.day(day)}`,
+        fits: order => dueDayOf(order, today) === day,
       })),
-  );
-  const byRoute = rowOf(
-    'route',
-    routes.map((route): Choice => {
-      const stops = new Set(customerIdsOf(route));
-      return {value: route.id, label: route.name, fits: order => stops.has(order.customerId)};
     }),
+    [warehouses, routes, orders, today, t, format],
   );
-  const byDay = rowOf(
-    'day',
-    [...new Set(orders.map(order => dueDayOf(order, today)))].sort().map((day): Choice => ({
-      value: day,
-      label: day === today ? t('shell.today') : `${format.shortWeekday(day)} ${format.day(day)}`,
-      fits: order => dueDayOf(order, today) === day,
-    })),
-  );
+  const byWarehouse = useChipRow('warehouse', choices.warehouse, orders);
+  const byRoute = useChipRow('route', choices.route, orders);
+  const byDay = useChipRow('day', choices.day, orders);
   const rows = [
     byWarehouse.options.length > 2 && byWarehouse,
     byRoute.options.length > 1 && byRoute,
