@@ -28,24 +28,25 @@ test('a rep who is new to the store can repeat its last order', async () => {
   expect(await phone.sees('$14.00')).not.toEqual([]);
 });
 
-test('a draft is in the list after a restart', async () => {
+/** An order of 7 lager that was left unsent, opened from the list after a restart. */
+async function reopenedDraft() {
   const {rep, store} = await newTrade();
   const phone = await openPhone(rep);
   await startOrder(phone, store, 7);
-
   await phone.restart();
   await phone.open('Orders');
   await phone.tap('Draft');
+  return phone;
+}
+
+test('a draft keeps its lines over a restart', async () => {
+  const phone = await reopenedDraft();
 
   expect(await phone.sees('$14.00')).not.toEqual([]);
 });
 
 test('a discarded draft leaves the list', async () => {
-  const {rep, store} = await newTrade();
-  const phone = await openPhone(rep);
-  await startOrder(phone, store, 7);
-  await phone.open('Orders');
-  await phone.tap('Draft');
+  const phone = await reopenedDraft();
 
   await phone.tap('Discard this draft');
   await phone.tap('Discard');

@@ -79,3 +79,24 @@ test("a stop's takings leave out a cancelled order", async () => {
 
   expect(await screen.findByText('Order $60.00 · paid $20.00')).toBeVisible();
 });
+
+test('a stop leaves out the empties of a void recovery', async () => {
+  const {trade, manager, rep, store, crate} = await newTrade();
+  const recovers = qty =>
+    rep.send('recovery', {
+      customerId: store,
+      kind: 'packaging',
+      counts: [{typeId: crate, qty}],
+      vanId: null,
+    });
+  await manager.send('route', dailyRoute(rep, [store]));
+  await recovers(3);
+  const recoveryId = await recovers(30);
+  await trade.approves(recoveryId);
+  await manager.send('recoveryVoid', {recoveryId, reason: 'Miscounted'});
+  const phone = await openPhone(rep);
+
+  await phone.open('Route');
+
+  expect(await phone.sees('3 empties back')).not.toEqual([]);
+});
