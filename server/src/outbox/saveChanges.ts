@@ -1,4 +1,5 @@
 import {
+  moveDocuments,
   postStock,
   tableNames,
   type Actor,
@@ -18,9 +19,13 @@ import {publish, type Turn} from './companyTurn';
 import {documentTables, nextNumbers} from './documentNumbers';
 import {saveRows} from './saveRows';
 
-/** Gives each new document its number. Returns the last one given, and every document's by id. */
+/**
+ * Gives each new document its number. Returns the last one given and, by id, that of every document
+ * which is saved or moves stock.
+ */
 async function numberDocuments(
   turn: Turn,
+  before: Tables,
   changes: Changes,
 ): Promise<{given: string | null; byId: Map<string, string>}> {
   let given: string | null = null;
@@ -31,6 +36,11 @@ async function numberDocuments(
     const numbers = fresh.length > 0 ? await nextNumbers(turn, table, fresh.length) : [];
     for (const [place, row] of fresh.entries()) given = row.number = numbers[place] ?? null;
     for (const {id, number} of rows) if (number) byId.set(id, number);
+  }
+  for (const {kind, documentId} of changes.stockMoves ?? []) {
+    const number = byId.get(documentId) ?? before[moveDocuments[kind]][documentId]?.number;
+    if (!number) throw new Error(`A move of the kind ${kind} names no document`);
+    byId.set(documentId, number);
   }
   return {given, byId};
 }
@@ -47,7 +57,7 @@ export async function saveChanges(
   item?: {id: string; digest: string; subject: string},
 ): Promise<string | null> {
   const [numbers, readings] = await Promise.all([
-    numberDocuments(turn, decided),
+    numberDocuments(turn, before, decided),
     readStock(turn, decided, actor),
   ]);
   const recounted = await recountAccounts(turn, decided, actor);
