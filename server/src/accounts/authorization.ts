@@ -6,7 +6,7 @@ import {hashOf, newSecret} from './secrets';
 
 /** The authorization code flow with PKCE, for the one client there is: the app. */
 
-export const APP_CLIENT = 'draybook-app';
+const APP_CLIENT = 'draybook-app';
 export const APP_REDIRECT = 'com.draybook.app:/oauth';
 
 const CODE_LIFETIME_MS = 2 * 60_000;

@@ -1,5 +1,5 @@
 import {dayOf, debtAges, sumOf, type Customer, type Debt} from '@draybook/domain';
-import {readTypes} from '../reports/deposits';
+import {readPricedTypes} from '../reports/deposits';
 import {closingDayOf} from '../reports/scope';
 import type {Desk} from './Desk';
 import {joined, note, table, type Block, type ColumnOf, type Paper} from './Paper';
@@ -61,7 +61,7 @@ export async function statement({id}: Customer, desk: Desk): Promise<Paper> {
   const {words, money, day, scope} = desk;
   const account = await readStatement(scope, id);
   const {openingCents, lines, debt} = account;
-  const packaging = packagingTable(desk, account.packaging, await readTypes(scope));
+  const packaging = packagingTable(desk, account.packaging, await readPricedTypes(scope));
   const totalOf = (kind: StatementLine['kind']): string =>
     money(sumOf(lines, line => (line.kind === kind ? line.cents : 0)));
 

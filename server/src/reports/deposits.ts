@@ -6,7 +6,7 @@ import type {Scope} from './scope';
 export type PricedType = {typeId: string; name: string; centsEach: number};
 
 /** Every packaging type, at the deposit that it had as the period ended. */
-export async function readTypes({db, orgId, to, timeZone}: Scope): Promise<PricedType[]> {
+export async function readPricedTypes({db, orgId, to, timeZone}: Scope): Promise<PricedType[]> {
   const end = firstHourOf(addDays(to, 1), timeZone);
   const types = await selectRows(db, orgId, 'packagingTypes', everyRow);
   return types.map(type => ({typeId: type.id, name: type.name, centsEach: depositAt(type, end)}));

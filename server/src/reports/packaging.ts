@@ -9,7 +9,7 @@ import {
   type TypeCount,
 } from '@draybook/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {mostDepositFirst, readTypes, totalled, type PricedType} from './deposits';
+import {mostDepositFirst, readPricedTypes, totalled, type PricedType} from './deposits';
 import {onDays, rowsOf, totalOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
@@ -49,7 +49,7 @@ export async function readPackagingTotals(scope: Scope): Promise<PackagingTotals
     from customer_accounts, jsonb_each(packaging) where org_id = ${scope.orgId} group by key`;
   const heldToday = plus({}, await rowsOf(scope, perAccounts));
   const moved = await rowsOf(scope, sql<Moved & {typeId: string}>`${movedBy(scope, sql`type_id`)}`);
-  const balances = (await readTypes(scope)).map(type =>
+  const balances = (await readPricedTypes(scope)).map(type =>
     balanceOf(
       type,
       heldToday,
@@ -80,7 +80,7 @@ async function readStores(scope: Scope): Promise<PackagingReport['rows']> {
     select id, packaging from customer_accounts where org_id = ${scope.orgId}`;
 
   const moved = await rowsOf(scope, perType);
-  const types = (await readTypes(scope)).map(type => ({
+  const types = (await readPricedTypes(scope)).map(type => ({
     type,
     movedAt: lookUpIn(moved.find(({typeId}) => typeId === type.typeId)),
   }));

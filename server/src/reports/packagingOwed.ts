@@ -1,6 +1,6 @@
 import {groupBy, type OwedPackaging, type PackagingOwedReport} from '@draybook/domain';
 import {sql} from 'kysely';
-import {mostDepositFirst, readTypes, totalled} from './deposits';
+import {mostDepositFirst, readPricedTypes, totalled} from './deposits';
 import {endOf, rowsOf, startOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
 
@@ -10,7 +10,7 @@ async function readBalances(scope: Scope): Promise<(OwedPackaging & {supplierId:
   const end = endOf(scope);
   const sinceStart = sql`org_id = ${orgId} and created_at >= ${startOf(scope, scope.from)}`;
   const line = sql`line("typeId" uuid, qty bigint, "qtyBooked" bigint)`;
-  const types = JSON.stringify(await readTypes(scope));
+  const types = JSON.stringify(await readPricedTypes(scope));
   return rowsOf(
     scope,
     sql`

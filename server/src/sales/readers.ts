@@ -6,7 +6,7 @@ import type {Readers} from '../outbox/Readers';
 import {everyRow} from '../sync/conditions';
 
 /** A customer's account, with the payments that may come to cover more of it. */
-export async function readAccount(read: BookReader, customerId: string | undefined): Promise<void> {
+async function readAccount(read: BookReader, customerId: string | undefined): Promise<void> {
   const account = await read.one('customerAccounts', customerId);
   await read.many('payments', account?.unapplied.map(money => money.documentId) ?? []);
 }

@@ -1,5 +1,6 @@
 import type {Actor} from '@draybook/domain';
 import {sql} from 'kysely';
+import {batchesOf} from '../database/batchesOf';
 import type {DatabasePool} from '../database/DatabasePool';
 import {BookReader} from '../outbox/BookReader';
 import {inTurn} from '../outbox/companyTurn';
@@ -23,13 +24,10 @@ export async function recountAfterUpgrade(db: DatabasePool): Promise<void> {
   for (const {orgId, timeZone, userId, customerIds} of companies) {
     const at = new Date().toISOString();
     const actor: Actor = {userId, role: 'manager', at, recordedAt: at, timeZone};
-    while (customerIds.length > 0) {
+    for (const ids of batchesOf(customerIds, STORES_AT_ONCE)) {
       await inTurn(db, orgId, async turn => {
         const read = new BookReader(turn.db, orgId);
-        const customerAccounts = await read.many(
-          'customerAccounts',
-          customerIds.splice(0, STORES_AT_ONCE),
-        );
+        const customerAccounts = await read.many('customerAccounts', ids);
         await saveChanges(turn, read.books, {customerAccounts}, actor);
       });
     }

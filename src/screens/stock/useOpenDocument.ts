@@ -2,19 +2,7 @@ import {fieldRoles, moveDocuments, warehouseRoles, type LedgerEntry} from '@dray
 import {useGo} from '../../hooks/useGo';
 import {useShownRecordId} from '../../hooks/useShownRecordId';
 import {useMyVan, useRole, useWorkspace} from '../../hooks/workspace';
-
-const screens = {
-  receipts: 'Receipt',
-  receiptReversals: 'Receipt',
-  receiptCorrections: 'Receipt',
-  purchaseReturns: 'PurchaseReturn',
-  transfers: 'Transfer',
-  stockCounts: 'StockCount',
-  damageNotes: 'DamageNote',
-  orders: 'Order',
-  salesReturns: 'SalesReturn',
-  vanLoads: 'VanLoad',
-} as const;
+import {documentScreens} from '../shared/documentScreens';
 
 /** Opens the document behind a row of the ledger. Undefined where this person may not read it. */
 export function useOpenDocument(move: LedgerEntry): (() => void) | undefined {
@@ -35,6 +23,6 @@ export function useOpenDocument(move: LedgerEntry): (() => void) | undefined {
   };
 
   const table = moveDocuments[move.kind];
-  const id = useShownRecordId(table, mayOpen[screens[table]] ? move.documentId : null);
-  return id ? (): void => go.to(screens[table], {id}) : undefined;
+  const id = useShownRecordId(table, mayOpen[documentScreens[table]] ? move.documentId : null);
+  return id ? (): void => go.to(documentScreens[table], {id}) : undefined;
 }

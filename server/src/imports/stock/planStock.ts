@@ -13,6 +13,7 @@ import {
   type Warehouse,
 } from '@draybook/domain';
 import {randomUUID} from 'node:crypto';
+import {batchesOf} from '../../database/batchesOf';
 import {HttpProblem} from '../../http/problems';
 import {readNumber} from '../cells/barcodeCells';
 import {isFault, type Line} from '../Line';
@@ -60,14 +61,9 @@ function entryOf({firstRow, ...shelf}: Shelved): ImportedStock {
 function countsOf(entries: ImportedStock[], reason: string): StockCountPayload[] {
   const counts: StockCountPayload[] = [];
   for (const [warehouseId, own] of groupBy(entries, entry => entry.warehouseId)) {
-    const lines = own.map(({productId, qty}) => ({productId, qtyCounted: qty}));
-    while (lines.length > 0)
-      counts.push({
-        id: randomUUID(),
-        warehouseId,
-        reason,
-        lines: lines.splice(0, MOST_COUNTED_LINES),
-      });
+    const counted = own.map(({productId, qty}) => ({productId, qtyCounted: qty}));
+    for (const lines of batchesOf(counted, MOST_COUNTED_LINES))
+      counts.push({id: randomUUID(), warehouseId, reason, lines});
   }
   return counts;
 }
