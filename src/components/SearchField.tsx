@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {startTransition, useOptimistic, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from './Button';
 import {IconButton} from './IconButton';
@@ -14,16 +14,21 @@ type Props = {
   trailing?: Required<Action>;
 };
 
+/** A key shows at once. The screen follows in a transition, which the next key interrupts. */
 export function SearchField({value, onChange, placeholder, trailing}: Props): ReactElement {
   const {t} = useTranslation();
   const [isFocused, setFocused] = useState(false);
-  const button = value ? (
-    <IconButton
-      icon="close"
-      tone="quiet"
-      label={t('kit.clearSearch')}
-      onPress={() => onChange('')}
-    />
+  const [typed, showTyped] = useOptimistic(value);
+
+  function change(text: string): void {
+    startTransition(() => {
+      showTyped(text);
+      onChange(text);
+    });
+  }
+
+  const button = typed ? (
+    <IconButton icon="close" tone="quiet" label={t('kit.clearSearch')} onPress={() => change('')} />
   ) : (
     trailing && <IconButton {...trailing} />
   );
@@ -34,8 +39,8 @@ export function SearchField({value, onChange, placeholder, trailing}: Props): Re
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        value={value}
-        onChangeText={onChange}
+        value={typed}
+        onChangeText={change}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"

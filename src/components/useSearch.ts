@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {Preparation} from '../utils/Preparation';
 import {matcherOf, prepared, type Prepared, type Searchable} from '../utils/search';
 
@@ -11,7 +11,7 @@ export function useSearch<Item>(
   query: string,
   textOf: (item: Item) => Searchable,
 ): readonly Item[] {
-  const sought = useDeferredValue(query.trim());
+  const sought = query.trim();
   const preparing = useMemo(
     () =>
       new Preparation<Item, Prepared[]>(items, [], (texts, item) =>
