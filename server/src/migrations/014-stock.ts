@@ -9,7 +9,7 @@ alter table stock_moves
   add damaged bigint not null default 0,
   drop constraint stock_moves_qty_check,
   add check (qty <> 0 or damaged <> 0);
-create index on stock_moves (org_id, warehouse_id, product_id, happened_at);
+create index on stock_moves (org_id, warehouse_id, happened_at);
 create index on stock_moves (org_id, warehouse_id, product_id, document_id, happened_at)
   where kind in ('orderCancel', 'orderRestored', 'notTaken');
 
@@ -99,15 +99,16 @@ where not exists (
     and orders.status = 'submitted' and orders.created_at < counts.created_at
 );
 
-update stock set
-  counted_at = (
-    select max(happened_at) from count_marks
-    where (org_id, warehouse_id, product_id) = (stock.org_id, stock.warehouse_id, stock.product_id)
-  ),
-  moved_at = (
-    select max(happened_at) from stock_moves
-    where (org_id, warehouse_id, product_id) = (stock.org_id, stock.warehouse_id, stock.product_id)
-  );
+update stock set counted_at = (
+  select max(happened_at) from count_marks
+  where (org_id, warehouse_id, product_id) = (stock.org_id, stock.warehouse_id, stock.product_id)
+);
+update stock set moved_at = latest.at
+from (
+  select org_id, warehouse_id, product_id, max(happened_at) as at from stock_moves group by 1, 2, 3
+) as latest
+where (stock.org_id, stock.warehouse_id, stock.product_id)
+  = (latest.org_id, latest.warehouse_id, latest.product_id);
 
 alter table van_loads
   add damaged jsonb not null default '[]',

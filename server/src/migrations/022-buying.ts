@@ -1,6 +1,5 @@
 export const buying = `
 alter table suppliers add cover_days integer check (cover_days > 0);
-create index on stock_moves (org_id, warehouse_id, happened_at);
 
 create table supplier_invoices (
   like document_template including all,

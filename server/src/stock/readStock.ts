@@ -3,6 +3,7 @@ import {
   groupBy,
   levelOf,
   shelfKeyOf,
+  sumOf,
   type Actor,
   type Changes,
   type CountMark,
@@ -18,19 +19,35 @@ import {onTheseShelves, readLevels} from './readLevels';
 
 type Moment = Shelf & {at: string};
 
-async function readUnseen({db, orgId}: Turn, counts: ShelfCount[]): Promise<ShelfQty[]> {
+/**
+ * What has moved on each shelf since it was counted. This goes through the warehouse's moves since
+ * the earliest count, because an index by shelf would slow every write to a long ledger.
+ */
+async function readMovedSince({db, orgId}: Turn, counts: ShelfCount[]): Promise<ShelfQty[]> {
+  if (counts.length === 0) return [];
+  const warehouseIds = [...new Set(counts.map(count => count.warehouseId))];
+  const countedAt = Object.fromEntries(counts.map(count => [shelfKeyOf(count), count.at]));
+  const [earliest] = Object.values(countedAt).sort();
+  const {rows} = await sql<ShelfQty>`
+    select warehouse_id, product_id, sum(qty) as qty from stock_moves
+    where org_id = ${orgId} and warehouse_id = any(${warehouseIds}) and happened_at > ${earliest}
+      and happened_at >
+        (${JSON.stringify(countedAt)}::jsonb ->> concat(warehouse_id, product_id))::timestamptz
+    group by warehouse_id, product_id
+  `.execute(db);
+  return rows;
+}
+
+/** What had come onto each shelf, by its count, from the deliveries that the count left apart. */
+async function readLeftApart({db, orgId}: Turn, counts: ShelfCount[]): Promise<ShelfQty[]> {
   if (counts.length === 0) return [];
   const {rows} = await sql<ShelfQty>`
-    select "warehouseId" as warehouse_id, "productId" as product_id, coalesce((
-      select sum(qty) from stock_moves
-      where (org_id, warehouse_id, product_id) = (${orgId}, "warehouseId", "productId")
-        and happened_at > at
-    ), 0) + coalesce((
-      select sum(qty) from stock_moves
+    select "warehouseId" as warehouse_id, "productId" as product_id, (
+      select coalesce(sum(qty), 0) from stock_moves
       where (org_id, warehouse_id, product_id) = (${orgId}, "warehouseId", "productId")
         and happened_at <= at and document_id = any("deliveriesApart")
         and kind in (${sql.join(deliveryEndings.map(kind => sql.lit(kind)))})
-    ), 0) as qty
+    ) as qty
     from jsonb_to_recordset(${JSON.stringify(counts)})
       as counted("warehouseId" uuid, "productId" uuid, at timestamptz, "deliveriesApart" uuid[])
   `.execute(db);
@@ -71,15 +88,15 @@ export async function readStock(
   const lateMoves = stockMoves
     .map(move => ({...move, at: move.at ?? actor.at}))
     .filter(move => isBefore('countedAt', move));
-  const lateCounts = shelfCounts.filter(
-    count => isBefore('movedAt', count) || count.deliveriesApart.length > 0,
-  );
-  const [unseen, counts] = await Promise.all([
-    readUnseen(turn, lateCounts).then(rows => groupBy(rows, shelfKeyOf)),
+  const lateCounts = shelfCounts.filter(count => isBefore('movedAt', count));
+  const partCounts = shelfCounts.filter(count => count.deliveriesApart.length > 0);
+  const [counts, ...unseen] = await Promise.all([
     readCountsAfter(turn, lateMoves).then(rows => groupBy(rows, shelfKeyOf)),
+    readMovedSince(turn, lateCounts).then(rows => groupBy(rows, shelfKeyOf)),
+    readLeftApart(turn, partCounts).then(rows => groupBy(rows, shelfKeyOf)),
   ]);
   const ledger: Ledger = {
-    unseenBy: count => unseen.get(shelfKeyOf(count))?.[0].qty ?? 0,
+    unseenBy: count => sumOf(unseen, shelves => shelves.get(shelfKeyOf(count))?.[0].qty ?? 0),
     countsAfter: (shelf, at) =>
       counts.get(shelfKeyOf(shelf))?.filter(count => count.happenedAt > at) ?? [],
   };
