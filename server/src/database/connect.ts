@@ -24,6 +24,8 @@ export function connect(databaseUrl: string): DatabasePool {
     idleTimeoutMillis: 5 * 60_000,
     // A server that freezes in mid-write holds its company's turn, until PostgreSQL ends the session.
     idle_in_transaction_session_timeout: LONGEST_PAUSE_MS,
+    // The planner expects 100 rows from each JSON list, and would compile for longer than a query runs.
+    onConnect: client => client.query('set jit = off'),
     pipeline: true,
     types: wireTypes(),
   });

@@ -19,9 +19,8 @@ export function inScope<Answer>(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async db => {
-      // The planner expects 100 rows from each JSON list, and then compiles for longer than the
-      // query runs. With the usual 4 MB, a large catalogue is grouped on disk.
-      await sql`set local jit = off; set local work_mem = '64MB'`.execute(db);
+      // With the usual 4 MB, a large catalogue is grouped on disk.
+      await sql`set local work_mem = '64MB'`.execute(db);
       return read({db, orgId, timeZone, from, to, today: dayOf(clock(), timeZone)});
     });
 }
