@@ -84,7 +84,7 @@ test('a code that is matched to a keg counts one keg', async () => {
   const {phone} = await countingLager(48, withAleInKegs);
   await phone.scan(barcodes.unknown);
 
-  await tapEach(phone, 'Match', 'Choose', 'Ale', 'Count it');
+  await tapEach(phone, 'Match', 'Choose', 'Ale', 'Count it', 'Add');
 
   expect(await screen.findByText('1 counted')).toBeVisible();
 });
