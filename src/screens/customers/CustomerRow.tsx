@@ -23,7 +23,7 @@ export function CustomerRow({customer}: {customer: Customer}): ReactElement {
       icon="store"
       tone={isApproved ? 'accent' : statusTones[status]}
       title={name}
-      detail={[route || t('customers.noRoute'), debt].filter(Boolean).join(' · ')}
+      detail={[route || customer.address, debt].filter(Boolean).join(' · ')}
       trailing={
         isApproved ? undefined : (
           <Badge tone={statusTones[status]} label={t(`customers.statuses.${status}`)} />

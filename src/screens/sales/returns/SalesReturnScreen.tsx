@@ -24,7 +24,7 @@ import {useAccountActions} from '../useAccountActions';
 import {UnknownCreditNotice} from './UnknownCreditNotice';
 import {useIsCreditKnown} from './useIsCreditKnown';
 
-type LineWords = {title: string; detail: string; trailing?: string};
+type LineWords = {title: string; details: string[]; trailing?: string};
 
 function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
   const {t} = useTranslation();
@@ -46,17 +46,17 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
 
   function wordsOf(line: CreditedLine): LineWords {
     const product = products[line.productId];
-    const title = `${product?.name ?? ''} · ${words.cases(line.qty, product)}`;
-    const reason = t(`purchasing.reasons.${line.reason}`);
-    if (!isCreditKnown) return {title, detail: reason};
+    const title = product?.name ?? '';
+    const goods = `${words.cases(line.qty, product)} · ${t(`purchasing.reasons.${line.reason}`)}`;
+    if (!isCreditKnown) return {title, details: [goods]};
     const details = [
-      reason,
+      goods,
       priceWords.sum(line.credits, product),
-      uncreditedOf(line) > 0 && t('returns.noCredit', {count: uncreditedOf(line)}),
+      uncreditedOf(line) > 0 ? t('returns.noCredit', {count: uncreditedOf(line)}) : '',
     ];
     return {
       title,
-      detail: details.filter(Boolean).join(' · '),
+      details: details.filter(Boolean),
       trailing: format.money(creditOf(line)),
     };
   }
@@ -67,7 +67,7 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
     return shareNote(t('returns.return'), taken, [
       [!stands(taken) && `${t('returns.statuses.voided')}: ${taken.voidReason}`],
       [`${t('customers.customer')}: ${customer}`, `${t('returns.takenBy')}: ${takenBy}`],
-      lines.map(({title, detail}) => `${title} (${detail})`),
+      lines.map(({title, details}) => `${title} (${details.join(' · ')})`),
       [credit],
     ]);
   }
@@ -104,8 +104,8 @@ function SalesReturnPage({taken}: {taken: SalesReturn}): ReactElement {
       />
       {!isCreditKnown && <UnknownCreditNotice />}
       <RowGroup>
-        {lines.map((line, index) => (
-          <ListRow key={index} {...line} />
+        {lines.map(({details, ...line}, index) => (
+          <ListRow key={index} {...line} detail={details.join('\n')} />
         ))}
       </RowGroup>
       <Card>
