@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useFormat} from '../i18n/FormatContext';
 import {makeStyles, radius, space} from '../theme';
@@ -34,8 +34,21 @@ const Chip = memo(function Chip({value, text, isChosen, onChoose}: ChipProps): R
   );
 });
 
-/** One choice out of a row that scrolls to the edges of the page. */
-export function Chips<Value extends string>({
+function Strip({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.row}>
+      {children}
+    </ScrollView>
+  );
+}
+
+function Group<Value extends string>({
   options,
   value,
   onChange,
@@ -43,16 +56,8 @@ export function Chips<Value extends string>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.row}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -62,13 +67,34 @@ export function Chips<Value extends string>({
           onChoose={onChange}
         />
       ))}
-    </ScrollView>
+    </View>
+  );
+}
+
+/** One choice out of a row that scrolls to the edges of the page. */
+export function Chips<Value extends string>(props: Props<Value>): ReactElement {
+  return (
+    <Strip>
+      <Group {...props} />
+    </Strip>
+  );
+}
+
+/** Several filters in one such row. */
+export function FilterChips({filters}: {filters: Props<string>[]}): ReactElement {
+  return (
+    <Strip>
+      {filters.map(filter => (
+        <Group key={filter.label} {...filter} />
+      ))}
+    </Strip>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
   scroll: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.page, marginVertical: -5},
-  row: {gap: space.sm, paddingHorizontal: space.page},
+  row: {gap: space.lg, paddingHorizontal: space.page},
+  group: {flexDirection: 'row', gap: space.sm},
   target: {justifyContent: 'center'},
   chip: {
     paddingHorizontal: 14,

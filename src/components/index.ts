@@ -5,7 +5,7 @@ export {Button, type Action} from './Button';
 export {ButtonRow} from './ButtonRow';
 export {Card} from './Card';
 export {Checkbox} from './Checkbox';
-export {Chips} from './Chips';
+export {Chips, FilterChips} from './Chips';
 export {ChoiceField} from './ChoiceField';
 export {ChoiceSheet, type Choice} from './ChoiceSheet';
 export {Column} from './Column';

@@ -155,7 +155,6 @@ export const deliveries = {
   noDrivers: 'There is no driver yet',
   noDriversText: 'An administrator invites one from Settings.',
   by: {warehouse: 'Warehouse', route: 'Route', day: 'Delivery day'},
-  any: {warehouse: 'Any warehouse', route: 'Any route', day: 'Any day'},
   stranded: {
     title: '{{name}} no longer delivers',
     count_one: '{{count, number}} delivery has no driver.',

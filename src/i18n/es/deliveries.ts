@@ -160,7 +160,6 @@ export const deliveries: typeof english = {
   noDrivers: 'Aún no hay repartidores',
   noDriversText: 'Un administrador puede invitar a uno desde Ajustes.',
   by: {warehouse: 'Almacén', route: 'Ruta', day: 'Día de entrega'},
-  any: {warehouse: 'Cualquier almacén', route: 'Cualquier ruta', day: 'Cualquier día'},
   stranded: {
     title: '{{name}} ya no reparte',
     count_one: '{{count, number}} entrega no tiene repartidor.',

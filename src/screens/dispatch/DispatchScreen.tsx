@@ -1,7 +1,7 @@
 import {dueDayOf} from '@draybook/domain';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Checkbox, Chips, Notice, useSearch} from '../../components';
+import {Checkbox, Chips, FilterChips, Notice, useSearch} from '../../components';
 import {
   dispatchStages,
   selectOutgoing,
@@ -79,9 +79,7 @@ export function DispatchScreen(start: ListStart): ReactElement {
             value={filter}
             onChange={setFilter}
           />
-          {rows.map(row => (
-            <Chips key={row.label} {...row} />
-          ))}
+          {rows.length > 0 && <FilterChips filters={rows} />}
           <StrandedDeliveries />
           {pickLists.map(({id, orderIds}) => (
             <Notice

@@ -1,5 +1,5 @@
 import {customerIdsOf, dueDayOf, type Order, type Route, type Warehouse} from '@draybook/domain';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useInUse} from '../../hooks/useInUse';
 import {useByName, useToday} from '../../hooks/workspace';
@@ -19,7 +19,7 @@ type Filters = {
 
 const ANY = '';
 
-/** One filter, which offers the choices that some order fits. */
+/** One filter, which offers the choices that some order fits. A second tap clears it. */
 function useChipRow(
   kind: 'warehouse' | 'route' | 'day',
   choices: Choice[],
@@ -28,17 +28,18 @@ function useChipRow(
   const {t} = useTranslation();
   const [chosen, setChosen] = useState(ANY);
   const options = useMemo(
-    () => [
-      {value: ANY, label: t(`deliveries.any.${kind}`), fits: (): boolean => true},
-      ...choices.filter(choice => orders.some(choice.fits)),
-    ],
-    [kind, choices, orders, t],
+    () => choices.filter(choice => orders.some(choice.fits)),
+    [choices, orders],
+  );
+  const toggle = useCallback(
+    (value: string) => setChosen(was => (was === value ? ANY : value)),
+    [],
   );
   return {
     label: t(`deliveries.by.${kind}`),
     options,
     value: options.some(({value}) => value === chosen) ? chosen : ANY,
-    onChange: setChosen,
+    onChange: toggle,
   };
 }
 
@@ -75,9 +76,9 @@ export function useDispatchFilters(orders: Order[]): Filters {
   const byRoute = useChipRow('route', choices.route, orders);
   const byDay = useChipRow('day', choices.day, orders);
   const rows = [
-    byWarehouse.options.length > 2 && byWarehouse,
-    byRoute.options.length > 1 && byRoute,
+    byWarehouse.options.length > 1 && byWarehouse,
     byDay.options.some(({value}) => value > today) && byDay,
+    byRoute.options.length > 0 && byRoute,
   ].filter(row => row !== false);
   const inForce = rows.flatMap(row => row.options.filter(({value}) => value === row.value));
 
