@@ -31,6 +31,7 @@ export const reports = {
     by: {day: 'By day', product: 'By product', customer: 'By customer'},
     up: 'Up {{percent}}',
     down: 'Down {{percent}}',
+    withoutToday: 'The percentage leaves out today, which isn’t over.',
     level: 'No change',
     orders_one: '{{count, number}} order',
     orders_other: '{{count, number}} orders',

@@ -39,6 +39,7 @@ export const reports: typeof english = {
     by: {day: 'Por día', product: 'Por producto', customer: 'Por cliente'},
     up: 'Sube {{percent}}',
     down: 'Baja {{percent}}',
+    withoutToday: 'El porcentaje no cuenta hoy, que aún no ha acabado.',
     level: 'Sin cambio',
     orders_one: '{{count, number}} pedido',
     orders_other: '{{count, number}} pedidos',

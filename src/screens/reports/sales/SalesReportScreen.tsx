@@ -1,7 +1,7 @@
 import {daysIn, salesViews, type NetSales, type SalesRow, type SalesView} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, KeyValue, ListRow, Segmented} from '../../../components';
+import {Card, KeyValue, ListRow, Segmented, Text} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useTable, useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -71,6 +71,7 @@ export function SalesReportScreen({period: initial}: StartingPeriod): ReactEleme
   const nameOf = useNames(view === 'product' ? 'products' : 'customers', 'id');
   const report = useReport(`sales-by-${view}`, filter.period);
   const today = useToday();
+  const trendOf = useTrend();
 
   function todaysPartOf(row: SalesRow): NetSales | undefined {
     if (row.id === today) return row;
@@ -106,6 +107,9 @@ export function SalesReportScreen({period: initial}: StartingPeriod): ReactEleme
             value={format.money(totals.beforeCents)}
             tone="quiet"
           />
+          {totals.today && trendOf(totals, totals.today) && (
+            <Text variant="detail">{t('reports.sales.withoutToday')}</Text>
+          )}
         </SalesCard>
       )}
       keyExtractor={row => row.id}
