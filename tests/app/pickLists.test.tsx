@@ -53,6 +53,15 @@ test("a route's chip leaves only its stores", async () => {
   expect(screen.queryByText('Corner Pantry')).toBeNull();
 });
 
+test("a second tap on a route's chip brings the other stores back", async () => {
+  const {manager, keeper, rep, bridge} = await twoOrders();
+  await manager.send('route', dailyRoute(rep, [bridge]));
+
+  await atDispatch(keeper, 'Old Town', 'Old Town');
+
+  expect(await screen.findByText('To pick 2')).toBeVisible();
+});
+
 test("an order for a later day is not picked with today's", async () => {
   const {trade, keeper} = await twoOrders();
   await trade.orders(24, {deliverOn: addDays(dayOf(new Date(), 'UTC'), 3)});
