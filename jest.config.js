@@ -1,7 +1,7 @@
 const {availableParallelism} = require('node:os');
 
 /** Packages that ship ES modules, JSX or Flow, by the start of their names. */
-const packagesForBabel = [
+const packagesToCompile = [
   'react-native',
   '@react-native',
   '@react-navigation',
@@ -15,15 +15,19 @@ const packagesForBabel = [
   'uuid',
 ];
 
+/** React Native's own packages have Flow and worklets, and a test's `jest.mock` has to be hoisted. */
+const needsBabel = /(node_modules\/.*react-native.*|\.test)\.[jt]sx?$/;
+
 const everyTest = [
   '<rootDir>/src/**/*.test.{ts,tsx}',
-  '<rootDir>/tests/{acceptance,app}/**/*.test.{ts,tsx}',
+  '<rootDir>/tests/{acceptance,app,apart,batches}/**/*.test.{ts,tsx}',
 ];
 
 /** The acceptance checks, and the folders whose code differs between the platforms. */
 const onBothPlatforms = [
   '<rootDir>/src/{components,device}/**/*.test.{ts,tsx}',
   '<rootDir>/tests/acceptance/**/*.test.{ts,tsx}',
+  '<rootDir>/tests/batches/acceptance.test.ts',
 ];
 
 function projectFor(platform, testMatch) {
@@ -37,7 +41,11 @@ function projectFor(platform, testMatch) {
       '@shopify/flash-list/jestSetup.js',
       '<rootDir>/tests/support/reactNativeVersion.js',
     ],
-    transformIgnorePatterns: [`node_modules/(?!${packagesForBabel.join('|')})`],
+    transform: {
+      [needsBabel.source]: 'babel-jest',
+      [/\.[jt]sx?$/.source]: '<rootDir>/tests/support/esbuildTransformer.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!${packagesToCompile.join('|')})`],
     testMatch,
   };
 }

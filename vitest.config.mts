@@ -7,6 +7,9 @@ export default defineConfig({
     globalSetup: 'tests/support/vitestSetup.ts',
     // More workers could use up PostgreSQL's 100 connections.
     maxWorkers: Math.min(4, availableParallelism()),
+    // No test mocks a module, so a worker loads the server's code once for all its files.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

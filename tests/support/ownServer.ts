@@ -13,13 +13,13 @@ export async function ownDatabase() {
 }
 
 /** A server for one test, on the run's database, with a clock that the test moves. */
-export async function ownServer(options = {}) {
+export async function ownServer(options = {}, atTheEnd = onTestFinished) {
   let aheadMs = 0;
   const server = await startDevServer({
     databaseUrl: process.env.TEST_DATABASE_URL,
     clock: () => new Date(Date.now() + aheadMs),
     ...options,
   });
-  onTestFinished(server.close);
+  atTheEnd(() => server.close());
   return {...server, db: server.services.db, wait: ms => (aheadMs += ms)};
 }

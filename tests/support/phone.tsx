@@ -26,6 +26,9 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// React Native's mocks remember their calls, and with them every screen that was ever shown.
+afterEach(() => jest.clearAllMocks());
+
 /** The control with this label or text, in the top sheet if one is open. Of several, the last. */
 function find(name) {
   return waitFor(() => {

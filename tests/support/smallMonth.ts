@@ -7,11 +7,11 @@ const march = 'from=2026-03-01&to=2026-03-31';
  * March 2026 in New York, where summer time starts on Sunday the 8th. Lager is $2.00 in a crate
  * with a $0.10 deposit, and stout is $3.00. The reports are read on 2 April.
  */
-export async function smallMonth() {
+export async function smallMonth(atTheEnd = undefined) {
   const readOn = new Date('2026-04-02T12:00-04:00');
   let now = readOn;
   const on = time => (now = new Date(`2026-${time}`));
-  const server = await ownServer({clock: () => now});
+  const server = await ownServer({clock: () => now}, atTheEnd);
   const company = await newTrade({serverUrl: server.url, timeZone: 'America/New_York'});
   const {
     trade,

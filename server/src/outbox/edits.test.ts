@@ -9,6 +9,7 @@ const recordOf = {
   product: ({lager}) => lager,
   packagingType: ({crate}) => crate,
   capType: ({manager}) => manager.send('capType', {name: 'Gold'}),
+  priceList: ({manager}) => manager.send('priceList', {name: 'Bars'}),
   supplier: ({supplier}) => supplier,
   purchaseOrder: ({dock, lager}) => dock.orders({[lager]: 48}),
   warehouse: ({van}) => van,

@@ -1,10 +1,13 @@
 import {balanceOf, sumOf} from '@draybook/domain';
-import {describe, expect, test} from 'vitest';
+import {afterAll, describe, expect, test} from 'vitest';
 import {smallMonth} from '../../../tests/support/smallMonth';
+
+/** For the tests that only read. */
+const month = await smallMonth(afterAll);
 
 describe('sales', () => {
   test('are signed orders net of returns, beside the period before', async () => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     expect((await report('sales-by-day')).totals).toMatchObject({
       orders: 4,
@@ -15,7 +18,7 @@ describe('sales', () => {
   });
 
   test('at 23:59 stay on the company’s day, before and after the change to summer time', async () => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     expect((await report('sales-by-day')).totals.days).toEqual([
       {day: '2026-03-31', value: 1_200},
@@ -27,7 +30,7 @@ describe('sales', () => {
   });
 
   test('by product count units net of returns', async () => {
-    const {report, lager, stout} = await smallMonth();
+    const {report, lager, stout} = month;
 
     expect((await report('sales-by-product')).rows).toEqual([
       {id: lager, count: 25, netCents: 5_000, beforeCents: 10_000},
@@ -36,7 +39,7 @@ describe('sales', () => {
   });
 
   test('by customer leave out cancelled and unsigned orders', async () => {
-    const {report, pantry, bar} = await smallMonth();
+    const {report, pantry, bar} = month;
 
     expect((await report('sales-by-customer')).rows).toEqual([
       {id: pantry, count: 2, netCents: 5_000, beforeCents: 10_000},
@@ -45,7 +48,7 @@ describe('sales', () => {
   });
 
   test('have one total in all three views', async () => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     const views = await Promise.all(
       ['day', 'product', 'customer'].map(by => report(`sales-by-${by}`)),
@@ -58,7 +61,7 @@ describe('sales', () => {
     ['2026-03-08', {kind: 'order', cents: 4_000}],
     ['2026-03-10', {kind: 'salesReturn', cents: -1_000}],
   ])('of %s have just the documents that make the day’s figure', async (day, document) => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     expect((await report('sales-documents', `day=${day}`)).rows).toMatchObject([document]);
   });
@@ -66,7 +69,7 @@ describe('sales', () => {
 
 describe('receivables', () => {
   test('up to today equal the balances on the customers’ accounts', async () => {
-    const {report, manager, pantry, bar} = await smallMonth();
+    const {report, manager, pantry, bar} = month;
     const {customerAccounts} = await manager.books();
 
     const {rows} = await report('receivables', 'from=2026-04-02&to=2026-04-02');
@@ -80,7 +83,7 @@ describe('receivables', () => {
   });
 
   test('of a past period are aged as they stood on its last day', async () => {
-    const {report, pantry, bar} = await smallMonth();
+    const {report, pantry, bar} = month;
     const nothing = {upTo7: 0, upTo30: 0, upTo60: 0, over60: 0, creditCents: 0};
 
     expect((await report('receivables')).rows).toEqual([
@@ -103,7 +106,7 @@ describe('receivables', () => {
     ['after it', '2026-03-21', [{dueDate: '2026-03-20', unpaidCents: 1_500}]],
     ['once it is paid', '2026-04-01', []],
   ])('list an IOU only while it is overdue: %s', async (_when, to, overdue) => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     expect((await report('overdue-ious', `from=2026-03-01&to=${to}`)).rows).toMatchObject(overdue);
   });
@@ -111,7 +114,7 @@ describe('receivables', () => {
 
 describe('collections', () => {
   test('are per person and method, without the voided payment', async () => {
-    const {report, rep, driver} = await smallMonth();
+    const {report, rep, driver} = month;
 
     expect((await report('collections')).rows).toMatchObject([
       {id: rep.userId, payments: 2, cashCents: 3_000, transferCents: 1_000, totalCents: 4_000},
@@ -120,7 +123,7 @@ describe('collections', () => {
   });
 
   test('of the 23-hour day end at its midnight', async () => {
-    const {report, rep} = await smallMonth();
+    const {report, rep} = month;
 
     const {rows} = await report('payments', `from=2026-03-08&to=2026-03-08&userId=${rep.userId}`);
 
@@ -130,7 +133,7 @@ describe('collections', () => {
 
 describe('packaging', () => {
   test('is what was held on the last day, in pieces and deposit', async () => {
-    const {report, pantry, crate} = await smallMonth();
+    const {report, pantry, crate} = month;
 
     expect((await report('packaging')).rows).toEqual([
       {
@@ -142,7 +145,7 @@ describe('packaging', () => {
   });
 
   test('comes back on the day of a recovery, once that is confirmed', async () => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     const {totals} = await report('packaging', 'from=2026-03-11&to=2026-03-14');
 
@@ -152,7 +155,7 @@ describe('packaging', () => {
 
 describe('arrivals', () => {
   test('count the order that never came, and no excess covers a shortage', async () => {
-    const {report, supplier} = await smallMonth();
+    const {report, supplier} = month;
 
     expect((await report('arrivals')).rows).toMatchObject([
       {
@@ -169,7 +172,7 @@ describe('arrivals', () => {
   });
 
   test('leave out the orders of other days', async () => {
-    const {report} = await smallMonth();
+    const {report} = month;
 
     const {totals} = await report('arrivals', 'from=2026-03-15&to=2026-03-31');
 
@@ -177,7 +180,7 @@ describe('arrivals', () => {
   });
 
   test('over a year have the fill rate of the supplier’s page', async () => {
-    const {report, manager, supplier} = await smallMonth();
+    const {report, manager, supplier} = month;
 
     const {totals} = await report('arrivals', 'from=2025-04-03&to=2026-04-02');
 
@@ -186,7 +189,7 @@ describe('arrivals', () => {
 });
 
 test('the overview has the totals of the five reports', async () => {
-  const {report} = await smallMonth();
+  const {report} = month;
 
   expect(await report('overview')).toMatchObject({
     sales: {netCents: 9_200},

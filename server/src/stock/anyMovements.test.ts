@@ -1,4 +1,4 @@
-import {differenceOf, inTransitOf, lostInTransit, stockOf, sumOf} from '@draybook/domain';
+import {inTransitOf, lostInTransit, stockOf, sumOf} from '@draybook/domain';
 import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
 import {expect, test, vi} from 'vitest';
@@ -81,12 +81,15 @@ const step = fc.record({
   pick: fc.nat(),
 });
 
-/** What came from suppliers, and where it went other than into stock, by the documents alone. */
-async function accountsOf({manager, lager}) {
+/** What came from suppliers, and where it went other than into stock. */
+async function accountsOf({manager, lager, ledgerOf}) {
   const rowsOf = async table => (await manager.call('GET', `/history/${table}`)).rows;
   const unitsOn = rows => sumOf(rows, row => row.lines[0].qty);
   const transfers = await rowsOf('transfers');
-  const missing = (await rowsOf('vanLoads')).filter(load => load.rest === 'missing');
+  // A reversal corrects the count that followed its receipt, so only the ledger has a count's sum.
+  const found = (await ledgerOf(lager)).filter(({kind}) =>
+    ['stockCount', 'vanLoss'].includes(kind),
+  );
   return {
     bought:
       unitsOn((await rowsOf('receipts')).filter(receipt => !receipt.reversalId)) -
@@ -95,10 +98,7 @@ async function accountsOf({manager, lager}) {
     atCustomers:
       unitsOn((await rowsOf('orders')).filter(order => order.status === 'delivering')) -
       unitsOn(await rowsOf('salesReturns')),
-    lost:
-      sumOf(transfers, lostInTransit) +
-      sumOf(missing, ({lines: [line]}) => line.qtyMissing ?? line.qtyRequested - line.qtyScanned) -
-      sumOf(await rowsOf('stockCounts'), count => differenceOf(count.lines[0])),
+    lost: sumOf(transfers, lostInTransit) - sumOf(found, move => move.qty),
   };
 }
 

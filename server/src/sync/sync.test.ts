@@ -29,8 +29,9 @@ async function withManySuppliers(count) {
 
 test('a pull brings only what changed since its cursor', async () => {
   const {dock, keeper, warehouse, lager} = await newDock();
+  await dock.stocks(lager, 2);
   const cursor = await cursorOf(keeper);
-  await dock.stocks(lager, 5);
+  await dock.stocks(lager, 3);
 
   const [{changes, reset}] = await keeper.pull(cursor);
 

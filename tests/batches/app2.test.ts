@@ -1,0 +1,3 @@
+import {runBatch} from './batch';
+
+runBatch('app', 2, 4);
