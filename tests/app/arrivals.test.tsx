@@ -157,7 +157,7 @@ test('a return to the supplier shows its shortfall on the line, and posts once i
   await phone.scan(barcodes.lagerCase);
   await phone.sees('4 short');
 
-  await phone.tap('Make it 20');
+  await phone.tap('Make it 20 bottles');
   await phone.tap('Post return');
 
   await phone.sees('PR-0001 posted');

@@ -6,7 +6,13 @@ test('reconnecting and the sync button together, with the first reply lost, post
   await dock.orders({[lager]: 48});
   const phone = await openPhone(keeper);
   await phone.goOffline();
-  for (const control of ['Harbour Brewing', 'Everything arrived', 'Review', /^Post 48/, 'Done']) {
+  for (const control of [
+    'Harbour Brewing',
+    'Everything arrived',
+    'Review',
+    /^Post 2 cases/,
+    'Done',
+  ]) {
     await phone.tap(control);
   }
   phone.line.faults.push({path: '/outbox', fault: 'loseReply'});

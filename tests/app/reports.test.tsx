@@ -1,13 +1,12 @@
-import {addDays, dayOf} from '@draybook/domain';
+import {addDays, DAY_MS, dayOf} from '@draybook/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {emptyCompany} from '../support/company';
+import {withClockOff} from '../support/headlessPhone';
 import {daysAgo, newLedger} from '../support/money';
 import {openPhone} from '../support/phone';
 
 const today = dayOf(new Date(), 'UTC');
-
-afterEach(() => jest.useRealTimers());
 
 /** A manager's phone, after a signed sale of $20.00, by default today. */
 async function afterASale(at?) {
@@ -181,12 +180,13 @@ test('offline the next day, Home’s figures carry their own day', async () => {
   const {phone} = await afterASale();
   await phone.sees('$20');
   await phone.goOffline();
-  jest.useFakeTimers({now: Date.parse(`${addDays(today, 1)}T08:00Z`), advanceTimers: true});
 
-  await phone.restart();
+  await withClockOff(DAY_MS, async () => {
+    await phone.restart();
 
-  await waitFor(() =>
-    expect(screen.getByRole('button', {name: /^Sold \d+ \w+/})).toHaveTextContent(/\$20/),
-  );
-  expect(screen.queryByText('Sold today')).toBeNull();
+    await waitFor(() =>
+      expect(screen.getByRole('button', {name: /^Sold \d+ \w+/})).toHaveTextContent(/\$20/),
+    );
+    expect(screen.queryByText('Sold today')).toBeNull();
+  });
 });

@@ -67,7 +67,7 @@ test('a transfer that the server refuses for stock is fixed in its form', async 
   await phone.goOnline();
 
   await phone.tap('Fix');
-  await phone.tap('Make it 20');
+  await phone.tap('Make it 20 bottles');
   await phone.tap('Send');
 
   await phone.sees(/TR-0002/);

@@ -53,7 +53,7 @@ export async function openPhone(client, prepare = _standIns => {}) {
         <App device={device} serverUrl={line.url} navigationRef={navigation} />
       </SafeAreaProvider>,
     );
-    await screen.findByRole('tab', {name: 'Home'});
+    await waitFor(() => expect(navigation.current?.getCurrentRoute()?.name).toBe('Home'));
   }
 
   function setSignal(hasSignal) {

@@ -21,7 +21,9 @@ async function personOf(name, client, more = {}) {
     records: (entity, payload) =>
       phone.saves(entity, payload).catch(error => {
         if (error instanceof Failure && error.problem.code !== 'invalid') return null;
-        throw error;
+        throw new Error(`${name} can't record this ${entity}: ${JSON.stringify(payload)}`, {
+          cause: error,
+        });
       }),
     async syncs() {
       if (this.hasSignal && !(await phone.sync())) throw new Error(`${name}'s sync failed`);

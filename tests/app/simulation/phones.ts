@@ -26,7 +26,11 @@ export async function dealWithRefusals(person) {
     else if (!pick) await outbox.discard(item);
     else {
       await clearTheWay(person, item);
-      const asPicked = {...item.payload, lines: pick.payload.lines};
+      const lines = pick.payload.lines.map(line => ({
+        ...item.payload.lines.find(({productId}) => productId === line.productId),
+        ...line,
+      }));
+      const asPicked = {...item.payload, lines};
       if (!(await person.records('order', asPicked))) await outbox.sendAgain(item);
     }
   }
