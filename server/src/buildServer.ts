@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyInstance, type FastifyServerOptions} from 'fastify';
 import {jsonSchemaTransform, validatorCompiler} from 'fastify-type-provider-zod';
-import serverPackage from '../package.json';
+import serverPackage from '../package.json' with {type: 'json'};
 import {aboutRoutes} from './aboutRoutes';
 import {oauthRoutes} from './accounts/oauthRoutes';
 import {apiRoutes} from './apiRoutes';
