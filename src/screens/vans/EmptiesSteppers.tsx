@@ -46,7 +46,7 @@ export function EmptiesSteppers({vanId, lines, onChange}: Props): ReactElement |
   if (lines.length === 0) return null;
   return (
     <>
-      <SectionTitle title={t('vans.emptiesAndCaps')} />
+      <SectionTitle title={t('vans.empties')} />
       <RowGroup>{lines.map(renderLine)}</RowGroup>
     </>
   );

@@ -85,7 +85,7 @@ function VanLoadPage({load}: {load: VanLoad}): ReactElement {
       <RestNotice load={load} />
       <ComparedGoods title={t('stock.goods')} lines={lines} />
       <ComparedGoods title={t('vans.cameOff.damaged')} lines={damaged} />
-      {empties.length > 0 && <SectionTitle title={t('vans.emptiesAndCaps')} />}
+      {empties.length > 0 && <SectionTitle title={t('vans.empties')} />}
       <RowGroup>
         {empties.map(({typeId, qtyScanned, qtyRequested}) => (
           <ComparedRow

@@ -97,7 +97,7 @@ function VanPage({van}: {van: Warehouse}): ReactElement {
   const below = (
     <>
       <DeliveriesApart placeId={van.id} />
-      {totals.empties + totals.caps > 0 && <SectionTitle title={t('vans.emptiesAndCaps')} />}
+      {totals.empties + totals.caps > 0 && <SectionTitle title={t('vans.empties')} />}
       <RowGroup>
         {[...packaging, ...caps].map(({typeId, name, qty}) => (
           <ListRow key={typeId} title={name} trailing={format.number(qty)} />

@@ -34,9 +34,7 @@ export function VansReportScreen({period: initial}: StartingPeriod): ReactElemen
       index === 0 ? largest : null,
     ]);
     const empties = vanSums.map(figure => (figure === 'missing' ? emptiesMissing : null));
-    return emptiesMissing > 0
-      ? [...goods, [...head, t('vans.emptiesAndCaps'), ...empties, null]]
-      : goods;
+    return emptiesMissing > 0 ? [...goods, [...head, t('vans.empties'), ...empties, null]] : goods;
   }
 
   return (
