@@ -13,6 +13,8 @@ import type {Job} from './process/messages';
 import type {ReaderProcess} from './process/ReaderProcess';
 import {readKnown} from './readKnown';
 
+const MANY_ROWS = 1_000;
+
 async function save(turn: Turn, {changes, stockCounts}: Writes, actor: Actor): Promise<void> {
   const read = new BookReader(turn.db, turn.orgId);
   await read.many('adjustments', changes.adjustments?.map(adjustment => adjustment.id) ?? []);
@@ -43,6 +45,9 @@ export async function importFile(
         ? forecast
         : await reader.run('writes', job, await readKnown(turn.db, orgId, job.kind));
     await save(turn, {...plan, changes: await changesIn(plan.changePages)}, job.actor);
+    // The commit checks each row's foreign keys. A plan made for fewer rows may read them all each time.
+    if (plan.counts.created + plan.counts.updated > MANY_ROWS)
+      await sql`analyze products, customers, stock`.execute(turn.db);
     return plan.counts;
   });
 }
