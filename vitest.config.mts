@@ -1,12 +1,11 @@
-import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{domain,server}/**/*.test.ts', 'tests/{api,native,production}/**/*.test.ts'],
     globalSetup: 'tests/support/vitestSetup.ts',
-    // More workers could use up PostgreSQL's 100 connections.
-    maxWorkers: Math.min(4, availableParallelism()),
+    // Workers mostly wait for the server and the disk. More could use up PostgreSQL's 100 connections.
+    maxWorkers: 4,
     // No test mocks a module, so a worker loads the server's code once for all its files.
     isolate: false,
     unstubEnvs: true,
