@@ -24,7 +24,7 @@ test('a keeper receives a late order with no signal, and it posts on reconnectin
   await app.scan(caseOf('Kestrel Dry Gin 700 ml'));
   await app.scan(caseOf('Kestrel Vodka 700 ml'));
   await app.tap('Review');
-  await app.tap('Post 12 bottles to stock');
+  await app.tap('Post 2 cases to stock');
   await expect(app.text('Saved on this phone')).toBeVisible();
   await app.setSignal(true);
 
