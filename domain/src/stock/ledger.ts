@@ -32,9 +32,11 @@ export function firstCountToSee(entry: NewEntry, ledger: Ledger): CountMark | un
 /** As much of the ledger as a phone can tell from its levels. Its next sync brings the truth. */
 export function ledgerBehind(levels: StockLevels): Ledger {
   return {
-    unseenBy({warehouseId, productId, at, qtyShown}): number {
+    unseenBy({warehouseId, productId, at, qtyShown, qty: counted}): number {
       const {qty, movedAt} = levelOf(levels, warehouseId, productId);
-      return movedAt && movedAt > at ? qty - (qtyShown ?? qty) : 0;
+      const changeSince = movedAt && movedAt > at ? qty - (qtyShown ?? qty) : 0;
+      // Some of that change may date from before the count, so it is no reason to refuse it.
+      return Math.max(changeSince, -counted);
     },
     countsAfter({warehouseId, productId}, at): CountMark[] {
       const {countedAt: happenedAt} = levelOf(levels, warehouseId, productId);
