@@ -1,10 +1,11 @@
 import {field, type Actor, type Currency, type Role} from '@draybook/domain';
 import type {FastifyInstance} from 'fastify';
+import {sql} from 'kysely';
 import type {Database} from '../database/schema';
 import {HttpProblem} from '../http/problems';
 import {limitUnknownCallers} from '../http/rateLimit';
 import type {Services} from '../services';
-import {sessionIdOf, signingKeyOf} from './accessTokens';
+import {TokenReader} from './accessTokens';
 
 /** The member behind an API call, and how their company keeps time and money. */
 export type Caller = Currency & {orgId: string; userId: string; role: Role; timeZone: string};
@@ -28,30 +29,27 @@ function signInAgain(): HttpProblem {
 
 /** Read on each call, so a new role, a deactivation or a password reset counts at once. */
 async function findCaller(db: Database, sessionId: string, orgId: string): Promise<Caller> {
-  const found = await db
-    .selectFrom('sessions')
-    .leftJoin('members', join =>
-      join.onRef('members.id', '=', 'userId').on('orgId', '=', orgId).on('active', '=', true),
-    )
-    .leftJoin('orgs', 'orgs.id', 'members.orgId')
-    .select(['userId', 'role', 'timeZone', 'currency', 'decimals'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirstOrThrow(signInAgain);
-  const {userId, role, timeZone, currency, decimals} = found;
-  if (!role || !timeZone || !currency || decimals === null) {
+  const {rows} = await sql<Caller | {role: null}>`
+    select org_id, user_id, role, time_zone, currency, decimals from sessions
+    left join members on (org_id, members.id) = (${orgId}, user_id) and active
+    left join orgs on orgs.id = org_id
+    where sessions.id = ${sessionId}
+  `.execute(db);
+  const [found] = rows;
+  if (!found) throw signInAgain();
+  if (!found.role)
     throw new HttpProblem(403, 'notAMember', 'You are not an active member of this company.');
-  }
-  return {orgId, userId, role, timeZone, currency, decimals};
+  return found;
 }
 
 export function requireCaller(server: FastifyInstance, {db, clock, policy}: Services): void {
-  const key = signingKeyOf(policy.secret);
+  const tokens = new TokenReader(policy.secret);
   server.decorateRequest('sessionId');
   server.decorateRequest('caller');
   server.addHook('onRequest', async (request, reply) => {
     void reply.header('cache-control', 'no-store');
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.sessionId = await sessionIdOf(token, await key, clock());
+    request.sessionId = await tokens.sessionIdOf(token, clock());
   });
   limitUnknownCallers(server);
   server.addHook('onRequest', async request => {

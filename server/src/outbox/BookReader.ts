@@ -33,6 +33,12 @@ export class BookReader {
     return rows;
   }
 
+  /** Like `where`, for the rows that meet any of the conditions. With none, nothing is read. */
+  async whereAny(table: TableName, conditions: RawBuilder<unknown>[]): Promise<void> {
+    if (conditions.length > 0) await this.where(table, sql.join(conditions, sql` or `));
+    else this.loaded[table].addListed([]);
+  }
+
   async many<Table extends TableName>(table: Table, ids: MaybeId[]): Promise<Rows[Table][]> {
     const given = ids.filter(id => typeof id === 'string');
     return given.length > 0 ? this.byIds(table, given, sql`id = any(${given})`) : [];

@@ -1,4 +1,5 @@
 import type {Accepted} from '@draybook/domain';
+import {sql} from 'kysely';
 import pLimit, {type LimitFunction} from 'p-limit';
 import type {DatabasePool} from '../database/DatabasePool';
 import type {Database, SyncedTable} from '../database/schema';
@@ -11,12 +12,10 @@ export type Turn = {db: Database; orgId: string; version: number};
  * writes therefore commit in the order of their versions, and can't deadlock.
  */
 export async function takeTurn(transaction: Database, orgId: string): Promise<Turn> {
-  const {version} = await transaction
-    .updateTable('orgs')
-    .set(eb => ({version: eb('version', '+', 1)}))
-    .where('id', '=', orgId)
-    .returning('version')
-    .executeTakeFirstOrThrow();
+  const {rows} = await sql`
+    update orgs set version = version + 1 where id = ${orgId} returning version
+  `.execute(transaction);
+  const {version} = rows[0] as {version: number};
   return {db: transaction, orgId, version};
 }
 

@@ -5,13 +5,15 @@ import type {Routes} from '../http/Routes';
 import {applyCommand} from './applyCommand';
 import {handshake} from './handshake';
 
+const submission = z.compile(submissionSchema);
+
 export const outboxRoutes: Routes = async (server, services) => {
   server.post(
     '/outbox',
     {
       schema: {
         summary: 'Apply one command, or store one location ping. Sending its id again is harmless',
-        body: submissionSchema,
+        body: submission,
       },
     },
     ({caller, body}) =>

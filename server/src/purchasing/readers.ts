@@ -5,7 +5,7 @@ import {
   type purchasingCommands,
   type ReceiptPayload,
 } from '@draybook/domain';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {readEmpties, readEmptiesOfReceipt, readTypes} from '../empties/readers';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
@@ -31,13 +31,12 @@ async function readReceiptsItMayRepeat(read: BookReader, payload: ReceiptPayload
   const supplier = purchaseOrderId
     ? sql`(select supplier_id from purchase_orders where org_id = ${read.orgId} and id = ${purchaseOrderId})`
     : supplierId;
-  const withSameNote = deliveryNote
-    ? sql`supplier_id = ${supplier} and lower(delivery_note) = lower(${deliveryNote})`
-    : sql`false`;
-  const ofSameOrder = lines.some(line => line.pallets?.length)
-    ? sql`purchase_order_id = ${purchaseOrderId ?? null}`
-    : sql`false`;
-  await read.where('receipts', sql`(${withSameNote} or ${ofSameOrder})`);
+  const signs: RawBuilder<unknown>[] = [];
+  if (deliveryNote)
+    signs.push(sql`supplier_id = ${supplier} and lower(delivery_note) = lower(${deliveryNote})`);
+  if (purchaseOrderId && lines.some(line => line.pallets?.length))
+    signs.push(sql`purchase_order_id = ${purchaseOrderId}`);
+  await read.whereAny('receipts', signs);
 }
 
 /** A new receipt's order, the receipt that it replaces, and its parties with their empties. */
