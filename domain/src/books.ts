@@ -30,7 +30,7 @@ import type {Recovery} from './sales/recovery';
 import type {Refund} from './sales/refund';
 import type {SalesReturn} from './sales/salesReturn';
 import type {DamageNote} from './stock/damageNote';
-import type {ShelfCount, ShelfQty, StockMove} from './stock/moves';
+import type {CountTakenBack, ShelfCount, ShelfQty, StockMove} from './stock/moves';
 import type {StockLevels} from './stock/stock';
 import type {StockCount} from './stock/stockCount';
 import type {Transfer} from './stock/transfer';
@@ -107,6 +107,8 @@ export type Changes = Partial<RowLists> & {
   /** Goods promised to an order. A negative quantity frees them. */
   reservations?: ShelfQty[];
   shelfCounts?: ShelfCount[];
+  /** The latest first. */
+  countsTakenBack?: CountTakenBack[];
 };
 
 function emptyTables(): Tables {

@@ -13,6 +13,7 @@ import {movesInto, movesOutOf, offShelves, type Goods} from '../stock/moves';
 import {mustBeDriver} from '../stock/warehouse';
 import {isActive, mustNotAwaitDecision, newDelivery, wayBackOf, type Delivery} from './delivery';
 import {mustBeWithinOrder, orderWithLess} from './takenOff';
+import {leaveOutOfCounts} from './unlisted';
 
 export const dispatchPayload = z.object({
   id: field.id,
@@ -52,9 +53,11 @@ function sendOut(payload: DispatchPayload, order: Order, books: Books, actor: Ac
   const {driverId, handedOver} = payload;
   const leaving: Order = {...asPicked(payload, order), status: 'delivering'};
   const cause = {kind: 'order', documentId: order.id, handedOver} as const;
+  const delivery = newDelivery(order, driverId, actor);
   return {
     ...savePicked(leaving, books, actor.at),
-    deliveries: [newDelivery(order, driverId, actor)],
+    ...leaveOutOfCounts(delivery, leaving.lines, books),
+    deliveries: [delivery],
     customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
     reservations: offShelves(order.warehouseId, order.lines),
     stockMoves: movesOutOf(order.warehouseId, leaving.lines, cause),
@@ -74,9 +77,11 @@ function reassign(payload: DispatchPayload, order: Order, books: Books, actor: A
   mustNotAwaitDecision(earlier);
   if (isActive(earlier) && earlier.driverId !== fromDriverId) refuseAsGone(order);
   const formerDriverIds = [...earlier.formerDriverIds, earlier.driverId];
+  const delivery = {...newDelivery(order, driverId, actor), formerDriverIds};
   return {
+    ...(driverId !== earlier.driverId && leaveOutOfCounts(delivery, order.lines, books)),
     orders: [{...order, driverId}],
-    deliveries: [{...newDelivery(order, driverId, actor), formerDriverIds}],
+    deliveries: [delivery],
     customerPurchases: purchasesAfter(books, order.customerId, {userId: driverId, role: 'driver'}),
   };
 }

@@ -1,6 +1,6 @@
 import type {Actor} from '../documents';
 import {firstCountToSee, type CountMark, type Ledger, type NewEntry} from './ledger';
-import type {ShelfCount, ShelfQty, StockMove, StockMoveKind} from './moves';
+import type {CountTakenBack, ShelfCount, ShelfQty, StockMove, StockMoveKind} from './moves';
 import {levelOf, shelfKeyOf, type Level, type Shelf, type Stock, type StockLevels} from './stock';
 
 export type Shortfall = Shelf & {requested: number; available: number; shortfall: number};
@@ -15,6 +15,8 @@ type Change = {before: Level; after: Stock; claimed: number; needed: number; isW
 export class Posting {
   readonly entries: NewEntry[] = [];
   readonly marks: CountMark[] = [];
+  /** Counts that did nothing, because their surplus may be a delivery's goods. */
+  readonly doubted: ShelfCount[] = [];
   /** Late moves of goods that a count had found missing. */
   readonly explainedLosses: NewEntry[] = [];
   private readonly changes = new Map<string, Change>();
@@ -34,7 +36,6 @@ export class Posting {
     this.changeOf(line).claimed += line.qty;
   }
 
-  /** A move that a count has already seen is posted with an opposite correction to that count. */
   move(move: StockMove): void {
     const level = this.written(move);
     const fromDamaged = move.damagedFirst ? Math.min(level.damaged, -move.qty) : 0;
@@ -43,13 +44,8 @@ export class Posting {
     if (entry.qty === 0) return;
 
     const count = firstCountToSee(entry, this.ledger);
-    if (count) {
-      this.post({...count, qty: -entry.qty, damaged: 0});
-      if (count.qty < 0 && entry.qty < 0)
-        this.explainedLosses.push({...entry, qty: -Math.max(count.qty, entry.qty)});
-    } else if (takeWhatIsForSale.includes(move.kind)) {
-      this.changeOf(move).claimed -= entry.qty;
-    }
+    if (count) this.correct(count, entry);
+    else if (takeWhatIsForSale.includes(move.kind)) this.changeOf(move).claimed -= entry.qty;
     if (!level.movedAt || level.movedAt < entry.happenedAt) level.movedAt = entry.happenedAt;
   }
 
@@ -58,9 +54,22 @@ export class Posting {
     const {qty, countedAt} = this.changeOf(count).after;
     if (countedAt && countedAt > count.at) return;
     const entry = this.entryOf(count, count.qty + this.ledger.unseenBy(count) - qty, 0);
+    if (count.mayIncludeDelivery && entry.qty > 0) {
+      this.doubted.push(count);
+      return;
+    }
     this.post(entry);
     this.marks.push({...entry, deliveriesApart: count.deliveriesApart});
     this.written(count).countedAt = count.at;
+  }
+
+  /** Undoes a count as of its own time. Goods that have left on the strength of it stay gone. */
+  takeBack(count: CountTakenBack): void {
+    const level = this.written(count);
+    const entry = {...count, qty: -this.ledger.addedBy(count), damaged: 0};
+    const later = firstCountToSee(entry, this.ledger);
+    this.post(later ? entry : {...entry, qty: Math.max(entry.qty, -level.qty)});
+    if (later) this.correct(later, entry);
   }
 
   levelsAfter(): Stock[] {
@@ -99,6 +108,13 @@ export class Posting {
     const {warehouseId, productId, kind, documentId, at: happenedAt = this.actor.at} = cause;
     const by = {kind, documentId, documentNumber: null, userId: this.actor.userId, happenedAt};
     return {warehouseId, productId, qty, damaged, ...by};
+  }
+
+  /** A move that a count has already seen is posted with an opposite correction to that count. */
+  private correct(count: CountMark, seen: NewEntry): void {
+    this.post({...count, qty: -seen.qty, damaged: 0});
+    if (count.qty < 0 && seen.qty < 0)
+      this.explainedLosses.push({...seen, qty: -Math.max(count.qty, seen.qty)});
   }
 
   private post(entry: NewEntry): void {

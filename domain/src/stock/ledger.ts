@@ -1,4 +1,4 @@
-import type {LedgerEntry, ShelfCount, StockMoveKind} from './moves';
+import type {CountTakenBack, LedgerEntry, ShelfCount, StockMoveKind} from './moves';
 import {levelOf, type Shelf, type StockLevels} from './stock';
 
 /** A new document has no number yet. The server gives it one as it saves these rows. */
@@ -11,8 +11,10 @@ export type CountMark = Omit<NewEntry, 'damaged'> & Pick<ShelfCount, 'deliveries
 export type Ledger = {
   /** The sum of the moves that this count didn't see. */
   unseenBy(count: ShelfCount): number;
-  /** The counts of a shelf after a moment, oldest first. */
+  /** The counts of a shelf after a moment, oldest first, without those being taken back. */
   countsAfter(shelf: Shelf, at: string): CountMark[];
+  /** What a count has added to its shelf, with the corrections to it. */
+  addedBy(count: CountTakenBack): number;
 };
 
 /** The moves that settle whether a delivery's goods are the van's own again. */
@@ -46,5 +48,6 @@ export function ledgerBehind(levels: StockLevels): Ledger {
         {...unknown, warehouseId, productId, happenedAt, kind: 'stockCount', deliveriesApart: []},
       ];
     },
+    addedBy: () => 0,
   };
 }

@@ -59,6 +59,8 @@ export type ShelfCount = ShelfQty & {
   deliveriesApart: string[];
   /** What the counter's phone showed. A phone has no ledger, and goes by this until it syncs. */
   qtyShown?: number;
+  /** A surplus could be the goods of a delivery that isn't among those. */
+  mayIncludeDelivery?: boolean;
 };
 
 /** A row of the ledger. */
@@ -71,6 +73,9 @@ export type LedgerEntry = ShelfQty & {
   userId: string;
   happenedAt: string;
 };
+
+/** A posted line of a count that is left out after all. */
+export type CountTakenBack = Omit<LedgerEntry, 'id' | 'qty' | 'damaged'>;
 
 /** A row of `GET /stock/moves`. */
 export type Movement = LedgerEntry & {

@@ -38,6 +38,7 @@ export function postStock(
   const posting = new Posting(levels, ledger, actor);
   for (const line of stockNeeded) posting.need(line);
   for (const line of reservations) posting.reserve(line);
+  for (const count of changes.countsTakenBack ?? []) posting.takeBack(count);
   for (const move of stockMoves) posting.move(move);
   for (const count of shelfCounts) posting.count(count);
 
@@ -53,6 +54,9 @@ export function postStock(
     notices.push(noticeOf(handedOver, {kind: 'overridden', refusal}, actor));
   }
   const {entries, marks} = posting;
-  const stockCounts = changes.stockCounts?.map(count => withFindings(count, marks));
+  const postedIds = new Set(shelfCounts.map(count => count.documentId));
+  const stockCounts = changes.stockCounts?.map(count =>
+    postedIds.has(count.id) ? withFindings(count, posting) : count,
+  );
   return {...changes, stockCounts, notices, stock: posting.levelsAfter(), entries, marks};
 }

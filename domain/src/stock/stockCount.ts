@@ -1,12 +1,13 @@
 import {z} from 'zod';
 import {mustBeNew, mustFind, type Books, type Changes} from '../books';
 import {openDeliveriesOn} from '../deliveries/delivery';
+import {heldUnlisted} from '../deliveries/unlisted';
 import {newDocument, type Actor, type Document} from '../documents';
 import * as field from '../fields';
 import {limits} from '../limits';
 import {byProduct} from '../lists';
 import {loadsHoldingUp} from '../vans/vanLoad';
-import type {CountMark} from './ledger';
+import type {Posting} from './Posting';
 import {mustReach} from './warehouse';
 
 /** One count may cover a whole warehouse, so it holds more lines than other documents. */
@@ -43,7 +44,7 @@ export type StockCountLine = {
   /** What the books held at that moment. */
   qtyShown: number;
   /** Why the line changed nothing. */
-  leftOut?: 'onPendingLoad' | 'countedSince';
+  leftOut?: 'onPendingLoad' | 'countedSince' | 'unlistedDelivery';
 };
 
 export type StockCount = Document &
@@ -54,9 +55,11 @@ export function differenceOf(line: StockCountLine): number {
 }
 
 /** The count with what posting it found. */
-export function withFindings(count: StockCount, marks: CountMark[]): StockCount {
+export function withFindings(count: StockCount, {marks, doubted}: Posting): StockCount {
   const found = byProduct(marks.filter(mark => mark.documentId === count.id));
+  const inDoubt = byProduct(doubted.filter(line => line.documentId === count.id));
   const lines = count.lines.map((line): StockCountLine => {
+    if (inDoubt.has(line.productId)) return {...line, leftOut: 'unlistedDelivery'};
     const mark = found.get(line.productId);
     return mark
       ? {...line, qtyShown: line.qtyCounted - mark.qty}
@@ -80,7 +83,9 @@ export function postStockCount(payload: StockCountPayload, books: Books, actor: 
     const latest = actor.recordedAt ?? countedAt;
     const at = new Date(Math.min(Date.parse(countedAt), Date.parse(latest))).toISOString();
     const isHeldUp = !!loadHoldingUp(productId, at);
-    return {productId, qty: qtyCounted, qtyShown, at, deliveriesApart, isHeldUp};
+    const sighting = {productId, at, deliveriesApart};
+    const mayIncludeDelivery = !!line.deliveriesApart && heldUnlisted(books, place, sighting);
+    return {...sighting, qty: qtyCounted, qtyShown, isHeldUp, mayIncludeDelivery};
   });
   const count: StockCount = {
     ...newDocument(id, actor),

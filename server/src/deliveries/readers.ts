@@ -1,5 +1,5 @@
 import {sumOf, type deliveryCommands, type Goods} from '@draybook/domain';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
 import {readOrderInFull} from '../sales/readers';
@@ -12,21 +12,44 @@ export async function readDelivery(
   await read.one('orders', delivery?.orderId);
 }
 
+function driverOf({orgId}: BookReader, vanId: string): RawBuilder<unknown> {
+  return sql`(select driver_id from warehouses where org_id = ${orgId} and id = ${vanId})`;
+}
+
 /** The open deliveries of whoever drives this van. */
 export async function readDeliveriesOn(read: BookReader, vanId: string): Promise<void> {
-  const driver = sql`select driver_id from warehouses where org_id = ${read.orgId} and id = ${vanId}`;
-  await read.where('deliveries', sql`finished_at is null and driver_id = (${driver})`);
+  await read.where('deliveries', sql`finished_at is null and driver_id = ${driverOf(read, vanId)}`);
+}
+
+/** Also those that have ended or changed vans since a moment, each with its order. */
+export async function readDeliveriesSince(
+  read: BookReader,
+  vanId: string,
+  since: Date,
+): Promise<void> {
+  const driver = driverOf(read, vanId);
+  const deliveries = await read.where(
+    'deliveries',
+    sql`(finished_at is null or finished_at > ${since})
+      and (driver_id = ${driver} or former_driver_ids @> to_jsonb(${driver}))`,
+  );
+  await read.many(
+    'orders',
+    deliveries.map(delivery => delivery.orderId),
+  );
 }
 
 const unitsIn = (goods: Goods): number => sumOf(goods, line => line.qty);
 
 export const deliveryReaders: Readers<keyof typeof deliveryCommands> = {
-  async dispatch({orderId, driverId, lines}, read) {
+  async dispatch({orderId, driverId, lines}, read, {at}) {
+    const van = sql`select id from warehouses where org_id = ${read.orgId} and driver_id = ${driverId}`;
     const [order] = await Promise.all([
       read.one('orders', orderId),
       read.one('deliveries', orderId),
       read.one('members', driverId),
       read.where('warehouses', sql`driver_id = ${driverId}`),
+      read.where('stockCounts', sql`warehouse_id in (${van}) and recorded_at > ${at}`),
     ]);
     const isShort = order && lines && unitsIn(lines) < unitsIn(order.lines);
     await (isShort

@@ -1,13 +1,24 @@
-import {type Posted} from '@draybook/domain';
+import {type CountTakenBack, type Posted} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Turn} from '../outbox/companyTurn';
 
+async function removeMarks({db, orgId}: Turn, counts: CountTakenBack[]): Promise<void> {
+  await sql`
+    delete from count_marks using jsonb_to_recordset(${JSON.stringify(counts)})
+      as counted("warehouseId" uuid, "productId" uuid, "documentId" uuid)
+    where (org_id, warehouse_id, product_id, document_id)
+      = (${orgId}, "warehouseId", "productId", "documentId")
+  `.execute(db);
+}
+
 /** The only way that stock changes: the ledger and the levels, in one statement. */
 export async function moveStock(
-  {db, orgId, version}: Turn,
-  {entries, marks, stock}: Posted,
+  turn: Turn,
+  {entries, marks, stock, countsTakenBack = []}: Posted,
   documentNumbers: Map<string, string>,
 ): Promise<void> {
+  const {db, orgId, version} = turn;
+
   function numbered(rows: {documentId: string; documentNumber: string | null}[]): string {
     return JSON.stringify(
       rows.map(row => ({
@@ -21,6 +32,7 @@ export async function moveStock(
     user_id, happened_at`;
   const fields = sql`"warehouseId" uuid, "productId" uuid, qty bigint, kind text,
     "documentId" uuid, "documentNumber" text, "userId" uuid, "happenedAt" timestamptz`;
+  if (countsTakenBack.length > 0) await removeMarks(turn, countsTakenBack);
   await sql`
     with moved as (
       insert into stock_moves (org_id, ${columns}, damaged)

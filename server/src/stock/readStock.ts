@@ -7,6 +7,7 @@ import {
   type Actor,
   type Changes,
   type CountMark,
+  type CountTakenBack,
   type Ledger,
   type Shelf,
   type ShelfCount,
@@ -71,13 +72,47 @@ async function readCountsAfter({db, orgId}: Turn, moments: Moment[]): Promise<Co
   return rows;
 }
 
+type CountedShelf = Shelf & {documentId: string};
+
+const lineKeyOf = (line: CountedShelf): string => line.documentId + shelfKeyOf(line);
+
+/** What each of these counts has added to its shelf. Its corrections have its time and document. */
+async function readAddedBy(
+  {db, orgId}: Turn,
+  counts: CountTakenBack[],
+): Promise<Map<string, number>> {
+  if (counts.length === 0) return new Map();
+  const {rows} = await sql<CountedShelf & {qty: number}>`
+    select "warehouseId", "productId", "documentId", (
+      select coalesce(sum(qty), 0) from stock_moves
+      where (org_id, warehouse_id, happened_at, product_id, document_id)
+        = (${orgId}, "warehouseId", "happenedAt", "productId", "documentId")
+    ) as qty
+    from jsonb_to_recordset(${JSON.stringify(counts)})
+      as counted("warehouseId" uuid, "productId" uuid, "documentId" uuid, "happenedAt" timestamptz)
+  `.execute(db);
+  return new Map(rows.map(row => [lineKeyOf(row), row.qty]));
+}
+
 /** The levels that these changes touch, and of the ledger only what happened since. Mostly nothing did. */
 export async function readStock(
   turn: Turn,
-  {stockNeeded = [], reservations = [], stockMoves = [], shelfCounts = []}: Changes,
+  {
+    stockNeeded = [],
+    reservations = [],
+    stockMoves = [],
+    shelfCounts = [],
+    countsTakenBack = [],
+  }: Changes,
   actor: Actor,
 ): Promise<{levels: StockLevels; ledger: Ledger}> {
-  const shelves = [...stockNeeded, ...reservations, ...stockMoves, ...shelfCounts];
+  const shelves = [
+    ...stockNeeded,
+    ...reservations,
+    ...stockMoves,
+    ...shelfCounts,
+    ...countsTakenBack,
+  ];
   const levels =
     shelves.length > 0 ? await readLevels(turn.db, turn.orgId, onTheseShelves(shelves)) : {};
 
@@ -85,12 +120,14 @@ export async function readStock(
     return at < (levelOf(levels, warehouseId, productId)[event] ?? '');
   }
 
-  const lateMoves = stockMoves
-    .map(move => ({...move, at: move.at ?? actor.at}))
-    .filter(move => isBefore('countedAt', move));
+  const lateMoves = [
+    ...stockMoves.map(move => ({...move, at: move.at ?? actor.at})),
+    ...countsTakenBack.map(count => ({...count, at: count.happenedAt})),
+  ].filter(move => isBefore('countedAt', move));
   const lateCounts = shelfCounts.filter(count => isBefore('movedAt', count));
   const partCounts = shelfCounts.filter(count => count.deliveriesApart.length > 0);
-  const [counts, ...unseen] = await Promise.all([
+  const [takenBack, counts, ...unseen] = await Promise.all([
+    readAddedBy(turn, countsTakenBack),
     readCountsAfter(turn, lateMoves).then(rows => groupBy(rows, shelfKeyOf)),
     readMovedSince(turn, lateCounts).then(rows => groupBy(rows, shelfKeyOf)),
     readLeftApart(turn, partCounts).then(rows => groupBy(rows, shelfKeyOf)),
@@ -98,7 +135,10 @@ export async function readStock(
   const ledger: Ledger = {
     unseenBy: count => sumOf(unseen, shelves => shelves.get(shelfKeyOf(count))?.[0].qty ?? 0),
     countsAfter: (shelf, at) =>
-      counts.get(shelfKeyOf(shelf))?.filter(count => count.happenedAt > at) ?? [],
+      counts
+        .get(shelfKeyOf(shelf))
+        ?.filter(count => count.happenedAt > at && !takenBack.has(lineKeyOf(count))) ?? [],
+    addedBy: count => takenBack.get(lineKeyOf(count)) ?? 0,
   };
   return {levels, ledger};
 }

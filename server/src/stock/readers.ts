@@ -1,6 +1,6 @@
 import {productIdsOf, type stockCommands} from '@draybook/domain';
 import {sql} from 'kysely';
-import {readDeliveriesOn} from '../deliveries/readers';
+import {readDeliveriesSince} from '../deliveries/readers';
 import type {Readers} from '../outbox/Readers';
 
 export const stockReaders: Readers<keyof typeof stockCommands> = {
@@ -35,7 +35,7 @@ export const stockReaders: Readers<keyof typeof stockCommands> = {
       read.one('stockCounts', id),
       read.one('warehouses', warehouseId),
       read.many('products', productIdsOf(lines)),
-      readDeliveriesOn(read, warehouseId),
+      readDeliveriesSince(read, warehouseId, since),
       read.where(
         'vanLoads',
         sql`${warehouseId} in (van_id, warehouse_id) and (finished_at is null or finished_at > ${since})`,

@@ -66,6 +66,7 @@ export const stock = {
       title: 'Left out',
       onPendingLoad: 'Left out: on a van load that waits for approval',
       countedSince: 'Left out: somebody has counted it since',
+      unlistedDelivery: 'Left out: may include a delivery. Count it again',
     },
     reasons: {
       routine: 'Routine count',

@@ -70,6 +70,7 @@ export const stock: typeof english = {
       title: 'Sin efecto',
       onPendingLoad: 'No cuenta: está en una carga por aprobar',
       countedSince: 'No cuenta: alguien lo contó después',
+      unlistedDelivery: 'No cuenta: puede incluir una entrega. Cuéntalo de nuevo',
     },
     reasons: {
       routine: 'Recuento periódico',
