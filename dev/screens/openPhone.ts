@@ -18,12 +18,16 @@ export async function openPhone(
   {look, previewUrl, serverUrl}: Stage,
   role: Shot['role'],
 ): Promise<Phone> {
-  const {language, theme, insets} = look;
+  const {language, theme, fontScale} = look;
   const rest = watchForRest(page);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
 
-  const query = new URLSearchParams({server: serverUrl, language, theme, role: role ?? ''});
+  const query = new URLSearchParams({
+    server: serverUrl,
+    language,
+    theme,
+    fontScale: String(fontScale),
+    role: role ?? '',
+  });
   await page.goto(`${previewUrl}/phone.html?${query}`);
   await page.locator('#app > *').first().waitFor();
   if (role) await page.waitForFunction(() => window.navigationRef.isReady());

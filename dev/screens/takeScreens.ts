@@ -1,17 +1,19 @@
-// `npm run screens [-- <area or area/name> …]` photographs the shots in `shots/` into screens/.
+// `npm run screens -- [--large-text] [<area or area/name> …]` photographs `shots/` into screens/.
 import {mkdirSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {parseArgs} from 'node:util';
 import {chromium, type Browser} from '@playwright/test';
 import {findChromium} from '../chromium';
 import {startBundledPreview} from '../preview/startPreview';
 import {startScratchDemo} from '../scratchDemo';
 import {contactSheets} from './contactSheets';
 import {findShots, type Area} from './findShots';
-import {looks, type Look} from './looks';
+import {largeText, usualLooks, type Look} from './looks';
 import type {Stage} from './openPhone';
+import {newPhonePage} from './phonePage';
 import {takeShot, type Picture} from './takeShot';
 
-async function takeScreens(prefixes: string[]): Promise<void> {
+async function takeScreens(looks: Look[], prefixes: string[]): Promise<void> {
   const executablePath = findChromium();
   const areas = await findShots(prefixes);
   const preview = await startBundledPreview();
@@ -31,7 +33,7 @@ async function takeLook(
   look: Look,
   areas: Area[],
 ): Promise<void> {
-  const demo = await startScratchDemo(`screens_${look.theme}`);
+  const demo = await startScratchDemo(`screens_${look.name}`);
   try {
     for (const area of areas)
       await takeArea(browser, {look, previewUrl, serverUrl: demo.url}, area);
@@ -41,19 +43,21 @@ async function takeLook(
 }
 
 async function takeArea(browser: Browser, stage: Stage, area: Area): Promise<void> {
-  const {theme} = stage.look;
+  const {look} = stage;
   const folder = path.join('screens', area.name);
   mkdirSync(folder, {recursive: true});
 
+  const page = await newPhonePage(browser, look);
   const pictures: Picture[] = [];
   for (const shot of area.shots) {
-    const picture = await takeShot(browser, stage, shot);
-    writeFileSync(path.join(folder, `${shot.name}.${theme}.png`), picture.png);
+    const picture = await takeShot(page, stage, shot);
+    writeFileSync(path.join(folder, `${shot.name}.${look.name}.png`), picture.png);
     for (const problem of picture.problems)
-      fail(`${area.name}/${shot.name} (${theme}): ${problem}`);
+      fail(`${area.name}/${shot.name} (${look.name}): ${problem}`);
     pictures.push(picture);
   }
-  replaceSheets(`${area.name}.${theme}.`, await contactSheets(browser, stage.look, pictures));
+  await page.close();
+  replaceSheets(`${area.name}.${look.name}.`, await contactSheets(browser, look, pictures));
 }
 
 function replaceSheets(prefix: string, sheets: Buffer[]): void {
@@ -71,4 +75,8 @@ function fail(problem: unknown): void {
   process.exitCode = 1;
 }
 
-takeScreens(process.argv.slice(2)).catch(fail);
+const {values, positionals} = parseArgs({
+  options: {'large-text': {type: 'boolean'}},
+  allowPositionals: true,
+});
+takeScreens(values['large-text'] ? [largeText] : usualLooks, positionals).catch(fail);

@@ -1,5 +1,6 @@
-import type {Browser} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {openPhone, type Stage} from './openPhone';
+import {wipePhonePage} from './phonePage';
 import type {Shot} from './Shot';
 
 export type Picture = {name: string; png: Buffer; problems: string[]};
@@ -8,16 +9,7 @@ export type Picture = {name: string; png: Buffer; problems: string[]};
 const refusal = /^Failed to load resource.* (400|409|410) /;
 
 /** A shot that fails still gives a picture, of where it stopped. */
-export async function takeShot(browser: Browser, stage: Stage, shot: Shot): Promise<Picture> {
-  const {size, theme, language} = stage.look;
-  const page = await browser.newPage({
-    viewport: size,
-    deviceScaleFactor: 2,
-    colorScheme: theme,
-    locale: language,
-  });
-  page.setDefaultTimeout(15_000);
-
+export async function takeShot(page: Page, stage: Stage, shot: Shot): Promise<Picture> {
   const problems = new Set<string>();
   page.on('pageerror', error => problems.add(error.message));
   page.on('console', message => {
@@ -31,6 +23,6 @@ export async function takeShot(browser: Browser, stage: Stage, shot: Shot): Prom
     problems.add(String(error));
   }
   const png = await page.screenshot({animations: 'disabled', timeout: 60_000});
-  await page.close();
+  await wipePhonePage(page, stage.previewUrl);
   return {name: shot.name, png, problems: [...problems]};
 }

@@ -7,9 +7,10 @@ import {fetchTokens} from '../devApi';
 import {failRequestsWhileOffline} from './airplaneMode';
 import {browserStorage, browserTokenStore} from './browserStorage';
 import {pickWithFileInput} from './fileInput';
+import {setFontScale} from './fontScale';
 import {signInWithPopup} from './popupSignIn';
 
-/** The address may say how to open: `phone.html?role=keeper&language=es&theme=dark&server=…`. */
+/** The address may say how to open: `?role=keeper&language=es&theme=dark&fontScale=1.3&server=…`. */
 const query = new URLSearchParams(location.search);
 const serverUrl = query.get('server') ?? DEV_SERVER_URL;
 
@@ -62,5 +63,6 @@ window.navigationRef = navigationRef;
 window.signInAs = signInAs;
 window.restartApp = restartApp;
 
+if (query.has('fontScale')) setFontScale(Number(query.get('fontScale')));
 failRequestsWhileOffline(controls.network);
 void openAsTheAddressSays();

@@ -22,3 +22,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Icons keep their size when a phone's text is larger. */
+[style*='MaterialDesignIcons'] {
+  text-size-adjust: none;
+}
