@@ -1,10 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, Card, ConfirmSheet, ListRow, Text} from '../../components';
+import {Button, ButtonRow, Card, ListRow, Text} from '../../components';
 import {useDevice} from '../../context/DeviceContext';
 import type {Unreadable} from '../../features/unreadableSlice';
 import {useShowProblem} from '../../hooks/useSend';
 import {useWorkspace} from '../../hooks/workspace';
+import {DiscardSheet} from '../shared/unsent/DiscardSheet';
 
 export function UnreadableCard({item}: {item: Unreadable}): ReactElement {
   const {t} = useTranslation();
@@ -37,14 +38,7 @@ export function UnreadableCard({item}: {item: Unreadable}): ReactElement {
         />
       </ButtonRow>
       {isDiscarding && (
-        <ConfirmSheet
-          danger
-          title={t('sync.discardQuestion')}
-          text={t('sync.discardText', {count: 1})}
-          confirmLabel={t('sync.discardForGood')}
-          onConfirm={discard}
-          onClose={() => setDiscarding(false)}
-        />
+        <DiscardSheet count={1} onConfirm={discard} onClose={() => setDiscarding(false)} />
       )}
     </Card>
   );

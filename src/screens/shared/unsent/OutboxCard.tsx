@@ -1,16 +1,7 @@
 import type {Entity} from '@draybook/domain';
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Badge,
-  Button,
-  ButtonRow,
-  Card,
-  ConfirmSheet,
-  ListRow,
-  Notice,
-  Text,
-} from '../../../components';
+import {Badge, Button, ButtonRow, Card, ListRow, Notice, Text} from '../../../components';
 import {selectBooks} from '../../../features/books';
 import {selectSetAside} from '../../../features/outboxSelectors';
 import type {OutboxItem} from '../../../features/outboxSlice';
@@ -20,6 +11,7 @@ import {useProblemText} from '../../../hooks/useProblemText';
 import {useShowProblem} from '../../../hooks/useSend';
 import {useAppSelector, useMay, useWorkspace} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
+import {DiscardSheet} from './DiscardSheet';
 import type {WayOut} from './ItemWording';
 import {itemWordings} from './itemWordings';
 
@@ -154,11 +146,8 @@ export function OutboxCard<Name extends Entity>({item, isWholeScreen}: Props<Nam
         </>
       )}
       {isDiscarding && (
-        <ConfirmSheet
-          danger
-          title={t('sync.discardQuestion')}
-          text={t('sync.discardText', {count: outbox.withItsDependents(item).length})}
-          confirmLabel={t('sync.discardForGood')}
+        <DiscardSheet
+          count={1 + followers.length}
           onConfirm={discard}
           onClose={() => setDiscarding(false)}
         />
