@@ -81,6 +81,15 @@ test('a year is drawn with a bar for each month', async () => {
   expect(await screen.findAllByLabelText(/^1 \w+ – \d+ \w+: \$/)).toHaveLength(12);
 });
 
+test('a single day has its figure and no chart', async () => {
+  const {phone} = await afterASale();
+
+  await phone.open('SalesReport', {period: 'today'});
+
+  await phone.sees('1 signed order');
+  expect(screen.queryByLabelText(/: \$20\.00$/)).toBeNull();
+});
+
 test('a day’s sales lead to the order behind them', async () => {
   const {phone} = await afterASale();
   await phone.open('SalesOfDay', {day: today});

@@ -14,7 +14,7 @@ type Props = BarChartProps & {
   children?: ReactNode;
 };
 
-/** A report's main figure above its chart. */
+/** A report's main figure above its chart. One bar compares nothing, so it isn't drawn. */
 export function ChartCard({label, figure, badge, filter, children, ...chart}: Props): ReactElement {
   return (
     <Card>
@@ -28,7 +28,7 @@ export function ChartCard({label, figure, badge, filter, children, ...chart}: Pr
         {badge && <Badge {...badge} />}
       </Row>
       {filter}
-      <BarChart {...chart} />
+      {chart.bars.length > 1 && <BarChart {...chart} />}
       {!!children && <Divider />}
       {children}
     </Card>
