@@ -76,7 +76,7 @@ const useStyles = makeStyles(({colors}) => ({
     minHeight: size.button,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 20,
+    paddingHorizontal: space.page,
     paddingVertical: space.sm,
     borderRadius: radius.button,
   },

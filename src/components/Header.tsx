@@ -51,7 +51,7 @@ export function Header({
             role="heading"
             variant="strong"
             tone="onFill"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}>
             {title}
           </Text>

@@ -59,7 +59,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.card,
   },
-  tab: {flex: 1, alignItems: 'center', gap: 2},
+  tab: {flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 3},
   pill: {width: 56, height: 32, alignItems: 'center', justifyContent: 'center'},
   selected: {borderRadius: radius.button, backgroundColor: colors.raised},
   badge: {position: 'absolute', top: -3, right: 0},

@@ -42,5 +42,12 @@ export function Photo({id, label}: {id: string; label: string}): ReactElement {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  photo: {width: '100%', aspectRatio: 1, borderRadius: radius.card, backgroundColor: colors.camera},
+  photo: {
+    width: '100%',
+    aspectRatio: 1,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.camera,
+  },
 }));

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   text: {
     flex: 1,
     paddingLeft: space.page,
+    paddingVertical: space.xs,
     fontFamily: fonts.semiBold,
     fontSize: 14,
     lineHeight: 18,
