@@ -27,6 +27,7 @@ export function App({device, serverUrl, navigationRef}: Props): ReactElement {
   useEffect(() => {
     closeWorkspaceOnLeaving(device, session);
     void session.open();
+    return session.signOuts.start();
   }, [device, session]);
 
   return (

@@ -1,7 +1,8 @@
-import type {Tokens, TokenStore} from '../../src/device/Device';
+import type {SignOut, Tokens, TokenStore} from '../../src/device/Device';
 
 export function createMemoryTokenStore(): TokenStore {
   let saved: Tokens | null = null;
+  let signOuts: SignOut[] = [];
   return {
     read: async () => saved,
     async save(tokens) {
@@ -9,6 +10,10 @@ export function createMemoryTokenStore(): TokenStore {
     },
     async clear() {
       saved = null;
+    },
+    readSignOuts: async () => signOuts,
+    async saveSignOuts(waiting) {
+      signOuts = waiting;
     },
   };
 }

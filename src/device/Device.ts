@@ -41,10 +41,16 @@ export type Storage = {
 
 export type Tokens = {accessToken: string; refreshToken: string};
 
+/** A sign-out that its server has yet to hear of. */
+export type SignOut = {serverUrl: string; refreshToken: string};
+
 export type TokenStore = {
   read(): Promise<Tokens | null>;
   save(tokens: Tokens): Promise<void>;
+  /** Leaves the sign-outs. */
   clear(): Promise<void>;
+  readSignOuts(): Promise<SignOut[]>;
+  saveSignOuts(signOuts: SignOut[]): Promise<void>;
 };
 
 export type Network = {

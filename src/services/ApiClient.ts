@@ -1,6 +1,6 @@
 import {FORMAT, FORMAT_HEADER} from '@draybook/domain';
 import axios, {isAxiosError, type AxiosInstance} from 'axios';
-import type {Tokens} from '../device/Device';
+import type {SignOut, Tokens} from '../device/Device';
 import {Failure, problemOf} from './problems';
 
 /** A call that takes longer counts as unreachable. */
@@ -14,6 +14,22 @@ type Listener = {
 
 function headersFor(orgId: string): Record<string, string> {
   return {'X-Org-Id': orgId, [FORMAT_HEADER]: String(FORMAT)};
+}
+
+async function postOAuth(
+  serverUrl: string,
+  endpoint: string,
+  body: object,
+): Promise<Record<string, string>> {
+  const {data} = await axios.post(`${serverUrl}/oauth/${endpoint}`, body, {
+    timeout: TIMEOUT_MS,
+    validateStatus: status => status <= 400,
+  });
+  return data;
+}
+
+export async function revoke({serverUrl, refreshToken}: SignOut): Promise<void> {
+  await postOAuth(serverUrl, 'revoke', {token: refreshToken});
 }
 
 /** One person's connection to the server. It never carries anyone else's tokens. */
@@ -66,8 +82,8 @@ export class ApiClient {
     return this.refreshing;
   }
 
-  async revoke(): Promise<void> {
-    await this.postOAuth('revoke', {token: this.tokens.refreshToken});
+  get refreshToken(): string {
+    return this.tokens.refreshToken;
   }
 
   private bearer(): string {
@@ -76,18 +92,10 @@ export class ApiClient {
 
   private async tradeRefreshToken(): Promise<void> {
     const grant = {grant_type: 'refresh_token', refresh_token: this.tokens.refreshToken};
-    const answer = await this.postOAuth('token', grant);
+    const answer = await postOAuth(this.serverUrl, 'token', grant);
     if (answer.error === 'invalid_grant') this.listener.onSignedOut();
     if (!answer.access_token || !answer.refresh_token) throw new Failure({code: 'unreachable'});
     this.tokens = {accessToken: answer.access_token, refreshToken: answer.refresh_token};
     await this.listener.onRefreshed(this.tokens);
-  }
-
-  private async postOAuth(endpoint: string, body: object): Promise<Record<string, string>> {
-    const {data} = await axios.post(`${this.serverUrl}/oauth/${endpoint}`, body, {
-      timeout: TIMEOUT_MS,
-      validateStatus: status => status <= 400,
-    });
-    return data;
   }
 }

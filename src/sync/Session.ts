@@ -2,6 +2,7 @@ import type {Profile} from '@draybook/domain';
 import type {Device, Tokens} from '../device/Device';
 import {ApiClient} from '../services/ApiClient';
 import {profileOf} from './profileOf';
+import {SignOuts} from './SignOuts';
 
 export type SessionState =
   | {status: 'opening' | 'unreadable'}
@@ -16,6 +17,7 @@ export type SessionState =
 
 /** Who is signed in, to which server, and in which company. It never touches their work. */
 export class Session {
+  readonly signOuts: SignOuts;
   private state: SessionState = {status: 'opening'};
   private readonly listeners = new Set<() => void>();
 
@@ -23,7 +25,9 @@ export class Session {
     private readonly device: Device,
     /** The server's address, when the entry point sets it and the user isn't asked. */
     readonly givenServerUrl: string | undefined,
-  ) {}
+  ) {
+    this.signOuts = new SignOuts(device);
+  }
 
   getState = (): SessionState => this.state;
 
@@ -62,9 +66,10 @@ export class Session {
     if (this.state.status !== 'signedIn') return;
     const {serverUrl, api} = this.state;
     this.set({status: 'signedOut', serverUrl, hasExpired});
-    await this.device.tokenStore.clear();
-    // Without signal, the server's side of the sign-in simply expires.
-    await api.revoke().catch(() => {});
+    await Promise.all([
+      this.signOuts.add({serverUrl, refreshToken: api.refreshToken}),
+      this.device.tokenStore.clear(),
+    ]);
   }
 
   private enter(serverUrl: string, tokens: Tokens, storedOrgId: string | null): void {

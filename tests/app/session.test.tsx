@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {render, screen, waitFor} from '@testing-library/react-native';
+import {App} from '../../src/App';
 import {barcodes, newCompany} from '../support/company';
 import {openPhone} from '../support/phone';
 
@@ -47,6 +48,44 @@ test("one person's unsent work is never sent by the next one on the phone", asyn
   await phone.sees(/synced just now/);
   expect(phone.line.passed).not.toContain('/outbox');
   expect(phone.outbox()).toHaveLength(1);
+});
+
+async function signedOutWithNoSignal() {
+  const {keeper} = await newCompany();
+  const phone = await openPhone(keeper);
+  await phone.goOffline();
+  await phone.open('Settings');
+  await phone.tap('Sign out');
+  await phone.sees('Sign out of this phone?');
+  await phone.tap('Sign out');
+  await phone.sees('Sign in');
+
+  async function refreshOnceTold() {
+    await waitFor(() => expect(phone.line.passed).toContain('/oauth/revoke'));
+    await waitFor(async () => expect(await phone.device.tokenStore.readSignOuts()).toEqual([]));
+    const grant = {grant_type: 'refresh_token', refresh_token: keeper.login.refreshToken};
+    return (await keeper.request('POST', '/oauth/token', grant)).body;
+  }
+
+  return {phone, refreshOnceTold};
+}
+
+test('a sign-out with no signal ends the sign-in on the server when the signal returns', async () => {
+  const {phone, refreshOnceTold} = await signedOutWithNoSignal();
+
+  await phone.goOnline();
+
+  expect(await refreshOnceTold()).toEqual({error: 'invalid_grant'});
+});
+
+test('a sign-out that the server has yet to hear of survives a restart', async () => {
+  const {phone, refreshOnceTold} = await signedOutWithNoSignal();
+  screen.unmount();
+  await phone.goOnline();
+
+  render(<App device={phone.device} serverUrl={phone.line.url} />);
+
+  expect(await refreshOnceTold()).toEqual({error: 'invalid_grant'});
 });
 
 test('going back from a form with typed work asks first', async () => {

@@ -15,4 +15,6 @@ export const browserTokenStore: TokenStore = {
   read: async () => JSON.parse(localStorage.getItem('tokens') ?? 'null'),
   save: async tokens => localStorage.setItem('tokens', JSON.stringify(tokens)),
   clear: async () => localStorage.removeItem('tokens'),
+  readSignOuts: async () => JSON.parse(localStorage.getItem('signOuts') ?? '[]'),
+  saveSignOuts: async signOuts => localStorage.setItem('signOuts', JSON.stringify(signOuts)),
 };
