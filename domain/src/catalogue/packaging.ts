@@ -21,8 +21,11 @@ type PackagingTypePayload = z.infer<typeof packagingTypePayload>;
 type CapTypePayload = z.infer<typeof capTypePayload>;
 
 export type PackagingType = Required<PackagingTypeFields> & {
-  /** Oldest first. An order taken offline may still carry one. Those from 1.0 have no `replacedAt`. */
-  replacedDeposits: (Replaced<number> & {replacedAt?: string})[];
+  /**
+   * Oldest first. An order taken offline may still carry one. Those from 1.0 have no `replacedAt`,
+   * and null stands for any that 1.0 didn't record.
+   */
+  replacedDeposits: (Replaced<number | null> & {replacedAt?: string})[];
 };
 export type CapType = z.infer<typeof capTypeFields>;
 

@@ -23,6 +23,7 @@ const noHistory = {
   replacedOffers: [],
   replacedPackaging: [],
   replacedCasePackaging: [],
+  replacedCaseSizes: [],
 } satisfies Partial<Product>;
 
 function packagingHistory(
@@ -66,6 +67,11 @@ export function editedProduct(
       from: before.casePackagingTypeId,
       to: product.casePackagingTypeId,
       at,
+    }),
+    replacedCaseSizes: historyAfter(before.replacedCaseSizes ?? [], {
+      from: caseSizeOf(before),
+      to: caseSizeOf(product),
+      until,
     }),
   };
 }

@@ -12,12 +12,15 @@ export type Charge = {
   product: Product;
   chargedCents: number;
   todayCents: number;
-  others: Replaced<number>[];
+  /** Null stands for any amount, as long as it is good. */
+  others: Replaced<number | null>[];
 };
 
 type Asked = Pick<Charge, 'todayCents' | 'others'>;
 
 const FOR_GOOD = '9999-12-31T00:00:00.000Z';
+
+const earlierOf = (a: string, b: string): string => (a < b ? a : b);
 
 /** Every price that this store was ever offered, the newest first. The standard ones are for all. */
 export function offersTo(store: Customer, product: Product): Replaced<Offer>[] {
@@ -36,8 +39,16 @@ export function offersTo(store: Customer, product: Product): Replaced<Offer>[] {
     .reverse()
     .flatMap(({value, until}) => {
       const leftAt = onListUntil.get(value.priceListId);
-      return leftAt ? [{value, until: leftAt < until ? leftAt : until}] : [];
+      return leftAt ? [{value, until: earlierOf(leftAt, until)}] : [];
     });
+}
+
+/** Every size of case that a product was ever sold in. */
+export function caseSizesOf(product: Product): Replaced<number>[] {
+  return [
+    ...(product.replacedCaseSizes ?? []),
+    {value: caseSizeOf(product), until: FOR_GOOD},
+  ].flatMap(({value, until}) => (value ? [{value, until}] : []));
 }
 
 function priceAsked(units: number, product: Product, store: Customer): Asked {
@@ -53,6 +64,17 @@ export function depositOfType(packagingTypeId: string | null, books: Books): num
   return packagingTypeId ? mustFind(books, 'packagingTypes', packagingTypeId).depositCents : 0;
 }
 
+function depositsOf(
+  {value: typeId, until}: Replaced<string | null>,
+  books: Books,
+): Charge['others'] {
+  const replaced = books.packagingTypes[typeId ?? '']?.replacedDeposits ?? [];
+  return [
+    ...replaced.map(deposit => ({value: deposit.value, until: earlierOf(deposit.until, until)})),
+    {value: depositOfType(typeId, books), until},
+  ];
+}
+
 /** A product's deposit changes with that of its packaging, and when it gets other packaging. */
 function depositAsked(
   typeId: string | null,
@@ -61,10 +83,9 @@ function depositAsked(
 ): Asked {
   return {
     todayCents: depositOfType(typeId, books),
-    others: [
-      ...(books.packagingTypes[typeId ?? '']?.replacedDeposits ?? []),
-      ...earlierTypes.map(({value, until}) => ({value: depositOfType(value, books), until})),
-    ],
+    others: [...earlierTypes, {value: typeId, until: FOR_GOOD}].flatMap(type =>
+      depositsOf(type, books),
+    ),
   };
 }
 

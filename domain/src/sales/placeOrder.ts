@@ -15,7 +15,7 @@ import {mustBeFixedWarehouse, mustBeOwnVan, mustHaveDriven} from '../stock/wareh
 import {bookOrder} from './bookOrder';
 import {mustHaveCredit} from './credit';
 import {totalsOf, type Order, type OrderPayload} from './order';
-import {mustHaveGoodPrices, oldPriceNotices, soldLine} from './prices';
+import {mustHaveGoodCaseSizes, mustHaveGoodPrices, oldPriceNotices, soldLine} from './prices';
 import {lastOrderWith, purchasesAfter} from './purchases';
 
 function mustSellFromThere({mode, warehouseId}: OrderPayload, books: Books, actor: Actor): void {
@@ -30,7 +30,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
   const customer = mustBeApproved(books, customerId);
   mustSellFromThere(payload, books, actor);
 
-  const lines = payload.lines.map(line => soldLine(line, customer, books));
+  const lines = payload.lines.map(line => soldLine(line, customer, books, actor.at));
   const totals = totalsOf(lines);
   if (Math.max(totals.totalCents, totals.depositTotalCents) > limits.cents) {
     throw new Refused('The total is too large for one order.', {code: 'totalTooLarge'});
@@ -42,6 +42,7 @@ export function placeOrder(payload: OrderPayload, books: Books, actor: Actor): C
     (): unknown => mustNotBeArchived(customer),
     ...lines.map(line => (): unknown => mustBeOrderable(books, line.productId)),
     (): unknown => mustHaveGoodPrices(lines, customer, books, actor.at),
+    (): unknown => mustHaveGoodCaseSizes(lines, books, actor.at),
     (): unknown => mustHaveCredit(books, customerId, totals.totalCents),
   ]);
 

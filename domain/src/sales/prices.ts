@@ -4,7 +4,8 @@ import type {Customer} from '../customers/customer';
 import type {Actor} from '../documents';
 import {noticeAbout, type ManagerNotice} from '../notices/notice';
 import {Refused} from '../refusal';
-import {chargesUnlikeTodays, depositOfType, offersTo} from './charges';
+import type {Replaced} from '../replaced';
+import {caseSizesOf, chargesUnlikeTodays, depositOfType, offersTo} from './charges';
 import type {GivenLine, Order, OrderLine} from './order';
 
 /** A line that names no size is in the case that its case price was for, or else in today's. */
@@ -33,17 +34,32 @@ function packed(given: GivenLine, product: Product, store: Customer, books: Book
   };
 }
 
-/** The line with its case and packaging. A price that it never had is refused, come what may. */
-export function soldLine(given: GivenLine, store: Customer, books: Books): OrderLine {
+type History = Replaced<number | null>[];
+
+function wasEver(figure: number, history: History): boolean {
+  return history.some(({value}) => value === figure);
+}
+
+function isGood(figure: number, history: History, at: string): boolean {
+  return history.some(({value, until}) => (value === figure || value === null) && at <= until);
+}
+
+/** The line with its case and packaging. A size or price that it never had is refused, come what may. */
+export function soldLine(given: GivenLine, store: Customer, books: Books, at: string): OrderLine {
   const product = mustFind(books, 'products', given.productId);
   const line = packed(given, product, store, books);
   for (const {chargedCents, others} of chargesUnlikeTodays(line, store, books)) {
-    if (!others.some(({value}) => value === chargedCents))
+    if (!wasEver(chargedCents, others) && !isGood(chargedCents, others, at))
       throw new Refused('The product never had this price or deposit.', {
         code: 'unknownPrice',
         name: product.name,
       });
   }
+  if (line.caseSize && !wasEver(line.caseSize, caseSizesOf(product)))
+    throw new Refused('The product never came in a case of this size.', {
+      code: 'unknownCaseSize',
+      name: product.name,
+    });
   return line;
 }
 
@@ -55,12 +71,23 @@ export function mustHaveGoodPrices(
 ): void {
   const charges = lines.flatMap(line => chargesUnlikeTodays(line, store, books));
   for (const {product, chargedCents, others} of charges) {
-    if (!others.some(({value, until}) => value === chargedCents && at <= until)) {
+    if (!isGood(chargedCents, others, at)) {
       throw new Refused('This price or deposit is no longer good.', {
         code: 'priceExpired',
         name: product.name,
       });
     }
+  }
+}
+
+export function mustHaveGoodCaseSizes(lines: OrderLine[], books: Books, at: string): void {
+  for (const {productId, caseSize} of lines) {
+    const product = mustFind(books, 'products', productId);
+    if (caseSize && !isGood(caseSize, caseSizesOf(product), at))
+      throw new Refused('The product no longer comes in a case of this size.', {
+        code: 'caseSizeExpired',
+        name: product.name,
+      });
   }
 }
 

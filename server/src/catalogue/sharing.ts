@@ -17,6 +17,7 @@ export const catalogueSharing: SharingOf<
       replacedOffers: 'plain',
       replacedPackaging: 'plain',
       replacedCasePackaging: 'plain',
+      replacedCaseSizes: 'plain',
       listPrices: 'plain',
       costCents: 'plain',
       casePriceCents: 'plain',

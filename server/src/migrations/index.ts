@@ -22,6 +22,7 @@ import {cases} from './021-cases';
 import {buying} from './022-buying';
 import {crates} from './023-crates';
 import {days} from './024-days';
+import {earlierTerms} from './025-earlier-terms';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -49,4 +50,5 @@ export const migrations: Record<string, string> = {
   '022-buying': buying,
   '023-crates': crates,
   '024-days': days,
+  '025-earlier-terms': earlierTerms,
 };

@@ -166,6 +166,39 @@ test('10 crates of 20 book 200 bottles and 10 crates to the store, for a deposit
   expect((await manager.record('orders', id)).depositTotalCents).toBe(3100);
 });
 
+const inCasesOf = (caseSize, productId, more = {}) => ({
+  lines: [{productId, qty: 200, priceCents: 200, caseSize, ...more}],
+});
+
+test.each([
+  ['with no case price', {}],
+  ['priced as its units', {casePriceCents: 40_000}],
+])('a case size that the product never had is refused, %s', async (_, price) => {
+  const {trade, lager} = await sellingCrates();
+
+  const {body} = await trade.triesToOrder(200, inCasesOf(200, lager, price));
+
+  expect(body).toMatchObject({code: 'unknownCaseSize', name: 'Lager'});
+});
+
+test('a case size that was replaced 13 days ago still books its crates', async () => {
+  const {trade, money, manager, lager, crate} = await sellingCrates();
+  await manager.send('product', {id: lager, caseSize: 25}, {createdAt: daysAgo(13)});
+
+  await money.delivered(200, undefined, inCasesOf(20, lager));
+
+  expect((await trade.account()).packaging[crate]).toBe(10);
+});
+
+test('a case size that was replaced 15 days ago is refused', async () => {
+  const {trade, manager, lager} = await sellingCrates();
+  await manager.send('product', {id: lager, caseSize: 25}, {createdAt: daysAgo(15)});
+
+  const {body} = await trade.triesToOrder(200, inCasesOf(20, lager));
+
+  expect(body.code).toBe('caseSizeExpired');
+});
+
 test('crates that are picked short come off the deposit', async () => {
   const {trade, keeper, driver, lager} = await sellingCrates();
   const orderId = await trade.orders(200);

@@ -81,3 +81,12 @@ test('the deposit of a product’s earlier packaging is still good', async () =>
 
   expect((await trade.triesToOrder(1, lineWith(lager, {depositCents: 10}))).status).toBe(200);
 });
+
+test('so is a deposit that its earlier packaging has since replaced', async () => {
+  const {trade, manager, lager, crate} = await newLedger();
+  await manager.send('packagingType', {id: crate, depositCents: 15});
+  const packagingTypeId = await manager.send('packagingType', {name: 'Tray', depositCents: 25});
+  await manager.send('product', {id: lager, packagingTypeId});
+
+  expect((await trade.triesToOrder(1, lineWith(lager, {depositCents: 10}))).status).toBe(200);
+});

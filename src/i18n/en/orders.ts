@@ -67,6 +67,8 @@ export const orders = {
   problems: {
     overCredit: '{{overCents}} over the credit limit',
     unknownPrice: '{{name}} has never had this price.',
+    unknownCaseSize: '{{name}} has never come in a case of this size.',
+    caseSizeExpired: '{{name}} now comes in a case of another size. Add it again.',
     totalTooLarge: 'The total is too large for one order. Check the quantities.',
     orderSigned: 'The order is already signed.',
     orderCancelled: 'The order is cancelled.',

@@ -70,6 +70,8 @@ export const orders: typeof english = {
   problems: {
     overCredit: 'Supera el límite en {{overCents}}',
     unknownPrice: '{{name}} nunca ha tenido este precio.',
+    unknownCaseSize: '{{name}} nunca ha venido en cajas de este tamaño.',
+    caseSizeExpired: '{{name}} ahora viene en cajas de otro tamaño. Añádelo de nuevo.',
     totalTooLarge: 'El total es demasiado alto para un pedido. Revisa las cantidades.',
     orderSigned: 'El pedido ya está firmado.',
     orderCancelled: 'El pedido está cancelado.',

@@ -7,6 +7,8 @@ type Returned = Sold & {qtyCredited: number};
 
 const standing = {voidedAt: null, voidedBy: null, voidReason: null, replacedById: null};
 
+const graceFromNow = (): string => endOfGrace(new Date().toISOString());
+
 function withCredits(line: Returned): Stored {
   const {qtyCredited: qty, priceCents, packagingTypeId} = line;
   return {
@@ -18,13 +20,13 @@ function withCredits(line: Returned): Stored {
 /** By table, the fields that a row of format 1 lacks. */
 const additions: Record<string, (row: Stored) => Stored> = {
   products({pastPricesCents}) {
-    const until = endOfGrace(new Date().toISOString());
+    const until = graceFromNow();
     return {
       replacedPrices: (pastPricesCents as number[]).map(value => ({value, until})),
       replacedPackaging: [],
     };
   },
-  packagingTypes: () => ({replacedDeposits: []}),
+  packagingTypes: () => ({replacedDeposits: [{value: null, until: graceFromNow()}]}),
   customerAccounts({unapplied, unsigned}) {
     const arrived = (unsigned as Stored[]).map(order => order.orderId);
     const money = (unapplied as Stored[]).map(each =>

@@ -1,5 +1,6 @@
 import {balanceOf, sumOf} from '@draybook/domain';
 import {screen} from '@testing-library/react-native';
+import {openHeadlessPhone} from '../../support/headlessPhone';
 import {dayOfAgo} from '../../support/money';
 import {openPhone} from '../../support/phone';
 import {updatedInACellar, upgradedFrom} from '../../support/release';
@@ -69,6 +70,24 @@ test('a price that 1.0 replaced is still good right after the upgrade', async ()
   });
 
   expect(answer.status).toBe(200);
+});
+
+test('an order that waits on a 1.0 phone keeps a deposit which no synced order has', async () => {
+  const {rep, storage, ids} = await upgradedFrom('1.0');
+  const [key, item] = Object.entries(storage.rep).find(([, text]) =>
+    String(text).includes(`"creates":"${ids.queuedOrder}"`),
+  );
+  const atOldDeposit = String(item).replace('"depositCents":10', '"depositCents":7');
+  const phone = await openHeadlessPhone(rep, {...storage.rep, [key]: atOldDeposit});
+  const shownOffline = phone.books().orders[ids.queuedOrder];
+
+  await phone.sync();
+
+  const posted = {lines: [{depositCents: 7}]};
+  expect([shownOffline, (await rep.books()).orders[ids.queuedOrder]]).toMatchObject([
+    posted,
+    posted,
+  ]);
 });
 
 test('a rep’s phone from 1.0 works out a return’s credit with no signal', async () => {
