@@ -54,10 +54,15 @@ export function namedLike(table: TableName, {orgId, pattern, digits}: Search): R
   )`;
 }
 
+/**
+ * A word that fits no product opens no document's lines. One may fit thousands, and with `is true`
+ * PostgreSQL hashes those once, where it would join them to each document anew.
+ */
 export function holdsProductLike(search: Search): Condition {
-  return sql`exists (
+  const products = namedLike('products', search);
+  return sql`exists ${products} and exists (
     select from jsonb_to_recordset(lines) as line("productId" uuid)
-    where "productId" = any(array${namedLike('products', search)})
+    where ("productId" in ${products}) is true
   )`;
 }
 
