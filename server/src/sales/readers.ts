@@ -1,4 +1,4 @@
-import {productIdsOf, type Recovery, type salesCommands} from '@draybook/domain';
+import {productIdsOf, typeIdsOf, type Recovery, type salesCommands} from '@draybook/domain';
 import {sql} from 'kysely';
 import {readEmpties, readEmptiesOfWarehouses} from '../empties/readers';
 import type {BookReader} from '../outbox/BookReader';
@@ -13,11 +13,15 @@ async function readAccount(read: BookReader, customerId: string | undefined): Pr
 
 /** Everything that signing or cancelling an order touches. */
 export async function readOrderInFull(read: BookReader, orderId: string): Promise<void> {
-  const order = await read.one('orders', orderId);
-  const delivery = await read.one('deliveries', orderId);
-  await read.where('warehouses', sql`driver_id = any(${[order?.driverId, delivery?.photoBy]})`);
-  await read.one('customerPurchases', order?.customerId);
-  await readAccount(read, order?.customerId);
+  const [order, delivery] = await Promise.all([
+    read.one('orders', orderId),
+    read.one('deliveries', orderId),
+  ]);
+  await Promise.all([
+    read.where('warehouses', sql`driver_id = any(${[order?.driverId, delivery?.photoBy]})`),
+    read.one('customerPurchases', order?.customerId),
+    readAccount(read, order?.customerId),
+  ]);
 }
 
 /** Of the same store's orders that aren't cancelled. */
@@ -104,16 +108,11 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
   adjustment: ({id, customerId, packaging = []}, read) =>
     Promise.all([
       read.one('adjustments', id),
-      read.many(
-        'packagingTypes',
-        packaging.map(count => count.typeId),
-      ),
+      read.many('packagingTypes', typeIdsOf(packaging)),
       readAccount(read, customerId),
     ]),
-  async iou({id, customerId}, read) {
-    await read.one('ious', id);
-    await read.one('customers', customerId);
-  },
+  iou: ({id, customerId}, read) =>
+    Promise.all([read.one('ious', id), read.one('customers', customerId)]),
   iouSettle: ({iouId}, read) => read.one('ious', iouId),
   salesReturn: ({id, customerId, warehouseId, lines, replacesId}, read) =>
     Promise.all([
@@ -135,13 +134,10 @@ export const salesReaders: Readers<keyof typeof salesCommands> = {
     const [original] = await Promise.all([
       read.one('recoveries', replacesId),
       read.one('recoveries', id),
+      read.one('customers', customerId),
+      read.many(kind === 'cap' ? 'capTypes' : 'packagingTypes', typeIdsOf(counts)),
+      read.one('warehouses', vanId ?? warehouseId),
     ]);
-    await read.one('customers', customerId);
-    await read.many(
-      kind === 'cap' ? 'capTypes' : 'packagingTypes',
-      counts.map(count => count.typeId),
-    );
-    await read.one('warehouses', vanId ?? warehouseId);
     const at = original?.createdAt ?? actor.at;
     await (vanId ? readEmptiesOnVan(read, vanId, at) : readEmptiesOfWarehouses(read, at));
   },
