@@ -25,6 +25,12 @@ type Work = StoredWork & {drafts: {key: string; value: Stored}[]};
 /** Hears of a value that couldn't be upgraded, by its key on disk. */
 type OnFault = (key: string, error?: unknown) => void;
 
+/** Format 1 kept its cached reports among the drafts, where they would pass for unreadable work. */
+function dropCacheOfFormat1(disk: Disk): Promise<void> {
+  const keys = disk.keysIn(`${folders.drafts}report/`);
+  return disk.write(Object.fromEntries(keys.map(key => [key, []])));
+}
+
 async function readWork(disk: Disk, format: number, onFault: OnFault): Promise<Work> {
   const reading = format === 1 ? readCopyOfFormat1(disk) : new CopyStorage(disk).getItem(COPY_KEY);
   const copy = await reading.catch((error: unknown) => {
@@ -97,11 +103,7 @@ export async function upgrade(disk: Disk, onError: (error: unknown) => void): Pr
   const [format = 1] = (await disk.read(FORMAT_KEY)) as number[];
   if (format > FORMAT) throw new Failure({code: 'appTooOld'});
   if (format === FORMAT) return;
-
-  // Format 1 kept its cached reports among the drafts.
-  await disk.write(
-    Object.fromEntries(disk.keysIn(`${folders.drafts}report/`).map(key => [key, []])),
-  );
+  if (format === 1) await dropCacheOfFormat1(disk);
 
   const faultyKeys: string[] = [];
   const onFault: OnFault = (key, error) => {
