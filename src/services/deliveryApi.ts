@@ -2,7 +2,7 @@ import {type LastSeen, type ReturnLine, type Verification} from '@draybook/domai
 import type {Language} from '../i18n';
 import {onlineApi} from './onlineApi';
 
-export const {useSendCodeMutation, useVerifyCodeMutation, useClockQuery, useLastSeenQuery} =
+export const {useSendCodeMutation, useVerifyCodeMutation, useLastSeenQuery} =
   onlineApi.injectEndpoints({
     endpoints: build => ({
       sendCode: build.mutation<
@@ -19,7 +19,6 @@ export const {useSendCodeMutation, useVerifyCodeMutation, useClockQuery, useLast
       verifyCode: build.mutation<Verification, {id: string; code: string}>({
         query: ({id, ...data}) => ({method: 'POST', url: `/deliveries/${id}/verify`, data}),
       }),
-      clock: build.query<{now: string}, void>({query: () => ({url: '/clock'})}),
       lastSeen: build.query<LastSeen, string>({
         query: id => ({url: `/deliveries/${id}/last-seen`}),
         providesTags: ['OwnWork'],

@@ -1,10 +1,8 @@
 import {signOffCode, type Delivery} from '@draybook/domain';
 import {useEffect, useState} from 'react';
-import {useIsOnline} from '../../../hooks/workspace';
-import {useClockQuery} from '../../../services/deliveryApi';
+import {useWorkspace} from '../../../hooks/workspace';
 
 const TICK_MS = 1_000;
-const COMPARE_CLOCKS_EVERY_MS = 30_000;
 
 type CodeCountdowns = {expiresInMs: number; resendInMs: number};
 
@@ -14,22 +12,19 @@ export function minutesAndSeconds(ms: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-/** They run by the server's clock, since the phone's may be wrong. Null until it has answered. */
+/** They run by the server's clock, since the phone's may be wrong. Null while no code is sent. */
 export function useCodeCountdowns({codeSentAt, codeExpiresAt}: Delivery): CodeCountdowns | null {
-  const {data: clock, fulfilledTimeStamp: answeredAt} = useClockQuery(undefined, {
-    skip: !useIsOnline(),
-    pollingInterval: COMPARE_CLOCKS_EVERY_MS,
-  });
-  const [phoneNow, setPhoneNow] = useState(Date.now);
+  const {clock} = useWorkspace();
+  const [lastTick, setLastTick] = useState(() => clock.now());
 
   useEffect(() => {
-    const timer = setInterval(() => setPhoneNow(Date.now()), TICK_MS);
+    const timer = setInterval(() => setLastTick(clock.now()), TICK_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [clock]);
 
-  if (!clock || !answeredAt || !codeSentAt || !codeExpiresAt) return null;
+  if (!codeSentAt || !codeExpiresAt) return null;
   const sentAt = Date.parse(codeSentAt);
-  const now = Math.max(sentAt, Date.parse(clock.now) + phoneNow - answeredAt);
+  const now = Math.max(sentAt, lastTick.getTime());
   return {
     expiresInMs: Math.max(0, Date.parse(codeExpiresAt) - now),
     resendInMs: Math.max(0, sentAt + signOffCode.resendAfterMs - now),
