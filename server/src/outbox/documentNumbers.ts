@@ -1,4 +1,4 @@
-import type {DocumentTable} from '@draybook/domain';
+import type {Changes, Document, DocumentTable} from '@draybook/domain';
 import {sql} from 'kysely';
 import type {Turn} from './companyTurn';
 
@@ -31,7 +31,7 @@ export function documentNumber(prefix: string, count: number): string {
 }
 
 /** Numbers have no gaps, because a refused command rolls its counter back. */
-export async function nextNumbers(
+async function nextNumbers(
   {db, orgId}: Turn,
   table: DocumentTable,
   length: number,
@@ -44,4 +44,24 @@ export async function nextNumbers(
   `.execute(db);
   const {last} = rows[0] as {last: number};
   return Array.from({length}, (_, place) => documentNumber(prefix, last - length + place + 1));
+}
+
+/** The same changes, with a number on each new document. */
+export async function numberDocuments(
+  turn: Turn,
+  decided: Changes,
+): Promise<{changes: Changes; lastNumber: string | null}> {
+  let changes = decided;
+  let lastNumber: string | null = null;
+  for (const table of documentTables) {
+    const rows: Document[] = decided[table] ?? [];
+    const count = rows.filter(row => row.number === null).length;
+    if (count === 0) continue;
+    const numbers = await nextNumbers(turn, table, count);
+    lastNumber = numbers.at(-1) ?? null;
+    const unused = numbers.values();
+    const numbered = rows.map(row => ({...row, number: row.number ?? unused.next().value}));
+    changes = {...changes, [table]: numbered};
+  }
+  return {changes, lastNumber};
 }
