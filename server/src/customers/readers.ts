@@ -24,10 +24,11 @@ export const customerReaders: Readers<keyof typeof customerCommands> = {
       customerIdsOf({stops: [...(stops ?? []), ...(before?.stops ?? [])]}),
     );
   },
-  async visit({id, customerId}, read, {userId}) {
-    await read.one('customers', customerId);
-    await read.one('visits', id);
-    await read.where('visits', sql`user_id = ${userId} and check_out_at is null`);
-  },
+  visit: ({id, customerId}, read, {userId}) =>
+    Promise.all([
+      read.one('customers', customerId),
+      read.one('visits', id),
+      read.where('visits', sql`user_id = ${userId} and check_out_at is null`),
+    ]),
   visitCheckOut: ({visitId}, read) => read.one('visits', visitId),
 };
