@@ -101,14 +101,20 @@ export function saveWarehouse(payload: WarehousePayload, books: Books): Changes 
     ...(before?.driverId ? [before.driverId] : []),
   ];
   const van = {...fields, driverId, formerDriverIds: drivenBy.filter(id => id !== driverId)};
-  if (van.driverId && van.driverId !== before?.driverId) {
+  if (van.driverId === before?.driverId) return {warehouses: [van]};
+
+  if (van.driverId) {
     mustBeDriver(books, van.driverId);
     const other = vanOf(books.warehouses, van.driverId);
     if (other) {
       throw new Refused('This driver already has a van.', {code: 'driverHasVan', name: other.name});
     }
   }
-  return {warehouses: [van]};
+  // Saved again, these leave the former driver's phone and reach the new one's.
+  const vanLoads = Object.values(books.vanLoads).filter(
+    load => load.vanId === van.id && load.status === 'pending',
+  );
+  return {warehouses: [van], vanLoads};
 }
 
 export const editableWarehouse = editableByField('warehouses', warehouseFields);

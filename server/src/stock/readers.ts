@@ -4,22 +4,22 @@ import {readDeliveriesSince} from '../deliveries/readers';
 import type {Readers} from '../outbox/Readers';
 
 export const stockReaders: Readers<keyof typeof stockCommands> = {
-  async warehouse({id, driverId, archived}, read) {
-    if (archived)
-      await Promise.all([
-        read.stockIn(id),
-        read.one('vanHoldings', id),
-        read.one('emptiesBalances', id),
-      ]);
-    await read.one('warehouses', id);
-    await read.where('warehouses', sql`driver_id = ${driverId ?? null}`);
-    await read.one('members', driverId);
-  },
-  async transfer({id, fromId, toId, lines}, read) {
-    await read.one('transfers', id);
-    await read.many('warehouses', [fromId, toId]);
-    await read.many('products', productIdsOf(lines));
-  },
+  warehouse: ({id, driverId, archived}, read) =>
+    Promise.all([
+      read.one('warehouses', id),
+      read.where('warehouses', sql`driver_id = ${driverId ?? null}`),
+      read.one('members', driverId),
+      read.where('vanLoads', sql`van_id = ${id} and finished_at is null`),
+      archived && read.stockIn(id),
+      archived && read.one('vanHoldings', id),
+      archived && read.one('emptiesBalances', id),
+    ]),
+  transfer: ({id, fromId, toId, lines}, read) =>
+    Promise.all([
+      read.one('transfers', id),
+      read.many('warehouses', [fromId, toId]),
+      read.many('products', productIdsOf(lines)),
+    ]),
   transferCancel: ({transferId}, read) => read.one('transfers', transferId),
   transferReceipt: ({transferId}, read) => read.one('transfers', transferId),
   damageNote: ({id, warehouseId, lines}, read) =>

@@ -117,6 +117,27 @@ test('a driver gets no loads of another van', async () => {
   expect((await other.books()).vanLoads).toEqual({});
 });
 
+test("a pending load reaches the phone of the van's new driver", async () => {
+  const {trade, manager, hire, van} = await emptyVan();
+  const id = await trade.requestsLoad(30);
+  const standIn = await hire('driver');
+  const [{cursor}] = await standIn.pull();
+
+  await manager.send('warehouse', {id: van, driverId: standIn.userId});
+
+  expect(await standIn.pull(cursor)).toMatchObject([{changes: {vanLoads: [{id}]}}]);
+});
+
+test("a pending load leaves the phone of the van's former driver", async () => {
+  const {trade, manager, driver, van} = await emptyVan();
+  const id = await trade.requestsLoad(30);
+  const [{cursor}] = await driver.pull();
+
+  await manager.send('warehouse', {id: van, driverId: null});
+
+  expect(await driver.pull(cursor)).toMatchObject([{removed: {vanLoads: [id]}}]);
+});
+
 test('a decided load stays on the phone of its approver', async () => {
   const {trade, keeper} = await emptyVan();
   const id = await trade.requestsLoad(30);
