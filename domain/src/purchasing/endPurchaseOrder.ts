@@ -3,6 +3,7 @@ import {mustFind, type Books, type Changes} from '../books';
 import type {Actor} from '../documents';
 import * as field from '../fields';
 import {Refused} from '../refusal';
+import {keepingPastTerms} from './pastTerms';
 import {mustNotBeEnded, reopened, restated} from './purchaseOrder';
 
 export const purchaseOrderStepPayload = z.object({id: field.id, purchaseOrderId: field.id});
@@ -17,7 +18,8 @@ export function cancelPurchaseOrder(payload: Step, books: Books, actor: Actor): 
       code: 'purchaseOrderStarted',
     });
   }
-  return {purchaseOrders: [restated({...order, cancelledAt: actor.at}, actor.at)]};
+  const cancelled = {...keepingPastTerms(order, actor), cancelledAt: actor.at};
+  return {purchaseOrders: [restated(cancelled, actor.at)]};
 }
 
 /** The supplier will send no more. What was ordered stays on record. */
@@ -32,5 +34,5 @@ export function closePurchaseOrder(payload: Step, books: Books, actor: Actor): C
 
 export function reopenPurchaseOrder(payload: Step, books: Books, actor: Actor): Changes {
   const order = mustFind(books, 'purchaseOrders', payload.purchaseOrderId);
-  return {purchaseOrders: [restated(reopened(order), actor.at)]};
+  return {purchaseOrders: [restated(reopened(keepingPastTerms(order, actor)), actor.at)]};
 }

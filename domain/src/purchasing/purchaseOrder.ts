@@ -25,6 +25,16 @@ export type PurchaseOrder = Document & {
   /** The receipt that closed it short, if it wasn't closed by hand. */
   closingReceiptId: string | null;
   cancelledAt: string | null;
+  /** Oldest first, for the reports of past days. A phone's copy may lack it. */
+  pastTerms?: (OrderTerms & {lastDay: string})[];
+};
+
+/** What was asked of whom and for when, and whether that still stood. */
+export type OrderTerms = Pick<
+  PurchaseOrder,
+  'supplierId' | 'expectedOn' | 'closedAt' | 'cancelledAt'
+> & {
+  lines: Pick<PurchaseOrderLine, 'productId' | 'qtyOrdered'>[];
 };
 
 /** The word that people see: closing and cancelling stand above the status. */

@@ -17,6 +17,7 @@ import {byProduct} from '../lists';
 import {Refused} from '../refusal';
 import {mustBeFixedWarehouse} from '../stock/warehouse';
 import {costsOfProduct} from './costs';
+import {keepingPastTerms} from './pastTerms';
 import {
   emptyOrderLine,
   filledOf,
@@ -72,6 +73,7 @@ function newOrder(fields: PurchaseOrderFields, actor: Actor): PurchaseOrder {
     closedAt: null,
     closingReceiptId: null,
     cancelledAt: null,
+    pastTerms: [],
   };
 }
 
@@ -153,7 +155,7 @@ export function savePurchaseOrder(
   const fields = mustBeWhole(purchaseOrderFields, withEdit(before ?? {lines: []}, payload));
   if (payload.supplierId) mustFind(books, 'suppliers', payload.supplierId);
   if (payload.warehouseId) mustBeFixedWarehouse(books, payload.warehouseId);
-  const order = before ?? newOrder(fields, actor);
+  const order = before ? keepingPastTerms(before, actor) : newOrder(fields, actor);
   mustNotBeEnded(order);
   mustCoverWhatArrived(order, fields);
 

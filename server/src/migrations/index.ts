@@ -23,6 +23,7 @@ import {buying} from './022-buying';
 import {crates} from './023-crates';
 import {days} from './024-days';
 import {earlierTerms} from './025-earlier-terms';
+import {pastTerms} from './026-past-terms';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -51,4 +52,5 @@ export const migrations: Record<string, string> = {
   '023-crates': crates,
   '024-days': days,
   '025-earlier-terms': earlierTerms,
+  '026-past-terms': pastTerms,
 };

@@ -53,6 +53,7 @@ export const purchasingSharing: SharingOf<
       closedAt: 'instant',
       closingReceiptId: 'plain',
       cancelledAt: 'instant',
+      pastTerms: 'plain',
     },
     roles: warehouseRoles,
     history: {filters: ['supplierId', 'status'], search: bySupplierNumberOrProduct},

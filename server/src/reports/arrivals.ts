@@ -1,6 +1,5 @@
 import {arrivalFigures, groupBy, type ArrivalsReport, type ArrivalTotals} from '@draybook/domain';
-import {sql} from 'kysely';
-import {countsTowardsFillRate} from '../purchasing/fillRate';
+import {sql, type RawBuilder} from 'kysely';
 import {productUnits, sumsByUnit} from './byUnit';
 import {during, endOf, localDayOf, rowsOf, type Scope} from './scope';
 import {sumsOf} from './sumsOf';
@@ -14,6 +13,22 @@ function totalsOf(parts: Part[]): ArrivalTotals {
   return {...sumsOf(parts, [...figures, 'arrivals']), byUnit: sumsByUnit(parts, figures)};
 }
 
+/** A table of the orders, with the terms that they had as the period ended. `lines` are today's. */
+function ordersAsTheyStood({orgId, to}: Scope): RawBuilder<unknown> {
+  return sql`(
+    with dated as not materialized (
+      select *, jsonb_path_query_first(past_terms, '$[*] ? (@.lastDay >= $to)', ${JSON.stringify({to})}) as past
+      from purchase_orders where org_id = ${orgId}
+    )
+    select id, lines, supplier_id, expected_on, closed_at, cancelled_at, lines as asked
+    from dated where past is null
+    union all
+    select id, dated.lines, terms.* from dated, jsonb_to_record(past) as terms("supplierId" uuid,
+      "expectedOn" date, "closedAt" timestamptz, "cancelledAt" timestamptz, lines jsonb)
+    where past is not null
+  ) as stood`;
+}
+
 /**
  * An order counts, whole, in a period in which goods came for it, or in which it fell due with
  * nothing received. It counts as it stood when the period ended, so what came or went back later is
@@ -22,6 +37,7 @@ function totalsOf(parts: Part[]): ArrivalTotals {
 export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
   const {orgId, from, to, today} = scope;
   const end = endOf(scope);
+  const wasDue = sql`(closed_at < ${end} or (expected_on <= ${to} and expected_on < ${today}))`;
   const perSupplierAndUnit = sql<Part>`
     with arrived as (
       select supplier_id, purchase_order_id, lines from receipts
@@ -29,12 +45,12 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
     ), concerned (id) as (
       select purchase_order_id from arrived
       union
-      select id from purchase_orders
-      where org_id = ${orgId} and ${countsTowardsFillRate(today)}
+      select id from ${ordersAsTheyStood(scope)}
+      where cancelled_at is null and ${wasDue}
         and least(expected_on, ${localDayOf(scope, 'closed_at')}) between ${from} and ${to}
         and not exists (
           select from receipts
-          where org_id = ${orgId} and purchase_order_id = purchase_orders.id
+          where org_id = ${orgId} and purchase_order_id = stood.id
             and created_at < ${end} and reversal_id is null
         )
     ), later as (
@@ -48,15 +64,23 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
       ) as documents using (id),
         jsonb_to_recordset(lines) as line("productId" uuid, qty bigint, "qtyRefused" bigint)
       group by id, "productId"
+    ), lines_then as (
+      select id, supplier_id, "productId", ${wasDue} as was_due,
+        case when cancelled_at is null then coalesce("qtyOrdered", 0) else 0 end as ordered,
+        coalesce("qtyReceived", 0) - coalesce(later.received, 0) as received,
+        coalesce("qtyRefused", 0) - coalesce(later.refused, 0) as refused
+      from concerned join ${ordersAsTheyStood(scope)} using (id)
+      cross join lateral (
+        select * from jsonb_to_recordset(asked) as asked("productId" uuid, "qtyOrdered" bigint)
+        full join jsonb_to_recordset(lines)
+          as came("productId" uuid, "qtyReceived" bigint, "qtyRefused" bigint) using ("productId")
+      ) as line
+      left join later using (id, "productId")
     ), entries (id, product_id, ordered, received, refused, arrivals) as (
       select supplier_id, "productId",
-        case when ${countsTowardsFillRate(today)} then "qtyOrdered" else 0 end,
-        "qtyReceived" - coalesce(later.received, 0), "qtyRefused" - coalesce(later.refused, 0), 0
-      from concerned join purchase_orders using (id)
-      cross join jsonb_to_recordset(lines)
-        as line("productId" uuid, "qtyOrdered" bigint, "qtyReceived" bigint, "qtyRefused" bigint)
-      left join later using (id, "productId")
-      where org_id = ${orgId}
+        case when was_due or sum(received) over (partition by id) > 0 then ordered else 0 end,
+        received, refused, 0
+      from lines_then
       union all
       select supplier_id, "productId", 0, qty, "qtyRefused", 0
       from arrived, jsonb_to_recordset(lines)

@@ -1,0 +1,3 @@
+export const pastTerms = `
+alter table purchase_orders add past_terms jsonb not null default '[]';
+`;
