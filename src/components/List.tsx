@@ -1,5 +1,4 @@
 import {
-  memo,
   useCallback,
   useImperativeHandle,
   useMemo,
@@ -12,12 +11,12 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {space} from '../theme';
-import {bringIntoSight} from './bringIntoSight';
 import {fabClearance} from './Fab';
-import {withSectionTitles, type ListCell} from './listCells';
+import {Section, withSectionTitles, type ListCell} from './listCells';
 import {PullToRefresh} from './PullToRefresh';
 import {SectionTitle} from './SectionTitle';
 import {Spinner} from './Spinner';
+import {useBringIntoSight} from './useBringIntoSight';
 
 export type ListHandle = {
   /** Brings the item at this index of `data` to the middle, unless it is in sight. */
@@ -30,7 +29,7 @@ export type ListProps<Item> = {
    * Rows are recycled, so they should keep no state of their own. While this keeps its identity, a
    * row renders again only for another item.
    */
-  renderItem(item: Item, index: number): ReactElement | null;
+  renderItem(item: Item): ReactElement | null;
   keyExtractor(item: Item): string;
   /** The title that an item stands under. `data` must already be sorted by it. */
   sectionOf?(item: Item): string;
@@ -51,12 +50,6 @@ const FIRST_REACH = 200;
 
 /** What FlashList draws beyond the screen on a phone. In a browser it would draw twice that. */
 const DRAW_DISTANCE = 250;
-
-type ItemProps = Pick<ListProps<unknown>, 'renderItem'> & {item: unknown; index: number};
-
-const RenderedItem = memo(function RenderedItem({item, index, renderItem}: ItemProps): ReactNode {
-  return renderItem(item, index);
-});
 
 /** It brings the page's margin and gap, so it goes in a `<Page scroll={false}>`. */
 export function List<Item>({
@@ -84,21 +77,18 @@ export function List<Item>({
     [data, reach, keyExtractor, sectionOf],
   );
 
+  const {bringIntoSight, listProps} = useBringIntoSight(list);
   useImperativeHandle(ref, () => ({
-    scrollToIndex(itemIndex: number): void {
-      const index = cells.findIndex(cell => cell.kind === 'item' && cell.index === itemIndex);
-      if (list.current && index >= 0) bringIntoSight(list.current, index);
+    scrollToIndex(index: number): void {
+      const item = data[index];
+      if (item !== undefined) bringIntoSight(cells.indexOf(item));
     },
   }));
 
   const renderCell = useCallback(
     ({item: cell}: {item: ListCell<Item>}): ReactElement => (
       <View style={[styles.cell, columns > 1 && styles.fill]}>
-        {cell.kind === 'section' ? (
-          <SectionTitle title={cell.title} />
-        ) : (
-          <RenderedItem item={cell.item} index={cell.index} renderItem={renderItem} />
-        )}
+        {cell instanceof Section ? <SectionTitle title={cell.title} /> : renderItem(cell)}
       </View>
     ),
     [columns, renderItem],
@@ -106,14 +96,15 @@ export function List<Item>({
 
   return (
     <FlashList
+      {...listProps}
       ref={list}
       data={cells}
       renderItem={renderCell}
-      keyExtractor={cell => cell.key}
-      getItemType={cell => cell.kind}
+      keyExtractor={cell => (cell instanceof Section ? cell.key : keyExtractor(cell))}
+      getItemType={cell => (cell instanceof Section ? 'section' : 'item')}
       numColumns={columns}
       overrideItemLayout={(layout, cell) => {
-        layout.span = cell.kind === 'section' ? columns : 1;
+        layout.span = cell instanceof Section ? columns : 1;
       }}
       // Left on, it would hide a record that arrives at the top, and jump while searching.
       maintainVisibleContentPosition={{disabled: true}}

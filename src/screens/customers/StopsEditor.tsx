@@ -74,11 +74,11 @@ export function StopsEditor({customerIds, onChange, error, children}: Props): Re
             {!!error && <FieldError error={error} />}
           </Column>
         }
-        renderItem={(id, index) => (
+        renderItem={id => (
           <PlannedStop
             name={customers[id]?.name ?? ''}
-            index={index}
-            isLast={index === lastIndex}
+            index={customerIds.indexOf(id)}
+            isLast={id === customerIds[lastIndex]}
             onMoveTo={to => move(id, to)}
             onMenu={() => setMenuId(id)}
           />
