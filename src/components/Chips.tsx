@@ -1,5 +1,5 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {memo, useState, type ReactElement} from 'react';
+import {ScrollView, View, type NativeScrollEvent} from 'react-native';
 import {useFormat} from '../i18n/FormatContext';
 import {makeStyles, radius, space} from '../theme';
 import type {Option} from './Field';
@@ -34,20 +34,6 @@ const Chip = memo(function Chip({value, text, isChosen, onChoose}: ChipProps): R
   );
 });
 
-function Strip({children}: {children: ReactNode}): ReactElement {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.row}>
-      {children}
-    </ScrollView>
-  );
-}
-
 function Group<Value extends string>({
   options,
   value,
@@ -71,24 +57,52 @@ function Group<Value extends string>({
   );
 }
 
-/** One choice out of a row that scrolls to the edges of the page. */
-export function Chips<Value extends string>(props: Props<Value>): ReactElement {
+/** Several screens wide. A company may have hundreds of routes, so the rest come as the row is scrolled. */
+const CHIPS_AT_A_TIME = 24;
+
+/** Several filters in one row that scrolls to the edges of the page. */
+export function FilterChips<Value extends string>({
+  filters,
+}: {
+  filters: Props<Value>[];
+}): ReactElement {
+  const styles = useStyles();
+  const [reach, setReach] = useState(CHIPS_AT_A_TIME);
+  const all = filters.flatMap(filter => filter.options);
+  const drawn = new Set(all.slice(0, reach));
+
+  function drawMoreNearTheEnd({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const isNear = contentOffset.x + 2 * layoutMeasurement.width > contentSize.width;
+    if (isNear && reach < all.length) setReach(reach + CHIPS_AT_A_TIME);
+  }
+
   return (
-    <Strip>
-      <Group {...props} />
-    </Strip>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onScroll={event => drawMoreNearTheEnd(event.nativeEvent)}
+      scrollEventThrottle={16}
+      style={styles.scroll}
+      contentContainerStyle={styles.row}>
+      {filters.map(({options, ...filter}) => (
+        <Group
+          key={filter.label ?? ''}
+          {...filter}
+          options={options.filter(option => drawn.has(option))}
+        />
+      ))}
+    </ScrollView>
   );
 }
 
-/** Several filters in one such row. */
-export function FilterChips({filters}: {filters: Props<string>[]}): ReactElement {
-  return (
-    <Strip>
-      {filters.map(filter => (
-        <Group key={filter.label} {...filter} />
-      ))}
-    </Strip>
-  );
+/** One choice out of such a row. */
+export function Chips<Value extends string>(props: Props<Value>): ReactElement {
+  return <FilterChips filters={[props]} />;
 }
 
 const useStyles = makeStyles(({colors}) => ({

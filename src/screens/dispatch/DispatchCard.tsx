@@ -1,23 +1,31 @@
 import {balanceOf, levelOf, unsignedOf} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card, Divider, Icon, Row, Text, Touchable} from '../../components';
 import type {Outgoing} from '../../features/deliveries';
+import {useMinute} from '../../hooks/useClock';
 import {useName, useRow, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
 import {OutgoingRow} from '../deliveries/OutgoingRow';
 import {DeliveryDay} from '../sales/orders/DeliveryDay';
 
-type Props = Outgoing & {
+type Props = {
+  outgoing: Outgoing;
   /** Given while orders are being selected. */
   isTicked?: boolean;
-  onPress(): void;
+  onPress(outgoing: Outgoing): void;
 };
 
-export function DispatchCard({order, delivery, isTicked, onPress}: Props): ReactElement {
+export const DispatchCard = memo(function DispatchCard({
+  outgoing,
+  isTicked,
+  onPress,
+}: Props): ReactElement {
+  const {order, delivery} = outgoing;
   const {t} = useTranslation();
   const format = useFormat();
+  const now = useMinute();
   const account = useRow('customerAccounts', order.customerId);
   const driver = useName('members', delivery?.driverId);
   const warehouse = useName('warehouses', order.warehouseId);
@@ -37,10 +45,13 @@ export function DispatchCard({order, delivery, isTicked, onPress}: Props): React
     );
 
   return (
-    <Touchable role={box ? 'checkbox' : 'button'} aria-checked={isTicked} onPress={onPress}>
+    <Touchable
+      role={box ? 'checkbox' : 'button'}
+      aria-checked={isTicked}
+      onPress={() => onPress(outgoing)}>
       <Card tone={isTicked ? 'accent' : undefined}>
         <OutgoingRow order={order} delivery={delivery} leading={box} />
-        <DeliveryDay order={order} />
+        {order.deliverOn && <DeliveryDay day={order.deliverOn} />}
         {!!delivery?.failureReason && (
           <Text variant="detailStrong" tone="bad">
             {delivery.failureReason}
@@ -69,13 +80,13 @@ export function DispatchCard({order, delivery, isTicked, onPress}: Props): React
           <Text variant="detail">{driver || warehouse}</Text>
           <Text variant="detail">
             {t(delivery ? 'deliveries.leftAgo' : 'deliveries.orderedAgo', {
-              ago: format.ago((delivery ?? order).createdAt),
+              ago: format.ago((delivery ?? order).createdAt, now),
             })}
           </Text>
         </Row>
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({foot: {rowGap: 0}});

@@ -1,4 +1,4 @@
-import {dueDayOf} from '@draybook/domain';
+import {dueDayOf, groupBy} from '@draybook/domain';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Checkbox, Chips, FilterChips, Notice, useSearch} from '../../components';
@@ -15,7 +15,7 @@ import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {useCustomerText} from '../shared/useCustomerText';
 import {DispatchCard} from './DispatchCard';
-import {selectPickLists} from './pickListDraft';
+import {usePickLists} from './pickListDraft';
 import {StrandedDeliveries} from './StrandedDeliveries';
 import {TogetherFooter} from './TogetherFooter';
 import {useDispatchFilters} from './useDispatchFilters';
@@ -30,7 +30,7 @@ export function DispatchScreen(start: ListStart): ReactElement {
   const orderText = useCustomerText();
   const textOf = useCallback(({order}: Outgoing) => orderText(order), [orderText]);
   const outgoing = useAppSelector(selectOutgoing);
-  const pickLists = useAppSelector(selectPickLists);
+  const pickLists = usePickLists();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>(start.stage ?? 'all');
   const [tickedIds, setTickedIds] = useState<string[] | null>(null);
@@ -38,13 +38,11 @@ export function DispatchScreen(start: ListStart): ReactElement {
   const orders = useMemo(() => outgoing.map(({order}) => order), [outgoing]);
   const {rows, fits, day} = useDispatchFilters(orders);
   const found = useSearch(outgoing, query, textOf).filter(({order}) => fits(order));
-  const shown = found.filter(({stage}) => filter === 'all' || stage === filter);
+  const byStage = groupBy(found, ({stage}) => stage);
+  const shown = filter === 'all' ? found : (byStage.get(filter) ?? []);
+  const titles = t('deliveries.stages', {returnObjects: true});
   const stages = dispatchStages
-    .map(value => ({
-      value,
-      label: t(`deliveries.stages.${value}`),
-      count: found.filter(({stage}) => stage === value).length,
-    }))
+    .map(value => ({value, label: titles[value], count: byStage.get(value)?.length ?? 0}))
     .filter(({value, count}) => value !== 'stranded' || count > 0 || filter === value);
 
   const listedIds = new Set(pickLists.flatMap(list => list.orderIds));
@@ -54,18 +52,23 @@ export function DispatchScreen(start: ListStart): ReactElement {
     tickedIds ? tickedIds.includes(order.id) : dueDayOf(order, today) === day,
   );
 
-  function open({id, delivery}: Outgoing): void {
-    const list = pickLists.find(({orderIds}) => orderIds.includes(id));
-    if (delivery) go.to('Delivery', {id});
-    else if (list) go.to('PickList', {id: list.id, orderIds: list.orderIds});
-    else go.to('Picking', {orderId: id});
-  }
+  const open = useCallback(
+    ({id, delivery}: Outgoing): void => {
+      const list = pickLists.find(({orderIds}) => orderIds.includes(id));
+      if (delivery) go.to('Delivery', {id});
+      else if (list) go.to('PickList', {id: list.id, orderIds: list.orderIds});
+      else go.to('Picking', {orderId: id});
+    },
+    [pickLists, go],
+  );
+
+  const tick = useCallback(({id}: Outgoing): void => {
+    setTickedIds(ids => ids && (ids.includes(id) ? ids.filter(each => each !== id) : [...ids, id]));
+  }, []);
 
   function renderCard(each: Outgoing): ReactElement {
-    if (!tickedIds || !isFree(each)) return <DispatchCard {...each} onPress={() => open(each)} />;
-    const isTicked = tickedIds.includes(each.id);
-    const after = isTicked ? tickedIds.filter(id => id !== each.id) : [...tickedIds, each.id];
-    return <DispatchCard {...each} isTicked={isTicked} onPress={() => setTickedIds(after)} />;
+    if (!tickedIds || !isFree(each)) return <DispatchCard outgoing={each} onPress={open} />;
+    return <DispatchCard outgoing={each} isTicked={tickedIds.includes(each.id)} onPress={tick} />;
   }
 
   return (
@@ -100,7 +103,7 @@ export function DispatchScreen(start: ListStart): ReactElement {
         </>
       }
       data={shown}
-      sectionOf={({stage}) => t(`deliveries.stages.${stage}`)}
+      sectionOf={({stage}) => titles[stage]}
       renderItem={renderCard}
       footer={
         (tickedIds || together.length > 1) && (

@@ -1,8 +1,9 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {blankCount} from '../../features/count';
 import {draftsOfKind, type DraftOf} from '../../features/draftShapes';
-import type {State} from '../../features/store';
 import {useDraft, type Draft} from '../../hooks/useDraft';
+import {useAppSelector} from '../../hooks/workspace';
 import type {PickListParams} from '../../params/deliveries';
 
 export type PickListDraft = DraftOf<'pickList'>;
@@ -11,7 +12,15 @@ export function usePickListDraft({id, orderIds}: PickListParams): Draft<PickList
   return useDraft(`pickList/${id}`, () => ({...blankCount(), id, orderIds}));
 }
 
-export const selectPickLists = createSelector(
-  [(state: State): State['drafts'] => state.drafts],
-  drafts => draftsOfKind(drafts, 'pickList'),
-);
+/** The unfinished pick lists without their counts, so that a scan doesn't render the caller again. */
+export function usePickLists(): PickListParams[] {
+  const orderIdsByList = useAppSelector(
+    ({drafts}) =>
+      Object.fromEntries(draftsOfKind(drafts, 'pickList').map(list => [list.id, list.orderIds])),
+    shallowEqual,
+  );
+  return useMemo(
+    () => Object.entries(orderIdsByList).map(([id, orderIds]) => ({id, orderIds})),
+    [orderIdsByList],
+  );
+}

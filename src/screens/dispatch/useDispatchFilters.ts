@@ -19,18 +19,10 @@ type Filters = {
 
 const ANY = '';
 
-/** One filter, which offers the choices that some order fits. A second tap clears it. */
-function useChipRow(
-  kind: 'warehouse' | 'route' | 'day',
-  choices: Choice[],
-  orders: Order[],
-): ChipRow {
+/** One filter. A second tap clears it. */
+function useChipRow(kind: 'warehouse' | 'route' | 'day', options: Choice[]): ChipRow {
   const {t} = useTranslation();
   const [chosen, setChosen] = useState(ANY);
-  const options = useMemo(
-    () => choices.filter(choice => orders.some(choice.fits)),
-    [choices, orders],
-  );
   const toggle = useCallback(
     (value: string) => setChosen(was => (was === value ? ANY : value)),
     [],
@@ -43,16 +35,26 @@ function useChipRow(
   };
 }
 
-function warehouseChoice({id, name}: Warehouse): Choice {
-  return {value: id, label: name, fits: order => order.warehouseId === id};
+function warehouseChoices(warehouses: Warehouse[], orders: Order[]): Choice[] {
+  const sources = new Set(orders.map(order => order.warehouseId));
+  return warehouses
+    .filter(({id, type}) => type === 'fixed' && sources.has(id))
+    .map(({id, name}) => ({value: id, label: name, fits: order => order.warehouseId === id}));
 }
 
-function routeChoice(route: Route): Choice {
-  const stops = new Set(customerIdsOf(route));
-  return {value: route.id, label: route.name, fits: order => stops.has(order.customerId)};
+function routeChoices(routes: Route[], orders: Order[]): Choice[] {
+  const buyers = new Set(orders.map(order => order.customerId));
+  return routes.flatMap((route): Choice[] => {
+    const stops = new Set(customerIdsOf(route).filter(id => buyers.has(id)));
+    if (stops.size === 0) return [];
+    return [{value: route.id, label: route.name, fits: order => stops.has(order.customerId)}];
+  });
 }
 
-/** Narrows the open orders by warehouse, route and delivery day. Keep their list's identity stable. */
+/**
+ * Narrows the open orders by warehouse, route and delivery day, and offers only the choices that
+ * some order fits. Keep their list's identity stable.
+ */
 export function useDispatchFilters(orders: Order[]): Filters {
   const {t} = useTranslation();
   const format = useFormat();
@@ -62,8 +64,8 @@ export function useDispatchFilters(orders: Order[]): Filters {
 
   const choices = useMemo(
     () => ({
-      warehouse: warehouses.filter(({type}) => type === 'fixed').map(warehouseChoice),
-      route: routes.map(routeChoice),
+      warehouse: warehouseChoices(warehouses, orders),
+      route: routeChoices(routes, orders),
       day: [...new Set(orders.map(order => dueDayOf(order, today)))].sort().map((day): Choice => ({
         value: day,
         label: day === today ? t('shell.today') : `${format.shortWeekday(day)} ${format.day(day)}`,
@@ -72,9 +74,9 @@ export function useDispatchFilters(orders: Order[]): Filters {
     }),
     [warehouses, routes, orders, today, t, format],
   );
-  const byWarehouse = useChipRow('warehouse', choices.warehouse, orders);
-  const byRoute = useChipRow('route', choices.route, orders);
-  const byDay = useChipRow('day', choices.day, orders);
+  const byWarehouse = useChipRow('warehouse', choices.warehouse);
+  const byRoute = useChipRow('route', choices.route);
+  const byDay = useChipRow('day', choices.day);
   const rows = [
     byWarehouse.options.length > 1 && byWarehouse,
     byDay.options.some(({value}) => value > today) && byDay,

@@ -1,21 +1,18 @@
-import type {Order} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components';
 import {useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 
-/** The day that an open order names, if it names one. */
-export function DeliveryDay({order: {deliverOn, finishedAt}}: {order: Order}): ReactElement | null {
+/** The day that an open order names. */
+export function DeliveryDay({day}: {day: string}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const today = useToday();
-  if (!deliverOn || finishedAt) return null;
-  const isLate = deliverOn < today;
+  const isLate = day < useToday();
   return (
     <Text variant="detailStrong" tone={isLate ? 'bad' : 'accent'}>
       {t(isLate ? 'deliveries.day.late' : 'deliveries.day.named', {
-        day: `${format.weekday(deliverOn)} ${format.day(deliverOn)}`,
+        day: `${format.weekday(day)} ${format.day(day)}`,
       })}
     </Text>
   );

@@ -23,7 +23,7 @@ export function OrderHead({order}: {order: Order}): ReactElement {
           trailing={<Amount cents={order.totalCents} {...badge} />}
           onPress={useMay('order') ? (): void => go.to('Customer', {id: customerId}) : undefined}
         />
-        {order.deliverOn && !order.finishedAt && <DeliveryDay order={order} />}
+        {order.deliverOn && !order.finishedAt && <DeliveryDay day={order.deliverOn} />}
       </RowGroup>
       {!order.number && (
         <Notice icon="cloud-upload" title={t('sync.savedOnPhone')} detail={t('sync.numberComes')} />
