@@ -1,11 +1,11 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, useTheme, type Tone} from '../theme';
 import {Text} from './Text';
 
 type Props = {label: string; tone?: Tone};
 
-export function Badge({label, tone = 'accent'}: Props): ReactElement {
+export const Badge = memo(function Badge({label, tone = 'accent'}: Props): ReactElement {
   const {colors} = useTheme();
   return (
     <View style={styles.holder}>
@@ -16,7 +16,7 @@ export function Badge({label, tone = 'accent'}: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the badge as wide as its word in a parent that stretches its children.

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
@@ -10,7 +10,7 @@ export type IconName = MaterialDesignIconsIconName;
 type Props = {name: IconName; size?: number; tone?: Tone | 'text' | 'onFill'};
 
 /** Screen readers skip icons: the control around one carries the label. */
-export function Icon({name, size = 22, tone = 'quiet'}: Props): ReactElement {
+export const Icon = memo(function Icon({name, size = 22, tone = 'quiet'}: Props): ReactElement {
   const {colors} = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});

@@ -1,11 +1,16 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 
 type Props = {icon: IconName; tone?: Tone; size?: number; round?: boolean};
 
-export function IconBox({icon, tone = 'accent', size = 44, round = false}: Props): ReactElement {
+export const IconBox = memo(function IconBox({
+  icon,
+  tone = 'accent',
+  size = 44,
+  round = false,
+}: Props): ReactElement {
   const {colors} = useTheme();
   const shape = {width: size, height: size, borderRadius: round ? size / 2 : size * 0.32};
   return (
@@ -13,7 +18,7 @@ export function IconBox({icon, tone = 'accent', size = 44, round = false}: Props
       <Icon name={icon} size={Math.round(size * 0.54)} tone={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'center'},

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 import {typography, useTheme, type TextVariant, type Tone} from '../theme';
 
@@ -9,9 +9,15 @@ type Props = TextProps & {
   align?: 'left' | 'center' | 'right';
 };
 
-export function Text({variant = 'body', tone, align, style, ...rest}: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  align,
+  style,
+  ...rest
+}: Props): ReactElement {
   const {colors} = useTheme();
   const usualTone = variant === 'detail' || variant === 'label' ? 'quiet' : 'text';
   const color = colors[tone ?? usualTone];
   return <NativeText style={[typography[variant], {color, textAlign: align}, style]} {...rest} />;
-}
+});

@@ -8,8 +8,17 @@ import {
   type Lot,
   type Pack,
 } from '@draybook/domain';
-import {asOnePage} from '../utils/pages';
-import {lineOf, withLine, withoutLine, type Count, type CountedScan, type Stray} from './count';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import type {Page} from '../utils/pages';
+import {
+  lineOf,
+  withLine,
+  withoutLine,
+  type Count,
+  type CountedLine,
+  type CountedScan,
+  type Stray,
+} from './count';
 
 /** What scans add to a count, and how they come off it again. */
 
@@ -93,12 +102,21 @@ export function withoutScan<Draft extends Count>(count: Draft, id: string): Draf
   return scan ? takenOff(rest, scan) : rest;
 }
 
+// Each pallet label is looked up, and a scan changes only one page.
+const productsByPallet = weakMapMemoize(
+  (page: Page<CountedLine>) =>
+    new Map(
+      Object.entries(page).flatMap(([productId, line]) =>
+        line.pallets.map(sscc => [sscc, productId] as const),
+      ),
+    ),
+);
+
 /** The product, or the unknown code, that this count has on a pallet. */
 export function goodsOnPallet(count: Count, sscc: string): string | undefined {
   const stray = count.strays.find(each => each.sscc === sscc);
   if (stray) return stray.kind === 'known' ? stray.productId : stray.key;
-  const lines = Object.entries(asOnePage(count.pages));
-  return lines.find(([, line]) => line.pallets.includes(sscc))?.[0];
+  return count.pages.map(page => productsByPallet(page).get(sscc)).find(Boolean);
 }
 
 /** The waiting scans of a code, but for those that first need their number of cases. */

@@ -1,6 +1,6 @@
 import type {DrawerContentComponentProps} from '@react-navigation/drawer';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
-import {Fragment, type ReactElement} from 'react';
+import {Fragment, memo, useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,9 +11,14 @@ import {fonts, makeStyles, radius, size, space} from '../theme';
 import {DrawerHead} from './DrawerHead';
 import {listsFor, useBadge, type NamedList} from './listsFor';
 
-type ItemProps = {list: NamedList; isSelected: boolean; onPress(): void};
+type ItemProps = {list: NamedList; isSelected: boolean; onOpen(name: string): void};
 
-function DrawerItem({list, isSelected, onPress}: ItemProps): ReactElement | null {
+/** The menu renders with every step of navigation, also while it is closed. */
+const DrawerItem = memo(function DrawerItem({
+  list,
+  isSelected,
+  onOpen,
+}: ItemProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
   const waiting = useBadge(list);
@@ -23,7 +28,7 @@ function DrawerItem({list, isSelected, onPress}: ItemProps): ReactElement | null
     <Touchable
       role="menuitem"
       label={t(list.title)}
-      onPress={onPress}
+      onPress={() => onOpen(list.name)}
       style={[styles.item, isSelected && styles.selected]}>
       <Icon name={list.icon} size={24} tone={isSelected ? 'accent' : 'quiet'} />
       <Text tone={isSelected ? 'accent' : 'text'} style={styles.label}>
@@ -32,7 +37,7 @@ function DrawerItem({list, isSelected, onPress}: ItemProps): ReactElement | null
       <CountBadge count={waiting} />
     </Touchable>
   );
-}
+});
 
 export function DrawerMenu({state, navigation}: DrawerContentComponentProps): ReactElement {
   const {t} = useTranslation();
@@ -41,10 +46,13 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps): Re
   const lists = listsFor(useRole());
   const selected = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Home';
 
-  function open(screen: string): void {
-    navigation.navigate('Tabs', {screen});
-    navigation.closeDrawer();
-  }
+  const open = useCallback(
+    (screen: string): void => {
+      navigation.navigate('Tabs', {screen});
+      navigation.closeDrawer();
+    },
+    [navigation],
+  );
 
   return (
     <>
@@ -64,7 +72,7 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps): Re
                   key={list.name}
                   list={list}
                   isSelected={list.name === selected}
-                  onPress={() => open(list.name)}
+                  onOpen={open}
                 />
               ))}
             </Fragment>

@@ -6,12 +6,13 @@ import {lists} from './routes';
 
 export type NamedList = ListEntry & {name: ListName};
 
-function named(name: ListName): NamedList {
-  return {...lists[name], name};
-}
+const namedLists = (Object.keys(lists) as ListName[]).map((name): NamedList => ({
+  ...lists[name],
+  name,
+}));
 
 export function listsFor(role: Role): NamedList[] {
-  return (Object.keys(lists) as ListName[]).map(named).filter(list => list.roles.includes(role));
+  return namedLists.filter(list => list.roles.includes(role));
 }
 
 export function tabsFor(role: Role): NamedList[] {

@@ -1,4 +1,5 @@
 import type {ImportKind} from '@draybook/domain';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {HeaderAction} from '../../components';
 import {useGo} from '../../hooks/useGo';
@@ -8,12 +9,15 @@ import {useRole} from '../../hooks/workspace';
 export function useImportAction(kind: ImportKind): HeaderAction[] {
   const {t} = useTranslation();
   const go = useGo();
-  if (useRole() !== 'manager') return [];
-  return [
-    {
-      icon: 'file-upload-outline',
-      label: t(`imports.${kind}.title`),
-      onPress: () => go.to('Import', {kind}),
-    },
-  ];
+  const role = useRole();
+  return useMemo(() => {
+    if (role !== 'manager') return [];
+    return [
+      {
+        icon: 'file-upload-outline',
+        label: t(`imports.${kind}.title`),
+        onPress: () => go.to('Import', {kind}),
+      },
+    ];
+  }, [role, kind, t, go]);
 }

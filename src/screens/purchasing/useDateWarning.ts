@@ -11,11 +11,10 @@ export function useDateWarning(): (bestBefore: string | null) => string | null {
   return bestBefore => {
     if (!bestBefore) return null;
     const daysLeft = daysBetween(today, bestBefore);
-    const warnings = {
-      fresh: null,
-      shortDated: t('purchasing.daysLeft', {count: daysLeft}),
-      expired: t('purchasing.pastItsDate'),
-    };
-    return warnings[freshnessOf(daysLeft, settings)];
+    const freshness = freshnessOf(daysLeft, settings);
+    if (freshness === 'fresh') return null;
+    return freshness === 'expired'
+      ? t('purchasing.pastItsDate')
+      : t('purchasing.daysLeft', {count: daysLeft});
   };
 }

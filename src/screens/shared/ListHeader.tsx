@@ -1,5 +1,5 @@
 import {DrawerActions, useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header, type HeaderAction} from '../../components';
 import {useConnectionStatus} from '../../hooks/useConnectionStatus';
@@ -8,7 +8,11 @@ import {useSyncNow} from '../../hooks/useSyncNow';
 export type ListHeaderProps = {title: string; detail?: string; actions?: HeaderAction[]};
 
 /** The header of a screen with the tab bar: the menu, the connection and the sync button. */
-export function ListHeader({title, detail, actions = []}: ListHeaderProps): ReactElement {
+export const ListHeader = memo(function ListHeader({
+  title,
+  detail,
+  actions = [],
+}: ListHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {refreshing, onRefresh} = useSyncNow();
@@ -21,4 +25,4 @@ export function ListHeader({title, detail, actions = []}: ListHeaderProps): Reac
       actions={[...actions, {icon: 'sync', label: t('sync.now'), onPress: onRefresh}]}
     />
   );
-}
+});
