@@ -29,6 +29,7 @@ export type CellFault =
         | 'scientificNotation'
         | 'sharedCaseBarcode'
         | 'noCaseSize'
+        | 'belowCases'
         | 'casePriceKept'
         | 'tooManyBarcodes'
         | 'notAPhone'

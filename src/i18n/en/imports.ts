@@ -141,6 +141,7 @@ export const imports = {
       'The spreadsheet rounded this code. Format the column as text and enter it again.',
     sharedCaseBarcode: 'Several products in the file have this case barcode.',
     casePriceKept: 'The case price was set for another size. Add the new one to the file.',
+    belowCases: 'This column holds totals, but the row’s cases come to more.',
     noCaseSize: 'This needs the product’s units per case.',
     tooManyBarcodes: '$t(problems.tooManyBarcodes)',
     repeatedBarcode: 'Row {{firstRow}} already has this barcode.',

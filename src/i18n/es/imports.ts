@@ -143,6 +143,7 @@ export const imports: typeof english = {
       'La hoja de cálculo redondeó este código. Da formato de texto a la columna y vuelve a escribirlo.',
     sharedCaseBarcode: 'Varios productos del archivo tienen este código de caja.',
     casePriceKept: 'El precio por caja era de otro tamaño. Añade el nuevo al archivo.',
+    belowCases: 'Esta columna trae totales, pero las cajas de la fila suman más.',
     noCaseSize: 'Faltan las unidades por caja del producto.',
     tooManyBarcodes: '$t(problems.tooManyBarcodes)',
     repeatedBarcode: 'La fila {{firstRow}} ya tiene este código de barras.',

@@ -104,3 +104,11 @@ test('an unknown route is made once, with a warning', async () => {
     {name: 'Harbour', stops: [{order: 1}, {order: 2}]},
   ]);
 });
+
+test('a position copied from a web page keeps its minus sign', async () => {
+  const {manager} = await emptyCompany();
+
+  const {body} = await preview(manager, lines('Name,Latitude,Longitude', 'Bar,40.4,−3.7'));
+
+  expect(body.customers).toMatchObject([{lat: 40.4, lng: -3.7}]);
+});

@@ -15,7 +15,9 @@ const TOTAL = /^((grand |sub ?-?)?total(s|es)?( general| clientes| customers)?|s
 
 function degreesReader(schema: z.ZodNumber): (cell: Cell) => number | CellFault {
   return cell =>
-    schema.safeParse(Number(String(cell).replace(',', '.'))).data ?? {reason: 'notAPosition'};
+    schema.safeParse(Number(String(cell).replace(',', '.').replace(/^[−–]/, '-'))).data ?? {
+      reason: 'notAPosition',
+    };
 }
 
 function positionOf(line: Line): Partial<Customer> {

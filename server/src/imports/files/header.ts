@@ -1,4 +1,5 @@
 import type {ImportField, ImportKind} from '@draybook/domain';
+import {listColumnOf} from '../columns/listColumns';
 import {guessColumns} from '../columns/mapColumns';
 import {sheetTooLarge} from './fileProblems';
 import {isFilled, sheetLimits, tidy, TOP_ROWS, type Cell, type SheetRow} from './sheet';
@@ -33,9 +34,13 @@ export function columnsOf(names: string[]): string[] {
   );
 }
 
+/** The column of a price list says all by itself. */
 function joined(upper: string[], lower: string[]): string[] {
   const length = Math.max(upper.length, lower.length);
-  return Array.from({length}, (_, at) => `${upper[at] ?? ''} ${lower[at] ?? ''}`.trim());
+  return Array.from({length}, (_, at) => {
+    const name = lower[at] ?? '';
+    return listColumnOf(name) ? name : `${upper[at] ?? ''} ${name}`.trim();
+  });
 }
 
 /** A merged cell has its text in its first column, and stands over those to its right too. */

@@ -10,7 +10,8 @@ import {
 import {HttpProblem} from '../../http/problems';
 import type {Notation} from '../cells/amounts';
 import {listColumnOf} from '../columns/listColumns';
-import type {Line} from '../Line';
+import type {Cell} from '../files/sheet';
+import {cellsOf, type Line} from '../Line';
 import {given, type PlanContext} from '../Plan';
 import {PriceLists} from '../PriceLists';
 import type {Match} from './matchProducts';
@@ -28,6 +29,12 @@ function listColumnsOf({columns, mapping}: PlanContext): ListColumns[] {
     name: ofList[0].name,
     places: new Map(ofList.map(({field, place}) => [field, place])),
   }));
+}
+
+export function listCellsOf(lines: Line[], context: PlanContext): Cell[] {
+  return listColumnsOf(context).flatMap(({places}) =>
+    lines.flatMap(line => cellsOf([line.inColumns(places)], ...places.keys())),
+  );
 }
 
 /** Puts a file's prices on price lists: the chosen one, and those that have columns of their own. */

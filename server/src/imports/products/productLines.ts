@@ -6,13 +6,15 @@ import {readName, readUnit, readYesOrNo} from '../cells/plainCells';
 import {cellsOf, isFault, type Line} from '../Line';
 import {given, type PlanContext} from '../Plan';
 import type {Catalogue} from './Catalogue';
+import {listCellsOf} from './ListPrices';
 
 /** What makes a row a product. Either the barcode or the item number may be ''. */
 export type ProductLine = Required<
   Pick<ProductFields, 'name' | 'barcode' | 'itemNumber' | 'priceCents'>
 > & {line: Line};
 
-export function notationOf(lines: Line[], {options, decimals}: PlanContext): Notation {
+export function notationOf(lines: Line[], context: PlanContext): Notation {
+  const {options, decimals} = context;
   const amounts = cellsOf(
     lines,
     'price',
@@ -21,7 +23,7 @@ export function notationOf(lines: Line[], {options, decimals}: PlanContext): Not
     'caseCost',
     'deposit',
     'caseDeposit',
-  );
+  ).concat(listCellsOf(lines, context));
   return {mark: options.decimalMark ?? decimalMarkOf(amounts), decimals};
 }
 
