@@ -14,11 +14,20 @@ export function dayOf(instant: string | Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
-/** An instant within the first hour of a day in a time zone. */
-export function firstHourOf(day: string, timeZone: string): string {
+function findFirstHour(day: string, timeZone: string): string {
   const instant = new Date(Date.parse(day) - DAY_MS);
   while (dayOf(instant, timeZone) < day) instant.setUTCHours(instant.getUTCHours() + 1);
   return instant.toISOString();
+}
+
+const firstHours = new Map<string, string>();
+
+/** An instant within the first hour of a day in a time zone. It is kept, since an import asks per row. */
+export function firstHourOf(day: string, timeZone: string): string {
+  const key = `${day} ${timeZone}`;
+  const instant = firstHours.get(key) ?? findFirstHour(day, timeZone);
+  firstHours.set(key, instant);
+  return instant;
 }
 
 export function addDays(day: string, days: number): string {

@@ -1,4 +1,10 @@
-import {postStockCount, type Actor, type ImportCounts} from '@draybook/domain';
+import {
+  postStockCount,
+  tableNames,
+  type Actor,
+  type Changes,
+  type ImportCounts,
+} from '@draybook/domain';
 import {sql} from 'kysely';
 import {companyOf} from '../accounts/companies';
 import type {DatabasePool} from '../database/DatabasePool';
@@ -15,12 +21,27 @@ import {readKnown} from './readKnown';
 
 const MANY_ROWS = 1_000;
 
+/**
+ * The commit checks each new row's foreign keys. With the statistics of a small table, PostgreSQL
+ * goes through all of the company's rows for every check.
+ */
+async function analyzeGrownTables({db}: Turn, changes: Changes): Promise<void> {
+  const isMany = (rows: unknown[] = []): boolean => rows.length > MANY_ROWS;
+  const grown = [
+    ...tableNames.filter(table => isMany(changes[table])),
+    ...(isMany(changes.shelfCounts) ? ['stock'] : []),
+  ];
+  if (grown.length > 0) await sql`analyze ${sql.join(grown.map(sql.table))}`.execute(db);
+}
+
 async function save(turn: Turn, {changes, stockCounts}: Writes, actor: Actor): Promise<void> {
   const read = new BookReader(turn.db, turn.orgId);
   await read.many('adjustments', changes.adjustments?.map(adjustment => adjustment.id) ?? []);
   for (const count of stockCounts) await stockReaders.stockCount(count, read, actor);
   const counted = stockCounts.map(count => postStockCount(count, read.books, actor));
-  await saveChanges(turn, read.books, allOf([changes, ...counted]), actor);
+  const decided = allOf([changes, ...counted]);
+  await saveChanges(turn, read.books, decided, actor);
+  await analyzeGrownTables(turn, decided);
 }
 
 /** The file is planned before the company's turn, and again in it only if someone wrote meanwhile. */
@@ -37,7 +58,7 @@ export async function importFile(
 
   return inTurn(db, orgId, async turn => {
     // A large file leaves the transaction idle for longer than any command does.
-    await sql`select set_config('idle_in_transaction_session_timeout', ${String(readerLimits.jobMs)}, true)`.execute(
+    await sql`select set_config('idle_in_transaction_session_timeout', ${String(readerLimits.longestJobMs)}, true)`.execute(
       turn.db,
     );
     const plan =
@@ -45,9 +66,6 @@ export async function importFile(
         ? forecast
         : await reader.run('writes', job, await readKnown(turn.db, orgId, job.kind));
     await save(turn, {...plan, changes: await changesIn(plan.changePages)}, job.actor);
-    // The commit checks each row's foreign keys. A plan made for fewer rows may read them all each time.
-    if (plan.counts.created + plan.counts.updated > MANY_ROWS)
-      await sql`analyze products, customers, stock`.execute(turn.db);
     return plan.counts;
   });
 }

@@ -1,10 +1,11 @@
 import {dayOf, type CustomerAccount, type OpenItems} from '@draybook/domain';
 import {sql} from 'kysely';
+import {batchesOf} from '../database/batchesOf';
 import type {Turn} from '../outbox/companyTurn';
 
 export type AccountDay = {customerId: string; day: string; items: OpenItems};
 
-async function saveDays({db, orgId}: Turn, days: AccountDay[]): Promise<void> {
+export async function saveDays({db, orgId}: Turn, days: AccountDay[]): Promise<void> {
   if (days.length === 0) return;
   const records = days.map(({customerId, day, items: {invoices, unapplied, unsigned}}) => ({
     customer_id: customerId,
@@ -23,24 +24,24 @@ async function saveDays({db, orgId}: Turn, days: AccountDay[]): Promise<void> {
 }
 
 /** Keeps each account as the day of its last entry leaves it. */
-export function saveLastDays(
+export async function saveLastDays(
   turn: Turn,
   accounts: CustomerAccount[],
   timeZone: string,
 ): Promise<void> {
-  const days = accounts.flatMap(items =>
-    items.lastEntryAt ? {customerId: items.id, day: dayOf(items.lastEntryAt, timeZone), items} : [],
-  );
-  return saveDays(turn, days);
+  for (const batch of batchesOf(accounts)) {
+    const days = batch.flatMap(items =>
+      items.lastEntryAt
+        ? {customerId: items.id, day: dayOf(items.lastEntryAt, timeZone), items}
+        : [],
+    );
+    await saveDays(turn, days);
+  }
 }
 
-export async function replaceDays(
-  turn: Turn,
-  customerIds: string[],
-  days: AccountDay[],
-): Promise<void> {
-  await sql`
-    delete from account_days where org_id = ${turn.orgId} and customer_id = any(${customerIds})
-  `.execute(turn.db);
-  await saveDays(turn, days);
+export async function removeDays({db, orgId}: Turn, accounts: CustomerAccount[]): Promise<void> {
+  const ids = accounts.map(account => account.id);
+  await sql`delete from account_days where org_id = ${orgId} and customer_id = any(${ids})`.execute(
+    db,
+  );
 }

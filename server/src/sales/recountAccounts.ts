@@ -14,7 +14,7 @@ import {sql} from 'kysely';
 import {batchesOf} from '../database/batchesOf';
 import {selectRows} from '../database/selectRows';
 import type {Turn} from '../outbox/companyTurn';
-import {replaceDays} from './accountDays';
+import {removeDays, saveDays} from './accountDays';
 import {overlaid, recountStore, type Recounted, type Store} from './recountStore';
 
 /** Keeps the documents in memory few, also when an import touches every store. */
@@ -108,6 +108,7 @@ export async function recountAccounts(
   const results: Omit<Recounted, 'days'>[] = [];
   const storedReturns: SalesReturn[][] = [];
   const changedOf = rowsByStore(changes);
+  await removeDays(turn, accounts);
   for (const batch of batchesOf(accounts, STORES_AT_ONCE)) {
     const ids = batch.map(account => account.id);
     const stored = await readStored(turn, ids);
@@ -115,9 +116,8 @@ export async function recountAccounts(
     const recounted = batch
       .map(account => storeAfter(account, storedOf(account.id), changedOf(account.id)))
       .map(store => recountStore(store, actor));
-    await replaceDays(
+    await saveDays(
       turn,
-      ids,
       recounted.flatMap(store => store.days),
     );
     results.push(...recounted.map(({days: _days, ...rows}) => rows));

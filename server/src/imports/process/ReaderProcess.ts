@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {uploadReader} from '../../folders';
 import {HttpProblem} from '../../http/problems';
 import {sheetTooLarge} from '../files/fileProblems';
-import {readerLimits} from './limits';
+import {readerLimits, timeFor} from './limits';
 import type {Answer, Job, Page, Request, Results} from './messages';
 
 /** A process that reads one upload at a time. Whatever a file does to it, the server goes on. */
@@ -42,7 +42,7 @@ export class ReaderProcess {
     job: Job,
     pages: Page[],
   ): Promise<Results[Wanted]> {
-    const timer = setTimeout(() => this.stop(), readerLimits.jobMs);
+    const timer = setTimeout(() => this.stop(), timeFor(job.bytes.length));
     try {
       for (const page of pages) await this.send({page});
       const [answer] = await Promise.all([

@@ -5,13 +5,20 @@ export const readerLimits = {
   processes: 2,
   /** How many of one company's uploads may wait. */
   waiting: 4,
-  jobMs: 60_000,
+  longestJobMs: 3 * 60_000,
   /** A process is kept for the next upload, since an import follows its previews. */
   idleMs: 30_000,
   heapMegabytes: 900,
 } as const;
 
-/** The memory that a job may take. A small file gets little, so a harmful one is stopped soon. */
+/**
+ * The memory that a job may take. A small file gets little, so a harmful one is stopped soon. The
+ * most leaves room for a full heap, and for the answer beside it.
+ */
 export function memoryFor(fileBytes: number, knownBytes: number): number {
-  return Math.min(200 * MB + 500 * fileBytes + 10 * knownBytes, 1024 * MB);
+  return Math.min(200 * MB + 500 * fileBytes + 10 * knownBytes, 1536 * MB);
+}
+
+export function timeFor(fileBytes: number): number {
+  return Math.min(60_000 + (30_000 * fileBytes) / MB, readerLimits.longestJobMs);
 }
