@@ -1,5 +1,5 @@
 import {caseSizeOf, limits, type Product} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, Stepper} from '../../components';
 
@@ -14,7 +14,7 @@ type Props = {
   subject?: string;
 };
 
-export function CasesAndLoose({
+export const CasesAndLoose = memo(function CasesAndLoose({
   product,
   value,
   onChange,
@@ -65,4 +65,4 @@ export function CasesAndLoose({
       />
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {caseSizeOf, limits, type Product} from '@draybook/domain';
-import type {ReactElement, ReactNode} from 'react';
+import {memo, useCallback, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AlertText,
@@ -30,36 +30,40 @@ export type LineLook = {
   children?: ReactNode;
 };
 
-type Props = LineLook & {
+type Props = Omit<LineLook, 'cap'> & {
   product: Product;
   qty: number;
   /** The form says for itself when a quantity is missing. */
   mayBeEmpty?: boolean;
-  onQty(qty: number): void;
-  onRemove(): void;
+  /** The line's cap, if its quantity is above that. */
+  exceeded: LineLook['cap'];
+  onQty(productId: string, qty: number): void;
+  onRemove(productId: string): void;
 };
 
-export function LineCard({
+/** A form renders again with each scan or key, and its other lines should not. */
+export const LineCard = memo(function LineCard({
   product,
   qty,
   mayBeEmpty,
   onQty,
   onRemove,
   detail,
-  cap,
+  exceeded,
   children,
   ...look
 }: Props): ReactElement {
   const {t} = useTranslation();
   const words = useProductWords();
-  const {name} = product;
+  const {id, name} = product;
+  const setQty = useCallback((next: number) => onQty(id, next), [onQty, id]);
+  const remove = (): void => onRemove(id);
   const hasCases = (look.caseSize ?? caseSizeOf(product)) !== null;
   const noQty = qty === 0 && !mayBeEmpty ? t('catalogue.noQty') : undefined;
   useReportTypo(name, noQty);
   const error = look.error ?? noQty;
-  const isShort = cap !== undefined && qty > cap.qty;
   return (
-    <Card tone={isShort || error ? 'bad' : undefined}>
+    <Card tone={exceeded || error ? 'bad' : undefined}>
       <Row>
         <Column grow gap={0}>
           <Text variant="strong">{name}</Text>
@@ -75,15 +79,15 @@ export function LineCard({
             icon="trash-can-outline"
             tone="bad"
             label={t('kit.remove', {label: name})}
-            onPress={onRemove}
+            onPress={remove}
           />
         ) : (
           <Stepper
             compact
             label={name}
             value={qty}
-            onChange={onQty}
-            onRemove={onRemove}
+            onChange={setQty}
+            onRemove={remove}
             min={1}
             max={limits.qty}
           />
@@ -95,7 +99,7 @@ export function LineCard({
           caseSize={look.caseSize}
           subject={name}
           value={qty}
-          onChange={onQty}
+          onChange={setQty}
         />
       )}
       {children}
@@ -104,26 +108,26 @@ export function LineCard({
           {error}
         </AlertText>
       )}
-      {isShort && (
+      {exceeded && (
         <Row>
           <Column grow>
             <Row wrap gap={space.sm}>
-              <Badge tone="bad" label={t('counting.short', {count: qty - cap.qty})} />
-              <Text variant="detail">{cap.text}</Text>
+              <Badge tone="bad" label={t('counting.short', {count: qty - exceeded.qty})} />
+              <Text variant="detail">{exceeded.text}</Text>
             </Row>
           </Column>
           <Button
             compact
             variant="plain"
             label={
-              cap.qty > 0
-                ? t('catalogue.setTo', {goods: words.cases(cap.qty, product)})
+              exceeded.qty > 0
+                ? t('catalogue.setTo', {goods: words.cases(exceeded.qty, product)})
                 : t('shell.remove')
             }
-            onPress={() => (cap.qty > 0 ? onQty(cap.qty) : onRemove())}
+            onPress={() => (exceeded.qty > 0 ? setQty(exceeded.qty) : remove())}
           />
         </Row>
       )}
     </Card>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {caseSizeOf, limits, type Product} from '@draybook/domain';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, FieldError, IconButton, List, Row, Text} from '../../components';
 import {FieldButton} from '../../components/FieldButton';
@@ -9,6 +9,7 @@ import {ProductSheet} from './ProductSheet';
 import {ScanBanner} from './scanning/ScanBanner';
 import {ScanPanel} from './scanning/ScanPanel';
 import {useLineScans} from './scanning/useLineScans';
+import {useLineEdits} from './useLineEdits';
 
 type Props<Line, QtyKey> = {
   value: Line[];
@@ -39,36 +40,19 @@ export function LineEditor<
   const catalogue = useTable('products');
   const [isScanning, setScanning] = useState(false);
   const [isSearching, setSearching] = useState(false);
+  const {lineOf, prepend, change, remove} = useLineEdits(value, props.onChange);
   const {onScan, banner} = useLineScans({add, whyNot, has: productId => !!lineOf(productId)});
-  // Two scans can come before the next render.
-  const latest = useRef(value);
-  latest.current = value;
-
-  function setLines(lines: Line[]): void {
-    latest.current = lines;
-    props.onChange(lines);
-  }
-
-  function change(productId: string, fields: object): void {
-    setLines(
-      latest.current.map(line => (line.productId === productId ? {...line, ...fields} : line)),
-    );
-  }
-
-  function lineOf(productId: string): Line | undefined {
-    return latest.current.find(line => line.productId === productId);
-  }
-
-  function remove(productId: string): void {
-    setLines(latest.current.filter(line => line.productId !== productId));
-  }
+  const setQty = useCallback(
+    (productId: string, qty: number) => change(productId, {[qtyKey]: qty}),
+    [change, qtyKey],
+  );
 
   function add(product: Product, qty: number): void {
     const line = lineOf(product.id);
     const total = Math.min(limits.qty, (line?.[qtyKey] ?? 0) + qty);
     if (qty < 0 && total <= 0) remove(product.id);
-    else if (line) change(product.id, {[qtyKey]: total});
-    else setLines([props.newLine(product, total), ...latest.current]);
+    else if (line) setQty(product.id, total);
+    else prepend(props.newLine(product, total));
   }
 
   function whyNot(product: Product): string | undefined {
@@ -79,15 +63,17 @@ export function LineEditor<
   function renderLine(line: Line): ReactElement | null {
     const product = catalogue[line.productId];
     if (!product) return null;
+    const {cap, ...look} = props.lookOf(line, product, fields => change(product.id, fields));
     return (
       <LineCard
         key={product.id}
         product={product}
         mayBeEmpty={props.startsEmpty}
         qty={line[qtyKey]}
-        onQty={qty => change(product.id, {[qtyKey]: qty})}
-        onRemove={() => remove(product.id)}
-        {...props.lookOf(line, product, fields => change(product.id, fields))}
+        exceeded={cap && line[qtyKey] > cap.qty ? cap : undefined}
+        onQty={setQty}
+        onRemove={remove}
+        {...look}
       />
     );
   }
