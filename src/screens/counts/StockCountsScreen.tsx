@@ -30,6 +30,10 @@ function StartedCount({place}: {place: Warehouse}): ReactElement | null {
   );
 }
 
+function renderCount(count: StockCount): ReactElement {
+  return <StockCountCard count={count} />;
+}
+
 export function StockCountsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -66,7 +70,7 @@ export function StockCountsScreen(): ReactElement {
         ))}
         data={rows}
         paging={paging}
-        renderItem={count => <StockCountCard count={count} />}
+        renderItem={renderCount}
         empty={{
           icon: 'clipboard-list',
           title: t('stock.counts.none'),

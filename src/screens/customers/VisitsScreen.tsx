@@ -1,5 +1,6 @@
 import {canOwnRoute, type Visit} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, RowGroup} from '../../components';
 import {useGo} from '../../hooks/useGo';
@@ -10,6 +11,14 @@ import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {useCustomerText} from '../shared/useCustomerText';
 import {VisitRow} from './VisitRow';
+
+function renderVisit(visit: Visit): ReactElement {
+  return (
+    <RowGroup>
+      <VisitRow visit={visit} />
+    </RowGroup>
+  );
+}
 
 export function VisitsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -25,10 +34,13 @@ export function VisitsScreen(): ReactElement {
     search: {query, textOf: useCustomerText()},
   });
 
-  function dayTitleOf(visit: Visit): string {
-    const day = format.dayOf(visit.checkInAt);
-    return day === today ? t('shell.today') : `${format.weekday(day)} · ${format.day(day)}`;
-  }
+  const dayTitleOf = useMemo(() => {
+    // Formatting a date is slow, and hundreds of visits share a day.
+    const titleOf = weakMapMemoize((day: string) =>
+      day === today ? t('shell.today') : `${format.weekday(day)} · ${format.day(day)}`,
+    );
+    return (visit: Visit): string => titleOf(format.dayOf(visit.checkInAt));
+  }, [today, t, format]);
 
   return (
     <ListPage
@@ -50,11 +62,7 @@ export function VisitsScreen(): ReactElement {
       data={rows}
       paging={paging}
       sectionOf={dayTitleOf}
-      renderItem={visit => (
-        <RowGroup>
-          <VisitRow visit={visit} />
-        </RowGroup>
-      )}
+      renderItem={renderVisit}
       empty={{
         icon: 'map-marker-check',
         title: t('customers.records.visits.none'),

@@ -16,6 +16,14 @@ import {LocationAccess} from './location/LocationAccess';
 
 type Filter = 'open' | 'signed' | 'all';
 
+function renderDelivery(delivery: Delivery): ReactElement {
+  return (
+    <Card>
+      <DeliveryRow delivery={delivery} />
+    </Card>
+  );
+}
+
 export function DeliveriesScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -60,11 +68,7 @@ export function DeliveriesScreen(): ReactElement {
       data={showsOpen ? found : history.rows}
       paging={history.paging}
       sectionOf={showsOpen ? sectionOf : undefined}
-      renderItem={delivery => (
-        <Card>
-          <DeliveryRow delivery={delivery} />
-        </Card>
-      )}
+      renderItem={renderDelivery}
       empty={{
         icon: 'truck-delivery',
         title: t(`deliveries.none.${filter}`),

@@ -19,6 +19,10 @@ type Filter = 'awaited' | 'partial' | 'received' | 'all';
 
 const isPartial = (order: PurchaseOrder): boolean => order.status === 'partial';
 
+function renderOrder(order: PurchaseOrder): ReactElement {
+  return <PurchaseOrderCard order={order} opens="count" />;
+}
+
 export function ArrivalsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -108,7 +112,7 @@ export function ArrivalsScreen(): ReactElement {
         data={showsAwaited ? found : history.rows}
         paging={history.paging}
         sectionOf={showsAwaited ? sectionOf : undefined}
-        renderItem={order => <PurchaseOrderCard order={order} opens="count" />}
+        renderItem={renderOrder}
         empty={{
           icon: 'truck-check',
           title: t(`purchasing.noOrders.${filter}`),

@@ -1,3 +1,4 @@
+import type {PurchaseReturn} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowGroup} from '../../components';
@@ -7,6 +8,14 @@ import {ListHeader} from '../shared/ListHeader';
 import {ListPage} from '../shared/ListPage';
 import {PurchaseReturnRow} from './PurchaseReturnRow';
 import {usePurchaseText} from './usePurchaseText';
+
+function renderReturn(row: PurchaseReturn): ReactElement {
+  return (
+    <RowGroup>
+      <PurchaseReturnRow purchaseReturn={row} />
+    </RowGroup>
+  );
+}
 
 export function PurchaseReturnsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -21,11 +30,7 @@ export function PurchaseReturnsScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('purchasing.search')}}
       data={rows}
       paging={paging}
-      renderItem={row => (
-        <RowGroup>
-          <PurchaseReturnRow purchaseReturn={row} />
-        </RowGroup>
-      )}
+      renderItem={renderReturn}
       empty={{
         icon: 'keyboard-return',
         title: t('purchasing.noReturns'),

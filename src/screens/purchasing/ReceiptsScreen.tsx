@@ -10,6 +10,14 @@ import {ListPage} from '../shared/ListPage';
 import {notInvoiced} from './notInvoiced';
 import {ReceiptRow} from './ReceiptRow';
 
+function renderReceipt(receipt: Receipt): ReactElement {
+  return (
+    <RowGroup>
+      <ReceiptRow receipt={receipt} />
+    </RowGroup>
+  );
+}
+
 export function ReceiptsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -48,11 +56,7 @@ export function ReceiptsScreen(): ReactElement {
       }
       data={rows}
       paging={paging}
-      renderItem={receipt => (
-        <RowGroup>
-          <ReceiptRow receipt={receipt} />
-        </RowGroup>
-      )}
+      renderItem={renderReceipt}
       empty={{
         icon: 'clipboard-check',
         title: t(showsAll ? 'purchasing.noReceipts' : 'buying.allInvoiced'),

@@ -28,7 +28,7 @@ export function StockScreen(): ReactElement {
   const importing = useImportAction('stock');
   const stock = useTable('stock');
   const transfers = useTable('transfers');
-  const inTransit = useMemo(() => inTransitOf(Object.values(transfers)), [transfers]);
+  const inTransit = useMemo(() => asLevels(inTransitOf(Object.values(transfers))), [transfers]);
   const vans = useVans();
   const road = {id: IN_TRANSIT, name: t('transfers.statuses.sent')};
   const places = [
@@ -40,7 +40,7 @@ export function StockScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState<string>();
   const placeId = (places.find(place => place.id === chosenId) ?? places[0])?.id ?? '';
-  const levels = placeId === IN_TRANSIT ? asLevels(inTransit) : stock[placeId];
+  const levels = placeId === IN_TRANSIT ? inTransit : stock[placeId];
   const coming = useMemo(
     () => inTransitOf(Object.values(transfers).filter(({toId}) => toId === placeId)),
     [transfers, placeId],

@@ -30,6 +30,10 @@ function WarehouseRow({warehouse}: {warehouse: Warehouse}): ReactElement {
   );
 }
 
+function renderWarehouse(warehouse: Warehouse): ReactElement {
+  return <WarehouseRow warehouse={warehouse} />;
+}
+
 export function WarehousesScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -41,7 +45,7 @@ export function WarehousesScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
       above={chips}
       data={useSearch(shown, query, nameOf)}
-      renderItem={warehouse => <WarehouseRow warehouse={warehouse} />}
+      renderItem={renderWarehouse}
       empty={{icon: 'warehouse', title: t('stock.noWarehouses'), text: t('stock.noWarehousesText')}}
       create={{label: t('stock.newWarehouse'), onPress: () => go.to('WarehouseForm', {})}}
     />

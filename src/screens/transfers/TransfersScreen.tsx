@@ -1,5 +1,5 @@
 import type {Transfer} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, Notice} from '../../components';
 import {useDraftValue} from '../../hooks/useDraft';
@@ -47,6 +47,13 @@ export function TransfersScreen(): ReactElement {
     onlyThisPhone: filter === 'sent',
   });
 
+  const renderTransfer = useCallback(
+    (transfer: Transfer) => (
+      <TransferCard transfer={transfer} onPress={() => go.to('Transfer', {id: transfer.id})} />
+    ),
+    [go],
+  );
+
   return (
     <ListPage
       header={<ListHeader title={t('transfers.transfers')} />}
@@ -67,9 +74,7 @@ export function TransfersScreen(): ReactElement {
       }
       data={rows}
       paging={paging}
-      renderItem={transfer => (
-        <TransferCard transfer={transfer} onPress={() => go.to('Transfer', {id: transfer.id})} />
-      )}
+      renderItem={renderTransfer}
       empty={{
         icon: 'swap-horizontal',
         title: t(`transfers.none.${filter}`),

@@ -16,6 +16,10 @@ type Filter = Exclude<VanLoad['status'], 'withdrawn'> | 'all';
 
 const placesOf = (load: VanLoad): string[] => [load.vanId];
 
+function renderLoad(load: VanLoad): ReactElement {
+  return <VanLoadCard load={load} />;
+}
+
 export function VanLoadsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -49,7 +53,7 @@ export function VanLoadsScreen(): ReactElement {
         }
         data={rows}
         paging={paging}
-        renderItem={load => <VanLoadCard load={load} />}
+        renderItem={renderLoad}
         empty={{
           icon: 'van-utility',
           title: t(`vans.none.${filter}`),

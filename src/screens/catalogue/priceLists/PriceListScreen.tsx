@@ -1,5 +1,5 @@
 import {pricesFor, type PriceList, type Product} from '@draybook/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, ListRow, Notice, RowGroup} from '../../../components';
 import {useProductSearch} from '../../../hooks/catalogue';
@@ -13,10 +13,30 @@ import {iconOf} from '../../shared/useProductWords';
 import {WithRecord} from '../../shared/WithRecord';
 import {ListPriceSheet} from './ListPriceSheet';
 
+type RowProps = {product: Product; listId: string; onPress(product: Product): void};
+
+const PriceRow = memo(function PriceRow({product, listId, onPress}: RowProps): ReactElement {
+  const {t} = useTranslation();
+  const words = usePriceWords();
+  const prices = words.prices(pricesFor(product, null));
+  const standard = t('catalogue.priceLists.standardIs', {prices});
+  const isListed = listId in product.listPrices;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={iconOf(product)}
+        tone={isListed ? 'good' : 'quiet'}
+        title={product.name}
+        detail={isListed ? `${words.prices(pricesFor(product, listId))}\n${standard}` : standard}
+        onPress={() => onPress(product)}
+      />
+    </RowGroup>
+  );
+});
+
 function PriceListPage({list}: {list: PriceList}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const words = usePriceWords();
   const {id} = list;
   const products = useByName('products');
   const groups = useMemo(() => {
@@ -27,23 +47,6 @@ function PriceListPage({list}: {list: PriceList}): ReactElement {
   const [group, setGroup] = useState<keyof typeof groups>(groups.listed[0] ? 'listed' : 'all');
   const [query, setQuery] = useState('');
   const [edited, setEdited] = useState<Product>();
-
-  function renderProduct(product: Product): ReactElement {
-    const prices = words.prices(pricesFor(product, null));
-    const standard = t('catalogue.priceLists.standardIs', {prices});
-    const isListed = id in product.listPrices;
-    return (
-      <RowGroup>
-        <ListRow
-          icon={iconOf(product)}
-          tone={isListed ? 'good' : 'quiet'}
-          title={product.name}
-          detail={isListed ? `${words.prices(pricesFor(product, id))}\n${standard}` : standard}
-          onPress={() => setEdited(product)}
-        />
-      </RowGroup>
-    );
-  }
 
   return (
     <>
@@ -90,7 +93,7 @@ function PriceListPage({list}: {list: PriceList}): ReactElement {
           </>
         }
         data={useProductSearch(groups[group], query)}
-        renderItem={renderProduct}
+        renderItem={product => <PriceRow product={product} listId={id} onPress={setEdited} />}
         empty={{
           icon: 'tag-multiple',
           title: t('catalogue.priceLists.nothingListed'),

@@ -32,6 +32,10 @@ function InvoiceCard({invoice}: {invoice: SupplierInvoice}): ReactElement {
   );
 }
 
+function renderInvoice(invoice: SupplierInvoice): ReactElement {
+  return <InvoiceCard invoice={invoice} />;
+}
+
 export function SupplierInvoicesScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -49,7 +53,7 @@ export function SupplierInvoicesScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('buying.searchInvoices')}}
       data={rows}
       paging={paging}
-      renderItem={invoice => <InvoiceCard invoice={invoice} />}
+      renderItem={renderInvoice}
       empty={{icon: 'file-check', title: t('buying.noInvoices'), text: t('buying.noInvoicesText')}}
       create={{label: t('buying.enterInvoice'), onPress: () => go.to('SupplierInvoiceForm', {})}}
     />

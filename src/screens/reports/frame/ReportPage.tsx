@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
@@ -64,6 +64,11 @@ export function ReportPage<Answer extends {rows: unknown[]}>({
   const isSearchable = !!textOf && all.length >= FEWEST_ROWS_SEARCHED;
   const rows = useSearch(all, isSearchable ? query : '', textOf ?? noText);
   const actions = useShareCsv(title, shown, answer => tableOf({...answer, rows}));
+  // The search leaves the totals alone, so a keystroke doesn't draw their chart again.
+  const summaryCard = useMemo(
+    () => shown && all.length > 0 && summary?.(shown),
+    [shown, all, summary],
+  );
 
   function nothing(): ReactElement {
     if (!shown) return <NotLoaded report={report} />;
@@ -88,7 +93,7 @@ export function ReportPage<Answer extends {rows: unknown[]}>({
           <>
             {filter}
             <KeptNotice report={report} />
-            {shown && all.length > 0 && summary?.(shown)}
+            {summaryCard}
             {isSearchable && (
               <SearchField
                 value={query}

@@ -1,5 +1,5 @@
 import {debtAges, over30Of, type CustomerDebt, type Debt, type DebtAge} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue, ListRow, ProgressBar} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
@@ -46,7 +46,13 @@ function AgesCard({totals, day}: {totals: Debt; day: string}): ReactElement {
   );
 }
 
-function DebtCard({debt, name}: {debt: CustomerDebt; name: string}): ReactElement {
+const DebtCard = memo(function DebtCard({
+  debt,
+  name,
+}: {
+  debt: CustomerDebt;
+  name: string;
+}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const format = useFormat();
@@ -75,7 +81,7 @@ function DebtCard({debt, name}: {debt: CustomerDebt; name: string}): ReactElemen
       )}
     </Card>
   );
-}
+});
 
 export function DebtsPage({period, filter}: MoneyViewProps): ReactElement {
   const {t} = useTranslation();

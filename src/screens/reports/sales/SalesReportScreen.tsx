@@ -1,5 +1,5 @@
 import {daysIn, salesViews, type NetSales, type SalesRow, type SalesView} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, KeyValue, ListRow, Segmented, Text} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
@@ -20,7 +20,7 @@ import {useTrend} from './useTrend';
 
 type RowProps = {row: SalesRow; view: SalesView; name: string; today: NetSales | undefined};
 
-function SalesRowCard({row, view, name, today}: RowProps): ReactElement {
+const SalesRowCard = memo(function SalesRowCard({row, view, name, today}: RowProps): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const words = useProductWords();
@@ -61,7 +61,7 @@ function SalesRowCard({row, view, name, today}: RowProps): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 export function SalesReportScreen({period: initial}: StartingPeriod): ReactElement {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import {isOverdue} from '@draybook/domain';
+import {isOverdue, type Iou} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, RowGroup} from '../../../components';
@@ -11,6 +11,14 @@ import {useCustomerText} from '../../shared/useCustomerText';
 import {IouRow} from './IouRow';
 
 type Filter = 'all' | 'open' | 'overdue';
+
+function renderIou(iou: Iou): ReactElement {
+  return (
+    <RowGroup>
+      <IouRow iou={iou} />
+    </RowGroup>
+  );
+}
 
 export function IousScreen(): ReactElement {
   const {t} = useTranslation();
@@ -43,11 +51,7 @@ export function IousScreen(): ReactElement {
       }
       data={{all, open, overdue}[filter]}
       paging={paging}
-      renderItem={iou => (
-        <RowGroup>
-          <IouRow iou={iou} />
-        </RowGroup>
-      )}
+      renderItem={renderIou}
       empty={{icon: 'file-sign', title: t('money.noIous'), text: t('money.iouText')}}
       create={{label: t('money.applyForIou'), onPress: () => go.to('IouForm', {})}}
     />

@@ -36,6 +36,14 @@ function OwnTakings(): ReactElement | null {
   );
 }
 
+function renderPayment(payment: Payment): ReactElement {
+  return (
+    <RowGroup>
+      <PaymentRow payment={payment} />
+    </RowGroup>
+  );
+}
+
 export function PaymentsScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -69,11 +77,7 @@ export function PaymentsScreen(): ReactElement {
       data={rows}
       paging={paging}
       sectionOf={useTodayOrEarlier()}
-      renderItem={payment => (
-        <RowGroup>
-          <PaymentRow payment={payment} />
-        </RowGroup>
-      )}
+      renderItem={renderPayment}
       empty={{icon: 'cash', title: t('money.noPayments'), text: t('money.noPaymentsText')}}
       create={{label: t('money.takePayment'), onPress: () => go.to('PaymentForm', {})}}
     />

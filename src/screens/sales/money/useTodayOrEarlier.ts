@@ -1,4 +1,5 @@
 import type {Dated} from '@draybook/domain';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToday} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -8,5 +9,10 @@ export function useTodayOrEarlier(): (record: Dated) => string {
   const {t} = useTranslation();
   const {dayOf} = useFormat();
   const today = useToday();
-  return ({createdAt}) => t(dayOf(createdAt) >= today ? 'shell.today' : 'orders.earlier');
+  const todayTitle = t('shell.today');
+  const earlierTitle = t('orders.earlier');
+  return useCallback(
+    ({createdAt}) => (dayOf(createdAt) >= today ? todayTitle : earlierTitle),
+    [dayOf, today, todayTitle, earlierTitle],
+  );
 }

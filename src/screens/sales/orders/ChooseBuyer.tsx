@@ -14,7 +14,9 @@ import {useCreditText} from './useCreditText';
 function BuyerRow({customer: {id, name}}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const hasDraft = useAppSelector(selectOrderDrafts).some(draft => draft.customerId === id);
+  const hasDraft = useAppSelector(state =>
+    selectOrderDrafts(state).some(draft => draft.customerId === id),
+  );
   return (
     <RowGroup>
       <ListRow
@@ -28,6 +30,10 @@ function BuyerRow({customer: {id, name}}: {customer: Customer}): ReactElement {
   );
 }
 
+function renderBuyer(customer: Customer): ReactElement {
+  return <BuyerRow customer={customer} />;
+}
+
 export function ChooseBuyer({title}: {title: string}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -38,7 +44,7 @@ export function ChooseBuyer({title}: {title: string}): ReactElement {
       header={<ScreenHeader title={title} subtitle={t('orders.whoFor')} />}
       search={{value: query, onChange: setQuery, placeholder: t('shell.searchByName')}}
       data={useSearch(approved, query, customerText)}
-      renderItem={customer => <BuyerRow customer={customer} />}
+      renderItem={renderBuyer}
       empty={{
         icon: 'store',
         title: t('orders.noCustomers'),

@@ -22,6 +22,14 @@ function whereOf(filter: Filter, userId: string): Partial<Order> {
   return filter === 'mine' ? {createdBy: userId} : {status: filter};
 }
 
+function renderOrder(order: Order): ReactElement {
+  return (
+    <RowGroup>
+      <OrderRow order={order} />
+    </RowGroup>
+  );
+}
+
 export function OrdersScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -52,11 +60,7 @@ export function OrdersScreen(): ReactElement {
       data={rows}
       paging={paging}
       sectionOf={useTodayOrEarlier()}
-      renderItem={order => (
-        <RowGroup>
-          <OrderRow order={order} />
-        </RowGroup>
-      )}
+      renderItem={renderOrder}
       empty={{icon: 'receipt-text', title: t('orders.noOrders'), text: t('orders.noOrdersText')}}
       create={{
         label: t(role === 'driver' ? 'orders.newSale' : 'orders.newOrder'),

@@ -9,6 +9,14 @@ import {ListPage} from '../../shared/ListPage';
 import {useCustomerText} from '../../shared/useCustomerText';
 import {RecoveryRow} from './RecoveryRow';
 
+function renderRecovery(row: Recovery): ReactElement {
+  return (
+    <RowGroup>
+      <RecoveryRow recovery={row} />
+    </RowGroup>
+  );
+}
+
 export function RecoveriesScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -35,11 +43,7 @@ export function RecoveriesScreen(): ReactElement {
       }
       data={rows}
       paging={paging}
-      renderItem={row => (
-        <RowGroup>
-          <RecoveryRow recovery={row} />
-        </RowGroup>
-      )}
+      renderItem={renderRecovery}
       empty={{
         icon: 'recycle',
         title: t(status === 'all' ? 'returns.noRecoveries' : 'returns.noneWithStatus'),

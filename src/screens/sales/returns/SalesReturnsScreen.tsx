@@ -1,3 +1,4 @@
+import type {SalesReturn} from '@draybook/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowGroup} from '../../../components';
@@ -7,6 +8,14 @@ import {ListHeader} from '../../shared/ListHeader';
 import {ListPage} from '../../shared/ListPage';
 import {useCustomerText} from '../../shared/useCustomerText';
 import {SalesReturnRow} from './SalesReturnRow';
+
+function renderReturn(row: SalesReturn): ReactElement {
+  return (
+    <RowGroup>
+      <SalesReturnRow salesReturn={row} />
+    </RowGroup>
+  );
+}
 
 export function SalesReturnsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -19,11 +28,7 @@ export function SalesReturnsScreen(): ReactElement {
       search={{value: query, onChange: setQuery, placeholder: t('orders.search')}}
       data={rows}
       paging={paging}
-      renderItem={row => (
-        <RowGroup>
-          <SalesReturnRow salesReturn={row} />
-        </RowGroup>
-      )}
+      renderItem={renderReturn}
       empty={{
         icon: 'keyboard-return',
         title: t('returns.noReturns'),

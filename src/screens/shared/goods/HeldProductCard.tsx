@@ -1,5 +1,5 @@
 import type {Product} from '@draybook/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Card, ListRow} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
 import {useFormat} from '../../../i18n/FormatContext';
@@ -13,7 +13,12 @@ type Props = {
   note?: string;
 };
 
-export function HeldProductCard({product, level, qtyComing, note}: Props): ReactElement {
+export const HeldProductCard = memo(function HeldProductCard({
+  product,
+  level,
+  qtyComing,
+  note,
+}: Props): ReactElement {
   const go = useGo();
   const format = useFormat();
   const textOf = useLevelText();
@@ -28,4 +33,4 @@ export function HeldProductCard({product, level, qtyComing, note}: Props): React
       />
     </Card>
   );
-}
+});
