@@ -99,6 +99,16 @@ export function wayBackOf(
   return vanOf(books.warehouses, driverId)?.id ?? order.warehouseId;
 }
 
+/** Such goods travel with the driver, so they reach a van no sooner than the driver did. */
+export function backOnVanAt(
+  driverId: string,
+  at: string,
+  books: Pick<Books, 'warehouses'>,
+): string {
+  const since = vanOf(books.warehouses, driverId)?.replacedDrivers?.at(-1)?.until ?? at;
+  return since > at ? since : at;
+}
+
 export function mustNotAwaitDecision(delivery: Delivery): void {
   if (delivery.status === 'photo_pending') {
     throw new Refused('A sign-off by photo waits for a decision.', {code: 'photoAwaitsDecision'});

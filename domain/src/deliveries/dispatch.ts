@@ -11,7 +11,14 @@ import {purchasesAfter} from '../sales/purchases';
 import {checkUnlessHandedOver, handedOverMark} from '../stock/handedOver';
 import {movesInto, movesOutOf, offShelves, type Goods} from '../stock/moves';
 import {mustBeDriver} from '../stock/warehouse';
-import {isActive, mustNotAwaitDecision, newDelivery, wayBackOf, type Delivery} from './delivery';
+import {
+  backOnVanAt,
+  isActive,
+  mustNotAwaitDecision,
+  newDelivery,
+  wayBackOf,
+  type Delivery,
+} from './delivery';
 import {mustBeWithinOrder, orderWithLess} from './takenOff';
 import {leaveOutOfCounts} from './unlisted';
 
@@ -93,17 +100,19 @@ function putOnVan(payload: DispatchPayload, order: Order, books: Books, actor: A
   const picked = pickedOf(payload, order);
   const warehouseId = wayBackOf(order, driverId, books);
   const out = {kind: 'order', documentId: order.id, handedOver: true} as const;
+  const back = {...out, at: backOnVanAt(driverId, at, books)};
   const left = movesOutOf(order.warehouseId, picked, out);
   if (books.deliveries[order.id])
     return {
-      stockMoves: [...left, ...movesInto(warehouseId, picked, {...out, kind: 'pickedTwice'})],
+      stockMoves: [...left, ...movesInto(warehouseId, picked, {...back, kind: 'pickedTwice'})],
     };
 
-  const ended = {status: 'cancelled', finishedAt: at, cameBack: {warehouseId, at, userId}} as const;
+  const cameBack = {warehouseId, at: back.at, userId};
+  const ended = {status: 'cancelled', finishedAt: at, cameBack} as const;
   return {
     ...savePicked(asPicked(payload, order), books, at),
     deliveries: [{...newDelivery(order, driverId, actor), ...ended}],
-    stockMoves: [...left, ...movesInto(warehouseId, picked, {...out, kind: 'orderCancel'})],
+    stockMoves: [...left, ...movesInto(warehouseId, picked, {...back, kind: 'orderCancel'})],
   };
 }
 

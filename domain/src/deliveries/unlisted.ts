@@ -2,7 +2,7 @@ import {mustFind, type Books, type Changes} from '../books';
 import {groupBy, productIdsOf} from '../lists';
 import type {CountTakenBack, Goods} from '../stock/moves';
 import type {StockCount, StockCountLine} from '../stock/stockCount';
-import {vanOf, type Warehouse} from '../stock/warehouse';
+import {driverAt, vanOf, type Warehouse} from '../stock/warehouse';
 import type {Delivery} from './delivery';
 
 // Goods can be on a van before the counter's phone lists their delivery. Nothing then says whether
@@ -19,9 +19,10 @@ function wasWith(driverId: string, delivery: Delivery, at: string): boolean {
 /** Whether a van held this product for a delivery that the counter's phone didn't list. */
 export function heldUnlisted(
   books: Books,
-  {driverId}: Warehouse,
+  van: Warehouse,
   {productId, at, deliveriesApart}: Sighting,
 ): boolean {
+  const driverId = driverAt(van, at);
   if (!driverId) return false;
   return Object.values(books.deliveries)
     .filter(delivery => wasWith(driverId, delivery, at) && !deliveriesApart.includes(delivery.id))

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {mustBeOwn, warehouseRoles} from '../accounts/member';
 import {mustFind, type Books, type Changes} from '../books';
-import {mustNotAwaitDecision, wayBackOf} from '../deliveries/delivery';
+import {backOnVanAt, mustNotAwaitDecision, wayBackOf} from '../deliveries/delivery';
 import type {Actor} from '../documents';
 import * as field from '../fields';
 import {noticeAbout} from '../notices/notice';
@@ -33,8 +33,10 @@ export function cancelOrder(
   if (!order.driverId) return {...booked, reservations: offShelves(order.warehouseId, order.lines)};
 
   // A cancellation that was made offline can be older than the dispatch.
-  const backAt = delivery && delivery.createdAt > at ? delivery.createdAt : at;
-  const cameBack = {warehouseId: wayBackOf(order, order.driverId, books), at: backAt, userId};
+  const endedAt = delivery && delivery.createdAt > at ? delivery.createdAt : at;
+  const warehouseId = wayBackOf(order, order.driverId, books);
+  const backAt = order.mode === 'van' ? endedAt : backOnVanAt(order.driverId, endedAt, books);
+  const cameBack = {warehouseId, at: backAt, userId};
   const matter = {kind: 'vanSaleCancelled', amountCents: order.totalCents} as const;
   const cause = {kind: 'orderCancel', documentId: orderId, at: backAt} as const;
   return {

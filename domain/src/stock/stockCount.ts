@@ -8,7 +8,7 @@ import {limits} from '../limits';
 import {byProduct} from '../lists';
 import {loadsHoldingUp} from '../vans/vanLoad';
 import type {Posting} from './Posting';
-import {mustReach} from './warehouse';
+import {driverAt, mustReach} from './warehouse';
 
 /** One count may cover a whole warehouse, so it holds more lines than other documents. */
 export const MOST_COUNTED_LINES = 10_000;
@@ -72,7 +72,7 @@ export function withFindings(count: StockCount, {marks, doubted}: Posting): Stoc
 export function postStockCount(payload: StockCountPayload, books: Books, actor: Actor): Changes {
   const {id, warehouseId, reason} = payload;
   mustBeNew(books, 'stockCounts', id);
-  const place = mustReach(books, warehouseId, actor);
+  const place = mustFind(books, 'warehouses', warehouseId);
   const open = openDeliveriesOn(books, place).map(delivery => delivery.id);
   const loadHoldingUp = loadsHoldingUp(books, warehouseId);
 
@@ -82,6 +82,7 @@ export function postStockCount(payload: StockCountPayload, books: Books, actor: 
     // A refused count keeps its date, so a line that was counted again can be later than that.
     const latest = actor.recordedAt ?? countedAt;
     const at = new Date(Math.min(Date.parse(countedAt), Date.parse(latest))).toISOString();
+    if (driverAt(place, at) !== actor.userId) mustReach(books, warehouseId, actor);
     const isHeldUp = !!loadHoldingUp(productId, at);
     const sighting = {productId, at, deliveriesApart};
     const mayIncludeDelivery = !!line.deliveriesApart && heldUnlisted(books, place, sighting);

@@ -5,6 +5,7 @@ import type {Actor} from '../documents';
 import {editableByField, mustBeWhole} from '../edits';
 import * as field from '../fields';
 import {Refused} from '../refusal';
+import type {Replaced} from '../replaced';
 import type {StockLevels} from './stock';
 
 export const warehouseTypes = ['fixed', 'van'] as const;
@@ -22,10 +23,19 @@ export const warehousePayload = warehouseFields.partial().extend({id: field.id})
 type WarehouseFields = z.infer<typeof warehouseFields>;
 
 export type WarehousePayload = z.infer<typeof warehousePayload>;
-export type Warehouse = Required<WarehouseFields> & {formerDriverIds: string[]};
+export type Warehouse = Required<WarehouseFields> & {
+  formerDriverIds: string[];
+  /** Who had the van until when, oldest first. A phone's copy may lack it. */
+  replacedDrivers?: Replaced<string | null>[];
+};
 
 export function vanOf(warehouses: Tables['warehouses'], driverId: string): Warehouse | undefined {
   return Object.values(warehouses).find(warehouse => warehouse.driverId === driverId);
+}
+
+export function driverAt({driverId, replacedDrivers = []}: Warehouse, at: string): string | null {
+  const replacedSince = replacedDrivers.find(({until}) => at < until);
+  return replacedSince ? replacedSince.value : driverId;
 }
 
 /** Undefined when the company has several in use. */
@@ -85,7 +95,7 @@ function mustBeEmpty(books: Books, warehouseId: string): void {
   }
 }
 
-export function saveWarehouse(payload: WarehousePayload, books: Books): Changes {
+export function saveWarehouse(payload: WarehousePayload, books: Books, {at}: Actor): Changes {
   const before = books.warehouses[payload.id];
   const fields = {archived: false, ...mustBeWhole(warehouseFields, {...before, ...payload})};
   if (payload.archived) mustBeEmpty(books, payload.id);
@@ -93,14 +103,19 @@ export function saveWarehouse(payload: WarehousePayload, books: Books): Changes 
     throw new Refused('A warehouse keeps its type.', {code: 'warehouseTypeIsSet'});
   }
   if (fields.type === 'fixed')
-    return {warehouses: [{...fields, driverId: null, formerDriverIds: []}]};
+    return {warehouses: [{...fields, driverId: null, formerDriverIds: [], replacedDrivers: []}]};
 
   const driverId = fields.archived ? null : (fields.driverId ?? null);
   const drivenBy = [
     ...(before?.formerDriverIds ?? []),
     ...(before?.driverId ? [before.driverId] : []),
   ];
-  const van = {...fields, driverId, formerDriverIds: drivenBy.filter(id => id !== driverId)};
+  const van = {
+    ...fields,
+    driverId,
+    formerDriverIds: drivenBy.filter(id => id !== driverId),
+    replacedDrivers: before?.replacedDrivers ?? [],
+  };
   if (van.driverId === before?.driverId) return {warehouses: [van]};
 
   if (van.driverId) {
@@ -114,7 +129,10 @@ export function saveWarehouse(payload: WarehousePayload, books: Books): Changes 
   const vanLoads = Object.values(books.vanLoads).filter(
     load => load.vanId === van.id && load.status === 'pending',
   );
-  return {warehouses: [van], vanLoads};
+  const replacedDrivers = before
+    ? [...van.replacedDrivers, {value: before.driverId, until: at}]
+    : [];
+  return {warehouses: [{...van, replacedDrivers}], vanLoads};
 }
 
 export const editableWarehouse = editableByField('warehouses', warehouseFields);

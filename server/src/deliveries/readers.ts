@@ -1,5 +1,5 @@
 import {sumOf, type deliveryCommands, type Goods} from '@draybook/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {BookReader} from '../outbox/BookReader';
 import type {Readers} from '../outbox/Readers';
 import {readOrderInFull} from '../sales/readers';
@@ -12,26 +12,24 @@ export async function readDelivery(
   await read.one('orders', delivery?.orderId);
 }
 
-function driverOf({orgId}: BookReader, vanId: string): RawBuilder<unknown> {
-  return sql`(select driver_id from warehouses where org_id = ${orgId} and id = ${vanId})`;
-}
-
 /** The open deliveries of whoever drives this van. */
 export async function readDeliveriesOn(read: BookReader, vanId: string): Promise<void> {
-  await read.where('deliveries', sql`finished_at is null and driver_id = ${driverOf(read, vanId)}`);
+  const driver = sql`select driver_id from warehouses where org_id = ${read.orgId} and id = ${vanId}`;
+  await read.where('deliveries', sql`finished_at is null and driver_id = (${driver})`);
 }
 
-/** Also those that have ended or changed vans since a moment, each with its order. */
+/** The deliveries that may have been on this van since a moment, each with its order. */
 export async function readDeliveriesSince(
   read: BookReader,
   vanId: string,
   since: Date,
 ): Promise<void> {
-  const driver = driverOf(read, vanId);
+  const drivers = sql`select former_driver_ids || jsonb_build_array(driver_id)
+    from warehouses where org_id = ${read.orgId} and id = ${vanId}`;
   const deliveries = await read.where(
     'deliveries',
     sql`(finished_at is null or finished_at > ${since})
-      and (driver_id = ${driver} or former_driver_ids @> to_jsonb(${driver}))`,
+      and ((${drivers}) @> to_jsonb(driver_id) or former_driver_ids <> '[]')`,
   );
   await read.many(
     'orders',

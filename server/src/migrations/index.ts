@@ -24,6 +24,7 @@ import {crates} from './023-crates';
 import {days} from './024-days';
 import {earlierTerms} from './025-earlier-terms';
 import {pastTerms} from './026-past-terms';
+import {replacedDrivers} from './027-replaced-drivers';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -53,4 +54,5 @@ export const migrations: Record<string, string> = {
   '024-days': days,
   '025-earlier-terms': earlierTerms,
   '026-past-terms': pastTerms,
+  '027-replaced-drivers': replacedDrivers,
 };

@@ -37,6 +37,7 @@ export const stockSharing: SharingOf<'warehouses' | 'transfers' | 'stockCounts' 
       type: 'plain',
       driverId: 'plain',
       formerDriverIds: 'plain',
+      replacedDrivers: 'plain',
       archived: 'plain',
     },
     roles,

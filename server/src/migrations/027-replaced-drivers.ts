@@ -1,0 +1,3 @@
+export const replacedDrivers = `
+alter table warehouses add replaced_drivers jsonb not null default '[]';
+`;
