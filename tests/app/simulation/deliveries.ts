@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {inWords, onTheWire, putAt, shownTo, someGoods, someGoodsAt, takeFrom} from './goods';
+import {pricesOn} from './prices';
 
 /**
  * An order's goods travel as a parcel, apart from the van's own. A parcel is 'packed', then
@@ -26,12 +27,11 @@ export function knowsEveryParcel({parcels}, person, place) {
   );
 }
 
-function priced(person, lines) {
-  const {products} = person.phone.books();
-  return lines.map(line => ({...line, priceCents: products[line.product.id].priceCents}));
+function priced({company}, person, lines) {
+  return lines.map(line => ({...line, ...pricesOn(person, company.store, line.product.id)}));
 }
 
-function unpack(world, driver) {
+export function unpack(world, driver) {
   const unpacked = [];
   for (const {id, status} of driver.sees('deliveries')) {
     const parcel = world.parcels.get(id);
@@ -67,7 +67,7 @@ export const deliveries = {
         dice.oneOf([world.rep, world.manager]),
         dice.oneOf(world.warehouses),
       ];
-      const lines = priced(seller, someGoods(world, dice));
+      const lines = priced(world, seller, someGoods(world, dice));
       const order = {customerId: world.company.store, warehouseId: place.id, mode: 'normal'};
       const id = await seller.records('order', {...order, lines: onTheWire(lines)});
       return id && `${seller.name} takes an order for ${inWords(lines)} from ${place.name}`;
@@ -76,14 +76,15 @@ export const deliveries = {
     async sellFromVan(world, dice) {
       const driver = dice.oneOf(world.drivers);
       const {van} = driver;
-      const lines = priced(driver, someGoodsAt(world, dice, van));
+      const lines = priced(world, driver, someGoodsAt(world, dice, van));
       const sale = {customerId: world.company.store, warehouseId: van.id, mode: 'van'};
       const id =
         lines.length > 0 &&
         (await driver.records('order', {...sale, lines: onTheWire(lines), handedOver: true}));
       if (!id) return null;
       takeFrom(world, van, lines);
-      world.parcels.set(id, {van, lines, state: 'packed'});
+      const packed = lines.map(line => ({...line, ordered: line, picked: line.qty}));
+      world.parcels.set(id, {van, lines: packed, state: 'packed', isVanSale: true});
       return `${driver.name} sells ${inWords(lines)} from the van`;
     },
 
@@ -96,11 +97,12 @@ export const deliveries = {
       );
       if (!order) return null;
       const place = world.warehouses.find(({id}) => id === order.warehouseId);
-      const lines = order.lines.flatMap(({productId, qty: ordered, priceCents}) => {
-        const product = world.products.find(({id}) => id === productId);
+      const lines = order.lines.flatMap(ordered => {
+        const product = world.products.find(({id}) => id === ordered.productId);
         const there = world.bottles.at(place.name, product.name);
-        const qty = Math.min(ordered, there, shownTo(keeper, place, product).qty);
-        return qty > 0 ? [{product, qty: dice.oneIn(5) ? dice.upTo(qty) : qty, priceCents}] : [];
+        const most = Math.min(ordered.qty, there, shownTo(keeper, place, product).qty);
+        const qty = dice.oneIn(5) ? dice.upTo(most) : most;
+        return qty > 0 ? [{product, qty, ordered, picked: qty}] : [];
       });
       const dispatch = {
         orderId: order.id,

@@ -15,6 +15,8 @@ async function personOf(name, client, more = {}) {
     phone,
     id: client.userId,
     hasSignal: true,
+    /** Refused orders that this person entered again as they were picked. */
+    ordersRetyped: new Set(),
     /** The rows of a table, as this person's phone shows them. */
     sees: table => Object.values(phone.books()[table]).sort(oldestFirst),
     /** The record's id, or null when the phone says no. Then nothing may happen to the goods. */

@@ -1,4 +1,5 @@
 import {balanceOf, refundableOf, sumOf} from '@draybook/domain';
+import {lotOf} from './prices';
 
 const reason = 'Agreed with the store';
 
@@ -16,23 +17,36 @@ async function voidFalsePayments({manager, falsePayments}) {
   return falsePayments.size < before && `${manager.name} voids payments that never were`;
 }
 
-/** The store's debt and everyone's cash. `shelves` holds the price of each bottle that it has. */
+/** What the store was charged for the bottles that it has kept. The newest go back first. */
+function worthOfGoodsKept({trades, staff}) {
+  const lots = [];
+  for (const {id, product, qty, picked, ordered} of trades) {
+    if (ordered) {
+      const isRetyped = staff.some(person => person.ordersRetyped.has(id));
+      const lot = lotOf(isRetyped ? {...ordered, qty: picked} : ordered);
+      lot.take(lot.qty() - picked);
+      lot.take(picked - qty);
+      lots.unshift({...lot, product});
+      continue;
+    }
+    let left = qty;
+    for (const lot of lots.filter(each => each.product === product)) {
+      const back = Math.min(left, lot.qty());
+      lot.take(back);
+      left -= back;
+    }
+  }
+  return sumOf(lots, lot => lot.cents());
+}
+
+/** The store's debt and everyone's cash. `store.owes` leaves out the goods, which `trades` lists. */
 export const money = {
-  setUp({events, products, staff}) {
-    const store = {owes: 0};
-    const shelves = new Map<unknown, number[]>(products.map(product => [product, []]));
-    events.on('delivered', ({lines}) => {
-      for (const {product, qty, priceCents} of lines) {
-        shelves.get(product).unshift(...Array(qty).fill(priceCents));
-        store.owes += qty * priceCents;
-      }
-    });
-    events.on('returned', ({lines}) => {
-      for (const {product, qty} of lines)
-        store.owes -= sumOf(shelves.get(product).splice(0, qty), price => price);
-    });
+  setUp({events, staff}) {
+    const [store, trades] = [{owes: 0}, []];
+    for (const event of ['delivered', 'returned'])
+      events.on(event, ({id, lines}) => trades.push(...lines.map(line => ({...line, id}))));
     const bags = new Map(staff.map(person => [person, {cents: 0, missing: 0}]));
-    return {store, bags, falsePayments: new Set()};
+    return {store, trades, bags, falsePayments: new Set()};
   },
 
   acts: {
@@ -89,21 +103,16 @@ export const money = {
       return `${manager.name} adjusts the account by ${amountCents}`;
     },
 
-    async reprice({manager, products}, dice) {
-      const [{id, name}, priceCents] = [dice.oneOf(products), 150 + dice.upTo(200)];
-      await manager.records('product', {id, priceCents});
-      return `${manager.name} sets the price of ${name} to ${priceCents}`;
-    },
-
     voidFalsePayments,
   },
   weights: {collect: 4, handIn: 2},
 
   windUp: voidFalsePayments,
 
-  compare({company, store, bags}, {customerAccounts, cashBags}) {
+  compare(world, {customerAccounts, cashBags}) {
+    const {company, store, bags} = world;
     const books = {'the balance': balanceOf(customerAccounts[company.store])};
-    const truth = {'the balance': store.owes};
+    const truth = {'the balance': store.owes + worthOfGoodsKept(world)};
     for (const [{id, name}, {cents, missing}] of bags) {
       const {heldCents = 0, shortCents = 0} = cashBags[id] ?? {};
       books[`${name}'s cash`] = {heldCents, shortCents};

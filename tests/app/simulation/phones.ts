@@ -31,7 +31,8 @@ export async function dealWithRefusals(person) {
         ...line,
       }));
       const asPicked = {...item.payload, lines};
-      if (!(await person.records('order', asPicked))) await outbox.sendAgain(item);
+      if (await person.records('order', asPicked)) person.ordersRetyped.add(asPicked.id);
+      else await outbox.sendAgain(item);
     }
   }
   return refused.map(item => `${item.entity} (${item.lastError.code})`).join(', ');

@@ -7,6 +7,7 @@ import {openDistributor} from './distributor';
 import {empties} from './empties';
 import {money} from './money';
 import {dealWithRefusals, phones} from './phones';
+import {prices} from './prices';
 import {vans} from './vans';
 import {warehouse} from './warehouse';
 
@@ -18,7 +19,7 @@ import {warehouse} from './warehouse';
  * - `windUp(world)`, which finishes its open work. It runs in each of the last rounds of syncing;
  * - `compare(world, managersBooks)`, which returns `{books, truth}`. The two have to be equal.
  */
-const parts = [phones, warehouse, counting, deliveries, vans, money, brewery, empties];
+const parts = [phones, warehouse, counting, deliveries, vans, prices, money, brewery, empties];
 
 const acts = parts.flatMap(part =>
   Object.entries(part.acts).flatMap(([name, act]) => Array(part.weights?.[name] ?? 1).fill(act)),

@@ -1,4 +1,4 @@
-import {knowsEveryParcel} from './deliveries';
+import {knowsEveryParcel, unpack} from './deliveries';
 import {damaged, inWords, onTheWire, putAt, shownTo, someGoodsAt, takeFrom} from './goods';
 
 async function approves(keeper, {id}, approval) {
@@ -81,6 +81,30 @@ export const vans = {
       world.requests.delete(load.id);
       await keeper.syncs();
       return told ?? `${keeper.name} rejects a request`;
+    },
+
+    /** The drivers hear of it only then, and take their parcels along. A van's own goods stay. */
+    async swapVans(world) {
+      const {manager, drivers, parcels} = world;
+      const hasOpenSale = [...parcels.values()].some(
+        each => each.isVanSale && each.lines.length > 0,
+      );
+      if (hasOpenSale || drivers.some(driver => !driver.hasSignal)) return null;
+      const [first, second] = drivers;
+      await manager.client.send('warehouse', {id: first.van.id, driverId: null});
+      await manager.client.send('warehouse', {id: second.van.id, driverId: first.id});
+      await manager.client.send('warehouse', {id: first.van.id, driverId: second.id});
+      for (const driver of drivers) {
+        await driver.syncs();
+        unpack(world, driver);
+      }
+      const otherVan = new Map([
+        [first.van, second.van],
+        [second.van, first.van],
+      ]);
+      for (const each of [...drivers, ...parcels.values()])
+        each.van = otherVan.get(each.van) ?? each.van;
+      return `${first.name} and ${second.name} sync and swap vans`;
     },
   },
   weights: {request: 3, decide: 4},

@@ -14,9 +14,17 @@ async function reverse({mistakes}, keeper, receiptId) {
   return `${keeper.name} reverses a receipt of goods that never came`;
 }
 
+async function cancelFalseTransfer({falseTransfers}, keeper) {
+  const transferId = keeper.sees('transfers').find(({id}) => falseTransfers.has(id))?.id;
+  const cancellation = {transferId, reason: 'Nothing left'};
+  if (!transferId || !(await keeper.records('transferCancel', cancellation))) return null;
+  falseTransfers.delete(transferId);
+  return `${keeper.name} cancels a transfer of goods that never left`;
+}
+
 /** Goods come from the supplier, go back, get damaged and travel between the warehouses. */
 export const warehouse = {
-  setUp: () => ({mistakes: new Set(), lorries: new Map()}),
+  setUp: () => ({mistakes: new Set(), falseTransfers: new Set(), lorries: new Map()}),
 
   acts: {
     async receive(world, dice) {
@@ -81,9 +89,26 @@ export const warehouse = {
       const transfer = {fromId: from.id, toId: to.id, lines: onTheWire(lines), handedOver: true};
       const id = lines.length > 0 && (await keeper.records('transfer', transfer));
       if (!id) return null;
-      takeFrom(world, from, lines);
-      world.lorries.set(id, {to, lines});
-      return `${keeper.name} sends ${inWords(lines)} from ${from.name} to ${to.name}`;
+      const isMistake = dice.oneIn(5);
+      if (isMistake) world.falseTransfers.add(id);
+      else {
+        takeFrom(world, from, lines);
+        world.lorries.set(id, {from, to, lines});
+      }
+      return `${keeper.name} ${isMistake ? 'wrongly books' : 'sends'} ${inWords(lines)} from ${from.name} to ${to.name}`;
+    },
+
+    cancelFalseTransfer: (world, dice) => cancelFalseTransfer(world, dice.oneOf(world.keepers)),
+
+    async turnLorryBack(world, dice) {
+      const keeper = dice.oneOf(world.keepers);
+      const transferId = keeper.sees('transfers').find(({id}) => world.lorries.has(id))?.id;
+      const cancellation = {transferId, reason: 'The road is closed', cameBack: true};
+      if (!transferId || !(await keeper.records('transferCancel', cancellation))) return null;
+      const {from, lines} = world.lorries.get(transferId);
+      world.lorries.delete(transferId);
+      putAt(world, from, lines);
+      return `${keeper.name} takes ${inWords(lines)} back into ${from.name}`;
     },
 
     async receiveTransfer(world, dice) {
@@ -103,6 +128,7 @@ export const warehouse = {
     for (const keeper of world.keepers) {
       for (const {id} of keeper.sees('receipts'))
         if (world.mistakes.has(id)) await reverse(world, keeper, id);
+      while (await cancelFalseTransfer(world, keeper));
     }
   },
 
