@@ -77,4 +77,5 @@ test('a manager is told that a photo’s order was cancelled meanwhile', async (
   await (await openPhone(manager)).open('Approval', {kind: 'deliveries', id});
 
   expect(await screen.findByText('This order was cancelled meanwhile')).toBeVisible();
+  expect(screen.queryByText(/sends the delivery back to its driver/)).toBeNull();
 });

@@ -55,7 +55,7 @@ export function PhotoApproval({delivery}: {delivery: Delivery}): ReactElement {
         />
       )}
       {photoId && <Photo id={photoId} label={t('photos.photo')} />}
-      {status === 'photo_pending' && (
+      {status === 'photo_pending' && order?.status !== 'cancelled' && (
         <Text variant="detail" align="center">
           {t('approvals.photoDecides')}
         </Text>
