@@ -25,6 +25,19 @@ test('scanning a case on the arrivals list opens the order that expects it', asy
   expect(await screen.findByRole('heading', {name: 'PO-0001'})).toBeVisible();
 });
 
+test.each([
+  [120, 48, '2 of 5 cases'],
+  [120, 50, '2 cases + 2 bottles of 5 cases'],
+  [126, 48, '2 cases of 5 cases + 6 bottles'],
+])('an order for %i bottles with %i in reads "%s"', async (ordered, received, text) => {
+  const {dock, lager, keeper} = await newDock();
+  await dock.receives(await dock.orders({[lager]: ordered}), lager, received);
+
+  await openPhone(keeper);
+
+  expect(await screen.findByText(text)).toBeVisible();
+});
+
 test('an excess can be posted only once it is ticked', async () => {
   const {phone} = await awaitingLager(20);
   await review(phone);

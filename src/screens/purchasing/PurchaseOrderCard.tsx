@@ -5,7 +5,6 @@ import {
   standingOf,
   sumOf,
   type PurchaseOrder,
-  type PurchaseOrderLine,
 } from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +12,7 @@ import {Badge, Card, ListRow, Notice, ProgressBar, Row, Text} from '../../compon
 import {useGo} from '../../hooks/useGo';
 import {useAppSelector, useName, useTable, useToday} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
-import {useProductWords} from '../shared/useProductWords';
+import {useProductWords, wholeCasesOf} from '../shared/useProductWords';
 import {selectIsBeingCounted} from './arrivalDraft';
 import {standingTones} from './standingTones';
 import {truckOf} from './truck';
@@ -46,11 +45,15 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
       ? t('purchasing.dueToday')
       : t('purchasing.dueOn', {day: format.day(order.expectedOn)});
 
-  function totalOf(qtyOf: (line: PurchaseOrderLine) => number): string {
-    return words.total(
-      order.lines.map(line => ({...line, qty: qtyOf(line)})),
-      products,
-    );
+  /** "5 of 50 cases", or "5 cases of 50 cases + 2 kegs" where a bare number would be unclear. */
+  function progressText(): string {
+    const wanted = order.lines.map(line => ({...line, qty: line.qtyOrdered}));
+    const arrived = order.lines.map(line => ({...line, qty: filledOf(line)}));
+    const cases = wholeCasesOf(wanted, products) && wholeCasesOf(arrived, products);
+    return t('buying.filledOf', {
+      filled: filled && (cases ? format.number(cases) : words.total(arrived, products)),
+      ordered: words.total(wanted, products),
+    });
   }
 
   function open(): void {
@@ -79,12 +82,7 @@ export function PurchaseOrderCard({order, opens}: Props): ReactElement {
       {needsFixing && opens && <Notice tone="bad" title={t('purchasing.workRefused')} />}
       <ProgressBar total={ordered} segments={[{value: filled, tone}]} />
       <Row justify="space-between" wrap gap={0}>
-        <Text variant="detail">
-          {t('buying.filledOf', {
-            filled: filled && totalOf(filledOf),
-            ordered: totalOf(line => line.qtyOrdered),
-          })}
-        </Text>
+        <Text variant="detail">{progressText()}</Text>
         {isBeingCounted ? (
           <Text variant="detailStrong" tone="accent">
             {t('purchasing.countStarted')}

@@ -38,6 +38,23 @@ export function sharedUnitOf(
 
 export type Goods = readonly {productId: string; qty: number; caseSize?: number | null}[];
 
+function partsOfEach(
+  lines: Goods,
+  products: Record<string, Product>,
+): {unit: KnownUnit; cases: number; loose: number}[] {
+  return lines.map(({productId, qty, caseSize}) => {
+    const product = products[productId];
+    const unit = knownUnitOf(product?.unit) ?? 'unit';
+    return {unit, ...partsOf({qty, caseSize: caseSize ?? (product && caseSizeOf(product))})};
+  });
+}
+
+/** How many cases the goods make, unless some are loose. */
+export function wholeCasesOf(lines: Goods, products: Record<string, Product>): number | undefined {
+  const parts = partsOfEach(lines, products);
+  return parts.some(part => part.loose > 0) ? undefined : sumOf(parts, part => part.cases);
+}
+
 export type ProductWords = {
   unit(unit: string): string;
   /** "24 bottles" */
@@ -68,11 +85,7 @@ export function useProductWords(): ProductWords {
     },
     total: (lines, products) => words.totalParts(lines, products).join(' + '),
     totalParts(lines, products) {
-      const parts = lines.map(({productId, qty, caseSize}) => {
-        const product = products[productId];
-        const unit = knownUnitOf(product?.unit) ?? 'unit';
-        return {unit, ...partsOf({qty, caseSize: caseSize ?? (product && caseSizeOf(product))})};
-      });
+      const parts = partsOfEach(lines, products);
       const cases = sumOf(parts, part => part.cases);
       const loose = parts.filter(part => part.loose > 0);
       const texts = [...groupBy(loose, part => part.unit)].map(([unit, alike]) =>
