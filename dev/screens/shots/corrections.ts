@@ -1,5 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {rowNamed} from '../rowNamed';
 import type {Phone, Shot} from '../Shot';
+import {tellPhone} from '../tellPhone';
 
 async function adjust(phone: Phone): Promise<void> {
   const customerId = (await rowNamed(phone, 'customers', 'Orchard Hotel')).id;
@@ -19,6 +21,15 @@ export const shots: Shot[] = [
     role: 'rep',
     async open(phone) {
       const customerId = (await rowNamed(phone, 'customers', 'Beach Hut Snacks')).id;
+      const account = (await phone.rows('customerAccounts')).find(({id}) => id === customerId);
+      const paidAhead = {
+        documentId: randomUUID(),
+        cents: 4_800,
+        at: new Date().toISOString(),
+        orderIds: [],
+        forOrderId: null,
+      };
+      await tellPhone(phone, {changes: {customerAccounts: [{...account, unapplied: [paidAhead]}]}});
       await phone.go('RefundForm', {initial: {customerId, amountCents: 4_800}});
     },
   },

@@ -1,12 +1,19 @@
+import type {Locator} from '@playwright/test';
 import {demoPerson} from '../../demo/people';
 import {TEST_PASSWORD} from '../../logins';
 import type {Phone, Shot} from '../Shot';
+
+/** A picture taken while the next page still loads comes out at a desktop's width. */
+async function follow(control: Locator): Promise<void> {
+  await control.click();
+  await control.page().waitForLoadState('networkidle');
+}
 
 async function signIn({page, serverUrl}: Phone, password = TEST_PASSWORD): Promise<void> {
   await page.goto(`${serverUrl}/sign-in`);
   await page.fill('#email', demoPerson('manager').email);
   await page.fill('#password', password);
-  await page.click('main button');
+  await follow(page.locator('main button').first());
 }
 
 async function invite(phone: Phone): Promise<void> {
@@ -14,7 +21,7 @@ async function invite(phone: Phone): Promise<void> {
   await phone.page.click('main a');
   await phone.page.fill('#name', 'Second Driver');
   await phone.page.selectOption('#role', 'driver');
-  await phone.page.locator('main button').last().click();
+  await follow(phone.page.locator('main button').last());
 }
 
 async function followInvite(phone: Phone): Promise<void> {
@@ -55,12 +62,12 @@ export const shots: Shot[] = [
   {
     name: 'details',
     role: null,
-    open: phone => signIn(phone).then(() => phone.page.click('a[href$="/details"]')),
+    open: phone => signIn(phone).then(() => follow(phone.page.locator('a[href$="/details"]'))),
   },
   {
     name: 'export',
     role: null,
-    open: phone => signIn(phone).then(() => phone.page.click('a[href$="/export"]')),
+    open: phone => signIn(phone).then(() => follow(phone.page.locator('a[href$="/export"]'))),
   },
   {name: 'invite', role: null, open: followInvite},
   {
