@@ -71,7 +71,7 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, isDark}) => ({
   button: {
     minHeight: size.button,
     maxWidth: '100%',
@@ -84,7 +84,8 @@ const useStyles = makeStyles(({colors}) => ({
   soft: {backgroundColor: colors.raised},
   danger: {backgroundColor: colors.badFill},
   plain: {minHeight: size.touch, paddingHorizontal: space.sm},
-  disabled: {backgroundColor: colors.track},
+  // In the dark, the track has a soft button's colour.
+  disabled: {backgroundColor: isDark ? colors.tint.quiet : colors.track},
   compact: {minHeight: size.input},
   grow: {flexGrow: 1, flexShrink: 1},
   content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm},

@@ -18,5 +18,5 @@ export function ButtonRow({children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gap, rowGap: space.sm},
-  cell: {flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: space.sm},
+  cell: {flexGrow: 1, minWidth: '44%', maxWidth: '100%', gap: space.sm},
 });

@@ -7,6 +7,7 @@ import {useDatePicker} from './DatePickerContext';
 import {Field, type FieldProps} from './Field';
 import {FieldButton} from './FieldButton';
 import {IconButton} from './IconButton';
+import {useHasLargeText} from './useHasLargeText';
 
 type Props = FieldProps & {
   /** `YYYY-MM-DD`. */
@@ -22,6 +23,7 @@ export function DateField(props: Props): ReactElement {
   const DatePicker = useDatePicker();
   const {isDark} = useTheme();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const [isOpen, setOpen] = useState(false);
   const canClear = props.clearable && !!value;
 
@@ -37,7 +39,7 @@ export function DateField(props: Props): ReactElement {
           label={label}
           text={value ? format.dayWithYear(value) : undefined}
           placeholder={t('kit.chooseDate')}
-          icon={canClear ? undefined : 'calendar'}
+          icon={canClear || hasLargeText ? undefined : 'calendar'}
           invalid={!!error}
           onPress={() => setOpen(true)}
           style={canClear && styles.besideClear}

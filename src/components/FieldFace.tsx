@@ -21,10 +21,11 @@ export function FieldFace({
   text,
   placeholder,
   chevron = false,
+  style,
   ...box
 }: FieldFaceProps): ReactElement {
   return (
-    <InputBox {...box}>
+    <InputBox {...box} style={[chevron && styles.withChevron, style]}>
       <Text tone={text ? 'text' : 'quiet'} style={styles.text}>
         {text ?? placeholder}
       </Text>
@@ -34,5 +35,6 @@ export function FieldFace({
 }
 
 const styles = StyleSheet.create({
+  withChevron: {paddingRight: space.sm},
   text: {flex: 1, paddingVertical: space.xs},
 });

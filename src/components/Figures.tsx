@@ -5,6 +5,7 @@ import {Card} from './Card';
 import {Row} from './Row';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useHasLargeText} from './useHasLargeText';
 
 export type Figure = {label: string; value: string; tone?: Tone; onPress?(): void};
 
@@ -14,7 +15,14 @@ type Props = {
   children?: ReactNode;
 };
 
-function OneFigure({label, value, tone, onPress}: Figure): ReactElement {
+function OneFigure({
+  label,
+  value,
+  tone,
+  onPress,
+  isHalf,
+}: Figure & {isHalf: boolean}): ReactElement {
+  const style = [styles.figure, isHalf && styles.half];
   const content = (
     <>
       <Text variant="figure" tone={tone} align="center">
@@ -26,11 +34,11 @@ function OneFigure({label, value, tone, onPress}: Figure): ReactElement {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.figure}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.figure}>
+    <View accessible style={style}>
       {content}
     </View>
   );
@@ -38,11 +46,12 @@ function OneFigure({label, value, tone, onPress}: Figure): ReactElement {
 
 /** A card with two to four large numbers. They wrap rather than lose a digit. */
 export function Figures({figures, children}: Props): ReactElement {
+  const standInPairs = useHasLargeText() && figures.length === 4;
   return (
     <Card>
       <Row gap={space.page} align="flex-start" wrap>
         {figures.map(figure => (
-          <OneFigure key={figure.label} {...figure} />
+          <OneFigure key={figure.label} {...figure} isHalf={standInPairs} />
         ))}
       </Row>
       {children}
@@ -52,4 +61,5 @@ export function Figures({figures, children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   figure: {flexGrow: 1, minWidth: '20%', maxWidth: '100%'},
+  half: {minWidth: '45%'},
 });

@@ -9,7 +9,7 @@ export function KeyValue({label, value, tone}: Props): ReactElement {
   return (
     <View accessible style={styles.row}>
       <Text tone="quiet">{label}</Text>
-      <Text variant="strong" tone={tone} align="right" style={styles.value}>
+      <Text variant="strong" tone={tone} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -18,5 +18,6 @@ export function KeyValue({label, value, tone}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap},
-  value: {flexGrow: 1, maxWidth: '100%'},
+  // A figure stands on the right, and a text of several lines reads from the left.
+  value: {marginLeft: 'auto', maxWidth: '100%'},
 });

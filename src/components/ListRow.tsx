@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {size, space, type Tone} from '../theme';
+import {withUnitAttached} from '../utils/withUnitAttached';
 import {Icon, type IconName} from './Icon';
 import {IconBox} from './IconBox';
 import {Text} from './Text';
@@ -21,6 +22,8 @@ type Props = {
   label?: string;
 };
 
+const NARROWEST_WORDS = 102;
+
 /** It has no padding or ground of its own: put it in a Card or a RowGroup. */
 export function ListRow({
   title,
@@ -36,9 +39,9 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconBox icon={icon} tone={tone} />)}
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {!!detail && <Text variant="detail">{detail}</Text>}
+      <View style={[styles.words, {flexBasis: NARROWEST_WORDS * PixelRatio.getFontScale()}]}>
+        <Text variant="strong">{withUnitAttached(title)}</Text>
+        {!!detail && <Text variant="detail">{withUnitAttached(detail)}</Text>}
       </View>
       {!!end && (
         <View style={styles.end}>
@@ -74,6 +77,6 @@ const styles = StyleSheet.create({
     columnGap: space.gap,
     rowGap: space.xs,
   },
-  words: {flexGrow: 1, flexBasis: '40%'},
+  words: {flexGrow: 1, flexShrink: 1},
   end: {maxWidth: '100%'},
 });

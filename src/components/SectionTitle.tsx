@@ -9,7 +9,7 @@ type Props = {title: string; action?: Action};
 export function SectionTitle({title, action}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, action && styles.withButton]}>
       <View style={styles.mark} />
       <Text role="heading" variant="label" tone="text" style={styles.title}>
         {title}
@@ -21,6 +21,8 @@ export function SectionTitle({title, action}: Props): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.xs},
+  // The button is higher than the title, and reaches into the gaps around it.
+  withButton: {marginVertical: -space.gap},
   mark: {width: 4, height: 14, borderRadius: 2, backgroundColor: colors.accent},
   title: {flex: 1, fontSize: 12, lineHeight: 16, letterSpacing: 1},
 }));

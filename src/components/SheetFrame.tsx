@@ -121,7 +121,8 @@ const useStyles = makeStyles(({colors}) => ({
   footer: {
     gap: space.sm,
     paddingHorizontal: space.page,
-    paddingTop: space.xs,
-    paddingBottom: space.gap,
+    paddingVertical: space.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
   },
 }));

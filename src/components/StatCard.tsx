@@ -22,6 +22,8 @@ type Props = {
 
 /** Below this, only some figures fit beside their icon, so all of them go under it. */
 const ROOMY_WIDTH = 385;
+/** The figures of two cards stay level when only one label wraps. */
+const TWO_LABEL_LINES = 30;
 
 /** Two of them fit side by side in a `<Row even>`. */
 export function StatCard({
@@ -45,7 +47,10 @@ export function StatCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.head}>
-        <Row gap={isNarrow ? space.sm : 10} wrap={!isNarrow}>
+        <Row
+          gap={isNarrow ? space.sm : 10}
+          wrap={!isNarrow}
+          style={{minHeight: TWO_LABEL_LINES * fontScale}}>
           <IconBox icon={icon} tone={tone} size={isNarrow ? 32 : 44} />
           <View style={styles.words}>
             {name}

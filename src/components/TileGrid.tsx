@@ -1,13 +1,13 @@
 import {Children, isValidElement, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../theme';
+import {useHasLargeText} from './useHasLargeText';
 
 type Props = {children: ReactNode};
 
 /** Three tiles to a row, or two when the text is large. */
 export function TileGrid({children}: Props): ReactElement {
-  const {fontScale} = useWindowDimensions();
-  const width = fontScale > 1.15 ? '50%' : '33.33%';
+  const width = useHasLargeText() ? '50%' : '33.33%';
   return (
     <View style={styles.grid}>
       {Children.map(

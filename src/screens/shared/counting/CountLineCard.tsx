@@ -8,6 +8,7 @@ import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useRow} from '../../../hooks/workspace';
 import {useFormat} from '../../../i18n/FormatContext';
 import type {Tone} from '../../../theme';
+import {withUnitAttached} from '../../../utils/withUnitAttached';
 import {useProductWords} from '../useProductWords';
 import type {ExpectedLine} from './ExpectedLine';
 
@@ -71,7 +72,7 @@ export const CountLineCard = memo(function CountLineCard({
     <Card tone={isLast ? 'accent' : undefined} onPress={() => onPress(line)}>
       <Row>
         <Column grow gap={0}>
-          <Text variant="strong">{product.name}</Text>
+          <Text variant="strong">{withUnitAttached(product.name)}</Text>
           <Text variant="detail">{details.filter(Boolean).join(' · ')}</Text>
         </Column>
         <Text variant="figure">

@@ -101,6 +101,8 @@ const useStyles = makeStyles(({colors}) => ({
     width: '100%',
     aspectRatio: 1,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radius.card,
     backgroundColor: colors.camera,
   },
