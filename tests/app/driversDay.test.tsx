@@ -42,7 +42,7 @@ test("a deactivated driver's deliveries are reassigned together", async () => {
   await manager.call('POST', `/dev/companies/${orgId}/leavers/${driver.userId}`);
   const phone = await openPhone(keeper);
 
-  for (const control of ['Reassign all 2', 'Send it out']) await phone.tap(control);
+  for (const control of ['Reassign them', 'Send it out']) await phone.tap(control);
 
   await phone.hasSentAll();
   expect(Object.keys((await other.books()).deliveries)).toHaveLength(2);

@@ -160,7 +160,7 @@ export const deliveries = {
     count_one: '{{count, number}} delivery has no driver.',
     count_other: '{{count, number}} deliveries have no driver.',
     reassign_one: 'Reassign it',
-    reassign_other: 'Reassign all {{count, number}}',
+    reassign_other: 'Reassign them',
     next: {
       normal: 'Give the goods to another driver, or cancel the order.',
       van: 'A van sale can’t change drivers. Cancelling puts its goods back into the van’s stock.',

@@ -3,7 +3,7 @@ import type {approvals as english} from '../en/approvals';
 export const approvals: typeof english = {
   approvals: 'Solicitudes',
   toApprove: 'Aprobar',
-  oldest: 'Desde hace',
+  oldest: 'Espera',
   allDecided: 'Todo al día',
   kind: 'Tipo',
   nothingWaits: 'Nada que aprobar',

@@ -165,7 +165,7 @@ export const deliveries: typeof english = {
     count_one: '{{count, number}} entrega no tiene repartidor.',
     count_other: '{{count, number}} entregas no tienen repartidor.',
     reassign_one: 'Reasignarla',
-    reassign_other: 'Reasignar las {{count, number}}',
+    reassign_other: 'Reasignarlas',
     next: {
       normal: 'Da la mercancía a otro repartidor o cancela el pedido.',
       van: 'Una venta de furgoneta no cambia de repartidor. Al cancelar, la mercancía vuelve a contar en la furgoneta.',

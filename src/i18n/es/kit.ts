@@ -48,7 +48,7 @@ export const kit: typeof english = {
     atMost: 'Escribe {{max, number}} o menos.',
   },
   time: {
-    justNow: 'ahora mismo',
+    justNow: 'ahora',
     ago: 'hace {{duration}}',
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

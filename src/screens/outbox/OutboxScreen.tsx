@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components';
+import {selectSyncBlock} from '../../features/connectionSlice';
 import {selectSetAside, selectUnreadable, selectUnsent} from '../../features/outboxSelectors';
 import {useAppSelector, useWorkspace} from '../../hooks/workspace';
 import {ListHeader} from '../shared/ListHeader';
@@ -49,14 +50,20 @@ function WaitingPhotos(): ReactElement {
 
 export function OutboxScreen(): ReactElement {
   const {t} = useTranslation();
+  const hasNotices = useAppSelector(
+    state =>
+      !!selectSyncBlock(state) || Object.values(state.photos).some(photo => !photo.isUploaded),
+  );
   return (
     <ListPage
       header={<ListHeader title={t('sync.waitingToSend')} />}
       above={
-        <>
-          <SyncBlockNotice />
-          <WaitingPhotos />
-        </>
+        hasNotices && (
+          <>
+            <SyncBlockNotice />
+            <WaitingPhotos />
+          </>
+        )
       }
       data={useAppSelector(selectShown)}
       renderItem={item =>

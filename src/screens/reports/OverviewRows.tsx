@@ -56,7 +56,7 @@ export function OverviewRows({overview, period}: Props): ReactElement {
   const held = packaging.types
     .filter(type => type.held !== 0)
     .slice(0, TYPES_NAMED)
-    .map(type => `${typeOf(type)} ${format.number(type.held)}`);
+    .map(type => `${format.number(type.held)} × ${typeOf(type)}`);
   return (
     <RowGroup>
       {usesVans && <VansRow vans={vans} onPress={() => go.to('VansReport', {period})} />}

@@ -36,7 +36,7 @@ function ExportSheet({onClose}: {onClose(): void}): ReactElement {
   return (
     <SharePeriodSheet
       title={t('downloads.export')}
-      choices={['everything', 'lastMonth', 'thisMonth', 'dates']}
+      choices={['everything', 'thisMonth', 'lastMonth', 'dates']}
       shareLabel={t('downloads.shareExport')}
       disabled={!isOnline}
       onShare={share}

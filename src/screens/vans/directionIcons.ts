@@ -2,6 +2,6 @@ import type {VanLoad} from '@draybook/domain';
 import type {IconName} from '../../components';
 
 export const directionIcons: Record<VanLoad['direction'], IconName> = {
-  load: 'archive-arrow-up',
-  unload: 'archive-arrow-down',
+  load: 'tray-arrow-down',
+  unload: 'tray-arrow-up',
 };

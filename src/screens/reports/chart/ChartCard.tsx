@@ -14,8 +14,9 @@ type Props = BarChartProps & {
   children?: ReactNode;
 };
 
-/** A report's main figure above its chart. One bar compares nothing, so it isn't drawn. */
+/** A report's main figure above its chart. */
 export function ChartCard({label, figure, badge, filter, children, ...chart}: Props): ReactElement {
+  const hasSomethingToCompare = chart.bars.length > 1 && chart.bars.some(bar => bar.value !== 0);
   return (
     <Card>
       <Row gap={space.xs} justify="space-between" wrap>
@@ -28,7 +29,7 @@ export function ChartCard({label, figure, badge, filter, children, ...chart}: Pr
         {badge && <Badge {...badge} />}
       </Row>
       {filter}
-      {chart.bars.length > 1 && <BarChart {...chart} />}
+      {hasSomethingToCompare && <BarChart {...chart} />}
       {!!children && <Divider />}
       {children}
     </Card>

@@ -43,6 +43,7 @@ export function OwedPage({period, filter}: PackagingViewProps): ReactElement {
               value: format.wholeMoney(totals.depositCents),
             },
           ]}>
+          <Divider />
           {totals.types.map(renderType)}
         </Figures>
       )}

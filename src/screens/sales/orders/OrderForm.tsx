@@ -36,7 +36,11 @@ export function OrderForm({customerId, refused}: OrderFormParams): ReactElement 
     const next = mayAddWarehouse
       ? {
           text: t('stock.noWarehousesText'),
-          action: {label: t('stock.newWarehouse'), onPress: (): void => go.to('WarehouseForm', {})},
+          action: {
+            icon: 'plus' as const,
+            label: t('stock.newWarehouse'),
+            onPress: (): void => go.to('WarehouseForm', {}),
+          },
         }
       : {text: t('stock.managerAddsWarehouses')};
     return cannotSell({icon: 'warehouse', title: t('orders.noWarehouse'), ...next});
