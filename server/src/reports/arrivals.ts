@@ -13,19 +13,28 @@ function totalsOf(parts: Part[]): ArrivalTotals {
   return {...sumsOf(parts, [...figures, 'arrivals']), byUnit: sumsByUnit(parts, figures)};
 }
 
-/** A table of the orders, with the terms that they had as the period ended. `lines` are today's. */
+/** A table of the orders, with the terms that they had as the period ended. What came is today's. */
 function ordersAsTheyStood({orgId, to}: Scope): RawBuilder<unknown> {
   return sql`(
-    with dated as not materialized (
-      select *, jsonb_path_query_first(past_terms, '$[*] ? (@.lastDay >= $to)', ${JSON.stringify({to})}) as past
+    select id,
+      case when past is null then lines else (
+        select jsonb_agg(line) from (
+          jsonb_to_recordset(past -> 'lines') as asked("productId" uuid, "qtyOrdered" bigint)
+          full join jsonb_to_recordset(lines)
+            as came("productId" uuid, "qtyReceived" bigint, "qtyRefused" bigint) using ("productId")
+        ) as line
+      ) end as lines,
+      coalesce((past ->> 'supplierId')::uuid, supplier_id) as supplier_id,
+      coalesce((past ->> 'expectedOn')::date, expected_on) as expected_on,
+      case when past is null then closed_at else (past ->> 'closedAt')::timestamptz end as closed_at,
+      case when past is null then cancelled_at else (past ->> 'cancelledAt')::timestamptz end
+        as cancelled_at
+    from (
+      select *, case when past_terms <> '[]' then
+        jsonb_path_query_first(past_terms, '$[*] ? (@.lastDay >= $to)', ${JSON.stringify({to})})
+      end as past
       from purchase_orders where org_id = ${orgId}
-    )
-    select id, lines, supplier_id, expected_on, closed_at, cancelled_at, lines as asked
-    from dated where past is null
-    union all
-    select id, dated.lines, terms.* from dated, jsonb_to_record(past) as terms("supplierId" uuid,
-      "expectedOn" date, "closedAt" timestamptz, "cancelledAt" timestamptz, lines jsonb)
-    where past is not null
+    ) as dated
   ) as stood`;
 }
 
@@ -38,6 +47,8 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
   const {orgId, from, to, today} = scope;
   const end = endOf(scope);
   const wasDue = sql`(closed_at < ${end} or (expected_on <= ${to} and expected_on < ${today}))`;
+  const cameByTheEnd = sql`org_id = ${orgId} and purchase_order_id = stood.id
+    and created_at < ${end} and reversal_id is null`;
   const perSupplierAndUnit = sql<Part>`
     with arrived as (
       select supplier_id, purchase_order_id, lines from receipts
@@ -48,11 +59,7 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
       select id from ${ordersAsTheyStood(scope)}
       where cancelled_at is null and ${wasDue}
         and least(expected_on, ${localDayOf(scope, 'closed_at')}) between ${from} and ${to}
-        and not exists (
-          select from receipts
-          where org_id = ${orgId} and purchase_order_id = stood.id
-            and created_at < ${end} and reversal_id is null
-        )
+        and not exists (select from receipts where ${cameByTheEnd})
     ), later as (
       select id, "productId", sum(sign * qty) as received, sum("qtyRefused") as refused
       from concerned join (
@@ -64,23 +71,18 @@ export async function readArrivals(scope: Scope): Promise<ArrivalsReport> {
       ) as documents using (id),
         jsonb_to_recordset(lines) as line("productId" uuid, qty bigint, "qtyRefused" bigint)
       group by id, "productId"
-    ), lines_then as (
-      select id, supplier_id, "productId", ${wasDue} as was_due,
-        case when cancelled_at is null then coalesce("qtyOrdered", 0) else 0 end as ordered,
-        coalesce("qtyReceived", 0) - coalesce(later.received, 0) as received,
-        coalesce("qtyRefused", 0) - coalesce(later.refused, 0) as refused
+    ), judged as materialized (
+      select id, supplier_id, lines, cancelled_at is null and (${wasDue} or exists (
+        select from receipts where ${cameByTheEnd} and lines @? '$[*] ? (@.qty > 0)'
+      )) as counts
       from concerned join ${ordersAsTheyStood(scope)} using (id)
-      cross join lateral (
-        select * from jsonb_to_recordset(asked) as asked("productId" uuid, "qtyOrdered" bigint)
-        full join jsonb_to_recordset(lines)
-          as came("productId" uuid, "qtyReceived" bigint, "qtyRefused" bigint) using ("productId")
-      ) as line
-      left join later using (id, "productId")
     ), entries (id, product_id, ordered, received, refused, arrivals) as (
-      select supplier_id, "productId",
-        case when was_due or sum(received) over (partition by id) > 0 then ordered else 0 end,
-        received, refused, 0
-      from lines_then
+      select supplier_id, "productId", case when counts then coalesce("qtyOrdered", 0) else 0 end,
+        coalesce("qtyReceived", 0) - coalesce(later.received, 0),
+        coalesce("qtyRefused", 0) - coalesce(later.refused, 0), 0
+      from judged cross join jsonb_to_recordset(lines)
+        as line("productId" uuid, "qtyOrdered" bigint, "qtyReceived" bigint, "qtyRefused" bigint)
+      left join later using (id, "productId")
       union all
       select supplier_id, "productId", 0, qty, "qtyRefused", 0
       from arrived, jsonb_to_recordset(lines)
