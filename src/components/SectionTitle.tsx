@@ -11,7 +11,11 @@ export function SectionTitle({title, action}: Props): ReactElement {
   return (
     <View style={[styles.row, action && styles.withButton]}>
       <View style={styles.mark} />
-      <Text role="heading" variant="label" tone="text" style={styles.title}>
+      <Text
+        role="heading"
+        variant="label"
+        tone="text"
+        style={[styles.title, action && styles.besideButton]}>
         {title}
       </Text>
       {action && <Button variant="plain" {...action} />}
@@ -23,6 +27,7 @@ const useStyles = makeStyles(({colors}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.xs},
   // The button is higher than the title, and reaches into the gaps around it.
   withButton: {marginVertical: -space.gap},
+  besideButton: {paddingVertical: space.gap},
   mark: {width: 4, height: 14, borderRadius: 2, backgroundColor: colors.accent},
   title: {flex: 1, fontSize: 12, lineHeight: 16, letterSpacing: 1},
 }));

@@ -1,5 +1,6 @@
 export {AlertText} from './AlertText';
 export {Badge} from './Badge';
+export {BadgedFigure} from './BadgedFigure';
 export {Bound} from './Bound';
 export {Button, type Action} from './Button';
 export {ButtonRow} from './ButtonRow';

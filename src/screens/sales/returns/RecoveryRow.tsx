@@ -1,9 +1,8 @@
 import {sumOf, type Recovery} from '@draybook/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Column, Text} from '../../../components';
+import {BadgedFigure} from '../../../components';
 import {useGo} from '../../../hooks/useGo';
-import {space} from '../../../theme';
 import {DocumentRow, type RowPlace} from '../DocumentRow';
 import {useWhoAndWhy} from '../useWhoAndWhy';
 import {recoveryIcons, recoveryTones} from './recoveryLooks';
@@ -21,12 +20,10 @@ export function RecoveryRow({recovery, isAtStore}: RowPlace & {recovery: Recover
       icon={recoveryIcons[kind]}
       tone={recoveryTones[status]}
       trailing={
-        <Column gap={space.xs} align="flex-end">
-          <Text variant="strong">
-            {t(`returns.${kind}.count`, {count: sumOf(counts, count => count.qty)})}
-          </Text>
-          <Badge tone={recoveryTones[status]} label={t(`returns.statuses.${status}`)} />
-        </Column>
+        <BadgedFigure
+          figure={t(`returns.${kind}.count`, {count: sumOf(counts, count => count.qty)})}
+          badge={{tone: recoveryTones[status], label: t(`returns.statuses.${status}`)}}
+        />
       }
       onPress={() => go.to('Recovery', {id})}
     />
