@@ -30,7 +30,7 @@ test('a screen reader says each scan, also a second of the same case', async () 
   await phone.sees('48 counted');
   const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   expect(spoken.filter(text => text.includes('Lager'))).toEqual([
-    '+24 · Lager (1 case). 24 counted',
-    '+24 · Lager (1 case). 48 counted',
+    '+24 · Lager (1\u00a0case). 24 counted',
+    '+24 · Lager (1\u00a0case). 48 counted',
   ]);
 });

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, ListRow} from '../../components';
 import {useName, useRow, useTable} from '../../hooks/workspace';
 import {useFormat} from '../../i18n/FormatContext';
+import {unbroken} from '../../utils/unbroken';
 import {useProductWords} from '../shared/useProductWords';
 
 type Props = {
@@ -40,9 +41,6 @@ function standingOf({order, delivery}: Props, driver: Member | undefined): keyof
   if (delivery.rejectReason) return 'photoRejected';
   return order?.mode === 'van' ? 'toSign' : 'assigned';
 }
-
-/** It may still wrap before a "+", since a mixed load can be wider than the row. */
-const unbroken = (text: string): string => text.replace(/ (?!\+)/g, '\u00a0');
 
 /** An order on its way to a store. */
 export function OutgoingRow({

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {lineOf, type Count} from '../../../features/count';
 import {useDraftValue, type Draft} from '../../../hooks/useDraft';
 import {useRow} from '../../../hooks/workspace';
+import {unbroken} from '../../../utils/unbroken';
 import {ScanBanner} from '../scanning/ScanBanner';
 import {useProductWords} from '../useProductWords';
 import type {Dock} from './ExpectedLine';
@@ -24,7 +25,8 @@ export function LastScan({draft, warnsOver, dock, onUndo}: Props): ReactElement 
   if (!scan || !product) return null;
 
   const dateWarning = dock?.dateWarningOf(scan.bestBefore);
-  const goods = scan.qty > 1 ? `${product.name} (${words.cases(scan.qty, product)})` : product.name;
+  const cases = unbroken(words.cases(scan.qty, product));
+  const goods = scan.qty > 1 ? `${product.name} (${cases})` : product.name;
   const lot = scan.lot && t('purchasing.lotNamed', {lot: scan.lot});
   const text = [`+${scan.qty}`, dateWarning, goods, lot].filter(Boolean).join(' · ');
   return (
