@@ -1,11 +1,12 @@
 import {newestFirst, type Dated, type HistoryPage, type Rows, type TableOf} from '@draybook/domain';
+import {useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useDebounce} from 'use-debounce';
 import {useSearch} from '../components';
 import {onlineApi, readsFrom} from '../services/onlineApi';
 import type {Searchable} from '../utils/search';
-import {useTable} from './workspace';
+import {useIsOnline, useTable} from './workspace';
 
 type DatedTable = TableOf<Dated>;
 
@@ -71,6 +72,16 @@ function asParams(where: object): object {
   );
 }
 
+/** A screen stays mounted while others are shown, and the next sync may be half a minute away. */
+function useAskAgainOnReturn({currentData, refetch}: PagedQuery): void {
+  const navigation = useNavigation();
+  const mayAsk = useIsOnline() && !!currentData;
+  useEffect(
+    () => (mayAsk ? navigation.addListener('focus', () => void refetch()) : undefined),
+    [navigation, mayAsk, refetch],
+  );
+}
+
 /** Records newest first: this phone's own, then older ones from the server, page by page. */
 export function useHistory<Table extends DatedTable>(
   table: Table,
@@ -90,6 +101,7 @@ export function useHistory<Table extends DatedTable>(
   const server = useHistoryInfiniteQuery(
     onlyThisPhone ? skipToken : {table, params: {...asParams(where), search: typed}},
   );
+  useAskAgainOnReturn(server);
 
   const rows = useMemo(() => {
     const older = (server.currentData?.pages ?? []).flatMap(page => page.rows) as Rows[Table][];

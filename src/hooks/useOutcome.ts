@@ -17,13 +17,16 @@ export function useOutcome<Table extends TableName>(
   table: Table,
   id: string,
 ): (error: unknown, tookEffect: (row: Rows[Table]) => boolean) => Promise<Outcome> {
-  const {sync} = useWorkspace();
+  const {sync, store} = useWorkspace();
   const [fetchRecord] = useLazyRecordQuery();
 
   return async (error, tookEffect) => {
-    const {data: row} = error ? await fetchRecord({table, id}) : {data: undefined};
-    const isDone = !error || (!!row && tookEffect(row as Rows[Table]));
+    const {data: fetched} = error ? await fetchRecord({table, id}) : {data: undefined};
     // Also after a refusal, which may come from a change that this phone missed.
-    return {problem: isDone ? null : (error as Problem), isSynced: await sync.now()};
+    const isSynced = await sync.now();
+    // On a weak line, only one of the two may have got through.
+    const rows = [fetched, store.getState().copy.books[table][id]];
+    const isDone = !error || rows.some(row => row && tookEffect(row as Rows[Table]));
+    return {problem: isDone ? null : (error as Problem), isSynced};
   };
 }

@@ -24,6 +24,20 @@ test("a manager's open list shows others' work after any sync", async () => {
   expect(await screen.findByText('$42.00')).toBeVisible();
 });
 
+test("a list that is opened again shows others' work before the next sync", async () => {
+  const {manager, trade} = await newTrade();
+  await trade.collects(1_100);
+  const phone = await openPhone(manager);
+  await phone.open('Main', {screen: 'Tabs', params: {screen: 'Payments'}});
+  await phone.sees(/^PAY-0001/);
+  await phone.open('Main', {screen: 'Tabs', params: {screen: 'Home'}});
+  await trade.collects(4_200);
+
+  await phone.open('Main', {screen: 'Tabs', params: {screen: 'Payments'}});
+
+  expect(await screen.findByText(/^PAY-0002/)).toBeVisible();
+});
+
 test('Movements loads by itself once the signal is back', async () => {
   const {keeper, lager} = await newTrade();
   const phone = await openPhone(keeper);
@@ -42,6 +56,19 @@ test('an approval whose reply is lost shows as approved', async () => {
   const phone = await openPhone(manager);
   for (const control of ['Approvals', 'Corner Pantry']) await phone.tap(control);
   phone.line.faults.push({path: '/approvals', fault: 'loseReply'});
+
+  await phone.tap('Approve');
+
+  await phone.sees('Nothing to approve');
+  expect(screen.queryByText(/Connection needed/)).toBeNull();
+});
+
+test('an approval counts when only the sync after it gets through', async () => {
+  const {manager, trade} = await newTrade();
+  await trade.appliesForIou(15_000);
+  const phone = await openPhone(manager);
+  for (const control of ['Approvals', 'Corner Pantry']) await phone.tap(control);
+  for (const path of ['/approvals', '/records']) phone.line.faults.push({path, fault: 'loseReply'});
 
   await phone.tap('Approve');
 
