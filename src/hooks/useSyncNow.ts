@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showProblem} from '../components';
-import {selectSyncBlock} from '../features/connectionSlice';
 import {onlineApi} from '../services/onlineApi';
 import {useShowProblem} from './useSend';
 import {useWorkspace} from './workspace';
@@ -18,9 +17,9 @@ export function useSyncNow(): SyncNow {
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
     const gotThrough = await sync.now();
-    const block = selectSyncBlock(store.getState());
+    const {lastFailure} = store.getState().connection;
     if (gotThrough) store.dispatch(onlineApi.util.invalidateTags(['OwnWork']));
-    else if (block) toast(block);
+    else if (lastFailure && lastFailure.code !== 'unreachable') toast(lastFailure);
     else showProblem(t('sync.failed'));
     setRefreshing(false);
   }

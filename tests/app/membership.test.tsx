@@ -3,15 +3,20 @@ import {Client} from '../../dev/client';
 import {newAdministrator} from '../support/browser';
 import {openPhone} from '../support/phone';
 
-/** A keeper's phone without signal, and the administrator's form about that keeper. */
-async function keeperOutOfReach() {
+/** A keeper's phone, and the administrator's form about that keeper. */
+async function keeperAtWork() {
   const serverUrl = process.env.TEST_SERVER_URL;
   const {peoplePage, submit} = await newAdministrator();
   const hired = await fetch(`${serverUrl}/dev${peoplePage}/keeper`, {method: 'POST'});
   const keeper = new Client(serverUrl, JSON.parse(await hired.text()));
   const phone = await openPhone(keeper);
-  await phone.goOffline();
   return {phone, changeKeeper: fields => submit(`${peoplePage}/${keeper.userId}`, fields)};
+}
+
+async function keeperOutOfReach() {
+  const keeper = await keeperAtWork();
+  await keeper.phone.goOffline();
+  return keeper;
 }
 
 async function addSupplier(phone) {
@@ -54,4 +59,13 @@ test('a deactivated person is told so, and keeps their unsent work', async () =>
 
   expect(await screen.findByText('You aren’t active in any company')).toBeVisible();
   expect(phone.outbox()).toHaveLength(1);
+});
+
+test('Sync now tells a deactivated person why it failed', async () => {
+  const {phone, changeKeeper} = await keeperAtWork();
+  await changeKeeper({role: 'keeper'});
+
+  await phone.tap('Sync now');
+
+  expect(await screen.findByText('You are no longer active in this company.')).toBeOnTheScreen();
 });
