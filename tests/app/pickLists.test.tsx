@@ -111,6 +111,18 @@ test('a half-picked list is still there after a restart', async () => {
   expect(await screen.findByText('24 counted')).toBeVisible();
 });
 
+test('Dispatch counts only the orders that are still on a half-picked list', async () => {
+  const {keeper, manager, ids} = await twoOrders();
+  const phone = await atDispatch(keeper, 'Pick 2 orders');
+  await phone.scan(barcodes.lagerCase);
+  await phone.tap('Back');
+
+  await manager.send('orderCancel', {orderId: ids[0], reason: 'Closed this week'});
+  await phone.tap('Sync now');
+
+  expect(await screen.findByText('1 order')).toBeVisible();
+});
+
 test('goods picked for an order that is cancelled meanwhile go back on the shelf', async () => {
   const {keeper, manager, ids} = await twoOrders();
   const phone = await atDispatch(keeper, 'Pick 2 orders', 'Everything is picked');

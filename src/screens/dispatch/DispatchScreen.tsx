@@ -66,6 +66,11 @@ export function DispatchScreen(start: ListStart): ReactElement {
     setTickedIds(ids => ids && (ids.includes(id) ? ids.filter(each => each !== id) : [...ids, id]));
   }, []);
 
+  function leftToPick(orderIds: string[]): number {
+    const ids = new Set(orderIds);
+    return outgoing.filter(({id, stage}) => stage === 'toPick' && ids.has(id)).length;
+  }
+
   function renderCard(each: Outgoing): ReactElement {
     if (!tickedIds || !isFree(each)) return <DispatchCard outgoing={each} onPress={open} />;
     return <DispatchCard outgoing={each} isTicked={tickedIds.includes(each.id)} onPress={tick} />;
@@ -89,7 +94,7 @@ export function DispatchScreen(start: ListStart): ReactElement {
               key={id}
               icon="clipboard-list"
               title={t('deliveries.together.unfinished')}
-              detail={t('deliveries.together.orders', {count: orderIds.length})}
+              detail={t('deliveries.together.orders', {count: leftToPick(orderIds)})}
               onPress={() => go.to('PickList', {id, orderIds})}
             />
           ))}
