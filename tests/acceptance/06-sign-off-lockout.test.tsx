@@ -19,6 +19,7 @@ test('after 5 wrong codes, entry is disabled and only resend and the photo are o
   }
 
   for (const box of screen.getAllByLabelText('Digit of the code')) expect(box).toBeDisabled();
+  expect(screen.queryByText('Ask for the 6-digit code')).toBeNull();
   expect(screen.getAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual([
     'Back',
     expect.stringMatching(/^Send again/),

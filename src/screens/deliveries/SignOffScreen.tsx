@@ -83,17 +83,18 @@ function SignOffPage({delivery, order}: DeliveryProps): ReactElement {
       <Card>
         <OutgoingRow isBeingSigned order={asTaken} delivery={delivery} />
       </Card>
-      <Column gap={space.sm} style={styles.ask}>
-        <Text role="heading" variant="title" align="center">
-          {t('deliveries.code.ask', {digits: signOffCode.digits})}
-        </Text>
-        <Text tone="quiet" align="center">
-          {t('deliveries.code.sentTo', {ending: store?.phone.replace(/\D/g, '').slice(-4)})}
-          {!isVoid &&
-            !!expiresInMs &&
-            `\n${t('deliveries.code.worksFor', {time: minutesAndSeconds(expiresInMs)})}`}
-        </Text>
-      </Column>
+      {!isVoid && (
+        <Column gap={space.sm} style={styles.ask}>
+          <Text role="heading" variant="title" align="center">
+            {t('deliveries.code.ask', {digits: signOffCode.digits})}
+          </Text>
+          <Text tone="quiet" align="center">
+            {t('deliveries.code.sentTo', {ending: store?.phone.replace(/\D/g, '').slice(-4)})}
+            {!!expiresInMs &&
+              `\n${t('deliveries.code.worksFor', {time: minutesAndSeconds(expiresInMs)})}`}
+          </Text>
+        </Column>
+      )}
       <CodeBoxes
         key={thisTry}
         disabled={isVoid}
