@@ -1,4 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
 import {createFormat} from '../i18n/format';
 import {FormatContext} from '../i18n/FormatContext';
 import {Chips} from './Chips';
@@ -9,12 +11,16 @@ const routes = Array.from({length: 40}, (_, index) => ({
   label: `Route ${index}`,
 }));
 
-test('a long row draws its last chips once it is scrolled towards them', () => {
-  render(
+function routeChips(chosen: string): ReactElement {
+  return (
     <FormatContext value={format}>
-      <Chips options={routes} value="0" onChange={() => {}} />
-    </FormatContext>,
+      <Chips options={routes} value={chosen} onChange={() => {}} />
+    </FormatContext>
   );
+}
+
+test('a long row draws its last chips once it is scrolled towards them', () => {
+  render(routeChips('0'));
   expect(screen.queryByText('Route 39')).toBeNull();
 
   fireEvent.scroll(screen.getByText('Route 0'), {
@@ -26,4 +32,13 @@ test('a long row draws its last chips once it is scrolled towards them', () => {
   });
 
   expect(screen.getByText('Route 39')).toBeOnTheScreen();
+});
+
+test('the row scrolls back when the choice falls back to its first chip', () => {
+  render(routeChips('20'));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  screen.rerender(routeChips('0'));
+
+  expect(scrollTo).toHaveBeenCalledWith({x: 0, animated: false});
 });

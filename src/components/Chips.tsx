@@ -1,4 +1,4 @@
-import {memo, useState, type ReactElement} from 'react';
+import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, View, type NativeScrollEvent} from 'react-native';
 import {useFormat} from '../i18n/FormatContext';
 import {makeStyles, radius, space} from '../theme';
@@ -71,6 +71,13 @@ export function FilterChips<Value extends string>({
   const all = filters.flatMap(filter => filter.options);
   const drawn = new Set(all.slice(0, reach));
 
+  // A list goes back to its first chip when the chosen one is gone, and that may be out of sight.
+  const row = useRef<ScrollView>(null);
+  const isFirstChosen = filters[0]?.value === all[0]?.value;
+  useEffect(() => {
+    if (isFirstChosen) row.current?.scrollTo({x: 0, animated: false});
+  }, [isFirstChosen]);
+
   function drawMoreNearTheEnd({
     contentOffset,
     contentSize,
@@ -82,6 +89,7 @@ export function FilterChips<Value extends string>({
 
   return (
     <ScrollView
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
