@@ -2,6 +2,7 @@ import {addDays, dayOf} from '@draybook/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {newCompany} from '../support/company';
 import {newDock} from '../support/dock';
+import {daysAgo, newLedger} from '../support/money';
 import {openPhone} from '../support/phone';
 import {withStores} from '../support/stores';
 
@@ -48,6 +49,20 @@ test('the shared overview has the fill rate', async () => {
   await phone.tap('Share as CSV');
 
   expect(phone.shared[0].content).toContain('Fill rate (%),75');
+});
+
+test('shared sales have the change that the screen shows, which leaves today out', async () => {
+  const {money, manager} = await newLedger();
+  await money.delivered(10, daysAgo(8));
+  await money.delivered(30, daysAgo(7));
+  await money.delivered(15, daysAgo(1));
+  const phone = await openPhone(manager);
+  await phone.tap('Reports');
+  await phone.sees('Up 50%');
+
+  await phone.tap('Share as CSV');
+
+  expect(phone.shared[0].content).toContain('Change over whole days (%),50');
 });
 
 test('a report takes no day that is yet to come', async () => {

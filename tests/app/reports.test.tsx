@@ -125,8 +125,8 @@ test('in a CSV a name like =1+1 stays text, and a negative amount stays a number
   await phone.tap('Share as CSV');
 
   expect(phone.shared[0].content.split('\r\n')).toEqual([
-    '\ufeffCustomer,Orders,Net sales,Period before',
-    `"'=1+1",0,-6,0`,
+    '\ufeffCustomer,Orders,Net sales,Period before,Change over whole days (%)',
+    `"'=1+1",0,-6,0,`,
   ]);
 });
 

@@ -154,6 +154,7 @@ export const reports = {
     amount: 'Amount',
     balance: 'Balance',
     cameBack: 'Came back',
+    change: 'Change over whole days (%)',
     customer: 'Customer',
     day: 'Day',
     deposit: 'Deposit value',

@@ -163,6 +163,7 @@ export const reports: typeof english = {
     amount: 'Importe',
     balance: 'Saldo',
     cameBack: 'Devueltos',
+    change: 'Variación en días completos (%)',
     customer: 'Cliente',
     day: 'Día',
     deposit: 'Valor del depósito',

@@ -20,6 +20,7 @@ import {useReport} from './frame/useReport';
 import {amountOf, useShareCsv, type Table} from './frame/useShareCsv';
 import {OverviewRows} from './OverviewRows';
 import {SalesCard} from './sales/SalesCard';
+import {changeInPercent} from './sales/useTrend';
 
 export function ReportsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -43,6 +44,7 @@ export function ReportsScreen(): ReactElement {
       [t('reports.columns.figure'), t('reports.columns.total')],
       [t('reports.columns.netSales'), amountOf(sales.netCents)],
       [t('reports.columns.periodBefore'), amountOf(sales.beforeCents)],
+      [t('reports.columns.change'), changeInPercent(sales, sales.today)],
       [t('reports.today.vans'), vans.flaggedVans],
       ...vans.byUnit.map(({unit, missing}) => [
         inUnit(t('stock.moveKinds.vanLoss'), unit),

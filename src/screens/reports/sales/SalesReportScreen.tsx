@@ -16,7 +16,7 @@ import {usePeriodText} from '../frame/usePeriodText';
 import {useReport} from '../frame/useReport';
 import {amountOf} from '../frame/useShareCsv';
 import {SalesCard} from './SalesCard';
-import {useTrend} from './useTrend';
+import {changeInPercent, useTrend} from './useTrend';
 
 type RowProps = {row: SalesRow; view: SalesView; name: string; today: NetSales | undefined};
 
@@ -123,12 +123,14 @@ export function SalesReportScreen({period: initial}: StartingPeriod): ReactEleme
           t(view === 'product' ? 'reports.columns.units' : 'reports.columns.orders'),
           t('reports.columns.netSales'),
           t('reports.columns.periodBefore'),
+          t('reports.columns.change'),
         ],
         ...rows.map(row => [
           view === 'day' ? row.id : nameOf(row),
           row.count,
           amountOf(row.netCents),
           amountOf(row.beforeCents),
+          changeInPercent(row, todaysPartOf(row)),
         ]),
       ]}
       empty={{icon: 'chart-bar', title: t('reports.sales.none'), text: t('reports.sales.noneText')}}

@@ -4,7 +4,13 @@ import {useFormat} from '../../../i18n/FormatContext';
 import type {Tone} from '../../../theme';
 import {rounded} from '../../../utils/rounded';
 
-/** "Up 8%", over whole days. Without sales in the period before, it gives no verdict. */
+/** Over whole days. Without sales in the period before, there is no verdict. */
+export function changeInPercent(sales: NetSales, today: NetSales | undefined): number | undefined {
+  const {netCents, beforeCents} = wholeDaysOf(sales, today);
+  return beforeCents > 0 ? rounded((100 * (netCents - beforeCents)) / beforeCents) : undefined;
+}
+
+/** That change in words, as "Up 8%". */
 export function useTrend(): (
   sales: NetSales,
   today: NetSales | undefined,
@@ -12,9 +18,8 @@ export function useTrend(): (
   const {t} = useTranslation();
   const format = useFormat();
   return (sales, today) => {
-    const {netCents, beforeCents} = wholeDaysOf(sales, today);
-    if (beforeCents <= 0) return undefined;
-    const points = rounded((100 * (netCents - beforeCents)) / beforeCents);
+    const points = changeInPercent(sales, today);
+    if (points === undefined) return undefined;
     if (points === 0) return {label: t('reports.sales.level'), tone: 'quiet'};
     const percent = format.percent(Math.abs(points) / 100);
     return points > 0
