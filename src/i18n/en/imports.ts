@@ -162,7 +162,7 @@ export const imports = {
     likelyDuplicate: 'You already have {{holder}}. This row adds a second store.',
     notAPhone: 'Write one phone number. Without it, deliveries are signed by photo.',
     notAPosition: 'Write degrees, such as 38.9072.',
-    newRoute: 'This route is new. Give it its person and its days under Routes.',
+    newRoute: 'This route is new. Give it its owner and its days under Route plans.',
     newPriceList: 'This price list is new. Give it its prices under Price lists.',
     tooManyPriceLists: '$t(problems.tooManyPriceLists)',
     routeFull: 'This route has no room for another stop.',

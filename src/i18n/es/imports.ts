@@ -164,7 +164,7 @@ export const imports: typeof english = {
     likelyDuplicate: 'Ya tienes {{holder}}. Esta fila añade otra tienda.',
     notAPhone: 'Escribe un solo teléfono. Sin él, las entregas se firman con foto.',
     notAPosition: 'Escribe grados, como 38,9072.',
-    newRoute: 'Esta ruta es nueva. Asígnale su persona y sus días en Rutas.',
+    newRoute: 'Esta ruta es nueva. Asígnale su responsable y sus días en Plan de rutas.',
     newPriceList: 'Esta tarifa es nueva. Ponle sus precios en Tarifas.',
     tooManyPriceLists: '$t(problems.tooManyPriceLists)',
     routeFull: 'Esta ruta no admite más paradas.',
