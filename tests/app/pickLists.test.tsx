@@ -100,6 +100,15 @@ test('the keeper can give a short pick to another store', async () => {
   expect(await sentOut()).toEqual([0, 24]);
 });
 
+test('a half-picked list is offered on going back to Dispatch', async () => {
+  const phone = await atDispatch((await twoOrders()).keeper, 'Pick 2 orders');
+  await phone.scan(barcodes.lagerCase);
+
+  await phone.tap('Back');
+
+  expect(await screen.findByText('Go on with the pick list')).toBeVisible();
+});
+
 test('a half-picked list is still there after a restart', async () => {
   const phone = await atDispatch((await twoOrders()).keeper, 'Pick 2 orders');
   await phone.scan(barcodes.lagerCase);
