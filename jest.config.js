@@ -15,8 +15,13 @@ const packagesToCompile = [
   'uuid',
 ];
 
-/** React Native's own packages have Flow and worklets, and a test's `jest.mock` has to be hoisted. */
-const needsBabel = /(node_modules\/.*react-native.*|\.test)\.[jt]sx?$/;
+/** All other files go through esbuild, which is many times quicker. */
+const needsBabelFor = {
+  flow: /node_modules\/(@?react-native|@react-native-community\/datetimepicker)\/.*\.js$/,
+  worklets: /node_modules\/react-native-drawer-layout\/.*\.js$/,
+  aConstantUsedTooEarly: /node_modules\/@react-native-picker\/.*\.js$/,
+  hoistedMocks: /\/(src|apart)\/.*\.test\.tsx?$/,
+};
 
 const everyTest = [
   '<rootDir>/src/**/*.test.{ts,tsx}',
@@ -41,8 +46,11 @@ function projectFor(platform, testMatch) {
       '@shopify/flash-list/jestSetup.js',
       '<rootDir>/tests/support/reactNativeVersion.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/quickerRendering.js'],
+    // Looking up a global is slow in Jest's sandbox, and React does it for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
     transform: {
-      [needsBabel.source]: 'babel-jest',
+      ...Object.fromEntries(Object.values(needsBabelFor).map(({source}) => [source, 'babel-jest'])),
       [/\.[jt]sx?$/.source]: '<rootDir>/tests/support/esbuildTransformer.js',
     },
     transformIgnorePatterns: [`node_modules/(?!${packagesToCompile.join('|')})`],
@@ -56,6 +64,7 @@ module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
   // A worker with a larger heap is so slow to exit that Jest warns of a leak.
   workerIdleMemoryLimit: '700MB',
+  testSequencer: '<rootDir>/tests/support/BatchesFirst.js',
   globalSetup: '<rootDir>/tests/support/jestSetup.js',
   globalTeardown: '<rootDir>/tests/support/jestTeardown.js',
   // React Native loads its modules on first use, so a file's first test pays for compiling them.

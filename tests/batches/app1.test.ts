@@ -1,3 +1,3 @@
 import {runBatch} from './batch';
 
-runBatch('app', 1, 4);
+runBatch('app', 1, 2);

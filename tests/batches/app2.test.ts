@@ -1,3 +1,3 @@
 import {runBatch} from './batch';
 
-runBatch('app', 2, 4);
+runBatch('app', 2, 2);

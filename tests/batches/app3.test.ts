@@ -1,3 +1,0 @@
-import {runBatch} from './batch';
-
-runBatch('app', 3, 4);
