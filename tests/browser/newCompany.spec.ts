@@ -15,7 +15,7 @@ async function createCompany(page) {
 
 test('a new company signs up and receives its first order', async ({page}) => {
   const app = appOn(page);
-  await page.goto('/phone.html');
+  await page.goto(process.env.APP_URL);
   const [signInPage] = await Promise.all([page.waitForEvent('popup'), app.tap('Sign in')]);
   await createCompany(signInPage);
 

@@ -5,7 +5,7 @@ import {appOn} from './app';
 const caseOf = name => drinkNamed(name).caseBarcode;
 
 async function openAs(role, page) {
-  await page.goto(`/phone.html?role=${role}`);
+  await page.goto(`${process.env.APP_URL}&role=${role}`);
   return appOn(page);
 }
 
