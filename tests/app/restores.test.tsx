@@ -1,3 +1,5 @@
+import {waitFor} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
 import {fetched} from '../../src/features/copySlice';
 import {openHeadlessPhone} from '../support/headlessPhone';
 import {openPhone} from '../support/phone';
@@ -26,6 +28,22 @@ test('a payment made since the backup is sent again, with its date', async () =>
   await (await afterRestore()).sync();
 
   expect(await restored.rep.record('payments', id)).toMatchObject({amountCents: 40_000, createdAt});
+});
+
+test('a photo uploaded since the backup is sent again', async () => {
+  const {restored, phone, payment, afterRestore} = await withBackup('rep');
+  const photoId = randomUUID();
+  const checkIn = {customerId: payment.customerId, checkInLat: null, checkInLng: null};
+  const visitId = await phone.saves('visit', checkIn);
+  await phone.workspace().photos.add(photoId);
+  await phone.saves('visitCheckOut', {visitId, note: '', photoId}).finally(phone.sync);
+  await waitFor(() => expect(phone.state().photos[photoId].isUploaded).toBe(true));
+
+  await (await afterRestore()).sync();
+
+  const {serverUrl, headers} = restored.manager;
+  const download = () => fetch(`${serverUrl}/photos/${photoId}`, {headers});
+  await waitFor(async () => expect((await download()).status).toBe(200));
 });
 
 test('what was lost goes before what was still waiting', async () => {
