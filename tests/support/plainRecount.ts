@@ -9,6 +9,8 @@ export function plainRecount(events, day) {
   const debts = [];
   const credits = [];
   const awaited = new Map();
+  const ious = new Map();
+  const paidOnIous = [];
   const ofTheDay = {soldCents: 0, returnedCents: 0, units: 0, takenCents: 0, handedInCents: 0};
   const held = {crates: 0, cashCents: 0};
 
@@ -38,8 +40,9 @@ export function plainRecount(events, day) {
       sums.returnedCents += cents;
       sums.units -= back.length;
     },
-    pay({cents, orderId}, sums) {
+    pay({cents, orderId, iouId}, sums) {
       credits.push({cents, orderId});
+      paidOnIous.push({cents, iouId});
       held.cashCents += cents;
       sums.takenCents += cents;
     },
@@ -52,6 +55,8 @@ export function plainRecount(events, day) {
       else credits.push({cents: -cents});
       held.crates += qty;
     },
+    grant: iou => ious.set(iou.id, iou),
+    settle: ({id}) => ious.delete(id),
     recover: ({qty}) => (held.crates -= qty),
     handIn({cents}, sums) {
       held.cashCents -= cents;
@@ -85,10 +90,13 @@ export function plainRecount(events, day) {
     sumOf(debts, ({since, cents}) =>
       daysBetween(since, day) >= from && daysBetween(since, day) <= to ? cents : 0,
     );
+  const paidOn = id => sumOf(paidOnIous, ({cents, iouId}) => (iouId === id ? cents : 0));
+  const overdue = [...ious.values()].filter(iou => iou.dueDate < day && paidOn(iou.id) < iou.cents);
   return {
     ...ofTheDay,
     ...held,
     ages: [aged(0, 7), aged(8, 30), aged(31, 60), aged(61, Infinity)],
     creditCents: sumOf(credits, credit => credit.cents),
+    overdueIous: Object.fromEntries(overdue.map(({id, cents}) => [id, cents - paidOn(id)])),
   };
 }

@@ -1,8 +1,9 @@
-import {debtAges} from '@draybook/domain';
+import {addDays, addMs, DAY_MS, debtAges} from '@draybook/domain';
 import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {dayOfAgo, daysAgo, newLedger} from '../../../tests/support/money';
+import {ownServer} from '../../../tests/support/ownServer';
 import {plainRecount} from '../../../tests/support/plainRecount';
 
 const DAYS = 66;
@@ -22,16 +23,32 @@ const step = fc.record({
     'adjust',
     'recover',
     'handIn',
+    'iou',
+    'iou',
   ),
   days: fc.noBias(fc.integer({min: 4, max: DAYS})),
   qty: fc.integer({min: 1, max: 12}),
   pick: fc.noBias(fc.nat(999)),
 });
 
+/** A decision takes the server's time, so an IOU of the past needs a clock that can go back. */
+async function newHistory() {
+  let setBackTo = null;
+  const server = await ownServer({clock: () => new Date(setBackTo ?? Date.now())});
+  const company = await newLedger({serverUrl: server.url});
+  function approvesAt(at, id) {
+    setBackTo = at;
+    return company.trade.approves(id).finally(() => (setBackTo = null));
+  }
+  return {...company, approvesAt};
+}
+
 /** Sends the steps in the given order, whatever their days, and returns what truly happened. */
-async function play({trade, money, manager, keeper, rep, driver, store, lager, crate}, steps) {
+async function play(company, steps) {
+  const {trade, money, manager, keeper, rep, driver, store, lager, crate} = company;
   const events = [];
   const orderIds = [];
+  const iouIds = [];
   const voids = [];
   const customerId = store;
 
@@ -65,8 +82,22 @@ async function play({trade, money, manager, keeper, rep, driver, store, lager, c
     },
     async pay({at, qty, pick}) {
       const [cents, named] = [qty * 173, pick % 3 ? orderIds.slice(-1) : []];
-      const paymentId = await money.paid(cents, at, {orderIds: named});
-      happened({kind: 'pay', at, cents, orderId: named[0]}, pick, 'paymentVoid', {paymentId});
+      const iouId = iouIds.at(-1);
+      const paymentId = await money.paid(cents, at, {orderIds: named, iouId});
+      const payment = {kind: 'pay', at, cents, orderId: named[0], iouId};
+      happened(payment, pick, 'paymentVoid', {paymentId});
+    },
+    async iou({at, later, qty, pick}) {
+      const [cents, dueDate] = [qty * 240, addDays(at.slice(0, 10), 1)];
+      const iou = {customerId, amountCents: cents, dueDate, reason};
+      const id = await rep.send('iou', iou, {createdAt: at});
+      await company.approvesAt(later, id);
+      events.push({kind: 'grant', at: later, id, cents, dueDate});
+      iouIds.push(id);
+      if (pick % 3) return;
+      const settledAt = addMs(new Date(at), 3 * DAY_MS + 2);
+      await manager.send('iouSettle', {iouId: id}, {createdAt: settledAt});
+      events.push({kind: 'settle', at: settledAt, id});
     },
     async return({at, qty, pick}) {
       const salesReturnId = await money.returned(qty, at);
@@ -119,13 +150,14 @@ async function play({trade, money, manager, keeper, rep, driver, store, lager, c
 }
 
 async function reportsOf({money}, day) {
-  const names = ['receivables', 'sales-by-product', 'packaging', 'collections'];
-  const [debts, sales, packaging, cash] = await Promise.all(
+  const names = ['receivables', 'sales-by-product', 'packaging', 'collections', 'overdue-ious'];
+  const [debts, sales, packaging, cash, ious] = await Promise.all(
     names.map(name => money.report(name, day)),
   );
   return {
     ages: debtAges.map(age => debts.totals[age]),
     creditCents: debts.totals.creditCents,
+    overdueIous: Object.fromEntries(ious.rows.map(iou => [iou.id, iou.unpaidCents])),
     soldCents: (sales.rows[0]?.netCents ?? 0) + sales.totals.returnedCents,
     returnedCents: sales.totals.returnedCents,
     units: sales.rows[0]?.count ?? 0,
@@ -143,9 +175,9 @@ test.each([
   'whatever work arrives %s, each day’s reports equal a plain recount',
   {timeout: 120_000},
   (_name, arranged) => {
-    const histories = fc.array(step, {minLength: 30, maxLength: 40, size: 'max'});
+    const histories = fc.array(step, {minLength: 35, maxLength: 47, size: 'max'});
     const holds = fc.asyncProperty(histories, async steps => {
-      const company = await newLedger();
+      const company = await newHistory();
       const events = await play(company, arranged(steps));
 
       for (let days = DAYS; days >= 0; days--) {
