@@ -4,6 +4,9 @@ import {databaseUrl} from './settings';
 
 export type ScratchDatabase = {url: string; drop(): Promise<void>};
 
+/** How PostgreSQL copies: by files for a large database, and through its log for a small one. */
+type Strategy = 'file_copy' | 'wal_log';
+
 function withName(url: string, name: string): string {
   return Object.assign(new URL(url), {pathname: name}).href;
 }
@@ -42,9 +45,13 @@ async function administer(
   }
 }
 
-export function createDatabaseIfMissing(url: string, originalUrl?: string): Promise<void> {
+export function createDatabaseIfMissing(
+  url: string,
+  originalUrl?: string,
+  strategy: Strategy = 'file_copy',
+): Promise<void> {
   const source = originalUrl
-    ? `template ${pg.escapeIdentifier(nameIn(originalUrl))} strategy file_copy`
+    ? `template ${pg.escapeIdentifier(nameIn(originalUrl))} strategy ${strategy}`
     : '';
   return administer(url, async client => {
     const found = await client.query('select from pg_database where datname = $1', [nameIn(url)]);
@@ -72,8 +79,9 @@ export function besideDevDatabase(name: string): string {
 export async function createScratchDatabase(
   prefix: string,
   originalUrl?: string,
+  strategy?: Strategy,
 ): Promise<ScratchDatabase> {
   const url = besideDevDatabase(`${prefix}_${randomBytes(4).toString('hex')}`);
-  await createDatabaseIfMissing(url, originalUrl);
+  await createDatabaseIfMissing(url, originalUrl, strategy);
   return {url, drop: () => dropDatabase(url)};
 }

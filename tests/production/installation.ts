@@ -6,14 +6,21 @@ import {startBuiltServer} from '../../dev/builtServer';
 import {Client} from '../../dev/client';
 import {DEV_SECRET} from '../../dev/devServer';
 import {TEST_PASSWORD} from '../../dev/logins';
-import {companyForm, newAccount, newAdministrator, newBrowser} from '../support/browser';
+import {connect} from '../../server/src/database/connect';
+import {
+  administratorIn,
+  companyForm,
+  newAccount,
+  newAdministrator,
+  newBrowser,
+} from '../support/browser';
 import {ownDatabase, ownServer} from '../support/ownServer';
 import {newTrade} from '../support/trade';
 
-/** The settings of a new installation, with an empty database. */
-export async function newInstallation() {
+/** The settings of a new installation, whose database has no company yet. */
+export async function newInstallation(makeDatabase = ownDatabase) {
   return {
-    DATABASE_URL: await ownDatabase(),
+    DATABASE_URL: await makeDatabase(),
     SECRET: crypto.randomUUID(),
     PUBLIC_URL: 'https://draybook.example.com',
     PORT: '0',
@@ -61,10 +68,13 @@ export function signInToApp(url, account) {
 /** A link names the public address, and the test's server is on loopback. */
 export const pathIn = link => new URL(link).pathname;
 
-/** A new installation whose owner is signed in to the hosted pages. */
-export async function withOwner(settings = {}) {
-  const {url} = await start({...(await newInstallation()), ...settings});
-  const owner = await newAdministrator(url);
+/** A new company on the run's built server, whose owner is signed in to the hosted pages. */
+export async function withOwner() {
+  const url = process.env.TEST_BUILT_SERVER_URL;
+  const {account, peoplePage} = await newAdministrator();
+  const owner = administratorIn(newBrowser(url), account, peoplePage);
+  await owner.submit('/sign-in', account);
+
   async function hires(name, role = 'keeper') {
     const account = newAccount();
     await newBrowser(url).submit(pathIn(await owner.invites(name, role)), account);
@@ -73,19 +83,33 @@ export async function withOwner(settings = {}) {
   return {url, owner, hires};
 }
 
-/** The company of `newTrade`, whose people then talk to the built server. */
-export async function tradingInstallation(settings = {}) {
+/** The company of `newTrade`, whose people then talk to the run's built server. */
+export async function tradingInstallation() {
+  return talkingTo(
+    process.env.TEST_BUILT_SERVER_URL,
+    process.env.TEST_DATABASE_URL,
+    await newTrade(),
+  );
+}
+
+/** The same on a built server of its own, with these settings. */
+export async function tradingInstallationWith(settings) {
   const installation = {...(await newInstallation()), SECRET: DEV_SECRET, ...settings};
   const maker = await ownServer({databaseUrl: installation.DATABASE_URL});
   const company = await newTrade({serverUrl: maker.url});
-  const {url} = await start(installation);
+  return talkingTo((await start(installation)).url, installation.DATABASE_URL, company);
+}
+
+async function talkingTo(url, databaseUrl, company) {
   for (const role of roles) company[role].serverUrl = url;
 
-  const {email} = await maker.db
+  const db = connect(databaseUrl);
+  const {email} = await db
     .selectFrom('users')
     .select('email')
     .where('id', '=', company.manager.userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow()
+    .finally(() => db.destroy());
   const owner = newBrowser(url);
   await owner.submit('/sign-in', {email, password: TEST_PASSWORD});
   return {...company, url, owner};

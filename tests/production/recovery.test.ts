@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {Client} from '../../dev/client';
-import {createScratchDatabase} from '../../dev/database';
+import {createTestDatabase} from '../support/testDatabase.mjs';
 import {foundCompany, newInstallation, orderLager, start} from './installation';
 
 const RECEIPTS = 30;
@@ -55,7 +55,7 @@ test('the server outlives losing its database connections, and each write is app
 test('a cursor from after a restored backup is noticed, also once the versions have caught up', async () => {
   const {settings, server, manager, postAll} = await runningInstallation();
   await server.stop();
-  const backup = await createScratchDatabase('backup', settings.DATABASE_URL);
+  const backup = await createTestDatabase(settings.DATABASE_URL);
   onTestFinished(backup.drop);
   const beforeLoss = new Client((await start(settings)).url, manager.login);
   await beforeLoss.send('supplier', {name: 'Lost with the database'});

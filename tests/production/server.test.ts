@@ -2,10 +2,11 @@ import {expect, test} from 'vitest';
 import {runInServerFolder} from '../../dev/builtServer';
 import {TEST_PASSWORD} from '../../dev/logins';
 import {newAccount, newAdministrator, newBrowser} from '../support/browser';
+import {emptyDatabase} from '../support/ownServer';
 import {foundCompany, newInstallation, orderLager, start} from './installation';
 
 test('a new installation receives a first order', async () => {
-  const {url} = await start(await newInstallation());
+  const {url} = await start(await newInstallation(emptyDatabase));
   const manager = await foundCompany(url);
   const {purchaseOrderId, productId, warehouseId} = await orderLager(manager);
 
@@ -21,7 +22,7 @@ test('it refuses to start without its secret, and says so', async () => {
 });
 
 test('two copies that start together on an empty database both come up', async () => {
-  const settings = await newInstallation();
+  const settings = await newInstallation(emptyDatabase);
 
   const copies = await Promise.all([start(settings), start(settings)]);
 
@@ -30,7 +31,7 @@ test('two copies that start together on an empty database both come up', async (
 });
 
 test('no test login works', async () => {
-  const {url} = await start(await newInstallation());
+  const url = process.env.TEST_BUILT_SERVER_URL;
 
   const byRoute = await fetch(`${url}/dev/tokens/manager`, {method: 'POST'});
   const byPage = await newBrowser(url).submit('/sign-in', {

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {newAccount, newBrowser} from '../support/browser';
-import {signInToApp, withOwner} from './installation';
+import {newAccount, newAdministrator, newBrowser} from '../support/browser';
+import {newInstallation, signInToApp, start, withOwner} from './installation';
 
 /** The proxy on loopback names the visitor's address. */
 async function signInFrom(url, address, account) {
@@ -49,7 +49,7 @@ test('guessing from many addresses does not keep the owner out of their usual on
 test('one address gets 60 guesses a minute, over all accounts', async () => {
   const {url} = await withOwner();
 
-  const statuses = await Promise.all(many(65, () => signInFrom(url, '192.0.2.1', newAccount())));
+  const statuses = await Promise.all(many(65, () => signInFrom(url, '203.0.113.1', newAccount())));
 
   expect(statuses.filter(status => status === 429)).toHaveLength(5);
 });
@@ -61,7 +61,8 @@ test.each([
 ])(
   'calls %s are limited, and hold back nobody who is signed in',
   async (_, refusal, path, headersOf) => {
-    const {url, owner} = await withOwner({REQUESTS_PER_MINUTE: '20'});
+    const {url} = await start({...(await newInstallation()), REQUESTS_PER_MINUTE: '20'});
+    const owner = await newAdministrator(url);
     const [app, otherPhone] = [
       await signInToApp(url, owner.account),
       await signInToApp(url, owner.account),

@@ -1,12 +1,12 @@
 import {expect, test} from 'vitest';
 import {localGateway} from '../support/localGateway';
-import {tradingInstallation} from './installation';
+import {tradingInstallationWith} from './installation';
 
 const aCode = expect.stringMatching(/^\d{6} is your code/);
 
 async function texting(settings = {}) {
   const {url, requests} = await localGateway();
-  const company = await tradingInstallation({SMS_GATEWAY_URL: url, ...settings});
+  const company = await tradingInstallationWith({SMS_GATEWAY_URL: url, ...settings});
   const {trade, manager, driver, store} = company;
   await trade.loadsVan(20);
 

@@ -49,10 +49,15 @@ export async function newAdministrator(
 ) {
   const browser = newBrowser(serverUrl);
   const {location} = await browser.submit('/companies/new', {...companyForm, ...account});
-  const company = location.replace('/people', '');
+  return administratorIn(browser, account, location);
+}
+
+/** What an administrator does on the hosted pages, in a browser where they are signed in. */
+export function administratorIn(browser, account, peoplePage) {
+  const company = peoplePage.replace('/people', '');
 
   async function pathOf({email}) {
-    const {html} = await browser.visit(location);
+    const {html} = await browser.visit(peoplePage);
     return /action="([^"]+)"/.exec(html.slice(html.indexOf(email)))[1];
   }
 
@@ -60,7 +65,7 @@ export async function newAdministrator(
     ...browser,
     account,
     company,
-    peoplePage: location,
+    peoplePage,
     pathOf,
     invites: async (name = 'Newcomer', role = 'keeper') =>
       (await browser.submit(`${company}/invites`, {name, role})).link,

@@ -1,10 +1,10 @@
-import {createScratchDatabase} from '../../dev/database';
 import {startDevServer} from '../../dev/devServer';
 import {startReleaseServers} from './releaseServers.mjs';
+import {createTestDatabase} from './testDatabase.mjs';
 
 /** One server for a whole test run. Tests stay apart by making a company each. */
 export async function startTestServer() {
-  const database = await createScratchDatabase('test');
+  const database = await createTestDatabase();
   const server = await startDevServer({databaseUrl: database.url});
   const releases = await startReleaseServers();
   return {

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
-import {strToU8, unzipSync, zipSync} from 'fflate';
+import {strToU8, unzipSync, Zip, type ZipInputFile} from 'fflate';
+import {crc32, deflateRawSync} from 'node:zlib';
 import {expect, test} from 'vitest';
+import {Client} from '../../../../dev/client';
 import {emptyCompany} from '../../../../tests/support/company';
 import {lines, uploadsOf, workbookOf, xlsxRow} from '../testFiles';
 
 const {preview} = uploadsOf('products');
-const {manager} = await emptyCompany();
+// Several of these files end the process that reads them, and the built one starts again sooner.
+const manager = new Client(process.env.TEST_BUILT_SERVER_URL, (await emptyCompany()).manager.login);
 
 const header = 'Name,Barcode,Price';
 const clean = lines(header, 'Viña’s Rosé,9521000000018,9.80', 'Keg,9521000000025,1480.00');
@@ -21,7 +24,28 @@ const workbook = workbookOf(
     xlsxRow(3, 'Keg', 9521000000025, 1480),
 );
 
-const withPart = (name, bytes) => zipSync({...unzipSync(workbook), [name]: bytes});
+const DEFLATE = 8;
+
+/** Node's own zlib does the deflating, since JavaScript would take seconds over a huge part. */
+function withPart(name, content) {
+  const chunks = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  for (const [filename, bytes] of Object.entries<Uint8Array>({
+    ...unzipSync(workbook),
+    [name]: content,
+  })) {
+    const part: ZipInputFile = {
+      filename,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATE,
+    };
+    zip.add(part);
+    part.ondata(null, deflateRawSync(bytes), true);
+  }
+  zip.end();
+  return Buffer.concat(chunks);
+}
 
 test.each([
   ['nothing unusual', clean],
