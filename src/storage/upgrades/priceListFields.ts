@@ -5,7 +5,12 @@ import {withFields} from './withFields';
 export const priceListFields: Step = {
   books: books =>
     withFields(books, {
-      products: () => ({listPrices: {}, replacedOffers: [], replacedCasePackaging: []}),
+      products: () => ({
+        listPrices: {},
+        replacedOffers: [],
+        replacedCasePackaging: [],
+        replacedCaseSizes: [],
+      }),
       customers: () => ({priceListId: null, replacedPriceLists: []}),
     }),
 };

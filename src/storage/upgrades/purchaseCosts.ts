@@ -28,7 +28,7 @@ export const purchaseCosts: Step = {
     });
     return withFields(books, {
       suppliers: () => ({coverDays: null}),
-      purchaseOrders: order => ({lines: costedLines(order, order)}),
+      purchaseOrders: order => ({lines: costedLines(order, order), pastTerms: []}),
       receipts: uninvoiced,
       purchaseReturns: uninvoiced,
     });

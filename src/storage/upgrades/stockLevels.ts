@@ -22,7 +22,7 @@ export const stockLevels: Step = {
       orders.filter(order => order.status === 'submitted' && order.warehouseId === id);
     const stock = mapValues(books.stock, (held, id) => levelsOf(held, unpickedIn(id)));
     const tables = withFields(books, {
-      warehouses: () => ({formerDriverIds: []}),
+      warehouses: () => ({formerDriverIds: [], replacedDrivers: []}),
       vanLoads: () => ({damaged: []}),
       orders: () => ({takenOff: []}),
       deliveries: () => ({formerDriverIds: [], notTaken: [], photoBy: null, cameBack: null}),
