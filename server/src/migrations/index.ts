@@ -25,6 +25,7 @@ import {days} from './024-days';
 import {earlierTerms} from './025-earlier-terms';
 import {pastTerms} from './026-past-terms';
 import {replacedDrivers} from './027-replaced-drivers';
+import {countIndex} from './028-count-index';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -55,4 +56,5 @@ export const migrations: Record<string, string> = {
   '025-earlier-terms': earlierTerms,
   '026-past-terms': pastTerms,
   '027-replaced-drivers': replacedDrivers,
+  '028-count-index': countIndex,
 };
