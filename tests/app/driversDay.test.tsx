@@ -35,6 +35,24 @@ test("a driver's stops are in route order", async () => {
   expect(stops.map(stop => stop.props.children)).toEqual(['Bridge Deli', 'Corner Pantry']);
 });
 
+test('the delivery that was signed last is listed first', async () => {
+  const {trade, manager, driver, store} = await newTrade();
+  const bridge = await manager.send('customer', {
+    ...trade.storeFields,
+    name: 'Bridge Deli',
+    approve: true,
+  });
+  const firstOut = await trade.dispatches(await trade.orders(1, {customerId: store}));
+  await trade.delivers(1, {customerId: bridge});
+  await trade.getsSigned(firstOut);
+  const phone = await openPhone(driver);
+
+  for (const control of [/^Deliveries/, 'Signed']) await phone.tap(control);
+
+  const stops = await phone.sees(/^(Corner Pantry|Bridge Deli)$/);
+  expect(stops.map(stop => stop.props.children)).toEqual(['Corner Pantry', 'Bridge Deli']);
+});
+
 test("a deactivated driver's deliveries are reassigned together", async () => {
   const {trade, keeper, driver, manager, hire, orgId} = await newTrade();
   for (const qty of [1, 2]) await trade.dispatches(await trade.orders(qty));

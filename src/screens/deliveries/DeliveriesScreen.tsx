@@ -1,5 +1,5 @@
 import {isActive, type Delivery} from '@draybook/domain';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Chips, useSearch} from '../../components';
 import {selectOpenDeliveries} from '../../features/deliveries';
@@ -24,6 +24,11 @@ function renderDelivery(delivery: Delivery): ReactElement {
   );
 }
 
+/** By the time that each row shows. A whole trip is dispatched in the same minute. */
+function lastEndedFirst(a: Delivery, b: Delivery): number {
+  return Date.parse(b.finishedAt ?? b.createdAt) - Date.parse(a.finishedAt ?? a.createdAt);
+}
+
 export function DeliveriesScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -41,6 +46,7 @@ export function DeliveriesScreen(): ReactElement {
     search: {query, textOf},
     onlyThisPhone: showsOpen,
   });
+  const past = useMemo(() => [...history.rows].sort(lastEndedFirst), [history.rows]);
 
   const sectionOf = (delivery: Delivery): string =>
     t(isActive(delivery) ? 'deliveries.toDeliver' : 'deliveries.withOffice');
@@ -65,7 +71,7 @@ export function DeliveriesScreen(): ReactElement {
           {open.some(isActive) && <LocationAccess />}
         </>
       }
-      data={showsOpen ? found : history.rows}
+      data={showsOpen ? found : past}
       paging={history.paging}
       sectionOf={showsOpen ? sectionOf : undefined}
       renderItem={renderDelivery}
