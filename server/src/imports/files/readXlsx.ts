@@ -1,4 +1,5 @@
 import readWorkbook from 'read-excel-file/universal';
+import {withCellsAsShown} from './asShown';
 import {unreadableFile} from './fileProblems';
 import {isFilled, type Cell, type Sheet} from './sheet';
 
@@ -18,7 +19,7 @@ export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   const sheets = await readWorkbook(bytes).catch(() => {
     throw unreadableFile();
   });
-  return sheets
+  const filled = sheets
     .map(({sheet, data}) => ({
       name: sheet,
       rows: data.flatMap((values, index) => {
@@ -27,4 +28,5 @@ export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
       }),
     }))
     .filter(({rows}) => rows.length > 0);
+  return withCellsAsShown(bytes, filled);
 }
