@@ -4,15 +4,15 @@ import {
   type Actor,
   type Changes,
   type ImportCounts,
+  type StockCountPayload,
 } from '@draybook/domain';
 import {sql} from 'kysely';
 import {companyOf} from '../accounts/companies';
 import type {DatabasePool} from '../database/DatabasePool';
 import {BookReader} from '../outbox/BookReader';
-import {inTurn, type Turn} from '../outbox/companyTurn';
+import {inTurn, takeTurn, type Turn} from '../outbox/companyTurn';
 import {saveChanges} from '../outbox/saveChanges';
 import {stockReaders} from '../stock/readers';
-import {allOf, type Writes} from './Plan';
 import {changesIn} from './process/changePages';
 import {readerLimits} from './process/limits';
 import type {Job} from './process/messages';
@@ -34,14 +34,23 @@ async function analyzeGrownTables({db}: Turn, changes: Changes): Promise<void> {
   if (grown.length > 0) await sql`analyze ${sql.join(grown.map(sql.table))}`.execute(db);
 }
 
-async function save(turn: Turn, {changes, stockCounts}: Writes, actor: Actor): Promise<void> {
+async function saveRecords(turn: Turn, changes: Changes, actor: Actor): Promise<void> {
   const read = new BookReader(turn.db, turn.orgId);
   await read.many('adjustments', changes.adjustments?.map(adjustment => adjustment.id) ?? []);
-  for (const count of stockCounts) await stockReaders.stockCount(count, read, actor);
-  const counted = stockCounts.map(count => postStockCount(count, read.books, actor));
-  const decided = allOf([changes, ...counted]);
-  await saveChanges(turn, read.books, decided, actor);
-  await analyzeGrownTables(turn, decided);
+  await saveChanges(turn, read.books, changes, actor);
+  await analyzeGrownTables(turn, changes);
+}
+
+/** Each is a write of its own in the one transaction, since posting all at once would hold up the server. */
+async function saveCounts(first: Turn, counts: StockCountPayload[], actor: Actor): Promise<void> {
+  for (const [place, count] of counts.entries()) {
+    const turn = place === 0 ? first : await takeTurn(first.db, first.orgId);
+    const read = new BookReader(turn.db, turn.orgId);
+    await stockReaders.stockCount(count, read, actor);
+    const changes = postStockCount(count, read.books, actor);
+    await saveChanges(turn, read.books, changes, actor);
+    await analyzeGrownTables(turn, changes);
+  }
 }
 
 /** The file is planned before the company's turn, and again in it only if someone wrote meanwhile. */
@@ -65,7 +74,8 @@ export async function importFile(
       turn.version === version + 1
         ? forecast
         : await reader.run('writes', job, await readKnown(turn.db, orgId, job.kind));
-    await save(turn, {...plan, changes: await changesIn(plan.changePages)}, job.actor);
+    if (job.kind === 'stock') await saveCounts(turn, plan.stockCounts, job.actor);
+    else await saveRecords(turn, await changesIn(plan.changePages), job.actor);
     return plan.counts;
   });
 }
