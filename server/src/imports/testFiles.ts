@@ -46,6 +46,10 @@ export function workbookOf(...sheets: string[]): Uint8Array {
     strToU8(`<worksheet><sheetData>${rows}</sheetData></worksheet>`),
   ]);
   return zipSync({
+    '[Content_Types].xml': strToU8('<Types/>'),
+    '_rels/.rels': strToU8(
+      `<Relationships><Relationship Id="w" Type="${schema}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
+    ),
     'xl/workbook.xml': strToU8(
       `<workbook xmlns:r="${schema}"><sheets>${names}</sheets></workbook>`,
     ),

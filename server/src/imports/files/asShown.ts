@@ -27,17 +27,17 @@ function filledRangeOf(sheets: Sheet[]): string {
 
 /**
  * The library that reads the values gives 101 for a code that is shown as 00101, and nothing for an
- * error such as #DIV/0!. This one knows both, but opens fewer workbooks, and those stay as they are.
+ * error such as #DIV/0!. This one knows both, but misreads a text cell that is empty.
  */
 export async function withCellsAsShown(bytes: Buffer, sheets: Sheet[]): Promise<Sheet[]> {
   const styled = await readXlsx(bytes, {
     readStyles: true,
     sheets: ({name}) => sheets.some(sheet => sheet.name === name),
     range: filledRangeOf(sheets),
-  }).catch(() => undefined);
+  });
 
   return sheets.map(({name, rows}) => {
-    const details = styled?.sheets.find(sheet => sheet.name === name)?.cells;
+    const details = styled.sheets.find(sheet => sheet.name === name)?.cells;
     return {
       name,
       rows: rows.map(({number, cells}) => ({

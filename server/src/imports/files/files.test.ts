@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {strToU8, unzipSync, Zip, type ZipInputFile} from 'fflate';
+import {strFromU8, strToU8, unzipSync, Zip, zipSync, type ZipInputFile} from 'fflate';
 import {crc32, deflateRawSync} from 'node:zlib';
 import {expect, test} from 'vitest';
 import {Client} from '../../../../dev/client';
@@ -116,6 +116,14 @@ test('a cover sheet is passed over', async () => {
   const file = workbookOf(xlsxRow(1, 'Price list'), xlsxHeader + xlsxRow(2, 'Keg', 'KEG-50', 148));
 
   expect((await preview(manager, file)).body.products).toMatchObject([{name: 'Keg'}]);
+});
+
+test('a sheet that is a chart is passed over', async () => {
+  const parts = unzipSync(workbookOf('', xlsxHeader + xlsxRow(2, 'Keg', 'KEG-50', 148)));
+  const links = 'xl/_rels/workbook.xml.rels';
+  parts[links] = strToU8(strFromU8(parts[links]).replace('/worksheet', '/chartsheet'));
+
+  expect((await preview(manager, zipSync(parts))).body.products).toMatchObject([{name: 'Keg'}]);
 });
 
 test('100,000 rows are read', async () => {

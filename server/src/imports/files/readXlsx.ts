@@ -14,13 +14,10 @@ export function isZip(bytes: Buffer): boolean {
   return bytes.subarray(0, ZIP_START.length).equals(ZIP_START);
 }
 
-/** The library has no limits of its own. Those of the process that it runs in hold it. */
-export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
-  const sheets = await readWorkbook(bytes).catch(() => {
-    throw unreadableFile();
-  });
-  const filled = sheets
-    .map(({sheet, data}) => ({
+/** A sheet that is a chart comes with no data. */
+async function readValues(bytes: Buffer): Promise<Sheet[]> {
+  return (await readWorkbook(bytes))
+    .map(({sheet, data = []}) => ({
       name: sheet,
       rows: data.flatMap((values, index) => {
         const cells = values.map(cellOf);
@@ -28,5 +25,13 @@ export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
       }),
     }))
     .filter(({rows}) => rows.length > 0);
-  return withCellsAsShown(bytes, filled);
+}
+
+/** The libraries have no limits of their own. Those of the process that they run in hold them. */
+export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+  try {
+    return await withCellsAsShown(bytes, await readValues(bytes));
+  } catch {
+    throw unreadableFile();
+  }
 }
