@@ -76,8 +76,7 @@ export type Product = Required<ProductFields> & {
   replacedOffers: Replaced<Offer>[];
   replacedPackaging: Replaced<string | null>[];
   replacedCasePackaging: Replaced<string | null>[];
-  /** A phone's copy may lack it until the product is pulled again. */
-  replacedCaseSizes?: Replaced<number | null>[];
+  replacedCaseSizes: Replaced<number | null>[];
 };
 
 export const productDefaults = {

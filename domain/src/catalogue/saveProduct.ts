@@ -68,7 +68,7 @@ export function editedProduct(
       to: product.casePackagingTypeId,
       at,
     }),
-    replacedCaseSizes: historyAfter(before.replacedCaseSizes ?? [], {
+    replacedCaseSizes: historyAfter(before.replacedCaseSizes, {
       from: caseSizeOf(before),
       to: caseSizeOf(product),
       until,

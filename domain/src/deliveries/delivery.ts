@@ -105,7 +105,7 @@ export function backOnVanAt(
   at: string,
   books: Pick<Books, 'warehouses'>,
 ): string {
-  const since = vanOf(books.warehouses, driverId)?.replacedDrivers?.at(-1)?.until ?? at;
+  const since = vanOf(books.warehouses, driverId)?.replacedDrivers.at(-1)?.until ?? at;
   return since > at ? since : at;
 }
 

@@ -15,7 +15,7 @@ function termsOf({
 
 /** For an order that is about to change. A day's first change keeps how the day before left it. */
 export function keepingPastTerms(order: PurchaseOrder, {at, timeZone}: Actor): PurchaseOrder {
-  const {pastTerms = []} = order;
+  const {pastTerms} = order;
   const lastDay = addDays(dayOf(at, timeZone), -1);
   const isKept = pastTerms.some(terms => terms.lastDay >= lastDay);
   if (isKept || lastDay < dayOf(order.createdAt, timeZone)) return order;

@@ -25,8 +25,8 @@ export type PurchaseOrder = Document & {
   /** The receipt that closed it short, if it wasn't closed by hand. */
   closingReceiptId: string | null;
   cancelledAt: string | null;
-  /** Oldest first, for the reports of past days. A phone's copy may lack it. */
-  pastTerms?: (OrderTerms & {lastDay: string})[];
+  /** Oldest first, for the reports of past days. */
+  pastTerms: (OrderTerms & {lastDay: string})[];
 };
 
 /** What was asked of whom and for when, and whether that still stood. */

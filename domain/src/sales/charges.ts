@@ -45,10 +45,9 @@ export function offersTo(store: Customer, product: Product): Replaced<Offer>[] {
 
 /** Every size of case that a product was ever sold in. */
 export function caseSizesOf(product: Product): Replaced<number>[] {
-  return [
-    ...(product.replacedCaseSizes ?? []),
-    {value: caseSizeOf(product), until: FOR_GOOD},
-  ].flatMap(({value, until}) => (value ? [{value, until}] : []));
+  return [...product.replacedCaseSizes, {value: caseSizeOf(product), until: FOR_GOOD}].flatMap(
+    ({value, until}) => (value ? [{value, until}] : []),
+  );
 }
 
 function priceAsked(units: number, product: Product, store: Customer): Asked {

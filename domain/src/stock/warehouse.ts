@@ -25,15 +25,15 @@ type WarehouseFields = z.infer<typeof warehouseFields>;
 export type WarehousePayload = z.infer<typeof warehousePayload>;
 export type Warehouse = Required<WarehouseFields> & {
   formerDriverIds: string[];
-  /** Who had the van until when, oldest first. A phone's copy may lack it. */
-  replacedDrivers?: Replaced<string | null>[];
+  /** Who had the van until when, oldest first. */
+  replacedDrivers: Replaced<string | null>[];
 };
 
 export function vanOf(warehouses: Tables['warehouses'], driverId: string): Warehouse | undefined {
   return Object.values(warehouses).find(warehouse => warehouse.driverId === driverId);
 }
 
-export function driverAt({driverId, replacedDrivers = []}: Warehouse, at: string): string | null {
+export function driverAt({driverId, replacedDrivers}: Warehouse, at: string): string | null {
   const replacedSince = replacedDrivers.find(({until}) => at < until);
   return replacedSince ? replacedSince.value : driverId;
 }
