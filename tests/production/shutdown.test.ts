@@ -10,6 +10,11 @@ async function connectionTo(url) {
   return socket;
 }
 
+/** It hangs up at once, since a closing server resets a connection that it hasn't taken yet. */
+async function knockAt(url) {
+  (await connectionTo(url)).destroy();
+}
+
 test('it shuts down while a connection that has sent nothing is open', async () => {
   const {url, stop} = await start(await newInstallation());
   await connectionTo(url);
@@ -33,7 +38,7 @@ test('it answers a request that is under way, and then shuts down', async () => 
   await once(socket, 'readable');
 
   const stopped = stop();
-  await vi.waitFor(() => expect(connectionTo(url)).rejects.toThrow('ECONNREFUSED'), 10_000);
+  await vi.waitFor(() => expect(knockAt(url)).rejects.toThrow('ECONNREFUSED'), 10_000);
   socket.write(body);
 
   expect(await text(socket)).toContain('200 OK');
