@@ -14,23 +14,40 @@ type Work<Result> = (transaction: Database) => Promise<Result>;
 
 const plugins = [new CamelCasePlugin({maintainNestedObjectKeys: true})];
 
-function configFor(pool: PostgresPool): KyselyConfig {
-  return {dialect: new PostgresDialect({pool}), plugins};
+type Connection = {
+  query(text: string, values: unknown[]): Promise<pg.QueryResult>;
+  release(destroy?: boolean): void;
+};
+
+function configFor(pool: {connect(): Promise<Connection>; end?(): Promise<void>}): KyselyConfig {
+  // Kysely also types `query` for cursors, which nothing here uses.
+  return {dialect: new PostgresDialect({pool: pool as unknown as PostgresPool}), plugins};
+}
+
+/** By callback, since pg's own promise holds on to an answer's rows until a full garbage collection. */
+function run(client: pg.ClientBase, query: pg.QueryConfig): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) =>
+    client.query(query, (error, result) => (error ? reject(error) : resolve(result))),
+  );
+}
+
+async function connectionFrom(pool: pg.Pool): Promise<Connection> {
+  const client = await pool.connect();
+  return {query: (text, values) => run(client, {text, values}), release: client.release};
 }
 
 const statementNames = new Map<string, string>();
 
 /** A database whose statements have names, so that each connection plans them once. */
 function preparing(send: (query: pg.QueryConfig) => Promise<pg.QueryResult>): Database {
-  const connection = {
+  const connection: Connection = {
     query(text: string, values: unknown[]): Promise<pg.QueryResult> {
       if (!statementNames.has(text)) statementNames.set(text, String(statementNames.size));
       return send({name: statementNames.get(text), text, values});
     },
     release(): void {},
   };
-  // Kysely also types `query` for cursors, which nothing here uses.
-  return new Kysely(configFor({connect: async () => connection} as unknown as PostgresPool));
+  return new Kysely(configFor({connect: async () => connection}));
 }
 
 /** Kysely, with two faster ways in for the calls that every phone makes all day. */
@@ -38,7 +55,7 @@ export class DatabasePool extends Kysely<Schema> {
   readonly prepared: Database = preparing(query => this.pool.query(query));
 
   constructor(private readonly pool: pg.Pool) {
-    super(configFor(pool));
+    super(configFor({connect: () => connectionFrom(pool), end: () => pool.end()}));
   }
 
   /** A transaction of prepared statements. Those started together go out in one round trip. */
@@ -65,7 +82,7 @@ export class DatabasePool extends Kysely<Schema> {
     let isOpen = true;
     const transaction = preparing(async query => {
       if (!isOpen) throw new Error('The transaction has ended');
-      return client.query(query);
+      return run(client, query);
     });
 
     try {
