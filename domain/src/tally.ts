@@ -32,10 +32,11 @@ export function cratesOf(line: CasedLine): number {
 
 /** The packaging that these goods come in: a piece for each unit, and one for each case. */
 export function packagingOf(lines: readonly PackedLine[]): TypeCount[] {
-  return lines
-    .flatMap(line => [
-      {typeId: line.packagingTypeId, qty: line.qty},
-      {typeId: line.casePackagingTypeId, qty: cratesOf(line)},
-    ])
-    .flatMap(({typeId, qty}) => (typeId && qty !== 0 ? [{typeId, qty}] : []));
+  const counts: TypeCount[] = [];
+  for (const line of lines) {
+    const {packagingTypeId, casePackagingTypeId} = line;
+    if (packagingTypeId) counts.push({typeId: packagingTypeId, qty: line.qty});
+    if (casePackagingTypeId) counts.push({typeId: casePackagingTypeId, qty: cratesOf(line)});
+  }
+  return counts.filter(({qty}) => qty !== 0);
 }

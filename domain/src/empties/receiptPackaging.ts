@@ -59,8 +59,8 @@ function packsToday(goods: Goods, books: Books): ProductPack[] {
 export function carriedBy(goods: Goods, packs: readonly ProductPack[]): TypeCount[] {
   const units = qtyByProduct(goods);
   const lines = [...byProduct(packs).values()].map(pack => ({
-    ...pack,
     qty: units.get(pack.productId) ?? 0,
+    ...pack,
   }));
   return addedUp(packagingOf(lines));
 }

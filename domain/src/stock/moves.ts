@@ -95,12 +95,16 @@ export function offShelves(warehouseId: string, goods: Goods): ShelfQty[] {
   return onShelves(warehouseId, goods).map(line => ({...line, qty: -line.qty}));
 }
 
+function movesFor(cause: Cause, lines: ShelfQty[]): StockMove[] {
+  return lines.map(({warehouseId, productId, qty}) => ({warehouseId, productId, qty, ...cause}));
+}
+
 export function movesInto(warehouseId: string, goods: Goods, cause: Cause): StockMove[] {
-  return onShelves(warehouseId, goods).map(line => ({...line, ...cause}));
+  return movesFor(cause, onShelves(warehouseId, goods));
 }
 
 export function movesOutOf(warehouseId: string, goods: Goods, cause: Cause): StockMove[] {
-  return offShelves(warehouseId, goods).map(line => ({...line, ...cause}));
+  return movesFor(cause, offShelves(warehouseId, goods));
 }
 
 export function ofDamaged(moves: StockMove[]): StockMove[] {
