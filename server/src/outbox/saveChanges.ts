@@ -4,10 +4,11 @@ import {
   tableNames,
   type Actor,
   type Changes,
+  type TableName,
   type Tables,
 } from '@draybook/domain';
+import {setImmediate} from 'node:timers/promises';
 import {registerBarcodes} from '../catalogue/barcodes';
-import type {SyncedTable} from '../database/schema';
 import {addToDays} from '../reports/addToDays';
 import {addToVanDays} from '../reports/addToVanDays';
 import {saveLastDays} from '../sales/accountDays';
@@ -17,6 +18,14 @@ import {readStock} from '../stock/readStock';
 import {publish, type Turn} from './companyTurn';
 import {documentTables, numberDocuments} from './documentNumbers';
 import {saveRows} from './saveRows';
+
+function tablesIn(changes: Changes): TableName[] {
+  return tableNames.filter(table => changes[table]?.length);
+}
+
+async function saveTables(turn: Turn, changes: Changes): Promise<void> {
+  await Promise.all(tablesIn(changes).map(table => saveRows(turn, table, changes[table] ?? [])));
+}
 
 /** By id, the number of every document that is saved or moves stock. */
 function numbersById(before: Tables, changes: Changes): Map<string, string> {
@@ -49,10 +58,6 @@ export async function saveChanges(
   ]);
   const numbers = numbersById(before, numbered.changes);
   const recounted = await recountAccounts(turn, numbered.changes, actor);
-  const changes = postStock(recounted.changes, readings.levels, readings.ledger, actor);
-  const {products = [], stock} = changes;
-  const tables = tableNames.filter(table => changes[table]?.length);
-  const written: SyncedTable[] = stock.length > 0 ? [...tables, 'stock'] : tables;
   const command = item && {
     commandId: item.id,
     digest: item.digest,
@@ -60,15 +65,27 @@ export async function saveChanges(
     answer: {id: item.id, number: numbered.lastNumber},
   };
 
-  // These go out in one round trip. Their order is free, since foreign keys are checked at commit.
+  async function postAndSaveStock(): Promise<void> {
+    const posted = postStock(recounted.changes, readings.levels, readings.ledger, actor);
+    const {stock, stockCounts, notices} = posted;
+    const tables = tablesIn(posted);
+    await Promise.all([
+      stock.length > 0 && moveStock(turn, posted, numbers),
+      saveTables(turn, {stockCounts, notices}),
+      addToVanDays(turn, posted, numbers, actor),
+      publish(turn, stock.length > 0 ? [...tables, 'stock'] : tables, command),
+    ]);
+  }
+
+  // Posting stock adds only to counts and notices, so the other rows go ahead, and PostgreSQL saves
+  // them meanwhile. Any order would be right, since foreign keys are checked at commit.
+  const settled = {...recounted.changes, stockCounts: [], notices: []};
   await Promise.all([
-    stock.length > 0 && moveStock(turn, changes, numbers),
-    ...tables.map(table => saveRows(turn, table, changes[table] ?? [])),
-    registerBarcodes(turn, products),
-    addToDays(turn, {before, recounted: recounted.storedReturns}, changes, actor.timeZone),
-    saveLastDays(turn, changes.customerAccounts ?? [], actor.timeZone),
-    addToVanDays(turn, changes, numbers, actor),
-    publish(turn, written, command),
+    saveTables(turn, settled),
+    registerBarcodes(turn, settled.products ?? []),
+    addToDays(turn, {before, recounted: recounted.storedReturns}, settled, actor.timeZone),
+    saveLastDays(turn, settled.customerAccounts ?? [], actor.timeZone),
+    setImmediate().then(postAndSaveStock),
   ]);
   return numbered.lastNumber;
 }
