@@ -4,7 +4,7 @@ import type {Database} from '../database/schema';
 import type {Condition} from '../sync/Sharing';
 
 /** An order says nothing about its supplier until goods have come or its day has passed. */
-export function countsTowardsFillRate(today: string): Condition {
+function countsTowardsFillRate(today: string): Condition {
   return sql`cancelled_at is null
     and (status <> 'open' or closed_at is not null or expected_on < ${today})`;
 }
