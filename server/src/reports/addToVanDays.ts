@@ -51,7 +51,10 @@ export async function addToVanDays(
     with given as (
       select org_id, "warehouseId" as van_id, "productId" as product_id, qty, kind, figure,
         "documentId" as document_id, number, at, (at at time zone ${timeZone})::date as day,
-        driver_id is not distinct from "userId" or former_driver_ids @> to_jsonb("userId") as is_own
+        "userId" is not distinct from coalesce((
+          select value from jsonb_to_recordset(replaced_drivers) as earlier(value uuid, until timestamptz)
+          where until > "happenedAt" order by until limit 1
+        ), driver_id) as is_own
       from jsonb_to_recordset(${JSON.stringify(moves)}) as move("warehouseId" uuid,
         "productId" uuid, qty bigint, kind text, figure text, "documentId" uuid, number text,
         "userId" uuid, "happenedAt" timestamptz)

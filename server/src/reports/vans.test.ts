@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import {ownServer} from '../../../tests/support/ownServer';
 import {newTrade} from '../../../tests/support/trade';
+import {changeMember} from '../accounts/members';
 
 /**
  * A van in New York with 50 lager loaded on Sunday 8 March 2026, when summer time starts. Reports
@@ -175,6 +176,24 @@ test('a driver’s own count does not hide what a keeper found missing', async (
   await driver.send('stockCount', {warehouseId: van, reason: 'Found them', lines});
 
   expect(await days()).toMatchObject([{standing: 'flagged', missing: 2}]);
+});
+
+test('a keeper who once drove the van does not count as its driver', async () => {
+  const {manager, driver, hire, orgId, van, lager, on, days} = await loadedVan();
+  const successor = await hire('driver');
+  await manager.send('warehouse', {id: van, driverId: successor.userId});
+  await changeMember((await ownServer()).db, orgId, {id: driver.userId, role: 'keeper'});
+  const countOf = qtyCounted => ({
+    warehouseId: van,
+    reason: 'Check',
+    lines: [{productId: lager, qtyCounted}],
+  });
+  on('08T07:10');
+  await driver.send('stockCount', countOf(48));
+  on('08T07:20');
+  await successor.send('stockCount', countOf(50));
+
+  expect(await days()).toMatchObject([{missing: 2}]);
 });
 
 test('a late sale that explains an unload’s loss balances that unload’s day', async () => {
